@@ -1,0 +1,23 @@
+// Old code pages had no ő or ű, and text typed for them still circulates with õ and û.
+const LEGACY = { õ: 'ő', ô: 'ő', û: 'ű', ũ: 'ű' };
+const PLAIN = { á: 'a', é: 'e', í: 'i', ó: 'o', ö: 'o', ő: 'o', ú: 'u', ü: 'u', ű: 'u' };
+
+/** Text as it is stored: composed accents, single spaces, none at the ends, nothing invisible. */
+export const tidy = (text) =>
+  text
+    .replace(/[\u00ad\u200b\ufeff]/g, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Text as it is compared: letter case does not count, accents do (kor, kór, kör). */
+export const normalise = (text) =>
+  tidy(text)
+    .toLowerCase()
+    .replace(/[õôûũ]/g, (letter) => LEGACY[letter]);
+
+/** For text that is already normalised. */
+export const withoutAccents = (text) => text.replace(/[áéíóöőúüű]/g, (letter) => PLAIN[letter]);
+
+/** Text as it is searched: foz finds főz. */
+export const fold = (text) => withoutAccents(normalise(text));

@@ -1,0 +1,24 @@
+import { CHOICE_COUNT } from '../src/learning/questions/question.js';
+
+const isText = (value) =>
+  typeof value === 'string' && value.trim() !== '' && !/undefined|\[object/.test(value);
+
+const CHECKS = {
+  'has an id and a topic': (q) => isText(q.id) && isText(q.topicId),
+  'has a level from 1 to 3': (q) => [1, 2, 3].includes(q.level),
+  'has an instruction, a prompt and a rule note': (q) =>
+    [q.instruction, q.prompt, q.ruleNote].every(isText),
+  'has four distinct choices': (q) =>
+    q.choices.length === CHOICE_COUNT &&
+    new Set(q.choices).size === CHOICE_COUNT &&
+    q.choices.every(isText),
+  'points at one of its choices': (q) => q.correctIndex in q.choices,
+  'names its languages': (q) =>
+    [q.promptLanguage, q.choiceLanguage].every((language) => ['hu', 'en'].includes(language)),
+};
+
+/** What is malformed in a question: nothing, in a good one. */
+export const questionFaults = (question) =>
+  Object.entries(CHECKS)
+    .filter(([, holds]) => !holds(question))
+    .map(([rule]) => `${question.id} fails: ${rule}`);
