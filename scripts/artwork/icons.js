@@ -1,0 +1,27 @@
+import { box, group } from './lottie.js';
+import { owl } from './owl.js';
+import { GOLD } from './paints.js';
+
+const PORTRAIT = {
+  lids: [0.36, 0.18],
+  brows: [
+    { turn: 2, lift: [0, 3] },
+    { turn: 14, lift: [0, -6] },
+  ],
+  gaze: [0, 2],
+};
+
+const portrait = (scale, y) => group([owl(PORTRAIT)], { pivot: [100, 100], at: [100, y], scale });
+const icon = (name, pixels, shapes) => ({
+  name,
+  pixels,
+  scene: { width: 200, height: 200, shapes },
+});
+
+export const iconScenes = () => [
+  icon('icon', 1024, [box(100, 100, 204, 204, 0, GOLD), portrait(118, 126)]),
+  // Android may crop an adaptive icon to the circle in its middle 61%.
+  icon('adaptive-icon', 1024, [portrait(56, 102)]),
+  icon('splash', 600, [portrait(100, 100)]),
+  icon('favicon', 64, [box(100, 100, 200, 200, 40, GOLD), portrait(132, 136)]),
+];
