@@ -1,0 +1,55 @@
+import { copyFileSync } from 'node:fs';
+import { sql } from 'kysely';
+import { CODE, hungarianOf, newProposal } from '../test/proposals.js';
+import { ENGINES } from '../test/scratchDatabase.js';
+import { testDatabase, testServer } from '../test/testServer.js';
+import { openDatabase } from './database.js';
+
+async function change(url, ...statements) {
+  const db = await openDatabase(url);
+  for (const statement of statements) await sql.raw(statement).execute(db);
+  await db.destroy();
+}
+
+test('a database written by release 1.0 opens with all that it held, and takes more', async () => {
+  const database = await testDatabase('SQLite');
+  copyFileSync('test/fixtures/server-1.0.sqlite', database);
+  const { api } = await testServer(database);
+  const proposed = async (status) => (await api.list(CODE, { status })).proposals;
+  expect(await proposed('approved')).toMatchObject([{ hu: 'körte', en: 'pear' }]);
+  expect(await proposed('rejected')).toMatchObject([{ hu: 'asztal', en: 'table' }]);
+
+  const [plum] = await proposed('pending');
+  await api.approve(CODE, plum.id);
+  const { version, sections } = await api.sectionsSince(2);
+  expect(version).toBe(3);
+  expect(sections.map(hungarianOf)).toEqual([['alma', 'kenyér', 'körte', 'szilva']]);
+});
+
+test('a URL for another kind of database is refused, not taken for a file', async () => {
+  await expect(openDatabase('mysql://db/ragozo')).rejects.toThrow('PostgreSQL URL or a file path');
+});
+
+describe.each(ENGINES)('on %s', (engine) => {
+  test('a database from a newer release is refused', async () => {
+    const url = await testDatabase(engine);
+    await change(url, `insert into kysely_migration values ('999-later', '2099-01-01')`);
+    await expect(openDatabase(url)).rejects.toThrow('999-later');
+  });
+
+  test('an approval that fails halfway leaves its proposal pending', async () => {
+    const url = await testDatabase(engine);
+    const { api } = await testServer(url);
+    const { id } = await api.submit(newProposal());
+    await change(url, 'drop table words');
+    const log = jest.spyOn(process.stderr, 'write').mockReturnValue(true);
+    const failure = await api.approve(CODE, id).catch((error) => error);
+    const logged = log.mock.calls.join();
+    log.mockRestore();
+
+    expect(failure).toMatchObject({ status: 500, message: 'The server failed' });
+    expect(logged).toContain('words');
+    expect(logged).not.toContain(CODE);
+    expect((await api.list(CODE)).proposals).toMatchObject([{ id }]);
+  });
+});
