@@ -1,0 +1,62 @@
+import { LESSONS } from '../content/lessons/index.js';
+import { makeQuestion } from './questions/question.js';
+
+const QUESTION_TYPES = {
+  gap: { instruction: 'Fill the gap', promptLanguage: 'hu', choiceLanguage: 'hu' },
+  reply: { instruction: 'Choose the reply', promptLanguage: 'hu', choiceLanguage: 'hu' },
+  translate: { instruction: 'Choose the Hungarian', promptLanguage: 'en', choiceLanguage: 'hu' },
+  meaning: { instruction: 'Choose the meaning', promptLanguage: 'hu', choiceLanguage: 'en' },
+  // Each of these brings its own instruction, which says what to listen for.
+  sound: { promptLanguage: 'hu', choiceLanguage: 'en' },
+};
+
+const questionId = (lesson, question) => `lesson:${lesson.id}:${question.answer}`;
+
+function withOrder(lesson, index) {
+  const { questions, ...fields } = lesson;
+  return {
+    ...fields,
+    order: index + 1,
+    questionIds: questions.map((question) => questionId(lesson, question)),
+  };
+}
+
+export function lessonById(id) {
+  const index = LESSONS.findIndex((lesson) => lesson.id === id);
+  return index < 0 ? undefined : withOrder(LESSONS[index], index);
+}
+
+/** `bestScores` maps a lesson's id to `{ bestScore, passed }`. */
+export function lessonsWithStatus(bestScores) {
+  const isPassed = (lesson) => Boolean(bestScores[lesson.id]?.passed);
+  const statusOf = (lesson, previous) => {
+    if (isPassed(lesson)) return 'completed';
+    return !previous || isPassed(previous) ? 'available' : 'locked';
+  };
+  return LESSONS.map((lesson, index) => ({
+    ...withOrder(lesson, index),
+    status: statusOf(lesson, LESSONS[index - 1]),
+    bestScore: bestScores[lesson.id]?.bestScore ?? 0,
+  }));
+}
+
+export function nextLesson(bestScores) {
+  return lessonsWithStatus(bestScores).find((lesson) => lesson.status !== 'completed');
+}
+
+export function lessonQuestions(id) {
+  const lesson = LESSONS.find((candidate) => candidate.id === id);
+  return lesson.questions.map((question) => {
+    const { type, wrong, note, ...fields } = question;
+    return makeQuestion({
+      id: questionId(lesson, question),
+      topicId: `lesson-${lesson.id}`,
+      level: lesson.level,
+      pageId: lesson.topicIds[0],
+      ruleNote: note,
+      wrong: Object.entries(wrong).map(([text, kind]) => ({ text, kind })),
+      ...QUESTION_TYPES[type],
+      ...fields,
+    });
+  });
+}
