@@ -1,0 +1,98 @@
+// Verbs that lack some tenses or persons: [facts, lemmas]. The note, in marked text, says why.
+
+const THIRD = ['3sg', '3pl'];
+
+const absent = (lemma, note) => [
+  {
+    tenses: ['present'],
+    persons: THIRD,
+    transitivity: 'none',
+    forms: {
+      'present indefinite 3sg': [lemma, `${lemma}-en`],
+      'present indefinite 3pl': [`${lemma}-enek`],
+    },
+    note,
+  },
+  lemma,
+];
+
+export default [
+  absent(
+    'nincs',
+    '*nincs* stands for *nem* + *van*, in the third person of the present only. Elsewhere use *nem* with a form of *van*: *nem vagyok*, *nem volt*.',
+  ),
+  absent(
+    'sincs',
+    '*sincs* stands for *sem* + *van*, in the third person of the present only. Elsewhere use *sem* with a form of *van*: *én sem vagyok*, *sem volt*.',
+  ),
+  [
+    {
+      tenses: ['present', 'past', 'conditional', 'pastConditional', 'future', 'imperative'],
+      persons: ['3sg'],
+      transitivity: 'none',
+      past: 'mixed',
+      forms: {
+        'past indefinite 3sg': ['szabad-o-tt-'],
+        'future indefinite 3sg': ['szabad lesz'],
+      },
+      note: '*szabad* ("it is allowed") has only a third person singular. The person goes on the infinitive: *szabad bemennem*.',
+    },
+    'szabad',
+  ],
+  [
+    {
+      forms: { 'conditional indefinite 3sg': ['…', 'ké-ne- (informal)'] },
+      linking: 'always',
+      transitivity: 'none',
+      note: 'As "must", *kell* stays in the third person singular and the person goes on the infinitive: *mennem kell*. The other persons mean "to be needed".',
+    },
+    'kell',
+  ],
+  [
+    {
+      stem: 'szok',
+      tenses: ['past'],
+      transitivity: 'normal',
+      note: '*szokott* ("usually does") is past in form but present in meaning, and has no other tense: *korán szoktam kelni*, "I usually get up early".',
+    },
+    'szokott',
+  ],
+  [
+    {
+      note: 'Before an infinitive, the past forms of *szokik* mean "usually", in the present: *korán szoktam kelni*. The other tenses mostly take a prefix: *megszokik*, *hozzászokik*.',
+    },
+    'szokik',
+  ],
+  [
+    {
+      note: 'As the auxiliary of the future, *fog* is used in the present only. The other tenses belong to *fog* "to hold, to catch".',
+    },
+    'fog',
+  ],
+  [
+    {
+      note: 'What hurts is the subject, so *fáj* is nearly always in the third person: *fáj a fejem*, "my head hurts".',
+    },
+    'fáj',
+  ],
+  [
+    { persons: THIRD, note: 'Only things happen, so this verb is used in the third person alone.' },
+    'történik',
+  ],
+  [
+    {
+      persons: ['3sg'],
+      transitivity: 'none',
+      note: 'A verb of weather or daylight has no subject, so it is used in the third person singular alone.',
+    },
+    'alkonyodik esteledik hajnallik hajnalodik havazik pirkad pitymallik',
+  ],
+  [
+    {
+      persons: THIRD,
+      transitivity: 'none',
+      note: 'This verb describes the weather, so it is used in the third person alone.',
+    },
+    'villámlik',
+  ],
+];

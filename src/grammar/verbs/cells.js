@@ -1,0 +1,51 @@
+// A cell is one place in a verb's tables: { tense, object, person }.
+
+export const PERSONS = ['1sg', '2sg', '3sg', '1pl', '2pl', '3pl'];
+
+export const PRONOUNS = {
+  '1sg': 'én',
+  '2sg': 'te',
+  '3sg': 'ő',
+  '1pl': 'mi',
+  '2pl': 'ti',
+  '3pl': 'ők',
+};
+
+export const TENSE_NAMES = {
+  present: 'present',
+  past: 'past',
+  conditional: 'conditional',
+  pastConditional: 'past conditional',
+  future: 'future',
+  imperative: 'imperative',
+  infinitive: 'infinitive',
+  personalInfinitive: 'personal infinitive',
+};
+
+export const TENSES = Object.keys(TENSE_NAMES);
+
+export const INFINITIVE = { tense: 'infinitive', object: null, person: null };
+
+const column = (tense, object) => PERSONS.map((person) => ({ tense, object, person }));
+
+export function cellsOf(tense) {
+  if (tense === 'infinitive') return [INFINITIVE];
+  if (tense === 'personalInfinitive') return column(tense, null);
+  return [
+    ...column(tense, 'indefinite'),
+    ...column(tense, 'definite'),
+    { tense, object: 'you', person: '1sg' },
+  ];
+}
+
+export const ALL_CELLS = TENSES.flatMap(cellsOf);
+
+/** "past definite 3sg": how the content files name a cell. */
+export const cellKey = ({ tense, object, person }) =>
+  `${tense}${object ? ` ${object}` : ''}${person ? ` ${person}` : ''}`;
+
+/** "past, definite, ő" */
+export function describeCell({ tense, object, person }) {
+  const who = object === 'you' ? ['én → téged'] : [object, PRONOUNS[person]];
+  return [TENSE_NAMES[tense], ...who].filter(Boolean).join(', ');
+}

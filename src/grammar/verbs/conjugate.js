@@ -1,0 +1,91 @@
+// Every form of a cell, tolerated ones too: the one-word forms, with prefix and auxiliary put in place.
+
+import { DIRECTIONS } from '../../content/verbs/prefixes.js';
+import { INFINITIVE } from './cells.js';
+import { because, isShown, TOLERATED } from './form.js';
+import { gapIn } from './gaps.js';
+import { inflect, listedForms } from './tenses.js';
+import { inflectionOf } from './verb.js';
+
+const SPACE = { role: 'space', text: ' ' };
+const VOLNA = { role: 'auxiliary', text: 'volna' };
+
+let fog;
+
+function placed(rule, before, form, after, label) {
+  const phrase = because(rule, form, label);
+  if (before) phrase.before = before;
+  if (after) phrase.after = after;
+  return phrase;
+}
+
+const prefixPart = (verb) => ({ role: 'prefix', text: verb.prefix });
+
+/** megírom */
+function joinPrefix(forms, verb) {
+  if (!verb.prefix) return forms;
+  const before = [prefixPart(verb)];
+  return forms.map((form) => placed('prefixStays', before, form));
+}
+
+/** írd meg, then (hogy) megírd. Gyere is only ever a call to move: gyere be, but jöjj rá. */
+function splitCommand(forms, verb) {
+  const prefix = prefixPart(verb);
+  const joinable = forms.filter((form) => !form.stem.startsWith('gyer'));
+  const oneWord = (form) => (form.label ? `${form.label}, one word` : 'one word');
+  return [
+    ...(DIRECTIONS.includes(verb.prefix) ? forms : joinable).map((form) =>
+      placed('prefixFollows', null, form, [SPACE, prefix]),
+    ),
+    ...joinable.map((form) => placed('prefixInClause', [prefix], form, null, oneWord(form))),
+  ];
+}
+
+/** fog·ok, fog·ja */
+function auxiliaryFor({ object, person }) {
+  fog ??= inflectionOf('fog');
+  const [{ stem, ending }] = inflect(fog, { tense: 'present', object, person });
+  return [
+    { role: 'auxiliary', text: stem },
+    { role: 'ending', text: ending },
+  ];
+}
+
+/** olvasni fogok, meg fogom írni; and the order that follows nem: fogok olvasni, fogom megírni. */
+function future(verb, cell) {
+  const auxiliary = auxiliaryFor(cell);
+  const prefix = verb.prefix ? [prefixPart(verb)] : [];
+  const infinitives = inflect(verb.inflection, INFINITIVE);
+  const neutral = (form) =>
+    verb.splits
+      ? placed('prefixBeforeFog', [...prefix, SPACE, ...auxiliary, SPACE], form)
+      : placed(null, prefix, form, [SPACE, ...auxiliary]);
+  const afterNem = placed(null, [...auxiliary, SPACE, ...prefix], infinitives[0], null, TOLERATED);
+  return [...infinitives.map(neutral), afterNem];
+}
+
+/** olvastam volna */
+function pastConditional(verb, cell) {
+  const { object, person } = cell;
+  const past =
+    listedForms(verb.inflection, cell) ??
+    inflect(verb.inflection, { tense: 'past', object, person });
+  return joinPrefix(past, verb).map((form) => placed(null, null, form, [SPACE, VOLNA]));
+}
+
+/** Builds a cell whether or not the verb uses it. */
+export function buildForms(verb, cell) {
+  if (cell.tense === 'pastConditional') return pastConditional(verb, cell);
+  if (cell.tense === 'future') {
+    const listed = listedForms(verb.inflection, cell);
+    return listed ? joinPrefix(listed, verb) : future(verb, cell);
+  }
+  const forms = inflect(verb.inflection, cell);
+  return cell.tense === 'imperative' && verb.splits
+    ? splitCommand(forms, verb)
+    : joinPrefix(forms, verb);
+}
+
+export const allForms = (verb, cell) => (gapIn(verb, cell) ? [] : buildForms(verb, cell));
+
+export const shownForms = (verb, cell) => allForms(verb, cell).filter(isShown);

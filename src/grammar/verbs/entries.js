@@ -1,0 +1,61 @@
+// The lexicon's files, merged on first use.
+
+import CORRECTIONS, { NOT_VERBS } from '../../content/verbs/corrections.js';
+import DEFECTIVE from '../../content/verbs/defective.js';
+import GLOSSES from '../../content/verbs/glosses.json' with { type: 'json' };
+import IRREGULAR from '../../content/verbs/irregular.js';
+import DERIVED from '../../content/verbs/lexicon.json' with { type: 'json' };
+import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
+
+const NO_FACTS = {};
+const TRANSITIVITY = { person: 'normal', thing: 'normal', rare: 'rare', none: 'none' };
+
+export const wordsIn = (list) => list.trim().split(/\s+/);
+
+function mergeEntries() {
+  const entries = new Map();
+  const amend = (lemma, facts) => entries.set(lemma, { ...entries.get(lemma), ...facts });
+  for (const row of DERIVED) entries.set(row[0], row[1] ?? NO_FACTS);
+  for (const lemma of wordsIn(NOT_VERBS)) entries.delete(lemma);
+  for (const [prefix, transitivity, bases] of PREFIXED) {
+    for (const base of wordsIn(bases)) amend(prefix + base, { prefix, transitivity });
+  }
+  for (const [facts, lemmas] of [...CORRECTIONS, ...DEFECTIVE]) {
+    for (const lemma of wordsIn(lemmas)) amend(lemma, facts);
+  }
+  for (const lemma of Object.keys(IRREGULAR)) amend(lemma, IRREGULAR[lemma]);
+  return entries;
+}
+
+let entries;
+let ranks;
+let ids;
+
+/** lemma → facts, for every verb but those that are known through their gloss alone. */
+export const allEntries = () => (entries ??= mergeEntries());
+
+/** [lemma, gloss, …], the most useful first. */
+export const glossRows = () => GLOSSES;
+
+export function rankOf(lemma) {
+  if (!ranks) {
+    ranks = new Map();
+    GLOSSES.forEach((row, rank) => ranks.set(row[0], rank));
+  }
+  return ranks.get(lemma) ?? Infinity;
+}
+
+/** What the glossary says about a verb's meaning and use, if it has the verb. */
+export function glossedUsage(lemma) {
+  const rank = rankOf(lemma);
+  if (rank === Infinity) return undefined;
+  const [, gloss, object, subject] = GLOSSES[rank];
+  const transitivity = TRANSITIVITY[object];
+  return { gloss, transitivity, takesPerson: object === 'person', impersonal: !!subject, rank };
+}
+
+export const isListed = (lemma) => allEntries().has(lemma) || rankOf(lemma) !== Infinity;
+
+/** Every dictionary form, the common ones first. */
+export const verbIds = () =>
+  (ids ??= [...new Set([...GLOSSES.map((row) => row[0]), ...allEntries().keys()])]);

@@ -1,0 +1,26 @@
+import { allForms, shownForms } from './conjugate.js';
+import { textOf } from './form.js';
+
+export {
+  ALL_CELLS,
+  cellsOf,
+  describeCell,
+  PERSONS,
+  PRONOUNS,
+  TENSE_NAMES,
+  TENSES,
+} from './cells.js';
+export { verbIds } from './entries.js';
+export { explain } from './explain.js';
+export { whyEmpty } from './gaps.js';
+export { guessVerb } from './guess.js';
+export { commonVerbs, knownVerb, verbFor } from './lexicon.js';
+export { mistakesFor } from './mistakes.js';
+export { potentialOf } from './potential.js';
+export { badgesOf } from './verb.js';
+
+/** The forms to show, the one to learn first. */
+export const formsOf = (verb, cell) => shownForms(verb, cell).map(textOf);
+
+/** The shown forms, and the dated or marginal ones that are never marked wrong. */
+export const acceptableForms = (verb, cell) => [...new Set(allForms(verb, cell).map(textOf))];

@@ -1,0 +1,102 @@
+// Wrong forms as learners make them: the same rules, run on a wrong belief about the verb or the cell.
+
+import { ALL_CELLS, cellsOf } from './cells.js';
+import { allForms, buildForms } from './conjugate.js';
+import { textOf } from './form.js';
+import { gapIn } from './gaps.js';
+import { knownVerb } from './lexicon.js';
+import { classOf } from './shape.js';
+import { withParts } from './verb.js';
+
+const ENOUGH = 6;
+
+const OTHER_HARMONIES = { back: ['front'], front: ['back'], rounded: ['front', 'back'] };
+
+const NEIGHBOURS = {
+  '1sg': ['1pl', '2sg', '3sg'],
+  '2sg': ['3sg', '2pl', '1sg'],
+  '3sg': ['2sg', '3pl', '1sg'],
+  '1pl': ['1sg', '2pl', '3pl'],
+  '2pl': ['3pl', '2sg', '1pl'],
+  '3pl': ['2pl', '3sg', '1pl'],
+};
+
+/** [kind, the facts believed], the errors that are particular to this verb first. */
+function wrongBeliefs(verb, { tense }) {
+  const { stem, harmony, isIk, linking, past } = verb;
+  const regular = classOf(verb.lemma, { stem, harmony, alternation: 'none' });
+  const changesStem = verb.irregularStems || verb.alternation !== 'none';
+  const links = linking !== 'never' && linking !== 'rarely';
+  return [
+    changesStem && ['stem', regular],
+    tense === 'imperative' && ['assimilation', { imperative: 'plainJ' }],
+    verb.isSibilant && ['sibilant', { isSibilant: false, linking: 'never' }],
+    isIk && ['ik', { isIk: false, lemma: stem }],
+    links && ['linkingVowel', { linking: 'never', past: past === 'long' ? 'short' : past }],
+    ['linkingVowel', { past: past === 'short' ? 'long' : 'short' }],
+    ['linkingVowel', { past: 'long' }],
+    ...OTHER_HARMONIES[harmony].map((other) => ['harmony', { harmony: other }]),
+  ].filter(Boolean);
+}
+
+/** [kind, cell] for the cells that are confused with this one. */
+function wrongCells(cell) {
+  const { tense, object, person } = cell;
+  const columns = object ? ['indefinite', 'definite'] : [];
+  const ownColumn = object === 'you' ? 'indefinite' : object;
+  return [
+    ...columns.map((other) => ['definiteness', { tense, object: other, person }]),
+    ...(NEIGHBOURS[person] ?? []).map((other) => [
+      'person',
+      { tense, object: ownColumn, person: other },
+    ]),
+  ];
+}
+
+/** Fills up where a defective verb or an infinitive has few neighbours. */
+function fartherCells({ tense, object, person }) {
+  const samePerson = (other) => other.person === (person ?? '3sg');
+  return [
+    ...ALL_CELLS.filter((other) => samePerson(other) && other.object === (object ?? 'indefinite')),
+    ...cellsOf(tense),
+  ].map((other) => [other.tense === tense ? 'person' : 'tense', other]);
+}
+
+/** Forms that must not be called wrong: the verb's own, and its twin's (hull, hullik; öregedik). */
+function protectedForms(verb, cell) {
+  const { secondStem, alternation } = verb.inflection;
+  const twins = [verb.isIk ? verb.stem : `${verb.id}ik`];
+  if (alternation === 'szStem') twins.push(`${verb.prefix ?? ''}${secondStem}ik`);
+  const verbs = [verb, ...twins.flatMap((id) => knownVerb(id) ?? [])];
+  return verbs.flatMap((each) => allForms(each, cell).map(textOf));
+}
+
+/** [{ text, kind }]: distinct, never acceptable in the cell, the likeliest first. */
+export function mistakesFor(verb, cell) {
+  const seen = new Set(protectedForms(verb, cell));
+  const mistakes = [];
+  const offer = (kind, [form]) => {
+    if (!form || seen.has(textOf(form))) return;
+    seen.add(textOf(form));
+    mistakes.push({ text: textOf(form), kind });
+  };
+  const believing = (facts) =>
+    buildForms({ ...verb, inflection: withParts({ ...verb.inflection, ...facts }) }, cell);
+
+  for (const [kind, facts] of wrongBeliefs(verb.inflection, cell)) {
+    // One belief gives both olvassz, a wrong ending, and olvasja, a j left as it was.
+    const isAboutJ = kind === 'sibilant' && cell.object === 'definite';
+    offer(isAboutJ ? 'assimilation' : kind, believing(facts));
+  }
+  for (const [kind, other] of wrongCells(cell)) offer(kind, allForms(verb, other));
+  if (!verb.inflection.irregularStems && verb.inflection.alternation !== 'vStem') {
+    offer('linkingVowel', believing({ linking: 'always' }));
+  }
+  for (const [kind, other] of fartherCells(cell)) {
+    const isUsable = gapIn(verb, other) !== 'object';
+    if (isUsable && mistakes.length < (gapIn(verb, other) ? 3 : ENOUGH)) {
+      offer(kind, buildForms(verb, other));
+    }
+  }
+  return mistakes;
+}

@@ -1,0 +1,114 @@
+// The rules that shaped a form, told to a beginner in marked text. Each note is given the form,
+// its `word` as marked text, the verb, the class of its `base`, and the cell.
+
+import { finalConsonant } from '../sounds.js';
+import { endsInCluster } from './soundRules.js';
+
+export const affix = (text) => `*-${text}*`;
+
+/** The stem as it was before a j changed its last sound. */
+const stemBeforeJ = ({ base, form }) =>
+  ['szStem', 'vowelReturns'].some((rule) => form.rules.includes(rule))
+    ? base.secondStem
+    : base.stem;
+
+function assimilation(context) {
+  if (context.form.rules.includes('shortCommand')) return null;
+  const sound = finalConsonant(stemBeforeJ(context));
+  const spelling = sound.length > 1 ? `, and the two are written **${sound[0]}${sound}**` : '';
+  return `After **${sound}**, the **j** turns into another **${sound}**${spelling}: ${context.word}.`;
+}
+
+function tDrops({ word, base, form }) {
+  const sound = finalConsonant(base.stem.slice(0, -1));
+  const result = form.mark ? sound[0] + sound : sound;
+  return `In this command, the **${sound}t** of **${base.stem}** becomes **${result}**: ${word}.`;
+}
+
+function linkingVowel({ word, form }) {
+  const before = endsInCluster(form.stem) ? 'two consonants' : 'a long vowel and **t**';
+  return `**${form.stem}** ends in ${before}, so a linking **${form.link}** comes next: ${word}.`;
+}
+
+function longPast({ word, form, base }) {
+  const mark = affix(form.link + form.mark);
+  const isAlone = base.past === 'mixed' && form.ending === '';
+  return isAlone
+    ? `This verb marks the past with ${mark} only here, in ${word}; its other forms have a plain *-t*.`
+    : `The past is marked here by ${mark}, with a linking vowel: ${word}.`;
+}
+
+/** Reference page → rule → note. */
+const NOTES = {
+  'verbs-irregular': {
+    irregularForm: ({ word }) => `The usual rules do not give ${word}: learn it by heart.`,
+    irregularStem: ({ word, form, verb, cell }) => {
+      const mark = cell.tense === 'imperative' || /^tt?$/.test(form.mark) ? form.mark : '';
+      return `*${verb.id}* is irregular: ${word} is built on **${form.stem}${mark}-**.`;
+    },
+  },
+  'verbs-stems': {
+    szStem: ({ word, base }) =>
+      `The stem **${base.stem}-** gives way to **${base.secondStem}-** here: ${word}.`,
+    vStem: ({ word, base }) =>
+      `Before a vowel, **${base.stem}** becomes **${base.secondStem}-**: ${word}.`,
+    vowelDrops: ({ word, base }) =>
+      `Before a vowel, **${base.stem}** shortens to **${base.secondStem}-**: ${word}.`,
+    vowelReturns: ({ word, base }) =>
+      `A vowel comes back into the stem here, so **${base.stem}-** becomes **${base.secondStem}-**: ${word}.`,
+  },
+  'verbs-ik': {
+    ik: ({ word }) => `An *-ik* verb ends in *-ik* for *ő* and *Ön*: ${word}.`,
+    ikWithM: ({ word, form }) =>
+      `This *-ik* verb takes ${affix(form.ending)} for *én*, even with no object: ${word}.`,
+    ikInformalK: ({ word }) =>
+      `${word} is common in speech; careful Hungarian ends this *-ik* verb in *-m*.`,
+    ikWithK: ({ word, form }) =>
+      `Though it is an *-ik* verb, this one takes the ordinary ${affix(form.ending)} for *én*: ${word}.`,
+    ikLiterary: ({ word }) => `${word} is an older *-ik* form, met in formal writing.`,
+  },
+  'verbs-sibilant': {
+    sibilantL: ({ word, form }) =>
+      `After **${finalConsonant(form.stem)}**, the ending for *te* is ${affix(form.ending)}, not *-sz*: ${word}.`,
+    assimilation,
+  },
+  'verbs-linking': {
+    linkingVowel,
+    threeLs: ({ word }) => `No letter is written three times running, so one **l** goes: ${word}.`,
+  },
+  'verbs-past': {
+    shortPast: ({ word }) =>
+      `The past is marked here by a plain *-t*, with no vowel before it: ${word}.`,
+    longPast,
+    pastAfterVowel: ({ word }) => `After a vowel, the past is marked by *-tt*: ${word}.`,
+  },
+  'verbs-imperative': {
+    plainJ: ({ word, form }) => form.mark && `A command is marked by *-j*: ${word}.`,
+    tBecomesSs: ({ word, base, form }) =>
+      `In this command, the **t** of **${base.stem}** becomes **s${form.mark}**: ${word}.`,
+    tTakesS: ({ word, form }) =>
+      `After ${endsInCluster(form.stem) ? 'a consonant' : 'a long vowel'} and **t**, a command is marked by *-s*, not *-j*: ${word}.`,
+    shortCommand: ({ word, form }) =>
+      `With a definite object, the short command to *te* ends in ${affix(form.ending)}: ${word}.`,
+    longCommand: ({ word }) => `${word} is the long command: the same meaning, a little softer.`,
+  },
+  'prefixes-splitting': {
+    prefixStays: ({ verb }) =>
+      `The prefix *${verb.prefix}-* does not change the endings: they follow **${verb.inflection.lemma}**.`,
+    prefixFollows: ({ word, verb }) =>
+      `In a command, *${verb.prefix}-* moves behind the verb: ${word}.`,
+    prefixInClause: ({ word }) =>
+      `After *hogy* meaning "so that", the prefix stays on the verb: *hogy* ${word}.`,
+    prefixBeforeFog: ({ word }) =>
+      `In the future, *fog* comes between the prefix and the verb: ${word}.`,
+  },
+};
+
+/** Rules that say little about one verb; they follow the note on the ending. */
+export const COMMONPLACE = ['shortPast', 'plainJ', 'prefixStays'];
+
+export function noteOn(id, context) {
+  const pageId = Object.keys(NOTES).find((page) => id in NOTES[page]);
+  const note = NOTES[pageId][id](context);
+  return note ? [{ id, note, pageId }] : [];
+}

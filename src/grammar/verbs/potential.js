@@ -1,0 +1,31 @@
+// -hat/-het, "can, may", makes a new, regular verb of any other.
+
+import { harmonise } from '../sounds.js';
+import { POTENTIAL } from './endings.js';
+import { harmonyOfStem } from './stems.js';
+import { inflectionOf, makeVerb } from './verb.js';
+
+const TENSES = ['present', 'past', 'conditional', 'pastConditional', 'imperative'];
+
+const NOTE =
+  'A verb in *-hat* or *-het* has no infinitive, so it has no future with *fog*: the present serves. Its imperative forms follow *hogy* ("so that … can").';
+
+function potentialOn(stem, verb) {
+  const harmony = harmonyOfStem(stem, verb) === 'back' ? 'back' : 'front';
+  const lemma = stem + harmonise(POTENTIAL, harmony);
+  const meaning = verb.gloss.split('; ')[0].replace(/^to /, '');
+  return makeVerb(inflectionOf(lemma, { harmony, past: 'mixed' }), {
+    ...verb,
+    gloss: meaning && `can ${meaning}; may ${meaning}`,
+    splits: false,
+    tenses: TENSES,
+    note: verb.persons ? `${verb.note} ${NOTE}` : NOTE,
+    potentialOf: verb.id,
+  });
+}
+
+/** The usual one first: alhat, aludhat. A defective verb has none. */
+export const potentialsOf = (verb) =>
+  verb.tenses ? [] : verb.inflection.parts.potential.map((stem) => potentialOn(stem, verb));
+
+export const potentialOf = (verb) => potentialsOf(verb)[0] ?? null;

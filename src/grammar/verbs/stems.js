@@ -1,0 +1,114 @@
+// A verb's stems: the forms that stand before each kind of ending, the usual one first.
+//
+//   beforeVowel      érz-ek, ugr-ik, löv-ök
+//   beforeConsonant  érez-ni, ugr-a-ni, tanít-a-sz: each with its own way of linking
+//   full             érez-zük, ugor-j, ugor-hat: before j and h, which take no linking vowel
+
+import { decidingVowel, harmonyOf } from '../sounds.js';
+import { LOW_LINK, MID_LINK } from './endings.js';
+import { formFrom, labelled, TOLERATED, tolerated } from './form.js';
+import { linkingOf } from './shape.js';
+import { addLinkingVowel } from './soundRules.js';
+
+const LINKED = { links: true, label: null };
+const BARE = { links: false, label: null };
+const DATED_LINKED = { links: true, label: TOLERATED };
+const MARGINAL_BARE = { links: false, label: TOLERATED };
+
+const everywhere = (ways) => ({ s: ways, t: ways, l: ways, n: ways });
+
+/** Whether a linking vowel comes before -sz, -tok, -lak, and -nak, -na or -ni, by first letter. */
+const LINKING = {
+  // kérsz, kérni
+  never: everywhere([BARE]),
+  // állsz, állni; once állasz, állani
+  rarely: everywhere([BARE, DATED_LINKED]),
+  // hullani or hullni
+  either: everywhere([LINKED, BARE]),
+  // mondasz or mondsz, but mondani
+  usually: { ...everywhere([LINKED, MARGINAL_BARE]), s: [LINKED, BARE], t: [LINKED, BARE] },
+  // tanítasz, tanítani
+  always: { ...everywhere([LINKED]), s: [LINKED, MARGINAL_BARE], l: [LINKED, MARGINAL_BARE] },
+};
+
+/** Which stem of a vowel-dropping verb comes before a vowel. */
+const DROPPING = {
+  // mozgok
+  always: (short) => [short],
+  // érzek
+  normally: (short, full) => [short, tolerated(full)],
+  // javaslom or javasolom
+  usually: (short, full) => [short, full],
+  // énekelek or éneklek
+  sometimes: (short, full) => [full, short],
+  // szabályozom
+  rarely: (short, full) => [full, tolerated(short)],
+};
+
+/** A second stem has the harmony of its own vowels (őriz, őrz-öm), unless all are neutral (célz-). */
+export const harmonyOfStem = (stem, verb) => (decidingVowel(stem) ? harmonyOf(stem) : verb.harmony);
+
+export const secondForm = (stem, verb, rule) => formFrom(stem, harmonyOfStem(stem, verb), rule);
+
+const single = (form, linking) => ({
+  beforeVowel: [form],
+  beforeConsonant: [{ form, linking }],
+  full: [form],
+});
+
+const throughout = (stems) => ({ present: stems, other: stems });
+
+/** Each gives the stems of the present, and those of the other tenses. */
+const ALTERNATIONS = {
+  none: (verb, own) => throughout(single(own, verb.linking)),
+
+  // érez, érzek
+  dropping(verb, own) {
+    const short = secondForm(verb.secondStem, verb, 'vowelDrops');
+    const beforeVowel = DROPPING[verb.dropping](short, own);
+    return throughout({ ...single(own, verb.linking), beforeVowel });
+  },
+
+  // ugrik, ugorj. Some have no full stem, and so no imperative: siklik.
+  hiddenVowel(verb, own) {
+    const cluster = { form: own, linking: 'always' };
+    if (!verb.secondStem) return throughout({ ...single(own, 'always'), full: [] });
+    const form = secondForm(verb.secondStem, verb, 'vowelReturns');
+    const beforeConsonant = verb.keepsCluster
+      ? [cluster, { form: verb.isSibilant ? form : tolerated(form), linking: 'never' }]
+      : [{ form, linking: 'never' }, cluster];
+    return throughout({ beforeVowel: [own], beforeConsonant, full: [form] });
+  },
+
+  // alszik, aludt
+  szStem(verb, own) {
+    const second = secondForm(verb.secondStem, verb, 'szStem');
+    const linking = linkingOf(verb.stem, verb.isIk);
+    const present = single(own, linking);
+    if (linking !== 'never') present.full = [second];
+    return { present, other: single(second, verb.linking) };
+  },
+
+  // lő, lövök
+  vStem(verb, own) {
+    const beforeVowel = [formFrom(verb.secondStem, verb.harmony, 'vStem')];
+    return throughout({ ...single(own, 'never'), beforeVowel });
+  },
+};
+
+export const stemsOf = (verbClass) =>
+  ALTERNATIONS[verbClass.alternation](verbClass, formFrom(verbClass.stem, verbClass.harmony));
+
+/** The stems, with any linking vowel, that come before an ending that starts with this letter. */
+export function stemsBefore(letter, { beforeConsonant }) {
+  const forms = [];
+  for (const { form, linking } of beforeConsonant) {
+    // -lak joins a stem in ll directly: hallak.
+    const ways = letter === 'l' && form.stem.endsWith('ll') ? LINKING.rarely : LINKING[linking];
+    for (const { links, label } of ways[letter]) {
+      const vowels = letter === 't' ? MID_LINK : LOW_LINK;
+      forms.push(labelled(label, links ? addLinkingVowel(form, vowels, 'linkingVowel') : form));
+    }
+  }
+  return forms;
+}

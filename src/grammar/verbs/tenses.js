@@ -1,0 +1,122 @@
+// The one-word forms of a verb without its prefix. Here a verb is its class with its principal parts.
+
+import { harmonise, isVowel } from '../sounds.js';
+import { cellKey } from './cells.js';
+import {
+  CONDITIONAL,
+  CONDITIONAL_IK,
+  DATED_CONDITIONAL_1PL,
+  IMPERATIVE,
+  IMPERATIVE_IK,
+  INFINITIVE_NI,
+  PAST,
+  PERSONAL_INFINITIVE,
+  PRESENT,
+  PRESENT_IK,
+  PRESENT_L,
+} from './endings.js';
+import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from './form.js';
+import { addShortD, assimilateEnding, avoidThreeLs, endsInSibilant } from './soundRules.js';
+import { stemsBefore } from './stems.js';
+
+const N = ['n'];
+
+const ended = (forms, ending) => forms.map((form) => add(form, 'ending', ending));
+
+const allBecause = (rule, forms, label) => forms.map((form) => because(rule, form, label));
+
+/** The first sound of a present ending chooses the stem. */
+function presentWith(ending, verb) {
+  const stems = verb.parts.present;
+  const letter = harmonise(ending, verb.harmony)[0];
+  if (isVowel(letter)) return ended(stems.beforeVowel, ending);
+  if (letter !== 'j') return ended(stemsBefore(letter, stems), ending).map(avoidThreeLs);
+  const assimilates = (form) => verb.isSibilant && endsInSibilant(form.stem);
+  return ended(stems.full, ending).map((form) =>
+    assimilates(form) ? assimilateEnding(form) : form,
+  );
+}
+
+/** dolgozom before dolgozok, but születek. */
+function firstPersonOfIkVerb(verb) {
+  const withM = presentWith(PRESENT_IK['1sg'], verb);
+  const withK = presentWith(PRESENT.indefinite['1sg'], verb);
+  if (verb.firstPerson === 'k') return [...allBecause('ikWithK', withK), ...withM.map(tolerated)];
+  return [...allBecause('ikWithM', withM), ...allBecause('ikInformalK', withK, 'informal')];
+}
+
+/** olvasol, kérsz; lakol for laksz is dated. */
+function secondPerson(verb) {
+  if (verb.isSibilant) return allBecause('sibilantL', presentWith(PRESENT_L, verb));
+  const withSz = presentWith(PRESENT.indefinite['2sg'], verb);
+  return verb.isIk ? [...withSz, ...presentWith(PRESENT_L, verb).map(tolerated)] : withSz;
+}
+
+function present(verb, { object, person }) {
+  if (object === 'indefinite') {
+    if (person === '1sg' && verb.isIk) return firstPersonOfIkVerb(verb);
+    if (person === '2sg') return secondPerson(verb);
+    if (person === '3sg' && verb.isIk)
+      return allBecause('ik', presentWith(PRESENT_IK[person], verb));
+    if (person === '3sg') return [formFrom(verb.lemma, verb.harmony)];
+  }
+  return presentWith(PRESENT[object][person], verb);
+}
+
+function past({ parts }, { object, person }) {
+  const isBare = object === 'indefinite' && person === '3sg';
+  return isBare ? parts.past3sg : ended(parts.past, PAST[object][person]);
+}
+
+/** laknám, lakjék: still written, by those verbs that also say lakom. */
+const literary = (forms, verb) =>
+  allBecause('ikLiterary', forms, verb.firstPerson === 'm' ? 'literary' : TOLERATED);
+
+const hasIkEnding = (verb, { object, person }) =>
+  verb.isIk && object === 'indefinite' && (person === '1sg' || person === '3sg');
+
+const conditionalWith = ([mark, ending], { parts }) =>
+  parts.beforeN.map((form) => add(add(form, 'mark', mark), 'ending', ending));
+
+function conditional(verb, cell) {
+  const { object, person } = cell;
+  const forms = conditionalWith(CONDITIONAL[object][person], verb);
+  if (hasIkEnding(verb, cell)) {
+    return [...forms, ...literary(conditionalWith(CONDITIONAL_IK[person], verb), verb)];
+  }
+  if (object !== 'definite' || person !== '1pl') return forms;
+  return [...forms, ...conditionalWith(DATED_CONDITIONAL_1PL, verb).map(tolerated)];
+}
+
+function imperative(verb, cell) {
+  const { object, person } = cell;
+  const stems = verb.parts.imperative;
+  const forms = ended(stems, IMPERATIVE[object][person]);
+  if (hasIkEnding(verb, cell)) {
+    return [...forms, ...literary(ended(stems, IMPERATIVE_IK[person]), verb)];
+  }
+  if (person !== '2sg') return forms;
+  const short = object === 'definite' ? stems.map(addShortD) : stems;
+  return [...short, ...allBecause('longCommand', forms, 'long')];
+}
+
+const infinitive = ({ parts }) => ended(parts.beforeN, INFINITIVE_NI);
+
+const personalInfinitive = ({ parts }, { person }) =>
+  parts.beforeN.map((form) => add(add(form, 'mark', N), 'ending', PERSONAL_INFINITIVE[person]));
+
+const TENSE_RULES = { present, past, conditional, imperative, infinitive, personalInfinitive };
+
+export const ONE_WORD_TENSES = Object.keys(TENSE_RULES);
+
+/** The forms that the verb lists for this cell, if it does. "…" stands for the regular ones. */
+export function listedForms(verb, cell) {
+  return verb.forms?.[cellKey(cell)]?.flatMap((written) => {
+    if (!written.startsWith('…')) return parseForm(written, verb.harmony, 'irregularForm');
+    const { label } = parseForm(written);
+    return TENSE_RULES[cell.tense](verb, cell).map((form) => labelled(label, form));
+  });
+}
+
+export const inflect = (verb, cell) =>
+  listedForms(verb, cell) ?? TENSE_RULES[cell.tense](verb, cell);
