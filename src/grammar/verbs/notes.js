@@ -86,6 +86,7 @@ const NOTES = {
     plainJ: ({ word, form }) => form.mark && `A command is marked by *-j*: ${word}.`,
     tBecomesSs: ({ word, base, form }) =>
       `In this command, the **t** of **${base.stem}** becomes **s${form.mark}**: ${word}.`,
+    tDrops,
     tTakesS: ({ word, form }) =>
       `After ${endsInCluster(form.stem) ? 'a consonant' : 'a long vowel'} and **t**, a command is marked by *-s*, not *-j*: ${word}.`,
     shortCommand: ({ word, form }) =>
