@@ -7,6 +7,9 @@ export const PREFIXES = `
   .trim()
   .split(/\s+/);
 
+/** These can stand before a verb that has a prefix already: újrabekapcsol. */
+export const OUTER_PREFIXES = ['újra', 'vissza', 'tovább'];
+
 /** Another spelling → the usual one. */
 export const PREFIX_VARIANTS = { fölül: 'felül', föl: 'fel', fönn: 'fenn' };
 

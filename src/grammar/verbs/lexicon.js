@@ -1,8 +1,8 @@
 // From a dictionary form to a Verb: listed, derived from a listed verb, or guessed from its shape.
 
-import { PREFIXES, PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
+import { OUTER_PREFIXES, PREFIXES, PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
-import { allEntries, glossedUsage, glossRows, isListed, rankOf } from './entries.js';
+import { allEntries, glossedUsage, glossRows, isListed } from './entries.js';
 import { guessVerb } from './guess.js';
 import { potentialsOf } from './potential.js';
 import { idsByRoot } from './roots.js';
@@ -36,35 +36,65 @@ function withPrefix(prefix, base, usage) {
   });
 }
 
-/** The ways to read a word as a prefix and something more, the longest prefix first. */
-function splitsOf(id) {
-  const doubled = /^([^-]+-)[^-]+$/.exec(id)?.[1].slice(0, -1);
-  if (PREFIXES.includes(doubled)) return [[`${doubled}-`, id.slice(doubled.length + 1)]];
-  return PREFIXES.filter((prefix) => id.startsWith(prefix) && id !== prefix)
+/** [[prefix, rest]]: the ways to read a word as a prefix and something more, the longest first. */
+const splitsOf = (id) =>
+  PREFIXES.filter((prefix) => id.startsWith(prefix) && id !== prefix)
     .sort((a, b) => b.length - a.length)
     .map((prefix) => [prefix, id.slice(prefix.length)]);
-}
 
-function prefixAndBase(id, findBase, usage) {
+function prefixedVerb(id, usage) {
   for (const [prefix, rest] of splitsOf(id)) {
-    const base = findBase(rest);
-    if (base) return withPrefix(prefix, base, usage);
+    const base = baseVerb(rest);
+    if (base && !base.prefix) return withPrefix(prefix, base, usage);
   }
   return undefined;
 }
 
-/** olvashat, megihat */
-function potentialVerb(id, usage) {
-  if (!/h[ae]t$/.test(id)) return undefined;
-  for (const [prefix, rest] of [['', id], ...splitsOf(id)]) {
-    const bases = idsByRoot(withoutAccents(rest)).sort((a, b) => rankOf(a) - rankOf(b) || 0);
-    for (const base of bases) {
-      const plain = derivedVerb(allEntries().get(base).prefix ? base : prefix + base);
-      const potential = plain && potentialsOf(plain).find((verb) => verb.id === id);
-      if (potential) return { ...potential, ...usage };
-    }
+/** újrabekapcsol, meg-megáll */
+function doublyPrefixedVerb(id) {
+  for (const [prefix, rest] of splitsOf(id)) {
+    const isRepeated = rest.startsWith('-');
+    const base = isRepeated
+      ? derivedVerb(rest.slice(1))
+      : OUTER_PREFIXES.includes(prefix) && knownVerb(rest);
+    if (base?.prefix) return withPrefix(isRepeated ? `${prefix}-` : prefix, base, { byRule: true });
   }
   return undefined;
+}
+
+/** The verbs whose -hat verb this is: the known before the derived, the common first. */
+function plainVerbsOf(id) {
+  const stem = id.slice(0, -'hat'.length);
+  const plainIds = [['', stem], ...splitsOf(stem)].flatMap(([prefix, rest]) =>
+    idsByRoot(withoutAccents(rest)).map((base) =>
+      allEntries().get(base).prefix ? base : prefix + base,
+    ),
+  );
+  const isPlainOf = (verb) =>
+    verb &&
+    !verb.tenses &&
+    verb.inflection.parts.potential.some((each) => (verb.prefix ?? '') + each === stem);
+  return [...new Set([stem, `${stem}ik`, ...plainIds])]
+    .map(
+      (plainId) =>
+        knownVerb(plainId) ??
+        prefixedVerb(plainId, { byRule: true }) ??
+        doublyPrefixedVerb(plainId),
+    )
+    .filter(isPlainOf)
+    .sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0);
+}
+
+/** olvashat, megihat. Bízhat has definite forms, because it belongs to bíz as well as to bízik. */
+function potentialVerb(id, usage) {
+  if (!/.h[ae]t$/.test(id)) return undefined;
+  const plainVerbs = plainVerbsOf(id);
+  const potential = plainVerbs.flatMap(potentialsOf).find((verb) => verb.id === id);
+  if (!potential) return undefined;
+  const twinTakesObject =
+    potential.transitivity === 'none' && plainVerbs.some((verb) => verb.transitivity !== 'none');
+  const persons = plainVerbs.every((verb) => verb.persons) ? potential.persons : null;
+  return { ...potential, persons, ...(twinTakesObject && { transitivity: 'rare' }), ...usage };
 }
 
 /** The usual spelling of a verb whose prefix has two: fölvesz → felvesz. */
@@ -77,7 +107,7 @@ function load(id) {
   const facts = allEntries().get(id);
   const usage = glossedUsage(id) ?? glossedUsage(usualSpelling(id));
   if (!facts) {
-    if (isListed(id)) return prefixAndBase(id, baseVerb, usage) ?? potentialVerb(id, usage);
+    if (isListed(id)) return prefixedVerb(id, usage) ?? potentialVerb(id, usage);
     const usual = knownVerb(usualSpelling(id));
     const prefix = usual?.prefix && id.slice(0, usual.prefix.length);
     return prefix ? makeVerb(usual.inflection, { ...usual, prefix }) : undefined;
@@ -98,9 +128,9 @@ export function knownVerb(id) {
 /** A known verb, or one made from a known verb with a prefix or -hat. */
 export const derivedVerb = (id) =>
   knownVerb(id) ??
-  prefixAndBase(id, baseVerb, { byRule: true }) ??
+  prefixedVerb(id, { byRule: true }) ??
   potentialVerb(id) ??
-  prefixAndBase(id, derivedVerb, { byRule: true });
+  doublyPrefixedVerb(id);
 
 export const verbFor = (id) => derivedVerb(id) ?? guessVerb(id);
 

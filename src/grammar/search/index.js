@@ -1,0 +1,160 @@
+import { withoutAccents } from '../text.js';
+import { INFINITIVE } from '../verbs/cells.js';
+import { shownForms } from '../verbs/conjugate.js';
+import { verbIds } from '../verbs/entries.js';
+import { isShown, textOf } from '../verbs/form.js';
+import { derivedVerb, knownVerb } from '../verbs/lexicon.js';
+import { englishMatches, lowerCaseGlosses } from './english.js';
+import { guessesFor } from './guesses.js';
+import { readQuery } from './query.js';
+import { readingsOf, readingsOfPhrase } from './readings.js';
+
+export { MAX_QUERY_LENGTH } from './query.js';
+
+/** Matches that only begin with the query fill the list up to this length. */
+const LIST_LENGTH = 30;
+
+/** How good a match is, the best first. Within a tier, common verbs come first. */
+const TIERS = [
+  'lemma',
+  'form',
+  'stem',
+  'commonWithoutAccents',
+  'byRule',
+  'english',
+  'withoutAccents',
+  'byRuleWithoutAccents',
+  'prefixLeftOver',
+  'lemmaBegun',
+  'formBegun',
+  'englishBegun',
+  'guess',
+];
+
+let plainIds;
+
+const idsWithoutAccents = () => (plainIds ??= withoutAccents(verbIds().join('\n')).split('\n'));
+
+function matchOf(verb, tier, via, { cells = [], form = verb.id } = {}) {
+  const match = { verb, cells, form, via, isPartial: tier.endsWith('Begun') };
+  return { match, tier: TIERS.indexOf(tier) };
+}
+
+function tierOf(verb, isExact, exactTier) {
+  if (verb.byRule) return isExact ? 'byRule' : 'byRuleWithoutAccents';
+  if (isExact) return exactTier;
+  return verb.rank === Infinity ? 'withoutAccents' : 'commonWithoutAccents';
+}
+
+const narrowed = (readings, test) => (readings.some(test) ? readings.filter(test) : readings);
+
+/** One match from one verb's readings: exact spellings hide the others, and shown forms the dated. */
+function matchFrom(all, text) {
+  const best = [
+    (reading) => !reading.isLoose,
+    (reading) => reading.isWhole,
+    (reading) => reading.isExact,
+    (reading) => isShown(reading.form),
+  ].reduce(narrowed, all);
+  const [{ verb, cell, form, isExact, isWhole, isLoose }] = narrowed(
+    best,
+    (reading) => textOf(reading.form) === text,
+  );
+  const shown = textOf(isShown(form) ? form : shownForms(verb, cell)[0]);
+  if (!isWhole) return [matchOf(verb, 'formBegun', 'form', { cells: [cell], form: shown })];
+
+  const isLemma =
+    withoutAccents(verb.id) === withoutAccents(text) && (verb.id === text || !isExact);
+  const exactTier = isLemma ? 'lemma' : isShown(form) ? 'form' : 'stem';
+  const tier = isLoose ? 'prefixLeftOver' : tierOf(verb, isExact, exactTier);
+  const via = verb.byRule ? 'prefix' : isLemma ? 'lemma' : 'form';
+  const cells = [...new Set([cell, ...best.map((reading) => reading.cell)])];
+  const match = matchOf(verb, tier, via, { cells, form: shown });
+  // Olvashatok leads to olvashat, and on to olvas.
+  if (!verb.potentialOf) return [match];
+  const plain = matchOf(derivedVerb(verb.potentialOf), tier, verb.byRule ? 'prefix' : 'form');
+  return [match, { ...plain, rank: verb.rank }];
+}
+
+function formMatches(text) {
+  const words = text.split(' ');
+  const readings = readingsOf(text);
+  if (words.length > 1 && words[0] !== 'to') readings.push(...readingsOfPhrase(words));
+  const byVerb = new Map();
+  for (const reading of readings) {
+    if (!byVerb.has(reading.verb.id)) byVerb.set(reading.verb.id, []);
+    byVerb.get(reading.verb.id).push(reading);
+  }
+  return [...byVerb.values()].flatMap((ofVerb) => matchFrom(ofVerb, text));
+}
+
+/** Dictionary forms that the text begins, which include those it is the stem of: dolgoz. */
+function lemmaMatches(text) {
+  const plain = withoutAccents(text);
+  const ids = verbIds();
+  const all = idsWithoutAccents();
+  const matches = [];
+  for (let at = 0; at < all.length; at += 1) {
+    if (!all[at].startsWith(plain)) continue;
+    const isStem = all[at] === `${plain}ik`;
+    if (!isStem && matches.length >= LIST_LENGTH) continue;
+    const verb = knownVerb(ids[at]);
+    if (!verb) continue;
+    const tier = isStem ? tierOf(verb, verb.stem === text, 'stem') : 'lemmaBegun';
+    // Whoever types an accent means it: "mé" lists mér before megy.
+    const lacksAccents = !isStem && text !== plain && !verb.id.startsWith(text);
+    matches.push({ ...matchOf(verb, tier, 'lemma'), ...(lacksAccents && { rank: Infinity }) });
+  }
+  return matches;
+}
+
+function glossMatches(text) {
+  const { whole, begun } = englishMatches(text, LIST_LENGTH);
+  const inOrder = (ids, tier) =>
+    ids.flatMap((id, rank) =>
+      knownVerb(id) ? [{ ...matchOf(knownVerb(id), tier, 'english'), rank }] : [],
+    );
+  return [...inOrder(whole, 'english'), ...inOrder(begun, 'englishBegun')];
+}
+
+function guessMatches(text) {
+  return guessesFor(text).map((verb) => {
+    const cells = verb.infinitive === text ? [INFINITIVE] : [];
+    return matchOf(verb, 'guess', 'guess', { cells, form: cells.length ? text : verb.id });
+  });
+}
+
+const rankOf = ({ rank, match }) => rank ?? match.verb.rank;
+
+/** The best match of each verb, in order. */
+function ranked(found) {
+  const byVerb = new Map();
+  for (const { match } of found.sort((a, b) => a.tier - b.tier || rankOf(a) - rankOf(b) || 0)) {
+    const hasRoom = !match.isPartial || byVerb.size < LIST_LENGTH;
+    if (hasRoom && !byVerb.has(match.verb.id)) byVerb.set(match.verb.id, match);
+  }
+  return [...byVerb.values()];
+}
+
+const ACCOUNTED_FOR = ['lemma', 'form', 'stem', 'byRule', 'english'];
+
+/**
+ * { problem, matches: [{ verb, cells, form, via, isPartial }] }, the best first. A partial match
+ * merely begins with what was typed.
+ */
+export function findVerbs(query) {
+  const { text, problem } = readQuery(query);
+  if (problem) return { problem, matches: [] };
+  const found = [...formMatches(text), ...lemmaMatches(text), ...glossMatches(text)];
+  if (!found.some(({ tier }) => ACCOUNTED_FOR.includes(TIERS[tier]))) {
+    found.push(...guessMatches(text));
+  }
+  return { problem: null, matches: ranked(found) };
+}
+
+/** Builds the indexes, which the first search would otherwise wait for. */
+export function warmUpSearch() {
+  idsWithoutAccents();
+  lowerCaseGlosses();
+  readingsOf('olvas');
+}

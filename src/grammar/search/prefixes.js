@@ -1,0 +1,33 @@
+// Prefixes, looked up without their accents.
+
+import { OUTER_PREFIXES, PREFIXES } from '../../content/verbs/prefixes.js';
+import { withoutAccents } from '../text.js';
+import { allEntries } from '../verbs/entries.js';
+
+let spellings;
+
+function prefixSpellings() {
+  if (!spellings) {
+    const all = new Set(PREFIXES);
+    allEntries().forEach(({ prefix }) => prefix && all.add(prefix));
+    spellings = [...all].map((prefix) => ({ prefix, plain: withoutAccents(prefix) }));
+  }
+  return spellings;
+}
+
+const singlePrefixes = (word) =>
+  prefixSpellings()
+    .filter(({ plain }) => word.startsWith(plain))
+    .map(({ prefix }) => prefix);
+
+/** The prefixes with which a word may begin, double ones too: újra·be-, meg-meg-. */
+export const prefixesStarting = (word) =>
+  singlePrefixes(word).flatMap((prefix) => {
+    const outer = word[prefix.length] === '-' ? `${prefix}-` : prefix;
+    if (outer === prefix && !OUTER_PREFIXES.includes(prefix)) return [prefix];
+    return [prefix, ...singlePrefixes(word.slice(outer.length)).map((inner) => outer + inner)];
+  });
+
+/** The prefix that a whole word spells, with or without its accents: rá or ra, but not még. */
+export const prefixSpeltBy = (word) =>
+  prefixSpellings().find(({ prefix, plain }) => word === prefix || word === plain)?.prefix;

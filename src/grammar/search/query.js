@@ -1,0 +1,20 @@
+import { normalise } from '../text.js';
+
+export const MAX_QUERY_LENGTH = 80;
+
+// Pasted text brings its punctuation along: „Gyere be!”
+const PUNCTUATION = /[.,;:!?…"„“”«»()[\]–—]|(?:^|\s)['‘’-]+|['‘’-]+(?=\s|$)/g;
+const LETTERS = /^[a-z\u00df-\u00f6\u00f8-\u017f'’ -]+$/;
+
+/** { text, problem }: the query as it is searched, or a message saying why it cannot be. */
+export function readQuery(typed) {
+  const whole = normalise(typed);
+  const text = normalise(whole.replace(PUNCTUATION, ' '));
+  const refused = (problem) => ({ text: '', problem });
+  if (whole === '') return refused('Type a verb in Hungarian or English.');
+  if (whole.length > MAX_QUERY_LENGTH) {
+    return refused(`That is too long. Use at most ${MAX_QUERY_LENGTH} characters.`);
+  }
+  if (!LETTERS.test(text)) return refused('Use letters only, Hungarian or English.');
+  return { text, problem: null };
+}

@@ -1,0 +1,95 @@
+// From words to the verbs and cells that produce them. The engine confirms each candidate by
+// conjugating it, so no grammar is written backwards and no form is indexed.
+
+import { withoutAccents } from '../text.js';
+import { ALL_CELLS } from '../verbs/cells.js';
+import { allForms } from '../verbs/conjugate.js';
+import { coreOf } from '../verbs/form.js';
+import { candidatesFor } from './candidates.js';
+import { prefixSpeltBy } from './prefixes.js';
+
+// One keystroke mostly asks about the same verbs as the last.
+const TABLES_KEPT = 64;
+const tables = new Map();
+
+/** fogom, volna, or '' */
+function auxiliaryOf({ before, after }) {
+  if (before.length + after.length < 2) return '';
+  const parts = [...before, ...after].filter(({ role }) => role !== 'prefix' && role !== 'space');
+  return parts.map((part) => part.text).join('');
+}
+
+function tableOf(verb) {
+  if (!tables.has(verb.id)) {
+    const rows = [];
+    for (const cell of ALL_CELLS) {
+      for (const form of allForms(verb, cell)) rows.push({ cell, form, core: coreOf(form) });
+    }
+    const plainCores = withoutAccents(rows.map((row) => row.core).join('\n')).split('\n');
+    if (tables.size === TABLES_KEPT) tables.delete(tables.keys().next().value);
+    tables.set(verb.id, { rows, plainCores });
+  }
+  return tables.get(verb.id);
+}
+
+/**
+ * The readings of one word, as [{ verb, cell, form, auxiliary, isExact, isWhole }]. A reading that is
+ * not whole is a form that the word only begins. `others` may hold the word's fog or volna.
+ */
+export function readingsOf(word, { loosePrefix, others = [] } = {}) {
+  const readings = [];
+  for (const { verb, core } of candidatesFor(withoutAccents(word), loosePrefix)) {
+    const { rows, plainCores } = tableOf(verb);
+    const lead = loosePrefix ? '' : (verb.prefix ?? '');
+    for (let at = 0; at < rows.length; at += 1) {
+      if (!plainCores[at].startsWith(core)) continue;
+      const { cell, form } = rows[at];
+      const needed = auxiliaryOf(form);
+      const auxiliary =
+        needed && others.find((other) => withoutAccents(other) === withoutAccents(needed));
+      // Gyere has no one-word form with a prefix.
+      const isApart = form.after.some(({ role }) => role === 'prefix');
+      if ((needed && !auxiliary) || (isApart && !loosePrefix)) continue;
+      const isWhole = plainCores[at].length === core.length;
+      readings.push({
+        verb,
+        cell,
+        form,
+        auxiliary,
+        isWhole,
+        isExact: lead + rows[at].core === word,
+      });
+    }
+  }
+  return readings;
+}
+
+const isInfinitive = ({ cell }) => cell.object === null;
+
+/** With its fog or volna, a word is that tense and nothing else, and the auxiliary is no verb. */
+function wholeReadings(words, loosePrefix) {
+  const readings = words.flatMap((word, at) => {
+    const others = words.filter((_, other) => other !== at);
+    return readingsOf(word, { loosePrefix, others }).filter((reading) => reading.isWhole);
+  });
+  const compound = readings.filter((reading) => reading.auxiliary);
+  return compound.length > 0 ? compound : readings;
+}
+
+/**
+ * The readings of a phrase, such as "nem írom meg" or "el fogok menni". Words that are no verb are
+ * passed over. A reading that leaves a loose prefix unused is marked `isLoose`.
+ */
+export function readingsOfPhrase(words) {
+  const at = words.findIndex(prefixSpeltBy);
+  if (at === -1) return wholeReadings(words);
+  const prefixed = wholeReadings(
+    words.filter((_, other) => other !== at),
+    prefixSpeltBy(words[at]),
+  );
+  // In "el akarok menni" the prefix is the infinitive's.
+  const infinitives = prefixed.filter(isInfinitive);
+  const joined = infinitives.length > 0 ? infinitives : prefixed;
+  const isLoose = joined.length > 0;
+  return [...joined, ...wholeReadings(words).map((reading) => ({ ...reading, isLoose }))];
+}
