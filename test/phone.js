@@ -1,1 +1,37 @@
-export {};
+// Stand-ins for the native modules, over the state in device.js.
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { device as mockDevice, resetDevice } from './device.js';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// React Navigation's stack touches a deprecated module, which would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockDevice.db }));
+jest.mock('expo-crypto', () => {
+  const { randomUUID } = require('node:crypto');
+  return { randomUUID: () => randomUUID() };
+});
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: async () => mockDevice.voices,
+  stop: async () => {},
+  speak: (text, options) => mockDevice.spoken.push({ text, ...options }),
+}));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockDevice.secrets.get(key) ?? null,
+  setItemAsync: async (key, value) => mockDevice.secrets.set(key, value),
+  deleteItemAsync: async (key) => mockDevice.secrets.delete(key),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+beforeEach(resetDevice);
+afterEach(() => jest.useRealTimers());

@@ -1,0 +1,32 @@
+import { test as base, expect } from '@playwright/test';
+
+/** Collects what must never happen in a profile: an uncaught error, or a request to another origin. */
+export function watchForFaults(context, baseURL) {
+  const faults = [];
+  context.on('weberror', (failure) => faults.push(failure.error().stack));
+  context.on('request', (request) => {
+    const { origin, protocol } = new URL(request.url());
+    if (protocol !== 'data:' && origin !== baseURL) faults.push(`Request to ${request.url()}`);
+  });
+  return faults;
+}
+
+export const test = base.extend({
+  async context({ context, baseURL }, provide) {
+    const faults = watchForFaults(context, baseURL);
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Loads the app. A string `name` below matches the whole name, and a pattern any part of it. */
+export async function openApp(page) {
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Reference' })).toBeVisible();
+}
+
+export const control = (page, name, role = 'button') => page.getByRole(role, { name, exact: true });
+export const press = (page, name, role) => control(page, name, role).click();
+export const openTab = (page, name) => press(page, name, 'tab');

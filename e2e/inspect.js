@@ -1,0 +1,63 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const SIZES = { 390: [390, 844], 320: [320, 568], tablet: [820, 1180] };
+
+/** Text that runs past the side of the window, outside anything that scrolls sideways. */
+function textOffScreen() {
+  const scrollsSideways = (node) =>
+    node &&
+    (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
+  return [...document.querySelectorAll('#root [dir="auto"]')]
+    .filter(
+      (node) =>
+        node.checkVisibility({ visibilityProperty: true }) && !node.closest('[aria-hidden="true"]'),
+    )
+    .filter((node) => {
+      const { left, right } = node.getBoundingClientRect();
+      return (left < -1 || right > innerWidth + 1) && !scrollsSideways(node);
+    })
+    .map((node) => node.textContent);
+}
+
+/** Doubles all text as a phone's setting does, which spares icons and the bars' capped labels. */
+function doubleText() {
+  const nodes = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea'),
+  ].filter((node) => !node.closest('[aria-hidden="true"] > [dir][style*="ionicons"], nav, header'));
+  const sizes = nodes.map((node) => parseFloat(getComputedStyle(node).fontSize));
+  const before = nodes.map((node) => node.style.fontSize);
+  nodes.forEach((node, at) => (node.style.fontSize = `${2 * sizes[at]}px`));
+  window.restoreText = () => nodes.forEach((node, at) => (node.style.fontSize = before[at]));
+}
+
+async function checkLayout(page, name) {
+  await expect.poll(() => page.evaluate(textOffScreen), { message: name }).toEqual([]);
+  if (process.env.SHOTS) {
+    await page.waitForTimeout(150);
+    await page.screenshot({ path: `${process.env.SHOTS}/${name}.png` });
+  }
+}
+
+/**
+ * Checks what is on screen: nothing serious from axe, and no text off the side at three sizes or
+ * at 200%. With SHOTS naming a folder, it saves a picture of each.
+ */
+export async function inspect(page, name) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
+  expect.soft(serious, name).toEqual([]);
+
+  const original = page.viewportSize();
+  for (const [size, [width, height]] of Object.entries(SIZES)) {
+    await page.setViewportSize({ width, height });
+    await checkLayout(page, `${name}-${size}`);
+  }
+  await page.setViewportSize(original);
+  await expect.poll(() => page.evaluate(textOffScreen)).toEqual([]);
+  await page.evaluate(doubleText);
+  await checkLayout(page, `${name}-large`);
+  await page.evaluate(() => window.restoreText());
+}

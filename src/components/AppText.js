@@ -1,0 +1,18 @@
+import { Text } from 'react-native';
+import { colors, typography } from '../theme.js';
+
+/** Text in one of the theme's variants. Inside it, nest a plain Text so that the style is inherited. */
+export default function AppText({
+  variant = 'body',
+  color = colors.text,
+  centred,
+  style,
+  ...props
+}) {
+  return (
+    <Text
+      style={[typography[variant], { color }, centred && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}

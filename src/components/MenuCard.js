@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, GAP, RADIUS, shadow } from '../theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import RichText from './RichText.js';
+import Tap from './Tap.js';
+
+/** A line of a menu. `subtitle` is marked text; children sit before the chevron. */
+export default function MenuCard({
+  title,
+  subtitle,
+  icon,
+  tone = 'navy',
+  disabled,
+  children,
+  ...props
+}) {
+  const color = disabled ? colors.mutedText : colors.onDark;
+  return (
+    <Tap
+      disabled={disabled}
+      style={[styles.card, { backgroundColor: disabled ? colors.disabled : colors[tone] }]}
+      {...props}
+    >
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.words}>
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <RichText variant="small" color={color}>
+            {subtitle}
+          </RichText>
+        )}
+      </View>
+      {children}
+      {!disabled && <Icon name="chevron-forward" size={20} color={color} />}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow,
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: GAP + 2,
+    paddingVertical: GAP,
+    borderRadius: RADIUS,
+  },
+  words: { flex: 1, gap: 2 },
+});

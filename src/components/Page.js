@@ -1,0 +1,50 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../theme.js';
+import { column } from './layout.js';
+
+/**
+ * A screen's ground, clear of the keyboard and the system's bars: a scrolling column over a fixed
+ * `footer`. With `scroll={false}` the children fill it, and a list among them scrolls itself.
+ */
+export default function Page({ children, footer, scroll = true, scrollRef }) {
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { left, right, bottom } = useSafeAreaInsets();
+  const ground = useRef(null);
+  const [top, setTop] = useState(0);
+
+  return (
+    <View
+      ref={ground}
+      role="main"
+      onLayout={() => ground.current?.measureInWindow((_, y) => setTop(y))}
+      style={[
+        styles.fill,
+        { backgroundColor: isTab ? colors.tabPage : colors.taskPage },
+        { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.grow]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer && <View style={column}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, field, typography } from '../theme.js';
+import AccentKeys from './AccentKeys.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import IconButton from './IconButton.js';
+import { useCaret } from './useCaret.js';
+
+/**
+ * A labelled input with its error beside it. `search` swaps the printed label for a lens and a
+ * clear button; `accents` adds the keys for á to ű.
+ */
+export default function TextField({
+  label,
+  value,
+  onChangeText,
+  error,
+  search,
+  accents,
+  ...props
+}) {
+  const { insert, inputProps } = useCaret(value, onChangeText);
+  return (
+    <View style={styles.field}>
+      {!search && (
+        <AppText aria-hidden variant="label" color={colors.navy}>
+          {label}
+        </AppText>
+      )}
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint={search ? 'search' : undefined}
+          placeholderTextColor={colors.mutedText}
+          style={[styles.input, search && styles.searchInput, error && styles.invalid]}
+          {...inputProps}
+          {...props}
+        />
+        {search && (
+          <View style={[styles.overlay, styles.lens]}>
+            <Icon name="search" size={20} />
+          </View>
+        )}
+        {search && value !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear"
+            onPress={() => inputProps.onChangeText('')}
+            style={[styles.overlay, styles.clear]}
+          />
+        )}
+      </View>
+      {Boolean(error) && (
+        <AppText role="alert" variant="small" color={colors.wrong} style={styles.error}>
+          {error}
+        </AppText>
+      )}
+      {accents && <AccentKeys onKey={insert} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: { ...field, ...typography.body, color: colors.text },
+  searchInput: { paddingLeft: 40, paddingRight: 44 },
+  invalid: { borderColor: colors.wrong },
+  overlay: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  lens: { left: 12, pointerEvents: 'none' },
+  clear: { right: 0 },
+  error: { fontWeight: 'bold' },
+});

@@ -1,0 +1,47 @@
+import * as Speech from 'expo-speech';
+import { Linking, Platform } from 'react-native';
+
+const ANSWER_WAIT = 1500;
+
+// Voices are tagged hu, hu-HU, hu_HU or hun-HUN.
+const isHungarian = (voice) => /^hun?([-_]|$)/i.test(voice.language);
+const needsNetwork = (voice) => voice.localService === false || /network/.test(voice.identifier);
+
+/** The identifier of a Hungarian voice, or null. The system may refuse or never answer. */
+export async function findHungarianVoice() {
+  let timer;
+  const voices = await Promise.race([
+    Speech.getAvailableVoicesAsync().catch(() => []),
+    new Promise((resolve) => (timer = setTimeout(resolve, ANSWER_WAIT, []))),
+  ]);
+  clearTimeout(timer);
+  const hungarian = voices.filter(isHungarian);
+  return (hungarian.find((voice) => !needsNetwork(voice)) ?? hungarian[0])?.identifier ?? null;
+}
+
+export async function speakHungarian(text, { voice, rate }) {
+  // Utterances queue, and a learner wants the last one tapped.
+  await Speech.stop();
+  Speech.speak(text, {
+    voice,
+    rate,
+    // Android reads the whole tag as a language name, and falls back to the phone's own.
+    language: Platform.OS === 'android' ? 'hu' : 'hu-HU',
+    // A session of its own, which the iOS silent switch does not mute.
+    useApplicationAudioSession: false,
+  });
+}
+
+/** Where a voice is installed. A browser cannot open the system's settings. */
+export const voiceSettings = Platform.select({
+  ios: {
+    path: 'Settings → Accessibility → Spoken Content → Voices → Hungarian',
+    open: () => Linking.openSettings(),
+  },
+  android: {
+    path: 'Settings → Accessibility → Text-to-speech output → Install voice data',
+    open: () =>
+      Linking.sendIntent('com.android.settings.TTS_SETTINGS').catch(() => Linking.openSettings()),
+  },
+  default: { path: 'System settings → Accessibility → Speech → add a Hungarian voice' },
+});

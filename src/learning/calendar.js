@@ -1,0 +1,19 @@
+import { DateTime } from 'luxon';
+
+// Naming a locale keeps Luxon from asking the system for one, which is slow on first use.
+const options = (zone) => ({ zone, locale: 'en' });
+
+/** The local calendar date of an instant, as 2026-03-29. `zone` defaults to the device's. */
+export const localDate = (instant, zone) => DateTime.fromMillis(instant, options(zone)).toISODate();
+
+export const addDays = (date, days) =>
+  DateTime.fromISO(date, options('utc')).plus({ days }).toISODate();
+
+/** The instants at which a local day starts and the next one does: 23 to 25 hours apart. */
+export const dayBounds = (date, zone) =>
+  [date, addDays(date, 1)].map((day) => DateTime.fromISO(day, options(zone)).toMillis());
+
+const DAY = 24 * 60 * 60 * 1000;
+
+/** Dates parse as UTC midnights, so clock changes cannot shorten the distance. */
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;

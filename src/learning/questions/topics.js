@@ -1,0 +1,21 @@
+import { selectQuestions } from '../selection.js';
+import { GRAMMAR_TOPICS } from './grammarTopics.js';
+import { ONE_VERB, oneVerbTopic, VERB_TOPICS } from './verbTopics.js';
+
+export const LEVELS = [1, 2, 3];
+
+export const DRILL_TOPICS = [...VERB_TOPICS, ...GRAMMAR_TOPICS];
+
+export const topicById = (id) =>
+  id.startsWith(ONE_VERB)
+    ? oneVerbTopic(id.slice(ONE_VERB.length))
+    : DRILL_TOPICS.find((topic) => topic.id === id);
+
+export const drillQuestions = ({ topic, level, length, weights, random }) =>
+  selectQuestions({
+    pool: topic.pool(level),
+    wholeTopic: weights.size > 0 ? LEVELS.flatMap((each) => topic.pool(each)) : [],
+    weights,
+    length,
+    random,
+  }).map((item) => item.build(random));

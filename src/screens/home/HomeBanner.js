@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import Icon from '../../components/Icon.js';
+import Row from '../../components/Row.js';
+import { nextLesson } from '../../learning/lessons.js';
+import { useStreak } from '../../state/StreakProvider.js';
+import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useSettings } from '../../state/useSettings.js';
+import { useStore } from '../../state/storage.js';
+import { useStored } from '../../state/useStored.js';
+import { useToday } from '../../state/useToday.js';
+import { countDue } from '../../storage/flashcards.js';
+import { countDoneOn, readLessonScores } from '../../storage/sessions.js';
+import { colors } from '../../theme.js';
+
+const QUICK_DRILL_LENGTH = 10;
+
+function Figure({ icon, value, label }) {
+  return (
+    <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Row style={styles.value}>
+        <Icon name={icon} size={18} color={colors.onDark} />
+        <AppText variant="prompt" color={colors.onDark} style={styles.number}>
+          {value}
+        </AppText>
+      </Row>
+      <AppText variant="label" color={colors.onDark}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export default function HomeBanner() {
+  const navigation = useNavigation();
+  const store = useStore();
+  const today = useToday();
+  const streak = useStreak();
+  const [{ dailyGoal }] = useSettings();
+  const [setup] = useDrillSetup();
+  const due = useStored(['flashcard'], countDue, today);
+  const done = useStored(['attempt', 'rating'], countDoneOn, today);
+
+  async function continueLesson() {
+    const lesson = nextLesson(await store.read(readLessonScores));
+    if (lesson) navigation.navigate('Lesson', { lessonId: lesson.id });
+    else navigation.navigate('Lessons');
+  }
+
+  const quickDrill = () =>
+    navigation.navigate('Drill', { kind: 'drill', ...setup, length: QUICK_DRILL_LENGTH });
+
+  return (
+    <Card tone="rust">
+      <Row wrap>
+        <Figure icon="flame" value={streak.current} label="Day streak" />
+        <Figure icon="albums" value={due ?? '–'} label="Due today" />
+        <Figure
+          icon={done >= dailyGoal ? 'checkmark-circle' : 'flag'}
+          value={`${done ?? '–'}/${dailyGoal}`}
+          label="Daily goal"
+        />
+      </Row>
+      <ButtonRow>
+        <Button kind="light" label="Continue lesson" onPress={continueLesson} />
+        <Button kind="light" label="Quick drill" onPress={quickDrill} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, alignItems: 'center' },
+  value: { gap: 4 },
+  number: { fontSize: 24 },
+});

@@ -1,0 +1,69 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import ExampleList from '../../components/ExampleList.js';
+import MarkdownText from '../../components/markdown/MarkdownText.js';
+import Page from '../../components/Page.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import Row from '../../components/Row.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { announce } from '../../device/screenReader.js';
+import { lessonById } from '../../learning/lessons.js';
+import { expandTables } from '../../learning/paradigmTables.js';
+import { colors } from '../../theme.js';
+
+export default function LessonScreen({ navigation, route }) {
+  const { lessonId } = route.params;
+  const { title, order, cards } = useMemo(() => lessonById(lessonId), [lessonId]);
+  const [shown, setShown] = useState(0);
+  const scroll = useRef(null);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const card = cards[shown];
+  const isLast = shown === cards.length - 1;
+
+  function turnTo(index) {
+    setShown(index);
+    scroll.current.scrollTo({ y: 0, animated: false });
+    announce(cards[index].title);
+  }
+
+  const startQuestions = () => navigation.replace('Drill', { kind: 'lesson', lessonId });
+
+  const footer = (
+    <Row>
+      <Button
+        label="Previous"
+        kind="secondary"
+        disabled={shown === 0}
+        onPress={() => turnTo(shown - 1)}
+        style={styles.button}
+      />
+      <Button
+        label={isLast ? 'Questions' : 'Next'}
+        onPress={isLast ? startQuestions : () => turnTo(shown + 1)}
+        style={styles.button}
+      />
+    </Row>
+  );
+
+  return (
+    <Page footer={footer} scrollRef={scroll}>
+      <AppText variant="label" color={colors.navy} centred>
+        Lesson {order} · card {shown + 1} of {cards.length}
+      </AppText>
+      <ProgressBar label="Cards read" done={shown + 1} total={cards.length} />
+      <Card>
+        <MarkdownText>{expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}</MarkdownText>
+        {card.examples.length > 0 && <ExampleList examples={card.examples} />}
+      </Card>
+      {card.examples.length > 0 && <VoiceNotice />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, alignSelf: 'stretch' },
+});

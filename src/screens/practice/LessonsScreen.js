@@ -1,0 +1,5 @@
+import Page from '../../components/Page.js';
+
+export default function LessonsScreen() {
+  return <Page />;
+}

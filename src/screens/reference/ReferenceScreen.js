@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Heading from '../../components/Heading.js';
+import Icon from '../../components/Icon.js';
+import MenuCard from '../../components/MenuCard.js';
+import Page from '../../components/Page.js';
+import Tap from '../../components/Tap.js';
+import { colors, field, GAP } from '../../theme.js';
+import HomeBanner from '../home/HomeBanner.js';
+
+const list = (kind) => ['TopicList', { kind }];
+
+const TOPICS = [
+  [
+    'Vowel harmony',
+    '*házban* · *kertben* · *tükörhöz*',
+    'musical-notes',
+    ['Topic', { pageId: 'harmony' }],
+  ],
+  ['Verbs', 'definite or not, tenses, commands', 'git-branch', list('verb')],
+  ['Cases', '*-ban*, *-ra*, *-hoz* and 15 more', 'location', list('case')],
+  ['Declensions', '*ház*, *házak*, *házat*', 'grid', list('declension')],
+  ['Verbal prefixes', '*meg-*, *el-*, *ki-*, *be-*', 'arrow-redo', list('prefix')],
+  ['Possessives', '*anyám*, *anyád*, *anyja*', 'people', list('possessive')],
+];
+
+export default function ReferenceScreen({ navigation }) {
+  return (
+    <Page>
+      <HomeBanner />
+      <Heading>Look up a verb</Heading>
+      <Tap
+        aria-label="Look up a verb"
+        onPress={() => navigation.navigate('VerbLookup')}
+        style={styles.search}
+      >
+        <Icon name="search" size={20} />
+        <AppText color={colors.mutedText} style={styles.examples}>
+          olvas, ettem, írd meg, to read
+        </AppText>
+      </Tap>
+      <Heading>Grammar</Heading>
+      {TOPICS.map(([title, subtitle, icon, route]) => (
+        <MenuCard
+          key={title}
+          title={title}
+          subtitle={subtitle}
+          icon={icon}
+          onPress={() => navigation.navigate(...route)}
+        />
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  examples: { flex: 1 },
+});

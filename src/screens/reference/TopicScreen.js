@@ -1,0 +1,39 @@
+import { useLayoutEffect, useMemo } from 'react';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import ExampleList from '../../components/ExampleList.js';
+import Heading from '../../components/Heading.js';
+import MarkdownText from '../../components/markdown/MarkdownText.js';
+import Page from '../../components/Page.js';
+import RichText from '../../components/RichText.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { topicPage } from '../../learning/topicPages.js';
+import { colors } from '../../theme.js';
+
+export default function TopicScreen({ navigation, route }) {
+  const { pageId } = route.params;
+  const page = useMemo(() => topicPage(pageId), [pageId]);
+  useLayoutEffect(() => navigation.setOptions({ title: page.title }), [navigation, page]);
+
+  const drill = () => navigation.navigate('DrillSetup', { topicId: page.drillTopicId });
+
+  return (
+    <Page footer={<Button label="Drill this" onPress={drill} />}>
+      <Card>
+        <RichText variant="heading" color={colors.ending} centred>
+          {page.summary}
+        </RichText>
+        <MarkdownText>{page.bodyMarkdown}</MarkdownText>
+      </Card>
+      <Heading>Examples</Heading>
+      <Card>
+        <ExampleList examples={page.examples} />
+      </Card>
+      <VoiceNotice />
+      <Heading>The usual mistake</Heading>
+      <Card tone="sheet">
+        <RichText>{page.mistake}</RichText>
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { createContext, useContext, useEffect } from 'react';
+import { streakOf } from '../learning/streak.js';
+import { readStreak } from '../storage/sessions.js';
+import { usePreference } from './usePreference.js';
+import { useStored } from './useStored.js';
+import { useToday } from './useToday.js';
+
+const NO_STREAK = { current: 0, lastActiveDate: null, gameTokens: 0 };
+
+const StreakContext = createContext(NO_STREAK);
+
+/** `{ current, lastActiveDate, gameTokens }`. */
+export const useStreak = () => useContext(StreakContext);
+
+export default function StreakProvider({ children }) {
+  const today = useToday();
+  const stored = useStored(['session', 'tokenSpend'], readStreak, today);
+  // The last known streak stands in while the database opens.
+  const [cached, setCached] = usePreference('streak', NO_STREAK);
+
+  useEffect(() => {
+    if (stored) setCached(stored);
+  }, [stored, setCached]);
+
+  const hasLapsed = cached.lastActiveDate && streakOf([cached.lastActiveDate], today).current === 0;
+  const streak = stored ?? (hasLapsed ? { ...cached, current: 0 } : cached);
+  return <StreakContext value={streak}>{children}</StreakContext>;
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useReducer, useState } from 'react';
+import { NEW_RUN, rewardsOf, runReducer, tallyOf } from '../learning/drillRun.js';
+import { finishSession, saveAnswers } from '../storage/sessions.js';
+import { planRun } from './drillPlans.js';
+import { useStore } from './storage.js';
+import { useSave } from './useStored.js';
+
+/** Saves each answer as it is given, along with any that an earlier write failed to save. */
+function useSavedRun({ session, questions, answers }) {
+  const save = useSave();
+  const [outcome, setOutcome] = useState({ rewards: null, saveFailed: false });
+  const [retries, setRetries] = useState(0);
+
+  useEffect(() => {
+    if (answers.length === 0) return;
+    // The last answer closes the session, so a learner who leaves before the summary keeps the pass.
+    const change = answers.length === questions.length ? finishSession : saveAnswers;
+    save(change, session, answers).then(({ ok, value }) => {
+      if (!ok || value) setOutcome({ rewards: value ? rewardsOf(value) : null, saveFailed: !ok });
+    });
+  }, [save, session, questions, answers, retries]);
+
+  function retrySave() {
+    setOutcome({ rewards: null, saveFailed: false });
+    setRetries(retries + 1);
+  }
+
+  return { ...outcome, retrySave };
+}
+
+/**
+ * A drill, lesson or vocabulary run. `status` is loading, asking or finished; `answer` is set once
+ * the current question is answered; `rewards` arrive when the finished session is saved.
+ */
+export function useDrillRun(request) {
+  const store = useStore();
+  const [run, dispatch] = useReducer(runReducer, NEW_RUN);
+  const [error, setError] = useState(null);
+  const saved = useSavedRun(run);
+
+  useEffect(() => {
+    store
+      .read(planRun, request, { random: Math.random })
+      .then((plan) => dispatch({ type: 'start', plan }), setError);
+  }, [store, request]);
+
+  if (error) throw error;
+
+  const { session, title, level, questions, index, answers } = run;
+  const runningStatus = index < questions.length ? 'asking' : 'finished';
+  return {
+    status: session ? runningStatus : 'loading',
+    title,
+    level,
+    index,
+    total: questions.length,
+    question: questions[index],
+    answer: answers[index],
+    answers,
+    ...tallyOf(answers),
+    ...saved,
+    choose: (choice) => dispatch({ type: 'choose', index: choice, id: randomUUID() }),
+    next: () => dispatch({ type: 'next' }),
+  };
+}

@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+/**
+ * While `isGuarded`, every way out of the screen (header button, Android back, iOS swipe) is held
+ * and `isAsking` turns true, until the screen's dialog calls `stay` or `leave`.
+ */
+export function useLeaveGuard(isGuarded) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  usePreventRemove(isGuarded, ({ data }) => setHeldAction(data.action));
+  return {
+    isAsking: heldAction !== null,
+    stay: () => setHeldAction(null),
+    leave() {
+      setHeldAction(null);
+      if (heldAction) navigation.dispatch(heldAction);
+    },
+  };
+}

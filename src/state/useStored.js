@@ -1,0 +1,40 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useNotify, useReportedWrite } from './NoticeProvider.js';
+import { useStore } from './storage.js';
+
+/**
+ * The result of `query(tx, ...values)`, read again whenever a record of these types changes, here
+ * or through sync. It is undefined until the first read, and keeps its last value during the next.
+ */
+export function useStored(types, query, ...values) {
+  const store = useStore();
+  const notify = useNotify();
+  const [result, setResult] = useState();
+  const request = JSON.stringify([types, values]);
+
+  useEffect(() => {
+    const [watched, args] = JSON.parse(request);
+    let wanted = true;
+    const read = () =>
+      store.read(query, ...args).then(
+        (value) => wanted && setResult(value),
+        (error) =>
+          notify({ isError: true, message: `Could not read your data (${error.message}).` }),
+      );
+    read();
+    const stop = store.subscribe((changed) => watched.some((type) => changed.has(type)) && read());
+    return () => {
+      wanted = false;
+      stop();
+    };
+  }, [store, notify, query, request]);
+
+  return result;
+}
+
+/** `await save(change, ...values)` runs `change(tx, ...values)` and gives `{ ok, value }`. */
+export function useSave() {
+  const store = useStore();
+  const reported = useReportedWrite();
+  return useCallback((...change) => reported(store.write(...change)), [store, reported]);
+}

@@ -1,0 +1,78 @@
+import { statOf } from '../learning/scoring.js';
+import { replaceRows, saveRecords } from './records.js';
+
+const currentGeneration = async (tx) =>
+  (await tx.first('SELECT coalesce(max(generation), 0) AS value FROM historyResets')).value;
+
+/** Works the stats of these questions out again from their attempts. */
+export async function rebuildStats(tx, questionKeys) {
+  const keys = JSON.stringify(questionKeys);
+  const rows = await tx.all(
+    `SELECT questionKey, group_concat(correct, '' ORDER BY answeredAt, id) AS answers FROM attempts
+     WHERE questionKey IN (SELECT value FROM json_each(?)) GROUP BY questionKey`,
+    keys,
+  );
+  const stats = rows.map(({ questionKey, answers }) => {
+    const { wrongCount, rightStreak, weight } = statOf([...answers].map((bit) => bit === '1'));
+    return [questionKey, wrongCount, rightStreak, weight];
+  });
+  await tx.run(
+    'DELETE FROM questionStats WHERE questionKey IN (SELECT value FROM json_each(?))',
+    keys,
+  );
+  await replaceRows(
+    tx,
+    'questionStats',
+    ['questionKey', 'wrongCount', 'rightStreak', 'weight'],
+    stats,
+  );
+}
+
+export async function saveAttempt(tx, { id, questionKey, correct, sessionId }) {
+  // The order of a question's answers decides its weight, so it must survive a clock set back.
+  const { latest } = await tx.first(
+    'SELECT coalesce(max(answeredAt), 0) AS latest FROM attempts WHERE questionKey = ?',
+    questionKey,
+  );
+  const answeredAt = Math.max(tx.now(), latest + 1);
+  const generation = await currentGeneration(tx);
+  await saveRecords(tx, 'attempt', [
+    { id, questionKey, correct, answeredAt, sessionId, generation },
+  ]);
+  await rebuildStats(tx, [questionKey]);
+}
+
+/** The weights above the default of 1 among questions whose key starts with `prefix`, by key. */
+export async function readWeights(tx, prefix = '') {
+  const { weights } = await tx.first(
+    `SELECT json_group_array(json_array(questionKey, weight)) AS weights FROM questionStats
+     WHERE questionKey >= ?1 AND questionKey < ?1 || char(0x10FFFF) AND weight > 1`,
+    prefix,
+  );
+  return new Map(JSON.parse(weights));
+}
+
+/**
+ * Removes the answers that a reset covers: those given before it, on a device that had not heard
+ * of it. An answer from a device that had is kept, however slow its clock.
+ */
+export async function applyResets(tx) {
+  const covered = `EXISTS (SELECT 1 FROM historyResets AS reset
+    WHERE attempts.generation < reset.generation AND attempts.answeredAt <= reset.resetAt)`;
+  const rows = await tx.all(`SELECT DISTINCT questionKey FROM attempts WHERE ${covered}`);
+  await tx.run(`DELETE FROM attempts WHERE ${covered}`);
+  await tx.run(`DELETE FROM outbox WHERE type = 'attempt' AND id NOT IN (SELECT id FROM attempts)`);
+  await rebuildStats(
+    tx,
+    rows.map((row) => row.questionKey),
+  );
+  tx.changed.add('attempt');
+}
+
+export async function resetHistory(tx) {
+  const { latest } = await tx.first('SELECT coalesce(max(answeredAt), 0) AS latest FROM attempts');
+  const generation = (await currentGeneration(tx)) + 1;
+  const resetAt = Math.max(tx.now(), latest);
+  await saveRecords(tx, 'historyReset', [{ id: tx.newId(), generation, resetAt }]);
+  await applyResets(tx);
+}

@@ -1,0 +1,74 @@
+// A released migration never changes: add the next one. Instants are epoch milliseconds.
+const MIGRATIONS = [
+  `
+  CREATE TABLE words (
+    id TEXT PRIMARY KEY, hu TEXT NOT NULL, en TEXT NOT NULL, notes TEXT NOT NULL, sectionId TEXT,
+    source TEXT NOT NULL, createdAt INTEGER NOT NULL, updatedAt INTEGER NOT NULL,
+    deleted INTEGER NOT NULL, deviceId TEXT NOT NULL, sortKey TEXT NOT NULL, pairKey TEXT NOT NULL
+  );
+  CREATE INDEX wordsInOrder ON words (sortKey, id) WHERE NOT deleted;
+  CREATE INDEX wordsByPair ON words (pairKey) WHERE NOT deleted;
+  CREATE INDEX wordsBySection ON words (sectionId) WHERE NOT deleted;
+
+  CREATE TABLE flashcards (
+    wordId TEXT PRIMARY KEY, ease REAL NOT NULL, intervalDays INTEGER NOT NULL,
+    dueDate TEXT NOT NULL, lastRating TEXT, updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
+    deviceId TEXT NOT NULL
+  );
+  CREATE INDEX flashcardsByDue ON flashcards (dueDate, updatedAt) WHERE NOT deleted;
+
+  CREATE TABLE ratings (
+    id TEXT PRIMARY KEY, wordId TEXT NOT NULL, rating TEXT NOT NULL, ratedAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL, deviceId TEXT NOT NULL
+  );
+  CREATE INDEX ratingsByTime ON ratings (ratedAt) WHERE NOT deleted;
+
+  CREATE TABLE attempts (
+    id TEXT PRIMARY KEY, questionKey TEXT NOT NULL, correct INTEGER NOT NULL,
+    answeredAt INTEGER NOT NULL, sessionId TEXT NOT NULL, generation INTEGER NOT NULL
+  );
+  CREATE INDEX attemptsByQuestion ON attempts (questionKey, answeredAt);
+  CREATE INDEX attemptsByTime ON attempts (answeredAt);
+
+  CREATE TABLE sessions (
+    id TEXT PRIMARY KEY, kind TEXT NOT NULL, topicId TEXT NOT NULL, startedAt INTEGER NOT NULL,
+    endedAt INTEGER, score INTEGER NOT NULL, passed INTEGER NOT NULL, activeDate TEXT,
+    updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  );
+  CREATE INDEX passesByTime ON sessions (endedAt) WHERE passed;
+  CREATE INDEX passesByDate ON sessions (activeDate) WHERE passed;
+  CREATE INDEX sessionsByTopic ON sessions (kind, topicId, endedAt, score, passed);
+
+  CREATE TABLE tokenSpends (id TEXT PRIMARY KEY, spentAt INTEGER NOT NULL);
+  CREATE INDEX tokenSpendsByTime ON tokenSpends (spentAt);
+
+  CREATE TABLE historyResets (
+    id TEXT PRIMARY KEY, generation INTEGER NOT NULL, resetAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE questionStats (
+    questionKey TEXT PRIMARY KEY, wrongCount INTEGER NOT NULL, rightStreak INTEGER NOT NULL,
+    weight REAL NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE outbox (
+    position INTEGER PRIMARY KEY AUTOINCREMENT, type TEXT NOT NULL, id TEXT NOT NULL,
+    UNIQUE (type, id) ON CONFLICT REPLACE
+  );
+
+  CREATE TABLE meta (name TEXT PRIMARY KEY, value TEXT NOT NULL);
+  `,
+];
+
+/** Brings the database up to date, each step whole or not at all. */
+export async function migrate(db, migrations = MIGRATIONS) {
+  const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
+  if (version > migrations.length) {
+    throw new Error('It was saved by a newer version of Ragozó. Update the app.');
+  }
+  for (let next = version; next < migrations.length; next++) {
+    await db.withTransactionAsync(() =>
+      db.execAsync(`${migrations[next]}; PRAGMA user_version = ${next + 1}`),
+    );
+  }
+}

@@ -1,0 +1,49 @@
+const PREFIX = 'ragozo.';
+
+/**
+ * Small per-device values as JSON in AsyncStorage, read once and then served from memory.
+ * A change shows at once, and is taken back if it cannot be saved.
+ */
+export async function loadPreferences(storage) {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const saved = new Map(
+    (await storage.multiGet(keys)).map(([key, json]) => [
+      key.slice(PREFIX.length),
+      JSON.parse(json),
+    ]),
+  );
+  const shown = new Map(saved);
+  const listeners = new Set();
+  let lastWrite = Promise.resolve();
+
+  function show(name, value) {
+    shown.set(name, value);
+    listeners.forEach((listener) => listener());
+  }
+
+  async function write(name, value) {
+    try {
+      await storage.setItem(PREFIX + name, JSON.stringify(value));
+      saved.set(name, value);
+    } catch (error) {
+      if (shown.get(name) === value) show(name, saved.get(name));
+      throw error;
+    }
+  }
+
+  return {
+    get: (name) => shown.get(name),
+
+    set(name, value) {
+      show(name, value);
+      const writing = lastWrite.then(() => write(name, value));
+      lastWrite = writing.catch(() => {});
+      return writing;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

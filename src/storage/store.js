@@ -1,0 +1,55 @@
+import { readMeta, writeMeta } from './meta.js';
+import { migrate } from './migrations.js';
+
+/**
+ * The one way to the device database. Work runs in turn on one connection, since other queries
+ * would otherwise slip into an open transaction, and waits until `openDatabase` has answered.
+ */
+export function createStore({ openDatabase, now, newId }) {
+  const listeners = new Set();
+
+  const opening = (async () => {
+    const db = await openDatabase();
+    await migrate(db);
+    const queries = {
+      all: (sql, ...values) => db.getAllAsync(sql, values),
+      first: (sql, ...values) => db.getFirstAsync(sql, values),
+      run: (sql, ...values) => db.runAsync(sql, values),
+    };
+    let deviceId = await readMeta(queries, 'deviceId');
+    if (!deviceId) await writeMeta(queries, 'deviceId', (deviceId = newId()));
+    return { db, tx: { ...queries, deviceId, now, newId } };
+  })();
+
+  let last = opening.catch(() => {});
+  function inTurn(work) {
+    const result = last.then(() => opening).then(work);
+    last = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    /** Settles once the database is open and up to date, or has refused. */
+    opened: () => inTurn(() => {}),
+
+    read: (query, ...values) => inTurn(({ tx }) => query(tx, ...values)),
+
+    /** All of `change` is saved or none of it; listeners then learn which record types it touched. */
+    async write(change, ...values) {
+      const changed = new Set();
+      let result;
+      await inTurn(({ db, tx }) =>
+        db.withTransactionAsync(async () => {
+          result = await change({ ...tx, changed }, ...values);
+        }),
+      );
+      if (changed.size > 0) listeners.forEach((listener) => listener(changed));
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

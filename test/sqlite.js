@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import Database from 'better-sqlite3';
+import { createStore } from '../src/storage/store.js';
+
+// better-sqlite3 treats ?1 as a name.
+const bound = (sql, values) =>
+  /\?\d/.test(sql) ? [Object.fromEntries(values.map((value, at) => [at + 1, value]))] : values;
+
+/** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
+export function openSqlite(source = ':memory:') {
+  const sqlite = new Database(source);
+  const statement =
+    (method) =>
+    async (sql, values = []) =>
+      sqlite.prepare(sql)[method](...bound(sql, values)) ?? null;
+  return {
+    sqlite,
+    getAllAsync: statement('all'),
+    getFirstAsync: statement('get'),
+    runAsync: statement('run'),
+    execAsync: async (sql) => sqlite.exec(sql),
+    async withTransactionAsync(work) {
+      sqlite.exec('BEGIN');
+      try {
+        await work();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}
+
+export const storeOn = (db = openSqlite(), now = () => Date.now()) =>
+  createStore({ openDatabase: async () => db, now, newId: randomUUID });
