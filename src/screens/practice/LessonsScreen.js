@@ -1,5 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Figure from '../../components/Figure.js';
+import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
+import Row from '../../components/Row.js';
+import Stars from '../../components/Stars.js';
+import { lessonsWithStatus } from '../../learning/lessons.js';
+import { PASS_MARK } from '../../learning/scoring.js';
+import { useStored } from '../../state/useStored.js';
+import { readLessonScores } from '../../storage/sessions.js';
+import { colors } from '../../theme.js';
 
-export default function LessonsScreen() {
-  return <Page />;
+const LOOKS = {
+  completed: { icon: 'checkmark-circle', tone: 'navy' },
+  available: { icon: 'play-circle', tone: 'teal' },
+  locked: { icon: 'lock-closed', disabled: true },
+};
+
+function LessonCard({ lesson, wasTried, onPress }) {
+  const { order, title, sample, level, status, bestScore } = lesson;
+  const score = wasTried ? `, best score ${bestScore}%` : '';
+  return (
+    <MenuCard
+      {...LOOKS[status]}
+      title={`${order}. ${title}`}
+      subtitle={`*${sample}*`}
+      aria-label={`${order}. ${title}, level ${level}, ${status}${score}`}
+      onPress={onPress}
+    >
+      {status !== 'locked' && (
+        <View style={styles.standing}>
+          <Stars level={level} />
+          {wasTried && (
+            <AppText variant="label" color={colors.onDark}>
+              Best {bestScore}%
+            </AppText>
+          )}
+        </View>
+      )}
+    </MenuCard>
+  );
 }
+
+export default function LessonsScreen({ navigation }) {
+  const bestScores = useStored(['session'], readLessonScores);
+  if (!bestScores) return <Page />;
+
+  const lessons = lessonsWithStatus(bestScores);
+  const completed = lessons.filter((lesson) => lesson.status === 'completed');
+  const total = completed.reduce((sum, lesson) => sum + lesson.bestScore, 0);
+  const mean = completed.length > 0 ? `${Math.round(total / completed.length)}%` : '–';
+
+  return (
+    <Page>
+      <Card tone="rust">
+        <Row wrap>
+          <Figure icon="school" value={`${completed.length}/${lessons.length}`} label="Completed" />
+          <Figure icon="trophy" value={mean} label="Average best" />
+        </Row>
+        <AppText variant="small" color={colors.onDark} centred>
+          Score {PASS_MARK}% in a lesson to unlock the next.
+        </AppText>
+      </Card>
+      {lessons.map((lesson) => (
+        <LessonCard
+          key={lesson.id}
+          lesson={lesson}
+          wasTried={lesson.id in bestScores}
+          onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+        />
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  standing: { alignItems: 'center', gap: 2 },
+});

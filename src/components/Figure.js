@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Row from './Row.js';
+
+/** One of the totals in a rust banner. */
+export default function Figure({ icon, value, label }) {
+  return (
+    <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Row style={styles.value}>
+        <Icon name={icon} size={18} color={colors.onDark} />
+        <AppText variant="prompt" color={colors.onDark} style={styles.number}>
+          {value}
+        </AppText>
+      </Row>
+      <AppText variant="label" color={colors.onDark}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, alignItems: 'center' },
+  value: { gap: 4 },
+  number: { fontSize: 24 },
+});

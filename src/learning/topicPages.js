@@ -1,0 +1,30 @@
+import { TOPIC_KINDS } from '../content/topics/index.js';
+import { CASES } from '../grammar/nouns/index.js';
+import { expandTables } from './paradigmTables.js';
+
+function caseFields(pageId) {
+  const found = CASES.find(({ id }) => pageId === `case-${id}`);
+  if (!found) return {};
+  const { id, suffixes, meaning } = found;
+  return {
+    title: id[0].toUpperCase() + id.slice(1),
+    summary: `${suffixes ? `*${suffixes}*` : 'no ending'} · ${meaning}`,
+    drillTopicId: pageId,
+  };
+}
+
+export const kindTitle = (kind) => TOPIC_KINDS[kind].title;
+
+/** The pages of one kind, for a menu: their tables are not built. */
+export const topicPagesOf = (kind) =>
+  TOPIC_KINDS[kind].pages.map((page) => ({ kind, ...caseFields(page.id), ...page }));
+
+/** A whole reference page, with its tables filled in. */
+export function topicPage(id) {
+  const found = Object.keys(TOPIC_KINDS)
+    .flatMap(topicPagesOf)
+    .find((page) => page.id === id);
+  if (!found) return undefined;
+  const { body, ...fields } = found;
+  return { ...fields, bodyMarkdown: expandTables(body.trim()) };
+}
