@@ -17,7 +17,7 @@ export const assimilates = (word, caseId) =>
 const join = (stem, ending) =>
   endsInLongConsonant(stem) && stem.endsWith(ending[0]) ? stem + ending.slice(1) : stem + ending;
 
-function endingsAfter(word, caseId) {
+export function endingsAfter(word, caseId) {
   if (caseId === 'accusative' && !endsInVowel(word)) return LOWERED_ACCUSATIVE;
   if (caseId === 'superessive' && endsInVowel(word)) return ['n'];
   return caseNamed(caseId).endings;

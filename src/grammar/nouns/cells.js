@@ -1,8 +1,9 @@
+import { PERSONS } from '../verbs/cells.js';
 import { CASES } from './cases.js';
 
 export const NUMBERS = ['sg', 'pl'];
 
-export const OWNERS = ['1sg', '2sg', '3sg', '1pl', '2pl', '3pl'];
+export const OWNERS = PERSONS;
 
 /** The English for each owner. Ön and Önök take the third-person endings. */
 export const OWNER_WORDS = {

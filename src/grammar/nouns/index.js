@@ -3,4 +3,6 @@ export { allNounCells, describeNounCell, nounCell, NUMBERS, OWNER_WORDS, OWNERS 
 export { nounForms } from './decline.js';
 export { findNouns } from './find.js';
 export { knownNoun, storedNouns } from './lexicon.js';
+export { nounMistakes } from './mistakes.js';
+export { nounNote } from './notes.js';
 export { STEM_CLASSES } from './stems.js';

@@ -13,6 +13,7 @@ function nounFrom([lemma, gloss, plural, accusative, superessive, possessive, ta
     possessive: variants(possessive),
     tags: tags ? tags.split(' ') : [],
     vacillates: odd.vacillates ?? false,
+    tolerated: variants(odd.tolerated),
     my: odd.my && variants(odd.my),
     myMany: odd.myMany && variants(odd.myMany),
     hisMany: odd.hisMany && variants(odd.hisMany),

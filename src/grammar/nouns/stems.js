@@ -46,10 +46,28 @@ export function stemClassOf(noun) {
   return withoutAccents(stem) === withoutAccents(lemma) ? 'shortening' : 'dropping';
 }
 
+export const changesStem = ({ stemClass }) =>
+  stemClass === 'shortening' || stemClass === 'dropping' || stemClass === 'v-stem';
+
 /** The harmony of a noun with or without endings. The last vowel decides rounding: könyvekhez. */
 export function harmonyOfWord(noun, word) {
   if (noun.harmony === 'back') return 'back';
   const byRule = harmonyOf(word.toLowerCase());
   // Only a vacillating noun has back forms beside its front ones: fotelokban, fotelekben.
   return byRule === 'back' && !noun.vacillates ? 'front' : byRule;
+}
+
+const FIRST_ENDING =
+  /^(?:[aeoö]?(?:[ktnmd]|t[oeö]k)|[uü]?nk|j?(?:[ae]|[uü]k)|(?:j?[ae])?i(?:[mdk]|nk|t[oe]k)?)$/;
+
+/**
+ * Splits a plural, a possessed form or a stored case into { stem, ending }: kez + ek, almá + m.
+ * An irregular form (apja, öcsém) gives null.
+ */
+export function splitEnding(noun, word) {
+  const stems = [lengthen(noun.lemma), ...(changesStem(noun) ? noun.plural.map(stemInPlural) : [])];
+  const stem = stems.find(
+    (each) => word.startsWith(each) && FIRST_ENDING.test(word.slice(each.length)),
+  );
+  return stem ? { stem, ending: word.slice(stem.length) } : null;
 }

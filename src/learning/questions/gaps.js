@@ -1,0 +1,14 @@
+import { makeQuestion } from './question.js';
+
+const capitalise = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** A sentence with a gap. Choices that would open the sentence get its capital letter. */
+export function gapQuestion({ answer, wrong, ...fields }) {
+  const fit = (text) => (fields.prompt.startsWith('___') ? capitalise(text) : text);
+  return makeQuestion({
+    instruction: 'Complete the sentence',
+    ...fields,
+    answer: fit(answer),
+    wrong: wrong.map(({ text, kind }) => ({ text: fit(text), kind })),
+  });
+}

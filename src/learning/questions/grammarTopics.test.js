@@ -1,0 +1,177 @@
+import { questionFaults } from '../../../test/questions.js';
+import { hungarianIn, misspelt } from '../../../test/spelling.js';
+import frames from '../../content/exercises/nounSentences.json' with { type: 'json' };
+import { allNounCells, CASES, knownNoun, nounForms } from '../../grammar/nouns/index.js';
+import { seededRandom } from '../random.js';
+import { GRAMMAR_TOPICS } from './grammarTopics.js';
+
+const LEVELS = [1, 2, 3];
+const MISBUILT = ['harmony', 'assimilation', 'linkingVowel', 'stem'];
+
+const random = seededRandom(1);
+const built = GRAMMAR_TOPICS.flatMap((topic) =>
+  LEVELS.flatMap((level) =>
+    topic.pool(level).map(({ key, build }) => ({ topic, level, key, question: build(random) })),
+  ),
+);
+const questions = built.map(({ question }) => question);
+const answerOf = ({ choices, correctIndex }) => choices[correctIndex];
+const isSentence = ({ prompt }) => prompt.includes('___');
+const questionKeyed = (key) => questions.find(({ id }) => id === key);
+const idsOf = (list) => list.map(({ id }) => id);
+
+test('there is a topic for each case, all cases, possessives, prefixes, declensions and harmony', () => {
+  expect(idsOf(GRAMMAR_TOPICS)).toEqual([
+    'cases-all',
+    ...CASES.map(({ id }) => `case-${id}`),
+    'possessives',
+    'prefixes',
+    'declensions',
+    'harmony',
+  ]);
+});
+
+describe.each(GRAMMAR_TOPICS)('$title', (topic) => {
+  // -ul/-ül is natural on few nouns, so it only fills the shortest drill.
+  const quota = topic.id === 'case-essive' ? 10 : 30;
+
+  test(`has at least ${quota} questions at each level, and no key twice`, () => {
+    const pools = LEVELS.map((level) => topic.pool(level));
+    const keys = pools.flat().map(({ key }) => key);
+    expect(Math.min(...pools.map((pool) => pool.length))).toBeGreaterThanOrEqual(quota);
+    expect(new Set(keys).size).toBe(keys.length);
+  });
+
+  test('asks for forms at level 1, and also for sentences above it', () => {
+    const hasSentences = (level) =>
+      built.some(
+        (each) => each.topic === topic && each.level === level && isSentence(each.question),
+      );
+    expect(LEVELS.map(hasSentences)).toEqual([false, true, true]);
+  });
+});
+
+test('every question is well formed, and carries its key, topic and level', () => {
+  expect(questions.flatMap(questionFaults)).toEqual([]);
+  const mislabelled = built.filter(
+    ({ topic, level, key, question }) =>
+      question.id !== key || question.topicId !== topic.id || question.level !== level,
+  );
+  expect(mislabelled).toEqual([]);
+});
+
+test('every rule note names its answer', () => {
+  const silent = questions.filter(
+    (question) =>
+      !question.ruleNote.toLowerCase().includes(`*${answerOf(question).toLowerCase()}*`),
+  );
+  expect(idsOf(silent)).toEqual([]);
+});
+
+test('every sentence has one gap, its English, and no placeholder left', () => {
+  const faulty = questions
+    .filter(isSentence)
+    .filter(({ prompt, gloss }) => prompt.split('___').length !== 2 || /[{}]/.test(prompt + gloss));
+  expect(idsOf(faulty)).toEqual([]);
+});
+
+test('all Hungarian that is presented as correct is spelt right', async () => {
+  const texts = questions.flatMap((question) => [
+    answerOf(question),
+    question.promptLanguage === 'hu' ? question.prompt : '',
+    ...hungarianIn(`${question.ruleNote} ${question.detail ?? ''}`),
+  ]);
+  expect(await misspelt(texts)).toEqual([]);
+});
+
+describe('exactly one choice is acceptable', () => {
+  const nounQuestions = questions.filter(
+    ({ id, topicId }) => !id.startsWith('prefix:') && topicId !== 'cases-all',
+  );
+  const nounOf = ({ id }) => knownNoun(id.split(':')[id.startsWith('decl:') ? 1 : 2]);
+  const formsByNoun = new Map();
+
+  /** Every cell of the question's noun that a choice spells. */
+  function cellsSpelt(question, choice) {
+    const noun = nounOf(question);
+    if (!formsByNoun.has(noun)) {
+      const forms = allNounCells().flatMap((cell) =>
+        nounForms(noun, cell).map((form) => ({ form: form.toLowerCase(), cell })),
+      );
+      formsByNoun.set(noun, forms);
+    }
+    const spelt = formsByNoun.get(noun).filter(({ form }) => form === choice.toLowerCase());
+    return spelt.map(({ cell }) => cell);
+  }
+
+  const offering = (isAcceptable) =>
+    nounQuestions.flatMap((question) =>
+      question.choices
+        .filter((choice, at) => at !== question.correctIndex && isAcceptable(question, choice, at))
+        .map((choice) => `${question.id}: ${choice}`),
+    );
+
+  test('no wrong choice shares a cell with the answer', () => {
+    const sharesCell = (question, choice) =>
+      cellsSpelt(question, choice).some((cell) =>
+        cellsSpelt(question, answerOf(question)).includes(cell),
+      );
+    expect(offering(sharesCell)).toEqual([]);
+  });
+
+  test('no misbuilt choice is by chance another form of the noun', () => {
+    const isRealForm = (question, choice, at) =>
+      MISBUILT.includes(question.mistakeKinds[at]) && cellsSpelt(question, choice).length > 0;
+    expect(offering(isRealForm)).toEqual([]);
+  });
+
+  test('"my" and "your" may drop the accusative -t, so that is never offered as wrong', () => {
+    const risky = frames.filter(
+      ({ cell, rivals }) => /accusative.*[12]sg/.test(cell) && rivals.includes('nominative'),
+    );
+    expect(risky).toEqual([]);
+  });
+
+  test('a command is never set against its unsplit form, which is a real threat', () => {
+    const { choices } = questionKeyed('prefix:visszaad:command');
+    expect(choices).toEqual(['Add vissza', 'Add el', 'Add fel', 'Addvissza']);
+  });
+});
+
+test('mass nouns and place names are never asked in the plural', () => {
+  const plurals = questions.filter(({ id }) => /^decl:[^:]+:[^:]+:pl/.test(id));
+  const absurd = plurals.filter(({ prompt }) =>
+    knownNoun(prompt).tags.some((tag) => tag === 'mass' || tag === 'name'),
+  );
+  expect(idsOf(absurd)).toEqual([]);
+});
+
+test('the possessive drill asks for all six owners at each level', () => {
+  const topic = GRAMMAR_TOPICS.find(({ id }) => id === 'possessives');
+  for (const level of LEVELS) {
+    const keys = topic.pool(level).filter(({ key }) => key.startsWith('decl:'));
+    expect(new Set(keys.map(({ key }) => key.split(':')[4])).size).toBe(6);
+  }
+});
+
+test('a sentence gets its article, its capital letter and its English from the noun', () => {
+  expect(questionKeyed('gap:inessive-1:iroda')).toMatchObject({
+    prompt: 'Az ___ vagyok.',
+    gloss: 'I am in the office.',
+  });
+  expect(questionKeyed('gap:formal-1:mérnök')).toMatchObject({
+    choices: ['Mérnökként', 'Mérnökért', 'Mérnökkel', 'Mérnökké'],
+    gloss: 'I work as an engineer.',
+  });
+});
+
+test.each([
+  ['prefix:kimegy:neutral', 'Kimegyek'],
+  ['prefix:megír:negation', 'írtam meg'],
+  ['prefix:hazamegy:question', 'mész haza'],
+  ['prefix:visszajön:focus', 'jövök vissza'],
+  ['prefix:bejön:command', 'Gyere be'],
+  ['prefix:megír:auxiliary', 'Meg fogom írni'],
+])('%s puts the prefix as in “%s”', (key, answer) => {
+  expect(answerOf(questionKeyed(key))).toBe(answer);
+});
