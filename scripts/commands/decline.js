@@ -1,6 +1,7 @@
 import {
   allNounCells,
   CASES,
+  describeNounCell,
   findNouns,
   knownNoun,
   nounCell,
@@ -16,7 +17,9 @@ function nounFor(input) {
   const noun = knownNoun(normalise(input));
   if (noun) return noun;
   const [near] = findNouns(input);
-  const hint = near ? ` Did you mean "${near.noun.lemma}"?` : '';
+  const hint = near
+    ? ` Did you mean "${near.noun.lemma}" (${near.form}: ${describeNounCell(near.cell)})?`
+    : '';
   throw new InputError(
     `This noun is not stored, and a stem cannot be guessed from its spelling.${hint}`,
   );

@@ -21,5 +21,5 @@ test('the readable table names the gloss, the harmony and the stem class', () =>
 test('a noun that is not stored is refused, with a hint where there is one', () => {
   expect(() => rows('zsiráf')).toThrow(InputError);
   expect(() => rows('zsiráf')).toThrow('not stored');
-  expect(() => rows('kezet')).toThrow('Did you mean "kéz"?');
+  expect(() => rows('kezet')).toThrow('Did you mean "kéz" (kezet: accusative, singular)?');
 });

@@ -139,6 +139,6 @@ test('Hunspell accepts the form to learn in every plain and possessed cell', asy
   const checked = storedNouns().filter(({ tags }) => !tags.includes('kin'));
   const cells = allNounCells().filter((cell) => !cell.owner || cell.case === 'nominative');
   const all = checked.flatMap((noun) => cells.flatMap((cell) => nounForms(noun, cell).slice(0, 1)));
-  // These two are regular, but the dictionary bars them as likely typing errors.
+  // These two are regular, but Hunspell bars them: they look like misbuilt forms of other words.
   expect(await misspelt(all)).toEqual(['hátért', 'görögünk']);
 });
