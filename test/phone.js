@@ -2,6 +2,7 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { device as mockDevice, resetDevice } from './device.js';
+import { network as mockNetwork } from './network.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -31,6 +32,14 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key, value) => mockDevice.secrets.set(key, value),
   deleteItemAsync: async (key) => mockDevice.secrets.delete(key),
 }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener(listener) {
+    mockNetwork.listeners.add(listener);
+    return { remove: () => mockNetwork.listeners.delete(listener) };
+  },
+}));
+jest.mock('../src/api/connection.js', () => ({ connect: () => mockNetwork.server }));
+jest.mock('lottie-react-native', () => require('react-native').View);
 
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(resetDevice);

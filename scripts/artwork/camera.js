@@ -2,6 +2,7 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { launchOptions } from '../../e2e/chromium.js';
 
 const PLAYER = dirname(createRequire(import.meta.url).resolve('@lottiefiles/dotlottie-web'));
 const STUDIO = 'http://localhost/';
@@ -24,7 +25,7 @@ async function drawFrame({ data, frame, width, height }) {
 }
 
 export async function openCamera() {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   // Every request is answered from the player's own folder; nothing is served or fetched.
   await page.route('**', (route) => {

@@ -1,0 +1,105 @@
+// How a moment is presented. Screens describe what happened, as one of these events:
+//   { type: 'answer', correct, run, mistakeKind, missedBefore }, see answerEvents
+//   { type: 'finish', passed, score, rewards }, where rewards is null if the session is not saved
+//   { type: 'leave' }
+// An event marked `atRest` is only being shown, not happening now.
+import { FREE_PLAY_STREAK, isFreePlay } from './streak.js';
+
+/** The shortest run of right answers that earns each celebration, grandest first. */
+const CELEBRATIONS = [
+  [10, 'crown'],
+  [7, 'fireworks'],
+  [5, 'paprikas'],
+  [3, 'tulips'],
+  [2, 'confetti'],
+  [1, 'star'],
+];
+const NOTABLE_RUN = 3;
+const GRAND_RUN = 5;
+
+/** An event per answer. `run` counts the right answers in a row that it extends, or else ends. */
+export function answerEvents(answers) {
+  let rightInARow = 0;
+  return answers.map(({ question, chosenIndex, correct, missedBefore }) => {
+    const run = correct ? rightInARow + 1 : rightInARow;
+    rightInARow = correct ? run : 0;
+    const mistakeKind = question.mistakeKinds?.[chosenIndex];
+    return { type: 'answer', correct, run, mistakeKind, missedBefore };
+  });
+}
+
+// Each of these gives what both modes would do. Moments name pools of lines, most particular first.
+
+function onRightAnswer({ run, missedBefore }) {
+  const isRun = run >= NOTABLE_RUN;
+  // Remarking on the run at every other answer keeps it a remark.
+  const remarksOnRun = isRun && run % 2 === 1;
+  return {
+    moments: [missedBefore && 'redeemed', remarksOnRun && 'run', 'right', isRun && 'run'],
+    mood: remarksOnRun ? 'astonished' : 'grudging',
+    celebration: CELEBRATIONS.find(([shortest]) => run >= shortest)[1],
+    haptic: run >= GRAND_RUN ? 'fanfare' : 'success',
+  };
+}
+
+function onWrongAnswer({ run, missedBefore, mistakeKind }) {
+  return {
+    moments: [run >= GRAND_RUN && 'runBroken', missedBefore && 'repeat', mistakeKind, 'wrong'],
+    mood: missedBefore ? 'outraged' : 'stern',
+    celebration: 'hearts',
+    haptic: 'tap',
+  };
+}
+
+function onPass({ score, rewards }) {
+  const grewTo = rewards?.streakGrew ? rewards.streak.current : 0;
+  const isPerfect = score === 100;
+  const mood = isPerfect ? 'astonished' : 'grudging';
+  return {
+    moments: [
+      rewards?.streakLost && 'streakLost',
+      grewTo === FREE_PLAY_STREAK && 'freePlay',
+      isPerfect && 'perfect',
+      grewTo > 1 && 'streakKept',
+      'pass',
+    ],
+    mood: rewards?.streakLost ? 'weary' : mood,
+    celebration: 'finale',
+    haptic: 'fanfare',
+  };
+}
+
+const ON_FAIL = { moments: ['fail'], mood: 'weary', celebration: 'hearts', haptic: 'tap' };
+const ON_LEAVE = { moments: ['leave'], mood: 'suspicious', celebration: 'hearts', haptic: null };
+
+const REACTIONS = {
+  answer: (event) => (event.correct ? onRightAnswer(event) : onWrongAnswer(event)),
+  finish: (event) => (event.passed ? onPass(event) : ON_FAIL),
+  leave: () => ON_LEAVE,
+};
+
+function offerAfter({ passed, rewards }) {
+  if (!passed || !rewards) return null;
+  if (isFreePlay(rewards.streak)) return 'free';
+  return rewards.streak.gameTokens > 0 ? 'token' : null;
+}
+
+/**
+ * The one place where the switches and reduce-motion take effect. It gives who speaks (`voice`:
+ * owl, cheer or null) and about what, the Owl's mood, the celebration, whether those move or are
+ * still pictures, the haptic, and the game `offer` (free, token or null).
+ */
+export function presentationOf({ miniGames, enthusiastic, owl }, event, reduceMotion) {
+  const { moments, mood, celebration, haptic } = REACTIONS[event.type](event);
+  const voice = (owl && 'owl') || (enthusiastic && 'cheer') || null;
+  return {
+    voice,
+    moments: voice ? moments.filter(Boolean) : [],
+    run: event.run,
+    owlMood: owl ? mood : null,
+    celebration: enthusiastic ? celebration : null,
+    isMoving: voice !== null && !reduceMotion && !event.atRest,
+    haptic: enthusiastic && !event.atRest ? haptic : null,
+    offer: miniGames ? offerAfter(event) : null,
+  };
+}

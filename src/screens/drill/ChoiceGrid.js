@@ -1,0 +1,39 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useColumnWidth } from '../../components/layout.js';
+import { GAP } from '../../theme.js';
+import { choiceLayout } from './choiceLayout.js';
+import ChoiceTile from './ChoiceTile.js';
+
+export default function ChoiceGrid({ question, answer, onChoose }) {
+  const { choices, correctIndex, promptLanguage, choiceLanguage } = question;
+  const hasSpeakers = promptLanguage === 'en' && choiceLanguage === 'hu';
+  const { fontScale } = useWindowDimensions();
+  const layout = choiceLayout(choices, { width: useColumnWidth(), fontScale, hasSpeakers });
+
+  function verdictOn(index) {
+    if (!answer) return null;
+    if (index === correctIndex) return 'right';
+    return index === answer.chosenIndex ? 'wrong' : null;
+  }
+
+  return (
+    <View style={styles.grid}>
+      {choices.map((text, index) => (
+        <ChoiceTile
+          key={index}
+          {...layout}
+          text={text}
+          language={choiceLanguage}
+          hasSpeaker={hasSpeakers}
+          verdict={verdictOn(index)}
+          disabled={Boolean(answer)}
+          onPress={() => onChoose(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import { IN_HUNGARIAN } from '../../components/Hungarian.js';
+import Icon from '../../components/Icon.js';
+import Row from '../../components/Row.js';
+import SpeakerButton from '../../components/SpeakerButton.js';
+import Tap from '../../components/Tap.js';
+import { colors, RADIUS, shadow } from '../../theme.js';
+import { SPEAKER_ROOM, TILE_PADDING } from './choiceLayout.js';
+import InLanguage from './InLanguage.js';
+import { VERDICTS } from './wording.js';
+
+/** The speaker lies on the tile but is its sibling, so listening never answers. */
+export default function ChoiceTile({
+  text,
+  language,
+  hasSpeaker,
+  verdict,
+  columns,
+  fontSize,
+  ...tap
+}) {
+  return (
+    <View style={[styles.cell, columns === 2 ? styles.half : styles.whole]}>
+      <Tap
+        {...tap}
+        {...(language === 'hu' && IN_HUNGARIAN)}
+        testID="choice"
+        style={[styles.tile, hasSpeaker && styles.clearOfSpeaker, styles[verdict]]}
+      >
+        <InLanguage language={language} variant="heading" centred style={{ fontSize }}>
+          {text}
+        </InLanguage>
+        {verdict && (
+          <Row style={styles.mark}>
+            <Icon name={VERDICTS[verdict].icon} size={16} color={colors[verdict]} />
+            <AppText lang="en" variant="label" color={colors[verdict]}>
+              {VERDICTS[verdict].word}
+            </AppText>
+          </Row>
+        )}
+      </Tap>
+      {hasSpeaker && <SpeakerButton text={text} style={styles.speaker} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { justifyContent: 'center' },
+  half: { flexBasis: '40%', flexGrow: 1, minHeight: 72 },
+  whole: { width: '100%', minHeight: 56 },
+  tile: {
+    ...shadow,
+    flexGrow: 1,
+    padding: TILE_PADDING,
+    borderRadius: RADIUS,
+    backgroundColor: colors.tile,
+  },
+  right: { backgroundColor: colors.rightTile },
+  wrong: { backgroundColor: colors.wrongTile },
+  mark: { justifyContent: 'center', gap: 2 },
+  clearOfSpeaker: { paddingRight: TILE_PADDING + SPEAKER_ROOM },
+  speaker: { position: 'absolute', right: TILE_PADDING },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, Text, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Celebration from '../../components/artwork/Celebration.js';
+import Card from '../../components/Card.js';
+import Reaction from '../../components/Reaction.js';
+import { colors } from '../../theme.js';
+import InLanguage from './InLanguage.js';
+import { fullStopAfter, rightChoice, VERDICTS } from './wording.js';
+
+/** The verdict and the right answer, which no mode changes, and what the modes add to them. */
+export default function FeedbackSheet({ answer, presentation, style, onLayout, children }) {
+  const { question, correct } = answer;
+  const verdict = correct ? 'right' : 'wrong';
+  return (
+    <View testID="feedback" onLayout={onLayout}>
+      <Card tone="sheet" style={[styles.sheet, style]}>
+        <Reaction presentation={presentation}>
+          <AppText testID="verdict">
+            <Text style={[styles.bold, { color: colors[verdict] }]}>{VERDICTS[verdict].word}.</Text>
+            {' It is '}
+            <InLanguage language={question.choiceLanguage} style={styles.bold}>
+              {rightChoice(question)}
+            </InLanguage>
+            {fullStopAfter(rightChoice(question))}
+          </AppText>
+        </Reaction>
+        {children}
+      </Card>
+      <Celebration presentation={presentation} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { gap: 6 },
+  bold: { fontWeight: 'bold' },
+});

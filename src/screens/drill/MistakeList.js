@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import RichText from '../../components/RichText.js';
+import Row from '../../components/Row.js';
+import SpeakerButton from '../../components/SpeakerButton.js';
+import { colors, GAP } from '../../theme.js';
+import InLanguage from './InLanguage.js';
+import { hungarianOf, rightChoice } from './wording.js';
+
+/** Each missed question with its right answer. The wrong one is not shown again to be remembered. */
+export default function MistakeList({ questions }) {
+  return (
+    <Card>
+      <AppText role="heading" aria-level={2} variant="heading" color={colors.navy}>
+        To revisit
+      </AppText>
+      {questions.map((question) => (
+        <Row key={question.id} testID="mistake" style={styles.mistake}>
+          <View style={styles.words}>
+            <InLanguage language={question.promptLanguage} variant="body">
+              {question.prompt}
+            </InLanguage>
+            {Boolean(question.detail) && (
+              <RichText variant="small" color={colors.mutedText}>
+                {question.detail}
+              </RichText>
+            )}
+            <InLanguage language={question.choiceLanguage} variant="heading" color={colors.right}>
+              {rightChoice(question)}
+            </InLanguage>
+          </View>
+          <SpeakerButton text={hungarianOf(question)} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mistake: { paddingTop: GAP, borderTopWidth: 1, borderColor: colors.disabled },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,32 @@
+import { ScrollView } from 'react-native';
+import Heading from '../../components/Heading.js';
+import { column } from '../../components/layout.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import ChoiceGrid from './ChoiceGrid.js';
+import FeedbackSheet from './FeedbackSheet.js';
+import PromptCard from './PromptCard.js';
+import RuleNote from './RuleNote.js';
+import ScoreStrip from './ScoreStrip.js';
+import { useRevealed } from './useRevealed.js';
+
+/** One question, from its score strip down to its feedback. */
+export default function QuestionView({ run, presentation }) {
+  const { question, answer, answers, total, right, wrong, score } = run;
+  const { scroller, onLayout } = useRevealed();
+  return (
+    <ScrollView {...scroller} tabIndex={0} contentContainerStyle={column}>
+      <ScoreStrip right={right} wrong={wrong} left={total - answers.length} score={score} />
+      <ProgressBar label="Questions answered" done={answers.length} total={total} />
+      <Heading>{question.instruction}</Heading>
+      <PromptCard question={question} />
+      <ChoiceGrid question={question} answer={answer} onChoose={run.choose} />
+      {answer && (
+        <FeedbackSheet answer={answer} presentation={presentation} onLayout={onLayout}>
+          <RuleNote question={question} />
+        </FeedbackSheet>
+      )}
+      <VoiceNotice />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import RichText from '../../components/RichText.js';
+import Row from '../../components/Row.js';
+import SpeakerButton from '../../components/SpeakerButton.js';
+import TextLink from '../../components/TextLink.js';
+import { hungarianOf } from './wording.js';
+
+/** Why the answer is what it is, with its sound and the way to its reference page. */
+export default function RuleNote({ question }) {
+  const navigation = useNavigation();
+  const { ruleNote, pageId } = question;
+  const note = (
+    <RichText testID="rule-note" style={styles.note}>
+      {ruleNote}
+    </RichText>
+  );
+  const link = pageId && (
+    <TextLink
+      role="link"
+      label="Read the rule"
+      onPress={() => navigation.push('Topic', { pageId })}
+    />
+  );
+  return (
+    <View>
+      {link && note}
+      <Row style={styles.lastRow}>
+        {link || note}
+        <SpeakerButton text={hungarianOf(question)} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexShrink: 1, fontSize: 15 },
+  lastRow: { justifyContent: 'space-between' },
+});

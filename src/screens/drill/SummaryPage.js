@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Finale from '../../components/artwork/Finale.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Page from '../../components/Page.js';
+import Reaction from '../../components/Reaction.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { startReadingAt } from '../../device/focus';
+import { PASS_MARK } from '../../learning/scoring.js';
+import { usePresentation } from '../../state/usePresentation.js';
+import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
+import MistakeList from './MistakeList.js';
+import Rewards from './Rewards.js';
+
+export default function SummaryPage({ run, request }) {
+  const { passed, score, right, total, answers, rewards, saveFailed } = run;
+  const navigation = useNavigation();
+  // What there is to say depends on the streak, so it waits for the save.
+  const presentation = usePresentation(rewards ? [{ type: 'finish', passed, score, rewards }] : []);
+  const offer = presentation?.offer;
+  const missed = answers.filter(({ correct }) => !correct).map(({ question }) => question);
+  const title = useRef(null);
+  useEffect(() => {
+    startReadingAt(title.current);
+  }, []);
+
+  return (
+    <Page>
+      {presentation && <Finale presentation={presentation} />}
+      <Card tone="sheet" style={styles.sheet}>
+        <View>
+          <AppText
+            ref={title}
+            tabIndex={-1}
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            color={colors.navy}
+            centred
+            style={styles.title}
+          >
+            {passed
+              ? `${request.kind === 'lesson' ? 'Lesson' : 'Drill'} passed!`
+              : 'Not passed yet'}
+          </AppText>
+          <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
+            {score}%
+          </AppText>
+          <AppText centred color={colors.mutedText}>
+            {right} of {total} right{!passed && `. A pass is ${PASS_MARK}%.`}
+          </AppText>
+        </View>
+        {presentation && <Reaction presentation={presentation} />}
+        {passed && rewards && <Rewards rewards={rewards} offer={offer} />}
+        {saveFailed && (
+          <>
+            <AppText variant="strong" color={colors.wrong} centred>
+              This result is not saved yet.
+            </AppText>
+            <Button label="Save again" onPress={run.retrySave} />
+          </>
+        )}
+        {offer && <Button label="Play a mini game" onPress={() => navigation.replace('Games')} />}
+        {!passed && rewards && (
+          <Button label="Try again" onPress={() => navigation.replace('Drill', request)} />
+        )}
+        {rewards && (
+          <Button
+            label={offer ? 'Skip' : 'Done'}
+            kind={passed && !offer ? 'primary' : 'secondary'}
+            onPress={() => navigation.popToTop()}
+          />
+        )}
+      </Card>
+      {missed.length > 0 && (
+        <>
+          <MistakeList questions={missed} />
+          <VoiceNotice />
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: SHEET_RADIUS, padding: 1.6 * GAP, gap: 1.2 * GAP },
+  title: { fontSize: 24, outlineWidth: 0 },
+  score: { fontSize: 52 },
+});

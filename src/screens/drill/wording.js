@@ -1,0 +1,34 @@
+import { spokenText } from '../../components/markedText.js';
+import { daysToFreePlay } from '../../learning/streak.js';
+
+export const VERDICTS = {
+  right: { word: 'Right', icon: 'checkmark-circle' },
+  wrong: { word: 'Wrong', icon: 'close-circle' },
+};
+
+export const rightChoice = (question) => question.choices[question.correctIndex];
+
+/** A whole-sentence answer brings its own. */
+export const fullStopAfter = (text) => (/[.!?…]$/.test(text) ? '' : '.');
+
+/** The Hungarian side of a question once it is solved. */
+export const hungarianOf = (question) =>
+  question.choiceLanguage === 'hu' ? rightChoice(question) : question.prompt;
+
+/** All the feedback in one announcement, with what matters first. An English voice reads it. */
+export function spokenFeedback({ question, correct }, line) {
+  const answer = rightChoice(question);
+  return [
+    `${VERDICTS[correct ? 'right' : 'wrong'].word}. It is ${answer}${fullStopAfter(answer)}`,
+    spokenText(question.ruleNote),
+    line && (line.meaning ?? `The Owl says: ${spokenText(line.text)}`),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function freePlayNote(streak) {
+  const days = daysToFreePlay(streak);
+  if (days === 0) return 'Every game is free while your streak lasts.';
+  return `${days === 1 ? 'One more day' : `${days} more days`} and every game is free.`;
+}

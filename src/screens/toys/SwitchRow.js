@@ -1,0 +1,41 @@
+import { Platform, StyleSheet, Switch } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Row from '../../components/Row.js';
+import Tap from '../../components/Tap.js';
+import { colors } from '../../theme.js';
+
+/** The words flip the switch too, for a thumb; a keyboard or screen reader meets the switch alone. */
+export default function SwitchRow({ label, caption, value, onChange }) {
+  return (
+    <Row>
+      <Tap
+        role={undefined}
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="small" color={colors.mutedText}>
+          {caption}
+        </AppText>
+      </Tap>
+      <Switch
+        aria-label={label}
+        accessibilityHint={caption}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: colors.teal, false: colors.mutedText }}
+        ios_backgroundColor={colors.mutedText}
+        thumbColor={colors.tile}
+        activeThumbColor={colors.tile}
+        style={Platform.OS === 'web' && styles.phoneSized}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  phoneSized: { height: 26 },
+});
