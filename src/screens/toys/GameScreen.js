@@ -1,5 +1,62 @@
+import { createElement, useLayoutEffect } from 'react';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Page from '../../components/Page.js';
+import { gameById } from '../../games/catalogue.js';
+import { wordPool } from '../../games/wordPool.js';
+import { useReduceMotion, useScreenReader } from '../../state/DeviceProvider.js';
+import { useLeaveGuard } from '../../state/useLeaveGuard.js';
+import GameInstructions from './GameInstructions.js';
+import GameResult from './GameResult.js';
+import PlayButtons from './PlayButtons.js';
+import { useGamePlay } from './useGamePlay.js';
 
-export default function GameScreen() {
-  return <Page />;
+export default function GameScreen({ navigation, route }) {
+  const game = gameById(route.params.gameId);
+  const { play, result, best, start, finish } = useGamePlay(game.id);
+  const guard = useLeaveGuard(Boolean(play?.isPaid));
+  const reduceMotion = useReduceMotion();
+  const screenReader = useScreenReader();
+  const allowsClock = !reduceMotion && !screenReader;
+
+  useLayoutEffect(() => navigation.setOptions({ title: game.title }), [navigation, game]);
+
+  if (!play) {
+    return (
+      <Page
+        footer={
+          <PlayButtons
+            isReplay={Boolean(result)}
+            offersClock={game.hasClock && allowsClock}
+            onPlay={start}
+          />
+        }
+      >
+        {result ? (
+          <GameResult game={game} result={result} best={best} />
+        ) : (
+          <GameInstructions game={game} best={best} isUntimed={game.hasClock && !allowsClock} />
+        )}
+      </Page>
+    );
+  }
+
+  return (
+    <>
+      {createElement(game.view(), {
+        pool: wordPool(),
+        isTimed: play.wantsClock && allowsClock,
+        isPaused: guard.isAsking,
+        onFinish: finish,
+      })}
+      <ConfirmDialog
+        visible={guard.isAsking}
+        title="Leave the game?"
+        message="Your token is spent, and this score will not count."
+        cancelLabel="Keep playing"
+        confirmLabel="Leave"
+        onCancel={guard.stay}
+        onConfirm={guard.leave}
+      />
+    </>
+  );
 }

@@ -1,5 +1,10 @@
 import Page from '../../components/Page.js';
+import GameGrid from './GameGrid.js';
 
 export default function GamesScreen() {
-  return <Page />;
+  return (
+    <Page>
+      <GameGrid />
+    </Page>
+  );
 }

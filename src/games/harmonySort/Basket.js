@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import Tap from '../../components/Tap.js';
+import { colors, GAP, RADIUS, shadow } from '../../theme.js';
+import { ON_BOARD } from '../parts/board.js';
+import { pop } from '../parts/effects.js';
+import Motion from '../parts/Motion.js';
+
+const BASKETS = {
+  back: { name: 'Back', vowels: 'a á o ó u ú', tone: colors.navy },
+  front: { name: 'Front', vowels: 'e é i í', tone: colors.teal },
+  rounded: { name: 'Rounded', vowels: 'ö ő ü ű', tone: colors.rust },
+};
+
+const MARKS = {
+  right: { icon: 'checkmark-circle', tone: colors.rightTile, ink: colors.right },
+  wrong: { icon: 'close-circle', tone: colors.wrongTile, ink: colors.wrong },
+};
+
+/** It bounces for each new `lastCatch`. After a miss, `mark` is right or wrong. */
+export default function Basket({ harmony, mark, lastCatch, ...props }) {
+  const look = { ...BASKETS[harmony], ...MARKS[mark] };
+  const { name, vowels, tone, icon = 'basket', ink = colors.onDark } = look;
+  return (
+    <Tap aria-label={name} style={[styles.basket, { backgroundColor: tone }]} {...props}>
+      <Motion effect={lastCatch && pop} cue={lastCatch} duration={400}>
+        <Icon name={icon} size={44} color={ink} />
+      </Motion>
+      <AppText {...ON_BOARD} variant="strong" color={ink} centred style={styles.text}>
+        {name}
+      </AppText>
+      <AppText {...ON_BOARD} variant="small" color={ink} centred style={styles.text}>
+        {vowels}
+      </AppText>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  basket: {
+    ...shadow,
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 1.5 * GAP,
+    borderRadius: RADIUS,
+    borderBottomLeftRadius: 3 * RADIUS,
+    borderBottomRightRadius: 3 * RADIUS,
+  },
+  text: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,17 @@
+import { lettersOf } from '../grammar/alphabet.js';
+
+// Where two parts of a word meet, neighbours can look like a digraph: igaz|ság, víz|szint.
+const FALSE_DIGRAPH = /[cz]s[áé]g|[cz]sz/;
+
+/** A word as tiles, a digraph on one; none if tiles would not spell it, as with asszony. */
+export function tilesOf(word) {
+  const letters = lettersOf(word);
+  return letters.join('') === word && !FALSE_DIGRAPH.test(word) ? letters : [];
+}
+
+/** The words that take from `fewest` to `most` tiles. */
+export const wordsOfLength = (words, fewest, most) =>
+  words.filter((word) => {
+    const { length } = tilesOf(word.hu);
+    return length >= fewest && length <= most;
+  });

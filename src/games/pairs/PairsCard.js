@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Hungarian from '../../components/Hungarian.js';
+import Icon from '../../components/Icon.js';
+import { fittedFontSize } from '../../components/layout.js';
+import Tap from '../../components/Tap.js';
+import { colors, RADIUS, shadow } from '../../theme.js';
+import { ON_BOARD } from '../parts/board.js';
+import { flip } from '../parts/effects.js';
+import Motion from '../parts/Motion.js';
+
+const BACKS = {
+  hu: { name: 'Hungarian', tone: colors.rust },
+  en: { name: 'English', tone: colors.navy },
+};
+
+const FACES = {
+  up: { tone: colors.card },
+  matched: { tone: colors.rightTile, icon: 'checkmark-circle', ink: colors.right },
+  missed: { tone: colors.wrongTile, icon: 'close-circle', ink: colors.wrong },
+};
+
+/** `face` is down, up, matched or missed. */
+export default function PairsCard({ word, language, number, face, width, ...props }) {
+  const isDown = face === 'down';
+  const { tone, icon, ink } = FACES[face] ?? BACKS[language];
+  const text = word[language];
+  const Words = language === 'hu' ? Hungarian : AppText;
+  const name = `${BACKS[language].name} card ${number}`;
+  return (
+    <Tap
+      aria-label={isDown ? name : `${name}: ${text}${face === 'matched' ? ', matched' : ''}`}
+      style={[{ width }, isDown && props.disabled && styles.waiting]}
+      {...props}
+    >
+      <Motion
+        effect={flip}
+        cue={isDown}
+        duration={180}
+        style={[styles.card, { backgroundColor: tone }]}
+      >
+        {isDown ? (
+          <View style={styles.back}>
+            <AppText {...ON_BOARD} variant="heading" color={colors.onDark}>
+              {language.toUpperCase()}
+            </AppText>
+          </View>
+        ) : (
+          <Words
+            {...ON_BOARD}
+            variant={language === 'hu' ? 'strong' : 'body'}
+            centred
+            style={{ fontSize: fittedFontSize(text, width - 8, language === 'hu' ? 22 : 15) }}
+          >
+            {text}
+          </Words>
+        )}
+        {icon && (
+          <View style={styles.mark}>
+            <Icon name={icon} size={16} color={ink} />
+          </View>
+        )}
+      </Motion>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow,
+    flexGrow: 1,
+    minHeight: 80,
+    justifyContent: 'center',
+    padding: 4,
+    borderRadius: RADIUS,
+  },
+  back: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: 2,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS - 4,
+    borderColor: colors.sheet,
+  },
+  waiting: { opacity: 0.45 },
+  mark: { position: 'absolute', top: 3, right: 3 },
+});

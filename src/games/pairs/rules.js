@@ -1,0 +1,91 @@
+import { shuffle } from '../../learning/random.js';
+import { sampleUnrelated } from '../unrelatedWords.js';
+
+export const BOARDS = 2;
+export const PAIRS_PER_BOARD = 6;
+const MATCH_POINTS = 20;
+const RUN_POINTS = 10;
+const LAPSE_POINTS = 5;
+
+// A card is a third of a small phone wide.
+const LONGEST_WORD = 9;
+const LONGEST_GLOSS = 24;
+
+const fitsCard = ({ hu, en }) =>
+  en.length <= LONGEST_GLOSS &&
+  `${hu} ${en}`.split(' ').every((word) => word.length <= LONGEST_WORD);
+
+const cardsOf = (words) =>
+  words.flatMap((word) => [
+    { word, language: 'hu' },
+    { word, language: 'en' },
+  ]);
+
+const FRESH_BOARD = { turned: [], seen: [], matched: [], last: null };
+
+export function startPairs(pool, random) {
+  const words = sampleUnrelated(pool.words.filter(fitsCard), BOARDS * PAIRS_PER_BOARD, random);
+  const boards = Array.from({ length: BOARDS }, (_, board) =>
+    shuffle(cardsOf(words.filter((_word, index) => index % BOARDS === board)), random),
+  );
+  return { boards, index: 0, ...FRESH_BOARD, run: 0, score: 0, met: [], isOver: false };
+}
+
+export const isCleared = (state) => state.matched.length === state.boards[state.index].length;
+
+export const isFaceUp = (state, place) =>
+  state.turned.includes(place) || state.matched.includes(place);
+
+/** The second card of a turn has to be in the other language. */
+export function canTurn(state, place) {
+  const cards = state.boards[state.index];
+  if (state.matched.includes(place)) return false;
+  return state.turned.length !== 1 || cards[state.turned[0]].language !== cards[place].language;
+}
+
+function turnSecond(state, second) {
+  const cards = state.boards[state.index];
+  const [first] = state.turned;
+  const { word } = cards[first];
+  const seen = [...state.seen, first, second];
+  if (cards[second].word === word) {
+    const points = MATCH_POINTS + RUN_POINTS * state.run;
+    return {
+      ...state,
+      turned: [],
+      seen,
+      matched: [...state.matched, first, second],
+      last: { isRight: true, word, points },
+      run: state.run + 1,
+      score: state.score + points,
+      met: [...state.met, word],
+    };
+  }
+  // Bad luck is free. It costs only to pass over a partner that has been face up.
+  const isLapse = state.seen.some((place) => place !== first && cards[place].word === word);
+  const cost = isLapse ? Math.min(LAPSE_POINTS, state.score) : 0;
+  const hungarian = cards[first].language === 'hu' ? word : cards[second].word;
+  return {
+    ...state,
+    turned: [first, second],
+    seen,
+    last: { isRight: false, word: hungarian, points: -cost },
+    run: 0,
+    score: state.score - cost,
+  };
+}
+
+/** A wrong pair stays face up until the next tap, so nobody has to read against a timer. */
+export function playPairs(state, move) {
+  if (state.isOver) return state;
+  if (move.type === 'next') {
+    if (!isCleared(state)) return state;
+    return state.index + 1 < BOARDS
+      ? { ...state, ...FRESH_BOARD, index: state.index + 1 }
+      : { ...state, isOver: true };
+  }
+  if (!canTurn(state, move.place)) return state;
+  return state.turned.length === 1
+    ? turnSecond(state, move.place)
+    : { ...state, turned: [move.place], last: null };
+}

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Icon from '../../components/Icon.js';
+import RichText from '../../components/RichText.js';
+import { colors, GAP } from '../../theme.js';
+import { useAnnouncement } from './useAnnouncement.js';
+
+const KINDS = {
+  right: { tone: 'rightTile', icon: 'checkmark-circle', color: colors.right },
+  wrong: { tone: 'wrongTile', icon: 'close-circle', color: colors.wrong },
+  hint: { tone: 'sheet', icon: 'bulb-outline', color: colors.navy },
+};
+
+/**
+ * The line under a game: what just happened, or what to do. A screen reader hears `text`, and then
+ * `upNext`, the new task. With `onNext`, the game waits here for the player.
+ */
+export default function Verdict({ kind = 'hint', text, upNext = '', onNext, isLast }) {
+  const { tone, icon, color } = KINDS[kind];
+  useAnnouncement(onNext ? text : `${text} ${upNext}`.trim());
+  return (
+    <Card tone={tone} style={styles.line}>
+      <Icon name={icon} size={24} color={color} />
+      <RichText variant="small" maxFontSizeMultiplier={1.5} style={styles.text}>
+        {text}
+      </RichText>
+      {onNext && <Button label={isLast ? 'Finish' : 'Next'} onPress={onNext} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GAP - 2,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+});

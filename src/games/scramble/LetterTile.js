@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import Hungarian from '../../components/Hungarian.js';
+import Tap from '../../components/Tap.js';
+import { colors, RADIUS, shadow } from '../../theme.js';
+import { ON_BOARD } from '../parts/board.js';
+import { pop } from '../parts/effects.js';
+import Motion from '../parts/Motion.js';
+
+const TONES = { loose: colors.card, given: colors.gold, right: colors.rightTile };
+
+/** `look` is loose (the only one that can be moved), given, right or empty. */
+export default function LetterTile({ letter, look, width, height, ...props }) {
+  return (
+    <Tap
+      disabled={look !== 'loose'}
+      style={[styles.hollow, { width, minHeight: height }]}
+      {...props}
+    >
+      {look !== 'empty' && (
+        <Motion
+          effect={pop}
+          cue={look}
+          duration={180}
+          style={[styles.tile, { backgroundColor: TONES[look] }]}
+        >
+          <Hungarian {...ON_BOARD} variant="strong" centred style={{ fontSize: width * 0.5 }}>
+            {letter}
+          </Hungarian>
+        </Motion>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  hollow: { minWidth: 0, borderRadius: RADIUS, backgroundColor: `${colors.navy}33` },
+  tile: { ...shadow, flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS },
+});

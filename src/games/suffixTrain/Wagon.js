@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Hungarian from '../../components/Hungarian.js';
+import Tap from '../../components/Tap.js';
+import { colors, shadow } from '../../theme.js';
+import { ON_BOARD } from '../parts/board.js';
+import Wheels from './Wheels.js';
+
+const TONES = { prefix: colors.gold, stem: colors.card, tense: colors.tile, ending: colors.sheet };
+const ROOFS = { prefix: colors.right, stem: colors.navy, tense: colors.teal, ending: colors.rust };
+
+export default function Wagon({ wagon, action, isAway, style, ...props }) {
+  const { role, text } = wagon;
+  return (
+    <Tap
+      aria-label={`${action} ${text}, ${role}`}
+      style={[style, isAway && styles.away]}
+      {...props}
+    >
+      <View style={[styles.body, { backgroundColor: TONES[role] }]}>
+        <AppText
+          {...ON_BOARD}
+          color={colors.onDark}
+          centred
+          style={[styles.roof, { backgroundColor: ROOFS[role] }]}
+        >
+          {role}
+        </AppText>
+        <Hungarian {...ON_BOARD} variant="heading" centred style={styles.text}>
+          {text}
+        </Hungarian>
+      </View>
+      <Wheels />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...shadow, overflow: 'hidden', borderRadius: 6 },
+  roof: { fontSize: 12, paddingHorizontal: 3 },
+  text: { paddingHorizontal: 4, paddingTop: 3, paddingBottom: 7 },
+  away: { opacity: 0.25 },
+});

@@ -1,0 +1,13 @@
+import { seededRandom } from '../learning/random.js';
+import { sampleUnrelated } from './unrelatedWords.js';
+
+const word = (hu, en) => ({ hu, en });
+
+test('a sample never holds two words whose glosses come near each other', () => {
+  const near = [word('megy', 'to go'), word('bemegy', 'to go in'), word('jár', 'to go (often)')];
+  for (let seed = 0; seed < 20; seed++) {
+    const chosen = sampleUnrelated([...near, word('ad', 'to give')], 4, seededRandom(seed));
+    expect(chosen).toHaveLength(2);
+    expect(chosen).toContainEqual(word('ad', 'to give'));
+  }
+});

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Hungarian from '../../components/Hungarian.js';
+import { useColumnWidth } from '../../components/layout.js';
+import Tap from '../../components/Tap.js';
+import { colors, RADIUS, shadow, TARGET } from '../../theme.js';
+import { clamp, ON_BOARD, useSpareHeight } from '../parts/board.js';
+import DragArea from '../parts/DragArea.js';
+import { COLUMNS, describePlace, ROWS } from './grid.js';
+import Stroke from './Stroke.js';
+
+const AROUND_GRID = 340;
+// A browser can follow the end of a drag with a click on the cell where it began.
+const STRAY_CLICK = 50;
+
+export default function LetterGrid({ letters, lines, anchor, isEnabled, onMove }) {
+  const width = Math.floor(useColumnWidth() / COLUMNS);
+  const height = clamp(
+    Math.floor(useSpareHeight(AROUND_GRID) / ROWS),
+    TARGET,
+    Math.max(TARGET, 1.3 * width),
+  );
+  const cell = { width, height };
+  const [drag, setDrag] = useState(null);
+  const gesture = useRef({ from: 0, hasJustEnded: false });
+
+  const cellAt = ({ x, y }) =>
+    clamp(Math.floor(y / height), 0, ROWS - 1) * COLUMNS +
+    clamp(Math.floor(x / width), 0, COLUMNS - 1);
+
+  function follow(event) {
+    if (cellAt(event) !== drag?.to) setDrag({ from: gesture.current.from, to: cellAt(event) });
+  }
+
+  function release(event, isComplete) {
+    const { from } = gesture.current;
+    const to = cellAt(event);
+    gesture.current.hasJustEnded = true;
+    setTimeout(() => (gesture.current.hasJustEnded = false), STRAY_CLICK);
+    setDrag(null);
+    if (isComplete) onMove(from === to ? { type: 'touch', cell: to } : { type: 'trace', from, to });
+  }
+
+  function touch(place) {
+    if (!gesture.current.hasJustEnded) onMove({ type: 'touch', cell: place });
+  }
+
+  const chosen = drag ?? (anchor === null ? null : { from: anchor, to: anchor });
+  return (
+    <DragArea
+      isEnabled={isEnabled}
+      onTouch={(event) => (gesture.current.from = cellAt(event))}
+      onMove={follow}
+      onRelease={release}
+      style={[styles.grid, { width: COLUMNS * width }]}
+    >
+      {lines.map((line) => (
+        <Stroke
+          key={line.join()}
+          from={line[0]}
+          to={line.at(-1)}
+          cell={cell}
+          tone={colors.rightTile}
+          ink={colors.right}
+        />
+      ))}
+      {chosen && <Stroke {...chosen} cell={cell} tone={colors.gold} ink={colors.navy} />}
+      {letters.map((letter, place) => (
+        <Tap
+          key={place}
+          aria-label={`${letter}, ${describePlace(place)}`}
+          disabled={!isEnabled}
+          style={[styles.cell, cell]}
+          onPress={() => touch(place)}
+        >
+          <Hungarian
+            {...ON_BOARD}
+            variant="strong"
+            centred
+            style={{ fontSize: 0.45 * Math.min(width, height) }}
+          >
+            {letter}
+          </Hungarian>
+        </Tap>
+      ))}
+    </DragArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    ...shadow,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: 'auto',
+    borderRadius: RADIUS,
+    backgroundColor: colors.card,
+  },
+  cell: { minWidth: 0 },
+});

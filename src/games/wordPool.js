@@ -1,0 +1,38 @@
+import sections from '../content/sections.json' with { type: 'json' };
+import { storedNouns } from '../grammar/nouns/index.js';
+import { commonVerbs } from '../grammar/verbs/index.js';
+import { shareMeaning } from '../learning/meanings.js';
+
+// Further down the list, verbs are too rare to be recalled from their meaning.
+const VERB_COUNT = 600;
+const SINGLE_WORD = /^[a-záéíóöőúüű]+$/;
+
+/** One entry per spelling, so that vár is both "to wait" and "castle". */
+export function mergeHomographs(words) {
+  const bySpelling = new Map();
+  for (const { hu, en } of words) {
+    const known = bySpelling.get(hu);
+    if (!known) bySpelling.set(hu, { hu, en });
+    else if (!shareMeaning(known.en, en)) known.en += `; ${en}`;
+  }
+  return [...bySpelling.values()];
+}
+
+let pool;
+
+/** What the games play with: `words` ({ hu, en }), and `verbs` and `nouns` for the engines. */
+export function wordPool() {
+  if (!pool) {
+    const verbs = commonVerbs().slice(0, VERB_COUNT);
+    const words = [
+      ...verbs.map((verb) => ({ hu: verb.id, en: verb.gloss })),
+      ...sections.flatMap((section) => section.words),
+    ];
+    pool = {
+      words: mergeHomographs(words.filter((word) => SINGLE_WORD.test(word.hu))),
+      verbs,
+      nouns: storedNouns(),
+    };
+  }
+  return pool;
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button.js';
+import TextLink from '../../components/TextLink.js';
+import { isFreePlay } from '../../learning/streak.js';
+import { useStreak } from '../../state/StreakProvider.js';
+import TokenBanner from './TokenBanner.js';
+
+// The last taps of a game must not land on Play again and spend a token.
+const SETTLING_TIME = 600;
+
+export default function PlayButtons({ isReplay, offersClock, onPlay }) {
+  const navigation = useNavigation();
+  const streak = useStreak();
+  const [isSettling, setIsSettling] = useState(isReplay);
+  const isFree = isFreePlay(streak);
+
+  useEffect(() => {
+    if (!isReplay) return;
+    const timer = setTimeout(() => setIsSettling(false), SETTLING_TIME);
+    return () => clearTimeout(timer);
+  }, [isReplay]);
+
+  if (!isFree && streak.gameTokens === 0) {
+    return (
+      <>
+        <TokenBanner />
+        <Button
+          label="Choose a drill"
+          disabled={isSettling}
+          onPress={() => navigation.navigate('DrillSetup')}
+        />
+      </>
+    );
+  }
+
+  const label = `${isReplay ? 'Play again' : 'Play'} · ${isFree ? 'free' : '1 token'}`;
+  return (
+    <>
+      {offersClock && (
+        <TextLink
+          label="Play without the clock"
+          disabled={isSettling}
+          style={styles.link}
+          onPress={() => onPlay(false)}
+        />
+      )}
+      <Button label={label} icon="play" disabled={isSettling} onPress={() => onPlay(true)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignItems: 'center', marginVertical: -8 },
+});
