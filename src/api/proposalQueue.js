@@ -1,7 +1,6 @@
 import { pairKey } from '../learning/wordRules.js';
 import { ApiError } from './ApiError.js';
-
-const NO_SERVER = new ApiError(null, 'This copy of the app has no server to send to');
+import { failures } from './protocol.js';
 
 const isSameOffer = (a, b) => a.sectionId === b.sectionId && pairKey(a) === pairKey(b);
 
@@ -35,7 +34,7 @@ export function createProposalQueue({ api, saved, save, newId, now }) {
   async function send(proposal) {
     const isThis = ({ id }) => id === proposal.id;
     try {
-      if (!api) throw NO_SERVER;
+      if (!api) throw failures.noServer();
       const { status } = await api.submit(proposal);
       await update(isThis, { status, reason: null, isRefused: false });
       return true;

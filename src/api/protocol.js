@@ -12,6 +12,7 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const SECTION_ID = /^[\w-]{1,64}$/;
 
 export const failures = {
+  noServer: () => new ApiError(null, 'This copy of the app was built without a server address'),
   unreachable: () => new ApiError(null, 'The server cannot be reached'),
   tooSlow: () => new ApiError(null, 'The server took too long to answer'),
   unreadable: () => new ApiError(null, 'The server’s answer could not be read'),

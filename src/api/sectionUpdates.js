@@ -11,13 +11,16 @@ function newsIn(section, bundledSection) {
   return { ...section, words: section.words.filter(isNews) };
 }
 
-/** The download brought up to date, or the same object if nothing changed. Throws on failure. */
-export async function updateDownload(api, download, bundled) {
+/**
+ * The download brought up to date, or the same object if nothing changed. Throws on failure.
+ * `loadBundled` is called only when there is news, so that an ordinary start does not pay for it.
+ */
+export async function updateDownload(api, download, loadBundled) {
   const { version, sections } = await api.sectionsSince(download.version);
   if (version === download.version) return download;
   // A revision never falls, unless the server's database was replaced.
-  if (version < download.version) return updateDownload(api, NO_DOWNLOAD, bundled);
-  const bundledById = byId(bundled);
+  if (version < download.version) return updateDownload(api, NO_DOWNLOAD, loadBundled);
+  const bundledById = byId(loadBundled());
   const changed = sections.map((section) => newsIn(section, bundledById.get(section.id)));
   return { version, sections: [...byId([...download.sections, ...changed]).values()] };
 }

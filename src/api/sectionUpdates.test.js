@@ -6,6 +6,7 @@ const [food, state] = SECTIONS;
 const [apple, bread] = food.words;
 const loaf = { ...bread, en: 'bread; loaf' };
 
+const update = (api, download) => updateDownload(api, download, () => SECTIONS);
 const serverWith = (sections) => createMemoryServer({ sections, curatorCode: CODE });
 const approve = async (api, fields) =>
   api.approve(CODE, (await api.submit(newProposal(fields))).id);
@@ -13,12 +14,12 @@ const approve = async (api, fields) =>
 async function downloadWithPear() {
   const api = serverWith(SECTIONS);
   await approve(api);
-  return { api, download: await updateDownload(api, NO_DOWNLOAD, SECTIONS) };
+  return { api, download: await update(api, NO_DOWNLOAD) };
 }
 
 test('before any download, and after one with no news, the sections are the bundled ones', async () => {
   expect(overlaySections(SECTIONS, NO_DOWNLOAD)).toBe(SECTIONS);
-  const download = await updateDownload(serverWith(SECTIONS), NO_DOWNLOAD, SECTIONS);
+  const download = await update(serverWith(SECTIONS), NO_DOWNLOAD);
   expect(overlaySections(SECTIONS, download)).toEqual(SECTIONS);
 });
 
@@ -33,9 +34,9 @@ test('an approved word joins its section, which keeps its group and parts of spe
 
 test('an update keeps what earlier ones brought to other sections', async () => {
   const { api, download } = await downloadWithPear();
-  expect(await updateDownload(api, download, SECTIONS)).toBe(download);
+  expect(await update(api, download)).toBe(download);
   await approve(api, { sectionId: 'state', hu: 'zászló', en: 'flag' });
-  const later = await updateDownload(api, download, SECTIONS);
+  const later = await update(api, download);
   expect(overlaySections(SECTIONS, later).map(hungarianOf)).toEqual([
     ['alma', 'kenyér', 'körte'],
     ['törvény', 'zászló'],
@@ -45,9 +46,11 @@ test('an update keeps what earlier ones brought to other sections', async () => 
 test('a newer server corrects words and adds sections, but takes nothing away', async () => {
   const sport = { id: 'sport', title: 'Sport', words: [{ id: 'w', hu: 'labda', en: 'ball' }] };
   const api = serverWith([{ ...food, words: [loaf] }, sport, { ...sport, id: 'old', words: [] }]);
-  expect(overlaySections(SECTIONS, await updateDownload(api, NO_DOWNLOAD, SECTIONS))).toMatchObject(
-    [{ ...food, words: [apple, loaf] }, state, { ...sport, group: 'everyday' }],
-  );
+  expect(overlaySections(SECTIONS, await update(api, NO_DOWNLOAD))).toMatchObject([
+    { ...food, words: [apple, loaf] },
+    state,
+    { ...sport, group: 'everyday' },
+  ]);
 });
 
 test('an old download hides nothing that a later app corrects, adds or removes', async () => {
@@ -66,7 +69,7 @@ test('an approved word that a later app bundles anew shows once, under its first
 
 test('a server whose database was replaced is downloaded afresh', async () => {
   const { download } = await downloadWithPear();
-  const fresh = await updateDownload(serverWith(SECTIONS), download, SECTIONS);
+  const fresh = await update(serverWith(SECTIONS), download);
   expect(fresh.version).toBe(1);
   expect(overlaySections(SECTIONS, fresh)).toEqual(SECTIONS);
 });

@@ -1,10 +1,17 @@
 import DeviceProvider from './DeviceProvider.js';
 import NoticeProvider from './NoticeProvider.js';
+import ProposalsProvider from './ProposalsProvider.js';
 import SpeechProvider from './SpeechProvider.js';
 import StreakProvider from './StreakProvider.js';
 
 // Outermost first: each may use those before it.
-const PROVIDERS = [DeviceProvider, NoticeProvider, SpeechProvider, StreakProvider];
+const PROVIDERS = [
+  DeviceProvider,
+  NoticeProvider,
+  SpeechProvider,
+  StreakProvider,
+  ProposalsProvider,
+];
 
 export default function AppProviders({ children }) {
   return PROVIDERS.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children);

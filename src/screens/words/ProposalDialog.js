@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Choices from '../../components/Choices.js';
+import Dialog from '../../components/Dialog.js';
+import TextField from '../../components/TextField.js';
+import { DUPLICATE_MESSAGE, pairKey, validateWord } from '../../learning/wordRules.js';
+import { useSections } from '../../state/useSections.js';
+import { colors } from '../../theme.js';
+
+function faultIn(section, word) {
+  if (!section) return 'Choose a section';
+  const key = pairKey(word);
+  return section.words.some((other) => pairKey(other) === key) ? DUPLICATE_MESSAGE : null;
+}
+
+/**
+ * Asks which section a word is offered to, and with `editable` for its text too. Mount it to show
+ * it. `onSubmit(fields)` resolves to whether they were saved.
+ */
+export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
+  const sections = useSections();
+  const [fields, setFields] = useState({ hu: word.hu, en: word.en, sectionId: word.sectionId });
+  const [errors, setErrors] = useState({});
+
+  const setField = (name) => (value) => {
+    setFields({ ...fields, [name]: value });
+    setErrors({});
+  };
+
+  async function submit() {
+    const { word: tidied, errors: faults } = validateWord(fields);
+    const section = sections.find(({ id }) => id === fields.sectionId);
+    const general = faultIn(section, tidied);
+    setErrors({ ...faults, general });
+    if (general || faults.hu || faults.en) return;
+    if (await onSubmit({ hu: tidied.hu, en: tidied.en, sectionId: section.id })) onClose();
+    else setErrors({ general: 'Could not save. Free some space and try again.' });
+  }
+
+  return (
+    <Dialog visible title={editable ? 'Edit proposal' : 'Propose to section'} onCancel={onClose}>
+      {editable && (
+        <>
+          <TextField
+            accents
+            label="Hungarian"
+            value={fields.hu}
+            error={errors.hu}
+            onChangeText={setField('hu')}
+          />
+          <TextField
+            label="English"
+            value={fields.en}
+            error={errors.en}
+            onChangeText={setField('en')}
+          />
+        </>
+      )}
+      <Choices
+        label="Section to propose to"
+        options={sections.map(({ id, title }) => ({ value: id, label: title }))}
+        value={fields.sectionId}
+        onChange={setField('sectionId')}
+      />
+      {Boolean(errors.general) && (
+        <AppText role="alert" variant="strong" color={colors.wrong} centred>
+          {errors.general}
+        </AppText>
+      )}
+      <ButtonRow>
+        <Button label="Cancel" kind="secondary" onPress={onClose} />
+        <Button label="Propose" onPress={submit} />
+      </ButtonRow>
+    </Dialog>
+  );
+}
