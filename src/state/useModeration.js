@@ -1,8 +1,23 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { failures } from '../api/protocol.js';
 import { useNotify } from './NoticeProvider.js';
 import { useServer } from './ProposalsProvider.js';
 import { readCuratorCode } from './useCurator.js';
+
+// The next proposal slides under the finger, and a decision cannot be undone.
+const DOUBLE_TAP_MS = 400;
+
+/** Runs `work(code)`, and gives the fields that it changes in the state, or only its `error`. */
+async function asCurator(api, work) {
+  try {
+    if (!api) throw failures.noServer();
+    return await work(await readCuratorCode());
+  } catch (error) {
+    return { error };
+  }
+}
+
+const firstPage = (api) => asCurator(api, (code) => api.list(code));
 
 /**
  * The curator's queue, a page at a time. `proposals` is null until the first page arrives. A
@@ -11,60 +26,44 @@ import { readCuratorCode } from './useCurator.js';
 export function useModeration() {
   const { api, refresh } = useServer();
   const notify = useNotify();
-  const [queue, setQueue] = useState({ proposals: null, next: null });
-  const [{ isBusy, error }, setProgress] = useState({ isBusy: false, error: null });
-
-  const asCurator = useCallback(
-    async (work) => {
-      setProgress({ isBusy: true, error: null });
-      try {
-        if (!api) throw failures.noServer();
-        await work(await readCuratorCode());
-        setProgress({ isBusy: false, error: null });
-      } catch (failure) {
-        setProgress({ isBusy: false, error: failure });
-      }
-    },
-    [api],
-  );
-
-  const reload = useCallback(
-    () => asCurator(async (code) => setQueue(await api.list(code))),
-    [api, asCurator],
-  );
+  const [state, setState] = useState({ proposals: null, next: null, isBusy: true, error: null });
 
   useEffect(() => {
-    reload();
-  }, [reload]);
+    firstPage(api).then((changes) => setState((old) => ({ ...old, ...changes, isBusy: false })));
+  }, [api]);
 
-  const loadMore = () =>
-    asCurator(async (code) => {
-      const { proposals, next } = await api.list(code, { after: queue.next });
-      setQueue({ proposals: [...queue.proposals, ...proposals], next });
-    });
+  async function follow(call) {
+    setState({ ...state, isBusy: true, error: null });
+    const changes = await call;
+    setState((old) => ({ ...old, ...changes, isBusy: false }));
+  }
 
-  const decide = (call, outcome) => (proposal) =>
-    asCurator(async (code) => {
-      try {
-        await api[call](code, proposal.id);
-        notify({ message: `${outcome}: ${proposal.hu}` });
-      } catch (failure) {
-        // Another curator decided first, so it leaves the queue all the same.
-        if (failure.status !== 409) throw failure;
-        notify({ message: failure.message });
-      }
-      setQueue({ ...queue, proposals: queue.proposals.filter(({ id }) => id !== proposal.id) });
-      refresh();
-    });
+  async function nextPage(code) {
+    const { proposals, next } = await api.list(code, { after: state.next });
+    return { proposals: [...state.proposals, ...proposals], next };
+  }
+
+  async function decide(code, call, proposal) {
+    const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    let message = `${call === 'approve' ? 'Approved' : 'Rejected'}: ${proposal.hu}`;
+    try {
+      await api[call](code, proposal.id);
+    } catch (error) {
+      // Another curator decided first, so it leaves the queue all the same.
+      if (error.status !== 409) throw error;
+      message = error.message;
+    }
+    await pause;
+    notify({ message });
+    refresh();
+    return { proposals: state.proposals.filter(({ id }) => id !== proposal.id) };
+  }
 
   return {
-    proposals: queue.proposals,
-    hasMore: Boolean(queue.next),
-    isBusy,
-    error,
-    reload,
-    loadMore,
-    approve: decide('approve', 'Approved'),
-    reject: decide('reject', 'Rejected'),
+    ...state,
+    reload: () => follow(firstPage(api)),
+    loadMore: () => follow(asCurator(api, nextPage)),
+    approve: (proposal) => follow(asCurator(api, (code) => decide(code, 'approve', proposal))),
+    reject: (proposal) => follow(asCurator(api, (code) => decide(code, 'reject', proposal))),
   };
 }

@@ -11,7 +11,9 @@ import { useModeration } from '../../state/useModeration.js';
 import { colors } from '../../theme.js';
 
 export default function ModerationScreen() {
-  const { proposals, hasMore, isBusy, error, reload, loadMore, approve, reject } = useModeration();
+  const { proposals, next, isBusy, error, reload, loadMore, approve, reject } = useModeration();
+
+  const hasMore = Boolean(next);
 
   const renderProposal = ({ item }) => (
     <Card>
