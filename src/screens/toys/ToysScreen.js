@@ -3,6 +3,7 @@ import Card from '../../components/Card.js';
 import Page from '../../components/Page.js';
 import { useSettings } from '../../state/useSettings.js';
 import FeedbackPreview from './FeedbackPreview.js';
+import GameGrid from './GameGrid.js';
 import SwitchRow from './SwitchRow.js';
 
 const SWITCHES = [
@@ -33,6 +34,7 @@ export default function ToysScreen() {
         ))}
         <FeedbackPreview isLive={hasSwitchedMode} />
       </Card>
+      <GameGrid />
     </Page>
   );
 }
