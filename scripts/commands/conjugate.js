@@ -13,7 +13,7 @@ import {
   TENSE_NAMES,
   TENSES,
 } from '../../src/grammar/verbs/index.js';
-import { derivedVerb } from '../../src/grammar/verbs/lexicon.js';
+import { derivedVerb } from '../../src/grammar/verbs/derived.js';
 import { cellColumns, matchesFor } from './find.js';
 import { InputError } from './InputError.js';
 

@@ -7,7 +7,6 @@ import { tagOf } from './hunspell.js';
 // Flags for the indefinite endings, one for each harmony. In lower case they allow definite ones.
 const HARMONY_FLAGS = { O: 'back', E: 'front', P: 'rounded' };
 const DROPS_VOWEL = 'd';
-const MAY_KEEP_VOWEL = "'";
 
 const isVerb = (entry) => tagOf(entry, 'po') === 'vrb' && !tagOf(entry, 'ds');
 const isConjugated = ({ flags }) => /[OEP]/.test(flags);
@@ -20,35 +19,35 @@ function harmonyOf({ flags }, predicted) {
 }
 
 /**
- * Hunspell allows definite endings wherever some prefix would (ügyeskedik, for elügyeskedi), so on
- * a verb of intransitive shape they count as rare.
+ * Hunspell allows definite endings wherever some prefix would. So they are rare on a verb of
+ * intransitive shape, and need the prefix on a reflexive one: ügyeskedik, but elügyeskedi.
  */
-function transitivityOf({ word, flags }) {
-  if (!/[oep]/.test(flags)) return 'none';
-  return looksIntransitive(word) ? 'rare' : 'normal';
+function objectFacts({ word, flags }) {
+  if (!/[oep]/.test(flags)) return { transitivity: 'none' };
+  if (/(?:[óő]|k[oeö])dik$/.test(word)) return { transitivity: 'none', objectWithPrefix: true };
+  return { transitivity: looksIntransitive(word) ? 'rare' : 'normal' };
 }
 
-/** Where both stems are allowed, a verb of the mozog kind prefers the short one. */
-function droppingOf({ flags }, predicted) {
+/** Hunspell allows the full stem beside the short one, except in the verbs of the mozog kind. */
+function droppingOf({ word, flags }) {
   if (!flags.includes(DROPS_VOWEL)) return 'never';
-  if (!flags.includes(MAY_KEEP_VOWEL)) return 'always';
-  return predicted === 'always' ? 'normally' : 'rarely';
+  return word.endsWith('g') ? 'always' : 'sometimes';
 }
 
 const unlike = (facts, predicted) =>
   Object.fromEntries(Object.entries(facts).filter(([name, value]) => value !== predicted[name]));
 
-function regularFacts(entry, otherWords) {
+function regularFacts(entry, fullStems) {
   const shape = classOf(entry.word);
   const facts = {
     harmony: harmonyOf(entry, shape.harmony),
-    dropping: droppingOf(entry, shape.dropping),
-    transitivity: transitivityOf(entry),
+    dropping: droppingOf(entry),
+    ...objectFacts(entry),
   };
-  // A stem in -l regains its vowel only where Hunspell lists the result: romol, but not sikol.
+  // Where Hunspell does not list the full stem, one in -l has none (siklik), and one in -z avoids it.
   const { secondStem, isSibilant } = classOf(entry.word, facts);
-  if (shape.alternation === 'hiddenVowel' && !isSibilant && !otherWords.includes(secondStem)) {
-    facts.secondStem = null;
+  if (shape.alternation === 'hiddenVowel' && !fullStems.includes(secondStem)) {
+    Object.assign(facts, isSibilant ? { cluster: 'only' } : { secondStem: null });
   }
   const transitivity = looksIntransitive(entry.word) ? 'none' : 'normal';
   return unlike(facts, { ...shape, transitivity });
@@ -69,10 +68,14 @@ export function deriveFacts(dictionary) {
     const lemma = tagOf(entry, 'st');
     if (lemma) formsByLemma.set(lemma, [...(formsByLemma.get(lemma) ?? []), entry.word]);
   }
+  const dropping = entries
+    .filter(({ flags }) => flags.includes(DROPS_VOWEL))
+    .map(({ word }) => word);
+  const fullStemsOf = (word) => [...dropping, ...(formsByLemma.get(word) ?? [])];
   const verbs = new Map(
     entries
       .filter((entry) => isConjugated(entry) && !tagOf(entry, 'st'))
-      .map((entry) => [entry.word, regularFacts(entry, formsByLemma.get(entry.word) ?? [])]),
+      .map((entry) => [entry.word, regularFacts(entry, fullStemsOf(entry.word))]),
   );
   for (const [lemma, forms] of formsByLemma) {
     const twin = forms.find((form) => /(?:[gkp]|k[uü])szik$/.test(form));

@@ -5,49 +5,67 @@
 export default [
   // Verbs that Hunspell lists form by form, so that no class can be read from it.
   [{ transitivity: 'normal' }, 'bök csuk lök pök rak metsz játszik lő sző ró nyű vet bocsát hall'],
-  [{ transitivity: 'none' }, 'hallatszik hallik illik látszik telik tetszik fő'],
+  [{ transitivity: 'none' }, 'hallatszik hallik illik látszik telik tetszik fő rí'],
   [{ transitivity: 'rare' }, 'alszik fekszik fürdik nő ugrik'],
-  [{ transitivity: 'none', harmony: 'back' }, 'rí'],
   [{ transitivity: 'none', stem: 'vesz' }, 'vész'],
 
   // Verbs that Hunspell lacks.
   [{ transitivity: 'normal' }, 'grillez'],
-  [{}, 'bulizik piknikezik'],
+  [{}, 'bulizik piknikezik tellik'],
+  [{ potentialOf: 'van' }, 'lehet'],
+
+  // Verbs that only look as if they had a prefix, and one with two.
+  [{ transitivity: 'normal' }, 'felügyel'],
+  [{ prefix: 'újra' }, 'újrafeldolgoz újrafelhasznál újramegtestesül'],
+
+  // Bases that are used only after a prefix: dolgozik, but kidolgoz.
+  [{ bound: true }, 'dolgoz egyez'],
+
+  // Verbs that Hunspell wrongly allows an object.
+  [{ transitivity: 'none' }, 'alapszik csillapszik kövérszik'],
+
+  // Verbs that are heard with both harmonies: pisilek, pisilok.
+  [{ wavers: true }, 'pisil pukedlizik'],
 
   // Linking vowels.
   [{ linking: 'never', past: 'mixed', imperative: 'tBecomesSs' }, 'lát'],
   [{ imperative: 'tBecomesSs' }, 'bocsát'],
-  [{ linking: 'rarely' }, 'áll száll'],
-  [{ linking: 'always' }, 'edz pedz'],
-  [{ linking: 'either' }, 'hull hullik'],
+  [{ linking: 'rarely' }, 'áll múlik száll szól'],
+  [{ linking: 'usually' }, 'küld'],
+  [{ linking: 'always' }, 'hall'],
+  [{ linking: 'normally' }, 'edz pedz'],
+  [{ linking: 'either', past: 'mixed' }, 'véd'],
+  [{ linking: 'either', past: 'longOrShort' }, 'hull hullik'],
 
   // The past.
-  [{ past: 'mixed' }, 'küld érik'],
+  [{ past: 'mixedOrLong' }, 'érik'],
   [{ past: 'mixed' }, 'enged feled fogad szenved tagad csipked lépked repked tépked'],
   [{ forms: { 'past indefinite 3sg': ['…', 'tör-ö-tt-'] } }, 'törik'],
   [{ forms: { 'past indefinite 3sg': ['…', 'múl-o-tt-'] } }, 'múlik'],
-  [{ forms: { 'past indefinite 3sg': ['…', 'szól-o-tt- (tolerated)'] } }, 'szól'],
 
   // The first person of -ik verbs.
-  [{ firstPerson: 'k' }, 'hazudik kopik születik'],
-  [{ firstPerson: 'm' }, 'ugrik'],
+  [{ firstPerson: 'k' }, 'adatik hazudik kopik születik'],
+  [{ firstPerson: 'm' }, 'fuldoklik haldoklik ugrik'],
 
   // Vowel-dropping stems, from those that must drop to those that merely can.
-  [{ dropping: 'always' }, 'őriz ellenőriz'],
+  [{ dropping: 'always' }, 'őriz ellenőriz terem'],
   [
     { dropping: 'normally' },
-    `céloz elemez ellenez érez jegyez jelez jellemez képez kínoz sebez szerez szoroz túloz végez
-    vérez hímez címez terem gyötör sodor söpör seper tipor pödör peder fémjelez`,
+    `céloz címez elemez ellenez érdekel érez fémjelez gyötör hímez jegyez jelez jellemez képez kínoz
+    peder pödör sebez seper sodor söpör szerez szoroz tipor túloz végez vérez`,
   ],
   [
     { dropping: 'usually' },
-    `javasol közöl töröl üdvözöl érdekel érdemel ismétel pótol őröl kotor ösztönöz toboroz összegez
-    sugároz kölcsönöz lélegez versenyez becsmérel csépel`,
+    `becsmérel bélyegez birtokol bitorol csépel érdemel helyesel igényel ingerel irigyel ismétel
+    javasol kísérel kormányoz kotor kölcsönöz közöl lélegez mérsékel őröl ösztönöz összegez pótol
+    sugároz toboroz töröl üdvözöl versenyez vezérel`,
   ],
+  [{ dropping: 'withObject' }, 'bérel énekel gyakorol örököl ünnepel vezényel'],
   [
-    { dropping: 'sometimes' },
-    `énekel ünnepel vásárol gyakorol pazarol bérel igényel irigyel helyesel kísérel mérsékel ingerel
-    bélyegez torol vezérel vezényel birtokol bitorol indokol kárpótol gátol ócsárol tékozol`,
+    { dropping: 'rarely' },
+    `alelnököl cserez elnököl fegyverez hajporoz hengerel idegez káromol kerepel köröz mángorol merényel
+    mészárol oroz parancsnokol párol perel porol poroz rejtjelez rostokol sürgönyöz szabályoz szemez
+    szónokol tulajdonol ülnököl vádol varázsol védnököl`,
   ],
   [{ dropping: 'normally', secondStem: 'kétl' }, 'kétell'],
 
@@ -56,12 +74,16 @@ export default [
     {
       secondStem: 'füröd',
       alternation: 'hiddenVowel',
-      keepsCluster: false,
+      cluster: 'second',
       forms: { 'present indefinite 2sg': ['fürd-e--sz', 'füröd-sz', 'fürd-öl (literary)'] },
     },
     'fürdik',
   ],
-  [{ secondStem: 'ugor' }, 'ugrik'],
+  [{ secondStem: 'botol' }, 'botlik'],
+  [{ secondStem: 'hajol' }, 'hajlik'],
+  [{ secondStem: 'parázsol' }, 'parázslik'],
+  [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],
+  [{ cluster: 'first' }, 'hangzik visszhangzik burjánzik hullámzik'],
 
   // Stems in sz whose second stem the rule does not give.
   [
@@ -83,16 +105,20 @@ export default [
     {
       secondStem: 'feküd',
       past: 'short',
-      potentialStems: ['fek', 'feküd'],
+      potentialStems: ['feküd', 'fek'],
       forms: { 'present indefinite 2pl': ['…', 'feküd-tök'] },
     },
     'fekszik',
   ],
+  [{ forms: { 'imperative indefinite 3sg': ['…', 'tes-s-ék'] } }, 'tetszik'],
+  [{ secondStem: 'szándékoz' }, 'szándékszik'],
   [{ potentialStems: ['nyugod', 'nyug'] }, 'nyugszik'],
   [{ forms: { 'past indefinite 3sg': ['…', 'esküd-t-'] } }, 'esküszik esküdik'],
 ];
 
 /** Hunspell entries that are not dictionary forms. */
 export const NOT_VERBS = `
-  dolgoz dohányoz egyez hiányoz
+  bomol dohányoz dögöl fesel foszol fuldokol haldokol hangoz háramol hiányoz omol oszol ömöl romol
+  aluszik csuszamoljanak eltel kampec kapcsolódhatik ottvesz válhatik
+  bodyzik e-zik ö-zik tv-zik uv-zik fogyton-fogy
 `;

@@ -1,4 +1,5 @@
-// Verbs that lack some tenses or persons: [facts, lemmas]. The note, in marked text, says why.
+// Verbs that lack some tenses or persons, or need a word on their use: [facts, lemmas].
+// A note is marked text.
 
 const THIRD = ['3sg', '3pl'];
 
@@ -16,7 +17,15 @@ const absent = (lemma, note) => [
   lemma,
 ];
 
+const variantOf = (lemma, usual) => [
+  { note: `The usual dictionary form is *${usual}*, whose present tense is the one to learn.` },
+  lemma,
+];
+
 export default [
+  variantOf('esküdik', 'esküszik'),
+  variantOf('haragudik', 'haragszik'),
+  variantOf('nyugodik', 'nyugszik'),
   absent(
     'nincs',
     '*nincs* stands for *nem* + *van*, in the third person of the present only. Elsewhere use *nem* with a form of *van*: *nem vagyok*, *nem volt*.',

@@ -2,10 +2,12 @@
 
 import { withoutAccents } from '../text.js';
 import { ALL_CELLS, cellKey } from '../verbs/cells.js';
-import { allEntries, isListed } from '../verbs/entries.js';
-import { derivedVerb, knownVerb } from '../verbs/lexicon.js';
+import { derivedVerb } from '../verbs/derived.js';
+import { isListed } from '../verbs/entries.js';
+import { entryVerb, knownVerb } from '../verbs/lexicon.js';
 import { potentialsOf } from '../verbs/potential.js';
 import { idsByRoot } from '../verbs/roots.js';
+import { suffixedLemmas } from '../verbs/suffixes.js';
 import { inflect, listedForms } from '../verbs/tenses.js';
 import { prefixesStarting } from './prefixes.js';
 
@@ -23,8 +25,9 @@ const TELLING_KEYS = [
 const beginnings = new WeakMap();
 let tellingCells;
 
-/** How a verb's own forms can begin, and how its -hat forms can, without accents. */
-function beginningsOf(inflection) {
+/** How a verb's own forms can begin, and those of its -hat and other suffixed verbs, without accents. */
+function beginningsOf(verb) {
+  const { inflection } = verb;
   if (!beginnings.has(inflection)) {
     tellingCells ??= ALL_CELLS.filter((cell) => TELLING_KEYS.includes(cellKey(cell)));
     const listed = inflection.forms ? ALL_CELLS : [];
@@ -35,6 +38,11 @@ function beginningsOf(inflection) {
     beginnings.set(inflection, {
       own: [...new Set(forms.map((form) => form.stem))].map(withoutAccents),
       potential: inflection.parts.potential.map((stem) => `${withoutAccents(stem)}h`),
+      // Without the t or the ik, which some forms lose: olvasgass, íródott.
+      suffixed: suffixedLemmas(verb).map((lemma) => [
+        withoutAccents(lemma.replace(/(?:t|ik)$/, '')),
+        lemma,
+      ]),
     });
   }
   return beginnings.get(inflection);
@@ -42,25 +50,31 @@ function beginningsOf(inflection) {
 
 /** The verbs that a prefix ('' for none) makes of an entry. Kidolgoz is ki + dolgozik. */
 function verbsOn(prefix, id) {
-  const ownPrefix = allEntries().get(id).prefix;
-  const base = knownVerb(id);
-  if (ownPrefix || !prefix) return (ownPrefix ?? '') === prefix ? [base] : [];
+  const base = entryVerb(id);
+  if (base.prefix || !prefix) return (base.prefix ?? '') === prefix && knownVerb(id) ? [base] : [];
   const withoutIk = base.isIk && isListed(prefix + base.stem) ? [prefix + base.stem] : [];
   return [prefix + id, ...withoutIk]
     .map((prefixed) => derivedVerb(prefixed))
     .filter((verb) => verb?.prefix === prefix);
 }
 
+/** As verbFor will give them: törhet belongs to both tör and törik. */
+const potentialVerbs = (verbs) => verbs.flatMap(potentialsOf).map((verb) => derivedVerb(verb.id));
+
 function verbsWithStem(prefix, core) {
   const begins = (stem) => core.startsWith(stem);
   const verbs = [];
   for (const id of idsByRoot(core)) {
-    const { own, potential } = beginningsOf(knownVerb(id).inflection);
+    const { own, potential, suffixed } = beginningsOf(entryVerb(id));
     if (own.some(begins)) verbs.push(...verbsOn(prefix, id));
-    if (potential.some(begins)) {
-      const potentials = verbsOn(prefix, id).flatMap(potentialsOf);
-      // As verbFor will give it: törhet belongs to both tör and törik.
-      verbs.push(...potentials.map((verb) => derivedVerb(verb.id)));
+    if (potential.some(begins)) verbs.push(...potentialVerbs(verbsOn(prefix, id)));
+    for (const [beginning, lemma] of suffixed) {
+      const verb = begins(beginning) && derivedVerb(prefix + lemma);
+      if (!verb?.suffixedFrom || (verb.prefix ?? '') !== prefix) continue;
+      verbs.push(
+        verb,
+        ...(/h[ae]/.test(core.slice(beginning.length)) ? potentialVerbs([verb]) : []),
+      );
     }
   }
   return verbs;

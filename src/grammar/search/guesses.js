@@ -1,15 +1,45 @@
 // Verbs for a word that the lexicon cannot account for.
 
+import { INFINITIVE } from '../verbs/cells.js';
+import { verbFor } from '../verbs/derived.js';
 import { guessVerb, looksLikeWord } from '../verbs/guess.js';
-import { verbFor } from '../verbs/lexicon.js';
+import { tableOf } from './readings.js';
 
-/** The word as a dictionary form; or, for an infinitive, its plain and its -ik reading. */
+// New verbs are made with these suffixes: lájkol, xeroxoz, eszkalálódik.
+const NEW_VERB = /.{2}(?:[oeöáuü]l|[aáeéioóöő]z(?:ik)?|ít|[oeöóő]dik)$/;
+const LONGEST_ENDING = 'ítanátok'.length;
+
+/** An unknown infinitive has a plain and an -ik reading. */
+function infinitiveGuesses(word) {
+  const stems = word.endsWith('ni') ? [word.replace(/[ae]?ni$/, ''), word.slice(0, -2)] : [];
+  const readings = stems
+    .filter(looksLikeWord)
+    .map((stem) => [stem, `${stem}ik`].map(verbFor))
+    .find((verbs) => verbs.some((verb) => verb.infinitive === word));
+  return readings?.map((verb) => ({ verb, cells: [INFINITIVE], form: verb.infinitive }));
+}
+
+/** The plain verb where it gives the word (lájkoltam), or else the -ik verb. */
+function inflectedGuess(stem, word) {
+  for (const lemma of [stem, `${stem}ik`].filter((each) => NEW_VERB.test(each))) {
+    const verb = verbFor(lemma);
+    const core = word.slice(verb.prefix?.length ?? 0);
+    const rows = tableOf(verb).rows.filter((row) => row.core === core && row.auxiliary === '');
+    if (rows.length > 0)
+      return [{ verb, cells: [...new Set(rows.map((row) => row.cell))], form: word }];
+  }
+  return [];
+}
+
+/** [{ verb, cells, form }]: the word as a dictionary form, and as a form of a newly made verb. */
 export function guessesFor(word) {
   if (!looksLikeWord(word)) return [];
-  const stems = word.endsWith('ni') ? [word.replace(/[ae]?ni$/, ''), word.slice(0, -2)] : [];
-  for (const stem of stems.filter(looksLikeWord)) {
-    const readings = [stem, `${stem}ik`].map(verbFor);
-    if (readings.some((verb) => verb.infinitive === word)) return readings;
+  const infinitives = infinitiveGuesses(word);
+  if (infinitives) return infinitives;
+  const asTyped = { verb: guessVerb(word), cells: [], form: word };
+  const inflected = [];
+  for (let cut = word.length - 1; cut >= word.length - LONGEST_ENDING; cut -= 1) {
+    if (cut > 0) inflected.push(...inflectedGuess(word.slice(0, cut), word));
   }
-  return [guessVerb(word)];
+  return NEW_VERB.test(word) ? [asTyped, ...inflected] : [...inflected, asTyped];
 }

@@ -1,9 +1,9 @@
 import { withoutAccents } from '../text.js';
-import { INFINITIVE } from '../verbs/cells.js';
 import { shownForms } from '../verbs/conjugate.js';
+import { derivedVerb } from '../verbs/derived.js';
 import { verbIds } from '../verbs/entries.js';
 import { isShown, textOf } from '../verbs/form.js';
-import { derivedVerb, knownVerb } from '../verbs/lexicon.js';
+import { knownVerb } from '../verbs/lexicon.js';
 import { englishMatches, lowerCaseGlosses } from './english.js';
 import { guessesFor } from './guesses.js';
 import { readQuery } from './query.js';
@@ -67,12 +67,13 @@ function matchFrom(all, text) {
     withoutAccents(verb.id) === withoutAccents(text) && (verb.id === text || !isExact);
   const exactTier = isLemma ? 'lemma' : isShown(form) ? 'form' : 'stem';
   const tier = isLoose ? 'prefixLeftOver' : tierOf(verb, isExact, exactTier);
-  const via = verb.byRule ? 'prefix' : isLemma ? 'lemma' : 'form';
+  const via = verb.byRule && !verb.suffixedFrom ? 'prefix' : isLemma ? 'lemma' : 'form';
   const cells = [...new Set([cell, ...best.map((reading) => reading.cell)])];
   const match = matchOf(verb, tier, via, { cells, form: shown });
   // Olvashatok leads to olvashat, and on to olvas.
-  if (!verb.potentialOf) return [match];
-  const plain = matchOf(derivedVerb(verb.potentialOf), tier, verb.byRule ? 'prefix' : 'form');
+  const source = verb.potentialOf ?? verb.suffixedFrom;
+  if (!source) return [match];
+  const plain = matchOf(derivedVerb(source), tier, via === 'prefix' ? via : 'form');
   return [match, { ...plain, rank: verb.rank }];
 }
 
@@ -80,8 +81,13 @@ function formMatches(text) {
   const words = text.split(' ');
   const readings = readingsOf(text);
   if (words.length > 1 && words[0] !== 'to') readings.push(...readingsOfPhrase(words));
+  // A suffix is the last resort: kértetek is kér, hardly kértet.
+  const isSettled = readings.some(
+    ({ verb, isWhole, isLoose }) => isWhole && !isLoose && !verb.byRule,
+  );
   const byVerb = new Map();
   for (const reading of readings) {
+    if (reading.verb.suffixedFrom && (isSettled || !reading.isWhole)) continue;
     if (!byVerb.has(reading.verb.id)) byVerb.set(reading.verb.id, []);
     byVerb.get(reading.verb.id).push(reading);
   }
@@ -117,12 +123,8 @@ function glossMatches(text) {
   return [...inOrder(whole, 'english'), ...inOrder(begun, 'englishBegun')];
 }
 
-function guessMatches(text) {
-  return guessesFor(text).map((verb) => {
-    const cells = verb.infinitive === text ? [INFINITIVE] : [];
-    return matchOf(verb, 'guess', 'guess', { cells, form: cells.length ? text : verb.id });
-  });
-}
+const guessMatches = (text) =>
+  guessesFor(text).map(({ verb, ...reading }) => matchOf(verb, 'guess', 'guess', reading));
 
 const rankOf = ({ rank, match }) => rank ?? match.verb.rank;
 

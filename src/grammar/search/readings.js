@@ -14,16 +14,22 @@ const tables = new Map();
 
 /** fogom, volna, or '' */
 function auxiliaryOf({ before, after }) {
-  if (before.length + after.length < 2) return '';
-  const parts = [...before, ...after].filter(({ role }) => role !== 'prefix' && role !== 'space');
-  return parts.map((part) => part.text).join('');
+  let text = '';
+  if (before.length + after.length < 2) return text;
+  for (const part of before.concat(after)) {
+    if (part.role === 'auxiliary' || part.role === 'ending') text += part.text;
+  }
+  return text;
 }
 
-function tableOf(verb) {
+/** Every form of a verb as { cell, form, core, auxiliary }, and the cores without their accents. */
+export function tableOf(verb) {
   if (!tables.has(verb.id)) {
     const rows = [];
     for (const cell of ALL_CELLS) {
-      for (const form of allForms(verb, cell)) rows.push({ cell, form, core: coreOf(form) });
+      for (const form of allForms(verb, cell)) {
+        rows.push({ cell, form, core: coreOf(form), auxiliary: auxiliaryOf(form) });
+      }
     }
     const plainCores = withoutAccents(rows.map((row) => row.core).join('\n')).split('\n');
     if (tables.size === TABLES_KEPT) tables.delete(tables.keys().next().value);
@@ -43,8 +49,7 @@ export function readingsOf(word, { loosePrefix, others = [] } = {}) {
     const lead = loosePrefix ? '' : (verb.prefix ?? '');
     for (let at = 0; at < rows.length; at += 1) {
       if (!plainCores[at].startsWith(core)) continue;
-      const { cell, form } = rows[at];
-      const needed = auxiliaryOf(form);
+      const { cell, form, auxiliary: needed } = rows[at];
       const auxiliary =
         needed && others.find((other) => withoutAccents(other) === withoutAccents(needed));
       // Gyere has no one-word form with a prefix.

@@ -10,7 +10,7 @@ import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
 const NO_FACTS = {};
 const TRANSITIVITY = { person: 'normal', thing: 'normal', rare: 'rare', none: 'none' };
 
-export const wordsIn = (list) => list.trim().split(/\s+/);
+const wordsIn = (list) => list.trim().split(/\s+/);
 
 function mergeEntries() {
   const entries = new Map();
@@ -54,8 +54,17 @@ export function glossedUsage(lemma) {
   return { gloss, transitivity, takesPerson: object === 'person', impersonal: !!subject, rank };
 }
 
-export const isListed = (lemma) => allEntries().has(lemma) || rankOf(lemma) !== Infinity;
+/** A bound base, such as the dolgoz of kidolgoz, is an entry but no verb. */
+export function isListed(lemma) {
+  const facts = allEntries().get(lemma);
+  return (facts !== undefined && !facts.bound) || rankOf(lemma) !== Infinity;
+}
 
 /** Every dictionary form, the common ones first. */
-export const verbIds = () =>
-  (ids ??= [...new Set([...GLOSSES.map((row) => row[0]), ...allEntries().keys()])]);
+export function verbIds() {
+  if (!ids) {
+    ids = GLOSSES.map((row) => row[0]);
+    allEntries().forEach((facts, id) => facts.bound || rankOf(id) !== Infinity || ids.push(id));
+  }
+  return ids;
+}

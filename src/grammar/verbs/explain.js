@@ -4,7 +4,7 @@ import { harmonise, harmonyOf } from '../sounds.js';
 import { PRONOUNS } from './cells.js';
 import { shownForms } from './conjugate.js';
 import { partsOf, textOf } from './form.js';
-import { affix, COMMONPLACE, noteOn } from './notes.js';
+import { affix, COMMONPLACE, LABELLING, noteOn, plainStemOf } from './notes.js';
 
 const OBJECTS = {
   indefinite: 'with no definite object',
@@ -12,7 +12,7 @@ const OBJECTS = {
   you: 'when the object is "you"',
 };
 
-const HARMONY_NAMES = { back: 'back', front: 'front', rounded: 'rounded front' };
+const HARMONY_NAMES = { back: 'back-vowel', front: 'front-vowel', rounded: 'rounded' };
 
 function subjectOf({ object, person }) {
   const who = `For *${PRONOUNS[person]}*`;
@@ -75,7 +75,7 @@ function harmonyRule({ form, base }) {
   // An assimilated ending (olvas·sa) is no longer the variant that harmony chose.
   if (!choices || ![form.ending, form.mark, form.link].includes(chosen)) return [];
   const variants = choices.map((variant) => `**${variant}**`).join(' / ');
-  const choice = `so of ${variants} it takes **${chosen}**.`;
+  const choice = `so of ${variants} the choice is **${chosen}**.`;
   const rule = (id, note) => [{ id, note, pageId: 'harmony' }];
   if (harmony === 'back' && harmonyOf(base.stem) !== 'back') {
     return rule(
@@ -83,23 +83,26 @@ function harmonyRule({ form, base }) {
       `**${base.stem}** has no back vowel but counts as back, ${choice}`,
     );
   }
-  if (harmony === 'front' && base.harmony === 'rounded') {
-    return rule(
-      'harmony',
-      `The linking **e** is not rounded, ${choice}`.replace('it takes', 'the verb takes'),
-    );
+  if (form.link === 'e' && base.harmony === 'rounded') {
+    const reason =
+      choices.length === 3
+        ? 'The linking **e** ends the rounding'
+        : `**${base.stem}** has front vowels`;
+    return rule('harmony', `${reason}, ${choice}`);
   }
-  const stem = harmony === base.harmony ? base.stem : form.stem;
-  return rule('harmony', `**${stem}** is a ${HARMONY_NAMES[harmony]}-vowel stem, ${choice}`);
+  const stem = form.rules.includes('irregularStem') ? form.stem : plainStemOf(form, base);
+  return rule('harmony', `**${stem}** is a ${HARMONY_NAMES[harmony]} stem, ${choice}`);
 }
 
 function rulesOf(form, verb, cell) {
   const context = { word: `*${textOf(form)}*`, form, verb, base: verb.inflection, cell };
   const applied = [...form.rules].reverse().flatMap((rule) => noteOn(rule, context));
   const isCommonplace = ({ id }) => COMMONPLACE.includes(id);
+  const isLabelling = ({ id }) => LABELLING.includes(id);
   const harmony = harmonyRule(context);
   return [
-    ...applied.filter((rule) => !isCommonplace(rule)),
+    ...applied.filter(isLabelling),
+    ...applied.filter((rule) => !isLabelling(rule) && !isCommonplace(rule)),
     ...harmony.filter(({ id }) => id === 'backException'),
     ...tenseRule(context),
     ...harmony.filter(({ id }) => id === 'harmony'),

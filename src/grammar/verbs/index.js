@@ -10,11 +10,12 @@ export {
   TENSE_NAMES,
   TENSES,
 } from './cells.js';
+export { verbFor } from './derived.js';
 export { verbIds } from './entries.js';
 export { explain } from './explain.js';
 export { whyEmpty } from './gaps.js';
 export { guessVerb } from './guess.js';
-export { commonVerbs, knownVerb, verbFor } from './lexicon.js';
+export { commonVerbs, knownVerb } from './lexicon.js';
 export { mistakesFor } from './mistakes.js';
 export { potentialOf } from './potential.js';
 export { badgesOf } from './verb.js';

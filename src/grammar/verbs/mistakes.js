@@ -30,12 +30,15 @@ function wrongBeliefs(verb, { tense }) {
   return [
     changesStem && ['stem', regular],
     tense === 'imperative' && ['assimilation', { imperative: 'plainJ' }],
-    verb.isSibilant && ['sibilant', { isSibilant: false, linking: 'never' }],
+    verb.isSibilant && ['sibilant', { isSibilant: false }],
     isIk && ['ik', { isIk: false, lemma: stem }],
     links && ['linkingVowel', { linking: 'never', past: past === 'long' ? 'short' : past }],
     ['linkingVowel', { past: past === 'short' ? 'long' : 'short' }],
     ['linkingVowel', { past: 'long' }],
-    ...OTHER_HARMONIES[harmony].map((other) => ['harmony', { harmony: other }]),
+    ...(verb.wavers ? [] : OTHER_HARMONIES[harmony]).map((other) => [
+      'harmony',
+      { harmony: other },
+    ]),
   ].filter(Boolean);
 }
 
@@ -64,9 +67,9 @@ function fartherCells({ tense, object, person }) {
 
 /** Forms that must not be called wrong: the verb's own, and its twin's (hull, hullik; öregedik). */
 function protectedForms(verb, cell) {
-  const { secondStem, alternation } = verb.inflection;
-  const twins = [verb.isIk ? verb.stem : `${verb.id}ik`];
-  if (alternation === 'szStem') twins.push(`${verb.prefix ?? ''}${secondStem}ik`);
+  const { stem, secondStem } = verb.inflection;
+  const stems = [stem, secondStem].filter(Boolean).map((each) => (verb.prefix ?? '') + each);
+  const twins = stems.flatMap((each) => [each, `${each}ik`]).filter((id) => id !== verb.id);
   const verbs = [verb, ...twins.flatMap((id) => knownVerb(id) ?? [])];
   return verbs.flatMap((each) => allForms(each, cell).map(textOf));
 }

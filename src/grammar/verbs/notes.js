@@ -2,19 +2,19 @@
 // its `word` as marked text, the verb, the class of its `base`, and the cell.
 
 import { finalConsonant } from '../sounds.js';
-import { endsInCluster } from './soundRules.js';
+import { endsInCluster, endsInLongVowelAndT } from './soundRules.js';
 
 export const affix = (text) => `*-${text}*`;
 
-/** The stem as it was before a j changed its last sound. */
-const stemBeforeJ = ({ base, form }) =>
-  ['szStem', 'vowelReturns'].some((rule) => form.rules.includes(rule))
-    ? base.secondStem
-    : base.stem;
+const SECOND_STEM_RULES = ['szStem', 'vStem', 'vowelDrops', 'vowelReturns'];
+
+/** A form's stem as it was before any ending changed its last sound. */
+export const plainStemOf = (form, base) =>
+  form.rules.some((rule) => SECOND_STEM_RULES.includes(rule)) ? base.secondStem : base.stem;
 
 function assimilation(context) {
   if (context.form.rules.includes('shortCommand')) return null;
-  const sound = finalConsonant(stemBeforeJ(context));
+  const sound = finalConsonant(plainStemOf(context.form, context.base));
   const spelling = sound.length > 1 ? `, and the two are written **${sound[0]}${sound}**` : '';
   return `After **${sound}**, the **j** turns into another **${sound}**${spelling}: ${context.word}.`;
 }
@@ -26,8 +26,13 @@ function tDrops({ word, base, form }) {
 }
 
 function linkingVowel({ word, form }) {
-  const before = endsInCluster(form.stem) ? 'two consonants' : 'a long vowel and **t**';
-  return `**${form.stem}** ends in ${before}, so a linking **${form.link}** comes next: ${word}.`;
+  const link = `a linking **${form.link}**`;
+  const reason = endsInCluster(form.stem)
+    ? 'two consonants'
+    : endsInLongVowelAndT(form.stem) && 'a long vowel and **t**';
+  return reason
+    ? `**${form.stem}** ends in ${reason}, so ${link} comes next: ${word}.`
+    : `**${form.stem}** takes ${link} here: ${word}.`;
 }
 
 function longPast({ word, form, base }) {
@@ -91,7 +96,7 @@ const NOTES = {
       `After ${endsInCluster(form.stem) ? 'a consonant' : 'a long vowel'} and **t**, a command is marked by *-s*, not *-j*: ${word}.`,
     shortCommand: ({ word, form }) =>
       `With a definite object, the short command to *te* ends in ${affix(form.ending)}: ${word}.`,
-    longCommand: ({ word }) => `${word} is the long command: the same meaning, a little softer.`,
+    longCommand: ({ word }) => `${word} is the long command: it means the same as the short one.`,
   },
   'prefixes-splitting': {
     prefixStays: ({ verb }) =>
@@ -104,6 +109,9 @@ const NOTES = {
       `In the future, *fog* comes between the prefix and the verb: ${word}.`,
   },
 };
+
+/** Rules that explain a form's label; they come first. */
+export const LABELLING = ['ikInformalK', 'ikLiterary', 'longCommand'];
 
 /** Rules that say little about one verb; they follow the note on the ending. */
 export const COMMONPLACE = ['shortPast', 'plainJ', 'prefixStays'];

@@ -2,8 +2,8 @@
 
 import { endsInVowel } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because, tolerated } from './form.js';
-import { addLinkingVowel, endsInCluster, IMPERATIVE_MARKS } from './soundRules.js';
+import { add, because, coreOf, labelled, tolerated } from './form.js';
+import { addLinkingVowel, IMPERATIVE_MARKS } from './soundRules.js';
 import { secondForm, stemsBefore, stemsOf } from './stems.js';
 
 const T = ['t'];
@@ -15,28 +15,62 @@ const shortPast = (form) => because('shortPast', add(form, 'mark', T));
 /** tanít·o·tt */
 const longPast = (form) => add(addLinkingVowel(form, MID_LINK, 'longPast'), 'mark', TT);
 
-/** [the indefinite third person singular, every other cell] */
-function pastStems(verb, { beforeVowel, beforeConsonant, full }) {
-  if (endsInVowel(verb.stem)) {
-    const forms = [because('pastAfterVowel', add(full[0], 'mark', TT))];
+/** Class → (forms in -t, forms in -ott) → [the indefinite third singular, every other cell]. */
+const PAST_CLASSES = {
+  // tanult, tanultam
+  short: (short) => [short, short],
+  // adott, adtam
+  mixed: (short, long) => [long, short],
+  // futott, futottam
+  long: (short, long) => [long, long],
+  // furcsállta or furcsállotta
+  shortOrLong: (short, long) => {
+    const forms = [...short, ...long.map((form) => labelled('literary', form))];
+    return [forms, forms];
+  },
+  // hullottak or hulltak
+  longOrShort: (short, long) => [
+    [...long, ...short],
+    [...long, ...short],
+  ],
+  // lopódzott, lopództam or lopódzottam
+  mixedOrLong: (short, long) => [long, [...short, ...long]],
+};
+
+const tolerating = (forms, others) => [
+  ...forms,
+  ...others.filter((other) => forms.every((form) => coreOf(form) !== coreOf(other))).map(tolerated),
+];
+
+/** ugrott, ugrottam; hiányzott, hiányoztam */
+function pastOfHiddenVowel(verb, { beforeVowel, beforeConsonant, full }) {
+  const long = beforeVowel.map(longPast);
+  const onFullStem = full.map(/[lr]$/.test(verb.stem) ? shortPast : longPast);
+  const inOrder = beforeConsonant.map(({ form, linking }) => {
+    if (linking === 'never') return shortPast(form);
+    return verb.past === 'mixed' ? tolerated(long[0]) : long[0];
+  });
+  return [tolerating(long, onFullStem), inOrder];
+}
+
+function pastStems(verb, stems) {
+  if (verb.alternation === 'hiddenVowel') return pastOfHiddenVowel(verb, stems);
+  const { stem } = stems.full[0];
+  if (endsInVowel(stem)) {
+    const forms = [because('pastAfterVowel', add(stems.full[0], 'mark', TT))];
     return [forms, forms];
   }
-  const long = beforeVowel.map(longPast);
-  if (verb.alternation === 'hiddenVowel') {
-    const either = ({ form, linking }) => (linking === 'never' ? shortPast(form) : longPast(form));
-    const onFullStem = full.map(/[lr]$/.test(verb.stem) ? shortPast : longPast);
-    return [[...long, ...onFullStem.map(tolerated)], beforeConsonant.map(either)];
-  }
-  const short = full.map(shortPast);
-  const { stem } = full[0];
-  // Where usage has shifted, the other mark is dated or regional: maradott, mondottam, oldtam.
-  const shifted = endsInCluster(stem) && (verb.past !== 'long' || /[dgz]$/.test(stem));
-  const shortFirst = shifted ? [...short, ...long.map(tolerated)] : short;
-  const longFirst = shifted ? [...long, ...short.map(tolerated)] : long;
-  if (verb.past === 'long') return [long, longFirst];
-  const wavers = /.[ae]d$/.test(stem) || (verb.isIk && verb.past === 'short');
-  if (verb.past === 'mixed') return [wavers ? [...long, tolerated(short[0])] : long, shortFirst];
-  return [wavers ? [...short, tolerated(long[0])] : shortFirst, shortFirst];
+  const short = stems.full.map(shortPast);
+  const long = stems.beforeVowel.map(longPast);
+  const [third, others] = PAST_CLASSES[verb.past](short, long);
+  // Where usage has shifted, the other mark is dated or regional: maradott, tagadt, mondottam, oldtam.
+  const hasShifted = verb.linking !== 'never' && verb.linking !== 'always';
+  const thirdHasShifted =
+    /.[ae]d$/.test(stem) || (verb.past === 'short' && (hasShifted || verb.isIk));
+  return [
+    thirdHasShifted ? tolerating(third, [...short, ...long]) : third,
+    hasShifted ? tolerating(others, [...short, ...long]) : others,
+  ];
 }
 
 function addImperativeMark(form, rule) {
@@ -59,9 +93,9 @@ export function principalPartsOf(verb) {
     const past = irregularPart(irregularStems.past, verb);
     const beforeN = irregularPart(irregularStems.beforeN, verb);
     const imperative = irregularPart(irregularStems.imperative, verb);
-    return { present, past3sg: past, past, beforeN, imperative, potential };
+    return { present, other, past3sg: past, past, beforeN, imperative, potential };
   }
   const [past3sg, past] = pastStems(verb, other);
   const imperative = other.full.map((form) => addImperativeMark(form, verb.imperative));
-  return { present, past3sg, past, beforeN: stemsBefore('n', other), imperative, potential };
+  return { present, other, past3sg, past, beforeN: stemsBefore('n', other), imperative, potential };
 }

@@ -1,6 +1,6 @@
 // What a verb's spelling predicts about its class. The lexicon stores only what this gets wrong.
 
-import { endsInVowel, harmonyOf, isVowel } from '../sounds.js';
+import { decidingVowel, endsInVowel, harmonyOf, isVowel } from '../sounds.js';
 import {
   dropVowel,
   endsInCluster,
@@ -28,8 +28,9 @@ export const withoutIk = (lemma) => (endsInIk(lemma) ? lemma.slice(0, -2) : lemm
 function alternationOf(stem, isIk) {
   if (endsInVowel(stem)) return 'vStem';
   if (!isIk) return 'none';
-  if (/[gkp]sz$/.test(stem)) return 'szStem';
-  const hidesVowel = /[lrz]$/.test(stem) && endsInCluster(stem) && !/(?:ll|rr|zz|sz)$/.test(stem);
+  if (/[gkpr]sz$/.test(stem)) return 'szStem';
+  const hidesVowel =
+    /[lrz]$/.test(stem) && endsInCluster(stem) && !/(?:ll|rr|zz|sz|dz)$/.test(stem);
   return hidesVowel ? 'hiddenVowel' : 'none';
 }
 
@@ -37,27 +38,40 @@ function alternationOf(stem, isIk) {
 const droppingOf = (stem) =>
   /[aáeéiíoóöőuúüű](?:[jlrz]|ly|zs)[oeö]g$/.test(stem) ? 'always' : 'never';
 
+/** Of the stems with no vowel but i, í or é, those in -ír, -ív and -í are all back: bír, hív, rí. */
+const stemHarmonyOf = (stem) =>
+  /í[rv]?$/.test(stem) && !decidingVowel(stem) ? 'back' : harmonyOf(stem);
+
 /** How readily a stem takes a linking vowel; see LINKING in stems.js. */
 export function linkingOf(stem, isIk) {
+  if (stem.endsWith('dz') && isIk) return /[óő]dz$/.test(stem) ? 'sometimes' : 'either';
   if (!endsInCluster(stem)) return endsInLongVowelAndT(stem) ? 'always' : 'never';
-  if (stem.endsWith('rr') || (stem.endsWith('ll') && !isIk && syllablesIn(stem) > 1)) {
-    return 'rarely';
-  }
-  return /[dg]$/.test(stem) && !isIk ? 'usually' : 'always';
+  if (/(?:t|sz)$/.test(stem)) return 'always';
+  if (isIk) return stem.endsWith('ll') ? 'normally' : 'always';
+  if (stem.endsWith('rr')) return 'rarely';
+  if (stem.endsWith('ll') && syllablesIn(stem) > 1) return 'sometimes';
+  if (stem.endsWith('g')) return 'either';
+  return /[^l]d$/.test(stem) ? 'usually' : 'normally';
 }
 
-/** short: always -t. long: always -ott. mixed: -ott in the indefinite third singular alone. */
+/** Where the past takes -t and where -ott; see PAST_CLASSES in principalParts.js. */
 function pastOf(stem, isIk, linking) {
+  if (linking === 'always' || linking === 'normally') return 'long';
   if (linking === 'rarely') return 'short';
-  if (linking === 'always' || stem.endsWith('ld')) return 'long';
-  if (linking === 'usually') return 'mixed';
+  if (stem.endsWith('dz')) return 'mixedOrLong';
+  if (linking === 'sometimes') return 'shortOrLong';
+  if (linking !== 'never') return 'mixed';
   if (SONORANT_END.test(stem)) return 'short';
   if (/[ae]d$/.test(stem) && !isIk && syllablesIn(stem) > 1) return 'short';
   return stem.endsWith('t') && syllablesIn(stem) === 1 ? 'long' : 'mixed';
 }
 
-/** dolgozom and lakom, but bújok and tűnök. */
-const firstPersonOf = (stem, isIk) => (isIk && !SONORANT_END.test(stem) ? 'm' : 'k');
+/** dolgozom and lakom; hajlok or hajlom; bújok and tűnök. */
+function firstPersonOf(stem, isIk) {
+  if (!isIk) return 'k';
+  if (!SONORANT_END.test(stem)) return 'm';
+  return endsInCluster(stem) ? 'either' : 'k';
+}
 
 function secondStemOf(stem, harmony, alternation) {
   if (alternation === 'szStem') return replaceSzWithD(stem, harmony);
@@ -77,7 +91,7 @@ export const looksIntransitive = (lemma) =>
 export function classOf(lemma, facts = {}) {
   const isIk = endsInIk(lemma);
   const stem = facts.stem ?? (isIk ? lemma.slice(0, -2) : lemma);
-  const harmony = facts.harmony ?? harmonyOf(stem);
+  const harmony = facts.harmony ?? stemHarmonyOf(stem);
   const dropping = facts.dropping ?? (isIk ? 'never' : droppingOf(stem));
   const alternation =
     facts.alternation ?? (dropping === 'never' ? alternationOf(stem, isIk) : 'dropping');
@@ -93,10 +107,11 @@ export function classOf(lemma, facts = {}) {
     isIk,
     isSibilant: endsInSibilant(stem),
     harmony,
+    wavers: facts.wavers ?? false,
     alternation,
     secondStem,
     dropping,
-    keepsCluster: facts.keepsCluster ?? !stem.endsWith('z'),
+    cluster: facts.cluster ?? (stem.endsWith('z') ? 'second' : 'only'),
     linking,
     past: facts.past ?? pastOf(mainStem, isIk, linking),
     imperative: facts.imperative ?? imperativeRuleFor(fullStem ?? stem),

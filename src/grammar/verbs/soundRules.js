@@ -12,7 +12,7 @@ import {
 import { MID_LINK } from './endings.js';
 import { add, because } from './form.js';
 
-const SHORTENED = { ó: 'o', ő: 'ö', ú: 'u', ű: 'ü' };
+const SHORTENED = { ó: 'o', ő: 'ö', ű: 'ü' };
 
 const withoutFinalConsonant = (stem) => stem.slice(0, stem.length - finalConsonant(stem).length);
 

@@ -23,10 +23,14 @@ const LINKING = {
   never: everywhere([BARE]),
   // állsz, állni; once állasz, állani
   rarely: everywhere([BARE, DATED_LINKED]),
-  // hullani or hullni
+  // furcsállni or furcsállani
+  sometimes: everywhere([BARE, LINKED]),
+  // zengeni or zengni
   either: everywhere([LINKED, BARE]),
   // mondasz or mondsz, but mondani
   usually: { ...everywhere([LINKED, MARGINAL_BARE]), s: [LINKED, BARE], t: [LINKED, BARE] },
+  // oldani, ajánlani; once oldni, ajánlni
+  normally: everywhere([LINKED, MARGINAL_BARE]),
   // tanítasz, tanítani
   always: { ...everywhere([LINKED]), s: [LINKED, MARGINAL_BARE], l: [LINKED, MARGINAL_BARE] },
 };
@@ -39,10 +43,22 @@ const DROPPING = {
   normally: (short, full) => [short, tolerated(full)],
   // javaslom or javasolom
   usually: (short, full) => [short, full],
-  // énekelek or éneklek
+  // énekelek, but énekli: the definite present turns the order round
+  withObject: (short, full) => [full, short],
+  // vásárolok or vásárlok
   sometimes: (short, full) => [full, short],
   // szabályozom
   rarely: (short, full) => [full, tolerated(short)],
+};
+
+/** Whether a verb with a hidden vowel keeps its cluster before a consonant. */
+const CLUSTER = {
+  // ugrani
+  only: (cluster, full) => [cluster, tolerated(full)],
+  // hangzani or hangozni
+  first: (cluster, full) => [cluster, full],
+  // hiányozni or hiányzani
+  second: (cluster, full) => [full, cluster],
 };
 
 /** A second stem has the harmony of its own vowels (őriz, őrz-öm), unless all are neutral (célz-). */
@@ -71,13 +87,13 @@ const ALTERNATIONS = {
 
   // ugrik, ugorj. Some have no full stem, and so no imperative: siklik.
   hiddenVowel(verb, own) {
-    const cluster = { form: own, linking: 'always' };
     if (!verb.secondStem) return throughout({ ...single(own, 'always'), full: [] });
-    const form = secondForm(verb.secondStem, verb, 'vowelReturns');
-    const beforeConsonant = verb.keepsCluster
-      ? [cluster, { form: verb.isSibilant ? form : tolerated(form), linking: 'never' }]
-      : [{ form, linking: 'never' }, cluster];
-    return throughout({ beforeVowel: [own], beforeConsonant, full: [form] });
+    const full = secondForm(verb.secondStem, verb, 'vowelReturns');
+    const beforeConsonant = CLUSTER[verb.cluster](own, full).map((form) => ({
+      form,
+      linking: form === own ? 'always' : 'never',
+    }));
+    return throughout({ beforeVowel: [own], beforeConsonant, full: [full] });
   },
 
   // alszik, aludt
@@ -103,8 +119,8 @@ export const stemsOf = (verbClass) =>
 export function stemsBefore(letter, { beforeConsonant }) {
   const forms = [];
   for (const { form, linking } of beforeConsonant) {
-    // -lak joins a stem in ll directly: hallak.
-    const ways = letter === 'l' && form.stem.endsWith('ll') ? LINKING.rarely : LINKING[linking];
+    // hallak, ajánllak
+    const ways = letter === 'l' && /[ln]l$/.test(form.stem) ? LINKING.rarely : LINKING[linking];
     for (const { links, label } of ways[letter]) {
       const vowels = letter === 't' ? MID_LINK : LOW_LINK;
       forms.push(labelled(label, links ? addLinkingVowel(form, vowels, 'linkingVowel') : form));

@@ -37,13 +37,21 @@ function presentWith(ending, verb) {
   );
 }
 
-/** dolgozom before dolgozok, but születek. */
-function firstPersonOfIkVerb(verb) {
-  const withM = presentWith(PRESENT_IK['1sg'], verb);
-  const withK = presentWith(PRESENT.indefinite['1sg'], verb);
-  if (verb.firstPerson === 'k') return [...allBecause('ikWithK', withK), ...withM.map(tolerated)];
-  return [...allBecause('ikWithM', withM), ...allBecause('ikInformalK', withK, 'informal')];
-}
+/** By the verb's `firstPerson`: (forms in -m, forms in -k) → the forms for én. */
+const IK_FIRST_PERSON = {
+  // dolgozom, and informally dolgozok
+  m: (m, k) => [...allBecause('ikWithM', m), ...allBecause('ikInformalK', k, 'informal')],
+  // hajlok, and in writing hajlom
+  either: (m, k) => [...allBecause('ikWithK', k), ...allBecause('ikLiterary', m, 'literary')],
+  // születek
+  k: (m, k) => [...allBecause('ikWithK', k), ...m.map(tolerated)],
+};
+
+const firstPersonOfIkVerb = (verb) =>
+  IK_FIRST_PERSON[verb.firstPerson](
+    presentWith(PRESENT_IK['1sg'], verb),
+    presentWith(PRESENT.indefinite['1sg'], verb),
+  );
 
 /** olvasol, kérsz; lakol for laksz is dated. */
 function secondPerson(verb) {
@@ -60,7 +68,8 @@ function present(verb, { object, person }) {
       return allBecause('ik', presentWith(PRESENT_IK[person], verb));
     if (person === '3sg') return [formFrom(verb.lemma, verb.harmony)];
   }
-  return presentWith(PRESENT[object][person], verb);
+  const forms = presentWith(PRESENT[object][person], verb);
+  return object === 'definite' && verb.dropping === 'withObject' ? forms.reverse() : forms;
 }
 
 function past({ parts }, { object, person }) {
@@ -82,7 +91,9 @@ function conditional(verb, cell) {
   const { object, person } = cell;
   const forms = conditionalWith(CONDITIONAL[object][person], verb);
   if (hasIkEnding(verb, cell)) {
-    return [...forms, ...literary(conditionalWith(CONDITIONAL_IK[person], verb), verb)];
+    const older = conditionalWith(CONDITIONAL_IK[person], verb);
+    // Today laknék is heard only as "I would live", so it is not shown for ő.
+    return [...forms, ...(person === '3sg' ? older.map(tolerated) : literary(older, verb))];
   }
   if (object !== 'definite' || person !== '1pl') return forms;
   return [...forms, ...conditionalWith(DATED_CONDITIONAL_1PL, verb).map(tolerated)];

@@ -40,6 +40,8 @@ export function makeVerb(inflection, usage) {
     byRule: usage.byRule ?? false,
     // For olvashat, the id of olvas.
     potentialOf: usage.potentialOf ?? null,
+    // For olvasgat, the id of olvas.
+    suffixedFrom: usage.suffixedFrom ?? null,
     inflection,
   };
 }
