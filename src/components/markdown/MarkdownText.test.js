@@ -1,5 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { LESSONS } from '../../content/lessons/index.js';
+import { TOPIC_KINDS } from '../../content/topics/index.js';
+import { expandTables } from '../../learning/paradigmTables.js';
 import MarkdownText from './MarkdownText.js';
 
 const show = (markdown) =>
@@ -42,4 +45,14 @@ test('headings, lists and tables have their roles', () => {
   expect(withRole('columnheader')).toHaveLength(2);
   expect(withRole('rowheader')[0]).toHaveTextContent('én');
   expect(withRole('cell')[0]).toHaveTextContent('várok');
+});
+
+test('every reference page and lesson card renders with no mark left showing', () => {
+  const pages = Object.values(TOPIC_KINDS).flatMap((kind) => kind.pages.map((page) => page.body));
+  const cards = LESSONS.flatMap((lesson) => lesson.cards.map((card) => card.body.join('\n\n')));
+  for (const markdown of [...pages, ...cards]) {
+    show(expandTables(markdown));
+    expect(screen.root).not.toHaveTextContent(/[*~|#{}]/);
+    screen.unmount();
+  }
 });

@@ -11,7 +11,7 @@ test('a table that fits keeps the size of body text', () => {
 });
 
 test('the type shrinks a little before a table is cut', () => {
-  const layout = tableLayout([['én', 'tanítanak', 'értenek', 'küldenek', 'ül']], NARROW_PHONE, 1);
+  const layout = tableLayout([['ők', 'dolgoznának', 'olvasnának', 'ülnek']], NARROW_PHONE, 1);
   expect(layout.fontSize).toBe(14);
   expect(layout.parts).toHaveLength(1);
 });

@@ -1,8 +1,9 @@
 import { badlyMarked } from '../../../test/markedText.js';
 import { questionFaults } from '../../../test/questions.js';
 import { hungarianIn, misspelt } from '../../../test/spelling.js';
-import { findNouns } from '../../grammar/nouns/index.js';
+import { findNouns, nounForms } from '../../grammar/nouns/index.js';
 import { findVerbs } from '../../grammar/search/index.js';
+import { acceptableForms } from '../../grammar/verbs/index.js';
 import { lessonQuestions } from '../../learning/lessons.js';
 import { expandTables } from '../../learning/paradigmTables.js';
 import { topicPage } from '../../learning/topicPages.js';
@@ -11,7 +12,7 @@ import { LESSONS } from './index.js';
 const TEXT = expect.stringMatching(/\S/);
 // The engines store no first names, numerals or adjectives. A learner builds these from the cards.
 const BUILT_BY_THE_LEARNER =
-  'péternél péternek annához szegedi hatodikán tizedikén harmincöt ezerkilencszázhetven';
+  'péternél péternek annához szegedi hatodikán tizedikén ezerkilencszázhetven';
 
 const wordsIn = (texts) => texts.flatMap((text) => text.toLowerCase().match(/\p{L}+/gu) ?? []);
 const bodyOf = (lesson) => lesson.cards.flatMap((card) => card.body).map(expandTables);
@@ -27,22 +28,35 @@ const hungarianAsked = (lesson) =>
     question.choiceLanguage === 'hu' ? question.choices[question.correctIndex] : '',
   ]);
 
+const nounMatches = (word) => findNouns(word).filter(({ form }) => form.toLowerCase() === word);
+const verbMatches = (word) =>
+  findVerbs(word).matches.filter(({ form, via }) => form === word && via !== 'guess');
+
 /** What each reading of a word asks a learner to know: házamban needs ház, an owner and a case. */
-function readingsOf(word) {
-  const nouns = findNouns(word)
-    .filter(({ form }) => form.toLowerCase() === word)
-    .map(({ noun, cell }) => [noun.lemma, cell.case, cell.number, cell.owner ? 'owned' : 'plain']);
-  const verbs = findVerbs(word)
-    .matches.filter(({ form, via }) => form === word && via !== 'guess')
-    .flatMap(({ verb, cells }) =>
-      cells.map(({ tense, object }) => [
-        verb.prefix ?? 'plain',
-        verb.id.slice(verb.prefix?.length),
-        `${tense} ${object}`,
-      ]),
-    );
-  return [[word], ...nouns, ...verbs];
-}
+const readingsOf = (word) => [
+  [word],
+  ...nounMatches(word).map(({ noun, cell }) => [
+    noun.lemma,
+    cell.case,
+    cell.number,
+    Boolean(cell.owner),
+  ]),
+  ...verbMatches(word).flatMap(({ verb, cells }) =>
+    cells.map(({ tense, object }) => [
+      verb.prefix,
+      verb.id.slice(verb.prefix?.length),
+      `${tense} ${object}`,
+    ]),
+  ),
+];
+
+/** Every form that the engines accept in a cell where this word stands. */
+const variantsOf = (word) => [
+  ...nounMatches(word).flatMap(({ noun, cell }) => nounForms(noun, cell)),
+  ...verbMatches(word).flatMap(({ verb, cells }) =>
+    cells.flatMap((cell) => acceptableForms(verb, cell)),
+  ),
+];
 
 test('there are at least 20 lessons, with distinct ids', () => {
   expect(LESSONS.length).toBeGreaterThanOrEqual(20);
@@ -84,6 +98,15 @@ describe.each(LESSONS)('$id', (lesson) => {
     expect(new Set(questions.map((question) => question.id)).size).toBe(10);
     for (const { type, prompt, gloss } of lesson.questions) {
       expect(prompt.includes('___') && Boolean(gloss)).toBe(type === 'gap');
+    }
+  });
+
+  test('offers no accepted variant of an answer as a wrong choice', () => {
+    for (const { answer, wrong } of lesson.questions) {
+      const variants = variantsOf(answer.toLowerCase());
+      expect(Object.keys(wrong).filter((text) => variants.includes(text.toLowerCase()))).toEqual(
+        [],
+      );
     }
   });
 

@@ -75,7 +75,7 @@ Every plural, and every noun with “my” or “your”, behaves in this way: *
     summary: '*kéz* · *kezek* · *kezet*',
     drillTopicId: 'declensions',
     body: `
-The long vowel of the last syllable becomes short in the plural, in the object and usually before an owner. The linking vowel is **a** or **e**.
+The long vowel of the last syllable becomes short in the plural, in the object and usually before an owner’s ending. The linking vowel is **a** or **e**.
 
 It stays long before “on” and the other case endings: *kézen*, *kézben*, *kézzel*.
 
@@ -96,7 +96,7 @@ Not every long vowel shortens: *kép*, *képek*; *tanár*, *tanárok*.`,
     summary: '*tükör* · *tükrök* · *tükröt*',
     drillTopicId: 'declensions',
     body: `
-The last vowel, usually **o, e** or **ö**, drops out in the plural, the object and “on”, and before an owner. Many of these nouns end in *-alom/-elem*.
+The last vowel, usually **o, e** or **ö**, drops out in the plural, the object and “on”, and before an owner’s ending. Many of these nouns end in *-alom/-elem*.
 
 It stays before the other case endings: *tükörben*, *tükörrel*.
 
@@ -117,7 +117,7 @@ In a few, two consonants also swap places: *teher*, *terhek*, *terhet*.`,
     summary: '*ló* · *lovak* · *lovat*',
     drillTopicId: 'declensions',
     body: `
-A few short nouns that end in a vowel gain a **v** before a linking vowel. Their own vowel shortens or changes.
+A few short nouns that end in a vowel gain a **v** before a linking vowel. Their own vowel usually shortens or changes.
 
 {{decline ${PARTS}: ló, kő, tó, fű, szó}}
 
@@ -130,6 +130,6 @@ The other case endings go on the dictionary form: *tóban*, *kőből*, *lóval*.
       ['A lovak a mezőn vannak.', 'The horses are in the field.'],
       ['A ház kőből épült.', 'The house was built of stone.'],
     ],
-    mistake: 'Treating them like *autó*. Say *lovak*, not ~~lók~~, and *követ*, not ~~kőt~~.',
+    mistake: 'Treating them like *autó*. Say *lovak*, not ~~lók~~, and *kövek*, not ~~kők~~.',
   },
 ];

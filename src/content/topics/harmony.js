@@ -7,7 +7,7 @@ export const HARMONY_PAGES = [
     body: `
 Most endings have two or three shapes. The vowels of the word choose between them.
 
-| Kind | Vowels |
+| kind | vowels |
 | --- | --- |
 | back | a á o ó u ú |
 | front | e é i í |
@@ -33,7 +33,7 @@ Verbs work the same way.
 ## Exceptions
 
 - Some words with only i, í or é are back, and have to be learnt: *híd*, *cél*, *férfi*, *ír*, *hív*, *nyit*, *iszik*.
-- A compound follows its last part: *útlevél* is front, like *levél*.
+- A compound follows its last part: *ásványvíz* is front, like *víz*.
 - A few loanwords go either way: *fotelban* or *fotelben*.
 - The endings *-ig*, *-ért* and *-ként* never change.`,
     examples: [

@@ -1,6 +1,6 @@
 import { DECLENSION_PAGES } from './declensions.js';
 import { HARMONY_PAGES } from './harmony.js';
-import { PLACE_CASE_PAGES } from './placeCases.js';
+import { PLACE_CASE_PAGES, PLACE_GRID_PAGE } from './placeCases.js';
 import { POSSESSIVE_PAGES } from './possessives.js';
 import { PREFIX_PAGES } from './prefixes.js';
 import { ROLE_CASE_PAGES } from './roleCases.js';
@@ -12,7 +12,7 @@ import { VERB_TENSE_PAGES } from './verbTenses.js';
 export const TOPIC_KINDS = {
   harmony: { title: 'Vowel harmony', pages: HARMONY_PAGES },
   verb: { title: 'Verbs', pages: [...VERB_TENSE_PAGES, ...VERB_CLASS_PAGES] },
-  case: { title: 'Cases', pages: [...PLACE_CASE_PAGES, ...ROLE_CASE_PAGES] },
+  case: { title: 'Cases', pages: [PLACE_GRID_PAGE, ...ROLE_CASE_PAGES, ...PLACE_CASE_PAGES] },
   declension: { title: 'Declensions', pages: DECLENSION_PAGES },
   prefix: { title: 'Verbal prefixes', pages: PREFIX_PAGES },
   possessive: { title: 'Possessives', pages: POSSESSIVE_PAGES },

@@ -1,11 +1,10 @@
-export const PLACE_CASE_PAGES = [
-  {
-    id: 'cases-grid',
-    title: 'Where, where to, where from',
-    summary: 'The nine place cases in one grid',
-    drillTopicId: 'cases-all',
-    body: `
-Nine cases make a grid. Ask first whether something is **inside**, **on** or **near** the place. Then ask whether it stays there, goes there or comes from there.
+export const PLACE_GRID_PAGE = {
+  id: 'cases-grid',
+  title: 'The place grid',
+  summary: 'where · where to · where from',
+  drillTopicId: 'cases-all',
+  body: `
+Nine cases make a grid. Ask first whether something is **inside**, **on** or **at** the place. Then ask whether it stays there, goes there or comes from there.
 
 {{places: ház}}
 
@@ -24,15 +23,17 @@ Hungary and most Hungarian towns take the “on” row. Some towns take the “i
 {{places: Budapest, Magyarország, Debrecen, London}}
 
 A few towns also have an old ending for “in”: *Pécsett*, *Győrött*.`,
-    examples: [
-      ['Hol laksz? Budapesten.', 'Where do you live? In Budapest.'],
-      ['Hová mész? Az orvoshoz.', 'Where are you going? To the doctor.'],
-      ['Honnan jössz? A boltból.', 'Where are you coming from? From the shop.'],
-      ['Bécsből Szegedre költöztek.', 'They moved from Vienna to Szeged.'],
-    ],
-    mistake:
-      'Translating “in” word for word. It is *Magyarországon* and *Budapesten*, not ~~Budapestben~~.',
-  },
+  examples: [
+    ['Hol laksz? Budapesten.', 'Where do you live? In Budapest.'],
+    ['Hová mész? Az orvoshoz.', 'Where are you going? To the doctor.'],
+    ['Honnan jössz? A boltból.', 'Where are you coming from? From the shop.'],
+    ['Bécsből Szegedre költöztek.', 'They moved from Vienna to Szeged.'],
+  ],
+  mistake:
+    'Translating “in” word for word. It is *Magyarországon* and *Budapesten*, not ~~Budapestben~~.',
+};
+
+export const PLACE_CASE_PAGES = [
   {
     id: 'case-inessive',
     body: `

@@ -68,7 +68,7 @@ Hungarian has no everyday verb “to have”. It says that your thing **exists**
 
 The verb agrees with the thing, never with the owner.
 
-| Meaning | One thing | Several |
+| meaning | one thing | several |
 | --- | --- | --- |
 | have | *van* | *vannak* |
 | do not have | *nincs* | *nincsenek* |
@@ -76,6 +76,8 @@ The verb agrees with the thing, never with the owner.
 | will have | *lesz* | *lesznek* |
 
 A named owner takes *-nak/-nek*. The pronouns *nekem*, *neked* and *neki* are needed only for stress.
+
+Put *van* or *nincs* before any of these: *van kutyám*, *nincs testvérem*.
 
 {{possess sg: kutya, testvér}}`,
     examples: [

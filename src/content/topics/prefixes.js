@@ -7,7 +7,7 @@ export const PREFIX_PAGES = [
     body: `
 A prefix gives a verb a **direction**, or shows that the action is **completed**. The verb conjugates as it does alone, and the prefix plays no part in harmony.
 
-| Prefix | Sense | Example |
+| prefix | sense | example |
 | --- | --- | --- |
 | *meg-* | completed | *megír*, writes to the end |
 | *el-* | away; completed | *elmegy*, goes away |
@@ -46,7 +46,7 @@ Some verbs only look prefixed, and never split: *beszél*, *felel*, *kiált*, *e
     body: `
 The place just before the verb holds the most important word. In a plain statement or a yes-or-no question, that is the prefix. When something else needs the place, the prefix moves **behind** the verb.
 
-| When | Example |
+| when | example |
 | --- | --- |
 | plain | *Megírom.* |
 | after *nem* | *Nem írom meg.* |

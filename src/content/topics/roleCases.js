@@ -122,7 +122,7 @@ It has one shape only. A final a or e lengthens before it.
       ['Menjen a hídig!', 'Go as far as the bridge.'],
       ['Ötig dolgozom.', 'I work until five.'],
       ['Két évig éltem Bécsben.', 'I lived in Vienna for two years.'],
-      ['Reggeltől estig tanul.', 'He studies from morning till evening.'],
+      ['Péntekig maradunk.', 'We are staying until Friday.'],
     ],
     mistake: 'Forgetting to lengthen a final a or e. Say *az iskoláig*, not ~~az iskolaig~~.',
   },

@@ -36,7 +36,7 @@ Stems in **st** and **szt** end in t, so they are not sibilant: *festesz*, *fest
     body: `
 These verbs end in *-ik* in the indefinite present *ő* form, which is the one in the dictionary. Take it off before you add anything else, and ignore it for harmony.
 
-In careful speech the *én* form of most ends in *-om/-em/-öm*, even with no object. The ordinary *-ok/-ek/-ök* is common in conversation, and a few verbs always take it: *hazudok*.
+In careful speech the *én* form of most ends in *-om/-em/-öm*, even with no object. The ordinary *-ok/-ek/-ök* is common in conversation, and a few verbs prefer it: *hazudok*.
 
 {{conjugate present indefinite: lakik, dolgozik}}
 
@@ -76,13 +76,13 @@ A few verbs allow both in some forms: *mondasz* or *mondsz*.`,
       ['Szeretnék segíteni.', 'I would like to help.'],
       ['A gyerekek kint játszanak.', 'The children are playing outside.'],
     ],
-    mistake: 'Piling up consonants. Say *értesz*, not ~~értsz~~, and *segíteni*, not ~~segítni~~.',
+    mistake: 'Piling up consonants. Say *érteni*, not ~~értni~~, and *hallani*, not ~~hallni~~.',
   },
   {
     id: 'verbs-stems',
     title: 'Changing stems',
     summary: '*érzek* · *aludt* · *lövök*',
-    drillTopicId: 'verbs-irregular',
+    drillTopicId: 'verbs-stems',
     body: `
 These verbs take the usual endings, but on more than one stem.
 
@@ -123,7 +123,11 @@ Ten common verbs have to be learnt by heart. With a prefix they keep the same fo
 
 ## Be, go and come
 
+In the present, each uses more than one stem.
+
 {{conjugate present indefinite: van, megy, jön}}
+
+In the past, each keeps to one.
 
 {{conjugate past indefinite: van, megy, jön}}
 
@@ -140,9 +144,9 @@ The everyday command “come!” is *gyere* to one friend and *gyertek* to sever
       ['Otthon vagyok.', 'I am at home.'],
       ['Hová mész?', 'Where are you going?'],
       ['Vonattal jöttünk.', 'We came by train.'],
-      ['Mit evett reggelire?', 'What did you eat for breakfast?'],
+      ['Mit ettél reggelire?', 'What did you eat for breakfast?'],
     ],
     mistake:
-      'Saying “is” before a job or a quality. “Anna is a doctor” is *Anna orvos*, not ~~Anna orvos van~~.',
+      'Saying “is” with a job or a quality. “Anna is a doctor” is *Anna orvos*, not ~~Anna orvos van~~.',
   },
 ];

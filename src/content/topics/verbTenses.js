@@ -76,6 +76,8 @@ One tense covers “waited”, “was waiting” and “have waited”. Its sign
 
 {{conjugate past indefinite definite: vár}}
 
+A front verb takes the front shape of each ending.
+
 {{conjugate past indefinite definite: kér}}
 
 ## Short sign or long
@@ -104,7 +106,7 @@ A vowel-final stem takes *-tt*: *nőtt*, *lőtt*.`,
     body: `
 “Would” is *-na/-ne*, lengthened to *-ná/-né* before an ending. It goes on the same stem as the infinitive: *menni*, *menne*.
 
-The indefinite *én* form ends in *-nék* in every verb. The *mi* form is the same in both sets.
+The indefinite *én* form ends in *-nék* in every verb. The *mi* and *ti* forms are the same in both sets.
 
 {{conjugate conditional indefinite definite: vár}}
 
@@ -167,8 +169,8 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
 ## When the j changes
 
 - After s, sz, z or dz, it copies that sound.
-- A short vowel plus t gives **ss**. So do *lát* and *bocsát*.
-- After any other long vowel or a consonant, t plus j gives **ts**.
+- After a short vowel, t and j become **ss**. They do in *lát* and *bocsát* too.
+- After a long vowel or a consonant, t and j become **ts**.
 - But **st** gives **ss**, and **szt** gives **ssz**.
 
 {{forms imperative.indefinite.2sg imperative.definite.2sg: olvas, néz, szeret, lát, tanít, tart, fest, választ}}
@@ -176,7 +178,7 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
 “Don’t” is *ne*. In a command a prefix moves behind the verb: *írd meg*, *ne írd meg*.`,
     examples: [
       ['Kérem, üljön le!', 'Please sit down.'],
-      ['Írja alá itt!', 'Sign it here.'],
+      ['Itt írja alá!', 'Sign it here.'],
       ['Ne menj el!', 'Don’t go away!'],
       ['Azt kéri, hogy várjunk.', 'She asks us to wait.'],
     ],
@@ -187,7 +189,7 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
     id: 'verbs-infinitive',
     title: 'Infinitive, must and may',
     summary: '*várni* · *várnom kell* · *várhat*',
-    drillTopicId: 'verbs-irregular',
+    drillTopicId: 'verbs-future',
     body: `
 The infinitive is the stem plus *-ni*. After two consonants or a long vowel plus t, it is usually *-ani/-eni*. It follows verbs such as *akar*, *tud* and *szeret*.
 

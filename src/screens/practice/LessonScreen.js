@@ -9,7 +9,7 @@ import Page from '../../components/Page.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Row from '../../components/Row.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
-import { announce } from '../../device/screenReader.js';
+import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
 import { expandTables } from '../../learning/paradigmTables.js';
 import { colors } from '../../theme.js';
@@ -55,7 +55,8 @@ export default function LessonScreen({ navigation, route }) {
         Lesson {order} · card {shown + 1} of {cards.length}
       </AppText>
       <ProgressBar label="Cards read" done={shown + 1} total={cards.length} />
-      <Card>
+      {/* Focusable, so that a keyboard can scroll a card that has no speaker to land on. */}
+      <Card tabIndex={0}>
         <MarkdownText>{expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}</MarkdownText>
         {card.examples.length > 0 && <ExampleList examples={card.examples} />}
       </Card>

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Figure from '../../components/Figure.js';
@@ -11,6 +10,7 @@ import { PASS_MARK } from '../../learning/scoring.js';
 import { useStored } from '../../state/useStored.js';
 import { readLessonScores } from '../../storage/sessions.js';
 import { colors } from '../../theme.js';
+import { describeRuns } from './describeRuns.js';
 
 const LOOKS = {
   completed: { icon: 'checkmark-circle', tone: 'navy' },
@@ -18,27 +18,20 @@ const LOOKS = {
   locked: { icon: 'lock-closed', disabled: true },
 };
 
-function LessonCard({ lesson, wasTried, onPress }) {
+function LessonCard({ lesson, scores, onPress }) {
   const { order, title, sample, level, status, bestScore } = lesson;
-  const score = wasTried ? `, best score ${bestScore}%` : '';
+  const record = scores && `Best ${bestScore}% · ${describeRuns(scores)}`;
   return (
     <MenuCard
       {...LOOKS[status]}
       title={`${order}. ${title}`}
-      subtitle={`*${sample}*`}
-      aria-label={`${order}. ${title}, level ${level}, ${status}${score}`}
+      subtitle={record ?? `*${sample}*`}
+      aria-label={[`${order}. ${title}`, `level ${level}`, status, record]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
     >
-      {status !== 'locked' && (
-        <View style={styles.standing}>
-          <Stars level={level} />
-          {wasTried && (
-            <AppText variant="label" color={colors.onDark}>
-              Best {bestScore}%
-            </AppText>
-          )}
-        </View>
-      )}
+      {status !== 'locked' && <Stars level={level} />}
     </MenuCard>
   );
 }
@@ -57,7 +50,7 @@ export default function LessonsScreen({ navigation }) {
       <Card tone="rust">
         <Row wrap>
           <Figure icon="school" value={`${completed.length}/${lessons.length}`} label="Completed" />
-          <Figure icon="trophy" value={mean} label="Average best" />
+          <Figure icon="trophy" value={mean} label="Mean best" />
         </Row>
         <AppText variant="small" color={colors.onDark} centred>
           Score {PASS_MARK}% in a lesson to unlock the next.
@@ -67,14 +60,10 @@ export default function LessonsScreen({ navigation }) {
         <LessonCard
           key={lesson.id}
           lesson={lesson}
-          wasTried={lesson.id in bestScores}
+          scores={bestScores[lesson.id]}
           onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
         />
       ))}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  standing: { alignItems: 'center', gap: 2 },
-});

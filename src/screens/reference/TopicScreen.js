@@ -19,7 +19,8 @@ export default function TopicScreen({ navigation, route }) {
 
   return (
     <Page footer={<Button label="Drill this" onPress={drill} />}>
-      <Card>
+      {/* Focusable, so that a keyboard can scroll the page when every speaker is disabled. */}
+      <Card tabIndex={0}>
         <RichText variant="heading" color={colors.ending} centred>
           {page.summary}
         </RichText>

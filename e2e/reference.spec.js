@@ -1,0 +1,52 @@
+import { kindTitle, topicPagesOf } from '../src/learning/topicPages.js';
+import { control, expect, openApp, press, test } from './fixtures.js';
+import { inspect } from './inspect.js';
+
+const open = (page, title) =>
+  page
+    .getByRole('button')
+    .filter({ has: page.getByText(title, { exact: true }) })
+    .click();
+
+/** The words in the tables on screen that are broken across two lines. */
+function brokenWords() {
+  const broken = [];
+  for (const table of document.querySelectorAll('[role="table"]')) {
+    const texts = document.createTreeWalker(table, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      for (const { 0: word, index } of texts.currentNode.data.matchAll(/\S+/g)) {
+        const range = new Range();
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        if (range.getClientRects().length > 1) broken.push(word);
+      }
+    }
+  }
+  return broken;
+}
+
+test('a page shows its rule and tables, and leads to its drill', async ({ page }) => {
+  await openApp(page);
+  await open(page, 'Cases');
+  await inspect(page, 'topic-list');
+  await open(page, 'The place grid');
+  await expect(control(page, 'Budapestről', 'cell')).toBeVisible();
+  await inspect(page, 'topic');
+  await press(page, 'Drill this');
+  await press(page, 'Start drill');
+  await expect(page.getByTestId('choice')).toHaveCount(4);
+});
+
+for (const kind of ['verb', 'case', 'declension', 'prefix', 'possessive']) {
+  test(`no table under ${kindTitle(kind)} breaks a word at 320 wide`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp(page);
+    await open(page, kindTitle(kind));
+    for (const { id, title } of topicPagesOf(kind)) {
+      await open(page, title);
+      await expect(page.getByRole('table').first()).toBeAttached();
+      expect.soft(await page.evaluate(brokenWords), id).toEqual([]);
+      await press(page, 'Back');
+    }
+  });
+}
