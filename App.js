@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -12,8 +12,8 @@ import { ROUTES } from './src/screens/routes.js';
 import AppProviders from './src/state/AppProviders.js';
 import { useReduceMotion } from './src/state/DeviceProvider.js';
 
-// Already so on phones. On the web it takes hidden tabs out of the keyboard's way.
-enableScreens();
+// Takes hidden tabs out of the keyboard's way, as phones do by default.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -9,6 +9,7 @@ const build = process.env.WEB_DIR ? '' : `node scripts/buildWeb.js ${folder} && 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${port}`,
+  metadata: { folder },
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,

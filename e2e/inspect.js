@@ -8,7 +8,7 @@ function textOffScreen() {
   const scrollsSideways = (node) =>
     node &&
     (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll('#root [dir="auto"]')]
+  return [...document.querySelectorAll('body [dir]')]
     .filter(
       (node) =>
         node.checkVisibility({ visibilityProperty: true }) && !node.closest('[aria-hidden="true"]'),
@@ -22,9 +22,9 @@ function textOffScreen() {
 
 /** Doubles all text as a phone's setting does, which spares icons and the bars' capped labels. */
 function doubleText() {
-  const nodes = [
-    ...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea'),
-  ].filter((node) => !node.closest('[aria-hidden="true"] > [dir][style*="ionicons"], nav, header'));
+  const nodes = [...document.querySelectorAll('body [dir], body [dir] *, input, textarea')].filter(
+    (node) => !node.closest('[aria-hidden="true"] > [dir][style*="ionicons"], nav, header'),
+  );
   const sizes = nodes.map((node) => parseFloat(getComputedStyle(node).fontSize));
   const before = nodes.map((node) => node.style.fontSize);
   nodes.forEach((node, at) => (node.style.fontSize = `${2 * sizes[at]}px`));

@@ -1,16 +1,13 @@
 // Serves a web build on loopback for the browser tests, with the real server under /api.
-import { resolve } from 'node:path';
-import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
 import { proposalsApi } from '../server/api.js';
 import { readConfig } from '../server/config.js';
 import sections from '../src/content/sections.json' with { type: 'json' };
 import { CODE } from '../test/proposals.js';
+import { staticServer } from './staticServer.js';
 
 const [folder, port] = process.argv.slice(2);
 
-const app = Fastify();
-app.register(fastifyStatic, { root: resolve(folder) });
+const app = staticServer(folder);
 app.register(proposalsApi, {
   prefix: '/api',
   sections,

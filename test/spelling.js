@@ -5,12 +5,8 @@ let speller;
 
 async function loadSpeller() {
   const hunspell = await loadModule();
-  const mount = (name, header = '') => {
-    const text = header + readFileSync(`node_modules/dictionary-hu/${name}`, 'utf8');
-    return hunspell.mountBuffer(Buffer.from(text), name);
-  };
-  // The package recoded its affix flags without saying so, and then rejects könyvet for könyvot.
-  return hunspell.create(mount('index.aff', 'FLAG UTF-8\n'), mount('index.dic'));
+  const mount = (name) => hunspell.mountBuffer(readFileSync(`/usr/share/hunspell/${name}`), name);
+  return hunspell.create(mount('hu_HU.aff'), mount('hu_HU.dic'));
 }
 
 /** The words in these Hungarian texts that Hunspell rejects. */

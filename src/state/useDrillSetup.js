@@ -1,6 +1,15 @@
 import { usePreference } from './usePreference.js';
 
-const FIRST_SETUP = { topicId: 'verbs-present', level: 1, length: 10 };
+const FIRST_SETUP = { topicId: 'verbs-present', length: 10, levels: {} };
 
-/** The setup last used, which Quick drill repeats. */
-export const useDrillSetup = () => usePreference('drillSetup', FIRST_SETUP);
+/** The topic and length last drilled, and the level last used for each topic. */
+export function useDrillSetup() {
+  const [{ topicId, length, levels }, setSetup] = usePreference('drillSetup', FIRST_SETUP);
+  const levelOf = (id) => levels[id] ?? 1;
+  return {
+    lastSetup: { topicId, length, level: levelOf(topicId) },
+    levelOf,
+    remember: ({ level, ...setup }) =>
+      setSetup({ ...setup, levels: { ...levels, [setup.topicId]: level } }),
+  };
+}

@@ -3,8 +3,14 @@ import { GRAMMAR_TOPICS } from './grammarTopics.js';
 import { ONE_VERB, oneVerbTopic, VERB_TOPICS } from './verbTopics.js';
 
 export const LEVELS = [1, 2, 3];
+export const LENGTHS = [10, 20, 30];
 
 export const DRILL_TOPICS = [...VERB_TOPICS, ...GRAMMAR_TOPICS];
+
+export const TOPIC_GROUPS = [...new Set(DRILL_TOPICS.map((topic) => topic.group))].map((title) => ({
+  title,
+  topics: DRILL_TOPICS.filter((topic) => topic.group === title),
+}));
 
 export const topicById = (id) =>
   id.startsWith(ONE_VERB)

@@ -8,7 +8,6 @@ const TENSES = {
   2: ['present', 'past', 'conditional'],
   3: ['past', 'conditional', 'future', 'imperative'],
 };
-const ALL_TENSES = ['present', 'past', 'conditional', 'future', 'imperative'];
 const VERBS_PER_LEVEL = 50;
 const SHORTEST_DRILL = 10;
 
@@ -112,6 +111,14 @@ export const VERB_TOPICS = [
     title: 'Irregular verbs',
     hasVerb: isIrregular,
   }),
+  verbTopic({
+    id: 'verbs-stems',
+    group: 'Verb classes',
+    title: 'Stem-changing verbs',
+    aboutMistake: 'stem',
+    hasVerb: (verb) => badgesOf(verb).includes('stem-changing'),
+    tenses: (level) => (level === 1 ? ['present', 'past'] : TENSES[level]),
+  }),
   tenseTopic('present', 'Present'),
   tenseTopic('past', 'Past'),
   tenseTopic('conditional', 'Conditional'),
@@ -128,20 +135,32 @@ export const VERB_TOPICS = [
 
 export const ONE_VERB = 'verb:';
 
-/** "Drill this verb". Level 1 asks the present and past, and each level adds to the one before. */
+// In "Drill this verb", the level from which each tense is asked.
+const FROM_LEVEL = { present: 1, past: 1, conditional: 2, future: 2, imperative: 3 };
+
 export function oneVerbTopic(verbId) {
   const verb = verbFor(verbId);
-  const itemsIn = (tenses, level) =>
-    itemsOf(topic, level, verb.byRule ? [] : [verb], tenses.flatMap(cellsOf)).filter(
-      ({ cell }) => formsOf(verb, cell).length > 0,
-    );
+  const cellsAt = (level) =>
+    Object.keys(FROM_LEVEL)
+      .filter((tense) => FROM_LEVEL[tense] <= level)
+      .flatMap(cellsOf)
+      .filter((cell) => formsOf(verb, cell).length > 0);
   const topic = {
     id: ONE_VERB + verbId,
     title: verbId,
-    pool: (level) => itemsIn(ALL_TENSES.slice(0, { 1: 2, 2: 4, 3: 5 }[level]), level),
+    pool: (level) => itemsOf(topic, level, [verb], cellsAt(level)),
   };
   return topic;
 }
 
 /** A table made by rule is never drilled, nor a verb with too few forms to fill a drill. */
-export const canDrill = (verb) => oneVerbTopic(verb.id).pool(1).length >= SHORTEST_DRILL;
+export const canDrill = (verb) =>
+  !verb.byRule && oneVerbTopic(verb.id).pool(1).length >= SHORTEST_DRILL;
+
+/** A drill on one verb that reaches as far as the tense in view. */
+export const oneVerbDrill = (verb, tense) => ({
+  kind: 'drill',
+  topicId: ONE_VERB + verb.id,
+  level: FROM_LEVEL[tense],
+  length: SHORTEST_DRILL,
+});

@@ -1,5 +1,97 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ChoiceCard from '../../components/ChoiceCard.js';
+import Dialog from '../../components/Dialog.js';
+import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
+import Choices from '../../components/Choices.js';
+import { LENGTHS, LEVELS, TOPIC_GROUPS, topicById } from '../../learning/questions/topics.js';
+import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { colors } from '../../theme.js';
 
-export default function DrillSetupScreen() {
-  return <Page />;
+const LEVEL_CAPTIONS = {
+  1: 'The commonest words, in their simplest forms.',
+  2: 'More words and more forms.',
+  3: 'The widest range, with the harder forms.',
+};
+
+const numbered = (values) => values.map((value) => ({ value, label: String(value) }));
+
+function TopicDialog({ topicId, onChoose, ...dialog }) {
+  return (
+    <Dialog title="Choose a topic" {...dialog}>
+      {TOPIC_GROUPS.map(({ title, topics }) => [
+        <AppText key="title" variant="label" color={colors.navy}>
+          {title}
+        </AppText>,
+        <Choices
+          key="topics"
+          label={title}
+          options={topics.map(({ id, title: label }) => ({ value: id, label }))}
+          value={topicId}
+          onChange={onChoose}
+        />,
+      ])}
+      <Button kind="secondary" label="Cancel" onPress={dialog.onCancel} />
+    </Dialog>
+  );
+}
+
+export default function DrillSetupScreen({ navigation, route }) {
+  const { lastSetup, levelOf, remember } = useDrillSetup();
+  const onTopic = (topicId) => ({ topicId, level: levelOf(topicId) });
+  const [setup, setSetup] = useState({
+    ...lastSetup,
+    ...onTopic(route.params?.topicId ?? lastSetup.topicId),
+  });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const change = (changes) => setSetup({ ...setup, ...changes });
+  const topic = topicById(setup.topicId);
+  const available = topic.pool(setup.level).length;
+
+  function chooseTopic(topicId) {
+    change(onTopic(topicId));
+    setIsChoosing(false);
+  }
+
+  function start() {
+    remember(setup);
+    navigation.replace('Drill', { kind: 'drill', ...setup });
+  }
+
+  return (
+    <Page footer={<Button label="Start drill" onPress={start} />}>
+      <MenuCard
+        icon="list"
+        title={topic.title}
+        subtitle="Change topic"
+        onPress={() => setIsChoosing(true)}
+      />
+      <ChoiceCard
+        label="Questions"
+        options={numbered(LENGTHS)}
+        value={setup.length}
+        onChange={(length) => change({ length })}
+      >
+        {available < setup.length && (
+          <AppText variant="small">This topic has {available} questions at this level.</AppText>
+        )}
+      </ChoiceCard>
+      <ChoiceCard
+        label="Level"
+        options={numbered(LEVELS)}
+        value={setup.level}
+        onChange={(level) => change({ level })}
+      >
+        <AppText variant="small">{LEVEL_CAPTIONS[setup.level]}</AppText>
+      </ChoiceCard>
+      <TopicDialog
+        visible={isChoosing}
+        topicId={setup.topicId}
+        onChoose={chooseTopic}
+        onCancel={() => setIsChoosing(false)}
+      />
+    </Page>
+  );
 }

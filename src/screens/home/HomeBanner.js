@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
-import Icon from '../../components/Icon.js';
+import Figure from '../../components/Figure.js';
 import Row from '../../components/Row.js';
 import { nextLesson } from '../../learning/lessons.js';
 import { useStreak } from '../../state/StreakProvider.js';
@@ -15,25 +13,8 @@ import { useStored } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
 import { countDue } from '../../storage/flashcards.js';
 import { countDoneOn, readLessonScores } from '../../storage/sessions.js';
-import { colors } from '../../theme.js';
 
 const QUICK_DRILL_LENGTH = 10;
-
-function Figure({ icon, value, label }) {
-  return (
-    <View accessible role="img" aria-label={`${label}: ${value}`} style={styles.figure}>
-      <Row style={styles.value}>
-        <Icon name={icon} size={18} color={colors.onDark} />
-        <AppText variant="prompt" color={colors.onDark} style={styles.number}>
-          {value}
-        </AppText>
-      </Row>
-      <AppText variant="label" color={colors.onDark}>
-        {label}
-      </AppText>
-    </View>
-  );
-}
 
 export default function HomeBanner() {
   const navigation = useNavigation();
@@ -41,7 +22,7 @@ export default function HomeBanner() {
   const today = useToday();
   const streak = useStreak();
   const [{ dailyGoal }] = useSettings();
-  const [setup] = useDrillSetup();
+  const { lastSetup } = useDrillSetup();
   const due = useStored(['flashcard'], countDue, today);
   const done = useStored(['attempt', 'rating'], countDoneOn, today);
 
@@ -52,7 +33,7 @@ export default function HomeBanner() {
   }
 
   const quickDrill = () =>
-    navigation.navigate('Drill', { kind: 'drill', ...setup, length: QUICK_DRILL_LENGTH });
+    navigation.navigate('Drill', { kind: 'drill', ...lastSetup, length: QUICK_DRILL_LENGTH });
 
   return (
     <Card tone="rust">
@@ -72,9 +53,3 @@ export default function HomeBanner() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, alignItems: 'center' },
-  value: { gap: 4 },
-  number: { fontSize: 24 },
-});

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { openApp, openTab } from '../../../test/app.js';
+import { act, screen } from '@testing-library/react-native';
+import { openApp, openTab, press, setClock } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
 
@@ -17,4 +17,35 @@ test('the banner shows the streak, the cards due and the daily goal', async () =
   expect(screen.getByLabelText('Day streak: 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Due today: 0')).toBeOnTheScreen();
   expect(screen.getByLabelText('Daily goal: 1/20')).toBeOnTheScreen();
+});
+
+test('the figures move on at midnight while the app is open', async () => {
+  setClock('2026-06-10T23:59:00');
+  await passOnDaysAgo(device.db, [1]);
+  await openApp();
+  expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  expect(await screen.findByLabelText('Day streak: 0')).toBeOnTheScreen();
+});
+
+test('a database that will not open is reported, kept and tried again', async () => {
+  await passOnDaysAgo(device.db, [0]);
+  const version = device.db.sqlite.pragma('user_version', { simple: true });
+  device.db.sqlite.pragma('user_version = 99');
+  await openApp();
+  expect(screen.getByText('Your saved data could not be opened')).toBeOnTheScreen();
+
+  device.db.sqlite.pragma(`user_version = ${version}`);
+  await press('Try again');
+  expect(await screen.findByLabelText('Day streak: 1')).toBeOnTheScreen();
+});
+
+test('an error in one screen shows a way back', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await openApp({ drillSetup: { topicId: 'no-such-topic', length: 10, levels: {} } });
+  await press('Quick drill');
+  expect(await screen.findByText('This screen ran into a problem')).toBeOnTheScreen();
+  await press('Go back');
+  expect(await screen.findByRole('button', { name: 'Quick drill' })).toBeOnTheScreen();
+  log.mockRestore();
 });

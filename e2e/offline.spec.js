@@ -1,0 +1,90 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { addServiceWorker } from '../scripts/serviceWorker.js';
+import { answerAll, switchOn } from './drilling.js';
+import { control, expect, openApp, openTab, press, test } from './fixtures.js';
+import { inspect } from './inspect.js';
+import { staticServer } from './staticServer.js';
+
+test('a second tab explains itself, and takes over whole when the first closes', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 1 });
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Ragozó is open in another tab')).toBeVisible();
+  await inspect(second, 'second-tab');
+
+  await page.bringToFront();
+  await answerAll(page, { right: 9 });
+  await expect(page.getByText('+1 game token')).toBeVisible();
+  await page.close();
+  await expect(control(second, 'Daily goal: 10/20', 'img')).toBeVisible();
+});
+
+// A copy of the build on a server of its own, which a test may change or switch off.
+const hosted = test.extend({
+  serviceWorkers: 'allow',
+  async site({}, provide, testInfo) {
+    const folder = testInfo.outputPath('site');
+    await cp(testInfo.config.metadata.folder, folder, { recursive: true });
+    await addServiceWorker(folder);
+    const server = staticServer(folder);
+    await provide({ folder, server, url: await server.listen({ host: '127.0.0.1', port: 0 }) });
+    await server.close();
+  },
+  baseURL: ({ site }, provide) => provide(site.url),
+});
+
+async function install(page) {
+  await openApp(page);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+hosted('once loaded, the app starts and works with no network', async ({ page, context, site }) => {
+  await install(page);
+  await site.server.close();
+  await context.setOffline(true);
+  const failed = [];
+  page.on(
+    'requestfailed',
+    (request) => request.url().includes('/api/') || failed.push(request.url()),
+  );
+
+  await openApp(page);
+  await switchOn(page, 'Enthusiastic Mode', 'Aggressive Owl');
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 2 });
+  await openApp(page);
+  await expect(control(page, 'Daily goal: 2/20', 'img')).toBeVisible();
+  await openTab(page, 'Words');
+  await page.getByRole('button', { name: /^Dictionary/ }).click();
+  await page.getByRole('textbox').fill('honositas');
+  await expect(page.getByText('naturalisation').first()).toBeVisible();
+  expect(failed).toEqual([]);
+});
+
+hosted('a new release takes over at the next start, with progress kept', async ({ page, site }) => {
+  await install(page);
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 1 });
+
+  const index = join(site.folder, 'index.html');
+  await writeFile(
+    index,
+    (await readFile(index, 'utf8')).replace('<head>', '<head><meta name="next">'),
+  );
+  await addServiceWorker(site.folder);
+  await openApp(page);
+  await expect
+    .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
+    .toBe(true);
+
+  await page.reload();
+  await expect(page.locator('meta[name="next"]')).toBeAttached();
+  await expect(control(page, 'Daily goal: 1/20', 'img')).toBeVisible();
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, Text } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Hungarian from '../../components/Hungarian.js';
+import Tap from '../../components/Tap.js';
+import { describeCell } from '../../grammar/verbs/index.js';
+import { colors, GAP, RADIUS, shadow } from '../../theme.js';
+import { BY_RULE_MARK } from './conjugation/tables.js';
+
+/** A verb that a search found, with the cells that matched. */
+export default function VerbMatchTile({ match: { verb, form, cells }, onPress }) {
+  return (
+    <Tap onPress={onPress} style={styles.tile}>
+      <AppText>
+        <Hungarian variant="heading">{verb.id}</Hungarian>
+        {verb.gloss !== '' && `  ${verb.gloss}`}
+      </AppText>
+      {cells.length > 0 && (
+        <AppText variant="small" color={colors.mutedText}>
+          <Hungarian style={styles.form}>{form}</Hungarian>
+          <Text>: {cells.map(describeCell).join('; ')}</Text>
+        </AppText>
+      )}
+      {verb.byRule && (
+        <AppText variant="small" color={colors.wrong}>
+          {BY_RULE_MARK}
+        </AppText>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { ...shadow, gap: 2, padding: GAP, borderRadius: RADIUS, backgroundColor: colors.card },
+  form: { fontWeight: 'bold', color: colors.ending },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, Text } from 'react-native';
+import Hungarian from '../../../components/Hungarian.js';
+import { colors } from '../../../theme.js';
+
+const ADDED = ['link', 'tense', 'ending'];
+
+/** A form with what was added to its stem in colour. `joiner` goes between its parts. */
+export default function FormText({ form, joiner = '', ...props }) {
+  const parts = joiner ? form.parts.filter((part) => part.role !== 'space') : form.parts;
+  return (
+    <Hungarian variant="strong" {...props}>
+      {parts.map(({ role, text }, index) => (
+        <Text key={index} style={ADDED.includes(role) && styles.added}>
+          {index > 0 && joiner}
+          {text}
+        </Text>
+      ))}
+    </Hungarian>
+  );
+}
+
+const styles = StyleSheet.create({
+  added: { color: colors.ending },
+});

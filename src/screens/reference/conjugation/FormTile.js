@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import { IN_HUNGARIAN } from '../../../components/Hungarian.js';
+import { fittedFontSize } from '../../../components/layout.js';
+import Tap from '../../../components/Tap.js';
+import { describeCell, explain } from '../../../grammar/verbs/index.js';
+import { colors, RADIUS, shadow } from '../../../theme.js';
+import FormText from './FormText.js';
+
+const INSET = 4;
+
+/** One cell: the form to learn, and under it the other standard forms. */
+export default function FormTile({ verb, cell, width, isSelected, onSelect }) {
+  // The one-word command of a prefixed verb needs its hogy, which the explanation gives.
+  const [first, ...others] = explain(verb, cell).filter(
+    ({ label }) => !label?.includes('one word'),
+  );
+  const fitted = (form, largest) => ({
+    fontSize: fittedFontSize(form.text, width - 2 * INSET, largest),
+  });
+
+  return (
+    <Tap
+      {...(first && IN_HUNGARIAN)}
+      aria-label={`${first?.text ?? 'No form'} (${describeCell(cell)})`}
+      onPress={() => onSelect(cell)}
+      style={[styles.tile, !first && styles.empty, isSelected && styles.selected]}
+    >
+      {first ? (
+        <FormText form={first} centred style={fitted(first, 16)} />
+      ) : (
+        <AppText centred>–</AppText>
+      )}
+      {others.map((form) => (
+        <AppText key={form.text} centred color={colors.mutedText} style={styles.other}>
+          <FormText form={form} variant="small" style={fitted(form, 14)} />
+          {form.label && ` (${form.label})`}
+        </AppText>
+      ))}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    ...shadow,
+    flex: 1,
+    minHeight: 48,
+    paddingHorizontal: INSET - 2,
+    paddingVertical: INSET,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.tile,
+  },
+  empty: { backgroundColor: colors.disabled },
+  selected: { borderColor: colors.primary, backgroundColor: colors.card },
+  other: { fontSize: 12 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../../../components/Button.js';
+import Heading from '../../../components/Heading.js';
+import MenuCard from '../../../components/MenuCard.js';
+import { potentialOf } from '../../../grammar/verbs/index.js';
+import TenseTable from './TenseTable.js';
+
+/** The personal infinitive, and the -hat/-het verb that can be opened in turn. */
+export default function MoreForms(table) {
+  const navigation = useNavigation();
+  const { verb, selected } = table;
+  const [isOpen, setIsOpen] = useState(selected?.tense === 'personalInfinitive');
+  const potential = potentialOf(verb);
+  const open = (verbId) => navigation.push('Conjugation', { verbId });
+
+  if (verb.potentialOf) {
+    return (
+      <MenuCard
+        tone="teal"
+        title="The plain verb"
+        subtitle={`*${verb.potentialOf}*`}
+        onPress={() => open(verb.potentialOf)}
+      />
+    );
+  }
+  if (!verb.infinitive && !potential) return null;
+  return (
+    <>
+      <Button
+        kind="secondary"
+        label="More forms"
+        icon={isOpen ? 'chevron-up' : 'chevron-down'}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && verb.infinitive && (
+        <>
+          <Heading>Personal infinitive</Heading>
+          <TenseTable tense="personalInfinitive" {...table} />
+        </>
+      )}
+      {isOpen && potential && (
+        <>
+          <Heading>Can, may</Heading>
+          <MenuCard
+            tone="teal"
+            title="With -hat/-het"
+            subtitle={`*${potential.id}*`}
+            onPress={() => open(potential.id)}
+          />
+        </>
+      )}
+    </>
+  );
+}

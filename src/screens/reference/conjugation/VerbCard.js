@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Badge from '../../../components/Badge.js';
+import Card from '../../../components/Card.js';
+import Hungarian from '../../../components/Hungarian.js';
+import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
+import RichText from '../../../components/RichText.js';
+import Row from '../../../components/Row.js';
+import SpeakerButton from '../../../components/SpeakerButton.js';
+import { badgesOf } from '../../../grammar/verbs/index.js';
+import { BY_RULE_MARK } from './tables.js';
+
+const BESIDE_TITLE = 80;
+
+export default function VerbCard({ verb }) {
+  const fontSize = fittedFontSize(verb.id, useColumnWidth() - BESIDE_TITLE, 30);
+  return (
+    <Card>
+      <Row>
+        <View style={styles.words}>
+          <Hungarian role="heading" aria-level={2} variant="prompt" style={{ fontSize }}>
+            {verb.id}
+          </Hungarian>
+          <AppText>
+            {verb.gloss}
+            {Boolean(verb.gloss && verb.infinitive) && ' · '}
+            <Hungarian style={styles.infinitive}>{verb.infinitive}</Hungarian>
+          </AppText>
+        </View>
+        <SpeakerButton text={verb.id} />
+      </Row>
+      <Row wrap>
+        {verb.byRule && <Badge tone="rust" icon="warning" label={BY_RULE_MARK} />}
+        {badgesOf(verb).map((badge) => (
+          <Badge key={badge} label={badge} />
+        ))}
+      </Row>
+      {verb.note && <RichText variant="small">{verb.note}</RichText>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  infinitive: { fontStyle: 'italic' },
+});

@@ -1,0 +1,55 @@
+import { openSqlite, storeOn } from '../../test/sqlite.js';
+import { migrate } from './migrations.js';
+import { getRecord, saveRecords } from './records.js';
+
+const spend = (tx, id) => saveRecords(tx, 'tokenSpend', [{ id, spentAt: 1 }]);
+const spentIds = async (tx) =>
+  (await tx.all('SELECT id FROM tokenSpends ORDER BY id')).map((row) => row.id);
+
+test('a failed write leaves nothing of itself, tells no listener and harms no other write', async () => {
+  const store = storeOn();
+  const listener = jest.fn();
+  store.subscribe(listener);
+  const failing = async (tx) => {
+    await spend(tx, 'b');
+    throw new Error('disk full');
+  };
+  const results = await Promise.allSettled([
+    store.write(spend, 'a'),
+    store.write(failing),
+    store.write(spend, 'c'),
+  ]);
+  expect(results.map((result) => result.status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(await store.read(spentIds)).toEqual(['a', 'c']);
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('a change is stamped later than the last one, even by a clock set back', async () => {
+  const db = openSqlite();
+  const rating = { id: 'r', wordId: 'w', rating: 'good', ratedAt: 1, deleted: false };
+  await storeOn(db, () => 5000).write(saveRecords, 'rating', [rating]);
+  const store = storeOn(db, () => 10);
+  await store.write(saveRecords, 'rating', [{ ...rating, deleted: true }]);
+  expect(await store.read(getRecord, 'rating', 'r')).toMatchObject({
+    updatedAt: 5001,
+    deleted: true,
+  });
+});
+
+test('a database from a newer release is refused and left as it was', async () => {
+  const db = openSqlite();
+  await db.execAsync('CREATE TABLE later (x); PRAGMA user_version = 99');
+  const before = db.sqlite.serialize();
+  await expect(storeOn(db).opened()).rejects.toThrow('newer version');
+  expect(db.sqlite.serialize().equals(before)).toBe(true);
+});
+
+test('a migration that fails is undone, and runs from its start next time', async () => {
+  const db = openSqlite();
+  const first = 'CREATE TABLE a (x); INSERT INTO a VALUES (1)';
+  await expect(migrate(db, [first, 'INSERT INTO a VALUES (2); NOT SQL'])).rejects.toMatchObject({
+    code: 'SQLITE_ERROR',
+  });
+  await migrate(db, [first, 'INSERT INTO a VALUES (2)']);
+  expect(await db.getAllAsync('SELECT x FROM a')).toEqual([{ x: 1 }, { x: 2 }]);
+});
