@@ -3,6 +3,7 @@ import NoticeProvider from './NoticeProvider.js';
 import ProposalsProvider from './ProposalsProvider.js';
 import SpeechProvider from './SpeechProvider.js';
 import StreakProvider from './StreakProvider.js';
+import SyncProvider from './SyncProvider.js';
 
 // Outermost first: each may use those before it.
 const PROVIDERS = [
@@ -10,6 +11,7 @@ const PROVIDERS = [
   NoticeProvider,
   SpeechProvider,
   StreakProvider,
+  SyncProvider,
   ProposalsProvider,
 ];
 

@@ -7,8 +7,13 @@ const MIGRATIONS = [
     deleted INTEGER NOT NULL, deviceId TEXT NOT NULL, sortKey TEXT NOT NULL, pairKey TEXT NOT NULL
   );
   CREATE INDEX wordsInOrder ON words (sortKey, id) WHERE NOT deleted;
-  CREATE INDEX wordsByPair ON words (pairKey) WHERE NOT deleted;
-  CREATE INDEX wordsBySection ON words (sectionId) WHERE NOT deleted;
+  CREATE INDEX wordsByPair ON words (pairKey, sectionId) WHERE NOT deleted;
+  CREATE INDEX wordsBySection ON words (sectionId, sortKey, id) WHERE NOT deleted;
+  CREATE INDEX liveWords ON words (id) WHERE NOT deleted;
+
+  CREATE TABLE wordMerges (
+    id TEXT PRIMARY KEY, intoId TEXT NOT NULL, updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  );
 
   CREATE TABLE flashcards (
     wordId TEXT PRIMARY KEY, ease REAL NOT NULL, intervalDays INTEGER NOT NULL,
@@ -25,7 +30,8 @@ const MIGRATIONS = [
 
   CREATE TABLE attempts (
     id TEXT PRIMARY KEY, questionKey TEXT NOT NULL, correct INTEGER NOT NULL,
-    answeredAt INTEGER NOT NULL, sessionId TEXT NOT NULL, generation INTEGER NOT NULL
+    answeredAt INTEGER NOT NULL, sessionId TEXT NOT NULL, generation INTEGER NOT NULL,
+    moves INTEGER
   );
   CREATE INDEX attemptsByQuestion ON attempts (questionKey, answeredAt);
   CREATE INDEX attemptsByTime ON attempts (answeredAt);
@@ -55,6 +61,8 @@ const MIGRATIONS = [
     position INTEGER PRIMARY KEY AUTOINCREMENT, type TEXT NOT NULL, id TEXT NOT NULL,
     UNIQUE (type, id) ON CONFLICT REPLACE
   );
+
+  CREATE TABLE keptAside (line TEXT PRIMARY KEY);
 
   CREATE TABLE meta (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,

@@ -2,9 +2,12 @@ import { sortKey } from '../grammar/alphabet.js';
 import { pairKey } from '../learning/wordRules.js';
 
 // Records that can change say when and where they last did.
-const STAMP = { updatedAt: 'number', deviceId: 'string' };
+const STAMP = { updatedAt: 'integer', deviceId: 'string' };
 
-/** Everything that syncs. The first field is the key; `?` marks a field that may be null. */
+/**
+ * Everything that syncs. The first field is the key; `?` marks a field that may be null. The fields
+ * travel in this order, so changing them means a new format in sync/format.js.
+ */
 export const RECORD_TYPES = {
   word: {
     table: 'words',
@@ -15,19 +18,21 @@ export const RECORD_TYPES = {
       notes: 'string',
       sectionId: 'string?',
       source: 'string',
-      createdAt: 'number',
+      createdAt: 'integer',
       deleted: 'boolean',
       ...STAMP,
     },
     derived: { sortKey: (word) => sortKey(word.hu), pairKey },
   },
+  // The word `id`, as it was at `updatedAt`, was a duplicate and became the word `intoId`.
+  wordMerge: { table: 'wordMerges', fields: { id: 'string', intoId: 'string', ...STAMP } },
   flashcard: {
     table: 'flashcards',
     fields: {
       wordId: 'string',
       ease: 'number',
-      intervalDays: 'number',
-      dueDate: 'string',
+      intervalDays: 'integer',
+      dueDate: 'date',
       lastRating: 'string?',
       deleted: 'boolean',
       ...STAMP,
@@ -39,7 +44,7 @@ export const RECORD_TYPES = {
       id: 'string',
       wordId: 'string',
       rating: 'string',
-      ratedAt: 'number',
+      ratedAt: 'integer',
       deleted: 'boolean',
       ...STAMP,
     },
@@ -50,9 +55,11 @@ export const RECORD_TYPES = {
       id: 'string',
       questionKey: 'string',
       correct: 'boolean',
-      answeredAt: 'number',
+      answeredAt: 'integer',
       sessionId: 'string',
-      generation: 'number',
+      generation: 'integer',
+      // How often the answer has followed its word into a duplicate.
+      moves: 'integer?',
     },
   },
   session: {
@@ -61,18 +68,18 @@ export const RECORD_TYPES = {
       id: 'string',
       kind: 'string',
       topicId: 'string',
-      startedAt: 'number',
-      endedAt: 'number?',
-      score: 'number',
+      startedAt: 'integer',
+      endedAt: 'integer?',
+      score: 'integer',
       passed: 'boolean',
-      activeDate: 'string?',
+      activeDate: 'date?',
       ...STAMP,
     },
   },
-  tokenSpend: { table: 'tokenSpends', fields: { id: 'string', spentAt: 'number' } },
+  tokenSpend: { table: 'tokenSpends', fields: { id: 'string', spentAt: 'integer' } },
   historyReset: {
     table: 'historyResets',
-    fields: { id: 'string', generation: 'number', resetAt: 'number' },
+    fields: { id: 'string', generation: 'integer', resetAt: 'integer' },
   },
 };
 
@@ -120,25 +127,36 @@ export async function putRecords(tx, type, records) {
   tx.changed.add(type);
 }
 
-async function stamped(tx, type, records, keys) {
-  if (!RECORD_TYPES[type].fields.updatedAt) return records;
-  const stored = await getRecords(tx, type, keys);
+/** Stores records as they are, and queues them in the outbox for sync. */
+export async function shareRecords(tx, type, records) {
+  const keyField = keyFieldOf(type);
+  await putRecords(tx, type, records);
+  await replaceRows(
+    tx,
+    'outbox',
+    ['type', 'id'],
+    records.map((record) => [type, record[keyField]]),
+  );
+}
+
+function stampOf(record, stored, now) {
+  // A blank card must not replace the ratings of a device that this one has yet to hear from.
+  if (!stored && record.lastRating === null) return 0;
   // Later than the version that it replaces, even when this device's clock is behind.
+  return Math.max(now, (stored?.updatedAt ?? 0) + 1);
+}
+
+async function stamped(tx, type, records) {
+  if (!RECORD_TYPES[type].fields.updatedAt) return records;
+  const keys = records.map((record) => record[keyFieldOf(type)]);
+  const stored = await getRecords(tx, type, keys);
   return records.map((record, index) => ({
     ...record,
-    updatedAt: Math.max(tx.now(), (stored.get(keys[index])?.updatedAt ?? 0) + 1),
+    updatedAt: stampOf(record, stored.get(keys[index]), tx.now()),
     deviceId: tx.deviceId,
   }));
 }
 
 /** Stores a change made on this device: stamped, and queued in the outbox for sync. */
-export async function saveRecords(tx, type, records) {
-  const keys = records.map((record) => record[keyFieldOf(type)]);
-  await putRecords(tx, type, await stamped(tx, type, records, keys));
-  await replaceRows(
-    tx,
-    'outbox',
-    ['type', 'id'],
-    keys.map((key) => [type, key]),
-  );
-}
+export const saveRecords = async (tx, type, records) =>
+  shareRecords(tx, type, await stamped(tx, type, records));

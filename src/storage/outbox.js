@@ -1,0 +1,31 @@
+import { getRecords, keyFieldOf, RECORD_TYPES } from './records.js';
+
+/** The oldest waiting changes as `{ type, record }`, and the `position` of the last of them. */
+export async function readOutbox(tx, limit) {
+  const rows = await tx.all('SELECT * FROM outbox ORDER BY position LIMIT ?', limit);
+  const changes = [];
+  for (const type of new Set(rows.map((row) => row.type))) {
+    const keys = rows.filter((row) => row.type === type).map((row) => row.id);
+    const records = await getRecords(tx, type, keys);
+    records.forEach((record) => changes.push({ type, record }));
+  }
+  return { changes, position: rows.at(-1)?.position };
+}
+
+/** A record that changed again since it was read has moved to a later position, and so stays. */
+export const clearOutbox = (tx, position) =>
+  tx.run('DELETE FROM outbox WHERE position <= ?', position);
+
+/** Queues the next `limit` stored records of a type. Gives the last key, or null at the end. */
+export async function queueStored(tx, type, afterKey, limit) {
+  const key = keyFieldOf(type);
+  const batch = `SELECT ${key} AS id FROM ${RECORD_TYPES[type].table}
+    WHERE ${key} > ? ORDER BY ${key} LIMIT ?`;
+  await tx.run(
+    `INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM (${batch})`,
+    type,
+    afterKey,
+    limit,
+  );
+  return (await tx.first(`SELECT max(id) AS last FROM (${batch})`, afterKey, limit)).last;
+}

@@ -1,0 +1,12 @@
+import { randomUUID } from 'expo-crypto';
+import { CloudKVStorage, CloudStorage } from 'react-native-cloud-storage';
+import { createICloudStore } from './iCloudStore.js';
+
+/** The iCloud store, or null in a build without the native module, such as Expo Go. */
+export function openSyncStore(store) {
+  try {
+    return createICloudStore({ CloudStorage, CloudKVStorage, store, newId: randomUUID });
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,2 @@
+// Only Apple devices sync.
+export const openSyncStore = () => null;
