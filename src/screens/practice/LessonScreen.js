@@ -1,13 +1,12 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import ExampleList from '../../components/ExampleList.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
 import ProgressBar from '../../components/ProgressBar.js';
-import Row from '../../components/Row.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
@@ -33,20 +32,18 @@ export default function LessonScreen({ navigation, route }) {
   const startQuestions = () => navigation.replace('Drill', { kind: 'lesson', lessonId });
 
   const footer = (
-    <Row>
+    <ButtonRow>
       <Button
         label="Previous"
         kind="secondary"
         disabled={shown === 0}
         onPress={() => turnTo(shown - 1)}
-        style={styles.button}
       />
       <Button
         label={isLast ? 'Questions' : 'Next'}
         onPress={isLast ? startQuestions : () => turnTo(shown + 1)}
-        style={styles.button}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (
@@ -64,7 +61,3 @@ export default function LessonScreen({ navigation, route }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: 'stretch' },
-});
