@@ -1,7 +1,19 @@
 import { lessonById, lessonQuestions } from '../learning/lessons.js';
 import { drillQuestions, topicById } from '../learning/questions/topics.js';
 import { shuffleChoices } from '../learning/questions/question.js';
+import {
+  selectWordIds,
+  VOCAB_KEY_PREFIX,
+  vocabQuestions,
+} from '../learning/questions/vocabQuestions.js';
+import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
+import { getRecords } from '../storage/records.js';
+import { readWordIds } from '../storage/words.js';
+import { loadDictionary } from './useDictionary.js';
+
+// The dictionary only refines the wrong choices, so a browser that cannot fetch it drills without.
+const NO_DICTIONARY = { entriesSpelt: () => [] };
 
 const PLANS = {
   async drill(tx, { topicId, level, length }, { random }) {
@@ -15,6 +27,26 @@ const PLANS = {
     const { title, level } = lessonById(lessonId);
     const weights = await readWeights(tx);
     return { title, level, topicId: lessonId, weights, questions: lessonQuestions(lessonId) };
+  },
+
+  async vocab(tx, { sectionId }, { random, sections }) {
+    const section = sections.find(({ id }) => id === sectionId);
+    const curated = new Map(section?.words.map((word) => [word.id, { ...word, sectionId }]));
+    const wordIds = [...curated.keys(), ...(await readWordIds(tx, sectionId))];
+    if (wordIds.length < FEWEST_DRILL_WORDS) {
+      throw new Error(`A drill needs at least ${FEWEST_DRILL_WORDS} words.`);
+    }
+    const weights = await readWeights(tx, VOCAB_KEY_PREFIX);
+    const asked = selectWordIds({ wordIds, weights, random });
+    const own = await getRecords(tx, 'word', asked);
+    const words = asked.map((id) => own.get(id) ?? curated.get(id));
+    const { entriesSpelt } = await loadDictionary().catch(() => NO_DICTIONARY);
+    return {
+      title: section?.title ?? 'My words',
+      topicId: sectionId ?? 'my-words',
+      weights,
+      questions: vocabQuestions({ words, sections, entriesSpelt, random }),
+    };
   },
 };
 

@@ -1,5 +1,95 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
+import { column } from '../../components/layout.js';
+import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
+import TextField from '../../components/TextField.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { wordFromEntry } from '../../learning/wordLists.js';
+import { pairKey } from '../../learning/wordRules.js';
+import { useDictionary } from '../../state/useDictionary.js';
+import { useStored } from '../../state/useStored.js';
+import { readKeptPairs } from '../../storage/words.js';
+import { GAP } from '../../theme.js';
+import DictionaryEntry from './DictionaryEntry.js';
 
-export default function DictionaryScreen() {
-  return <Page />;
+const NOT_LOADED = { problem: null, matches: [] };
+
+const keyOf = ({ entry }) => pairKey(wordFromEntry(entry));
+
+export default function DictionaryScreen({ navigation }) {
+  const { search, hasFailed, retry } = useDictionary();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const { problem, matches } = useMemo(() => search?.(query) ?? NOT_LOADED, [search, query]);
+  const kept = useStored(['word'], readKeptPairs, matches.map(keyOf));
+
+  function whenEmpty() {
+    if (hasFailed) {
+      return (
+        <Message
+          icon="cloud-offline"
+          title="The dictionary did not load"
+          text="A browser fetches it once. Check your connection."
+        >
+          <Button label="Try again" onPress={retry} />
+        </Message>
+      );
+    }
+    if (query.trim() === '') {
+      return (
+        <Message
+          icon="book"
+          title="Type a word in Hungarian or English"
+          text="Accents are optional, and a verb or a common noun can be in any of its forms."
+        />
+      );
+    }
+    if (!search) return <Message icon="hourglass" title="Opening the dictionary…" />;
+    if (problem)
+      return <Message icon="alert-circle" title="That cannot be looked up" text={problem} />;
+    return (
+      <Message icon="search" title="No entry found" text="Try fewer letters, or another meaning.">
+        <Button
+          label="Add your own word"
+          kind="secondary"
+          onPress={() => navigation.navigate('WordForm', {})}
+        />
+      </Message>
+    );
+  }
+
+  return (
+    <Page scroll={false}>
+      <FlatList
+        data={matches}
+        keyExtractor={(match) => `${keyOf(match)} ${match.entry.partOfSpeech}`}
+        renderItem={({ item }) => <DictionaryEntry match={item} isKept={kept?.has(keyOf(item))} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <TextField
+              search
+              accents
+              autoFocus
+              label="Search the dictionary"
+              placeholder="alma, házban, ettem, to read"
+              value={typed}
+              onChangeText={setTyped}
+            />
+            {matches.length > 0 && <VoiceNotice />}
+          </View>
+        }
+        ListEmptyComponent={whenEmpty()}
+        initialNumToRender={5}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={column}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: GAP },
+});

@@ -1,5 +1,94 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
+import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Page from '../../components/Page.js';
+import TextField from '../../components/TextField.js';
+import { announce } from '../../device/screenReader';
+import { MAX_NOTES_LENGTH } from '../../learning/wordRules.js';
+import { useLeaveGuard } from '../../state/useLeaveGuard.js';
+import { useWordForm } from '../../state/useWordForm.js';
+import { colors } from '../../theme.js';
+import ProposalPanel from './ProposalPanel.js';
+import SectionField from './SectionField.js';
 
-export default function WordFormScreen() {
-  return <Page />;
+/** Edits the own `word` in the route's params, or adds one, at first in their `sectionId`. */
+export default function WordFormScreen({ navigation, route }) {
+  const { word: saved, sectionId = null } = route.params;
+  const [word] = useState(
+    () => saved ?? { id: randomUUID(), hu: '', en: '', notes: '', sectionId },
+  );
+  const { draft, errors, isChanged, isDone, change, submit, remove } = useWordForm(word);
+  const guard = useLeaveGuard(isChanged && !isDone);
+  const scroller = useRef(null);
+  const title = saved ? 'Edit word' : 'New word';
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  useEffect(() => {
+    if (isDone) navigation.goBack();
+  }, [isDone, navigation]);
+
+  // Save sits in the footer, so the field at fault may be out of sight.
+  async function saveOrShowFault() {
+    const [field, fault] = Object.entries(await submit())[0] ?? [];
+    if (!fault) return;
+    announce(fault);
+    if (field === 'notes') scroller.current?.scrollToEnd({ animated: false });
+    else scroller.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const bound = (field) => ({
+    value: draft[field],
+    error: errors[field],
+    onChangeText: (text) => change(field, text),
+  });
+
+  return (
+    <Page
+      scrollRef={scroller}
+      footer={
+        <ButtonRow>
+          {saved && <Button label="Delete" kind="secondary" icon="trash" onPress={remove} />}
+          <Button label="Save" onPress={saveOrShowFault} />
+        </ButtonRow>
+      }
+    >
+      <Card>
+        <TextField
+          label="Hungarian"
+          accents
+          autoFocus={!saved}
+          lang={IN_HUNGARIAN.lang}
+          {...bound('hu')}
+          error={errors.hu ?? errors.pair}
+        />
+        <TextField label="English" onSubmitEditing={saveOrShowFault} {...bound('en')} />
+        <SectionField sectionId={draft.sectionId} onChange={(id) => change('sectionId', id)} />
+        <TextField label="Notes" multiline rows={3} textAlignVertical="top" {...bound('notes')} />
+        <AppText variant="small" color={colors.mutedText} style={styles.limit}>
+          Optional · {[...draft.notes].length} of {MAX_NOTES_LENGTH} characters
+        </AppText>
+      </Card>
+      {saved && !isChanged && <ProposalPanel word={saved} />}
+      <ConfirmDialog
+        visible={guard.isAsking}
+        title="Discard your changes?"
+        message="What you typed is not saved yet."
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        onCancel={guard.stay}
+        onConfirm={guard.leave}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  limit: { marginTop: -4, textAlign: 'right' },
+});

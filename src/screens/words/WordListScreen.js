@@ -1,5 +1,97 @@
+import { useLayoutEffect } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
+import { column } from '../../components/layout.js';
+import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
+import TextField from '../../components/TextField.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { sizeOf } from '../../learning/wordLists.js';
+import { MAX_WORD_LENGTH } from '../../learning/wordRules.js';
+import { useSections } from '../../state/useSections.js';
+import { useStored } from '../../state/useStored.js';
+import { useWordList } from '../../state/useWordList.js';
+import { countWords } from '../../storage/words.js';
+import { GAP } from '../../theme.js';
+import WordListBanner from './WordListBanner.js';
+import WordRow from './WordRow.js';
 
-export default function WordListScreen() {
-  return <Page />;
+const renderWord = ({ item }) => <WordRow word={item} />;
+
+/** A curated section with the words filed in it, or with no `sectionId` My words. */
+export default function WordListScreen({ navigation, route }) {
+  const { sectionId } = route.params;
+  const section = useSections().find(({ id }) => id === sectionId);
+  const counts = useStored(['word'], countWords);
+  const { words, search, setSearch, showMore } = useWordList(section);
+  const title = section?.title ?? 'My words';
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (!counts || !words) return <Page />;
+  const size = sizeOf(section, counts);
+
+  const header = (
+    <View style={styles.header}>
+      <WordListBanner section={section} size={size} />
+      {size > 0 && <VoiceNotice />}
+      {size > 0 && (
+        <TextField
+          search
+          label="Search this list"
+          placeholder="Search this list"
+          maxLength={MAX_WORD_LENGTH}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+    </View>
+  );
+
+  const whenEmpty =
+    size === 0 ? (
+      <Message
+        icon="bookmark"
+        title="Add your first word"
+        text="Type in a word of your own, or pick one from the dictionary. Each gets a flashcard."
+      >
+        <Button
+          label="Open the dictionary"
+          kind="secondary"
+          onPress={() => navigation.navigate('Dictionary')}
+        />
+      </Message>
+    ) : (
+      search !== '' && (
+        <Message icon="search" title="No word matches" text="Try fewer letters, or add the word." />
+      )
+    );
+
+  return (
+    <Page
+      scroll={false}
+      footer={
+        <Button
+          label="Add a word"
+          icon="add"
+          onPress={() => navigation.navigate('WordForm', { sectionId })}
+        />
+      }
+    >
+      <FlatList
+        data={words}
+        renderItem={renderWord}
+        ListHeaderComponent={header}
+        ListEmptyComponent={whenEmpty || null}
+        onEndReached={showMore}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={column}
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: GAP },
+});

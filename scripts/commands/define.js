@@ -1,0 +1,31 @@
+import { searchDictionary } from '../../src/learning/dictionary/index.js';
+import { InputError } from './InputError.js';
+
+/** Whole matches, or failing those the entries that begin with the input or contain it. */
+function matchesFor(input) {
+  const { problem, matches } = searchDictionary(input);
+  if (problem) throw new InputError(problem);
+  const whole = matches.filter(({ isPartial }) => !isPartial);
+  return whole.length > 0 ? whole : matches;
+}
+
+/** headword, part of speech, gloss, example, translation */
+export const rows = (input) =>
+  matchesFor(input).map(({ entry }) => [
+    entry.headword,
+    entry.partOfSpeech,
+    entry.gloss,
+    entry.example,
+    entry.translation,
+  ]);
+
+const linesFor = ({ entry, form, readings }) => [
+  `  ${entry.headword} (${entry.partOfSpeech}): ${entry.gloss}`,
+  ...(readings?.length ? [`    ${form}: ${readings.join(' | ')}`] : []),
+  ...(entry.example ? [`    ${entry.example}  ·  ${entry.translation}`] : []),
+];
+
+export function describe(input) {
+  const lines = matchesFor(input).flatMap(linesFor);
+  return [input, ...(lines.length > 0 ? lines : ['  No entry found.'])].join('\n');
+}

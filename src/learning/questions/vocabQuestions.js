@@ -1,0 +1,111 @@
+import { normalise } from '../../grammar/text.js';
+import { sensesOf, shareMeaning } from '../meanings.js';
+import { pick, shuffle } from '../random.js';
+import { selectQuestions } from '../selection.js';
+import { CHOICE_COUNT, makeQuestion } from './question.js';
+
+export const VOCAB_KEY_PREFIX = 'vocab:';
+
+const DRILL_LENGTH = 10;
+const SHORTEST_CONTAINED_SENSE = 3;
+
+const DIRECTIONS = [
+  { from: 'hu', to: 'en', instruction: 'Choose the English' },
+  { from: 'en', to: 'hu', instruction: 'Choose the Hungarian' },
+];
+
+/** The words of a drill, each once. What a word's two directions weigh over 1 adds up. */
+export function selectWordIds({ wordIds, weights, random }) {
+  const byWord = new Map();
+  for (const [key, weight] of weights) {
+    const wordId = key.slice(VOCAB_KEY_PREFIX.length, key.lastIndexOf(':'));
+    byWord.set(wordId, (byWord.get(wordId) ?? 1) + weight - 1);
+  }
+  const pool = wordIds.map((key) => ({ key }));
+  return selectQuestions({ pool, weights: byWord, length: DRILL_LENGTH, random }).map(
+    ({ key }) => key,
+  );
+}
+
+// "Bye" is too near "goodbye" to be marked wrong.
+const contains = (sense, other) =>
+  sense === other || (other.length >= SHORTEST_CONTAINED_SENSE && sense.includes(other));
+
+const overlap = (senses, others) =>
+  senses.some((sense) => others.some((other) => contains(sense, other) || contains(other, sense)));
+
+/** An own word's part of speech, if the dictionary or its shape tells it. */
+function partOfSpeechOf({ hu, en, partOfSpeech }, entries) {
+  if (partOfSpeech) return partOfSpeech;
+  const looksLikeVerb = /^to /i.test(en);
+  const alike = entries.filter((entry) => shareMeaning(entry.gloss, en));
+  const entry = alike.find((each) => (each.partOfSpeech === 'verb') === looksLikeVerb) ?? alike[0];
+  if (entry) return entry.partOfSpeech;
+  if (/[.!?]$/.test(hu)) return 'phrase';
+  if (looksLikeVerb) return 'verb';
+  return entries[0]?.partOfSpeech ?? (hu.includes(' ') ? 'phrase' : 'noun');
+}
+
+// A learner's own asterisks and tildes must not be read as marks.
+const unmarked = (text) => text.replace(/\*/g, '∗').replace(/~/g, '~\u2060');
+
+/**
+ * A question on each of the `words`, in a random direction. Wrong choices are curated words, and
+ * `entriesSpelt` is the dictionary's, which knows what else a word means.
+ */
+export function vocabQuestions({ words, sections, entriesSpelt, random }) {
+  const curated = sections.flatMap((section) =>
+    section.words.map((word) => ({ ...word, sectionId: section.id })),
+  );
+  const glossesBySpelling = new Map();
+  for (const { hu, en } of [...curated, ...words]) {
+    const spelling = normalise(hu);
+    glossesBySpelling.set(spelling, [...(glossesBySpelling.get(spelling) ?? []), en]);
+  }
+
+  // Kocsi may be kept as "carriage", but it also means "car", which rules out autó.
+  const allSensesOf = ({ hu }) =>
+    [
+      ...glossesBySpelling.get(normalise(hu)),
+      ...entriesSpelt(hu).map(({ gloss }) => gloss),
+    ].flatMap(sensesOf);
+
+  function wrongWordsFor(word) {
+    const partOfSpeech = partOfSpeechOf(word, entriesSpelt(word.hu));
+    // The more alike the choices are, the less can be guessed from their look or their subject.
+    const likeness = (other) =>
+      4 * (other.partOfSpeech === partOfSpeech) +
+      2 * (other.hu.endsWith('?') === word.hu.endsWith('?')) +
+      (other.sectionId === word.sectionId);
+    const byLikeness = Array.from({ length: 8 }, () => []);
+    for (const other of curated) byLikeness[likeness(other)].push(other);
+
+    const wrong = [];
+    const taken = allSensesOf(word);
+    for (const alike of byLikeness.reverse()) {
+      for (const other of shuffle(alike, random)) {
+        const senses = allSensesOf(other);
+        if (normalise(other.hu) === normalise(word.hu) || overlap(senses, taken)) continue;
+        taken.push(...senses);
+        if (wrong.push(other) === CHOICE_COUNT - 1) return wrong;
+      }
+    }
+    return wrong;
+  }
+
+  return words.map((word) => {
+    const { from, to, instruction } = pick(DIRECTIONS, random);
+    return makeQuestion({
+      id: `${VOCAB_KEY_PREFIX}${word.id}:${from}-${to}`,
+      topicId: 'vocab',
+      level: 1,
+      instruction,
+      prompt: word[from],
+      promptLanguage: from,
+      choiceLanguage: to,
+      answer: word[to],
+      wrong: wrongWordsFor(word).map((other) => ({ text: other[to], kind: 'meaning' })),
+      ruleNote: `*${unmarked(word.hu)}* means “${unmarked(word.en)}”`,
+    });
+  });
+}

@@ -1,0 +1,32 @@
+import { sortKey } from '../grammar/alphabet.js';
+import { fold } from '../grammar/text.js';
+
+const inHungarianOrder = (words) =>
+  words
+    .map((word) => ({ word, key: sortKey(word.hu) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ word }) => word);
+
+/** A list's first `limit` rows, from as many `ownWords` that match and the section's curated words. */
+export function listedWords({ section, ownWords, search, limit }) {
+  if (!section) return ownWords;
+  const wanted = fold(search);
+  const curated = section.words
+    .filter(({ hu, en }) => fold(hu).includes(wanted) || fold(en).includes(wanted))
+    .map((word) => ({ ...word, notes: '', sectionId: section.id, source: 'curated' }));
+  return inHungarianOrder([...curated, ...ownWords]).slice(0, limit);
+}
+
+/** The words in a section, those filed there privately among them; without one, in My words. */
+export const sizeOf = (section, ownCounts) =>
+  section ? section.words.length + (ownCounts.bySection.get(section.id) ?? 0) : ownCounts.total;
+
+export const FEWEST_DRILL_WORDS = 5;
+
+/** A dictionary entry as an own word, with its example for a note. */
+export const wordFromEntry = ({ headword, gloss, example, translation }) => ({
+  hu: headword,
+  en: gloss,
+  notes: example && `${example}\n${translation}`,
+  source: 'dictionary',
+});

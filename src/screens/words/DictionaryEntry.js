@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Card from '../../components/Card.js';
+import ExampleList from '../../components/ExampleList.js';
+import Hungarian from '../../components/Hungarian.js';
+import Row from '../../components/Row.js';
+import SpeakerButton from '../../components/SpeakerButton.js';
+import TextLink from '../../components/TextLink.js';
+import { wordFromEntry } from '../../learning/wordLists.js';
+import { useNotify } from '../../state/NoticeProvider.js';
+import { useSave } from '../../state/useStored.js';
+import { saveWord } from '../../storage/words.js';
+import { colors, TARGET } from '../../theme.js';
+
+function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
+  const { headword, partOfSpeech, gloss, example, translation } = entry;
+  const navigation = useNavigation();
+  const save = useSave();
+  const notify = useNotify();
+
+  async function keep() {
+    const { value } = await save(saveWord, wordFromEntry(entry));
+    if (value) notify({ message: `Added “${headword}” to My words` });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <View style={styles.words}>
+          <AppText variant="heading" color={colors.navy}>
+            <Hungarian>{headword}</Hungarian> <Text style={styles.part}>{partOfSpeech}</Text>
+          </AppText>
+          <AppText>{gloss}</AppText>
+          {readings?.length > 0 && (
+            <AppText variant="small" color={colors.mutedText}>
+              <Hungarian style={styles.form}>{form}</Hungarian>: {readings.join('; ')}
+            </AppText>
+          )}
+        </View>
+        <SpeakerButton text={headword} />
+      </Row>
+      {example !== '' && <ExampleList examples={[[example, translation]]} />}
+      <Row wrap style={styles.actions}>
+        {isKept ? (
+          <Badge icon="checkmark" label="In My words" />
+        ) : (
+          <TextLink
+            label="Add to My words"
+            aria-label={`Add to My words: ${headword}`}
+            onPress={keep}
+          />
+        )}
+        {partOfSpeech === 'verb' && (
+          <TextLink
+            role="link"
+            label="Conjugation"
+            aria-label={`Conjugation: ${headword}`}
+            onPress={() => navigation.navigate('Conjugation', { verbId: headword })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+export default memo(DictionaryEntry);
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
+  words: { flex: 1, gap: 2 },
+  part: { fontSize: 14, fontWeight: 'normal', fontStyle: 'italic', color: colors.mutedText },
+  form: { fontWeight: 'bold' },
+  actions: {
+    minHeight: TARGET + 1,
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    borderTopColor: colors.tile,
+  },
+});

@@ -1,0 +1,49 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Hungarian from '../../components/Hungarian.js';
+import { fittedFontSize, useColumnWidth } from '../../components/layout.js';
+import SpeakerButton from '../../components/SpeakerButton.js';
+import { colors, GAP, shadow, SHEET_RADIUS, TARGET, typography } from '../../theme.js';
+
+const PADDING = 2 * GAP;
+
+/** The Hungarian on the front; on the back, the English and the notes under it. */
+export default function Flashcard({ word, isFlipped, onFlip }) {
+  const width = useColumnWidth() - 2 * PADDING;
+  const fontSize = fittedFontSize(word.hu, width, typography.prompt.fontSize);
+  return (
+    <View style={[styles.card, isFlipped && styles.back]}>
+      {/* Not one control: a screen reader reads each side in its language, and has Show answer. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onFlip} style={styles.face}>
+        <Hungarian variant="prompt" centred style={{ fontSize }}>
+          {word.hu}
+        </Hungarian>
+        {isFlipped ? (
+          <AppText variant="heading" color={colors.ending} centred style={styles.english}>
+            {word.en}
+          </AppText>
+        ) : (
+          <AppText aria-hidden variant="small" color={colors.mutedText} centred>
+            Tap to flip
+          </AppText>
+        )}
+        {isFlipped && Boolean(word.notes) && <AppText centred>{word.notes}</AppText>}
+      </Pressable>
+      <SpeakerButton text={word.hu} style={styles.speaker} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...shadow, flexGrow: 1, borderRadius: SHEET_RADIUS, backgroundColor: colors.card },
+  back: { backgroundColor: colors.sheet },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: GAP,
+    paddingHorizontal: PADDING,
+    paddingVertical: TARGET + GAP,
+  },
+  english: { fontSize: 22 },
+  speaker: { position: 'absolute', right: GAP, bottom: GAP },
+});

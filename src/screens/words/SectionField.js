@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Choices from '../../components/Choices.js';
+import Dialog from '../../components/Dialog.js';
+import Icon from '../../components/Icon.js';
+import Tap from '../../components/Tap.js';
+import { useSections } from '../../state/useSections.js';
+import { colors, field, GAP } from '../../theme.js';
+
+const NO_SECTION = { value: null, label: 'No section' };
+
+export default function SectionField({ sectionId, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const options = [
+    NO_SECTION,
+    ...useSections().map(({ id, title }) => ({ value: id, label: title })),
+  ];
+  const chosen = options.find(({ value }) => value === sectionId) ?? NO_SECTION;
+
+  function open() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function choose(value) {
+    onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="label" color={colors.navy}>
+        Section
+      </AppText>
+      <Tap aria-label={`Section: ${chosen.label}`} onPress={open} style={styles.box}>
+        <AppText style={styles.value}>{chosen.label}</AppText>
+        <Icon name="chevron-down" size={20} />
+      </Tap>
+      <Dialog visible={isOpen} title="Choose a section" onCancel={() => setIsOpen(false)}>
+        <Choices label="Section" options={options} value={chosen.value} onChange={choose} />
+      </Dialog>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  value: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react';
+import { listedWords } from '../learning/wordLists.js';
+import { readWords } from '../storage/words.js';
+import { useStored } from './useStored.js';
+
+const PAGE_SIZE = 50;
+
+/** A section's words, or without one My words, a page at a time. `words` is undefined until read. */
+export function useWordList(section) {
+  const [{ search, limit }, setRequest] = useState({ search: '', limit: PAGE_SIZE });
+  const sectionId = section?.id ?? null;
+  const ownWords = useStored(['word'], readWords, { sectionId, search, limit });
+  const words = useMemo(
+    () => ownWords && listedWords({ section, ownWords, search, limit }),
+    [section, ownWords, search, limit],
+  );
+
+  return {
+    words,
+    search,
+    setSearch: (text) => setRequest({ search: text, limit: PAGE_SIZE }),
+    showMore() {
+      if (words?.length === limit) setRequest({ search, limit: limit + PAGE_SIZE });
+    },
+  };
+}
