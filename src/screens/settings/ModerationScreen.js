@@ -60,6 +60,8 @@ export default function ModerationScreen() {
   return (
     <Page scroll={false} footer={footer}>
       <FlatList
+        role="group"
+        aria-label="Pending proposals"
         data={proposals}
         renderItem={renderProposal}
         contentContainerStyle={column}

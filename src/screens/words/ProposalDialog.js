@@ -2,12 +2,13 @@ import { useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
-import Choices from '../../components/Choices.js';
 import Dialog from '../../components/Dialog.js';
+import Hungarian from '../../components/Hungarian.js';
 import TextField from '../../components/TextField.js';
 import { DUPLICATE_MESSAGE, pairKey, validateWord } from '../../learning/wordRules.js';
 import { useSections } from '../../state/useSections.js';
 import { colors } from '../../theme.js';
+import SectionField from './SectionField.js';
 
 function faultIn(section, word) {
   if (!section) return 'Choose a section';
@@ -41,7 +42,7 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
 
   return (
     <Dialog visible title={editable ? 'Edit proposal' : 'Propose to section'} onCancel={onClose}>
-      {editable && (
+      {editable ? (
         <>
           <TextField
             accents
@@ -57,13 +58,12 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
             onChangeText={setField('en')}
           />
         </>
+      ) : (
+        <AppText centred>
+          <Hungarian variant="strong">{word.hu}</Hungarian> · {word.en}
+        </AppText>
       )}
-      <Choices
-        label="Section to propose to"
-        options={sections.map(({ id, title }) => ({ value: id, label: title }))}
-        value={fields.sectionId}
-        onChange={setField('sectionId')}
-      />
+      <SectionField sectionId={fields.sectionId} onChange={setField('sectionId')} />
       {Boolean(errors.general) && (
         <AppText role="alert" variant="strong" color={colors.wrong} centred>
           {errors.general}

@@ -14,6 +14,12 @@ export default function ProposalPanel({ word }) {
 
   return (
     <>
+      {/* Above the button, so that a new one appears where the learner is looking. */}
+      {proposals
+        .filter((proposal) => proposal.wordKey === key || pairKey(proposal) === key)
+        .map((proposal) => (
+          <ProposalCard key={proposal.id} proposal={proposal} />
+        ))}
       <Button
         label="Propose to section"
         icon="paper-plane"
@@ -23,11 +29,6 @@ export default function ProposalPanel({ word }) {
       <AppText variant="small" centred>
         If a curator approves it, every learner gets this word. Your notes are not sent.
       </AppText>
-      {proposals
-        .filter((proposal) => proposal.wordKey === key || pairKey(proposal) === key)
-        .map((proposal) => (
-          <ProposalCard key={proposal.id} proposal={proposal} />
-        ))}
       {isAsking && (
         <ProposalDialog word={word} onSubmit={propose} onClose={() => setIsAsking(false)} />
       )}

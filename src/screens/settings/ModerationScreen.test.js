@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { openApp, openTab, press, restartApp, type } from '../../../test/app.js';
+import { device } from '../../../test/device.js';
+import { network } from '../../../test/network.js';
+import { CODE, newProposal, SECTIONS, times } from '../../../test/proposals.js';
+import { createMemoryServer } from '../../api/memoryServer.js';
+
+const pear = newProposal();
+const plum = newProposal({ hu: 'szilva', en: 'plum' });
+
+beforeEach(async () => {
+  network.server = createMemoryServer({ sections: SECTIONS, curatorCode: CODE });
+  await network.server.submit(pear);
+  await network.server.submit(plum);
+});
+
+const statusOf = async (proposal) => (await network.server.submit(proposal)).status;
+const moderationCard = () => screen.queryByRole('button', { name: /^Moderation/ });
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function enterCode(code) {
+  await openApp();
+  await openTab('Settings');
+  await type('Curator code', code);
+  await press('Unlock');
+}
+
+async function openModeration() {
+  await enterCode(CODE);
+  await press(/^Moderation/);
+}
+
+test.each([
+  ['wrong', {}, 'Not authorised'],
+  [' ', {}, 'Enter the curator code'],
+  [CODE, { refuse: 403 }, 'Not authorised'],
+  [CODE, { fail: true }, 'The server cannot be reached'],
+])('the code "%s" with %j unlocks nothing and is not kept', async (code, trouble, message) => {
+  network.server.behave(trouble);
+  await enterCode(code);
+  await expectText(message);
+  expect(moderationCard()).toBeNull();
+  expect(device.secrets.size).toBe(0);
+});
+
+test('an accepted code is kept in secure storage alone, until it is forgotten', async () => {
+  await enterCode(` ${CODE} `);
+  expect([...device.secrets.values()]).toEqual([CODE]);
+  const preferences = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(preferences.join()).not.toContain(CODE);
+
+  await restartApp();
+  await openTab('Settings');
+  expect(moderationCard()).toBeOnTheScreen();
+  await press('Forget curator code');
+  expect(moderationCard()).toBeNull();
+  expect(device.secrets.size).toBe(0);
+});
+
+test('a backup restored without the code asks for it again', async () => {
+  await openApp({ settings: { isCurator: true } });
+  await openTab('Settings');
+  expect(await screen.findByLabelText('Curator code')).toBeOnTheScreen();
+});
+
+test('Approve and Reject decide a proposal each, and a hasty second tap decides none', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  await openModeration();
+  await press('Approve körte');
+  await press('Approve szilva');
+  await expectText('Approved: körte');
+  await press('Reject szilva');
+  await expectText('Nothing to review');
+  expect([await statusOf(pear), await statusOf(plum)]).toEqual(['approved', 'rejected']);
+});
+
+test.each([
+  [{ refuse: 401 }, 'Not authorised'],
+  [{ refuse: 403 }, 'Not authorised'],
+  [{ fail: true }, 'The server cannot be reached'],
+])('with %j it says "%s" and leaves the queue unchanged', async (trouble, message) => {
+  await openModeration();
+  network.server.behave(trouble);
+  for (const action of ['Approve körte', 'Reject szilva', 'Reload']) {
+    await press(action);
+    await expectText(message);
+    expect(screen.getAllByRole('button', { name: /^Approve / })).toHaveLength(2);
+  }
+  network.server.behave();
+  await press('Reload');
+  expect(screen.queryByText(message)).toBeNull();
+  expect(await statusOf(pear)).toBe('pending');
+});
+
+test('a proposal that another curator has decided leaves the queue, with the outcome', async () => {
+  await openModeration();
+  await network.server.reject(CODE, pear.id);
+  await press('Approve körte');
+  await expectText('This proposal is already rejected');
+  expect(screen.queryByText('körte')).toBeNull();
+});
+
+test('a long queue comes a page at a time', async () => {
+  await Promise.all(times(49, (n) => network.server.submit(newProposal({ en: `pear ${n}` }))));
+  await openModeration();
+  const listed = () => screen.getByLabelText('Pending proposals').props.data;
+  expect(listed()).toHaveLength(50);
+  await press('Show more');
+  expect(listed()).toHaveLength(51);
+  expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
+});

@@ -1,0 +1,190 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  deviceStore,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  setClock,
+  type,
+} from '../../../test/app.js';
+import { setAppState } from '../../../test/device.js';
+import { network, setAirplaneMode } from '../../../test/network.js';
+import { CODE, newProposal } from '../../../test/proposals.js';
+import { createMemoryServer } from '../../api/memoryServer.js';
+import sections from '../../content/sections.json' with { type: 'json' };
+import { saveWord } from '../../storage/words.js';
+
+const DUMPLING = { hu: 'szilvásgombóc', en: 'plum dumpling', sectionId: 'food' };
+
+beforeEach(() => {
+  network.server = createMemoryServer({ sections, curatorCode: CODE });
+});
+
+const pendingOnServer = async () => (await network.server.list(CODE)).proposals;
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function openWords(card) {
+  await openTab('Words');
+  await press(card);
+}
+
+async function openSavedWord(word = DUMPLING) {
+  await deviceStore().write((tx) => saveWord(tx, word));
+  await openApp();
+  await openWords(/^My words/);
+  await press(`Edit ${word.hu}`);
+}
+
+async function propose() {
+  await press('Propose to section');
+  await press('Propose');
+}
+
+async function chooseSection(title) {
+  fireEvent.press(screen.getAllByRole('button', { name: /^Section:/ }).at(-1));
+  await press(title, 'radio');
+}
+
+async function approveElsewhere(word) {
+  const { id } = await network.server.submit(newProposal(word));
+  await network.server.approve(CODE, id);
+}
+
+test('check 11: a word proposed in airplane mode shows "Queued", and is pending after reconnecting', async () => {
+  await setAirplaneMode(true);
+  await openApp();
+  await openWords(/^My words/);
+  await press('Add a word');
+  await type('Hungarian', DUMPLING.hu);
+  await type('English', DUMPLING.en);
+  await press('Save');
+  await press(`Edit ${DUMPLING.hu}`);
+  await press('Propose to section');
+  await chooseSection('Food and drink');
+  await press('Propose');
+  await expectText('Queued');
+  await expectText(/The server cannot be reached/);
+
+  await setAirplaneMode(false);
+  await expectText('Pending');
+  const { contributorId } = JSON.parse(await AsyncStorage.getItem('ragozo.settings'));
+  expect(await pendingOnServer()).toMatchObject([
+    { ...DUMPLING, status: 'pending', contributorId },
+  ]);
+});
+
+test('the queue is sent at the next start, under one contributor id', async () => {
+  network.server.behave({ refuse: 503 });
+  await openSavedWord();
+  await propose();
+  await expectText('Queued');
+  await press('Propose to section');
+  await chooseSection('Fruit and vegetables');
+  await press('Propose');
+
+  network.server.behave();
+  await restartApp();
+  const [first, second] = await pendingOnServer();
+  expect(second.contributorId).toBe(first.contributorId);
+  await openWords(/^My proposals/);
+  expect(screen.getAllByText('Pending')).toHaveLength(2);
+});
+
+test.each([
+  ['approve', 'Approved'],
+  ['reject', 'Rejected'],
+])('the decision to %s shows on coming to the foreground', async (decision, label) => {
+  await openSavedWord();
+  await propose();
+  await network.server[decision](CODE, (await pendingOnServer())[0].id);
+  await setAppState('active');
+  await expectText(label);
+});
+
+test('a server slower than 10 seconds leaves the proposal queued, until "Check now"', async () => {
+  setClock('2027-03-15T10:00');
+  await openSavedWord();
+  network.server.behave({ delayMs: 11_000 });
+  await propose();
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await expectText(/The server took too long/);
+
+  network.server.behave({ fail: true });
+  await restartApp();
+  await openWords(/^My proposals/);
+  await expectText('Queued');
+  network.server.behave();
+  await press('Check now');
+  await expectText('Pending');
+});
+
+test('a build with no server keeps the proposal queued and says why', async () => {
+  network.server = null;
+  await openSavedWord();
+  await propose();
+  await expectText('Queued');
+  await expectText(/built without a server address/);
+});
+
+test('a proposal needs a section that does not have the word yet', async () => {
+  const [{ title, words }] = sections;
+  await openSavedWord({ hu: words[0].hu, en: words[0].en });
+  await propose();
+  await expectText('Choose a section');
+  await chooseSection(title);
+  await press('Propose');
+  await expectText('Already in this section');
+  expect(await pendingOnServer()).toEqual([]);
+});
+
+test('a proposal that cannot be saved stays in its dialog, unsent', async () => {
+  await openSavedWord();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await propose();
+  await expectText('Could not save. Free some space and try again.');
+  expect(await pendingOnServer()).toEqual([]);
+  await press('Propose');
+  await expectText('Pending');
+});
+
+describe('a proposal that the server refuses', () => {
+  beforeEach(async () => {
+    await openSavedWord();
+    await approveElsewhere(DUMPLING);
+    await propose();
+    await expectText('Queued');
+    await expectText(/refused it: Already in this section/);
+  });
+
+  test('can be edited', async () => {
+    await press('Edit');
+    const typeEnglish = (text) =>
+      fireEvent.changeText(screen.getAllByLabelText('English').at(-1), text);
+    typeEnglish(' ');
+    await press('Propose');
+    await expectText('Enter the English');
+    typeEnglish('potato dumpling with a plum inside');
+    await press('Propose');
+    await expectText('Pending');
+    expect(await pendingOnServer()).toMatchObject([{ en: 'potato dumpling with a plum inside' }]);
+  });
+
+  test('can be withdrawn', async () => {
+    await press('Withdraw');
+    await restartApp();
+    await openWords(/^My proposals/);
+    await expectText('No proposals yet');
+  });
+});
+
+test('an approved word arrives in its section, and stays when the server is out of reach', async () => {
+  await approveElsewhere(DUMPLING);
+  await openApp();
+  await setAirplaneMode(true);
+  await restartApp();
+  await openWords(/^Food and drink/);
+  await type('Search this list', 'gomboc');
+  await expectText(DUMPLING.hu);
+});
