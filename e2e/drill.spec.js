@@ -3,6 +3,7 @@ import { control, expect, openApp, openTab, press, test } from './fixtures.js';
 import { inspect } from './inspect.js';
 
 const DAY = 24 * 60 * 60 * 1000;
+const TODAY = new Date('2026-06-10T12:00:00').getTime();
 const MODES = { calm: [], owl: ['Aggressive Owl'], party: ['Enthusiastic Mode'] };
 MODES.both = [...MODES.owl, ...MODES.party];
 
@@ -10,9 +11,8 @@ const figure = (page, name) => control(page, name, 'img');
 
 /** Passes a drill on each of the last `days` days, and opens the app today. */
 async function openWithStreak(page, days) {
-  const today = new Date('2026-06-10T12:00:00').getTime();
   for (let ago = days; ago >= 0; ago--) {
-    await page.clock.setFixedTime(today - ago * DAY);
+    await page.clock.setFixedTime(TODAY - ago * DAY);
     await openApp(page);
     if (ago === 0) return;
     await press(page, 'Quick drill');
@@ -35,6 +35,28 @@ test('check 7: 80% on a streak of 2 earns a token and the offer, and Skip goes H
   await expect(figure(page, 'Day streak: 3')).toBeVisible();
   await openTab(page, 'Toys');
   await expect(page.getByText('3 game tokens')).toBeVisible();
+});
+
+test('check 9: a fifth day in a row makes all seven games free', async ({ page }) => {
+  await openWithStreak(page, 4);
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 10 });
+  await expect(page.getByText('5-day streak')).toBeVisible();
+  await press(page, 'Play a mini game');
+  const games = page.getByRole('button', { name: /, Free/ });
+  await expect(games).toHaveCount(7);
+  for (const game of await games.all()) {
+    await game.click();
+    await press(page, 'Play · free');
+    await expect(control(page, 'Play · free')).toBeHidden();
+    await press(page, 'Close');
+  }
+
+  // Once the streak has lapsed, the five tokens that it earned are all still there.
+  await page.clock.setFixedTime(TODAY + 3 * DAY);
+  await openApp(page);
+  await openTab(page, 'Toys');
+  await expect(page.getByText('5 game tokens')).toBeVisible();
 });
 
 for (const [mode, switches] of Object.entries(MODES)) {
@@ -86,6 +108,22 @@ test('on a small phone the feedback comes into view and Next never moves', async
     await press(page, 'Next');
     await expect(page.getByTestId('prompt')).toBeInViewport({ ratio: 1 });
   }
+});
+
+test('a double tap on the last Next does not go on to press the summary’s buttons', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await switchOn(page, ...MODES.both);
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 9 });
+  await answer(page, true);
+  await expect(page.getByLabel('Day streak: 1')).toBeAttached();
+  await control(page, 'Next').dblclick();
+  await expect(page.getByText('Drill passed!')).toBeVisible();
+  await press(page, 'Skip');
+  await expect(figure(page, 'Day streak: 1')).toBeVisible();
 });
 
 test('a drill can be done by keyboard alone', async ({ page }) => {

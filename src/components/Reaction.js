@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { vibrate } from '../device/haptics.js';
 import { colors } from '../theme.js';
 import AppText from './AppText.js';
@@ -9,10 +9,13 @@ import RichText from './RichText.js';
 import Row from './Row.js';
 
 const FIGURE_SIZE = 76;
+const LARGE_TEXT = 1.5;
 
 /** What the Owl or Enthusiastic Mode makes of an event, over the children. With both off, only them. */
 export default function Reaction({ presentation, children }) {
   const { voice, line, haptic } = presentation;
+  // Large text needs the whole width for a long word.
+  const isStacked = useWindowDimensions().fontScale >= LARGE_TEXT;
 
   useEffect(() => {
     if (haptic) vibrate(haptic);
@@ -20,9 +23,9 @@ export default function Reaction({ presentation, children }) {
 
   if (!voice) return children;
   return (
-    <Row>
+    <Row style={isStacked && styles.stacked}>
       <Figure presentation={presentation} size={FIGURE_SIZE} />
-      <View style={styles.words}>
+      <View style={[styles.words, isStacked ? styles.below : styles.beside]}>
         {line && voice === 'owl' && (
           <RichText testID="owl-line" variant="strong">{`“${line.text}”`}</RichText>
         )}
@@ -43,6 +46,9 @@ export default function Reaction({ presentation, children }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 6 },
+  stacked: { flexDirection: 'column' },
+  words: { gap: 6 },
+  beside: { flex: 1 },
+  below: { alignSelf: 'stretch' },
   cheer: { fontSize: 20 },
 });

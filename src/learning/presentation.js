@@ -1,6 +1,6 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
 //   { type: 'answer', correct, run, mistakeKind, missedBefore }, see answerEvents
-//   { type: 'finish', passed, score, rewards }, where rewards is null if the session is not saved
+//   { type: 'finish', passed, score, rewards }, once the session is saved
 //   { type: 'leave' }
 // An event marked `atRest` is only being shown, not happening now.
 import { FREE_PLAY_STREAK, isFreePlay } from './streak.js';
@@ -52,18 +52,18 @@ function onWrongAnswer({ run, missedBefore, mistakeKind }) {
 }
 
 function onPass({ score, rewards }) {
-  const grewTo = rewards?.streakGrew ? rewards.streak.current : 0;
+  const grewTo = rewards.streakGrew ? rewards.streak.current : 0;
   const isPerfect = score === 100;
   const mood = isPerfect ? 'astonished' : 'grudging';
   return {
     moments: [
-      rewards?.streakLost && 'streakLost',
+      rewards.streakLost && 'streakLost',
       grewTo === FREE_PLAY_STREAK && 'freePlay',
       isPerfect && 'perfect',
       grewTo > 1 && 'streakKept',
       'pass',
     ],
-    mood: rewards?.streakLost ? 'weary' : mood,
+    mood: rewards.streakLost ? 'weary' : mood,
     celebration: 'finale',
     haptic: 'fanfare',
   };
@@ -79,7 +79,7 @@ const REACTIONS = {
 };
 
 function offerAfter({ passed, rewards }) {
-  if (!passed || !rewards) return null;
+  if (!passed) return null;
   if (isFreePlay(rewards.streak)) return 'free';
   return rewards.streak.gameTokens > 0 ? 'token' : null;
 }

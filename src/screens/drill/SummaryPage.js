@@ -12,6 +12,7 @@ import { startReadingAt } from '../../device/focus';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
+import DoubleTapShield from './DoubleTapShield.js';
 import MistakeList from './MistakeList.js';
 import Rewards from './Rewards.js';
 
@@ -74,6 +75,7 @@ export default function SummaryPage({ run, request }) {
             onPress={() => navigation.popToTop()}
           />
         )}
+        <DoubleTapShield />
       </Card>
       {missed.length > 0 && (
         <>

@@ -25,10 +25,10 @@ export default function SwitchRow({ label, caption, value, onChange }) {
         accessibilityHint={caption}
         value={value}
         onValueChange={onChange}
-        trackColor={{ true: colors.teal, false: colors.mutedText }}
-        ios_backgroundColor={colors.mutedText}
-        thumbColor={colors.tile}
-        activeThumbColor={colors.tile}
+        trackColor={{ true: colors.teal, false: colors.taskPage }}
+        ios_backgroundColor={colors.taskPage}
+        thumbColor={value ? colors.gold : colors.header}
+        activeThumbColor={colors.gold}
         style={Platform.OS === 'web' && styles.phoneSized}
       />
     </Row>
