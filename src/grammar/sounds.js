@@ -39,7 +39,8 @@ export function harmonyOf(word) {
 
 /** Picks from [back, front, rounded], [back, front] or a single unchanging variant. */
 export function harmonise(variants, harmony) {
-  return variants[Math.min(HARMONIES.indexOf(harmony), variants.length - 1)];
+  if (harmony === 'back' || variants.length === 1) return variants[0];
+  return variants[harmony === 'front' ? 1 : variants.length - 1];
 }
 
 /** The last consonant, a digraph counting as one (kulcs → cs, meggy → gy); '' after a vowel. */

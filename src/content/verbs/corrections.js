@@ -19,7 +19,7 @@ export default [
   [{ prefix: 'újra' }, 'újrafeldolgoz újrafelhasznál újramegtestesül'],
 
   // Bases that are used only after a prefix: dolgozik, but kidolgoz.
-  [{ bound: true }, 'dolgoz egyez'],
+  [{ bound: true }, 'dolgoz egyez eszel'],
 
   // Verbs that Hunspell wrongly allows an object.
   [{ transitivity: 'none' }, 'alapszik csillapszik kövérszik'],
@@ -67,7 +67,6 @@ export default [
     mészárol oroz parancsnokol párol perel porol poroz rejtjelez rostokol sürgönyöz szabályoz szemez
     szónokol tulajdonol ülnököl vádol varázsol védnököl`,
   ],
-  [{ dropping: 'normally', secondStem: 'kétl' }, 'kétell'],
 
   // Stems that hide a vowel.
   [
@@ -79,6 +78,7 @@ export default [
     },
     'fürdik',
   ],
+  [{ stem: 'kétl', alternation: 'hiddenVowel', secondStem: 'kétell', cluster: 'first' }, 'kétell'],
   [{ secondStem: 'botol' }, 'botlik'],
   [{ secondStem: 'hajol' }, 'hajlik'],
   [{ secondStem: 'parázsol' }, 'parázslik'],
@@ -119,6 +119,6 @@ export default [
 /** Hunspell entries that are not dictionary forms. */
 export const NOT_VERBS = `
   bomol dohányoz dögöl fesel foszol fuldokol haldokol hangoz háramol hiányoz omol oszol ömöl romol
-  aluszik csuszamoljanak eltel kampec kapcsolódhatik ottvesz válhatik
+  aluszik csuszamoljanak eltel kampec kapcsolódhatik ottvesz rákövetkezik válhatik
   bodyzik e-zik ö-zik tv-zik uv-zik fogyton-fogy
 `;

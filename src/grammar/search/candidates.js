@@ -59,7 +59,8 @@ function verbsOn(prefix, id) {
 }
 
 /** As verbFor will give them: törhet belongs to both tör and törik. */
-const potentialVerbs = (verbs) => verbs.flatMap(potentialsOf).map((verb) => derivedVerb(verb.id));
+const potentialVerbs = (verbs) =>
+  verbs.flatMap(potentialsOf).flatMap((verb) => derivedVerb(verb.id) ?? []);
 
 function verbsWithStem(prefix, core) {
   const begins = (stem) => core.startsWith(stem);

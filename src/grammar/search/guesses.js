@@ -2,11 +2,13 @@
 
 import { INFINITIVE } from '../verbs/cells.js';
 import { verbFor } from '../verbs/derived.js';
-import { guessVerb, looksLikeWord } from '../verbs/guess.js';
+import { looksLikeWord } from '../verbs/guess.js';
 import { tableOf } from './readings.js';
 
 // New verbs are made with these suffixes: lájkol, xeroxoz, eszkalálódik.
 const NEW_VERB = /.{2}(?:[oeöáuü]l|[aáeéioóöő]z(?:ik)?|ít|[oeöóő]dik)$/;
+// These end like one, but are more often a form for te: lájkoltál, lájkolnál.
+const SECOND_PERSON = /(?:(?:[zt]|[oeöá]l)t|n)ál$/;
 const LONGEST_ENDING = 'ítanátok'.length;
 
 /** An unknown infinitive has a plain and an -ik reading. */
@@ -36,10 +38,11 @@ export function guessesFor(word) {
   if (!looksLikeWord(word)) return [];
   const infinitives = infinitiveGuesses(word);
   if (infinitives) return infinitives;
-  const asTyped = { verb: guessVerb(word), cells: [], form: word };
+  const asTyped = { verb: verbFor(word), cells: [], form: word };
   const inflected = [];
   for (let cut = word.length - 1; cut >= word.length - LONGEST_ENDING; cut -= 1) {
     if (cut > 0) inflected.push(...inflectedGuess(word.slice(0, cut), word));
   }
-  return NEW_VERB.test(word) ? [asTyped, ...inflected] : [...inflected, asTyped];
+  const isLemmaLike = NEW_VERB.test(word) && !SECOND_PERSON.test(word);
+  return isLemmaLike ? [asTyped, ...inflected] : [...inflected, asTyped];
 }

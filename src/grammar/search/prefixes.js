@@ -1,19 +1,13 @@
 // Prefixes, looked up without their accents.
 
-import { OUTER_PREFIXES, PREFIXES } from '../../content/verbs/prefixes.js';
+import { OUTER_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
-import { allEntries } from '../verbs/entries.js';
+import { allPrefixes } from '../verbs/entries.js';
 
 let spellings;
 
-function prefixSpellings() {
-  if (!spellings) {
-    const all = new Set(PREFIXES);
-    allEntries().forEach(({ prefix }) => prefix && all.add(prefix));
-    spellings = [...all].map((prefix) => ({ prefix, plain: withoutAccents(prefix) }));
-  }
-  return spellings;
-}
+const prefixSpellings = () =>
+  (spellings ??= allPrefixes().map((prefix) => ({ prefix, plain: withoutAccents(prefix) })));
 
 const singlePrefixes = (word) =>
   prefixSpellings()

@@ -5,12 +5,12 @@ import { withoutAccents } from '../text.js';
 import { ALL_CELLS } from '../verbs/cells.js';
 import { allForms } from '../verbs/conjugate.js';
 import { coreOf } from '../verbs/form.js';
+import { recentCache } from '../verbs/recentCache.js';
 import { candidatesFor } from './candidates.js';
 import { prefixSpeltBy } from './prefixes.js';
 
 // One keystroke mostly asks about the same verbs as the last.
-const TABLES_KEPT = 64;
-const tables = new Map();
+const tables = recentCache(64);
 
 /** fogom, volna, or '' */
 function auxiliaryOf({ before, after }) {
@@ -22,21 +22,18 @@ function auxiliaryOf({ before, after }) {
   return text;
 }
 
-/** Every form of a verb as { cell, form, core, auxiliary }, and the cores without their accents. */
-export function tableOf(verb) {
-  if (!tables.has(verb.id)) {
-    const rows = [];
-    for (const cell of ALL_CELLS) {
-      for (const form of allForms(verb, cell)) {
-        rows.push({ cell, form, core: coreOf(form), auxiliary: auxiliaryOf(form) });
-      }
+function conjugateInFull(verb) {
+  const rows = [];
+  for (const cell of ALL_CELLS) {
+    for (const form of allForms(verb, cell)) {
+      rows.push({ cell, form, core: coreOf(form), auxiliary: auxiliaryOf(form) });
     }
-    const plainCores = withoutAccents(rows.map((row) => row.core).join('\n')).split('\n');
-    if (tables.size === TABLES_KEPT) tables.delete(tables.keys().next().value);
-    tables.set(verb.id, { rows, plainCores });
   }
-  return tables.get(verb.id);
+  return { rows, plainCores: withoutAccents(rows.map((row) => row.core).join('\n')).split('\n') };
 }
+
+/** Every form of a verb as { cell, form, core, auxiliary }, and the cores without their accents. */
+export const tableOf = (verb) => tables(verb.id, () => conjugateInFull(verb));
 
 /**
  * The readings of one word, as [{ verb, cell, form, auxiliary, isExact, isWhole }]. A reading that is
@@ -69,12 +66,14 @@ export function readingsOf(word, { loosePrefix, others = [] } = {}) {
   return readings;
 }
 
+const without = (words, at) => words.filter((_, other) => other !== at);
+
 const isInfinitive = ({ cell }) => cell.object === null;
 
 /** With its fog or volna, a word is that tense and nothing else, and the auxiliary is no verb. */
 function wholeReadings(words, loosePrefix) {
   const readings = words.flatMap((word, at) => {
-    const others = words.filter((_, other) => other !== at);
+    const others = without(words, at);
     return readingsOf(word, { loosePrefix, others }).filter((reading) => reading.isWhole);
   });
   const compound = readings.filter((reading) => reading.auxiliary);
@@ -86,15 +85,13 @@ function wholeReadings(words, loosePrefix) {
  * passed over. A reading that leaves a loose prefix unused is marked `isLoose`.
  */
 export function readingsOfPhrase(words) {
-  const at = words.findIndex(prefixSpeltBy);
-  if (at === -1) return wholeReadings(words);
-  const prefixed = wholeReadings(
-    words.filter((_, other) => other !== at),
-    prefixSpeltBy(words[at]),
+  // Without accents, more than one word may look like a prefix: hozza fel, hozzá.
+  const prefixed = words.flatMap((word, at) =>
+    prefixSpeltBy(word) ? wholeReadings(without(words, at), prefixSpeltBy(word)) : [],
   );
+  if (prefixed.length === 0) return wholeReadings(words);
+  const plain = wholeReadings(words.filter((word) => !prefixSpeltBy(word)));
   // In "el akarok menni" the prefix is the infinitive's.
-  const infinitives = prefixed.filter(isInfinitive);
-  const joined = infinitives.length > 0 ? infinitives : prefixed;
-  const isLoose = joined.length > 0;
-  return [...joined, ...wholeReadings(words).map((reading) => ({ ...reading, isLoose }))];
+  const joined = prefixed.some(isInfinitive) ? prefixed.filter(isInfinitive) : prefixed;
+  return [...joined, ...plain.map((reading) => ({ ...reading, isLoose: true }))];
 }

@@ -31,14 +31,18 @@ function joinPrefix(forms, verb) {
 /** írd meg, then (hogy) megírd. Gyere is only ever a call to move: gyere be, but jöjj rá. */
 function splitCommand(forms, verb) {
   const prefix = prefixPart(verb);
-  const joinable = forms.filter((form) => !form.stem.startsWith('gyer'));
-  const oneWord = (form) => (form.label ? `${form.label}, one word` : 'one word');
-  return [
-    ...(DIRECTIONS.includes(verb.prefix) ? forms : joinable).map((form) =>
-      placed('prefixFollows', null, form, [SPACE, prefix]),
-    ),
-    ...joinable.map((form) => placed('prefixInClause', [prefix], form, null, oneWord(form))),
-  ];
+  const [before, after] = [[prefix], [SPACE, prefix]];
+  const split = [];
+  const joined = [];
+  for (const form of forms) {
+    const isCall = form.stem.startsWith('gyer');
+    if (!isCall || DIRECTIONS.includes(verb.prefix)) {
+      split.push(placed('prefixFollows', null, form, after));
+    }
+    const label = form.label ? `${form.label}, one word` : 'one word';
+    if (!isCall) joined.push(placed('prefixInClause', before, form, null, label));
+  }
+  return split.concat(joined);
 }
 
 /** fog·ok, fog·ja */

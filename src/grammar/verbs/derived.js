@@ -2,7 +2,7 @@
 
 import { OUTER_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
-import { allEntries } from './entries.js';
+import { allEntries, allPrefixes } from './entries.js';
 import { guessVerb } from './guess.js';
 import { knownVerb, prefixedVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
@@ -29,7 +29,7 @@ const plainVerb = (id) => knownVerb(id) ?? prefixedVerb(id, BY_RULE) ?? doublyPr
 
 /** The verbs that a word may be built on with a suffix: the known before the rest, the common first. */
 function verbsUnder(word, stem) {
-  const rooted = [['', word], ...splitsOf(word)].flatMap(([prefix, rest]) =>
+  const rooted = [['', word], ...splitsOf(word, allPrefixes())].flatMap(([prefix, rest]) =>
     idsByRoot(withoutAccents(rest)).map((id) => (allEntries().get(id).prefix ? id : prefix + id)),
   );
   return [...new Set([stem, `${stem}ik`, ...rooted])]

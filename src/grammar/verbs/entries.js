@@ -6,6 +6,7 @@ import GLOSSES from '../../content/verbs/glosses.json' with { type: 'json' };
 import IRREGULAR from '../../content/verbs/irregular.js';
 import DERIVED from '../../content/verbs/lexicon.json' with { type: 'json' };
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
+import { PREFIXES } from '../../content/verbs/prefixes.js';
 
 const NO_FACTS = {};
 const TRANSITIVITY = { person: 'normal', thing: 'normal', rare: 'rare', none: 'none' };
@@ -28,11 +29,22 @@ function mergeEntries() {
 }
 
 let entries;
+let prefixes;
 let ranks;
 let ids;
 
 /** lemma → facts, for every verb but those that are known through their gloss alone. */
 export const allEntries = () => (entries ??= mergeEntries());
+
+/** The prefixes that join any verb, and the rarer ones of listed verbs: észre-, tönkre-. */
+export function allPrefixes() {
+  if (!prefixes) {
+    const found = new Set(PREFIXES);
+    allEntries().forEach(({ prefix }) => prefix && found.add(prefix));
+    prefixes = [...found];
+  }
+  return prefixes;
+}
 
 /** [lemma, gloss, …], the most useful first. */
 export const glossRows = () => GLOSSES;

@@ -22,7 +22,7 @@ export const formFrom = (stem, harmony, rule) => ({
 });
 
 // Written out because a spread costs several times as much, and every form passes through here.
-export const copyOf = (form) => ({
+const copyOf = (form) => ({
   before: form.before,
   stem: form.stem,
   link: form.link,
@@ -46,7 +46,7 @@ export function add(form, slot, variants) {
 /** Records the rule that shaped a form, and the label that sets it apart from the usual form. */
 export function because(rule, form, label = null) {
   const next = copyOf(form);
-  if (rule) next.rules = [rule, ...form.rules];
+  if (rule) next.rules = form.rules.length > 0 ? [rule, ...form.rules] : [rule];
   if (label && form.label !== TOLERATED) next.label = label;
   return next;
 }

@@ -1,5 +1,5 @@
-import { allForms, shownForms } from './conjugate.js';
-import { textOf } from './form.js';
+import { allForms } from './conjugate.js';
+import { isShown, textOf } from './form.js';
 
 export {
   ALL_CELLS,
@@ -21,7 +21,11 @@ export { potentialOf } from './potential.js';
 export { badgesOf } from './verb.js';
 
 /** The forms to show, the one to learn first. */
-export const formsOf = (verb, cell) => shownForms(verb, cell).map(textOf);
+export function formsOf(verb, cell) {
+  const texts = [];
+  for (const form of allForms(verb, cell)) if (isShown(form)) texts.push(textOf(form));
+  return texts;
+}
 
 /** The shown forms, and the dated or marginal ones that are never marked wrong. */
 export const acceptableForms = (verb, cell) => [...new Set(allForms(verb, cell).map(textOf))];

@@ -1,14 +1,16 @@
-// The verbs that the lexicon lists, loaded one at a time and kept.
+// The verbs that the lexicon lists, loaded one at a time.
 
 import { PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
-import { allEntries, glossedUsage, glossRows, isListed } from './entries.js';
+import { allEntries, glossedUsage, glossRows, isListed, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
+import { recentCache } from './recentCache.js';
 import { looksIntransitive } from './shape.js';
 import { endsInSibilant } from './soundRules.js';
 import { inflectionOf, makeVerb } from './verb.js';
 
-const loaded = new Map();
+const commonKept = recentCache(Infinity);
+const rareKept = recentCache(600);
 let common;
 
 /** What the entry says about objects, before any gloss has its say. */
@@ -26,10 +28,7 @@ function loadEntry(id) {
   return makeVerb(inflectionOf(lemma, facts), { transitivity, ...usage });
 }
 
-function kept(id, load) {
-  if (!loaded.has(id)) loaded.set(id, load(id));
-  return loaded.get(id);
-}
+const kept = (id, load) => (rankOf(id) === Infinity ? rareKept : commonKept)(id, load);
 
 /** The verb of an entry, even one that is only a base for prefixes. */
 export const entryVerb = (id) => kept(id, loadEntry);
@@ -54,7 +53,7 @@ function transitivityWithPrefix({ id, transitivity }) {
 export function prefixedVerb(id, usage) {
   for (const [prefix, rest] of splitsOf(id)) {
     const base = baseVerb(rest);
-    if (base && !base.prefix && !base.potentialOf) {
+    if (base && !base.prefix && !base.tenses) {
       return withPrefix(prefix, base, { transitivity: transitivityWithPrefix(base), ...usage });
     }
   }

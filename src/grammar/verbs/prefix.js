@@ -2,8 +2,9 @@ import { PREFIXES } from '../../content/verbs/prefixes.js';
 import { makeVerb } from './verb.js';
 
 /** [[prefix, rest]]: the ways to read a word as a prefix and something more, the longest first. */
-export const splitsOf = (word) =>
-  PREFIXES.filter((prefix) => word.startsWith(prefix) && word !== prefix)
+export const splitsOf = (word, prefixes = PREFIXES) =>
+  prefixes
+    .filter((prefix) => word.startsWith(prefix) && word !== prefix)
     .sort((a, b) => b.length - a.length)
     .map((prefix) => [prefix, word.slice(prefix.length)]);
 
