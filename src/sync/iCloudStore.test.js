@@ -1,0 +1,168 @@
+import { bytesUsed, createAccount } from '../../test/iCloud.js';
+import {
+  addWord,
+  contentsOf,
+  createPhone,
+  manyAttempts,
+  restoreFrom,
+  syncAll,
+  wordsOf,
+} from '../../test/syncing.js';
+import { saveRecords } from '../storage/records.js';
+
+const none = () => false;
+const countAttempts = (phone) => phone.rows('SELECT count(*) AS n FROM attempts')[0].n;
+const stateOf = (phone) => phone.syncer.getState();
+
+let account, a, b;
+
+beforeEach(async () => {
+  account = createAccount();
+  [a, b] = [createPhone(account), createPhone(account)];
+  await syncAll(a, b);
+});
+
+async function freshInstall() {
+  const phone = createPhone(account);
+  await syncAll(phone);
+  return phone;
+}
+
+describe('late files', () => {
+  test('a new word needs no file, and a missing file is only not there yet', async () => {
+    await a.write(saveRecords, 'attempt', manyAttempts(1000));
+    await addWord(a, 'alma');
+    await a.syncer.sync();
+    a.iCloud.upload({ files: none });
+    await syncAll(b);
+    expect(wordsOf(b)).toEqual(['alma']);
+    expect(stateOf(b)).toMatchObject({ status: 'on', isWaiting: true });
+
+    await syncAll(a, b);
+    expect(countAttempts(b)).toBe(1000);
+    expect(stateOf(b)).toMatchObject({ status: 'on', isWaiting: false });
+  });
+
+  test('a file that cannot be read holds up no other, and is tried again', async () => {
+    await a.write(saveRecords, 'attempt', manyAttempts(2000));
+    await a.sync();
+    const [broken] = [...account.files].find(([, text]) => text !== '');
+    b.iCloud.beforeCall = (call, name) =>
+      call === 'readFile' && name === broken && Promise.reject(new Error('Unreadable'));
+    await syncAll(b);
+    expect(countAttempts(b)).toBe(2000 - account.files.get(broken).split('\n').length);
+    b.iCloud.beforeCall = none;
+    await b.sync();
+    expect(countAttempts(b)).toBe(2000);
+  });
+
+  test('files that iOS turned into placeholders are not sent again', async () => {
+    await a.write(saveRecords, 'attempt', manyAttempts(1000));
+    await a.sync();
+    const before = [...account.files.keys()];
+    a.iCloud.evictFiles();
+    await a.sync();
+    expect([...account.files.keys()]).toEqual(before);
+  });
+});
+
+describe('interruptions', () => {
+  const calls = ['createFile', 'kvSetItem', 'kvRemoveItem'];
+  const moments = calls.flatMap((call) => ['beforeCall', 'afterCall'].map((when) => [when, call]));
+
+  test.each(moments)('a seal that is killed at %s %s loses nothing', async (when, call) => {
+    await addWord(a, 'alma');
+    await a.sync();
+    await a.write(saveRecords, 'attempt', manyAttempts(400));
+    a.iCloud[when] = (name) => name === call && Promise.reject(new Error('Killed'));
+    await a.sync();
+    expect(stateOf(a).status).toBe('failed');
+    expect(wordsOf(await freshInstall())).toEqual(['alma']);
+
+    a.iCloud[when] = none;
+    a.restart();
+    await syncAll(a, b);
+    expect(countAttempts(b)).toBe(400);
+  });
+
+  test("a page that iCloud's first download discards is written again, unasked", async () => {
+    const early = createPhone(account);
+    await addWord(early, 'alma');
+    await early.syncer.sync();
+    await syncAll(early, b);
+    expect(wordsOf(b)).toEqual(['alma']);
+  });
+
+  test('what a sign-out cut off is sent on signing in again', async () => {
+    await a.write(saveRecords, 'attempt', manyAttempts(1000));
+    await a.syncer.sync();
+    a.iCloud.signIn(null);
+    a.iCloud.signIn(account);
+    await syncAll(a, b);
+    expect(countAttempts(b)).toBe(1000);
+  });
+
+  test('two phones from one backup overwrite nothing of each other', async () => {
+    await addWord(a, 'alma');
+    await a.sync();
+    const twin = restoreFrom(a, account);
+    await twin.sync();
+    await addWord(a, 'ház');
+    await addWord(twin, 'kör');
+    await a.syncer.sync();
+    await twin.syncer.sync();
+    [a, twin].forEach((phone) => phone.iCloud.upload());
+    await syncAll(b);
+    expect(wordsOf(b)).toEqual(['alma', 'ház', 'kör']);
+  });
+});
+
+describe('the quota', () => {
+  test('30,000 answers take one key of under 50 kB', async () => {
+    await a.write(saveRecords, 'attempt', manyAttempts(30_000));
+    await a.sync();
+    expect(account.values.size).toBe(1);
+    expect(bytesUsed(account.values)).toBeLessThan(50_000);
+    expect(countAttempts(await freshInstall())).toBe(30_000);
+  });
+
+  test('reinstalls free the keys of dead installs, and keep what they wrote', async () => {
+    for (let install = 0; install < 40; install++) {
+      const phone = createPhone(account);
+      await phone.write(saveRecords, 'attempt', manyAttempts(250));
+      await phone.sync();
+      expect(account.values.size).toBeLessThanOrEqual(9);
+      expect(bytesUsed(account.values)).toBeLessThan(600_000);
+    }
+    expect(countAttempts(await freshInstall())).toBe(10_000);
+  });
+
+  test('a store with all its 1,024 keys taken is cleared, and nothing in it lost', async () => {
+    const lines = Array.from({ length: 1024 }, (_, n) => `[1,"tokenSpend","play ${n}",${n}]`);
+    lines.forEach((line, n) =>
+      account.values.set(`page.${`${n}`.padStart(16, '0')}`, `[]\n${line}`),
+    );
+    await addWord(a, 'alma');
+    await syncAll(a, b);
+    expect(account.values.size).toBeLessThanOrEqual(2);
+    expect(wordsOf(b)).toEqual(['alma']);
+    expect(contentsOf(b).tokenSpends).toHaveLength(1024);
+  });
+
+  test('a push that is refused waits in the outbox, and keys of other kinds are left', async () => {
+    account.values.set('later.format', 'x'.repeat(1024 * 1024 - 20));
+    await addWord(a, 'alma');
+    await a.sync();
+    expect(stateOf(a)).toMatchObject({ status: 'failed', error: expect.stringMatching(/quota/) });
+    expect(account.values.delete('later.format')).toBe(true);
+    await syncAll(a, b);
+    expect(wordsOf(b)).toEqual(['alma']);
+  });
+});
+
+test('a page with a damaged first line still gives its records', async () => {
+  account.values.set('page.0123456789abcdef', '["../oth\n[1,"tokenSpend","play",5]');
+  await a.sync();
+  expect(contentsOf(a).tokenSpends).toEqual([{ id: 'play', spentAt: 5 }]);
+  expect(a.rows('SELECT line FROM keptAside')).toEqual([{ line: '["../oth' }]);
+});

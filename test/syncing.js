@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { saveAttempt } from '../src/storage/attempts.js';
+import { keyFieldOf, RECORD_TYPES } from '../src/storage/records.js';
+import { createStore } from '../src/storage/store.js';
+import { saveWord } from '../src/storage/words.js';
+import { createICloudStore } from '../src/sync/iCloudStore.js';
+import { createSyncer } from '../src/sync/syncer.js';
+import { createICloud } from './iCloud.js';
+import { openSqlite } from './sqlite.js';
+
+/** An install with its own database and clock, on the real iCloud store over the stand-in. */
+export function createPhone(account, { db = openSqlite(), newId = randomUUID, ...options } = {}) {
+  const phone = {
+    db,
+    time: options.time ?? Date.UTC(2027, 0, 15, 12),
+    iCloud: createICloud(account),
+    rows: (sql) => db.sqlite.prepare(sql).all(),
+    write: (...change) => phone.store.write(...change),
+
+    restart() {
+      const store = createStore({ openDatabase: async () => db, now: () => phone.time, newId });
+      const { library } = phone.iCloud;
+      const syncStore = createICloudStore({ ...library, store, newId, limits: options.limits });
+      Object.assign(phone, { store, syncStore, syncer: createSyncer(store, syncStore) });
+    },
+
+    /** One round, with a network that delivers everything. */
+    async sync() {
+      phone.iCloud.transfer();
+      await phone.syncer.sync();
+      phone.iCloud.transfer();
+    },
+  };
+  phone.restart();
+  return phone;
+}
+
+/** A second phone, set up from a backup of the first. */
+export const restoreFrom = (phone, account, options) =>
+  createPhone(account, { ...options, db: openSqlite(phone.db.sqlite.serialize()) });
+
+/** Enough rounds for a file to be listed, asked for and read, and for any answer to come back. */
+export async function syncAll(...phones) {
+  for (let round = 0; round < 3; round++) for (const phone of phones) await phone.sync();
+}
+
+/** Everything that devices in step agree on. */
+export const contentsOf = (phone) => ({
+  ...Object.fromEntries(
+    Object.entries(RECORD_TYPES).map(([type, { table }]) => [
+      table,
+      phone.rows(`SELECT * FROM ${table} ORDER BY ${keyFieldOf(type)}`),
+    ]),
+  ),
+  questionStats: phone.rows('SELECT * FROM questionStats ORDER BY questionKey'),
+});
+
+export const wordsOf = (phone) =>
+  phone.rows('SELECT hu FROM words WHERE NOT deleted ORDER BY sortKey').map((row) => row.hu);
+
+export const addWord = (phone, hu, fields) => phone.write(saveWord, { hu, en: 'word', ...fields });
+
+export const answer = (phone, questionKey, correct = false) =>
+  phone.write((tx) => saveAttempt(tx, { id: tx.newId(), questionKey, correct, sessionId: 'any' }));
+
+/** A long history's answers, a minute apart, over 5,000 questions. */
+export const manyAttempts = (count, start = 0) =>
+  Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    questionKey: `conj:verb${((start + index) * 7919) % 5000}:past:def:3sg`,
+    correct: index % 4 > 0,
+    answeredAt: Date.UTC(2020, 0, 1) + (start + index) * 60_000,
+    sessionId: randomUUID(),
+    generation: 0,
+  }));
