@@ -23,8 +23,8 @@ export const GAMES = [
     icon: 'funnel',
     aim: 'Flick each word into its basket, or tap the basket.',
     tips: [
-      'Back words take *-hoz*, front words *-hez* and rounded words *-höz*.',
-      'Mind **i**, **í** and **é**: *tanít* and *híd* are back.',
+      'The last vowel mostly decides. Leave out a verb’s *-ik*.',
+      'Mind **i**, **í** and **é**: *tanít* is back by its **a**, and *híd* is an exception.',
       'Three misses end the game. Sort all 30 and each second left is a point.',
     ],
     hasClock: true,

@@ -8,6 +8,7 @@ import { useGame } from '../parts/useGame.js';
 import Verdict from '../parts/Verdict.js';
 import GuessRow, { SPACING } from './GuessRow.js';
 import Keyboard from './Keyboard.js';
+import Legend from './Legend.js';
 import { describeRow } from './marks.js';
 import {
   playFiveLetters,
@@ -18,6 +19,7 @@ import {
 } from './rules.js';
 
 const AROUND_BOARD = 330;
+const LARGEST_CELL = 56;
 
 function clueFor({ rows, secret }) {
   if (rows.length >= TRIES_BEFORE_CLUE) return `It means **${secret.en}**`;
@@ -34,7 +36,7 @@ function verdictOn({ outcome, secret }) {
 export default function FiveLettersGame(props) {
   const [state, move] = useGame(startFiveLetters, playFiveLetters, props);
   const { rows, typed, outcome } = state;
-  const size = clamp(Math.floor(useSpareHeight(AROUND_BOARD) / TRIES) - SPACING, 32, 56);
+  const size = clamp(Math.floor(useSpareHeight(AROUND_BOARD) / TRIES) - SPACING, 32, LARGEST_CELL);
   const clue = clueFor(state);
   const board = [...rows, [...typed].map((letter) => ({ letter }))];
   useAnnouncement(rows.length > 0 && !outcome ? `${describeRow(rows.at(-1))}. ${clue}` : '');
@@ -64,6 +66,7 @@ export default function FiveLettersGame(props) {
             size={size}
           />
         ))}
+        {size === LARGEST_CELL && <Legend />}
       </View>
     </Page>
   );

@@ -19,11 +19,15 @@ const MARKS = {
 };
 
 /** It bounces for each new `lastCatch`. After a miss, `mark` is right or wrong. */
-export default function Basket({ harmony, mark, lastCatch, ...props }) {
+export default function Basket({ harmony, mark, lastCatch, isAimedAt, ...props }) {
   const look = { ...BASKETS[harmony], ...MARKS[mark] };
   const { name, vowels, tone, icon = 'basket', ink = colors.onDark } = look;
   return (
-    <Tap aria-label={name} style={[styles.basket, { backgroundColor: tone }]} {...props}>
+    <Tap
+      aria-label={name}
+      style={[styles.basket, { backgroundColor: tone }, isAimedAt && styles.aimedAt]}
+      {...props}
+    >
       <Motion effect={lastCatch && pop} cue={lastCatch} duration={400}>
         <Icon name={icon} size={44} color={ink} />
       </Motion>
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 3 * RADIUS,
     borderBottomRightRadius: 3 * RADIUS,
   },
+  aimedAt: { boxShadow: `0 0 0 4px ${colors.gold}` },
   text: { alignSelf: 'stretch' },
 });

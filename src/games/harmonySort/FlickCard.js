@@ -12,7 +12,7 @@ import WordCard from './WordCard.js';
 const FOLLOW_THROUGH = 0.08;
 
 /** The top card of the deck, which follows the finger. */
-export default function FlickCard({ word, isMissed, onFlick }) {
+export default function FlickCard({ word, isMissed, onAim, onFlick }) {
   const reduceMotion = useReduceMotion();
   const [offset] = useState(() => new Animated.ValueXY());
   const rotate = offset.x.interpolate({
@@ -20,19 +20,21 @@ export default function FlickCard({ word, isMissed, onFlick }) {
     outputRange: ['-14deg', '14deg'],
   });
 
+  function follow({ translationX: x, translationY: y }) {
+    offset.setValue({ x, y });
+    onAim(basketFlickedAt(x, y));
+  }
+
   function release({ translationX: x, translationY: y, velocityX, velocityY }, isComplete) {
     const basket = basketFlickedAt(x + velocityX * FOLLOW_THROUGH, y + velocityY * FOLLOW_THROUGH);
+    onAim(null);
     if (basket && isComplete) onFlick(basket, { x, y });
     const duration = reduceMotion ? 0 : 150;
     Animated.timing(offset, { toValue: { x: 0, y: 0 }, duration, useNativeDriver: false }).start();
   }
 
   return (
-    <DragArea
-      isEnabled={!isMissed}
-      onMove={(event) => offset.setValue({ x: event.translationX, y: event.translationY })}
-      onRelease={release}
-    >
+    <DragArea isEnabled={!isMissed} onMove={follow} onRelease={release}>
       <View style={[styles.under, styles.lowest]} />
       <View style={styles.under} />
       <Animated.View style={{ transform: [...offset.getTranslateTransform(), { rotate }] }}>

@@ -42,6 +42,7 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
   useClock(isTimed && !isPaused && !isStopped, move);
   const width = useColumnWidth();
   const [flight, setFlight] = useState(null);
+  const [aim, setAim] = useState(null);
   const card = deck[index];
 
   function sort(basket, from = CENTRE) {
@@ -72,7 +73,7 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
         score={state.score}
       />
       <View style={styles.table}>
-        <FlickCard key={index} word={card} isMissed={isStopped} onFlick={sort} />
+        <FlickCard key={index} word={card} isMissed={isStopped} onAim={setAim} onFlick={sort} />
         {last?.isRight && (
           <Motion aria-hidden effect={flight} duration={320} style={styles.flying}>
             <WordCard word={last.card} />
@@ -86,6 +87,7 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
             harmony={harmony}
             mark={isStopped ? markOf(harmony) : null}
             lastCatch={last?.isRight && last.basket === harmony ? last : null}
+            isAimedAt={aim === harmony}
             disabled={isStopped}
             onPress={() => sort(harmony)}
           />

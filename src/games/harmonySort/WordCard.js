@@ -2,16 +2,18 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Hungarian from '../../components/Hungarian.js';
-import { fittedFontSize } from '../../components/layout.js';
+
 import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
-import { ON_BOARD } from '../parts/board.js';
+import { clamp, ON_BOARD, useBoardFontSize, useSpareHeight } from '../parts/board.js';
 
 const WIDTH = 260;
+const AROUND_CARD = 400;
 
 export default function WordCard({ word }) {
-  const fontSize = fittedFontSize(word.hu, WIDTH - 2 * GAP, 40);
+  const fontSize = useBoardFontSize(word.hu, WIDTH - 2 * GAP, 48);
+  const minHeight = clamp(useSpareHeight(AROUND_CARD), 140, 320);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { minHeight }]}>
       <Hungarian
         {...ON_BOARD}
         role="heading"
@@ -32,7 +34,7 @@ export default function WordCard({ word }) {
 const styles = StyleSheet.create({
   card: {
     width: WIDTH,
-    minHeight: 170,
+
     justifyContent: 'center',
     gap: 4,
     padding: GAP,

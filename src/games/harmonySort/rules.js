@@ -128,6 +128,6 @@ const FLICK_DISTANCE = 48;
 /** The basket that a flick points at: left, down or right. Null if it is short, or upwards. */
 export function basketFlickedAt(across, down) {
   if (Math.hypot(across, down) < FLICK_DISTANCE || -down > Math.abs(across)) return null;
-  if (Math.abs(across) < down / 2.5) return 'front';
+  if (Math.abs(across) < down / 3) return 'front';
   return across < 0 ? 'back' : 'rounded';
 }

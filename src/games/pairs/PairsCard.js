@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-import { fittedFontSize } from '../../components/layout.js';
+
 import Tap from '../../components/Tap.js';
 import { colors, RADIUS, shadow } from '../../theme.js';
-import { ON_BOARD } from '../parts/board.js';
+import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 import { flip } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 
@@ -25,6 +25,7 @@ export default function PairsCard({ word, language, number, face, width, ...prop
   const isDown = face === 'down';
   const { tone, icon, ink } = FACES[face] ?? BACKS[language];
   const text = word[language];
+  const fontSize = useBoardFontSize(text, width - 8, width / (language === 'hu' ? 5 : 6.5));
   const Words = language === 'hu' ? Hungarian : AppText;
   const name = `${BACKS[language].name} card ${number}`;
   return (
@@ -50,7 +51,7 @@ export default function PairsCard({ word, language, number, face, width, ...prop
             {...ON_BOARD}
             variant={language === 'hu' ? 'strong' : 'body'}
             centred
-            style={{ fontSize: fittedFontSize(text, width - 8, language === 'hu' ? 22 : 15) }}
+            style={{ fontSize }}
           >
             {text}
           </Words>

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import { useColumnWidth } from '../../components/layout.js';
 import Tap from '../../components/Tap.js';
-import { IN_HUNGARIAN } from '../../components/Hungarian.js';
+
 import { useReduceMotion } from '../../state/DeviceProvider.js';
 import { colors, RADIUS } from '../../theme.js';
 import { clamp } from '../parts/board.js';
@@ -86,7 +87,7 @@ export default function Field({ state, isTimed, isFalling, onMove }) {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.tile },
-  sky: { flexGrow: 1, minHeight: 2 * PAPRIKA_HEIGHT, flexDirection: 'row' },
+  sky: { flexGrow: 1, minHeight: 1.6 * PAPRIKA_HEIGHT, flexDirection: 'row' },
   lane: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
   divided: { borderLeftWidth: 1, borderColor: colors.taskPage },
   ground: { backgroundColor: colors.right },

@@ -1,77 +1,80 @@
 import { StyleSheet, View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-import { fittedFontSize } from '../../components/layout.js';
-import { colors } from '../../theme.js';
-import { ON_BOARD } from '../parts/board.js';
 
-export const PAPRIKA_HEIGHT = 92;
+import { colors, shadow } from '../../theme.js';
+import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 
-const RIPE = { flesh: colors.rust, shade: colors.wrong };
+export const PAPRIKA_HEIGHT = 104;
+
 const MARKS = {
-  right: { flesh: colors.right, shade: colors.right, icon: 'checkmark-circle' },
-  wrong: { flesh: colors.wrong, shade: colors.wrong, icon: 'close-circle' },
-  passed: { flesh: colors.header, shade: colors.navy },
+  right: { flesh: colors.right, icon: 'checkmark-circle' },
+  wrong: { flesh: colors.wrong, icon: 'close-circle' },
 };
 
-/** Three lobes and a stalk, with a verb form across them. */
+/** A pointed pod with a verb form on its label. Once landed, `mark` is right, wrong or passed. */
 export default function Paprika({ form, mark, width }) {
-  const { flesh, shade, icon } = MARKS[mark] ?? RIPE;
+  const { flesh = colors.rust, icon } = MARKS[mark] ?? {};
+  const fontSize = useBoardFontSize(form, width - 4, 18);
   return (
-    <View style={[styles.paprika, { width }]}>
-      <View style={styles.stalk} />
-      <View style={[styles.lobe, styles.left, { backgroundColor: shade }]} />
-      <View style={[styles.lobe, styles.right, { backgroundColor: shade }]} />
-      <View style={[styles.lobe, styles.middle, { backgroundColor: flesh }]} />
-      <View style={styles.cap} />
-      <Hungarian
-        {...ON_BOARD}
-        variant="strong"
-        centred
-        style={[styles.form, { fontSize: fittedFontSize(form, width, 18) }]}
-      >
-        {form}
-      </Hungarian>
-      {icon && (
-        <View style={styles.mark}>
-          <Icon name={icon} size={20} color={colors.onDark} />
-        </View>
-      )}
+    <View style={[styles.paprika, { width }, mark === 'passed' && styles.passed]}>
+      <View style={styles.plant}>
+        <View style={[styles.pod, { backgroundColor: flesh }]} />
+        <View style={styles.shine} />
+        <View style={styles.stalk} />
+        <View style={styles.cap} />
+      </View>
+      <View style={styles.label}>
+        <Hungarian {...ON_BOARD} variant="strong" centred style={{ fontSize }}>
+          {form}
+        </Hungarian>
+      </View>
+      {icon && <Icon name={icon} size={20} color={colors.onDark} />}
     </View>
   );
 }
 
+const green = { position: 'absolute', borderRadius: 6, backgroundColor: colors.right };
+
 const styles = StyleSheet.create({
-  paprika: { height: PAPRIKA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  lobe: { position: 'absolute', top: 16, bottom: 4, width: '42%', borderRadius: 24 },
-  left: { left: '14%', transform: [{ rotate: '-9deg' }] },
-  right: { right: '14%', transform: [{ rotate: '9deg' }] },
-  middle: { top: 18, bottom: 0 },
+  paprika: { height: PAPRIKA_HEIGHT, alignItems: 'center', gap: 2, paddingTop: 36 },
+  passed: { opacity: 0.35 },
+  plant: { position: 'absolute', inset: 0, alignItems: 'center', transform: [{ rotate: '-8deg' }] },
+  // A square with one sharp corner, stood on that corner and stretched.
+  pod: {
+    top: 30,
+    width: 48,
+    height: 48,
+    borderRadius: 24,
+    borderTopRightRadius: 20,
+    borderBottomLeftRadius: 20,
+    borderBottomRightRadius: 3,
+    transform: [{ scaleY: 1.55 }, { rotate: '45deg' }],
+  },
+  shine: {
+    position: 'absolute',
+    top: 24,
+    width: 4,
+    height: 14,
+    borderRadius: 2,
+    opacity: 0.45,
+    backgroundColor: colors.onDark,
+    transform: [{ translateX: -13 }, { rotate: '24deg' }],
+  },
   stalk: {
-    position: 'absolute',
+    ...green,
     top: 2,
-    width: 7,
-    height: 18,
-    borderRadius: 3,
-    backgroundColor: colors.right,
-    transform: [{ translateX: 2 }, { rotate: '16deg' }],
+    width: 6,
+    height: 16,
+    transform: [{ translateX: 3 }, { rotate: '24deg' }],
   },
-  cap: {
-    position: 'absolute',
-    top: 14,
-    width: 26,
-    height: 9,
-    borderRadius: 5,
-    backgroundColor: colors.right,
-  },
-  form: {
+  cap: { ...green, top: 14, width: 26, height: 9 },
+  label: {
+    ...shadow,
     maxWidth: '100%',
-    marginTop: 8,
     paddingHorizontal: 4,
     paddingVertical: 3,
-    overflow: 'hidden',
     borderRadius: 6,
     backgroundColor: colors.card,
   },
-  mark: { position: 'absolute', bottom: 5 },
 });

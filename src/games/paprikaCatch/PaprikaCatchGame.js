@@ -7,13 +7,13 @@ import Verdict from '../parts/Verdict.js';
 import Field from './Field.js';
 import { LIVES, playPaprikaCatch, startPaprikaCatch } from './rules.js';
 
-function verdictOn({ last, lane }, wave, isTimed) {
+function verdictOn({ last }, wave, isTimed) {
   if (last?.isRight)
     return { kind: 'right', text: `**Caught, +${last.points}:** *${wave.answer}*.` };
   if (last)
     return {
       kind: 'wrong',
-      text: `**Too hot!** It is *${wave.answer}*, not ~~${wave.forms[lane]}~~.`,
+      text: `**Too hot!** It is *${wave.answer}*.`,
     };
   return {
     text: isTimed

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useReduceMotion } from '../../state/DeviceProvider.js';
 import { useNativeDriver } from './effects.js';
@@ -8,6 +8,7 @@ export default function Motion({ effect, cue, duration = 260, delay = 0, style, 
   const reduceMotion = useReduceMotion();
   const [progress] = useState(() => new Animated.Value(1));
   const isStill = reduceMotion || !effect;
+  const moving = useMemo(() => effect?.(progress), [effect, progress]);
 
   useLayoutEffect(() => {
     if (isStill) return;
@@ -17,5 +18,5 @@ export default function Motion({ effect, cue, duration = 260, delay = 0, style, 
     return () => progress.setValue(1);
   }, [progress, isStill, effect, cue, duration, delay]);
 
-  return <Animated.View style={[style, effect?.(progress)]} {...props} />;
+  return <Animated.View style={[style, moving]} {...props} />;
 }

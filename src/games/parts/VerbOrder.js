@@ -16,7 +16,7 @@ export const describeOrder = ({ verb, cell }) =>
 export default function VerbOrder({ verb, cell }) {
   return (
     <Card style={styles.card}>
-      <AppText centred color={colors.ending}>
+      <AppText role="heading" aria-level={2} centred color={colors.ending}>
         <Hungarian variant="heading" style={styles.verb}>
           {verb.id}
         </Hungarian>

@@ -1,8 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fittedFontSize } from '../../components/layout.js';
 
 /** For text on a board, whose cells cannot grow as far as text can. */
 export const ON_BOARD = { maxFontSizeMultiplier: 1.3, selectable: false };
+
+/** The size at which such text fits a width, once the system has enlarged it. */
+export function useBoardFontSize(text, width, largest) {
+  const scale = Math.min(useWindowDimensions().fontScale, ON_BOARD.maxFontSizeMultiplier);
+  return fittedFontSize(text, width / scale, largest);
+}
 
 /** The height left for a board once the system's bars and `taken` are set aside. */
 export function useSpareHeight(taken) {

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
-import { fittedFontSize, useColumnWidth } from '../../components/layout.js';
+import { useColumnWidth } from '../../components/layout.js';
 import { useReduceMotion } from '../../state/DeviceProvider.js';
 import { colors, COLUMN_WIDTH, GAP, RADIUS } from '../../theme.js';
-import { ON_BOARD } from '../parts/board.js';
+import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 import { shake, slideIn, through } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 import Engine from './Engine.js';
+import Scenery from './Scenery.js';
 import Wagon from './Wagon.js';
 
 const SLEEPERS = Array.from({ length: 18 }, (_, sleeper) => sleeper);
@@ -16,11 +17,12 @@ const appear = (progress) => ({ opacity: through(progress, 0, 0, 1) });
 
 /** The train being made up. A right one steams off, and leaves its word behind. */
 export default function Track({ wagons, result, onUncouple }) {
-  const width = useColumnWidth();
+  const fontSize = useBoardFontSize(result?.form ?? '', useColumnWidth(), 34);
   const hasLeft = !useReduceMotion() && result?.isRight;
   const stopped = result && !result.isRight ? shake : null;
   return (
     <View style={styles.scene}>
+      <Scenery />
       {hasLeft && (
         <Motion aria-hidden effect={appear} duration={700} style={styles.word}>
           <Hungarian
@@ -28,7 +30,7 @@ export default function Track({ wagons, result, onUncouple }) {
             variant="prompt"
             color={colors.navy}
             centred
-            style={{ fontSize: fittedFontSize(result.form, width, 34) }}
+            style={{ fontSize }}
           >
             {result.form}
           </Hungarian>
@@ -65,14 +67,15 @@ export default function Track({ wagons, result, onUncouple }) {
 
 const styles = StyleSheet.create({
   scene: {
-    flexGrow: 1,
+    flexGrow: 3,
     minHeight: 82,
+    maxHeight: 340,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADIUS,
     backgroundColor: colors.tile,
   },
-  word: { position: 'absolute', inset: 0, justifyContent: 'center', paddingBottom: GAP },
+  word: { position: 'absolute', left: 0, right: 0, bottom: 2.5 * GAP },
   train: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 2, paddingLeft: 4 },
   rails: {
     flexDirection: 'row',

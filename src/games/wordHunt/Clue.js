@@ -5,6 +5,7 @@ import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { colors, RADIUS, shadow } from '../../theme.js';
+import { ON_BOARD } from '../parts/board.js';
 
 function labelOf({ word, line, isSpelt, isFound }) {
   if (isFound) return `${word.en}: ${word.hu}, found`;
@@ -26,13 +27,13 @@ export default function Clue({ clue, onPress }) {
       {isSpelt || isFound ? (
         <Row style={styles.word}>
           <Icon name={isFound ? 'checkmark-circle' : 'bulb'} size={16} color={colors.right} />
-          <Hungarian variant="strong" style={styles.spelling}>
+          <Hungarian {...ON_BOARD} variant="strong" style={styles.spelling}>
             {word.hu}
           </Hungarian>
         </Row>
       ) : (
-        <AppText variant="small" centred>
-          {`${word.en}\u00a0(${line.length})`}
+        <AppText {...ON_BOARD} variant="small" centred>
+          {`${word.en} (${line.length})`}
         </AppText>
       )}
     </Tap>
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
   spelt: { backgroundColor: colors.gold },
   found: { backgroundColor: colors.rightTile },
   word: { justifyContent: 'center', gap: 3 },
-  spelling: { flexShrink: 1 },
+  spelling: { flexShrink: 1, minWidth: 0, fontSize: 15 },
 });

@@ -18,7 +18,7 @@ export default function LetterGrid({ letters, lines, anchor, isEnabled, onMove }
   const height = clamp(
     Math.floor(useSpareHeight(AROUND_GRID) / ROWS),
     TARGET,
-    Math.max(TARGET, 1.3 * width),
+    Math.max(TARGET, 1.15 * width),
   );
   const cell = { width, height };
   const [drag, setDrag] = useState(null);

@@ -5,7 +5,7 @@ import { hideWords, lineBetween, ROWS, spell } from './grid.js';
 
 export const CLUE_COUNT = 6;
 const SHORTEST = 3;
-const LONGEST_CLUE = 30;
+const LONGEST_CLUE = 20;
 const SPARE_WORDS = 30;
 
 export function startWordHunt({ words }, random) {

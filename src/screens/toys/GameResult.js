@@ -11,9 +11,9 @@ import GameEmblem from './GameEmblem.js';
 
 export default function GameResult({ game, result, best }) {
   const { isBest, met } = result;
-  const title = isBest ? 'New best!' : 'Game over';
+  const title = isBest ? 'New best!' : 'Finished';
   const score = game.describeScore(result.score);
-  useAnnouncement(`${title} Score: ${score}.`);
+  useAnnouncement(`Score: ${score}.${isBest ? ' A new best.' : ''}`);
   return (
     <>
       <Card tone="sheet" style={styles.sheet}>
@@ -28,7 +28,7 @@ export default function GameResult({ game, result, best }) {
         <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
           {score}
         </AppText>
-        {best > 0 && (
+        {best > 0 && !isBest && (
           <Row style={styles.best}>
             <Badge icon="trophy" label={`Best: ${game.describeScore(best)}`} />
           </Row>
@@ -37,7 +37,7 @@ export default function GameResult({ game, result, best }) {
       {met.length > 0 && (
         <>
           <Heading>Words you met</Heading>
-          <Card role="list" style={styles.words}>
+          <Card role="list" tabIndex={0} style={styles.words}>
             {met.map(({ hu, en, form }, index) => (
               <View
                 key={index}

@@ -8,7 +8,10 @@ import { useLeaveGuard } from '../../state/useLeaveGuard.js';
 import GameInstructions from './GameInstructions.js';
 import GameResult from './GameResult.js';
 import PlayButtons from './PlayButtons.js';
+import TokenBadge from './TokenBadge.js';
 import { useGamePlay } from './useGamePlay.js';
+
+const tokenBadge = () => <TokenBadge />;
 
 export default function GameScreen({ navigation, route }) {
   const game = gameById(route.params.gameId);
@@ -18,7 +21,10 @@ export default function GameScreen({ navigation, route }) {
   const screenReader = useScreenReader();
   const allowsClock = !reduceMotion && !screenReader;
 
-  useLayoutEffect(() => navigation.setOptions({ title: game.title }), [navigation, game]);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: game.title, headerRight }),
+    [navigation, game],
+  );
 
   if (!play) {
     return (

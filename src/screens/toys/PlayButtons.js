@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import TextLink from '../../components/TextLink.js';
 import { isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
-import TokenBanner from './TokenBanner.js';
+import { HOW_TO_EARN } from './TokenBanner.js';
 
 // The last taps of a game must not land on Play again and spend a token.
 const SETTLING_TIME = 600;
@@ -25,7 +26,7 @@ export default function PlayButtons({ isReplay, offersClock, onPlay }) {
   if (!isFree && streak.gameTokens === 0) {
     return (
       <>
-        <TokenBanner />
+        <AppText centred>{HOW_TO_EARN}</AppText>
         <Button
           label="Choose a drill"
           disabled={isSettling}

@@ -7,6 +7,8 @@ import { daysToFreePlay, FREE_PLAY_STREAK, isFreePlay } from '../../learning/str
 import { useStreak } from '../../state/StreakProvider.js';
 import { colors } from '../../theme.js';
 
+export const HOW_TO_EARN = 'Pass a drill or a lesson to earn a token.';
+
 const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export default function TokenBanner() {
@@ -41,7 +43,7 @@ export default function TokenBanner() {
       </Row>
       {!isFree && streak.gameTokens === 0 && (
         <AppText variant="small" color={colors.onDark}>
-          Pass a drill or a lesson to earn a token.
+          {HOW_TO_EARN}
         </AppText>
       )}
     </Card>
