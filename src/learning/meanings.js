@@ -3,7 +3,7 @@ import { normalise } from '../grammar/text.js';
 /** A gloss's senses, without what only narrows or introduces one: "to know (a fact)" is "know". */
 export const sensesOf = (gloss) =>
   normalise(gloss)
-    .replace(/\(.*?\)/g, '')
+    .replace(/ ?\(.*?\)/g, '')
     .split(/[;,/]/)
     .map((sense) => sense.trim().replace(/^(to|an?|the) |[.!?…]+$/g, ''))
     .filter(Boolean);

@@ -1,10 +1,10 @@
 /**
  * Finds lines by their words, and gives their places in order. All lines are joined into one string,
  * since an interpreter searches that natively, far faster than it can loop over them.
- * `searchable` turns the joined text into words parted by single spaces.
+ * `searchable` turns the joined, lower-case text into words parted by single spaces.
  */
 export function createLineIndex(lines, searchable) {
-  const text = searchable(`\n ${lines.join(' \n ')} \n`);
+  const text = searchable(`\n ${lines.join(' \n ')} \n`.toLowerCase());
   const starts = [];
   for (let at = 0; at >= 0; at = text.indexOf('\n', at + 1)) starts.push(at);
 
@@ -32,7 +32,7 @@ export function createLineIndex(lines, searchable) {
   return {
     equalTo: (words) => find(`\n ${words} \n`),
     beginningWith: (words, limit) => find(`\n ${words}`, limit),
-    withWords: (words) => find(` ${words} `),
+    withWords: (words, limit) => find(` ${words} `, limit),
     withWordBeginning: (words, limit) => find(` ${words}`, limit),
   };
 }

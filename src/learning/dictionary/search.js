@@ -12,24 +12,34 @@ const LIST_LENGTH = 40;
 const SHORTEST_ENGLISH_BEGINNING = 3;
 
 // Punctuation parts words and is otherwise ignored: e-mail, stb., Kárpát-medence.
-const wordsOnly = (text) => withoutAccents(text.replace(/’/g, "'").replace(/[-–.!?…]/g, ' '));
+const unpunctuated = (text) => withoutAccents(text.replace(/’/g, "'").replace(/[-–.!?…]/g, ' '));
+const singleSpaced = (text) => text.replace(/  +/g, ' ');
+const asWords = (text) => singleSpaced(unpunctuated(text).replace(/[(),;:/]/g, ' '));
+
+// What sensesOf does to one gloss, done to all at once: "; know ; can ;".
+const asSenses = (text) =>
+  singleSpaced(
+    unpunctuated(text)
+      .replace(/\(.*?\)/g, '')
+      .replace(/[;,/]/g, ' ; '),
+  ).replace(/; (to|an?|the) (?!;)/g, '; ');
 
 let indexes;
 
 function buildIndexes() {
-  const lines = (textOf) => allEntries().map((entry) => textOf(entry).toLowerCase());
-  const searchable = (text) =>
-    wordsOnly(text)
-      .replace(/[(),;:/]/g, ' ')
-      .replace(/ +/g, ' ');
+  const lines = (textOf) => allEntries().map(textOf);
   return {
     headwords: createLineIndex(
-      lines((entry) => entry.headword),
-      searchable,
+      lines(({ headword }) => headword),
+      asWords,
     ),
     glosses: createLineIndex(
-      lines((entry) => entry.gloss),
-      searchable,
+      lines(({ gloss }) => gloss),
+      asWords,
+    ),
+    senses: createLineIndex(
+      lines(({ gloss }) => `;${gloss};`),
+      asSenses,
     ),
   };
 }
@@ -64,22 +74,20 @@ function inflectedMatches(text) {
   return spelt.length > 0 ? spelt : loose;
 }
 
-/** Entries with this very sense, the earlier in their gloss the better; and those with its words. */
-function englishMatches(text, words) {
-  const [sense] = sensesOf(wordsOnly(text));
-  const candidates = entriesAt(indexes.glosses.withWords(words.replace(/^(to|an?|the) /, '')));
-  const wantsVerb = text.startsWith('to ');
-  // "To book" means the verb. Otherwise the kind of word only parts equals: "book" is könyv first.
-  const rankOf = (entry, place) => {
+/** The entries with this very sense, the earlier in their gloss the better. */
+function entriesMeaning(words) {
+  const wantsVerb = words.startsWith('to ');
+  const rankedAs = (sense) => (entry) => {
+    const place = sensesOf(singleSpaced(unpunctuated(entry.gloss))).indexOf(sense);
     const isOtherKind = (entry.partOfSpeech === 'verb') !== wantsVerb;
-    return 4 * place + 2 * !entry.example + isOtherKind * (wantsVerb ? 100 : 1);
+    // "To book" means the verb. Otherwise the kind only parts equals: "book" is könyv first.
+    return { entry, rank: 4 * place + 2 * !entry.example + isOtherKind * (wantsVerb ? 100 : 1) };
   };
-  const whole = candidates
-    .map((entry) => ({ entry, place: sensesOf(wordsOnly(entry.gloss)).indexOf(sense) }))
-    .filter(({ place }) => place >= 0)
-    .sort((a, b) => rankOf(a.entry, a.place) - rankOf(b.entry, b.place))
+  // The "to" of "to be sure" may or may not belong to the sense.
+  return [...new Set([words, ...sensesOf(words)])]
+    .flatMap((sense) => entriesAt(indexes.senses.withWords(`; ${sense} ;`)).map(rankedAs(sense)))
+    .sort((a, b) => a.rank - b.rank)
     .map(({ entry }) => entry);
-  return { whole, within: candidates };
 }
 
 /**
@@ -92,14 +100,13 @@ export function searchDictionary(query) {
   if (problem) return { problem, matches: [] };
   indexes ??= buildIndexes();
 
-  const words = wordsOnly(text);
+  const words = asWords(text);
   const isSpeltSo = (entry) => entry.headword.toLowerCase().startsWith(text);
   const [exact, unaccented] = split(entriesAt(indexes.headwords.equalTo(words)), isSpeltSo);
   const [exactForms, unaccentedForms] = split(
     inflectedMatches(text),
     ({ form }) => form.toLowerCase() === text,
   );
-  const english = englishMatches(text, words);
   const begun = entriesAt(indexes.headwords.beginningWith(words, 5 * LIST_LENGTH));
   const mayBeginEnglish = words.length >= SHORTEST_ENGLISH_BEGINNING;
 
@@ -107,13 +114,13 @@ export function searchDictionary(query) {
     // The capital in Győr or Ön counts, where it tells two entries apart.
     ...split(exact, (entry) => entry.headword === tidy(query)).map((each) => matchesOf(each)),
     exactForms,
-    matchesOf(english.whole),
+    matchesOf(entriesMeaning(words)),
     matchesOf(unaccented),
     unaccentedForms,
     ...[
       // Whoever types an accent means it: "mé" lists méz before megy.
       ...split(begun, (entry) => text === words || isSpeltSo(entry)),
-      english.within,
+      entriesAt(indexes.glosses.withWords(words, LIST_LENGTH)),
       entriesAt(indexes.headwords.withWordBeginning(words, LIST_LENGTH)),
       mayBeginEnglish ? entriesAt(indexes.glosses.withWordBeginning(words, LIST_LENGTH)) : [],
     ].map((entries) => matchesOf(entries, true)),

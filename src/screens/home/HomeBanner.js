@@ -7,11 +7,11 @@ import Row from '../../components/Row.js';
 import { nextLesson } from '../../learning/lessons.js';
 import { useStreak } from '../../state/StreakProvider.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useDueCount } from '../../state/useFlashcards.js';
 import { useSettings } from '../../state/useSettings.js';
 import { useStore } from '../../state/storage.js';
 import { useStored } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
-import { countDue } from '../../storage/flashcards.js';
 import { countDoneOn, readLessonScores } from '../../storage/sessions.js';
 
 const QUICK_DRILL_LENGTH = 10;
@@ -23,7 +23,7 @@ export default function HomeBanner() {
   const streak = useStreak();
   const [{ dailyGoal }] = useSettings();
   const { lastSetup } = useDrillSetup();
-  const due = useStored(['flashcard'], countDue, today);
+  const due = useDueCount();
   const done = useStored(['attempt', 'rating'], countDoneOn, today);
 
   async function continueLesson() {
