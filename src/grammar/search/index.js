@@ -7,7 +7,7 @@ import { knownVerb } from '../verbs/lexicon.js';
 import { englishMatches, lowerCaseGlosses } from './english.js';
 import { guessesFor } from './guesses.js';
 import { readQuery } from './query.js';
-import { readingsOf, readingsOfPhrase } from './readings.js';
+import { narrowed, readingsOf, readingsOfPhrase } from './readings.js';
 
 export { MAX_QUERY_LENGTH } from './query.js';
 
@@ -45,8 +45,6 @@ function tierOf(verb, isExact, exactTier) {
   if (isExact) return exactTier;
   return verb.rank === Infinity ? 'withoutAccents' : 'commonWithoutAccents';
 }
-
-const narrowed = (readings, test) => (readings.some(test) ? readings.filter(test) : readings);
 
 /** One match from one verb's readings: exact spellings hide the others, and shown forms the dated. */
 function matchFrom(all, text) {

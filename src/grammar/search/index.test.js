@@ -45,7 +45,8 @@ test.each([
   ['olvastál volna', 'olvas, pastConditional indefinite 2sg'],
   ['én nem tudom', 'tud, present definite 1sg'],
   ['el akarok menni', 'elmegy, infinitive'],
-  ['hozza fel', 'felhoz, present definite 3sg, imperative definite 3sg'],
+  ['hozza fel', 'felhoz, imperative definite 3sg, present definite 3sg'],
+  ['el szerettem volna menni', 'elmegy, infinitive'],
   ['még olvasok', 'olvas, present indefinite 1sg'],
 ])('the phrase %s is %s', (query, reading) => {
   expect(best(query)).toBe(reading);

@@ -66,18 +66,25 @@ export function readingsOf(word, { loosePrefix, others = [] } = {}) {
   return readings;
 }
 
+/** Those that pass the test, or all of them if none does. */
+export const narrowed = (readings, test) =>
+  readings.some(test) ? readings.filter(test) : readings;
+
 const without = (words, at) => words.filter((_, other) => other !== at);
 
-const isInfinitive = ({ cell }) => cell.object === null;
+const isInfinitiveOrFuture = ({ cell }) => cell.object === null || cell.tense === 'future';
 
 /** With its fog or volna, a word is that tense and nothing else, and the auxiliary is no verb. */
 function wholeReadings(words, loosePrefix) {
-  const readings = words.flatMap((word, at) => {
-    const others = without(words, at);
-    return readingsOf(word, { loosePrefix, others }).filter((reading) => reading.isWhole);
+  const byWord = words.map((word, at) => {
+    const readings = readingsOf(word, { loosePrefix, others: without(words, at) });
+    return narrowed(
+      readings.filter(({ isWhole }) => isWhole),
+      ({ auxiliary }) => auxiliary,
+    );
   });
-  const compound = readings.filter((reading) => reading.auxiliary);
-  return compound.length > 0 ? compound : readings;
+  const auxiliaries = byWord.flat().map(({ auxiliary }) => auxiliary);
+  return byWord.filter((_, at) => !auxiliaries.includes(words[at])).flat();
 }
 
 /**
@@ -92,6 +99,6 @@ export function readingsOfPhrase(words) {
   if (prefixed.length === 0) return wholeReadings(words);
   const plain = wholeReadings(words.filter((word) => !prefixSpeltBy(word)));
   // In "el akarok menni" the prefix is the infinitive's.
-  const joined = prefixed.some(isInfinitive) ? prefixed.filter(isInfinitive) : prefixed;
+  const joined = narrowed(prefixed, isInfinitiveOrFuture);
   return [...joined, ...plain.map((reading) => ({ ...reading, isLoose: true }))];
 }

@@ -83,15 +83,8 @@ export const IMPERATIVE = {
     '2pl': ['atok', 'etek'],
     '3pl': ['anak', 'enek'],
   },
-  definite: {
-    '1sg': ['am', 'em'],
-    '2sg': ['ad', 'ed'],
-    '3sg': ['a', 'e'],
-    '1pl': ['uk', 'ük'],
-    '2pl': ['átok', 'étek'],
-    '3pl': ['ák', 'ék'],
-  },
-  you: { '1sg': ['alak', 'elek'] },
+  definite: PAST.definite,
+  you: PAST.you,
 };
 
 export const IMPERATIVE_IK = { '1sg': ['am', 'em'], '3sg': ['ék'] };
