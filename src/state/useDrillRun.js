@@ -4,6 +4,7 @@ import { NEW_RUN, rewardsOf, runReducer, tallyOf } from '../learning/drillRun.js
 import { finishSession, saveAnswers } from '../storage/sessions.js';
 import { planRun } from './drillPlans.js';
 import { useStore } from './storage.js';
+import { useSections } from './useSections.js';
 import { useSave } from './useStored.js';
 
 /** Saves each answer as it is given, along with any that an earlier write failed to save. */
@@ -35,15 +36,17 @@ function useSavedRun({ session, questions, answers }) {
  */
 export function useDrillRun(request) {
   const store = useStore();
+  // As they were at the start, so that a download never restarts a run.
+  const [sections] = useState(useSections());
   const [run, dispatch] = useReducer(runReducer, NEW_RUN);
   const [error, setError] = useState(null);
   const saved = useSavedRun(run);
 
   useEffect(() => {
     store
-      .read(planRun, request, { random: Math.random })
+      .read(planRun, request, { random: Math.random, sections })
       .then((plan) => dispatch({ type: 'start', plan }), setError);
-  }, [store, request]);
+  }, [store, request, sections]);
 
   if (error) throw error;
 

@@ -17,5 +17,5 @@ export default function Figure({ presentation: { owlMood, celebration, isMoving 
 
 const styles = StyleSheet.create({
   alone: { flex: 1, margin: 4 },
-  worn: { position: 'absolute', right: -4, bottom: -2, width: '42%', height: '42%' },
+  worn: { position: 'absolute', right: -2, bottom: -5, width: '38%', height: '38%' },
 });

@@ -25,7 +25,13 @@ export async function playOnCanvas(canvas, name, signal) {
     canvas,
     data: ANIMATIONS[name](),
     autoplay: true,
-    renderConfig: { autoResize: true, freezeOnOffscreen: false },
+    // It draws on the main thread: fewer frames and pixels leave time for the next tap.
+    useFrameInterpolation: false,
+    renderConfig: {
+      autoResize: true,
+      freezeOnOffscreen: false,
+      devicePixelRatio: Math.min(window.devicePixelRatio, 2),
+    },
   });
   await new Promise((resolve, reject) => {
     player.addEventListener('load', resolve);

@@ -21,7 +21,7 @@ export default function SwitchRow({ label, caption, value, onChange }) {
         </AppText>
       </Tap>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         accessibilityHint={caption}
         value={value}
         onValueChange={onChange}

@@ -14,11 +14,13 @@ beforeEach(() => vibrate.mockClear());
 const LABELS = ['Mini games', 'Enthusiastic Mode', 'Aggressive Owl'];
 const BOTH = { enthusiastic: true, owl: true };
 
-const switchNamed = (name) => screen.getByRole('switch', { name });
-const positions = () => LABELS.map((label) => switchNamed(label).props.value);
+const switchNamed = (name) => screen.getByLabelText(name);
+// Android's native switch calls its value `on`.
+const isOn = (label) => switchNamed(label).props.on ?? switchNamed(label).props.value;
+const positions = () => LABELS.map(isOn);
 
 async function flip(label) {
-  fireEvent(switchNamed(label), 'valueChange', !switchNamed(label).props.value);
+  fireEvent(switchNamed(label), 'valueChange', !isOn(label));
   await settle();
 }
 
