@@ -12,7 +12,7 @@ import {
 import { curatorGuard } from './curatorGuard.js';
 import { openDatabase } from './database.js';
 import { decideProposal, listProposals, submitProposal } from './proposals.js';
-import { sectionsSince } from './sections.js';
+import { sectionsReader } from './sections.js';
 import { seedSections } from './seed.js';
 
 function answerWithCause(error, request, reply) {
@@ -65,5 +65,6 @@ export async function proposalsApi(app, { config, sections }) {
     decisions.post('/proposals/:id/reject', curatorOnly, decide('rejected'));
   });
 
-  app.get('/sections', async ({ query }) => sectionsSince(db, readSince(query.since)));
+  const sectionsSince = sectionsReader(db);
+  app.get('/sections', async ({ query }) => sectionsSince(readSince(query.since)));
 }

@@ -37,6 +37,24 @@ describe.each(ENGINES)('on %s', (engine) => {
     await expect(openDatabase(url)).rejects.toThrow('999-later');
   });
 
+  test('a running server sees another’s approval, and a restored backup', async () => {
+    const url = await testDatabase(engine);
+    const [{ api }, { api: other }] = [await testServer(url), await testServer(url)];
+    const seeded = await api.sectionsSince(0);
+    await other.approve(CODE, (await other.submit(newProposal())).id);
+    expect((await api.sectionsSince(1)).sections.map(hungarianOf)).toEqual([
+      ['alma', 'kenyér', 'körte'],
+    ]);
+
+    await change(
+      url,
+      'delete from words where approved_in > 0',
+      'update sections set version = 1',
+      'update catalogue set revision = 1',
+    );
+    expect(await api.sectionsSince(0)).toEqual(seeded);
+  });
+
   test('an approval that fails halfway leaves its proposal pending', async () => {
     const url = await testDatabase(engine);
     const { api } = await testServer(url);

@@ -41,7 +41,7 @@ export async function addApprovedWord(transaction, { sectionId, hu, en }) {
   await publishRevision(transaction, revision);
 }
 
-export async function sectionsSince(db, since) {
+async function changesSince(db, since) {
   // One statement reads one moment, so the revision and the sections always agree.
   const rows = await db
     .selectFrom('catalogue')
@@ -60,4 +60,26 @@ export async function sectionsSince(db, since) {
     if (id !== null) sections.get(section).words.push({ id, hu, en });
   }
   return { version: rows[0].revision, sections: [...sections.values()] };
+}
+
+/**
+ * Answers `since` from a copy in memory, since every new install asks for every word. Each call
+ * first brings the copy up to date, so it also sees what another process has approved.
+ */
+export function sectionsReader(db) {
+  const empty = { version: 0, sections: new Map() };
+  let copy = empty;
+
+  return async function sectionsSince(since) {
+    const base = copy;
+    const { version, sections: changed } = await changesSince(db, base.version);
+    if (version < base.version) {
+      // The database was restored from a backup.
+      copy = empty;
+      return sectionsSince(since);
+    }
+    const sections = new Map([...base.sections, ...changed.map((one) => [one.id, one])]);
+    copy = { version, sections };
+    return { version, sections: [...sections.values()].filter((one) => one.version > since) };
+  };
 }
