@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { colors, RADIUS, shadow } from '../../theme.js';
 import { ON_BOARD } from '../parts/board.js';
@@ -25,12 +24,14 @@ export default function Clue({ clue, onPress }) {
       onPress={onPress}
     >
       {isSpelt || isFound ? (
-        <Row style={styles.word}>
-          <Icon name={isFound ? 'checkmark-circle' : 'bulb'} size={16} color={colors.right} />
-          <Hungarian {...ON_BOARD} variant="strong" style={styles.spelling}>
+        <>
+          <View style={styles.mark}>
+            <Icon name={isFound ? 'checkmark-circle' : 'bulb'} size={13} color={colors.right} />
+          </View>
+          <Hungarian {...ON_BOARD} variant="strong" centred>
             {word.hu}
           </Hungarian>
-        </Row>
+        </>
       ) : (
         <AppText {...ON_BOARD} variant="small" centred>
           {`${word.en} (${line.length})`}
@@ -51,6 +52,5 @@ const styles = StyleSheet.create({
   },
   spelt: { backgroundColor: colors.gold },
   found: { backgroundColor: colors.rightTile },
-  word: { justifyContent: 'center', gap: 3 },
-  spelling: { flexShrink: 1, minWidth: 0, fontSize: 15 },
+  mark: { position: 'absolute', top: 2, right: 3 },
 });

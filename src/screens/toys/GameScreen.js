@@ -21,10 +21,9 @@ export default function GameScreen({ navigation, route }) {
   const screenReader = useScreenReader();
   const allowsClock = !reduceMotion && !screenReader;
 
-  useLayoutEffect(
-    () => navigation.setOptions({ title: game.title, headerRight }),
-    [navigation, game],
-  );
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: game.title, headerRight: play ? undefined : tokenBadge });
+  }, [navigation, game, play]);
 
   if (!play) {
     return (
