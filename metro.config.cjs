@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The server's address is compiled in, so a cached module must not outlive a change of it.
+config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+
 module.exports = config;

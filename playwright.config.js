@@ -9,7 +9,6 @@ const build = process.env.WEB_DIR ? '' : `node scripts/buildWeb.js ${folder} && 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${port}`,
-  metadata: { folder },
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,
@@ -20,6 +19,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     serviceWorkers: 'block',
     launchOptions,
+    webBuild: folder,
   },
   webServer: {
     command: `${build}node e2e/serve.js ${folder} ${port}`,

@@ -12,6 +12,7 @@ export function watchForFaults(context, baseURL) {
 }
 
 export const test = base.extend({
+  webBuild: ['', { option: true }],
   async context({ context, baseURL }, provide) {
     const faults = watchForFaults(context, baseURL);
     await provide(context);

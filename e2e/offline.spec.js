@@ -29,9 +29,9 @@ test('a second tab explains itself, and takes over whole when the first closes',
 // A copy of the build on a server of its own, which a test may change or switch off.
 const hosted = test.extend({
   serviceWorkers: 'allow',
-  async site({}, provide, testInfo) {
+  async site({ webBuild }, provide, testInfo) {
     const folder = testInfo.outputPath('site');
-    await cp(testInfo.config.metadata.folder, folder, { recursive: true });
+    await cp(webBuild, folder, { recursive: true });
     await addServiceWorker(folder);
     const server = staticServer(folder);
     await provide({ folder, server, url: await server.listen({ host: '127.0.0.1', port: 0 }) });
@@ -58,9 +58,10 @@ hosted('once loaded, the app starts and works with no network', async ({ page, c
   await openApp(page);
   await switchOn(page, 'Enthusiastic Mode', 'Aggressive Owl');
   await press(page, 'Quick drill');
-  await answerAll(page, { right: 2 });
+  await answerAll(page, { right: 10 });
+  await expect(page.getByText('+1 game token')).toBeVisible();
   await openApp(page);
-  await expect(control(page, 'Daily goal: 2/20', 'img')).toBeVisible();
+  await expect(control(page, 'Daily goal: 10/20', 'img')).toBeVisible();
   await openTab(page, 'Words');
   await page.getByRole('button', { name: /^Dictionary/ }).click();
   await page.getByRole('textbox').fill('honositas');
@@ -71,7 +72,8 @@ hosted('once loaded, the app starts and works with no network', async ({ page, c
 hosted('a new release takes over at the next start, with progress kept', async ({ page, site }) => {
   await install(page);
   await press(page, 'Quick drill');
-  await answerAll(page, { right: 1 });
+  await answerAll(page, { right: 10 });
+  await expect(page.getByText('+1 game token')).toBeVisible();
 
   const index = join(site.folder, 'index.html');
   await writeFile(
@@ -86,5 +88,5 @@ hosted('a new release takes over at the next start, with progress kept', async (
 
   await page.reload();
   await expect(page.locator('meta[name="next"]')).toBeAttached();
-  await expect(control(page, 'Daily goal: 1/20', 'img')).toBeVisible();
+  await expect(control(page, 'Daily goal: 10/20', 'img')).toBeVisible();
 });

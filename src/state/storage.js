@@ -17,7 +17,6 @@ export const usePreferences = () => useContext(StorageContext).preferences;
  */
 export function useOpenStorage() {
   const [state, setState] = useState({ status: 'opening' });
-  const [tries, setTries] = useState(0);
 
   useEffect(() => {
     async function open() {
@@ -32,7 +31,7 @@ export function useOpenStorage() {
       await store.opened();
     }
     open().catch((error) => setState({ status: 'failed', error }));
-  }, [tries]);
+  }, []);
 
-  return { ...state, retry: () => setTries(tries + 1) };
+  return state;
 }

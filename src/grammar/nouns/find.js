@@ -1,6 +1,6 @@
 import { fold, normalise, withoutAccents } from '../text.js';
 import { allNounCells } from './cells.js';
-import { nounForms } from './decline.js';
+import { basesOf, isBare, nounForms } from './decline.js';
 import { storedNouns } from './lexicon.js';
 
 const plain = (form) => withoutAccents(form.toLowerCase());
@@ -17,7 +17,21 @@ function sharedStart(noun) {
 }
 
 let starts;
-let cells;
+let columns;
+
+/** The cells in groups that add their cases to one base: ház, házak, házam, házaim… */
+function cellsByBase() {
+  const cells = allNounCells();
+  return cells
+    .filter((cell) => cell.case === 'nominative')
+    .map(({ number, owner }) =>
+      cells.filter((cell) => cell.number === number && cell.owner === owner),
+    );
+}
+
+// No case changes a plural or possessed base, accents aside: háza, házában.
+const mayHold = (noun, [cell], folded) =>
+  isBare(cell) || basesOf(noun, cell).some((base) => folded.startsWith(plain(base)));
 
 function rank({ noun, form }, typed) {
   const isExact = form.toLowerCase() === typed;
@@ -30,13 +44,13 @@ function rank({ noun, form }, typed) {
  */
 export function findNouns(query) {
   starts ??= storedNouns().map(sharedStart);
-  cells ??= allNounCells();
+  columns ??= cellsByBase();
   const folded = fold(query);
   const typed = normalise(query);
   const matches = [];
   storedNouns().forEach((noun, index) => {
     if (!folded.startsWith(starts[index])) return;
-    for (const cell of cells) {
+    for (const cell of columns.filter((cells) => mayHold(noun, cells, folded)).flat()) {
       for (const form of nounForms(noun, cell)) {
         if (form.length === folded.length && plain(form) === folded) {
           matches.push({ noun, cell, form });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openTab, press, setClock } from '../../../test/app.js';
+import { openApp, openTab, press, restartApp, setClock } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
 
@@ -28,7 +28,7 @@ test('the figures move on at midnight while the app is open', async () => {
   expect(await screen.findByLabelText('Day streak: 0')).toBeOnTheScreen();
 });
 
-test('a database that will not open is reported, kept and tried again', async () => {
+test('a database that will not open is reported and kept', async () => {
   await passOnDaysAgo(device.db, [0]);
   const version = device.db.sqlite.pragma('user_version', { simple: true });
   device.db.sqlite.pragma('user_version = 99');
@@ -36,7 +36,7 @@ test('a database that will not open is reported, kept and tried again', async ()
   expect(screen.getByText('Your saved data could not be opened')).toBeOnTheScreen();
 
   device.db.sqlite.pragma(`user_version = ${version}`);
-  await press('Try again');
+  await restartApp();
   expect(await screen.findByLabelText('Day streak: 1')).toBeOnTheScreen();
 });
 

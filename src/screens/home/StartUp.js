@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
@@ -7,7 +8,7 @@ import { colors } from '../../theme.js';
 
 /** Shows the app over its storage, or says why it cannot. */
 export default function StartUp({ children }) {
-  const { status, storage, error, retry } = useOpenStorage();
+  const { status, storage, error } = useOpenStorage();
   if (status === 'open') return <StorageContext value={storage}>{children}</StorageContext>;
   if (status === 'opening') return null;
   return (
@@ -25,7 +26,7 @@ export default function StartUp({ children }) {
             title="Your saved data could not be opened"
             text={`Nothing has been erased or replaced. ${error.message}`}
           >
-            <Button label="Try again" onPress={retry} />
+            <Button label="Try again" onPress={() => reloadAppAsync()} />
           </Message>
         )}
       </View>

@@ -38,6 +38,13 @@ export default function PracticeScreen({ navigation }) {
         subtitle="Topic, length and level"
         onPress={() => navigation.navigate('DrillSetup')}
       />
+      <MenuCard
+        tone="teal"
+        icon="swap-horizontal"
+        title="Vocabulary drill"
+        subtitle="Hungarian to English and back"
+        onPress={() => navigation.navigate('VocabSetup')}
+      />
       {TOPIC_GROUPS.map(({ title, topics }) => (
         <Fragment key={title}>
           <Heading>{title}</Heading>

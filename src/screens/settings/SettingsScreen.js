@@ -15,6 +15,7 @@ import { useSettings } from '../../state/useSettings.js';
 import { useSave } from '../../state/useStored.js';
 import { resetHistory } from '../../storage/attempts.js';
 import CuratorSection from './CuratorSection.js';
+import SyncSection from './SyncSection.js';
 
 const SPEECH_RATES = [
   { value: 0.6, label: 'Slowest' },
@@ -62,6 +63,7 @@ export default function SettingsScreen({ navigation }) {
           Answers and card ratings in a day. It never affects your streak.
         </AppText>
       </ChoiceCard>
+      <SyncSection />
       <CuratorSection />
       <MenuCard
         icon="information-circle"
