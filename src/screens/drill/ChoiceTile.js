@@ -48,7 +48,7 @@ export default function ChoiceTile({
 const styles = StyleSheet.create({
   cell: { justifyContent: 'center' },
   half: { flexBasis: '40%', flexGrow: 1, minHeight: 72 },
-  whole: { width: '100%', minHeight: 56 },
+  whole: { width: '100%', minHeight: 52 },
   tile: {
     ...shadow,
     flexGrow: 1,

@@ -5,23 +5,24 @@ import Card from '../../components/Card.js';
 import Reaction from '../../components/Reaction.js';
 import { colors } from '../../theme.js';
 import InLanguage from './InLanguage.js';
-import { fullStopAfter, rightChoice, VERDICTS } from './wording.js';
+import { aroundAnswer, rightChoice, VERDICTS } from './wording.js';
 
 /** The verdict and the right answer, which no mode changes, and what the modes add to them. */
 export default function FeedbackSheet({ answer, presentation, style, onLayout, children }) {
   const { question, correct } = answer;
   const verdict = correct ? 'right' : 'wrong';
+  const { before, after } = aroundAnswer(question);
   return (
     <View testID="feedback" onLayout={onLayout}>
       <Card tone="sheet" style={[styles.sheet, style]}>
         <Reaction presentation={presentation}>
           <AppText testID="verdict">
             <Text style={[styles.bold, { color: colors[verdict] }]}>{VERDICTS[verdict].word}.</Text>
-            {' It is '}
+            {before}
             <InLanguage language={question.choiceLanguage} style={styles.bold}>
               {rightChoice(question)}
             </InLanguage>
-            {fullStopAfter(rightChoice(question))}
+            {after}
           </AppText>
         </Reaction>
         {children}

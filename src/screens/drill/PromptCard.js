@@ -11,10 +11,12 @@ import InLanguage from './InLanguage.js';
 
 const SENTENCE_LENGTH = 18;
 const SENTENCE_SIZE = 22;
+// Below this the card gives up its spare room, so that four stacked choices stay in sight.
+const SHORT_WINDOW = 700;
 
 export default function PromptCard({ question }) {
   const { prompt, promptLanguage, gloss, detail } = question;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   const width = useColumnWidth() - 2 * GAP;
   const start = useRef(null);
   useEffect(() => {
@@ -29,7 +31,7 @@ export default function PromptCard({ question }) {
   const room = isBesidePrompt ? width - 2 * TARGET : width;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, height < SHORT_WINDOW && styles.tight]}>
       <InLanguage
         ref={start}
         tabIndex={-1}
@@ -66,6 +68,7 @@ export default function PromptCard({ question }) {
 
 const styles = StyleSheet.create({
   card: { minHeight: 116, justifyContent: 'center', padding: GAP, gap: 2 },
+  tight: { minHeight: TARGET + 16 },
   prompt: { outlineWidth: 0 },
   notes: { minHeight: TARGET, justifyContent: 'center', gap: 6 },
   clearOfSpeaker: { marginHorizontal: TARGET },

@@ -8,8 +8,12 @@ export const VERDICTS = {
 
 export const rightChoice = (question) => question.choices[question.correctIndex];
 
-/** A whole-sentence answer brings its own. */
-export const fullStopAfter = (text) => (/[.!?…]$/.test(text) ? '' : '.');
+/** The words on either side of the right answer. "It is" reads well only before a Hungarian form. */
+export function aroundAnswer(question) {
+  const isSentence = /[.!?…]$/.test(rightChoice(question));
+  const isForm = question.choiceLanguage === 'hu' && !isSentence;
+  return { before: isForm ? ' It is ' : ' Answer: ', after: isSentence ? '' : '.' };
+}
 
 /** The Hungarian side of a question once it is solved. */
 export const hungarianOf = (question) =>
@@ -17,9 +21,9 @@ export const hungarianOf = (question) =>
 
 /** All the feedback in one announcement, with what matters first. An English voice reads it. */
 export function spokenFeedback({ question, correct }, line) {
-  const answer = rightChoice(question);
+  const { before, after } = aroundAnswer(question);
   return [
-    `${VERDICTS[correct ? 'right' : 'wrong'].word}. It is ${answer}${fullStopAfter(answer)}`,
+    `${VERDICTS[correct ? 'right' : 'wrong'].word}.${before}${rightChoice(question)}${after}`,
     spokenText(question.ruleNote),
     line && (line.meaning ?? `The Owl says: ${spokenText(line.text)}`),
   ]
