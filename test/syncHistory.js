@@ -48,7 +48,9 @@ function changesFor(random) {
   return [
     ...[add, add, add, drill, drill, rate, rate, rate],
     withWord((tx, id) => saveWord(tx, { id, ...fields() })),
+    withWord((tx, id) => saveWord(tx, { id, notes: fields().notes })),
     withWord((tx, id) => play(tx, [`vocab:${id}:en-hu`])),
+    withWord(deleteWord),
     withWord(deleteWord),
     withAny('SELECT id FROM words WHERE deleted', restoreWord),
     (tx) => ensureCards(tx, ['curated-1', 'curated-2']),
@@ -67,6 +69,8 @@ export async function playHistory(seed) {
   const accounts = [home, home, home];
   const phones = accounts.map(() => createPhone(home, options));
   const skews = phones.map(() => pick([0, 0, -30 * HOUR, 2 * HOUR], random));
+  // Where the clocks stand still, changes that cross get equal stamps.
+  const pauses = half() ? [0] : [0, 1, 5000, 7 * HOUR];
   const changes = changesFor(random);
   const wrote = [];
   let time = phones[0].time;
@@ -131,8 +135,7 @@ export async function playHistory(seed) {
 
   await Promise.all(phones.map((phone) => phone.store.opened()));
   for (let step = 0; step < STEPS; step++) {
-    // Often no time passes at all, so that stamps tie.
-    time += pick([0, 0, 1, 5000, 7 * HOUR], random);
+    time += pick(pauses, random);
     const index = Math.floor(random() * phones.length);
     phones[index].time = time + skews[index];
     await pick(events, random)(phones[index], index);

@@ -5,14 +5,14 @@ import { createStore } from '../src/storage/store.js';
 import { saveWord } from '../src/storage/words.js';
 import { createICloudStore } from '../src/sync/iCloudStore.js';
 import { createSyncer } from '../src/sync/syncer.js';
-import { createICloud } from './iCloud.js';
+import { createAccount, createICloud } from './iCloud.js';
 import { openSqlite } from './sqlite.js';
 
 /** An install with its own database and clock, on the real iCloud store over the stand-in. */
-export function createPhone(account, { db = openSqlite(), newId = randomUUID, ...options } = {}) {
+export function createPhone(account, { db = openSqlite(), newId = randomUUID, limits } = {}) {
   const phone = {
     db,
-    time: options.time ?? Date.UTC(2027, 0, 15, 12),
+    time: Date.UTC(2027, 0, 15, 12),
     iCloud: createICloud(account),
     rows: (sql) => db.sqlite.prepare(sql).all(),
     write: (...change) => phone.store.write(...change),
@@ -20,7 +20,7 @@ export function createPhone(account, { db = openSqlite(), newId = randomUUID, ..
     restart() {
       const store = createStore({ openDatabase: async () => db, now: () => phone.time, newId });
       const { library } = phone.iCloud;
-      const syncStore = createICloudStore({ ...library, store, newId, limits: options.limits });
+      const syncStore = createICloudStore({ ...library, store, newId, limits });
       Object.assign(phone, { store, syncStore, syncer: createSyncer(store, syncStore) });
     },
 
@@ -44,6 +44,13 @@ export async function syncAll(...phones) {
   for (let round = 0; round < 3; round++) for (const phone of phones) await phone.sync();
 }
 
+export async function twoPhones() {
+  const account = createAccount();
+  const [a, b] = [createPhone(account), createPhone(account)];
+  await syncAll(a, b);
+  return { account, a, b };
+}
+
 /** Everything that devices in step agree on. */
 export const contentsOf = (phone) => ({
   ...Object.fromEntries(
@@ -64,12 +71,12 @@ export const answer = (phone, questionKey, correct = false) =>
   phone.write((tx) => saveAttempt(tx, { id: tx.newId(), questionKey, correct, sessionId: 'any' }));
 
 /** A long history's answers, a minute apart, over 5,000 questions. */
-export const manyAttempts = (count, start = 0) =>
+export const manyAttempts = (count) =>
   Array.from({ length: count }, (_, index) => ({
     id: randomUUID(),
-    questionKey: `conj:verb${((start + index) * 7919) % 5000}:past:def:3sg`,
+    questionKey: `conj:verb${(index * 7919) % 5000}:past:def:3sg`,
     correct: index % 4 > 0,
-    answeredAt: Date.UTC(2020, 0, 1) + (start + index) * 60_000,
+    answeredAt: Date.UTC(2020, 0, 1) + index * 60_000,
     sessionId: randomUUID(),
     generation: 0,
   }));

@@ -33,7 +33,7 @@ const MIGRATIONS = [
     answeredAt INTEGER NOT NULL, sessionId TEXT NOT NULL, generation INTEGER NOT NULL,
     moves INTEGER
   );
-  CREATE INDEX attemptsByQuestion ON attempts (questionKey, answeredAt);
+  CREATE INDEX attemptsByQuestion ON attempts (questionKey, answeredAt, id, correct);
   CREATE INDEX attemptsByTime ON attempts (answeredAt);
 
   CREATE TABLE sessions (

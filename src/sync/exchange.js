@@ -6,7 +6,7 @@ import { mendSome } from './mend.js';
 import { mergeLines, retryKeptAside } from './merge.js';
 
 // Records in one transaction: few enough that a learner's own save never waits long for its turn.
-const MERGED_AT_ONCE = 200;
+const MERGED_AT_ONCE = 100;
 const PUSHED_AT_ONCE = 400;
 const QUEUED_AT_ONCE = 1000;
 

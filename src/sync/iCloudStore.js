@@ -90,7 +90,8 @@ export function createICloudStore({ CloudStorage, CloudKVStorage, store, newId, 
     const others = [...pages].filter(([id]) => id !== log.pageId);
     const isCrowded =
       pages.size > limits.pages || bytesIn(Object.values(items).join('')) > limits.totalBytes;
-    if (isCrowded && others.length > 0) await sweep(log, others);
+    // Sweeping a lone page would free nothing, and two devices would take turns at it for ever.
+    if (isCrowded && pages.size > 1) await sweep(log, others);
     // iCloud discards a value that is written before its first download, or that a sign-out cuts off.
     else if (log.pageId && !hasPage) await publish(log);
   }
@@ -131,7 +132,8 @@ export function createICloudStore({ CloudStorage, CloudKVStorage, store, newId, 
       await tidy(view);
 
       const known = new Set([...since.files, ...log.written]);
-      const unread = files.filter((id) => !known.has(id));
+      // Later files first, so that a reset tends to come before the answers that it covers.
+      const unread = files.filter((id) => !known.has(id)).reverse();
       for (const id of unread.filter((each) => downloaded.has(each))) {
         const text = await drive.readFile(pathOf(id)).catch(() => null);
         if (text === null) continue;

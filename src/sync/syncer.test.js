@@ -7,6 +7,7 @@ import {
   manyAttempts,
   restoreFrom,
   syncAll,
+  twoPhones,
   wordsOf,
 } from '../../test/syncing.js';
 import { readWeights, resetHistory } from '../storage/attempts.js';
@@ -18,9 +19,7 @@ import { deleteWord, saveWord } from '../storage/words.js';
 let account, a, b;
 
 beforeEach(async () => {
-  account = createAccount();
-  [a, b] = [createPhone(account), createPhone(account)];
-  await syncAll(a, b);
+  ({ account, a, b } = await twoPhones());
 });
 
 async function syncBoth() {

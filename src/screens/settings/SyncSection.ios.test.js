@@ -47,14 +47,13 @@ async function typeInWord(hu, en) {
 async function wordsIn(iCloudAccount) {
   mockICloud.upload();
   const phone = createPhone(iCloudAccount);
-  await syncAll(phone);
+  await act(() => syncAll(phone));
   return wordsOf(phone);
 }
 
 async function addElsewhere(hu) {
   const phone = createPhone(account);
-  await addWord(phone, hu);
-  await phone.sync();
+  await act(() => addWord(phone, hu).then(phone.sync));
 }
 
 test('check 12: a word added on device A appears on device B when B comes to the foreground', async () => {

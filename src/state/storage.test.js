@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { openApp, openTab, press, setClock, type } from '../../test/app.js';
+import { device } from '../../test/device.js';
+import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
+
+describe('the database and the settings that release 1.0 wrote', () => {
+  beforeEach(async () => {
+    setClock('2027-01-16T15:00:00');
+    device.db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+    await openApp(settings);
+  });
+
+  test('give the streak, the cards due and the own words', async () => {
+    expect(screen.getByLabelText('Day streak: 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Due today: 1')).toBeOnTheScreen();
+    await openTab('Words');
+    await press(/^My words/);
+    expect(await screen.findByText('tűzoltó')).toBeOnTheScreen();
+    expect(screen.getByText('alma')).toBeOnTheScreen();
+    expect(screen.queryByText('kör')).toBeNull();
+  });
+
+  test('give the switches, the tokens, the best scores and the chosen options', async () => {
+    await openTab('Toys');
+    const switches = ['Mini games', 'Aggressive Owl'].map((name) => screen.getByLabelText(name));
+    expect(switches.map(({ props }) => props.on ?? props.value)).toEqual([false, true]);
+    expect(screen.getByRole('button', { name: 'Pairs, 1 token, best 240' })).toBeEnabled();
+    await openTab('Settings');
+    expect(screen.getByRole('radio', { name: 'Slow' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: '30' })).toBeChecked();
+  });
+
+  test('give the queued proposal', async () => {
+    await openTab('Words');
+    await press(/^My proposals/);
+    expect(screen.getByText('szervusz')).toBeOnTheScreen();
+    expect(screen.getByText('Queued')).toBeOnTheScreen();
+  });
+
+  test('give the downloaded word', async () => {
+    await openTab('Words');
+    await press(/^Greetings/);
+    await type('Search this list', 'adjon');
+    expect(await screen.findByText('adjon isten')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,46 @@
+import { readFileSync } from 'node:fs';
+import written from '../../test/fixtures/icloud-1.0.json' with { type: 'json' };
+import { openSqlite, storeOn } from '../../test/sqlite.js';
+import { contentsOf, createPhone, syncAll, wordsOf } from '../../test/syncing.js';
+
+const oldAccount = () => ({
+  values: new Map(Object.entries(written.values)),
+  files: new Map(Object.entries(written.files)),
+});
+
+function oldDatabase() {
+  const db = openSqlite();
+  db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+  return db;
+}
+
+async function schemaOf(db) {
+  await storeOn(db).opened();
+  const rows = db.sqlite.prepare('SELECT sql FROM sqlite_master ORDER BY name').all();
+  return rows.map(({ sql }) => sql?.replace(/\s/g, ''));
+}
+
+test('a database from release 1.0 migrates to the schema of a fresh install', async () => {
+  expect(await schemaOf(oldDatabase())).toEqual(await schemaOf(openSqlite()));
+});
+
+test('a fresh install reads every kind of record that release 1.0 left in iCloud', async () => {
+  const phone = createPhone(oldAccount());
+  await syncAll(phone);
+  const contents = contentsOf(phone);
+  const [word] = contents.words.filter(({ deleted }) => !deleted);
+  expect(word).toMatchObject({ hu: 'tűzoltó', en: 'firefighter', notes: 'tűz + oltó' });
+  expect(contents.flashcards).toContainEqual(
+    expect.objectContaining({ wordId: word.id, ease: 2.65, intervalDays: 4, deleted: 0 }),
+  );
+  expect(Object.values(contents)).not.toContainEqual([]);
+  expect(phone.syncer.getState()).toMatchObject({ status: 'on', keptAside: 1, isWaiting: false });
+});
+
+test('an updated phone carries on from its cursor, its page and its outbox', async () => {
+  const account = oldAccount();
+  const [updated, fresh] = [createPhone(account, { db: oldDatabase() }), createPhone(account)];
+  await syncAll(updated, fresh);
+  expect(wordsOf(fresh)).toEqual(['alma', 'tűzoltó']);
+  expect(contentsOf(fresh)).toEqual(contentsOf(updated));
+});
