@@ -19,6 +19,7 @@ import { InputError } from './InputError.js';
 
 // The tenses of an answer key, and the future.
 const TSV_TENSES = ['present', 'past', 'conditional', 'future', 'imperative', 'infinitive'];
+const TSV_CELLS = ALL_CELLS.filter((cell) => TSV_TENSES.includes(cell.tense));
 
 /**
  * The verb that the input names: a dictionary form, or else an exact form of a known verb (olvasni,
@@ -42,9 +43,12 @@ function verbBehind(text) {
 /** tense, object, person, form */
 export function rows(input, options) {
   const verb = verbNamed(input, options);
-  return ALL_CELLS.filter((cell) => TSV_TENSES.includes(cell.tense)).flatMap((cell) =>
-    formsOf(verb, cell).map((form) => [...cellColumns(cell), form]),
-  );
+  const table = [];
+  for (const cell of TSV_CELLS) {
+    const [tense, object, person] = cellColumns(cell);
+    for (const form of formsOf(verb, cell)) table.push([tense, object, person, form]);
+  }
+  return table;
 }
 
 /** The one-word commands of a prefixed verb would only double the width of the table. */

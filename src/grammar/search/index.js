@@ -9,8 +9,6 @@ import { guessesFor } from './guesses.js';
 import { readQuery } from './query.js';
 import { narrowed, readingsOf, readingsOfPhrase } from './readings.js';
 
-export { MAX_QUERY_LENGTH } from './query.js';
-
 /** Matches that only begin with the query fill the list up to this length. */
 const LIST_LENGTH = 30;
 

@@ -1,6 +1,6 @@
 import { normalise } from '../text.js';
 
-export const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 80;
 
 // Pasted text brings its punctuation along: „Gyere be!”
 const PUNCTUATION = /[.,;:!?…"„“”«»()[\]–—]|(?:^|\s)['‘’-]+|['‘’-]+(?=\s|$)/g;

@@ -118,8 +118,6 @@ const personalInfinitive = ({ parts }, { person }) =>
 
 const TENSE_RULES = { present, past, conditional, imperative, infinitive, personalInfinitive };
 
-export const ONE_WORD_TENSES = Object.keys(TENSE_RULES);
-
 /** The forms that the verb lists for this cell, if it does. "…" stands for the regular ones. */
 export function listedForms(verb, cell) {
   return verb.forms?.[cellKey(cell)]?.flatMap((written) => {
