@@ -2,7 +2,7 @@ import { withoutAccents } from '../text.js';
 import { shownForms } from '../verbs/conjugate.js';
 import { derivedVerb } from '../verbs/derived.js';
 import { verbIds } from '../verbs/entries.js';
-import { isShown, textOf } from '../verbs/form.js';
+import { coreOf, isShown, textOf } from '../verbs/form.js';
 import { knownVerb } from '../verbs/lexicon.js';
 import { englishMatches, lowerCaseGlosses } from './english.js';
 import { guessesFor } from './guesses.js';
@@ -33,8 +33,8 @@ let plainIds;
 
 const idsWithoutAccents = () => (plainIds ??= withoutAccents(verbIds().join('\n')).split('\n'));
 
-function matchOf(verb, tier, via, { cells = [], form = verb.id } = {}) {
-  const match = { verb, cells, form, via, isPartial: tier.endsWith('Begun') };
+function matchOf(verb, tier, via, { cells = [], form = verb.id, otherForms = [] } = {}) {
+  const match = { verb, cells, form, otherForms, via, isPartial: tier.endsWith('Begun') };
   return { match, tier: TIERS.indexOf(tier) };
 }
 
@@ -42,6 +42,18 @@ function tierOf(verb, isExact, exactTier) {
   if (verb.byRule) return isExact ? 'byRule' : 'byRuleWithoutAccents';
   if (isExact) return exactTier;
   return verb.rank === Infinity ? 'withoutAccents' : 'commonWithoutAccents';
+}
+
+/** [{ form, cells }], one for each spelling: varnak is both várnak and várnák. */
+function formsIn(readings) {
+  const forms = new Map();
+  for (const { verb, cell, form } of readings) {
+    const shown = isShown(form) ? form : shownForms(verb, cell)[0];
+    if (!forms.has(coreOf(shown))) forms.set(coreOf(shown), { form: textOf(shown), cells: [] });
+    const { cells } = forms.get(coreOf(shown));
+    if (!cells.includes(cell)) cells.push(cell);
+  }
+  return [...forms.values()];
 }
 
 /** One match from one verb's readings: exact spellings hide the others, and shown forms the dated. */
@@ -52,20 +64,17 @@ function matchFrom(all, text) {
     (reading) => reading.isExact,
     (reading) => isShown(reading.form),
   ].reduce(narrowed, all);
-  const [{ verb, cell, form, isExact, isWhole, isLoose }] = narrowed(
-    best,
-    (reading) => textOf(reading.form) === text,
-  );
-  const shown = textOf(isShown(form) ? form : shownForms(verb, cell)[0]);
-  if (!isWhole) return [matchOf(verb, 'formBegun', 'form', { cells: [cell], form: shown })];
+  const [first] = narrowed(best, (reading) => textOf(reading.form) === text);
+  const { verb, form, isExact, isWhole, isLoose } = first;
+  if (!isWhole) return [matchOf(verb, 'formBegun', 'form', formsIn([first])[0])];
 
   const isLemma =
     withoutAccents(verb.id) === withoutAccents(text) && (verb.id === text || !isExact);
   const exactTier = isLemma ? 'lemma' : isShown(form) ? 'form' : 'stem';
   const tier = isLoose ? 'prefixLeftOver' : tierOf(verb, isExact, exactTier);
   const via = verb.byRule && !verb.suffixedFrom ? 'prefix' : isLemma ? 'lemma' : 'form';
-  const cells = [...new Set([cell, ...best.map((reading) => reading.cell)])];
-  const match = matchOf(verb, tier, via, { cells, form: shown });
+  const [main, ...otherForms] = formsIn([first, ...best]);
+  const match = matchOf(verb, tier, via, { ...main, otherForms });
   // Olvashatok leads to olvashat, and on to olvas.
   const source = verb.potentialOf ?? verb.suffixedFrom;
   if (!source) return [match];
@@ -137,8 +146,9 @@ function ranked(found) {
 const ACCOUNTED_FOR = ['lemma', 'form', 'stem', 'byRule', 'english'];
 
 /**
- * { problem, matches: [{ verb, cells, form, via, isPartial }] }, the best first. A partial match
- * merely begins with what was typed.
+ * { problem, matches: [{ verb, cells, form, otherForms, via, isPartial }] }, the best first. `cells`
+ * are those of `form`; `otherForms`, as [{ form, cells }], are the verb's other spellings that fit.
+ * A partial match merely begins with what was typed.
  */
 export function findVerbs(query) {
   const { text, problem } = readQuery(query);

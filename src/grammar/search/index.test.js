@@ -67,6 +67,14 @@ test('accents are optional, and the exact spelling ranks first', () => {
   expect(ids('beszel')[0]).toBe('beszél');
 });
 
+test('a form names only its own cells, and other spellings come apart', () => {
+  expect(whole('varnak')[0]).toMatchObject({
+    form: 'várnak',
+    cells: [{ tense: 'present' }],
+    otherForms: [{ form: 'várnák', cells: [{ tense: 'conditional' }] }],
+  });
+});
+
 test('case, spaces, decomposed accents and the old õ and û do not matter', () => {
   const queries = [' OLVAS ', 'főz'.normalize('NFD'), 'fõz', 'gyûjt'];
   expect(queries.map((query) => ids(query)[0])).toEqual(['olvas', 'főz', 'főz', 'gyűjt']);
