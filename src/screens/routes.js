@@ -14,6 +14,7 @@ import GamesScreen from './toys/GamesScreen.js';
 import DictionaryScreen from './words/DictionaryScreen.js';
 import FlashcardsScreen from './words/FlashcardsScreen.js';
 import ProposalsScreen from './words/ProposalsScreen.js';
+import VocabSetupScreen from './words/VocabSetupScreen.js';
 import WordFormScreen from './words/WordFormScreen.js';
 import WordListScreen from './words/WordListScreen.js';
 
@@ -32,6 +33,7 @@ export const ROUTES = {
   WordForm: { screen: () => WordFormScreen },
   Dictionary: { screen: () => DictionaryScreen },
   Flashcards: { screen: () => FlashcardsScreen, gestureEnabled: false },
+  VocabSetup: { screen: () => VocabSetupScreen, title: 'Vocabulary drill' },
   Proposals: { screen: () => ProposalsScreen, title: 'My proposals' },
   Games: { screen: () => GamesScreen, title: 'Mini games' },
   Game: { screen: () => GameScreen, closes: true, gestureEnabled: false },

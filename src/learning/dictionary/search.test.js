@@ -57,12 +57,15 @@ test.each([
   expect(headwords(query)[0]).toBe(headword);
 });
 
-test('a form of both a verb and a noun shows both, each with its reading', () => {
-  expect(whole('várnak')).toMatchObject([
-    { entry: { partOfSpeech: 'verb' }, form: 'várnak', readings: ['present, indefinite, ők'] },
-    { entry: { partOfSpeech: 'noun' }, form: 'várnak', readings: ['dative, singular'] },
-  ]);
-});
+test.each(['várnak', 'varnak'])(
+  '%s shows the verb and the noun, each with only its own readings',
+  (query) => {
+    expect(whole(query)).toMatchObject([
+      { entry: { partOfSpeech: 'verb' }, form: 'várnak', readings: ['present, indefinite, ők'] },
+      { entry: { partOfSpeech: 'noun' }, form: 'várnak', readings: ['dative, singular'] },
+    ]);
+  },
+);
 
 test('a word that could only be guessed at finds nothing', () => {
   expect(searchDictionary('blorkoltam')).toEqual({ problem: null, matches: [] });

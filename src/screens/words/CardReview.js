@@ -4,7 +4,6 @@ import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
-import { announce } from '../../device/screenReader';
 import Flashcard from './Flashcard.js';
 import RatingButtons, { RATING_HEIGHT } from './RatingButtons.js';
 import SwipeToRate from './SwipeToRate.js';
@@ -14,15 +13,11 @@ export default function CardReview({ card, word, onRate, children }) {
   const [flipped, setFlipped] = useState(null);
   const [room, setRoom] = useState(0);
   const [height, setHeight] = useState(0);
-  // A card rated Again can follow itself, and must then start face up too.
+  // A card rated Again can follow itself, and must then start unflipped too.
   const showing = `${card.wordId} ${card.updatedAt}`;
   const isFlipped = flipped === showing;
   const overflows = height > room + 1;
-
-  function flip() {
-    setFlipped(isFlipped ? null : showing);
-    if (!isFlipped) announce(word.en);
-  }
+  const flip = () => setFlipped(showing);
 
   return (
     <Page

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Message from '../../components/Message.js';
@@ -11,7 +11,6 @@ import { pairKey } from '../../learning/wordRules.js';
 import { useDictionary } from '../../state/useDictionary.js';
 import { useStored } from '../../state/useStored.js';
 import { readKeptPairs } from '../../storage/words.js';
-import { GAP } from '../../theme.js';
 import DictionaryEntry from './DictionaryEntry.js';
 
 const NOT_LOADED = { problem: null, matches: [] };
@@ -67,20 +66,17 @@ export default function DictionaryScreen({ navigation }) {
         keyExtractor={(match) => `${keyOf(match)} ${match.entry.partOfSpeech}`}
         renderItem={({ item }) => <DictionaryEntry match={item} isKept={kept?.has(keyOf(item))} />}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <TextField
-              search
-              accents
-              autoFocus
-              label="Search the dictionary"
-              placeholder="alma, házban, ettem, to read"
-              value={typed}
-              onChangeText={setTyped}
-            />
-            {matches.length > 0 && <VoiceNotice />}
-          </View>
+          <TextField
+            search
+            autoFocus
+            label="Search the dictionary"
+            placeholder="alma, házban, ettem, to read"
+            value={typed}
+            onChangeText={setTyped}
+          />
         }
         ListEmptyComponent={whenEmpty()}
+        ListFooterComponent={matches.length > 0 ? VoiceNotice : null}
         initialNumToRender={5}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -89,7 +85,3 @@ export default function DictionaryScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: GAP },
-});

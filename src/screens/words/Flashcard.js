@@ -1,33 +1,58 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import { fittedFontSize, useColumnWidth } from '../../components/layout.js';
 import SpeakerButton from '../../components/SpeakerButton.js';
+import { startReadingAt } from '../../device/focus';
 import { colors, GAP, shadow, SHEET_RADIUS, TARGET, typography } from '../../theme.js';
 
 const PADDING = 2 * GAP;
 
 /** The Hungarian on the front; on the back, the English and the notes under it. */
 export default function Flashcard({ word, isFlipped, onFlip }) {
-  const width = useColumnWidth() - 2 * PADDING;
+  const width = (useColumnWidth() - 2 * PADDING) / useWindowDimensions().fontScale;
   const fontSize = fittedFontSize(word.hu, width, typography.prompt.fontSize);
+  const side = useRef(null);
+  const upperSide = { ref: side, tabIndex: -1 };
+
+  // The button that brought this side up has gone, so a screen reader or keyboard goes on from here.
+  useEffect(() => {
+    startReadingAt(side.current);
+  }, [isFlipped]);
+
   return (
     <View style={[styles.card, isFlipped && styles.back]}>
       {/* Not one control: a screen reader reads each side in its language, and has Show answer. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onFlip} style={styles.face}>
-        <Hungarian variant="prompt" centred style={{ fontSize }}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isFlipped ? null : onFlip}
+        style={styles.face}
+      >
+        <Hungarian
+          variant="prompt"
+          centred
+          style={[styles.side, { fontSize }]}
+          {...(!isFlipped && upperSide)}
+        >
           {word.hu}
         </Hungarian>
-        {isFlipped ? (
-          <AppText variant="heading" color={colors.ending} centred style={styles.english}>
+        {isFlipped && (
+          <AppText
+            variant="heading"
+            color={colors.ending}
+            centred
+            style={[styles.side, styles.english]}
+            {...upperSide}
+          >
             {word.en}
-          </AppText>
-        ) : (
-          <AppText aria-hidden variant="small" color={colors.mutedText} centred>
-            Tap to flip
           </AppText>
         )}
         {isFlipped && Boolean(word.notes) && <AppText centred>{word.notes}</AppText>}
+        <AppText aria-hidden variant="small" color={colors.mutedText} centred>
+          {isFlipped ? 'Swipe to rate, or choose below' : 'Tap to flip'}
+        </AppText>
       </Pressable>
       <SpeakerButton text={word.hu} style={styles.speaker} />
     </View>
@@ -44,6 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING,
     paddingVertical: TARGET + GAP,
   },
+  side: { outlineWidth: 0 },
   english: { fontSize: 22 },
   speaker: { position: 'absolute', right: GAP, bottom: GAP },
 });

@@ -5,41 +5,52 @@ import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { nextInterval, RATINGS } from '../../learning/scheduling.js';
 import { colors, RADIUS, shadow } from '../../theme.js';
+import DoubleTapShield from '../drill/DoubleTapShield.js';
 import { counted } from './counted.js';
 import { RATING_LOOKS } from './ratingLooks.js';
 
 export const RATING_HEIGHT = 72;
 
+// In pairs, so that large text wraps them into two even rows.
+const PAIRS = [RATINGS.slice(0, 2), RATINGS.slice(2)];
+
 export default function RatingButtons({ card, onRate }) {
+  function buttonFor(rating) {
+    const { label, color, arrow } = RATING_LOOKS[rating];
+    const days = nextInterval(card, rating);
+    const interval = days === 0 ? 'today' : counted(days, 'day');
+    return (
+      <Tap
+        key={rating}
+        aria-label={`${label}, ${interval}`}
+        onPress={() => onRate(rating)}
+        style={[styles.button, { backgroundColor: color }]}
+      >
+        <Icon name={arrow} size={14} color={colors.mutedText} />
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="small">{interval}</AppText>
+      </Tap>
+    );
+  }
+
   return (
-    <Row wrap style={styles.row}>
-      {RATINGS.map((rating) => {
-        const { label, color, arrow } = RATING_LOOKS[rating];
-        const days = nextInterval(card, rating);
-        const interval = days === 0 ? 'today' : counted(days, 'day');
-        return (
-          <Tap
-            key={rating}
-            aria-label={`${label}, ${interval}`}
-            onPress={() => onRate(rating)}
-            style={[styles.button, { backgroundColor: color }]}
-          >
-            <Icon name={arrow} size={14} color={colors.mutedText} />
-            <AppText variant="strong">{label}</AppText>
-            <AppText variant="small">{interval}</AppText>
-          </Tap>
-        );
-      })}
+    <Row wrap>
+      {PAIRS.map((pair) => (
+        <Row key={pair[0]} wrap style={styles.pair}>
+          {pair.map(buttonFor)}
+        </Row>
+      ))}
+      <DoubleTapShield />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
+  pair: { flexGrow: 1, maxWidth: '100%' },
   button: {
     ...shadow,
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: 68,
     minHeight: RATING_HEIGHT,
     alignItems: 'center',
     padding: 4,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
-import Choices from '../../components/Choices.js';
 import Dialog from '../../components/Dialog.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
@@ -38,7 +37,20 @@ export default function SectionField({ sectionId, onChange }) {
         <Icon name="chevron-down" size={20} />
       </Tap>
       <Dialog visible={isOpen} title="Choose a section" onCancel={() => setIsOpen(false)}>
-        <Choices label="Section" options={options} value={chosen.value} onChange={choose} />
+        <View role="radiogroup" aria-label="Section">
+          {options.map((option) => (
+            <Tap
+              key={option.value}
+              role="radio"
+              aria-checked={option === chosen}
+              onPress={() => choose(option.value)}
+              style={styles.option}
+            >
+              <Icon name={option === chosen ? 'radio-button-on' : 'radio-button-off'} />
+              <AppText style={styles.value}>{option.label}</AppText>
+            </Tap>
+          ))}
+        </View>
       </Dialog>
     </View>
   );
@@ -47,5 +59,6 @@ export default function SectionField({ sectionId, onChange }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   box: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  option: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   value: { flex: 1 },
 });

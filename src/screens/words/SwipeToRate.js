@@ -48,8 +48,11 @@ export default function SwipeToRate({ enabled, sidewaysOnly, onRate, children })
     });
   if (!sidewaysOnly) pan.activeOffsetY([-SLACK, SLACK]);
 
+  // A browser's detector reads `touchAction` only when it mounts.
+  const touchAction = sidewaysOnly ? 'pan-y' : 'none';
+
   return (
-    <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
+    <GestureDetector key={touchAction} gesture={pan} touchAction={touchAction}>
       <Animated.View style={[styles.card, { transform: offset.getTranslateTransform() }]}>
         {children}
         {pending && (

@@ -1,27 +1,20 @@
-import { Fragment, useState } from 'react';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import Figure from '../../components/Figure.js';
-import Heading from '../../components/Heading.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import { sizeOf } from '../../learning/wordLists.js';
 import { useDueCount } from '../../state/useFlashcards.js';
-import { useSections } from '../../state/useSections.js';
 import { useStored } from '../../state/useStored.js';
 import { countWords } from '../../storage/words.js';
 import { counted } from './counted.js';
-import VocabDrillDialog from './VocabDrillDialog.js';
-
-const GROUPS = { everyday: 'Everyday words', exam: 'For the exam' };
+import SectionMenu from './SectionMenu.js';
 
 export default function WordsScreen({ navigation }) {
-  const sections = useSections();
   const due = useDueCount();
   const counts = useStored(['word'], countWords);
-  const [isChoosingDrill, setIsChoosingDrill] = useState(false);
 
   const listCard = (section) => ({
     subtitle: counts ? counted(sizeOf(section, counts), 'word') : '…',
@@ -41,7 +34,11 @@ export default function WordsScreen({ navigation }) {
             label="Flashcards"
             onPress={() => navigation.navigate('Flashcards')}
           />
-          <Button kind="light" label="Vocabulary drill" onPress={() => setIsChoosingDrill(true)} />
+          <Button
+            kind="light"
+            label="Vocabulary drill"
+            onPress={() => navigation.navigate('VocabSetup')}
+          />
         </ButtonRow>
       </Card>
       <MenuCard title="My words" icon="bookmark" tone="teal" {...listCard()} />
@@ -54,22 +51,12 @@ export default function WordsScreen({ navigation }) {
       />
       <MenuCard
         title="My proposals"
-        subtitle="Words that you offered to everyone"
+        subtitle="Words offered to everyone"
         icon="paper-plane"
         tone="teal"
         onPress={() => navigation.navigate('Proposals')}
       />
-      {Object.entries(GROUPS).map(([group, heading]) => (
-        <Fragment key={group}>
-          <Heading>{heading}</Heading>
-          {sections
-            .filter((section) => section.group === group)
-            .map((section) => (
-              <MenuCard key={section.id} title={section.title} {...listCard(section)} />
-            ))}
-        </Fragment>
-      ))}
-      <VocabDrillDialog visible={isChoosingDrill} onClose={() => setIsChoosingDrill(false)} />
+      <SectionMenu cardFor={listCard} />
     </Page>
   );
 }

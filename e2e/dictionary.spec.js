@@ -1,0 +1,47 @@
+import { control, expect, press, test } from './fixtures.js';
+import { inspect } from './inspect.js';
+import { fill, openWords } from './ownWords.js';
+
+const lookUp = (page, text) => fill(page, 'Search the dictionary', text);
+
+test('a word is found from any form, kept, and followed to its table', async ({ page }) => {
+  await openWords(page, /^Dictionary/);
+  await inspect(page, 'dictionary-start');
+  await lookUp(page, '100%');
+  await expect(page.getByText(/^Use letters only/)).toBeVisible();
+  await lookUp(page, 'xqzw');
+  await expect(control(page, 'No entry found', 'heading')).toBeVisible();
+  await inspect(page, 'dictionary-nothing');
+  await lookUp(page, 'varnak');
+  await expect(page.getByText('várnak: dative, singular')).toBeVisible();
+  await control(page, 'Add to My words: vár').first().click();
+  await expect(page.getByText('In My words', { exact: true })).toHaveCount(1);
+  await inspect(page, 'dictionary-found');
+  await press(page, 'Conjugation: vár', 'link');
+  await expect(page.getByText('vártok', { exact: true })).toBeVisible();
+});
+
+test('the dictionary is not in the first download, and a failed fetch can be retried', async ({
+  page,
+  context,
+}) => {
+  const scripts = [];
+  page.on(
+    'response',
+    (response) => response.url().endsWith('.js') && scripts.push(response.text()),
+  );
+  await openWords(page);
+  const hasDictionary = async () =>
+    (await Promise.all(scripts)).join().includes('May I open the window?');
+  expect(await hasDictionary()).toBe(false);
+
+  await expect(page.getByRole('img', { name: 'Own words: 0' })).toBeVisible();
+  await context.setOffline(true);
+  await press(page, /^Dictionary/);
+  await expect(control(page, 'The dictionary did not load', 'heading')).toBeVisible();
+  await context.setOffline(false);
+  await press(page, 'Try again');
+  await lookUp(page, 'window');
+  await expect(page.getByText('May I open the window?')).toBeVisible();
+  expect(await hasDictionary()).toBe(true);
+});

@@ -1,0 +1,65 @@
+import { launchOptions } from './chromium.js';
+import { control, expect, press, test as base } from './fixtures.js';
+import { inspect } from './inspect.js';
+import { openWords } from './ownWords.js';
+import { startSpeechServer } from './speechServer.js';
+
+const test = base.extend({
+  browser: [
+    async ({ playwright }, provide) => {
+      const { env, stop } = await startSpeechServer();
+      const args = [...launchOptions.args, '--enable-speech-dispatcher'];
+      const browser = await playwright.chromium.launch({ ...launchOptions, args, env });
+      await provide(browser);
+      await browser.close();
+      await stop();
+    },
+    { scope: 'worker' },
+  ],
+});
+
+/** Runs in the page: notes each utterance when the real engine starts to say it. */
+function noteSpeech() {
+  window.said = [];
+  const speak = speechSynthesis.speak.bind(speechSynthesis);
+  speechSynthesis.speak = (utterance) => {
+    const { text, lang, voice } = utterance;
+    utterance.addEventListener('start', () => window.said.push({ text, lang, voice: voice.lang }));
+    speak(utterance);
+  };
+}
+
+/** Directions are random, so this answers until English is asked, starting again if it never is. */
+async function reachEnglishPrompt(page) {
+  for (;;) {
+    await openWords(page, /^Interview questions/);
+    await press(page, 'Drill');
+    for (let asked = 0; asked < 10; asked++) {
+      await expect(control(page, 'Next')).toBeDisabled();
+      if (await page.getByText('Choose the Hungarian').isVisible()) return;
+      await page.getByTestId('choice').first().click();
+      await press(page, 'Next');
+    }
+  }
+}
+
+test('check 10: under an English prompt each choice is spoken by a real Hungarian voice', async ({
+  page,
+}) => {
+  await page.addInitScript(noteSpeech);
+  await reachEnglishPrompt(page);
+  const choices = await page.getByTestId('choice').all();
+  expect(choices).toHaveLength(4);
+  for (const choice of choices) {
+    const text = await choice.textContent();
+    await expect(choice).toHaveAttribute('lang', 'hu');
+    await press(page, `Audio: ${text}`);
+    await expect
+      .poll(() => page.evaluate(() => window.said.at(-1)))
+      .toEqual({ text, lang: 'hu-HU', voice: 'hu' });
+  }
+  await expect(control(page, 'Next')).toBeDisabled();
+  await inspect(page, 'vocab-question');
+  await choices[0].click();
+  await inspect(page, 'vocab-answered');
+});
