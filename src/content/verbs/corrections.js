@@ -25,7 +25,13 @@ export default [
   [{ transitivity: 'none' }, 'alapszik csillapszik kövérszik'],
 
   // Verbs that are heard with both harmonies: pisilek, pisilok.
-  [{ wavers: true }, 'pisil pukedlizik'],
+  [{ wavers: true }, 'murdel pisil pukedlizik'],
+  // Hunspell gives these only front endings, though the back ones of the rule are as usual or more so.
+  [
+    { harmony: 'back', wavers: true },
+    'alibizik bratyiz csalizik guglizik morzéz nácizik pomádéz rokizik szajréz vándliz',
+  ],
+  [{ harmony: 'back' }, 'feketekávézik kavarint'],
 
   // Linking vowels.
   [{ linking: 'never', past: 'mixed', imperative: 'tBecomesSs' }, 'lát'],

@@ -1,6 +1,7 @@
 import { misspelt } from '../../../test/spelling.js';
 import { cellNamed } from '../../../test/verbs.js';
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
+import { harmonyOf } from '../sounds.js';
 import { glossRows } from './entries.js';
 import { commonVerbs, formsOf, guessVerb, knownVerb, verbFor, verbIds } from './index.js';
 
@@ -76,4 +77,14 @@ test.each([
   ['vénekszik', 'infinitive', 'vénekedni'],
 ])('the shape of %s is enough for its %s', (lemma, name, form) => {
   expect(first(guessVerb(lemma), name)).toBe(form);
+});
+
+test('no verb has front endings against a deciding back vowel', () => {
+  const against = verbIds()
+    .map(knownVerb)
+    .filter(
+      ({ harmony, inflection }) => harmony !== 'back' && harmonyOf(inflection.stem) === 'back',
+    );
+  expect(against.map((verb) => verb.id)).toEqual([]);
+  expect(first(knownVerb('guglizik'), 'present indefinite 1sg')).toBe('guglizom');
 });
