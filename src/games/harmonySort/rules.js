@@ -5,7 +5,7 @@ import { shuffle } from '../../learning/random.js';
 
 export const DECK_SIZE = 30;
 export const LIVES = 3;
-export const TIME_LIMIT = 60_000;
+const TIME_LIMIT = 60_000;
 
 const present = (person) => ({ tense: 'present', object: 'indefinite', person });
 

@@ -2,7 +2,7 @@ import { shuffle } from '../../learning/random.js';
 import { sampleUnrelated } from '../unrelatedWords.js';
 
 export const BOARDS = 2;
-export const PAIRS_PER_BOARD = 6;
+const PAIRS_PER_BOARD = 6;
 const MATCH_POINTS = 20;
 const RUN_POINTS = 10;
 const LAPSE_POINTS = 5;

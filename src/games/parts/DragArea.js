@@ -10,7 +10,6 @@ export default function DragArea({ isEnabled, onTouch, onMove, onRelease, ...pro
     .runOnJS(true)
     .enabled(isEnabled)
     .minDistance(DRAG_DISTANCE)
-    .withTestId('drag')
     .onBegin((event) => onTouch?.(event))
     .onUpdate(onMove)
     .onEnd((event, isComplete) => onRelease?.(event, isComplete));

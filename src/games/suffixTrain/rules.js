@@ -13,7 +13,7 @@ export const TIMETABLE = [
   { tenses: ['conditional'], length: 4, hasPrefix: true },
   { tenses: ['past', 'conditional'], length: 4, hasPrefix: true },
 ];
-export const LONGEST_TRAIN = 4;
+const LONGEST_TRAIN = 4;
 const YARD_SIZE = 8;
 const LONGEST_FORM = 16;
 const PREFIXES = ['meg', 'el', 'ki', 'be', 'le', 'át'];
