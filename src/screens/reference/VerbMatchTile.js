@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Tap from '../../components/Tap.js';
@@ -7,19 +7,20 @@ import { colors, GAP, RADIUS, shadow } from '../../theme.js';
 import { BY_RULE_MARK } from './conjugation/tables.js';
 
 /** A verb that a search found, with the cells that matched. */
-export default function VerbMatchTile({ match: { verb, form, cells }, onPress }) {
+export default function VerbMatchTile({ match, onPress }) {
+  const { verb, otherForms = [] } = match;
+  const readings = [match, ...otherForms].filter(({ cells }) => cells.length > 0);
   return (
     <Tap onPress={onPress} style={styles.tile}>
       <AppText>
         <Hungarian variant="heading">{verb.id}</Hungarian>
         {verb.gloss !== '' && `  ${verb.gloss}`}
       </AppText>
-      {cells.length > 0 && (
-        <AppText variant="small" color={colors.mutedText}>
-          <Hungarian style={styles.form}>{form}</Hungarian>
-          <Text>: {cells.map(describeCell).join('; ')}</Text>
+      {readings.map(({ form, cells }) => (
+        <AppText key={form} variant="small" color={colors.mutedText}>
+          <Hungarian style={styles.form}>{form}</Hungarian>: {cells.map(describeCell).join('; ')}
         </AppText>
-      )}
+      ))}
       {verb.byRule && (
         <AppText variant="small" color={colors.wrong}>
           {BY_RULE_MARK}
