@@ -24,7 +24,7 @@ export default function SyncSection() {
 
   return (
     <>
-      <Heading>iCloud sync</Heading>
+      <Heading>Sync</Heading>
       <Card>
         <Row>
           <Icon name={icon} size={24} color={colors.navy} />
