@@ -12,7 +12,7 @@ Nine cases make a grid. Ask first whether something is **inside**, **on** or **a
 
 ## Which row?
 
-- **In:** buildings, rooms, and nearly all foreign towns and countries.
+- **In:** buildings, rooms, and most foreign towns and countries.
 - **On:** surfaces, open spaces, events and some institutions, such as *posta* and *egyetem*.
 - **At:** people, and anything that you are next to.
 
@@ -21,6 +21,8 @@ Nine cases make a grid. Ask first whether something is **inside**, **on** or **a
 Hungary and most Hungarian towns take the “on” row. Some towns take the “in” row, including most that end in m, n or ny.
 
 {{places: Budapest, Magyarország, Debrecen, London}}
+
+Towns that were once in Hungary behave like Hungarian ones: *Kolozsváron*, *Kassán*, *Szabadkán*. Many islands take the “on” row too: *Cipruson*, *Máltán*.
 
 A few towns also have an old ending for “in”: *Pécsett*, *Győrött*.`,
   examples: [
@@ -56,7 +58,7 @@ It also gives the month or the year in which something happens.
     body: `
 Moving **into** something. It answers *hová?*, “where to?”
 
-Use it for English “to” whenever you end up inside, and for foreign towns and countries.
+It is the usual “to” for a place that you end up inside, and for most foreign towns and countries.
 
 {{decline illative illative.pl: ház, szoba, kert, tükör}}`,
     examples: [
@@ -184,6 +186,6 @@ It also gives a starting time, and what you are afraid of.
       ['Fél a kutyától.', 'He is afraid of the dog.'],
     ],
     mistake:
-      'Using it for every “from”. Out of a country or a building it is *-ból/-ből*: *Angliából jövök*, not ~~Angliától jövök~~.',
+      'Using it for every “from”. Out of most countries and buildings it is *-ból/-ből*: *Angliából jövök*, not ~~Angliától jövök~~.',
   },
 ];

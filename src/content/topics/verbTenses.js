@@ -82,7 +82,7 @@ A front verb takes the front shape of each ending.
 
 ## Short sign or long
 
-1. **Always short:** stems in l, r, n, ny, j or ly, and most longer ones in *-ad/-ed*.
+1. **Always short:** stems that end in a vowel plus l, r, n, ny, j or ly, and most longer ones in *-ad/-ed*.
 2. **Long only in the indefinite** *ő* **form:** most other verbs, including *lát* and *mond*.
 3. **Always long:** stems in *-ít*, most that end in two consonants, and most one-syllable stems in t.
 

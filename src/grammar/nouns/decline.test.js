@@ -142,3 +142,8 @@ test('Hunspell accepts the form to learn in every plain and possessed cell', asy
   // These two are regular, but Hunspell bars them: they look like misbuilt forms of other words.
   expect(await misspelt(all)).toEqual(['hátért', 'görögünk']);
 });
+
+test('of two accusatives, the usual one comes first', () => {
+  expect(forms('éjfél', { case: 'accusative' })).toEqual(['éjfélt', 'éjfelet']);
+  expect(forms('öröm', { case: 'accusative' })).toEqual(['örömet', 'örömöt']);
+});

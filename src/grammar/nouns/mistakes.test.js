@@ -30,6 +30,10 @@ test.each([
   ['bokoron', 'bokor', { case: 'superessive' }],
   ['tók', 'tó', { number: 'pl' }],
   ['tüköre', 'tükör', { owner: '3sg' }],
+  ['sálom', 'sál', { owner: '1sg' }],
+  ['rizset', 'rizs', { case: 'accusative' }],
+  ['oldalat', 'oldal', { case: 'accusative' }],
+  ['műhelyet', 'műhely', { case: 'accusative' }],
   ['fotelban', 'fotel', { case: 'inessive' }],
   ['útlevelet', 'útlevél', { case: 'accusative', owner: '3sg' }],
 ])('%s is in real use, so it is never a mistake', (text, lemma, part) => {

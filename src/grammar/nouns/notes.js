@@ -18,6 +18,9 @@ const STEM_CHANGES = {
   'v-stem': 'changes to a stem in **v**',
 };
 
+// nyugdíj is back because díj is, not because of its u.
+const ENDS_IN_BACK_EXCEPTION = /.(?:díj|híd|cél)$/;
+
 function lengtheningNote(word, caseId) {
   if (lengthen(word) === word || caseId === 'nominative') return null;
   const change =
@@ -46,6 +49,9 @@ function harmonyReason(noun, word, endings) {
     return harmony === 'back'
       ? `*${word}* is an exception that takes back endings`
       : `*${word}* is a compound whose last part is front`;
+  }
+  if (ENDS_IN_BACK_EXCEPTION.test(word)) {
+    return `*${word}* is a compound whose last part takes back endings`;
   }
   if (harmony === 'back') {
     return deciding === last

@@ -14,6 +14,7 @@ test.each([
   ['papír', { case: 'dative' }, 'the **í** is neutral and the back **a** decides'],
   ['híd', { case: 'dative' }, 'an exception that takes back endings'],
   ['lakcím', { case: 'dative' }, 'a compound whose last part is front'],
+  ['nyugdíj', { case: 'dative' }, 'a compound whose last part takes back endings'],
   ['erdő', { case: 'allative' }, 'the rounded **ő**'],
   ['apa', { owner: '3sg' }, 'an irregular form for “his or her”'],
 ])('the note on %s %j says: %s', (lemma, part, words) => {
