@@ -74,5 +74,9 @@ export async function resetHistory(tx) {
   const generation = (await currentGeneration(tx)) + 1;
   const resetAt = Math.max(tx.now(), latest);
   await saveRecords(tx, 'historyReset', [{ id: tx.newId(), generation, resetAt }]);
-  await applyResets(tx);
+  // It covers every answer here, and emptying a table is far quicker than searching it.
+  await tx.run('DELETE FROM attempts');
+  await tx.run('DELETE FROM questionStats');
+  await tx.run(`DELETE FROM outbox WHERE type = 'attempt'`);
+  tx.changed.add('attempt');
 }
