@@ -4,16 +4,18 @@ import { getRecord, getRecords, recordFrom, saveRecords } from './records.js';
 
 // A card can outlive its word: deleted on another device, or dropped from its section by an update.
 // Such a card is kept but never counted or shown. ?1 lists the ids of the curated words.
+// Left to itself SQLite would fetch each word's row, which takes several times as long.
 const CARDS = `flashcards WHERE NOT deleted AND (
-  EXISTS (SELECT 1 FROM words WHERE id = wordId AND NOT words.deleted)
+  EXISTS (SELECT 1 FROM words INDEXED BY liveWords WHERE id = wordId AND NOT words.deleted)
   OR wordId IN (SELECT value FROM json_each(?1)))`;
 
-// A card rated Again is the latest changed of today's, and so the last in line.
-const IN_TURN = 'ORDER BY dueDate, updatedAt';
+// New cards come in the order added. One rated Again is today's latest changed, and so the last.
+const IN_TURN = 'ORDER BY dueDate, updatedAt, rowid';
 
 export async function countDue(tx, today, curatedIds = []) {
+  // The + keeps SQLite off the date index: reading rows in their stored order is the faster way.
   const { due } = await tx.first(
-    `SELECT count(*) AS due FROM ${CARDS} AND dueDate <= ?2`,
+    `SELECT count(*) AS due FROM ${CARDS} AND +dueDate <= ?2`,
     JSON.stringify(curatedIds),
     today,
   );

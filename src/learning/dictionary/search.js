@@ -2,7 +2,7 @@ import { describeNounCell, findNouns } from '../../grammar/nouns/index.js';
 import { findVerbs, warmUpSearch } from '../../grammar/search/index.js';
 import { readQuery } from '../../grammar/search/query.js';
 import { fold, tidy, withoutAccents } from '../../grammar/text.js';
-import { describeCell, formsOf } from '../../grammar/verbs/index.js';
+import { describeCell } from '../../grammar/verbs/index.js';
 import { sensesOf } from '../meanings.js';
 import { allEntries, entriesSpelt } from './entries.js';
 import { createLineIndex } from './lineIndex.js';
@@ -64,10 +64,7 @@ function inflectedMatches(text) {
     if (matches.get(entry).form === form) matches.get(entry).readings.push(...readings);
   }
   for (const { verb, cells, form, via, isPartial } of findVerbs(text).matches) {
-    if (via !== 'form' || isPartial) continue;
-    // Typed without accents, the cells can be those of two forms: várnak and várnák.
-    const own = cells.filter((cell) => formsOf(verb, cell).includes(form));
-    add(verb.id, 'verb', form, own.map(describeCell));
+    if (via === 'form' && !isPartial) add(verb.id, 'verb', form, cells.map(describeCell));
   }
   for (const { noun, cell, form } of findNouns(text)) {
     if (form !== noun.lemma) add(noun.lemma, 'noun', form, [describeNounCell(cell)]);

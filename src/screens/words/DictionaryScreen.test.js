@@ -9,6 +9,9 @@ async function lookUp(text) {
   await type('Search the dictionary', text);
 }
 
+// A list renders its later rows on a timer, which would otherwise fire between the steps of a test.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }));
+
 test('an entry shows its gloss and its example, each with a speaker', async () => {
   await lookUp('window');
   await press('Audio: ablak');

@@ -13,11 +13,7 @@ const HID = ['híd', 'bridge'];
 const storedCard = () => device.db.sqlite.prepare('SELECT * FROM flashcards').get();
 
 async function review(rows) {
-  let instant = Date.now() - 1000;
-  await keepWords(
-    deviceStore(() => instant++),
-    rows,
-  );
+  await keepWords(deviceStore(), rows);
   await openApp();
   await openTab('Words');
   await press('Flashcards');

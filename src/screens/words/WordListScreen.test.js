@@ -35,6 +35,9 @@ async function addWord(hu, en) {
 
 const listed = () => screen.UNSAFE_getByType(FlatList).props.data.map(({ hu }) => hu);
 
+// A list renders its later rows on a timer, which would otherwise fire between the steps of a test.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }));
+
 test('check 1: on a fresh install My words shows the empty prompt and a count of 0', async () => {
   await openApp();
   await openList();
