@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const CODE = 'paprika-1848';
-export const CONTRIBUTOR = '0c0ffee0-0000-4000-8000-000000000001';
+const CONTRIBUTOR = '0c0ffee0-0000-4000-8000-000000000001';
 
 const word = (number, hu, en) => ({
   id: `00000000-0000-4000-8000-00000000000${number}`,

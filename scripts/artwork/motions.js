@@ -1,7 +1,7 @@
 // Ways for a prop to arrive, fly and leave. Times are in frames, 30 to the second.
 import { circle, group, keys } from './lottie.js';
 
-export const between = (random, low, high) => low + random() * (high - low);
+const between = (random, low, high) => low + random() * (high - low);
 
 const shownFor = (from, until) =>
   keys([

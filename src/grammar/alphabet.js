@@ -1,6 +1,6 @@
 import { normalise } from './text.js';
 
-export const ALPHABET =
+const ALPHABET =
   'a á b c cs d dz dzs e é f g gy h i í j k l ly m n ny o ó ö ő p q r s sz t ty u ú ü ű v w x y z zs'.split(
     ' ',
   );
