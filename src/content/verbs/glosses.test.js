@@ -40,6 +40,8 @@ describe('verb glosses', () => {
     ['megy', ['none']],
     ['tetszik', ['none']],
     ['havazik', ['none', 'it']],
+    ['érdekel', ['person', 'it']],
+    ['tévézik', ['none']],
   ])('%s is labelled %j', (lemma, labels) => {
     expect(rowOf(lemma).slice(2)).toEqual(labels);
   });
