@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-// The keychain or keystore of this device alone: a secret joins no backup and no sync.
+// Locked to this device's keychain or keystore, so no other can read it from a backup.
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 export const readSecret = (name) => SecureStore.getItemAsync(name, OPTIONS);
