@@ -22,7 +22,9 @@ export function useOpenStorage() {
     async function open() {
       await becomeSoleInstance(() => setState({ status: 'otherTab' }));
       const store = createStore({
-        openDatabase: () => openDatabaseAsync('ragozo.db'),
+        // Android mounts the app anew when the text size changes. A connection shared with the
+        // earlier mount would be closed as soon as that mount is garbage-collected.
+        openDatabase: () => openDatabaseAsync('ragozo.db', { useNewConnection: true }),
         now: () => Date.now(),
         newId: randomUUID,
       });

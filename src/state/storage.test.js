@@ -1,8 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { openApp, openTab, press, setClock, type } from '../../test/app.js';
+import { openApp, openTab, press, restartApp, setClock, type } from '../../test/app.js';
 import { device } from '../../test/device.js';
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
+
+test('each mount of the app opens a database connection of its own', async () => {
+  const open = jest.spyOn(jest.requireMock('expo-sqlite'), 'openDatabaseAsync');
+  await openApp();
+  await restartApp();
+  expect(open.mock.calls).toEqual(Array(2).fill(['ragozo.db', { useNewConnection: true }]));
+});
 
 describe('the database and the settings that release 1.0 wrote', () => {
   beforeEach(async () => {
