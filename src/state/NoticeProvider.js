@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { announce } from '../device/screenReader';
 
 const SHOWN_FOR = 4000;
@@ -39,6 +40,8 @@ export default function NoticeProvider({ children }) {
   useEffect(() => {
     if (!notice) return;
     announce(notice.message);
+    // Notices show at the foot of the screen, which a phone's keyboard covers.
+    if (notice.isError) Keyboard.dismiss();
     if (notice.isError || notice.action) return;
     const timer = setTimeout(() => notify(null), SHOWN_FOR);
     return () => clearTimeout(timer);

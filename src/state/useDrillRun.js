@@ -10,7 +10,8 @@ import { useSave } from './useStored.js';
 /** Saves each answer as it is given, along with any that an earlier write failed to save. */
 function useSavedRun({ session, questions, answers }) {
   const save = useSave();
-  const [outcome, setOutcome] = useState({ rewards: null, saveFailed: false });
+  const [rewards, setRewards] = useState(null);
+  const [saveFailed, setSaveFailed] = useState(false);
   const [retries, setRetries] = useState(0);
 
   useEffect(() => {
@@ -18,16 +19,17 @@ function useSavedRun({ session, questions, answers }) {
     // The last answer closes the session, so a learner who leaves before the summary keeps the pass.
     const change = answers.length === questions.length ? finishSession : saveAnswers;
     save(change, session, answers).then(({ ok, value }) => {
-      if (!ok || value) setOutcome({ rewards: value ? rewardsOf(value) : null, saveFailed: !ok });
+      setSaveFailed(!ok);
+      if (value) setRewards(rewardsOf(value));
     });
   }, [save, session, questions, answers, retries]);
 
   function retrySave() {
-    setOutcome({ rewards: null, saveFailed: false });
+    setSaveFailed(false);
     setRetries(retries + 1);
   }
 
-  return { ...outcome, retrySave };
+  return { rewards, saveFailed, retrySave };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { failures } from '../api/protocol.js';
+import { announce } from '../device/screenReader';
 import { useNotify } from './NoticeProvider.js';
 import { useServer } from './ProposalsProvider.js';
 import { readCuratorCode } from './useCurator.js';
@@ -31,6 +32,11 @@ export function useModeration() {
   useEffect(() => {
     firstPage(api).then((changes) => setState((old) => ({ ...old, ...changes, isBusy: false })));
   }, [api]);
+
+  // A phone's screen reader does not speak an alert of its own accord.
+  useEffect(() => {
+    if (state.error) announce(state.error.message);
+  }, [state.error]);
 
   async function follow(call) {
     setState({ ...state, isBusy: true, error: null });
