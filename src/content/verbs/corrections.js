@@ -8,9 +8,11 @@ export default [
   [{ transitivity: 'none' }, 'hallatszik hallik illik látszik telik tetszik fő rí'],
   [{ transitivity: 'rare' }, 'alszik fekszik fürdik nő ugrik'],
   [{ transitivity: 'none', stem: 'vesz' }, 'vész'],
+  [{ transitivity: 'none', stem: 'kel' }, 'kél'],
 
   // Verbs that Hunspell lacks.
   [{ transitivity: 'normal' }, 'grillez'],
+  [{ transitivity: 'rare' }, 'szelfizik'],
   [{}, 'bulizik piknikezik tellik'],
   [{ potentialOf: 'van' }, 'lehet'],
 
@@ -19,10 +21,34 @@ export default [
   [{ prefix: 'újra' }, 'újrafeldolgoz újrafelhasznál újramegtestesül'],
 
   // Bases that are used only after a prefix: dolgozik, but kidolgoz.
-  [{ bound: true }, 'dolgoz egyez eszel'],
+  [{ bound: true }, 'dolgoz egyez eszel förmed képed szörnyed'],
 
   // Verbs that Hunspell wrongly allows an object.
   [{ transitivity: 'none' }, 'alapszik csillapszik kövérszik'],
+  [
+    { transitivity: 'none' },
+    `alaktalanodik andalodik aszúsodik bizonytalanodik bodorodik bolydul bütykösödik csöndesül
+    csucsorodik csücsörödik domborodik éjjeledik érctelenedik érdektelenedik erkölcstelenedik
+    érzékenyedik fásul fintorodik gombásodik gorombul gyámoltalanodik gyarapul gyávul gyöngül
+    gyűrűsödik hamvad hemperedik higgad hitványul ikrásodik jésül kedélytelenedik kénytelenedik
+    keskenyedik keskenyül kifogásoltatik komiszodik kornyad könyörül kurvul lottyad marjul meddül
+    nappalodik nincstelenedik nyomul orcátlanodik petyhüdik pimaszodik pofátlanodik reggeledik renyhül
+    szegül széled szigorodik szótlanodik tárgyiasul tornyosul tömörödik vásik`,
+  ],
+
+  // Verbs whose object Hunspell denies, or that look as if they seldom took one.
+  [
+    { transitivity: 'normal' },
+    `abortál bosszul csepül csipked eddegél gyalul iddogál indítgat kapcsolgat kényszernyugdíjaz
+    kiáltoz koldul köpül köszörül nézdegél nyekerget pellengérez periodizál próbálgat ravataloz
+    szapul takarítgat tépked törül üvöltöz`,
+  ],
+  // What is played, drunk or said can be the object: zongorázza, rivallta.
+  [
+    { transitivity: 'rare' },
+    `citerál fial furulyál füvez gajdol hadovál játszogat kábelez karattyol kornyikál nyögdel orgonál
+    piál rikkan rivall sikítoz sikkant sipítoz tarhál ujjong visítoz zengedez zongorál`,
+  ],
 
   // Verbs that are heard with both harmonies: pisilek, pisilok.
   [{ wavers: true }, 'murdel pisil pukedlizik'],
@@ -46,32 +72,56 @@ export default [
   // The past.
   [{ past: 'mixedOrLong' }, 'érik'],
   [{ past: 'mixed' }, 'enged feled fogad szenved tagad csipked lépked repked tépked'],
-  [{ forms: { 'past indefinite 3sg': ['…', 'tör-ö-tt-'] } }, 'törik'],
-  [{ forms: { 'past indefinite 3sg': ['…', 'múl-o-tt-'] } }, 'múlik'],
+  [{ past: 'shortOrMixed' }, 'eped múlik ragad réved senyved támad tojik törik vigad'],
+  [{ past: 'mixedOrShort' }, 'megragad téved'],
+  [{ past: 'mixed' }, 'elragad kiragad letámad megtámad'],
+  [
+    { past: 'short' },
+    `beleragad bennragad beragad leragad odaragad összeragad ráragad feltámad
+    betéved eltéved letéved megtéved odatéved`,
+  ],
+  [{ past: 'long' }, 'számkivet'],
+  [{ forms: { 'past indefinite 3sg': ['…', 'ajánl-t- (tolerated)'] } }, 'ajánl'],
 
   // The first person of -ik verbs.
-  [{ firstPerson: 'k' }, 'adatik hazudik kopik születik'],
+  [{ firstPerson: 'k' }, 'adatik baszik cseszik fingik fosik hazudik kopik születik'],
   [{ firstPerson: 'm' }, 'fuldoklik haldoklik ugrik'],
+  // It has no -ik, but keeps that first person as a plea.
+  [{ forms: { 'present indefinite 1sg': ['…', 'könyörg-öm'] } }, 'könyörög'],
+
+  // Verbs that are also met without their -ik.
+  [
+    { mayLoseIk: true },
+    `biciklizik focizik internetezik kerékpározik sakkozik teniszezik tornázik túrázik vágyik
+    zongorázik zuhanyozik`,
+  ],
 
   // Vowel-dropping stems, from those that must drop to those that merely can.
-  [{ dropping: 'always' }, 'őriz ellenőriz terem'],
+  [{ dropping: 'always' }, 'terem'],
   [
     { dropping: 'normally' },
-    `céloz címez elemez ellenez érdekel érez fémjelez gyötör hímez jegyez jelez jellemez képez kínoz
-    peder pödör sebez seper sodor söpör szerez szoroz tipor túloz végez vérez`,
+    `céloz címez elemez ellenez ellenőriz érdekel érez fémjelez gyötör hímez jegyez jelez jellemez
+    kínoz őriz peder pödör sebez seper sodor söpör szerez szoroz tipor túloz végez vérez`,
   ],
   [
     { dropping: 'usually' },
     `becsmérel bélyegez birtokol bitorol csépel érdemel helyesel igényel ingerel irigyel ismétel
     javasol kísérel kormányoz kotor kölcsönöz közöl lélegez mérsékel őröl ösztönöz összegez pótol
-    sugároz toboroz töröl üdvözöl versenyez vezérel`,
+    sugároz toboroz töröl üdvözöl versenyez vezérel
+    ámolyog bazsalyog bolyog börtönöz inog kiképez koboz öldököl rögtönöz tébolyog továbbképez utánoz
+    vegyelemez viszonoz zajog`,
+  ],
+  [
+    { dropping: 'sometimes' },
+    'bujdokol eszközöl gyalogol képez lovagol nyeldekel térdepel udvarol',
   ],
   [{ dropping: 'withObject' }, 'bérel énekel gyakorol örököl ünnepel vezényel'],
   [
     { dropping: 'rarely' },
     `alelnököl cserez elnököl fegyverez hajporoz hengerel idegez káromol kerepel köröz mángorol merényel
     mészárol oroz parancsnokol párol perel porol poroz rejtjelez rostokol sürgönyöz szabályoz szemez
-    szónokol tulajdonol ülnököl vádol varázsol védnököl`,
+    szónokol tulajdonol ülnököl vádol varázsol védnököl
+    akadályoz aranyoz előlegez hangsúlyoz ostoroz rabol szagol`,
   ],
 
   // Stems that hide a vowel.
@@ -88,6 +138,8 @@ export default [
   [{ secondStem: 'botol' }, 'botlik'],
   [{ secondStem: 'hajol' }, 'hajlik'],
   [{ secondStem: 'parázsol' }, 'parázslik'],
+  // Porol is another verb, so porlik has no full stem.
+  [{ secondStem: null }, 'porlik'],
   [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],
   [{ cluster: 'first' }, 'hangzik visszhangzik burjánzik hullámzik'],
 
@@ -96,6 +148,7 @@ export default [
     {
       alternation: 'szStem',
       secondStem: 'alud',
+      cluster: 'only',
       past: 'short',
       potentialStems: ['al', 'alud'],
       forms: {
@@ -107,17 +160,12 @@ export default [
     },
     'alszik',
   ],
-  [
-    {
-      secondStem: 'feküd',
-      past: 'short',
-      potentialStems: ['feküd', 'fek'],
-      forms: { 'present indefinite 2pl': ['…', 'feküd-tök'] },
-    },
-    'fekszik',
-  ],
+  [{ secondStem: 'feküd', past: 'short', potentialStems: ['feküd', 'fek'] }, 'fekszik'],
+  // Its v stands only in the present: megbúvik, but megbújt.
+  [{ alternation: 'szStem', secondStem: 'búj', firstPerson: 'k' }, 'búvik'],
   [{ forms: { 'imperative indefinite 3sg': ['…', 'tes-s-ék'] } }, 'tetszik'],
   [{ secondStem: 'szándékoz' }, 'szándékszik'],
+  [{ cluster: 'second' }, 'emlékszik szándékszik'],
   [{ potentialStems: ['nyugod', 'nyug'] }, 'nyugszik'],
   [{ forms: { 'past indefinite 3sg': ['…', 'esküd-t-'] } }, 'esküszik esküdik'],
 ];
@@ -127,4 +175,6 @@ export const NOT_VERBS = `
   bomol dohányoz dögöl fesel foszol fuldokol haldokol hangoz háramol hiányoz omol oszol ömöl romol
   aluszik csuszamoljanak eltel kampec kapcsolódhatik ottvesz rákövetkezik válhatik
   bodyzik e-zik ö-zik tv-zik uv-zik fogyton-fogy
+  bekáfol elszociografizál ellentmondat észrevevődik fölbizsuz kifejtődik kirugódik lemalacozik
+  lemeózik levitézlik megátalkodik
 `;

@@ -84,6 +84,16 @@ export default [
     },
     'fáj',
   ],
+  [{ note: 'In the past, *ragadt* means "stuck" and *ragadott* means "seized".' }, 'ragad'],
+  [
+    { note: 'In the past, *megragadott* means "grabbed" and *megragadt* means "got stuck".' },
+    'megragad',
+  ],
+  [
+    { note: 'In the past, *támadt* means "arose" or "attacked", and *támadott* only "attacked".' },
+    'támad',
+  ],
+  [{ note: 'In the past, *tévedett* means "was wrong" and *tévedt* means "strayed".' }, 'téved'],
   [
     { persons: THIRD, note: 'Only things happen, so this verb is used in the third person alone.' },
     'történik',

@@ -77,6 +77,9 @@ function harmonyRule({ form, base }) {
   const variants = choices.map((variant) => `**${variant}**`).join(' / ');
   const choice = `so of ${variants} the choice is **${chosen}**.`;
   const rule = (id, note) => [{ id, note, pageId: 'harmony' }];
+  if (harmony === 'back' && harmonyOf(base.stem) === 'back' && harmonyOf(form.stem) !== 'back') {
+    return rule('harmony', `The dropped vowel of **${base.stem}** still counts as back, ${choice}`);
+  }
   if (harmony === 'back' && harmonyOf(base.stem) !== 'back') {
     return rule(
       'backException',

@@ -1,6 +1,6 @@
 // The verbs that the lexicon lists, loaded one at a time.
 
-import { PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
+import { OBJECT_PREFIXES, PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
 import { allEntries, glossedUsage, glossRows, isListed, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
@@ -17,13 +17,24 @@ let common;
 const listedTransitivity = (lemma, facts) =>
   facts.transitivity ?? (looksIntransitive(lemma) ? 'none' : 'normal');
 
+/** A prefix can change the usual form along with the meaning: tévedett, but eltévedt. */
+function refined(base, { past, dropping }) {
+  if (!past && !dropping) return base;
+  const facts = {
+    ...allEntries().get(base.id),
+    ...(past && { past }),
+    ...(dropping && { dropping }),
+  };
+  return { ...base, inflection: inflectionOf(base.id, facts) };
+}
+
 function loadEntry(id) {
   const facts = allEntries().get(id);
   const usage = { ...facts, ...glossedUsage(id) };
   if (facts.potentialOf) return { ...potentialOf(knownVerb(facts.potentialOf)), ...usage };
   const lemma = id.slice(facts.prefix?.length ?? 0);
   const base = facts.prefix && baseVerb(lemma);
-  if (base) return withPrefix(facts.prefix, base, usage);
+  if (base) return withPrefix(facts.prefix, refined(base, facts), usage);
   const transitivity = listedTransitivity(lemma, facts);
   return makeVerb(inflectionOf(lemma, facts), { transitivity, ...usage });
 }
@@ -42,9 +53,15 @@ function baseVerb(lemma) {
   return makeVerb(inflectionOf(lemma, { harmony }), { transitivity: 'normal' });
 }
 
-/** A prefix can give a verb an object that it lacks alone: szórakozik, but elszórakozza. */
-function transitivityWithPrefix({ id, transitivity }) {
+/** Not megy, nor a verb of what merely happens to one: gyógyul, szárad, záródik, romlik. */
+const isActivity = ({ id, inflection }) =>
+  !inflection.irregularStems && !/.{2}(?:[uü]l|[ae]d|[óő]dik|[^l]lik)$/.test(id);
+
+/** A prefix can give a verb an object that it lacks alone: elszórakozza, végigkocogja. */
+function transitivityWithPrefix(prefix, base) {
+  const { id, transitivity } = base;
   if (transitivity !== 'none') return transitivity;
+  if (OBJECT_PREFIXES.includes(prefix) && isActivity(base)) return 'rare';
   const facts = allEntries().get(id);
   return facts.objectWithPrefix || listedTransitivity(id, facts) !== 'none' ? 'rare' : 'none';
 }
@@ -54,7 +71,10 @@ export function prefixedVerb(id, usage) {
   for (const [prefix, rest] of splitsOf(id)) {
     const base = baseVerb(rest);
     if (base && !base.prefix && !base.tenses) {
-      return withPrefix(prefix, base, { transitivity: transitivityWithPrefix(base), ...usage });
+      return withPrefix(prefix, base, {
+        transitivity: transitivityWithPrefix(prefix, base),
+        ...usage,
+      });
     }
   }
   return undefined;

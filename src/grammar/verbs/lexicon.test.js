@@ -2,8 +2,9 @@ import { misspelt } from '../../../test/spelling.js';
 import { cellNamed } from '../../../test/verbs.js';
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
 import { harmonyOf } from '../sounds.js';
-import { glossRows } from './entries.js';
+import { allPrefixes, glossRows } from './entries.js';
 import { commonVerbs, formsOf, guessVerb, knownVerb, verbFor, verbIds } from './index.js';
+import { splitsOf } from './prefix.js';
 
 const first = (verb, name) => formsOf(verb, cellNamed(name))[0];
 
@@ -60,6 +61,34 @@ test.each([
   expect(verbFor(id).byRule).toBe(true);
   expect(first(verbFor(id), name)).toBe(form);
 });
+
+test.each([
+  ['kinyilatkoztat', 'nyilatkoztasd ki'],
+  ['lelomboz', 'lombozd le'],
+  ['megúsz', 'úszd meg'],
+  ['jóllakat', 'lakasd jól'],
+  ['tönkrezúz', 'zúzd tönkre'],
+  ['előlegez', 'előlegezd'],
+  ['ellensúlyoz', 'ellensúlyozd'],
+])('%s splits only if its first part is a prefix: %s', (id, form) => {
+  expect(first(knownVerb(id), 'imperative definite 2sg')).toBe(form);
+});
+
+test('a verb that reads as a long prefix and a known verb has that prefix, but for these six', () => {
+  const looksPrefixed = (id) =>
+    splitsOf(id, allPrefixes()).some(([prefix, rest]) => prefix.length > 3 && knownVerb(rest));
+  const unsplit = verbIds().filter((id) => !knownVerb(id).prefix && looksPrefixed(id));
+  expect(unsplit.sort().join(' ')).toBe(
+    'ellensúlyoz ellenőriz különül mellékel szembesül észrevételez',
+  );
+});
+
+test.each(['végigmegy', 'átgyógyul', 'körbezáródik', 'hazakocog', 'gyarapul'])(
+  '%s has no definite forms',
+  (id) => {
+    expect(first(verbFor(id), 'past definite 3sg')).toBeUndefined();
+  },
+);
 
 test('a -hat verb is as well known as its plain verb', () => {
   expect(verbFor('megihat')).toMatchObject({ potentialOf: 'megiszik', byRule: false });

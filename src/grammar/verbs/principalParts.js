@@ -21,6 +21,10 @@ const PAST_CLASSES = {
   short: (short) => [short, short],
   // adott, adtam
   mixed: (short, long) => [long, short],
+  // támadt or támadott, támadtam
+  shortOrMixed: (short, long) => [[...short, ...long], short],
+  // tévedett or tévedt, tévedtem
+  mixedOrShort: (short, long) => [[...long, ...short], short],
   // futott, futottam
   long: (short, long) => [long, long],
   // furcsállta or furcsállotta
@@ -63,10 +67,13 @@ function pastStems(verb, stems) {
   const short = stems.full.map(shortPast);
   const long = stems.beforeVowel.map(longPast);
   const [third, others] = PAST_CLASSES[verb.past](short, long);
-  // Where usage has shifted, the other mark is dated or regional: maradott, tagadt, mondottam, oldtam.
-  const hasShifted = verb.linking !== 'never' && verb.linking !== 'always';
-  const thirdHasShifted =
-    /.[ae]d$/.test(stem) || (verb.past === 'short' && (hasShifted || verb.isIk));
+  // Where usage has shifted, the other mark is dated or regional: maradott, tagadt, mondottam, oldtam,
+  // nyílottak, mozgottak.
+  const hasShifted =
+    (verb.linking !== 'never' && verb.linking !== 'always') ||
+    (verb.isIk && verb.past.startsWith('short')) ||
+    (verb.alternation === 'dropping' && verb.past === 'mixed');
+  const thirdHasShifted = /.[ae]d$/.test(stem) || (verb.past === 'short' && hasShifted);
   return [
     thirdHasShifted ? tolerating(third, [...short, ...long]) : third,
     hasShifted ? tolerating(others, [...short, ...long]) : others,

@@ -46,7 +46,9 @@ const stemHarmonyOf = (stem) =>
 export function linkingOf(stem, isIk) {
   if (stem.endsWith('dz') && isIk) return /[óő]dz$/.test(stem) ? 'sometimes' : 'either';
   if (!endsInCluster(stem)) return endsInLongVowelAndT(stem) ? 'always' : 'never';
-  if (/(?:t|sz)$/.test(stem)) return 'always';
+  if (stem.endsWith('t')) return 'always';
+  // tetszeni and fekszenek, but tetszni and feksznek are heard too.
+  if (stem.endsWith('sz')) return 'normally';
   if (isIk) return stem.endsWith('ll') ? 'normally' : 'always';
   if (stem.endsWith('rr')) return 'rarely';
   if (stem.endsWith('ll') && syllablesIn(stem) > 1) return 'sometimes';
@@ -80,6 +82,12 @@ function secondStemOf(stem, harmony, alternation) {
   return alternation === 'dropping' ? dropVowel(stem) : null;
 }
 
+/** Which stem leads before a consonant: hiányozni, but haragszanak and ugrani. */
+function clusterOf(stem, alternation) {
+  if (alternation === 'szStem') return 'first';
+  return stem.endsWith('z') ? 'second' : 'only';
+}
+
 /** -ik, -ul and -ad mostly make verbs that take no object. */
 export const looksIntransitive = (lemma) =>
   syllablesIn(lemma) > 1 && /(?:ik|[uü]l|[ae]d)$/.test(lemma);
@@ -111,11 +119,12 @@ export function classOf(lemma, facts = {}) {
     alternation,
     secondStem,
     dropping,
-    cluster: facts.cluster ?? (stem.endsWith('z') ? 'second' : 'only'),
+    cluster: facts.cluster ?? clusterOf(stem, alternation),
     linking,
     past: facts.past ?? pastOf(mainStem, isIk, linking),
     imperative: facts.imperative ?? imperativeRuleFor(fullStem ?? stem),
     firstPerson: facts.firstPerson ?? firstPersonOf(stem, isIk),
+    mayLoseIk: facts.mayLoseIk ?? false,
     irregularStems: facts.irregularStems ?? null,
     potentialStems: facts.potentialStems ?? null,
     forms: facts.forms ?? null,

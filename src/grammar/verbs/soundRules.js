@@ -103,6 +103,8 @@ export function addShortD(command) {
     next.stem = command.stem.slice(0, -1) + command.mark;
   }
   if (!marked.endsWith('ts')) next.mark = '';
+  // No letter is written three times running: fedd meg, from fedd.
+  if (next.stem.endsWith('dd')) next.stem = next.stem.slice(0, -1);
   next.ending = endsInVowel(next.stem) ? 'dd' : 'd';
   return next;
 }

@@ -51,7 +51,7 @@ const DROPPING = {
   rarely: (short, full) => [full, tolerated(short)],
 };
 
-/** Whether a verb with a hidden vowel keeps its cluster before a consonant. */
+/** Whether a stem that ends in a cluster (ugr-, haragsz-) keeps it before a consonant. */
 const CLUSTER = {
   // ugrani
   only: (cluster, full) => [cluster, tolerated(full)],
@@ -72,6 +72,12 @@ const single = (form, linking) => ({
   full: [form],
 });
 
+const clusterOrSecond = (verb, own, second, linking) =>
+  CLUSTER[verb.cluster](own, second).map((form) => ({
+    form,
+    linking: form === own ? linking : 'never',
+  }));
+
 const throughout = (stems) => ({ present: stems, other: stems });
 
 /** Each gives the stems of the present, and those of the other tenses. */
@@ -89,10 +95,7 @@ const ALTERNATIONS = {
   hiddenVowel(verb, own) {
     if (!verb.secondStem) return throughout({ ...single(own, 'always'), full: [] });
     const full = secondForm(verb.secondStem, verb, 'vowelReturns');
-    const beforeConsonant = CLUSTER[verb.cluster](own, full).map((form) => ({
-      form,
-      linking: form === own ? 'always' : 'never',
-    }));
+    const beforeConsonant = clusterOrSecond(verb, own, full, 'always');
     return throughout({ beforeVowel: [own], beforeConsonant, full: [full] });
   },
 
@@ -101,7 +104,10 @@ const ALTERNATIONS = {
     const second = secondForm(verb.secondStem, verb, 'szStem');
     const linking = linkingOf(verb.stem, verb.isIk);
     const present = single(own, linking);
-    if (linking !== 'never') present.full = [second];
+    if (linking !== 'never') {
+      present.beforeConsonant = clusterOrSecond(verb, own, second, linking);
+      present.full = [second];
+    }
     return { present, other: single(second, verb.linking) };
   },
 

@@ -60,12 +60,17 @@ function secondPerson(verb) {
   return verb.isIk ? [...withSz, ...presentWith(PRESENT_L, verb).map(tolerated)] : withSz;
 }
 
+/** lakik; and zongoráz, which older books have for zongorázik. */
+function thirdPersonOfIkVerb(verb) {
+  const forms = allBecause('ik', presentWith(PRESENT_IK['3sg'], verb));
+  return verb.mayLoseIk ? [...forms, tolerated(formFrom(verb.stem, verb.harmony))] : forms;
+}
+
 function present(verb, { object, person }) {
   if (object === 'indefinite') {
     if (person === '1sg' && verb.isIk) return firstPersonOfIkVerb(verb);
     if (person === '2sg') return secondPerson(verb);
-    if (person === '3sg' && verb.isIk)
-      return allBecause('ik', presentWith(PRESENT_IK[person], verb));
+    if (person === '3sg' && verb.isIk) return thirdPersonOfIkVerb(verb);
     if (person === '3sg') return [formFrom(verb.lemma, verb.harmony)];
   }
   const forms = presentWith(PRESENT[object][person], verb);

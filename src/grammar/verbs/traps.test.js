@@ -2,7 +2,7 @@ import { readKey } from '../../../scripts/accuracy/key.js';
 import { cellKey } from './cells.js';
 import { acceptableForms, formsOf, mistakesFor, verbFor } from './index.js';
 
-// Hard cells, model-written and checked with Hunspell. The usual form comes first in each.
+// Hard cells, model-written. Hunspell lacks a few (utánzom, tojott). The usual form comes first.
 const traps = readKey('src/grammar/verbs/traps.tsv').map((row) => [
   `${row.lemma}, ${cellKey(row.cell)}`,
   row,
