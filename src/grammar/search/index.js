@@ -18,11 +18,12 @@ const TIERS = [
   'form',
   'stem',
   'commonWithoutAccents',
+  'prefixAsWord',
   'byRule',
   'english',
   'withoutAccents',
   'byRuleWithoutAccents',
-  'prefixLeftOver',
+  'prefixMisplaced',
   'lemmaBegun',
   'formBegun',
   'englishBegun',
@@ -59,19 +60,21 @@ function formsIn(readings) {
 /** One match from one verb's readings: exact spellings hide the others, and shown forms the dated. */
 function matchFrom(all, text) {
   const best = [
-    (reading) => !reading.isLoose,
+    (reading) => !reading.doubt,
     (reading) => reading.isWhole,
     (reading) => reading.isExact,
     (reading) => isShown(reading.form),
   ].reduce(narrowed, all);
   const [first] = narrowed(best, (reading) => textOf(reading.form) === text);
-  const { verb, form, isExact, isWhole, isLoose } = first;
+  const { verb, form, isExact, isWhole, doubt } = first;
   if (!isWhole) return [matchOf(verb, 'formBegun', 'form', formsIn([first])[0])];
 
   const isLemma =
     withoutAccents(verb.id) === withoutAccents(text) && (verb.id === text || !isExact);
-  const exactTier = isLemma ? 'lemma' : isShown(form) ? 'form' : 'stem';
-  const tier = isLoose ? 'prefixLeftOver' : tierOf(verb, isExact, exactTier);
+  // A rare verb's dictionary form yields to a common verb's form: kérd is first of all kér.
+  const isProminent = verb.rank !== Infinity || verb.note !== null;
+  const exactTier = isLemma && isProminent ? 'lemma' : isShown(form) ? 'form' : 'stem';
+  const tier = doubt ?? tierOf(verb, isExact, exactTier);
   const via = verb.byRule && !verb.suffixedFrom ? 'prefix' : isLemma ? 'lemma' : 'form';
   const [main, ...otherForms] = formsIn([first, ...best]);
   const match = matchOf(verb, tier, via, { ...main, otherForms });
@@ -83,13 +86,12 @@ function matchFrom(all, text) {
 }
 
 function formMatches(text) {
-  const words = text.split(' ');
   const readings = readingsOf(text);
+  // A hyphen that belongs to no verb joins two: jön-megy.
+  const words = text.split(readings.length > 0 || text.includes(' ') ? ' ' : '-');
   if (words.length > 1 && words[0] !== 'to') readings.push(...readingsOfPhrase(words));
   // A suffix is the last resort: kértetek is kér, hardly kértet.
-  const isSettled = readings.some(
-    ({ verb, isWhole, isLoose }) => isWhole && !isLoose && !verb.byRule,
-  );
+  const isSettled = readings.some(({ verb, isWhole, doubt }) => isWhole && !doubt && !verb.byRule);
   const byVerb = new Map();
   for (const reading of readings) {
     if (reading.verb.suffixedFrom && (isSettled || !reading.isWhole)) continue;

@@ -59,6 +59,31 @@ test('a form of several verbs gives them all, a dictionary form first', () => {
   expect(ids('olvashatok')).toEqual(['olvashat', 'olvas']);
 });
 
+test.each([
+  ['írtam neki', 'ír'],
+  ['emlékszem rá', 'emlékszik'],
+  ['Ki mondta?', 'mond'],
+  ['együtt dolgozunk', 'dolgozik'],
+  ['mondta ki', 'kimond'],
+  ['ki kell tölteni', 'kitölt'],
+  ['mutatott rá', 'rámutat'],
+  ['fűzte hozzá', 'hozzáfűz'],
+  ['meg nézem', 'megnéz'],
+])('a word that can be a prefix is one only where that is likely: %s is %s', (query, id) => {
+  expect(ids(query)[0]).toBe(id);
+});
+
+test('a hyphen may add the -e of a question, or join two verbs', () => {
+  expect(best('Tudod-e?')).toBe('tud, present definite 2sg');
+  expect(ids('jön-megy').sort()).toEqual(['jön', 'megy']);
+  expect(ids('e-maileztem')[0]).toBe('e-mailezik');
+});
+
+test('a common verb’s form comes before a rare verb’s dictionary form', () => {
+  expect(ids('kérd').slice(0, 2)).toEqual(['kér', 'kérd']);
+  expect(ids('szokott')[0]).toBe('szokott');
+});
+
 test('accents are optional, and the exact spelling ranks first', () => {
   expect(ids('foz')[0]).toBe('főz');
   expect(ids('gyujt').slice(0, 2).sort()).toEqual(['gyújt', 'gyűjt']);

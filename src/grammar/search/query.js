@@ -4,12 +4,14 @@ const MAX_QUERY_LENGTH = 80;
 
 // Pasted text brings its punctuation along: „Gyere be!”
 const PUNCTUATION = /[.,;:!?…"„“”«»()[\]–—]|(?:^|\s)['‘’-]+|['‘’-]+(?=\s|$)/g;
+// The -e of a question is no part of the verb: tudod-e.
+const QUESTION_PARTICLE = /-e(?= |$)/g;
 const LETTERS = /^[a-z\u00df-\u00f6\u00f8-\u017f'’ -]+$/;
 
 /** { text, problem }: the query as it is searched, or a message saying why it cannot be. */
 export function readQuery(typed) {
   const whole = normalise(typed);
-  const text = normalise(whole.replace(PUNCTUATION, ' '));
+  const text = normalise(whole.replace(PUNCTUATION, ' ').replace(QUESTION_PARTICLE, ''));
   const refused = (problem) => ({ text: '', problem });
   if (whole === '') return refused('Type a verb in Hungarian or English.');
   if (whole.length > MAX_QUERY_LENGTH) {

@@ -1,6 +1,7 @@
 // From words to the verbs and cells that produce them. The engine confirms each candidate by
 // conjugating it, so no grammar is written backwards and no form is indexed.
 
+import { WORD_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
 import { ALL_CELLS } from '../verbs/cells.js';
 import { allForms } from '../verbs/conjugate.js';
@@ -36,8 +37,8 @@ function conjugateInFull(verb) {
 export const tableOf = (verb) => tables(verb.id, () => conjugateInFull(verb));
 
 /**
- * The readings of one word, as [{ verb, cell, form, auxiliary, isExact, isWhole }]. A reading that is
- * not whole is a form that the word only begins. `others` may hold the word's fog or volna.
+ * The readings of one word, as [{ word, verb, cell, form, auxiliary, isExact, isWhole }]. One that
+ * is not whole is a form that the word only begins. `others` may hold the word's fog or volna.
  */
 export function readingsOf(word, { loosePrefix, others = [] } = {}) {
   const readings = [];
@@ -54,6 +55,7 @@ export function readingsOf(word, { loosePrefix, others = [] } = {}) {
       if ((needed && !auxiliary) || (isApart && !loosePrefix)) continue;
       const isWhole = plainCores[at].length === core.length;
       readings.push({
+        word,
         verb,
         cell,
         form,
@@ -87,18 +89,29 @@ function wholeReadings(words, loosePrefix) {
   return byWord.filter((_, at) => !auxiliaries.includes(words[at])).flat();
 }
 
+/** The readings in which the word at this place is the prefix of another. */
+function readingsWithPrefix(words, at) {
+  const prefix = prefixSpeltBy(words[at]);
+  if (!prefix) return [];
+  // A prefix is joined to the verb that it stands before, so "ki mondta" asks who.
+  const isApart = ({ word }) => WORD_PREFIXES.includes(prefix) && word === words[at + 1];
+  return wholeReadings(without(words, at), prefix).map((reading) =>
+    isApart(reading) ? { ...reading, doubt: 'prefixMisplaced' } : reading,
+  );
+}
+
 /**
  * The readings of a phrase, such as "nem írom meg" or "el fogok menni". Words that are no verb are
- * passed over. A reading that leaves a loose prefix unused is marked `isLoose`.
+ * passed over. A reading that makes poor use of a loose prefix has a `doubt`, which names its tier.
  */
 export function readingsOfPhrase(words) {
   // Without accents, more than one word may look like a prefix: hozza fel, hozzá.
-  const prefixed = words.flatMap((word, at) =>
-    prefixSpeltBy(word) ? wholeReadings(without(words, at), prefixSpeltBy(word)) : [],
-  );
+  const prefixed = words.flatMap((_, at) => readingsWithPrefix(words, at));
   if (prefixed.length === 0) return wholeReadings(words);
   const plain = wholeReadings(words.filter((word) => !prefixSpeltBy(word)));
+  const areWords = words.map(prefixSpeltBy).every((each) => !each || WORD_PREFIXES.includes(each));
+  const doubt = areWords ? 'prefixAsWord' : 'prefixMisplaced';
   // In "el akarok menni" the prefix is the infinitive's.
   const joined = narrowed(prefixed, isInfinitiveOrFuture);
-  return [...joined, ...plain.map((reading) => ({ ...reading, isLoose: true }))];
+  return [...joined, ...plain.map((reading) => ({ ...reading, doubt }))];
 }
