@@ -100,7 +100,7 @@ test('every form has parts that join up to it and a rule; every empty cell has a
       expect(forms.map((form) => form.text)).toEqual([...new Set(texts)]);
       const notes =
         forms.length > 0 ? forms.map(({ rules }) => rules[0].note) : [whyEmpty(verb, cell)];
-      for (const note of notes) expect(note).not.toMatch(/undefined|\bnull\b|\*-\*|\*{4}/);
+      for (const note of notes) expect(note).not.toMatch(/undefined|\bnull(?!\p{L})|\*-\*|\*{4}/u);
     }),
     { numRuns: 3000 },
   );
