@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../theme.js';
 
 /** Text in one of the theme's variants. Inside it, nest a plain Text so that the style is inherited. */
@@ -11,8 +11,19 @@ export default function AppText({
 }) {
   return (
     <Text
-      style={[typography[variant], { color }, centred && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // In a browser a long word would otherwise push its row off the screen instead of wrapping.
+  text: { minWidth: 0 },
+});

@@ -1,11 +1,21 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors, GAP, SHEET_RADIUS } from '../theme.js';
-import AppText from './AppText.js';
+import { colors, GAP, SHEET_RADIUS, TARGET } from '../theme.js';
 import Card from './Card.js';
+import DoubleTapShield, { useShield } from './DoubleTapShield.js';
+import IconButton from './IconButton.js';
+import Title from './Title.js';
 
-/** The parent owns `visible`. Escape and Android's back button call `onCancel`. */
-export default function Dialog({ visible, title, onCancel, children }) {
+/**
+ * The parent owns `visible`. Escape and Android's back button call `onCancel`, and so does the
+ * cross that `hasCross` gives to a dialog with no Cancel button of its own.
+ */
+export default function Dialog({ visible, title, hasCross, onCancel, children }) {
+  const raiseShield = useShield();
+  // Closing uncovers the screen under the finger.
+  useEffect(() => (visible ? raiseShield : undefined), [visible, raiseShield]);
+
   if (!visible) return null;
   return (
     <Modal
@@ -20,20 +30,18 @@ export default function Dialog({ visible, title, onCancel, children }) {
           <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
             <View style={styles.frame} onAccessibilityEscape={onCancel}>
               <Card style={styles.sheet}>
-                <AppText
-                  role="heading"
-                  aria-level={2}
-                  variant="heading"
-                  color={colors.navy}
-                  centred
-                >
+                <Title centred style={hasCross && styles.clearOfCross}>
                   {title}
-                </AppText>
+                </Title>
+                {hasCross && (
+                  <IconButton icon="close" label="Cancel" onPress={onCancel} style={styles.cross} />
+                )}
                 {children}
               </Card>
             </View>
           </ScrollView>
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </SafeAreaView>
     </Modal>
   );
@@ -45,4 +53,6 @@ const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: 'center', padding: 2 * GAP },
   frame: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   sheet: { borderRadius: SHEET_RADIUS, padding: 2 * GAP, gap: 1.5 * GAP },
+  clearOfCross: { marginHorizontal: TARGET - GAP },
+  cross: { position: 'absolute', top: 8, right: 8 },
 });

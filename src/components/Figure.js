@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme.js';
 import AppText from './AppText.js';
+import { grouped } from './counted.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
@@ -11,7 +12,7 @@ export default function Figure({ icon, value, label }) {
       <Row style={styles.value}>
         <Icon name={icon} size={18} color={colors.onDark} />
         <AppText variant="prompt" color={colors.onDark} style={styles.number}>
-          {value}
+          {typeof value === 'number' ? grouped(value) : value}
         </AppText>
       </Row>
       <AppText variant="label" color={colors.onDark}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, GAP } from '../theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import { NO_FOCUS_RING } from './layout.js';
 import Row from './Row.js';
 
 /** The bar over every screen. Its options: `title`, `headerRight`, and `closes` for a cross. */
@@ -29,9 +30,10 @@ export default function Header({ navigation, route, options, back }) {
         <View style={styles.pill}>
           <AppText
             role="heading"
+            tabIndex={-1}
             color={colors.onDark}
             maxFontSizeMultiplier={1.5}
-            style={hasFont ? styles.title : styles.standIn}
+            style={[NO_FOCUS_RING, hasFont ? styles.title : styles.standIn]}
           >
             {options.title ?? route.name}
           </AppText>

@@ -1,20 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../theme.js';
-import AppText from './AppText.js';
+import Title from './Title.js';
 
 /** The centred capitals over a part of a page. */
 export default function Heading({ children }) {
   return (
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="heading"
-      color={colors.navy}
-      centred
-      style={styles.heading}
-    >
+    <Title centred style={styles.heading}>
       {children}
-    </AppText>
+    </Title>
   );
 }
 

@@ -4,6 +4,7 @@ import AppText from './AppText.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
+import Title from './Title.js';
 
 /** An empty or error state: what is so, and in `text` and the children, what to do next. */
 export default function Message({ icon, title, text, children }) {
@@ -12,9 +13,7 @@ export default function Message({ icon, title, text, children }) {
       <Row style={styles.icon}>
         <Icon name={icon} size={40} color={colors.teal} />
       </Row>
-      <AppText role="heading" aria-level={2} variant="heading" color={colors.navy} centred>
-        {title}
-      </AppText>
+      <Title centred>{title}</Title>
       {Boolean(text) && <AppText centred>{text}</AppText>}
       {children}
     </Card>

@@ -47,5 +47,5 @@ export default function NoticeBar() {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: GAP / 2, paddingRight: 0 },
-  message: { flex: 1, minWidth: 0 },
+  message: { flex: 1 },
 });

@@ -3,15 +3,17 @@ import { useContext, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme.js';
-import { column } from './layout.js';
+import { column, TwoColumns } from './layout.js';
 
 /**
  * A screen's ground, clear of the keyboard and the system's bars: a scrolling column over a fixed
  * `footer`. With `scroll={false}` the children fill it, and a list among them scrolls itself.
+ * A `header` tops the column, or in two columns joins the footer beside it.
  */
-export default function Page({ children, footer, scroll = true, scrollRef }) {
+export default function Page({ children, header, footer, scroll = true, scrollRef }) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { left, right, bottom } = useSafeAreaInsets();
+  const isSplit = useContext(TwoColumns);
   const ground = useRef(null);
   const [top, setTop] = useState(0);
 
@@ -26,19 +28,32 @@ export default function Page({ children, footer, scroll = true, scrollRef }) {
         { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom },
       ]}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={[styles.fill, isSplit && styles.split]}
+      >
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            style={isSplit && styles.half}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.grow]}
           >
+            {!isSplit && header}
             {children}
           </ScrollView>
         ) : (
           children
         )}
-        {footer && <View style={column}>{footer}</View>}
+        {isSplit ? (
+          <ScrollView style={styles.half} contentContainerStyle={[column, styles.grow]}>
+            {header}
+            <View style={styles.foot}>{footer}</View>
+          </ScrollView>
+        ) : (
+          footer && <View style={column}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -46,5 +61,8 @@ export default function Page({ children, footer, scroll = true, scrollRef }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  split: { flexDirection: 'row' },
+  half: { flexBasis: 0 },
+  foot: { marginTop: 'auto' },
   grow: { flexGrow: 1 },
 });

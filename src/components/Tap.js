@@ -1,11 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme.js';
+import { CONTROL_KEYS } from './keyboard';
 
 /** The base of every control: big enough for a thumb, and dimmed while pressed. */
 export default function Tap({ style, ...props }) {
   return (
     <Pressable
       role="button"
+      {...CONTROL_KEYS}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
@@ -13,6 +15,7 @@ export default function Tap({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  // The offset keeps the focus ring in sight around a dark control.
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', outlineOffset: 2 },
   pressed: { opacity: 0.7 },
 });

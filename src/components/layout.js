@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GAP } from '../theme.js';
@@ -5,20 +6,43 @@ import { COLUMN_WIDTH, GAP } from '../theme.js';
 // The mean width of a bold letter, as a share of the font size, with some to spare.
 const LETTER_WIDTH = 0.6;
 const SMALLEST_FONT = 12;
+const LOW_WINDOW = 500;
+const NARROWEST_COLUMN = 320;
 
 /** The centred column that content keeps to; also a list's `contentContainerStyle`. */
 export const { column } = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', padding: GAP, gap: GAP },
 });
 
-/** The width inside that column's padding. */
-export function useColumnWidth() {
+/** For text that takes the focus only to be read. A browser's own ring ignores a width of 0. */
+export const NO_FOCUS_RING = { outlineStyle: 'solid', outlineWidth: 0 };
+
+function useSafeWidth() {
   const { left, right } = useSafeAreaInsets();
-  return Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 2 * GAP;
+  return useWindowDimensions().width - left - right;
 }
 
-/** The font size at which the longest word of a bold text fits a width. Past that, it wraps. */
-export function fittedFontSize(text, width, largest) {
+/** A phone on its side: too low for a task in one column, and wide enough for two. */
+export function useIsSideways() {
+  const width = useSafeWidth();
+  return useWindowDimensions().height < LOW_WINDOW && width >= 2 * NARROWEST_COLUMN;
+}
+
+/** True inside a task that is laid out in two columns. A Page there has its header and footer at its side. */
+export const TwoColumns = createContext(false);
+
+/** The width inside the column's padding. */
+export function useColumnWidth() {
+  const columns = useContext(TwoColumns) ? 2 : 1;
+  return Math.min(useSafeWidth() / columns, COLUMN_WIDTH) - 2 * GAP;
+}
+
+/**
+ * The font size at which the longest word of a bold text fits a width, once the system has
+ * enlarged it by `fontScale`. Past the smallest that can be read, it wraps.
+ */
+export function fittedFontSize(text, width, largest, fontScale) {
   const longest = Math.max(...text.split(' ').map((word) => word.length));
-  return Math.max(SMALLEST_FONT, Math.min(largest, Math.floor(width / (longest * LETTER_WIDTH))));
+  const fitting = Math.floor(width / (longest * LETTER_WIDTH * fontScale));
+  return Math.min(largest, Math.max(fitting, Math.ceil(SMALLEST_FONT / fontScale)));
 }

@@ -1,5 +1,6 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { fold } from '../grammar/text.js';
+import { pairKey } from './wordRules.js';
 
 const inHungarianOrder = (words) =>
   words
@@ -11,15 +12,14 @@ const inHungarianOrder = (words) =>
 export function listedWords({ section, ownWords, search, limit }) {
   if (!section) return ownWords;
   const wanted = fold(search);
+  // An own word stands in for its curated twin, since it has the notes and the card.
+  const own = new Set(ownWords.map(pairKey));
   const curated = section.words
+    .filter((word) => !own.has(pairKey(word)))
     .filter(({ hu, en }) => fold(hu).includes(wanted) || fold(en).includes(wanted))
     .map((word) => ({ ...word, notes: '', sectionId: section.id, source: 'curated' }));
   return inHungarianOrder([...curated, ...ownWords]).slice(0, limit);
 }
-
-/** The words in a section, those filed there privately among them; without one, in My words. */
-export const sizeOf = (section, ownCounts) =>
-  section ? section.words.length + (ownCounts.bySection.get(section.id) ?? 0) : ownCounts.total;
 
 export const FEWEST_DRILL_WORDS = 5;
 

@@ -1,10 +1,15 @@
 import ErrorBoundary from '../components/ErrorBoundary.js';
 import Header from '../components/Header.js';
+import ScreenFrame from '../components/ScreenFrame.js';
 
-// What the stack and the tabs both put around a screen.
+// What the stack and the tabs put around a screen.
 
 export const header = (props) => <Header {...props} />;
 
-export const screenLayout = ({ navigation, children }) => (
+export const tabLayout = ({ navigation, children }) => (
   <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
+);
+
+export const screenLayout = (props) => (
+  <ScreenFrame navigation={props.navigation}>{tabLayout(props)}</ScreenFrame>
 );

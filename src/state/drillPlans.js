@@ -9,7 +9,7 @@ import {
 import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
 import { getRecords } from '../storage/records.js';
-import { readWordIds } from '../storage/words.js';
+import { readWordIds, withoutOwnTwins } from '../storage/words.js';
 import { loadDictionary } from './useDictionary.js';
 
 // The dictionary only refines the wrong choices, so a browser that cannot fetch it drills without.
@@ -30,7 +30,10 @@ const PLANS = {
   },
 
   async vocab(tx, { sectionId }, { random, sections }) {
-    const section = sections.find(({ id }) => id === sectionId);
+    const [section] = await withoutOwnTwins(
+      tx,
+      sections.filter(({ id }) => id === sectionId),
+    );
     const curated = new Map(section?.words.map((word) => [word.id, { ...word, sectionId }]));
     const wordIds = [...curated.keys(), ...(await readWordIds(tx, sectionId))];
     if (wordIds.length < FEWEST_DRILL_WORDS) {

@@ -23,15 +23,15 @@ export function useDueCount() {
 
 /**
  * A sitting with the flashcards. `card` and `word` are the ones to show, and `left` counts that card
- * too. Without a card, `nextDueDate` says when there is one, if ever.
+ * too. Without a card, `nextDueDate` says when there is one, if ever. `firstCards` go ahead of the rest.
  */
-export function useReview() {
+export function useReview(firstCards = []) {
   const store = useStore();
   const save = useSave();
   const today = useToday();
   const curatedWords = useCuratedWords();
   const curatedIds = [...curatedWords.keys()];
-  const [chosen, setChosen] = useState([]);
+  const [chosen, setChosen] = useState(firstCards);
   const [ratings, setRatings] = useState([]);
   const review = useStored(WATCHED, readReview, today, curatedIds, chosen);
   const { card, ownWord, left, nextDueDate } = review ?? {};

@@ -1,7 +1,8 @@
 import { fold } from '../grammar/text.js';
+import { localDate } from '../learning/calendar.js';
 import { pairKey } from '../learning/wordRules.js';
 import { ensureCards, removeCard } from './flashcards.js';
-import { getRecord, saveRecords } from './records.js';
+import { getRecord, getRecords, saveRecords } from './records.js';
 
 // A learner's own words. Curated ones are bundled, and only their flashcards are stored.
 
@@ -53,6 +54,31 @@ export async function readKeptPairs(tx, keys) {
     JSON.stringify(keys),
   );
   return new Set(rows.map((row) => row.pairKey));
+}
+
+/** The sections, less each word that the learner has filed there too, as after an approved proposal. */
+export async function withoutOwnTwins(tx, sections) {
+  const rows = await tx.all(
+    `SELECT sectionId, pairKey FROM words INDEXED BY wordsByPair
+     WHERE NOT deleted AND pairKey IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(sections.flatMap(({ words }) => words.map(pairKey))),
+  );
+  return sections.map((section) => {
+    const filed = rows.filter((row) => row.sectionId === section.id).map((row) => row.pairKey);
+    if (filed.length === 0) return section;
+    return { ...section, words: section.words.filter((word) => !filed.includes(pairKey(word))) };
+  });
+}
+
+/** Gives a card to each curated word that has none as an own word, and gives the section's due cards. */
+export async function studySection(tx, { id, words }) {
+  const kept = await readKeptPairs(tx, words.map(pairKey));
+  const curatedIds = words.filter((word) => !kept.has(pairKey(word))).map((word) => word.id);
+  await ensureCards(tx, curatedIds);
+  const wordIds = [...curatedIds, ...(await readWordIds(tx, id))];
+  const cards = await getRecords(tx, 'flashcard', wordIds);
+  const today = localDate(tx.now());
+  return wordIds.map((wordId) => cards.get(wordId)).filter((card) => card?.dueDate <= today);
 }
 
 async function isDuplicate(tx, word, curatedWords) {

@@ -57,6 +57,14 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
 
   return (
     <Page
+      header={
+        <GameStrip
+          stage={`${index + 1} of ${deck.length}`}
+          lives={{ left: lives, total: LIVES }}
+          seconds={isTimed ? secondsLeft(state) : undefined}
+          score={state.score}
+        />
+      }
       footer={
         <Verdict
           {...verdictOn(last)}
@@ -66,12 +74,6 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
         />
       }
     >
-      <GameStrip
-        stage={`${index + 1} of ${deck.length}`}
-        lives={{ left: lives, total: LIVES }}
-        seconds={isTimed ? secondsLeft(state) : undefined}
-        score={state.score}
-      />
       <View style={styles.table}>
         <FlickCard key={index} word={card} isMissed={isStopped} onAim={setAim} onFlick={sort} />
         {last?.isRight && (

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   card: {
     ...shadow,
     flexGrow: 1,
-    minHeight: 80,
+    minHeight: 70,
     justifyContent: 'center',
     padding: 4,
     borderRadius: RADIUS,

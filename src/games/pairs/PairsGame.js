@@ -40,6 +40,7 @@ export default function PairsGame(props) {
 
   return (
     <Page
+      header={<GameStrip stage={`Board ${index + 1} of ${BOARDS}`} score={state.score} />}
       footer={
         <Verdict
           {...verdictOn(state)}
@@ -49,7 +50,6 @@ export default function PairsGame(props) {
         />
       }
     >
-      <GameStrip stage={`Board ${index + 1} of ${BOARDS}`} score={state.score} />
       {rowStarts.map((first) => (
         <Row key={first} style={styles.row}>
           {cards.slice(first, first + COLUMNS).map((card, column) => (

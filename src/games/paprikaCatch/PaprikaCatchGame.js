@@ -32,6 +32,16 @@ export default function PaprikaCatchGame({ isTimed, isPaused, ...props }) {
 
   return (
     <Page
+      header={
+        <>
+          <GameStrip
+            stage={`${index + 1} of ${waves.length}`}
+            lives={{ left: lives, total: LIVES }}
+            score={state.score}
+          />
+          <VerbOrder verb={wave.verb} cell={wave.cell} />
+        </>
+      }
       footer={
         <Verdict
           {...verdictOn(state, wave, isTimed)}
@@ -40,12 +50,6 @@ export default function PaprikaCatchGame({ isTimed, isPaused, ...props }) {
         />
       }
     >
-      <GameStrip
-        stage={`${index + 1} of ${waves.length}`}
-        lives={{ left: lives, total: LIVES }}
-        score={state.score}
-      />
-      <VerbOrder verb={wave.verb} cell={wave.cell} />
       <Field state={state} isTimed={isTimed} isFalling={isRunning && !last} onMove={move} />
     </Page>
   );

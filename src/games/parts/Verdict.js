@@ -1,8 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
+import { placeKeyboard } from '../../components/keyboard';
 import RichText from '../../components/RichText.js';
+import { moveKeyboardTo } from '../../device/focus';
 import { colors, GAP } from '../../theme.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
@@ -19,13 +22,20 @@ const KINDS = {
 export default function Verdict({ kind = 'hint', text, upNext = '', onNext, isLast }) {
   const { tone, icon, color } = KINDS[kind];
   useAnnouncement(onNext ? text : `${text} ${upNext}`.trim());
+  const next = useRef(null);
+  const isWaiting = Boolean(onNext);
+  useEffect(() => {
+    if (isWaiting) moveKeyboardTo(next.current);
+    else placeKeyboard();
+  }, [isWaiting]);
+
   return (
     <Card tone={tone} style={styles.line}>
       <Icon name={icon} size={24} color={color} />
       <RichText variant="small" maxFontSizeMultiplier={1.5} style={styles.text}>
         {text}
       </RichText>
-      {onNext && <Button label={isLast ? 'Finish' : 'Next'} onPress={onNext} />}
+      {onNext && <Button ref={next} label={isLast ? 'Finish' : 'Next'} onPress={onNext} />}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ export const ON_BOARD = { maxFontSizeMultiplier: 1.3, selectable: false };
 /** The size at which such text fits a width, once the system has enlarged it. */
 export function useBoardFontSize(text, width, largest) {
   const scale = Math.min(useWindowDimensions().fontScale, ON_BOARD.maxFontSizeMultiplier);
-  return fittedFontSize(text, width / scale, largest);
+  return fittedFontSize(text, width, largest, scale);
 }
 
 /** The height left for a board once the system's bars and `taken` are set aside. */

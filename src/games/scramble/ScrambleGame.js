@@ -44,6 +44,19 @@ export default function ScrambleGame(props) {
 
   return (
     <Page
+      header={
+        <>
+          <GameStrip stage={`Word ${index + 1} of ${rounds.length}`} score={state.score} />
+          <Card style={styles.clue}>
+            <AppText variant="label" color={colors.mutedText} centred>
+              The Hungarian for
+            </AppText>
+            <AppText role="heading" aria-level={2} variant="heading" centred style={styles.meaning}>
+              {word.en}
+            </AppText>
+          </Card>
+        </>
+      }
       footer={
         <Verdict
           {...verdict}
@@ -55,15 +68,6 @@ export default function ScrambleGame(props) {
         />
       }
     >
-      <GameStrip stage={`Word ${index + 1} of ${rounds.length}`} score={state.score} />
-      <Card style={styles.clue}>
-        <AppText variant="label" color={colors.mutedText} centred>
-          The Hungarian for
-        </AppText>
-        <AppText role="heading" aria-level={2} variant="heading" centred style={styles.meaning}>
-          {word.en}
-        </AppText>
-      </Card>
       <View style={styles.table}>
         <Motion effect={verdict.kind === 'wrong' ? shake : null} cue={last} style={styles.slots}>
           {tiles.map((_, slot) => (

@@ -28,6 +28,12 @@ export default function SuffixTrainGame(props) {
 
   return (
     <Page
+      header={
+        <>
+          <GameStrip stage={`Train ${index + 1} of ${trains.length}`} score={state.score} />
+          <VerbOrder verb={train.verb} cell={train.cell} />
+        </>
+      }
       footer={
         <Verdict
           {...verdictOn(state, train)}
@@ -36,8 +42,6 @@ export default function SuffixTrainGame(props) {
         />
       }
     >
-      <GameStrip stage={`Train ${index + 1} of ${trains.length}`} score={state.score} />
-      <VerbOrder verb={train.verb} cell={train.cell} />
       <Track
         key={index}
         wagons={coupled}

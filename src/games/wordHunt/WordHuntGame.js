@@ -38,6 +38,16 @@ export default function WordHuntGame(props) {
 
   return (
     <Page
+      header={
+        <>
+          <GameStrip stage={`${found.length} of ${clues.length} found`} score={state.score} />
+          <Row wrap style={styles.clues}>
+            {clues.map((clue, index) => (
+              <Clue key={index} clue={clue} onPress={() => move({ type: 'hint', clue: index })} />
+            ))}
+          </Row>
+        </>
+      }
       footer={
         <Verdict
           {...verdictOn(state)}
@@ -46,12 +56,6 @@ export default function WordHuntGame(props) {
         />
       }
     >
-      <GameStrip stage={`${found.length} of ${clues.length} found`} score={state.score} />
-      <Row wrap style={styles.clues}>
-        {clues.map((clue, index) => (
-          <Clue key={index} clue={clue} onPress={() => move({ type: 'hint', clue: index })} />
-        ))}
-      </Row>
       <LetterGrid
         letters={state.letters}
         lines={found.map((clue) => clue.line)}

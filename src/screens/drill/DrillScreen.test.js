@@ -136,6 +136,16 @@ describe('a question', () => {
       `Wrong. It is ${rightChoice(question)}. ${spokenText(question.ruleNote)}`,
     ]);
   });
+
+  test('is returned to from its rule’s page, which starts no second drill', async () => {
+    await startDrill();
+    const question = await answer(false);
+    await press('Read the rule', 'link');
+    expect(button('Drill this')).toBeNull();
+    await press('Back to the questions');
+    expect(await screen.findByTestId('rule-note')).toBeOnTheScreen();
+    expect(shownQuestion()).toBe(question);
+  });
 });
 
 describe('leaving', () => {

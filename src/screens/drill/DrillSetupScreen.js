@@ -20,7 +20,7 @@ const numbered = (values) => values.map((value) => ({ value, label: String(value
 
 function TopicDialog({ topicId, onChoose, ...dialog }) {
   return (
-    <Dialog title="Choose a topic" {...dialog}>
+    <Dialog hasCross title="Choose a topic" {...dialog}>
       {TOPIC_GROUPS.map(({ title, topics }) => [
         <AppText key="title" variant="label" color={colors.navy}>
           {title}
@@ -33,7 +33,6 @@ function TopicDialog({ topicId, onChoose, ...dialog }) {
           onChange={onChoose}
         />,
       ])}
-      <Button kind="secondary" label="Cancel" onPress={dialog.onCancel} />
     </Dialog>
   );
 }

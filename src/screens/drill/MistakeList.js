@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
 import SpeakerButton from '../../components/SpeakerButton.js';
+import Title from '../../components/Title.js';
 import { colors, GAP } from '../../theme.js';
 import InLanguage from './InLanguage.js';
 import { hungarianOf, rightChoice } from './wording.js';
@@ -12,9 +12,7 @@ import { hungarianOf, rightChoice } from './wording.js';
 export default function MistakeList({ questions }) {
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading" color={colors.navy}>
-        To revisit
-      </AppText>
+      <Title>To revisit</Title>
       {questions.map((question) => (
         <Row key={question.id} testID="mistake" style={styles.mistake}>
           <View style={styles.words}>

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import { fittedFontSize, useColumnWidth } from '../../components/layout.js';
+import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/layout.js';
 import RichText from '../../components/RichText.js';
 import SpeakerButton from '../../components/SpeakerButton.js';
 import { startReadingAt } from '../../device/focus';
@@ -40,8 +40,8 @@ export default function PromptCard({ question }) {
         variant="prompt"
         centred
         style={[
-          styles.prompt,
-          { fontSize: fittedFontSize(prompt, room / fontScale, largest) },
+          NO_FOCUS_RING,
+          { fontSize: fittedFontSize(prompt, room, largest, fontScale) },
           isBesidePrompt && styles.clearOfSpeaker,
         ]}
       >
@@ -69,7 +69,6 @@ export default function PromptCard({ question }) {
 const styles = StyleSheet.create({
   card: { minHeight: 116, justifyContent: 'center', padding: GAP, gap: 2 },
   tight: { minHeight: TARGET + 16 },
-  prompt: { outlineWidth: 0 },
   notes: { minHeight: TARGET, justifyContent: 'center', gap: 6 },
   clearOfSpeaker: { marginHorizontal: TARGET },
   speaker: { position: 'absolute', right: 8, bottom: 8 },

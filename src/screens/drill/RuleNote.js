@@ -19,7 +19,7 @@ export default function RuleNote({ question }) {
     <TextLink
       role="link"
       label="Read the rule"
-      onPress={() => navigation.push('Topic', { pageId })}
+      onPress={() => navigation.push('Topic', { pageId, isOverDrill: true })}
     />
   );
   return (

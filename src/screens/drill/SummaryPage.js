@@ -5,14 +5,16 @@ import AppText from '../../components/AppText.js';
 import Finale from '../../components/artwork/Finale.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
+import DoubleTapShield from '../../components/DoubleTapShield.js';
+import { NO_FOCUS_RING } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import Reaction from '../../components/Reaction.js';
+import Title from '../../components/Title.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { startReadingAt } from '../../device/focus';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
-import DoubleTapShield from './DoubleTapShield.js';
 import MistakeList from './MistakeList.js';
 import Rewards from './Rewards.js';
 
@@ -33,20 +35,11 @@ export default function SummaryPage({ run, request }) {
       {presentation && <Finale presentation={presentation} />}
       <Card tone="sheet" style={styles.sheet}>
         <View>
-          <AppText
-            ref={title}
-            tabIndex={-1}
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            color={colors.navy}
-            centred
-            style={styles.title}
-          >
+          <Title ref={title} tabIndex={-1} centred style={styles.title}>
             {passed
               ? `${request.kind === 'lesson' ? 'Lesson' : 'Drill'} passed!`
               : 'Not passed yet'}
-          </AppText>
+          </Title>
           <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
             {score}%
           </AppText>
@@ -89,6 +82,6 @@ export default function SummaryPage({ run, request }) {
 
 const styles = StyleSheet.create({
   sheet: { borderRadius: SHEET_RADIUS, padding: 1.6 * GAP, gap: 1.2 * GAP },
-  title: { fontSize: 24, outlineWidth: 0 },
+  title: { ...NO_FOCUS_RING, fontSize: 24 },
   score: { fontSize: 52 },
 });

@@ -12,15 +12,14 @@ const LETTERS_PER_POINT = 0.2;
 
 /** Two columns while every choice reads well in half the width, or else one; one size for all. */
 export function choiceLayout(choices, { width, fontScale, hasSpeakers }) {
-  const roomIn = (tileWidth) =>
-    (tileWidth - 2 * TILE_PADDING - (hasSpeakers ? SPEAKER_ROOM : 0)) / fontScale;
+  const roomIn = (tileWidth) => tileWidth - 2 * TILE_PADDING - (hasSpeakers ? SPEAKER_ROOM : 0);
   const sizeIn = (room, largest) =>
-    Math.min(...choices.map((text) => fittedFontSize(text, room, largest)));
+    Math.min(...choices.map((text) => fittedFontSize(text, room, largest, fontScale)));
 
   const half = roomIn((width - GAP) / 2);
   const fitsInPairs =
     sizeIn(half, LARGEST) >= SMALLEST_IN_PAIRS &&
-    choices.every((text) => text.length <= half * LETTERS_PER_POINT);
+    choices.every((text) => text.length * fontScale <= half * LETTERS_PER_POINT);
   return fitsInPairs
     ? { columns: 2, fontSize: sizeIn(half, LARGEST) }
     : { columns: 1, fontSize: sizeIn(roomIn(width), LARGEST_IN_ROWS) };

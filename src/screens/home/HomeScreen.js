@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { header, screenLayout } from '../frame.js';
+import { header, tabLayout } from '../frame.js';
 import PracticeScreen from '../practice/PracticeScreen.js';
 import ReferenceScreen from '../reference/ReferenceScreen.js';
 import SettingsScreen from '../settings/SettingsScreen.js';
@@ -21,7 +21,7 @@ export default function HomeScreen() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={screenLayout}
+      screenLayout={tabLayout}
       screenOptions={{ header }}
     >
       {Object.entries(TABS).map(([name, { screen, ...options }]) => (

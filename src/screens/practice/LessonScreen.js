@@ -3,6 +3,7 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import { useShield } from '../../components/DoubleTapShield.js';
 import ExampleList from '../../components/ExampleList.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
@@ -17,6 +18,7 @@ export default function LessonScreen({ navigation, route }) {
   const { lessonId } = route.params;
   const { title, order, cards } = useMemo(() => lessonById(lessonId), [lessonId]);
   const [shown, setShown] = useState(0);
+  const raiseShield = useShield();
   const scroll = useRef(null);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -25,6 +27,8 @@ export default function LessonScreen({ navigation, route }) {
 
   function turnTo(index) {
     setShown(index);
+    // Next turns into Questions, from which there is no way back to the cards.
+    if (index === cards.length - 1) raiseShield();
     scroll.current.scrollTo({ y: 0, animated: false });
     announce(cards[index].title);
   }

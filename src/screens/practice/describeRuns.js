@@ -1,4 +1,4 @@
+import { counted } from '../../components/counted.js';
+
 export const describeRuns = (scores) =>
-  scores
-    ? `${scores.runs} ${scores.runs === 1 ? 'run' : 'runs'} · mean ${scores.meanScore}%`
-    : 'Not tried yet';
+  scores ? `${counted(scores.runs, 'run')} · mean ${scores.meanScore}%` : 'Not tried yet';

@@ -48,9 +48,10 @@ export default function ConjugationScreen({ navigation, route }) {
     announce(spokenText(notesOn(verb, cell).join(' ')));
   }
 
-  function showMatch(y) {
+  // The header and the explanation leave the table about half of the window.
+  function showMatch(row) {
     if (selected === matchedCell)
-      scroll.current.scrollTo({ y: y - 0.45 * height, animated: false });
+      scroll.current.scrollTo({ y: row.y + row.height - height / 2, animated: false });
   }
 
   function openTab(next) {

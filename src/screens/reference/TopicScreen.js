@@ -11,14 +11,20 @@ import { topicPage } from '../../learning/topicPages.js';
 import { colors } from '../../theme.js';
 
 export default function TopicScreen({ navigation, route }) {
-  const { pageId } = route.params;
+  const { pageId, isOverDrill } = route.params;
   const page = useMemo(() => topicPage(pageId), [pageId]);
   useLayoutEffect(() => navigation.setOptions({ title: page.title }), [navigation, page]);
 
   const drill = () => navigation.navigate('DrillSetup', { topicId: page.drillTopicId });
+  // A second drill would bury the one under way, and finishing it would abandon both.
+  const footer = isOverDrill ? (
+    <Button label="Back to the questions" onPress={() => navigation.goBack()} />
+  ) : (
+    <Button label="Drill this" onPress={drill} />
+  );
 
   return (
-    <Page footer={<Button label="Drill this" onPress={drill} />}>
+    <Page footer={footer}>
       {/* Focusable, so that a keyboard can scroll the page when every speaker is disabled. */}
       <Card tabIndex={0}>
         <RichText variant="heading" color={colors.ending} centred>

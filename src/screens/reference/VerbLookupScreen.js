@@ -14,8 +14,7 @@ const NO_LOOKUPS = [];
 const RECENT_COUNT = 10;
 
 // A dictionary form opens the table as a whole; any other form opens on its cell.
-const withoutOwnCell = (match) =>
-  match.via === 'lemma' && match.form === match.verb.id ? { ...match, cells: [] } : match;
+const withoutOwnCell = (match) => (match.form === match.verb.id ? { ...match, cells: [] } : match);
 
 function search(query) {
   const { problem, matches } = findVerbs(query);

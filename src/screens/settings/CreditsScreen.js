@@ -1,7 +1,7 @@
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Page from '../../components/Page.js';
-import { colors } from '../../theme.js';
+import Title from '../../components/Title.js';
 
 const CREDITS = {
   'Who wrote this':
@@ -21,9 +21,7 @@ export default function CreditsScreen() {
     <Page>
       {Object.entries(CREDITS).map(([title, text]) => (
         <Card key={title} tabIndex={0}>
-          <AppText role="heading" aria-level={2} variant="heading" color={colors.navy}>
-            {title}
-          </AppText>
+          <Title>{title}</Title>
           <AppText>{text}</AppText>
         </Card>
       ))}

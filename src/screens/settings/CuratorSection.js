@@ -3,9 +3,9 @@ import { useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import Heading from '../../components/Heading.js';
 import MenuCard from '../../components/MenuCard.js';
 import TextField from '../../components/TextField.js';
+import Title from '../../components/Title.js';
 import { announce } from '../../device/screenReader';
 import { useReportedWrite } from '../../state/NoticeProvider.js';
 import { useCurator } from '../../state/useCurator.js';
@@ -33,8 +33,8 @@ export default function CuratorSection() {
   }
 
   return (
-    <>
-      <Heading>Curator</Heading>
+    <Card>
+      <Title>Curator</Title>
       {isCurator ? (
         <>
           <MenuCard
@@ -46,7 +46,7 @@ export default function CuratorSection() {
           <Button label="Forget curator code" kind="secondary" onPress={() => reported(lock())} />
         </>
       ) : (
-        <Card>
+        <>
           <AppText variant="small">Only for those who look after the curated sections.</AppText>
           <TextField
             label="Curator code"
@@ -62,8 +62,8 @@ export default function CuratorSection() {
             disabled={isChecking}
             onPress={submit}
           />
-        </Card>
+        </>
       )}
-    </>
+    </Card>
   );
 }

@@ -4,9 +4,9 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
-import Heading from '../../components/Heading.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
+import Title from '../../components/Title.js';
 import { useSync } from '../../state/SyncProvider.js';
 import { colors } from '../../theme.js';
 import { describeSync } from './syncWording.js';
@@ -24,8 +24,8 @@ export default function SyncSection() {
 
   return (
     <>
-      <Heading>Sync</Heading>
       <Card>
+        <Title>Sync</Title>
         <Row>
           <Icon name={icon} size={24} color={colors.navy} />
           <AppText variant="strong" style={styles.title}>

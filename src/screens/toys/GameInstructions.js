@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import Card from '../../components/Card.js';
 import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
+import Title from '../../components/Title.js';
 import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
 import GameEmblem from './GameEmblem.js';
 
@@ -11,9 +11,7 @@ export default function GameInstructions({ game, best, isUntimed }) {
   return (
     <Card style={styles.sheet}>
       <GameEmblem icon={game.icon} />
-      <AppText role="heading" aria-level={2} variant="heading" color={colors.navy} centred>
-        {game.aim}
-      </AppText>
+      <Title centred>{game.aim}</Title>
       {game.tips.map((tip) => (
         <Row key={tip} style={styles.tip}>
           <View style={styles.bullet} />

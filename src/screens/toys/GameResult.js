@@ -5,6 +5,7 @@ import Card from '../../components/Card.js';
 import Heading from '../../components/Heading.js';
 import Hungarian from '../../components/Hungarian.js';
 import Row from '../../components/Row.js';
+import Title from '../../components/Title.js';
 import { useAnnouncement } from '../../games/parts/useAnnouncement.js';
 import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
 import GameEmblem from './GameEmblem.js';
@@ -22,9 +23,7 @@ export default function GameResult({ game, result, best }) {
         ) : (
           <GameEmblem icon={game.icon} />
         )}
-        <AppText role="heading" aria-level={2} variant="heading" color={colors.navy} centred>
-          {title}
-        </AppText>
+        <Title centred>{title}</Title>
         <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
           {score}
         </AppText>

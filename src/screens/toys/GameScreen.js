@@ -1,5 +1,7 @@
 import { createElement, useLayoutEffect } from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import { useShield } from '../../components/DoubleTapShield.js';
+import { TwoColumns, useIsSideways } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import { gameById } from '../../games/catalogue.js';
 import { wordPool } from '../../games/wordPool.js';
@@ -17,6 +19,8 @@ export default function GameScreen({ navigation, route }) {
   const game = gameById(route.params.gameId);
   const { play, result, best, start, finish } = useGamePlay(game.id);
   const guard = useLeaveGuard(Boolean(play?.isPaid));
+  const isSideways = useIsSideways();
+  const raiseShield = useShield();
   const reduceMotion = useReduceMotion();
   const screenReader = useScreenReader();
   const allowsClock = !reduceMotion && !screenReader;
@@ -32,7 +36,7 @@ export default function GameScreen({ navigation, route }) {
           <PlayButtons
             isReplay={Boolean(result)}
             offersClock={game.hasClock && allowsClock}
-            onPlay={start}
+            onPlay={(wantsClock) => start(wantsClock).then(raiseShield)}
           />
         }
       >
@@ -46,7 +50,7 @@ export default function GameScreen({ navigation, route }) {
   }
 
   return (
-    <>
+    <TwoColumns value={isSideways}>
       {createElement(game.view(), {
         pool: wordPool(),
         isTimed: play.wantsClock && allowsClock,
@@ -62,6 +66,6 @@ export default function GameScreen({ navigation, route }) {
         onCancel={guard.stay}
         onConfirm={guard.leave}
       />
-    </>
+    </TwoColumns>
   );
 }

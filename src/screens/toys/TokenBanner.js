@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
+import { counted } from '../../components/counted.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import { daysToFreePlay, FREE_PLAY_STREAK, isFreePlay } from '../../learning/streak.js';
@@ -8,8 +9,6 @@ import { useStreak } from '../../state/StreakProvider.js';
 import { colors } from '../../theme.js';
 
 export const HOW_TO_EARN = 'Pass a drill or a lesson to earn a token.';
-
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export default function TokenBanner() {
   const streak = useStreak();

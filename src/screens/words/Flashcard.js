@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
-import { fittedFontSize, useColumnWidth } from '../../components/layout.js';
+import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/layout.js';
 import SpeakerButton from '../../components/SpeakerButton.js';
 import { startReadingAt } from '../../device/focus';
 import { colors, GAP, shadow, SHEET_RADIUS, TARGET, typography } from '../../theme.js';
@@ -11,8 +11,9 @@ const PADDING = 2 * GAP;
 
 /** The Hungarian on the front; on the back, the English and the notes under it. */
 export default function Flashcard({ word, isFlipped, onFlip }) {
-  const width = (useColumnWidth() - 2 * PADDING) / useWindowDimensions().fontScale;
-  const fontSize = fittedFontSize(word.hu, width, typography.prompt.fontSize);
+  const width = useColumnWidth() - 2 * PADDING;
+  const { fontScale } = useWindowDimensions();
+  const fontSize = fittedFontSize(word.hu, width, typography.prompt.fontSize, fontScale);
   const side = useRef(null);
   const upperSide = { ref: side, tabIndex: -1 };
 
@@ -33,7 +34,7 @@ export default function Flashcard({ word, isFlipped, onFlip }) {
         <Hungarian
           variant="prompt"
           centred
-          style={[styles.side, { fontSize }]}
+          style={[NO_FOCUS_RING, { fontSize }]}
           {...(!isFlipped && upperSide)}
         >
           {word.hu}
@@ -43,7 +44,7 @@ export default function Flashcard({ word, isFlipped, onFlip }) {
             variant="heading"
             color={colors.ending}
             centred
-            style={[styles.side, styles.english]}
+            style={[NO_FOCUS_RING, styles.english]}
             {...upperSide}
           >
             {word.en}
@@ -69,7 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING,
     paddingVertical: TARGET + GAP,
   },
-  side: { outlineWidth: 0 },
   english: { fontSize: 22 },
   speaker: { position: 'absolute', right: GAP, bottom: GAP },
 });

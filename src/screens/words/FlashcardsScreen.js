@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
+import { counted, grouped } from '../../components/counted.js';
 import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import TextLink from '../../components/TextLink.js';
@@ -10,7 +11,6 @@ import { useReview } from '../../state/useFlashcards.js';
 import { useToday } from '../../state/useToday.js';
 import { colors, TARGET } from '../../theme.js';
 import CardReview from './CardReview.js';
-import { counted } from './counted.js';
 
 function whatIsNext(today, nextDueDate) {
   if (!nextDueDate) return 'Add a word, or open a section and choose Study this section.';
@@ -18,15 +18,17 @@ function whatIsNext(today, nextDueDate) {
   return `Your next card is due ${days === 1 ? 'tomorrow' : `in ${counted(days, 'day')}`}.`;
 }
 
-export default function FlashcardsScreen({ navigation }) {
+export default function FlashcardsScreen({ navigation, route }) {
   const today = useToday();
-  const { isLoading, card, word, left, nextDueDate, done, rate, undo, reviewAhead } = useReview();
+  const { isLoading, card, word, left, nextDueDate, done, rate, undo, reviewAhead } = useReview(
+    route.params?.firstCards,
+  );
   if (isLoading) return <Page />;
 
   const strip = (
     <Card tone="header" style={styles.strip}>
       <AppText variant="strong" color={colors.onDark} style={styles.tally}>
-        {left ?? 0} left · {done} rated
+        {grouped(left ?? 0)} left · {done} rated
       </AppText>
       {done > 0 && (
         <TextLink label="Undo" aria-label="Undo last rating" color={colors.onDark} onPress={undo} />

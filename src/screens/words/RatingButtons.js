@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
+import { counted } from '../../components/counted.js';
+import DoubleTapShield from '../../components/DoubleTapShield.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { nextInterval, RATINGS } from '../../learning/scheduling.js';
 import { colors, RADIUS, shadow } from '../../theme.js';
-import DoubleTapShield from '../drill/DoubleTapShield.js';
-import { counted } from './counted.js';
 import { RATING_LOOKS } from './ratingLooks.js';
 
 export const RATING_HEIGHT = 72;

@@ -36,7 +36,7 @@ export default function SectionField({ sectionId, onChange }) {
         <AppText style={styles.value}>{chosen.label}</AppText>
         <Icon name="chevron-down" size={20} />
       </Tap>
-      <Dialog visible={isOpen} title="Choose a section" onCancel={() => setIsOpen(false)}>
+      <Dialog hasCross visible={isOpen} title="Choose a section" onCancel={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label="Section">
           {options.map((option) => (
             <Tap
@@ -59,6 +59,6 @@ export default function SectionField({ sectionId, onChange }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   box: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
-  option: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  option: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 4 },
   value: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { useSections } from '../../state/useSections.js';
 
 const GROUPS = { everyday: 'Everyday words', exam: 'For the exam' };
 
-/** A card for each curated section, under its group. `cardFor(section)` gives its other props. */
+/** A card for each curated section, under its group. `cardFor(sectionId)` gives its other props. */
 export default function SectionMenu({ cardFor }) {
   const sections = useSections();
   return Object.entries(GROUPS).map(([group, heading]) => (
@@ -14,7 +14,7 @@ export default function SectionMenu({ cardFor }) {
       {sections
         .filter((section) => section.group === group)
         .map((section) => (
-          <MenuCard key={section.id} title={section.title} {...cardFor(section)} />
+          <MenuCard key={section.id} title={section.title} {...cardFor(section.id)} />
         ))}
     </Fragment>
   ));

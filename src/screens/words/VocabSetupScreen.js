@@ -1,30 +1,30 @@
 import AppText from '../../components/AppText.js';
+import { counted } from '../../components/counted.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
-import { FEWEST_DRILL_WORDS, sizeOf } from '../../learning/wordLists.js';
-import { useStored } from '../../state/useStored.js';
-import { countWords } from '../../storage/words.js';
-import { counted } from './counted.js';
+import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
+import { useListSizes } from '../../state/useListSizes.js';
+import { useSections } from '../../state/useSections.js';
 import SectionMenu from './SectionMenu.js';
 
 export default function VocabSetupScreen({ navigation }) {
-  const counts = useStored(['word'], countWords);
-  if (!counts) return <Page />;
+  const sizes = useListSizes(useSections());
+  if (!sizes) return <Page />;
 
-  function drillCard(section) {
-    const size = sizeOf(section, counts);
+  function drillCard(sectionId) {
+    const size = sizes.get(sectionId) ?? 0;
     const disabled = size < FEWEST_DRILL_WORDS;
     return {
       disabled,
       subtitle: disabled ? `Needs at least ${FEWEST_DRILL_WORDS} words` : counted(size, 'word'),
-      onPress: () => navigation.replace('Drill', { kind: 'vocab', sectionId: section?.id ?? null }),
+      onPress: () => navigation.replace('Drill', { kind: 'vocab', sectionId }),
     };
   }
 
   return (
     <Page>
       <AppText centred>Choose the words to be quizzed on.</AppText>
-      <MenuCard title="My words" icon="bookmark" tone="teal" {...drillCard()} />
+      <MenuCard title="My words" icon="bookmark" tone="teal" {...drillCard(null)} />
       <SectionMenu cardFor={drillCard} />
     </Page>
   );

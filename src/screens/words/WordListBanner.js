@@ -3,11 +3,11 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import { counted } from '../../components/counted.js';
 import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
 import { useSave } from '../../state/useStored.js';
-import { ensureCards } from '../../storage/flashcards.js';
+import { studySection } from '../../storage/words.js';
 import { colors } from '../../theme.js';
-import { counted } from './counted.js';
 
 /** A list's count, and the ways to learn it. */
 export default function WordListBanner({ section, size }) {
@@ -16,8 +16,9 @@ export default function WordListBanner({ section, size }) {
   const canDrill = size >= FEWEST_DRILL_WORDS;
 
   async function study() {
-    const curatedIds = section?.words.map(({ id }) => id) ?? [];
-    if ((await save(ensureCards, curatedIds)).ok) navigation.navigate('Flashcards');
+    if (!section) return navigation.navigate('Flashcards');
+    const { ok, value: firstCards } = await save(studySection, section);
+    if (ok) navigation.navigate('Flashcards', { firstCards });
   }
 
   const drill = () =>

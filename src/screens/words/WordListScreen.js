@@ -6,12 +6,10 @@ import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
-import { sizeOf } from '../../learning/wordLists.js';
 import { MAX_WORD_LENGTH } from '../../learning/wordRules.js';
+import { useListSizes } from '../../state/useListSizes.js';
 import { useSections } from '../../state/useSections.js';
-import { useStored } from '../../state/useStored.js';
 import { useWordList } from '../../state/useWordList.js';
-import { countWords } from '../../storage/words.js';
 import { GAP } from '../../theme.js';
 import WordListBanner from './WordListBanner.js';
 import WordRow from './WordRow.js';
@@ -22,14 +20,14 @@ const renderWord = ({ item }) => <WordRow word={item} />;
 export default function WordListScreen({ navigation, route }) {
   const { sectionId } = route.params;
   const section = useSections().find(({ id }) => id === sectionId);
-  const counts = useStored(['word'], countWords);
+  const sizes = useListSizes(section ? [section] : []);
   const { words, search, setSearch, showMore } = useWordList(section);
   const title = section?.title ?? 'My words';
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  if (!counts || !words) return <Page />;
-  const size = sizeOf(section, counts);
+  if (!sizes || !words) return <Page />;
+  const size = sizes.get(section?.id ?? null);
 
   const header = (
     <View style={styles.header}>

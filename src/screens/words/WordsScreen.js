@@ -1,24 +1,23 @@
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import { counted } from '../../components/counted.js';
 import Figure from '../../components/Figure.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
-import { sizeOf } from '../../learning/wordLists.js';
 import { useDueCount } from '../../state/useFlashcards.js';
-import { useStored } from '../../state/useStored.js';
-import { countWords } from '../../storage/words.js';
-import { counted } from './counted.js';
+import { useListSizes } from '../../state/useListSizes.js';
+import { useSections } from '../../state/useSections.js';
 import SectionMenu from './SectionMenu.js';
 
 export default function WordsScreen({ navigation }) {
   const due = useDueCount();
-  const counts = useStored(['word'], countWords);
+  const sizes = useListSizes(useSections());
 
-  const listCard = (section) => ({
-    subtitle: counts ? counted(sizeOf(section, counts), 'word') : '…',
-    onPress: () => navigation.navigate('WordList', { sectionId: section?.id ?? null }),
+  const listCard = (sectionId) => ({
+    subtitle: sizes?.has(sectionId) ? counted(sizes.get(sectionId), 'word') : '…',
+    onPress: () => navigation.navigate('WordList', { sectionId }),
   });
 
   return (
@@ -26,7 +25,7 @@ export default function WordsScreen({ navigation }) {
       <Card tone="rust">
         <Row wrap>
           <Figure icon="albums" value={due ?? '–'} label="Due today" />
-          <Figure icon="bookmark" value={counts?.total ?? '–'} label="Own words" />
+          <Figure icon="bookmark" value={sizes?.get(null) ?? '–'} label="Own words" />
         </Row>
         <ButtonRow>
           <Button
@@ -41,7 +40,7 @@ export default function WordsScreen({ navigation }) {
           />
         </ButtonRow>
       </Card>
-      <MenuCard title="My words" icon="bookmark" tone="teal" {...listCard()} />
+      <MenuCard title="My words" icon="bookmark" tone="teal" {...listCard(null)} />
       <MenuCard
         title="Dictionary"
         subtitle="Look up Hungarian or English"

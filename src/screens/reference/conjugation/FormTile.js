@@ -1,22 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import { IN_HUNGARIAN } from '../../../components/Hungarian.js';
 import { fittedFontSize } from '../../../components/layout.js';
 import Tap from '../../../components/Tap.js';
 import { describeCell, explain } from '../../../grammar/verbs/index.js';
-import { colors, RADIUS, shadow } from '../../../theme.js';
+import { colors, RADIUS, shadow, typography } from '../../../theme.js';
 import FormText from './FormText.js';
 
-const INSET = 4;
+export const TILE_INSET = 4;
 
 /** One cell: the form to learn, and under it the other standard forms. */
-export default function FormTile({ verb, cell, width, isSelected, onSelect }) {
+export default function FormTile({ verb, cell, room, fontSize, isSelected, onSelect }) {
   // The one-word command of a prefixed verb needs its hogy, which the explanation gives.
   const [first, ...others] = explain(verb, cell).filter(
     ({ label }) => !label?.includes('one word'),
   );
-  const fitted = (form, largest) => ({
-    fontSize: fittedFontSize(form.text, width - 2 * INSET, largest),
+  const { fontScale } = useWindowDimensions();
+  const fitted = (form) => ({
+    fontSize: fittedFontSize(
+      form.text,
+      room,
+      Math.min(fontSize, typography.small.fontSize),
+      fontScale,
+    ),
   });
 
   return (
@@ -27,13 +33,13 @@ export default function FormTile({ verb, cell, width, isSelected, onSelect }) {
       style={[styles.tile, !first && styles.empty, isSelected && styles.selected]}
     >
       {first ? (
-        <FormText form={first} centred style={fitted(first, 16)} />
+        <FormText form={first} centred style={{ fontSize }} />
       ) : (
         <AppText centred>–</AppText>
       )}
       {others.map((form) => (
         <AppText key={form.text} centred color={colors.mutedText} style={styles.other}>
-          <FormText form={form} variant="small" style={fitted(form, 14)} />
+          <FormText form={form} variant="small" style={fitted(form)} />
           {form.label && ` (${form.label})`}
         </AppText>
       ))}
@@ -46,8 +52,8 @@ const styles = StyleSheet.create({
     ...shadow,
     flex: 1,
     minHeight: 48,
-    paddingHorizontal: INSET - 2,
-    paddingVertical: INSET,
+    paddingHorizontal: TILE_INSET - 2,
+    paddingVertical: TILE_INSET,
     borderRadius: RADIUS,
     borderWidth: 2,
     borderColor: 'transparent',

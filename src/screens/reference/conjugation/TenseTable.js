@@ -1,19 +1,28 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Hungarian from '../../../components/Hungarian.js';
-import { useColumnWidth } from '../../../components/layout.js';
-import { colors } from '../../../theme.js';
-import FormTile from './FormTile.js';
+import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
+import { formsOf } from '../../../grammar/verbs/index.js';
+import { colors, typography } from '../../../theme.js';
+import FormTile, { TILE_INSET } from './FormTile.js';
 import { isSameCell, rowsOf, subjectOf } from './tables.js';
 
 const SUBJECT_WIDTH = 44;
 const SPACE = 6;
 
-/** The rows are the page's own children, so `onPlace` gets a selected row's position in the page. */
+/** The rows are the page's own children, so `onPlace` gets a selected row's layout in the page. */
 export default function TenseTable({ verb, tense, selected, onSelect, onPlace }) {
-  const subjectWidth = SUBJECT_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const subjectWidth = SUBJECT_WIDTH * fontScale;
   const width = useColumnWidth() - subjectWidth;
   const rows = rowsOf(tense);
+  const roomIn = (row) => width / row.length - SPACE - 2 * TILE_INSET;
+  const sizeFor = (row) => {
+    const shown = row.flatMap((cell) => formsOf(verb, cell).slice(0, 1));
+    return fittedFontSize(shown.join(' '), roomIn(row), typography.strong.fontSize, fontScale);
+  };
+  // One size for the whole table: that of its longest form.
+  const fontSize = Math.min(...rows.map(sizeFor));
 
   return (
     <>
@@ -37,7 +46,7 @@ export default function TenseTable({ verb, tense, selected, onSelect, onPlace })
           key={subjectOf(row[0])}
           style={styles.row}
           onLayout={({ nativeEvent }) =>
-            row.some((cell) => isSameCell(cell, selected)) && onPlace(nativeEvent.layout.y)
+            row.some((cell) => isSameCell(cell, selected)) && onPlace(nativeEvent.layout)
           }
         >
           <Hungarian
@@ -52,7 +61,8 @@ export default function TenseTable({ verb, tense, selected, onSelect, onPlace })
               key={cell.object}
               verb={verb}
               cell={cell}
-              width={width / row.length - SPACE}
+              room={roomIn(row)}
+              fontSize={fontSize}
               isSelected={isSameCell(cell, selected)}
               onSelect={onSelect}
             />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Badge from '../../../components/Badge.js';
 import Card from '../../../components/Card.js';
@@ -13,7 +13,8 @@ import { BY_RULE_MARK } from './tables.js';
 const BESIDE_TITLE = 80;
 
 export default function VerbCard({ verb }) {
-  const fontSize = fittedFontSize(verb.id, useColumnWidth() - BESIDE_TITLE, 30);
+  const { fontScale } = useWindowDimensions();
+  const fontSize = fittedFontSize(verb.id, useColumnWidth() - BESIDE_TITLE, 30, fontScale);
   return (
     <Card>
       <Row>

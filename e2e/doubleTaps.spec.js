@@ -1,0 +1,58 @@
+import { answer, answerAll } from './drilling.js';
+import { control, expect, openApp, openTab, press, test } from './fixtures.js';
+
+const starting = (page, text) => page.getByRole('button', { name: new RegExp(`^${text}`) });
+
+/** Taps, and taps again on whatever has come up. The page's timers wait, however slow the machine. */
+async function doubleTap(page, first, second) {
+  await first.click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await first.click();
+  await expect(second).toBeVisible();
+  await second.click({ force: true });
+  await page.clock.resume();
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+});
+
+test('a double tap opens one screen, going in or coming back', async ({ page }) => {
+  await doubleTap(page, starting(page, 'Cases'), starting(page, 'Translative'));
+  await expect(control(page, 'Cases', 'heading')).toBeVisible();
+  await doubleTap(page, control(page, 'Back'), control(page, 'Quick drill'));
+  await expect(control(page, 'Ragozó', 'heading')).toBeVisible();
+});
+
+test('a double tap that opens a dialog does not answer it', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await doubleTap(page, control(page, 'Reset history'), control(page, 'Reset'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
+test('a double tap on Keep going does not answer the question under it', async ({ page }) => {
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 1 });
+  await press(page, 'Close');
+  await doubleTap(page, control(page, 'Keep going'), page.getByTestId('choice').first());
+  await answer(page, true);
+});
+
+test('a double tap on a lesson’s last Next does not skip its last card', async ({ page }) => {
+  await press(page, 'Continue lesson');
+  await press(page, 'Next');
+  await press(page, 'Next');
+  await doubleTap(page, control(page, 'Next'), control(page, 'Questions'));
+  await expect(page.getByText('card 4 of 4')).toBeVisible();
+});
+
+test('a double tap on Play makes no move in the game', async ({ page }) => {
+  await press(page, 'Quick drill');
+  await answerAll(page, { right: 10 });
+  await press(page, 'Play a mini game');
+  await press(page, 'Five Letters, 1 token');
+  await doubleTap(page, control(page, 'Play · 1 token'), control(page, 'v'));
+  for (const letter of 'abcd') await press(page, letter);
+  await expect(control(page, 'Guess')).toBeDisabled();
+});
