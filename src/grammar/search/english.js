@@ -1,12 +1,13 @@
 // Verbs by their English glosses, each of which reads "to read" or "to ask for; to request".
 
 import { glossRows } from '../verbs/entries.js';
+import { createLineIndex } from './lineIndex.js';
 
 const SHORTEST_BEGINNING = 3;
 
 let glosses;
 
-export const lowerCaseGlosses = () => (glosses ??= glossRows().map((row) => row[1].toLowerCase()));
+export const glossIndex = () => (glosses ??= createLineIndex(glossRows().map((row) => row[1])));
 
 const sensesOf = (gloss) => gloss.split('; ').map((sense) => sense.replace(/ ?\([^)]*\)/g, ''));
 
@@ -16,17 +17,15 @@ const sensesOf = (gloss) => gloss.split('; ').map((sense) => sense.replace(/ ?\(
  */
 export function englishMatches(text, limit) {
   const wanted = text.replace(/^to /, '');
-  if (wanted.length < 2) return { whole: [], begun: [] };
-  const needle = ` ${wanted}`;
+  // A Hungarian accent rules out English, and saves the search.
+  if (wanted.length < 2 || /[áíóöőúüű]/.test(wanted)) return { whole: [], begun: [] };
   const firstSense = [];
   const laterSense = [];
   const begun = [];
   const mayBegin = wanted.length >= SHORTEST_BEGINNING || wanted !== text;
-  const all = lowerCaseGlosses();
-  for (let rank = 0; rank < all.length; rank += 1) {
-    if (!all[rank].includes(needle)) continue;
-    const sense = sensesOf(all[rank]).indexOf(`to ${wanted}`);
-    const [id] = glossRows()[rank];
+  for (const rank of glossIndex().withWordBeginning(wanted)) {
+    const [id, gloss] = glossRows()[rank];
+    const sense = sensesOf(gloss.toLowerCase()).indexOf(`to ${wanted}`);
     if (sense === 0) firstSense.push(id);
     else if (sense > 0) laterSense.push(id);
     else if (mayBegin && begun.length < limit) begun.push(id);

@@ -1,11 +1,11 @@
 import { withoutAccents } from '../text.js';
 import { shownForms } from '../verbs/conjugate.js';
 import { derivedVerb } from '../verbs/derived.js';
-import { verbIds } from '../verbs/entries.js';
 import { coreOf, isShown, textOf } from '../verbs/form.js';
 import { knownVerb } from '../verbs/lexicon.js';
-import { englishMatches, lowerCaseGlosses } from './english.js';
+import { englishMatches, glossIndex } from './english.js';
 import { guessesFor } from './guesses.js';
+import { lemmaShelves } from './lemmaShelves.js';
 import { readQuery } from './query.js';
 import { narrowed, readingsOf, readingsOfPhrase } from './readings.js';
 
@@ -29,10 +29,6 @@ const TIERS = [
   'englishBegun',
   'guess',
 ];
-
-let plainIds;
-
-const idsWithoutAccents = () => (plainIds ??= withoutAccents(verbIds().join('\n')).split('\n'));
 
 function matchOf(verb, tier, via, { cells = [], form = verb.id, otherForms = [] } = {}) {
   const match = { verb, cells, form, otherForms, via, isPartial: tier.endsWith('Begun') };
@@ -104,13 +100,12 @@ function formMatches(text) {
 /** Dictionary forms that the text begins, which include those it is the stem of: dolgoz. */
 function lemmaMatches(text) {
   const plain = withoutAccents(text);
-  const ids = verbIds();
-  const all = idsWithoutAccents();
+  const { ids, index } = lemmaShelves().get(plain[0]) ?? {};
+  if (!ids) return [];
+  const stemOf = index.equalTo(`${plain}ik`);
   const matches = [];
-  for (let at = 0; at < all.length; at += 1) {
-    if (!all[at].startsWith(plain)) continue;
-    const isStem = all[at] === `${plain}ik`;
-    if (!isStem && matches.length >= LIST_LENGTH) continue;
+  for (const at of new Set([...index.beginningWith(plain, LIST_LENGTH), ...stemOf])) {
+    const isStem = stemOf.includes(at);
     const verb = knownVerb(ids[at]);
     if (!verb) continue;
     const tier = isStem ? tierOf(verb, verb.stem === text, 'stem') : 'lemmaBegun';
@@ -164,7 +159,7 @@ export function findVerbs(query) {
 
 /** Builds the indexes, which the first search would otherwise wait for. */
 export function warmUpSearch() {
-  idsWithoutAccents();
-  lowerCaseGlosses();
+  lemmaShelves();
+  glossIndex();
   readingsOf('olvas');
 }

@@ -3,7 +3,7 @@
 
 import { WORD_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
-import { ALL_CELLS } from '../verbs/cells.js';
+import { ALL_CELLS, ONE_WORD_CELLS } from '../verbs/cells.js';
 import { allForms } from '../verbs/conjugate.js';
 import { coreOf } from '../verbs/form.js';
 import { recentCache } from '../verbs/recentCache.js';
@@ -11,7 +11,8 @@ import { candidatesFor } from './candidates.js';
 import { prefixSpeltBy } from './prefixes.js';
 
 // One keystroke mostly asks about the same verbs as the last.
-const tables = recentCache(64);
+const tables = recentCache(32);
+const oneWordTables = recentCache(64);
 
 /** fogom, volna, or '' */
 function auxiliaryOf({ before, after }) {
@@ -23,9 +24,9 @@ function auxiliaryOf({ before, after }) {
   return text;
 }
 
-function conjugateInFull(verb) {
+function conjugateInFull(verb, cells) {
   const rows = [];
-  for (const cell of ALL_CELLS) {
+  for (const cell of cells) {
     for (const form of allForms(verb, cell)) {
       rows.push({ cell, form, core: coreOf(form), auxiliary: auxiliaryOf(form) });
     }
@@ -34,7 +35,13 @@ function conjugateInFull(verb) {
 }
 
 /** Every form of a verb as { cell, form, core, auxiliary }, and the cores without their accents. */
-export const tableOf = (verb) => tables(verb.id, () => conjugateInFull(verb));
+export const tableOf = (verb) => tables(verb.id, () => conjugateInFull(verb, ALL_CELLS));
+
+/** The same without the tenses that need a second word, as only an irregular verb's may not: leszek. */
+const oneWordTableOf = (verb) =>
+  verb.irregularForms
+    ? tableOf(verb)
+    : oneWordTables(verb.id, () => conjugateInFull(verb, ONE_WORD_CELLS));
 
 /**
  * The readings of one word, as [{ word, verb, cell, form, auxiliary, isExact, isWhole }]. One that
@@ -43,7 +50,7 @@ export const tableOf = (verb) => tables(verb.id, () => conjugateInFull(verb));
 export function readingsOf(word, { loosePrefix, others = [] } = {}) {
   const readings = [];
   for (const { verb, core } of candidatesFor(withoutAccents(word), loosePrefix)) {
-    const { rows, plainCores } = tableOf(verb);
+    const { rows, plainCores } = others.length > 0 ? tableOf(verb) : oneWordTableOf(verb);
     const lead = loosePrefix ? '' : (verb.prefix ?? '');
     for (let at = 0; at < rows.length; at += 1) {
       if (!plainCores[at].startsWith(core)) continue;

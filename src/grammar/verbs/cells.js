@@ -40,6 +40,11 @@ export function cellsOf(tense) {
 
 export const ALL_CELLS = TENSES.flatMap(cellsOf);
 
+/** Those that need neither fog nor volna. */
+export const ONE_WORD_CELLS = ALL_CELLS.filter(
+  ({ tense }) => tense !== 'future' && tense !== 'pastConditional',
+);
+
 /** "past definite 3sg": how the content files name a cell. */
 export const cellKey = ({ tense, object, person }) =>
   `${tense}${object ? ` ${object}` : ''}${person ? ` ${person}` : ''}`;

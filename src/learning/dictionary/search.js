@@ -1,11 +1,11 @@
 import { describeNounCell, findNouns } from '../../grammar/nouns/index.js';
 import { findVerbs, warmUpSearch } from '../../grammar/search/index.js';
+import { createLineIndex } from '../../grammar/search/lineIndex.js';
 import { readQuery } from '../../grammar/search/query.js';
 import { fold, tidy, withoutAccents } from '../../grammar/text.js';
 import { describeCell } from '../../grammar/verbs/index.js';
 import { sensesOf } from '../meanings.js';
 import { allEntries, entriesSpelt } from './entries.js';
-import { createLineIndex } from './lineIndex.js';
 
 /** Partial matches fill the list up to this length. */
 const LIST_LENGTH = 40;

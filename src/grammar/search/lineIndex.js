@@ -3,7 +3,7 @@
  * since an interpreter searches that natively, far faster than it can loop over them.
  * `searchable` turns the joined, lower-case text into words parted by single spaces.
  */
-export function createLineIndex(lines, searchable) {
+export function createLineIndex(lines, searchable = (text) => text) {
   const text = searchable(`\n ${lines.join(' \n ')} \n`.toLowerCase());
   const starts = [];
   for (let at = 0; at >= 0; at = text.indexOf('\n', at + 1)) starts.push(at);
