@@ -27,6 +27,8 @@ function Screens() {
           header,
           headerMode: 'screen',
           cardStyle: styles.fill,
+          // Without an animation the stack would drop the back swipe too.
+          gestureEnabled: Platform.OS === 'ios',
           ...(reduceMotion && { animation: 'none' }),
         }}
       >
@@ -45,7 +47,10 @@ export default function App() {
         <StatusBar style="light" />
         <StartUp>
           <AppProviders>
-            <Screens />
+            {/* Its own insets, since a notice under the screens takes the bottom one. */}
+            <SafeAreaProvider>
+              <Screens />
+            </SafeAreaProvider>
             <NoticeBar />
           </AppProviders>
         </StartUp>

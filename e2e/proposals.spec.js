@@ -52,7 +52,7 @@ test('check 11: a word proposed offline is queued, sent, approved, and reaches a
   await openApp(page);
   await openTab(page, 'Settings');
   await enterCode(page, 'wrong');
-  await expect(shown(page, 'Not authorised')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('Not authorised');
   await inspect(page, 'curator-refused');
   await enterCode(page, CODE);
   await press(page, /^Moderation/);

@@ -82,3 +82,11 @@ test('a section scrolls to its last word', async ({ page }) => {
     await expect(control(page, 'Audio: ükszülő')).toBeAttached({ timeout: 200 });
   }).toPass();
 });
+
+test('the longest word that can be saved stays on screen through a drill', async ({ page }) => {
+  await openWords(page, /^My words/);
+  for (const letter of 'aeiou') await addWord(page, letter.repeat(80), letter.repeat(79));
+  await press(page, 'Drill');
+  await page.getByTestId('choice').first().click();
+  await expect(page.getByTestId('rule-note')).toBeInViewport({ ratio: 1 });
+});

@@ -1,9 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, GAP, RADIUS, shadow } from '../theme.js';
 
 /** `tone` names a theme colour: card, sheet, rust for a banner, header for a strip. */
-export default function Card({ tone = 'card', style, ...props }) {
-  return <View style={[styles.card, { backgroundColor: colors[tone] }, style]} {...props} />;
+export default function Card({ tone = 'card', style, tabIndex, ...props }) {
+  return (
+    <View
+      // Android would make a focusable card one button, and read all its text in one go.
+      tabIndex={Platform.select({ web: tabIndex })}
+      style={[styles.card, { backgroundColor: colors[tone] }, style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { colors, GAP, SHEET_RADIUS, TARGET } from '../theme.js';
 import Card from './Card.js';
 import DoubleTapShield, { useShield } from './DoubleTapShield.js';
@@ -22,27 +22,35 @@ export default function Dialog({ visible, title, hasCross, onCancel, children })
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <SafeAreaView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-            <View style={styles.frame} onAccessibilityEscape={onCancel}>
-              <Card style={styles.sheet}>
-                <Title centred style={hasCross && styles.clearOfCross}>
-                  {title}
-                </Title>
-                {hasCross && (
-                  <IconButton icon="close" label="Cancel" onPress={onCancel} style={styles.cross} />
-                )}
-                {children}
-              </Card>
-            </View>
-          </ScrollView>
-        </KeyboardAvoidingView>
-        <DoubleTapShield />
-      </SafeAreaView>
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.scrim}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+              <View style={styles.frame} onAccessibilityEscape={onCancel}>
+                <Card style={styles.sheet}>
+                  <Title centred style={hasCross && styles.clearOfCross}>
+                    {title}
+                  </Title>
+                  {hasCross && (
+                    <IconButton
+                      icon="close"
+                      label="Cancel"
+                      onPress={onCancel}
+                      style={styles.cross}
+                    />
+                  )}
+                  {children}
+                </Card>
+              </View>
+            </ScrollView>
+          </KeyboardAvoidingView>
+          <DoubleTapShield />
+        </SafeAreaView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

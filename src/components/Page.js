@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState } from 'react';
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme.js';
@@ -14,14 +15,11 @@ export default function Page({ children, header, footer, scroll = true, scrollRe
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { left, right, bottom } = useSafeAreaInsets();
   const isSplit = useContext(TwoColumns);
-  const ground = useRef(null);
-  const [top, setTop] = useState(0);
+  const top = useHeaderHeight();
 
   return (
     <View
-      ref={ground}
       role="main"
-      onLayout={() => ground.current?.measureInWindow((_, y) => setTop(y))}
       style={[
         styles.fill,
         { backgroundColor: isTab ? colors.tabPage : colors.taskPage },

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../theme.js';
 import { CONTROL_KEYS } from './keyboard';
 
@@ -7,6 +7,8 @@ export default function Tap({ style, ...props }) {
   return (
     <Pressable
       role="button"
+      // iOS has no trait for a tab, so VoiceOver is given the word.
+      aria-valuetext={Platform.OS === 'ios' && props.role === 'tab' ? 'tab' : undefined}
       {...CONTROL_KEYS}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}

@@ -57,3 +57,12 @@ test('a topic with fewer questions than asked says so', async () => {
   await press('30', 'radio');
   expect(screen.getByText(/This topic has \d+ questions at this level/)).toBeOnTheScreen();
 });
+
+test('the list of topics can be closed without choosing', async () => {
+  await openApp();
+  await setUp('Past');
+  await press(/Change topic/);
+  await press('Cancel');
+  expect(screen.queryByText('Choose a topic')).toBeNull();
+  expect(screen.getByRole('button', { name: /Change topic/ })).toHaveTextContent(/Past/);
+});

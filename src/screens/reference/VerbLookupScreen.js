@@ -5,6 +5,7 @@ import Heading from '../../components/Heading.js';
 import { column } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
+import { announce } from '../../device/screenReader';
 import { findVerbs, warmUpSearch } from '../../grammar/search/index.js';
 import { verbFor } from '../../grammar/verbs/index.js';
 import { usePreference } from '../../state/usePreference.js';
@@ -41,6 +42,11 @@ export default function VerbLookupScreen({ navigation }) {
     return () => clearTimeout(timer);
   }, []);
 
+  const problem = searched.trim() && message;
+  useEffect(() => {
+    if (problem) announce(problem);
+  }, [problem]);
+
   function open({ verb, cells }) {
     Keyboard.dismiss();
     setRecentIds((ids) => [verb.id, ...ids.filter((id) => id !== verb.id)].slice(0, RECENT_COUNT));
@@ -71,11 +77,7 @@ export default function VerbLookupScreen({ navigation }) {
         keyExtractor={({ verb }) => verb.id}
         renderItem={({ item }) => <VerbMatchTile match={item} onPress={() => open(item)} />}
         ListHeaderComponent={showsRecent ? <Heading>Recent</Heading> : null}
-        ListEmptyComponent={
-          <AppText aria-live="polite" centred>
-            {message}
-          </AppText>
-        }
+        ListEmptyComponent={<AppText centred>{message}</AppText>}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, { paddingTop: 0 }]}
       />

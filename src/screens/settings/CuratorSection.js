@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -17,6 +17,10 @@ export default function CuratorSection() {
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const [isChecking, setIsChecking] = useState(false);
+
+  useEffect(() => {
+    if (error) announce(error);
+  }, [error]);
 
   async function submit() {
     if (!code.trim()) return setError('Enter the curator code');

@@ -40,6 +40,7 @@ test.each([
   network.server.behave(trouble);
   await enterCode(code);
   await expectText(message);
+  expect(device.announced).toEqual([message]);
   expect(moderationCard()).toBeNull();
   expect(device.secrets.size).toBe(0);
 });

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Dialog from '../../components/Dialog.js';
 import Hungarian from '../../components/Hungarian.js';
 import TextField from '../../components/TextField.js';
+import { announce } from '../../device/screenReader';
 import { DUPLICATE_MESSAGE, pairKey, validateWord } from '../../learning/wordRules.js';
 import { useSections } from '../../state/useSections.js';
 import { colors } from '../../theme.js';
@@ -24,6 +25,11 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
   const sections = useSections();
   const [fields, setFields] = useState({ hu: word.hu, en: word.en, sectionId: word.sectionId });
   const [errors, setErrors] = useState({});
+
+  useEffect(() => {
+    const fault = Object.values(errors).find(Boolean);
+    if (fault) announce(fault);
+  }, [errors]);
 
   const setField = (name) => (value) => {
     setFields({ ...fields, [name]: value });

@@ -9,7 +9,7 @@ import {
   setClock,
   type,
 } from '../../../test/app.js';
-import { setAppState } from '../../../test/device.js';
+import { device, setAppState } from '../../../test/device.js';
 import { network, setAirplaneMode } from '../../../test/network.js';
 import { CODE, newProposal } from '../../../test/proposals.js';
 import { createMemoryServer } from '../../api/memoryServer.js';
@@ -133,6 +133,7 @@ test('a proposal needs a section that does not have the word yet', async () => {
   await openSavedWord({ hu: words[0].hu, en: words[0].en });
   await propose();
   await expectText('Choose a section');
+  expect(device.announced).toContain('Choose a section');
   await chooseSection(title);
   await press('Propose');
   await expectText('Already in this section');
