@@ -56,3 +56,12 @@ test('a double tap on Play makes no move in the game', async ({ page }) => {
   for (const letter of 'abcd') await press(page, letter);
   await expect(control(page, 'Guess')).toBeDisabled();
 });
+
+test('a double tap on a rating does not give away the next card', async ({ page }) => {
+  await openTab(page, 'Words');
+  await starting(page, 'Animals').click();
+  await press(page, 'Study this section');
+  await press(page, 'Show answer');
+  await doubleTap(page, starting(page, 'Good'), control(page, 'Show answer'));
+  await expect(control(page, 'Show answer')).toBeVisible();
+});

@@ -19,5 +19,5 @@ export default function DoubleTapShield({ isHeld }) {
     return () => clearTimeout(timer);
   }, []);
   if (!isFresh && !isHeld) return null;
-  return <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} />;
+  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -30,6 +30,7 @@ export default function Header({ navigation, route, options, back }) {
         <View style={styles.pill}>
           <AppText
             role="heading"
+            aria-level={1}
             tabIndex={-1}
             color={colors.onDark}
             maxFontSizeMultiplier={1.5}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { counted } from '../../components/counted.js';
-import DoubleTapShield from '../../components/DoubleTapShield.js';
+import DoubleTapShield, { useShield } from '../../components/DoubleTapShield.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
@@ -15,6 +15,14 @@ export const RATING_HEIGHT = 72;
 const PAIRS = [RATINGS.slice(0, 2), RATINGS.slice(2)];
 
 export default function RatingButtons({ card, onRate }) {
+  const raiseShield = useShield();
+
+  function rate(rating) {
+    // The next card's Show answer comes up under the finger.
+    raiseShield();
+    onRate(rating);
+  }
+
   function buttonFor(rating) {
     const { label, color, arrow } = RATING_LOOKS[rating];
     const days = nextInterval(card, rating);
@@ -23,7 +31,7 @@ export default function RatingButtons({ card, onRate }) {
       <Tap
         key={rating}
         aria-label={`${label}, ${interval}`}
-        onPress={() => onRate(rating)}
+        onPress={() => rate(rating)}
         style={[styles.button, { backgroundColor: color }]}
       >
         <Icon name={arrow} size={14} color={colors.mutedText} />
