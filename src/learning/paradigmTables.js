@@ -126,7 +126,7 @@ const TABLES = {
 
   // A place name has one row of the grid, which its entry stores. Any other noun has all three.
   places: (_, lemmas) => [
-    ['row', 'where?', 'where to?', 'where from?'],
+    ['place', 'where?', 'where to?', 'where from?'],
     ...lemmas.flatMap((lemma) => {
       const { tags } = nounNamed(lemma);
       return Object.entries(PLACE_GRID)

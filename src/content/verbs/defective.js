@@ -95,7 +95,10 @@ export default [
   ],
   [{ note: 'In the past, *tévedett* means "was wrong" and *tévedt* means "strayed".' }, 'téved'],
   [
-    { persons: THIRD, note: 'Only things happen, so this verb is used in the third person alone.' },
+    {
+      persons: THIRD,
+      note: 'Its subject is an event, so this verb is used in the third person alone.',
+    },
     'történik',
   ],
   [

@@ -74,8 +74,8 @@ function harmonyRule({ form, base }) {
   const chosen = choices && harmonise(choices, harmony);
   // An assimilated ending (olvas·sa) is no longer the variant that harmony chose.
   if (!choices || ![form.ending, form.mark, form.link].includes(chosen)) return [];
-  const variants = choices.map((variant) => `**${variant}**`).join(' / ');
-  const choice = `so of ${variants} the choice is **${chosen}**.`;
+  const others = choices.filter((variant) => variant !== chosen).map((variant) => `**${variant}**`);
+  const choice = `so the form has **${chosen}**, not ${others.join(' or ')}.`;
   const rule = (id, note) => [{ id, note, pageId: 'harmony' }];
   if (harmony === 'back' && harmonyOf(base.stem) === 'back' && harmonyOf(form.stem) !== 'back') {
     return rule('harmony', `The dropped vowel of **${base.stem}** still counts as back, ${choice}`);

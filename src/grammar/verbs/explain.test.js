@@ -69,7 +69,7 @@ test.each([
     'ír',
     'present indefinite 1sg',
     'harmony',
-    '**ír** has no back vowel but counts as back, so of **ok** / **ek** / **ök** the choice is **ok**.',
+    '**ír** has no back vowel but counts as back, so the form has **ok**, not **ek** or **ök**.',
   ],
   [
     'kér',

@@ -182,6 +182,7 @@ test('the irregular verbs keep their forms under a prefix', () => {
   expect(each('van megvan lesz', 'future indefinite 1sg')).toBe('leszek megleszek leszek');
   expect(first('van', 'pastConditional indefinite 3sg')).toBe('lett volna');
   expect(badgesOf(knownVerb('eszik'))).toEqual(['irregular', '-ik', 'sibilant', 'front']);
+  expect(badgesOf(knownVerb('nincs'))).toEqual(['irregular', 'front']);
 });
 
 test('a prefix splits off in a command and in the future', () => {

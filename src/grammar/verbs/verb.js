@@ -46,8 +46,10 @@ export function makeVerb(inflection, usage) {
   };
 }
 
-export function badgesOf({ inflection, isIk, isSibilant, harmony }) {
+export function badgesOf({ inflection, isIk, isSibilant, harmony, tenses }) {
   const { irregularStems, secondStem, dropping } = inflection;
+  // A verb of one tense has no forms in which its class would show: nincs.
+  if (tenses?.length === 1) return ['irregular', harmony];
   return [
     irregularStems && 'irregular',
     secondStem && dropping !== 'rarely' && 'stem-changing',

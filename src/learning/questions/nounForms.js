@@ -76,9 +76,8 @@ export function nounPageId(cell) {
 
 function detailOf({ case: caseId, number, owner }) {
   const parts = [
-    owner && `*${PRONOUNS[owner]}*: ${OWNER_WORDS[owner]}`,
-    owner && (number === 'pl' ? 'several' : 'one'),
-    !owner && number === 'pl' && 'plural',
+    owner && `“${OWNER_WORDS[owner]}” (*${PRONOUNS[owner]}*)`,
+    number === 'pl' ? 'plural' : owner && 'singular',
     caseId !== 'nominative' && `${caseId}: ${caseNamed(caseId).meaning}`,
   ];
   return parts.filter(Boolean).join(' · ');

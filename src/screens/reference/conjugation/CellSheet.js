@@ -18,7 +18,13 @@ const ROLE_NAMES = {
   auxiliary: 'helper verb',
 };
 
-const rolesOf = (form) => form.parts.flatMap((part) => ROLE_NAMES[part.role] ?? []).join(' + ');
+// The n of látnom stands where a tense's mark would.
+const INFINITIVE_ROLE_NAMES = { ...ROLE_NAMES, tense: 'infinitive mark' };
+
+function rolesOf(form, { tense }) {
+  const names = tense === 'personalInfinitive' ? INFINITIVE_ROLE_NAMES : ROLE_NAMES;
+  return form.parts.flatMap((part) => names[part.role] ?? []).join(' + ');
+}
 
 /** The notes on a cell: all of the first form's, then what sets each other form apart. */
 export function notesOn(verb, cell) {
@@ -50,7 +56,7 @@ export default function CellSheet({ verb, cell, onClose }) {
         <View style={styles.title}>
           {form && <FormText form={form} joiner=" + " variant="heading" />}
           <AppText variant="small" color={colors.mutedText}>
-            {[describeCell(cell), form && rolesOf(form)].filter(Boolean).join(' · ')}
+            {[describeCell(cell), form && rolesOf(form, cell)].filter(Boolean).join(' · ')}
           </AppText>
         </View>
         {notesOn(verb, cell).map((note) => (
