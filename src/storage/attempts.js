@@ -1,5 +1,5 @@
 import { statOf } from '../learning/scoring.js';
-import { replaceRows, saveRecords } from './records.js';
+import { putRecords, replaceRows, saveRecords } from './records.js';
 
 const currentGeneration = async (tx) =>
   (await tx.first('SELECT coalesce(max(generation), 0) AS value FROM historyResets')).value;
@@ -59,14 +59,17 @@ export async function readWeights(tx, prefix = '') {
 export async function applyResets(tx) {
   const covered = `EXISTS (SELECT 1 FROM historyResets AS reset
     WHERE attempts.generation < reset.generation AND attempts.answeredAt <= reset.resetAt)`;
-  const rows = await tx.all(`SELECT DISTINCT questionKey FROM attempts WHERE ${covered}`);
-  await tx.run(`DELETE FROM attempts WHERE ${covered}`);
+  if (!(await tx.first(`SELECT 1 FROM attempts WHERE ${covered} LIMIT 1`))) return;
+  // Few answers outlive a reset, and emptying a table is far quicker than deleting row by row.
+  const kept = await tx.all(`SELECT * FROM attempts WHERE NOT ${covered}`);
+  await tx.run('DELETE FROM attempts');
+  await tx.run('DELETE FROM questionStats');
+  await putRecords(tx, 'attempt', kept);
   await tx.run(`DELETE FROM outbox WHERE type = 'attempt' AND id NOT IN (SELECT id FROM attempts)`);
   await rebuildStats(
     tx,
-    rows.map((row) => row.questionKey),
+    kept.map((attempt) => attempt.questionKey),
   );
-  tx.changed.add('attempt');
 }
 
 export async function resetHistory(tx) {
@@ -74,9 +77,5 @@ export async function resetHistory(tx) {
   const generation = (await currentGeneration(tx)) + 1;
   const resetAt = Math.max(tx.now(), latest);
   await saveRecords(tx, 'historyReset', [{ id: tx.newId(), generation, resetAt }]);
-  // It covers every answer here, and emptying a table is far quicker than searching it.
-  await tx.run('DELETE FROM attempts');
-  await tx.run('DELETE FROM questionStats');
-  await tx.run(`DELETE FROM outbox WHERE type = 'attempt'`);
-  tx.changed.add('attempt');
+  await applyResets(tx);
 }
