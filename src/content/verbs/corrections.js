@@ -36,6 +36,13 @@ export default [
     szegül széled szigorodik szótlanodik tárgyiasul tornyosul tömörödik vásik`,
   ],
 
+  // Budding, swarming and the like. Hunspell's flags allow an object, but it rejects the forms.
+  [
+    { transitivity: 'none' },
+    `akaródzik bimbódzik bogárzik borjadzik bőrödzik fellegzik fogzik gyökeredzik hempergődzik hibádzik
+    ivarzik lelkedzik leveledzik lúdbőrzik nedvedzik nyálzik pelyhedzik puszilódzik rajzik vérengzik`,
+  ],
+
   // Verbs whose object Hunspell denies, or that look as if they seldom took one.
   [
     { transitivity: 'normal' },

@@ -117,3 +117,10 @@ test('no verb has front endings against a deciding back vowel', () => {
   expect(against.map((verb) => verb.id)).toEqual([]);
   expect(first(knownVerb('guglizik'), 'present indefinite 1sg')).toBe('guglizom');
 });
+
+test.each(['bimbódzik', 'rajzik', 'hal', 'fogy'])(
+  '%s takes no object, so it has no -lak form',
+  (id) => {
+    expect(formsOf(knownVerb(id), cellNamed('present you 1sg'))).toEqual([]);
+  },
+);
