@@ -17,8 +17,8 @@ async function rate(page, name) {
 const onCard = (page, text) => page.getByRole('main').getByText(text, { exact: true });
 
 async function drag(page, text, across, down) {
+  await onCard(page, text).hover();
   const { x, y, width, height } = await onCard(page, text).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + across, y + height / 2 + down, { steps: 8 });
   await page.mouse.up();

@@ -46,6 +46,8 @@ async function centreOf(locator) {
 }
 
 async function drag(page, from, to) {
+  // Hovering waits out the shield against double taps, which the raw mouse would land on.
+  await page.getByRole('main').hover();
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.mouse.move(to.x, to.y, { steps: 12 });
@@ -231,9 +233,9 @@ test('Paprika Catch is played against the clock, then turn by turn once motion i
   const field = await (await paprika()).boundingBox();
   const y = field.y + field.height + 30;
   await drag(page, { x: 195, y }, { x, y });
-  await sees(page, /^Caught, \+1/);
-
   await sees(page, /^2 of 20/);
+  await expect(control(page, 'Score: 1', 'img')).toBeVisible();
+
   const { text } = await orderedForm(page);
   await page
     .locator('button[lang=hu]')

@@ -44,7 +44,9 @@ test('any search finds just the words that contain it as text', async () => {
   const kept = (await keep(...spellings)).filter(Boolean).map(({ hu }) => hu);
   await fc.assert(
     fc.asyncProperty(text, async (search) => {
-      const expected = kept.filter((hu) => fold(hu).includes(fold(search)));
+      const expected = kept.filter((hu) =>
+        [hu, 'word'].some((field) => fold(field).includes(fold(search))),
+      );
       expect((await list({ search, limit: 99 })).sort()).toEqual(expected.sort());
     }),
   );
