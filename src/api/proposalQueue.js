@@ -1,4 +1,5 @@
 import { pairKey } from '../learning/wordRules.js';
+import { takeTurns } from '../storage/turns.js';
 import { ApiError } from './ApiError.js';
 import { failures } from './protocol.js';
 
@@ -11,21 +12,18 @@ const isSameOffer = (a, b) => a.sectionId === b.sectionId && pairKey(a) === pair
  */
 export function createProposalQueue({ api, saved, save, newId, now }) {
   let proposals = saved;
-  let saving = Promise.resolve();
-  let sending = Promise.resolve();
+  const saveInTurn = takeTurns();
+  const sendInTurn = takeTurns();
   let nextRound = null;
 
   // One change at a time, so that each starts from what the one before it saved.
-  function change(edit) {
-    const done = saving.then(async () => {
+  const change = (edit) =>
+    saveInTurn(async () => {
       const edited = edit(proposals);
       if (JSON.stringify(edited) === JSON.stringify(proposals)) return;
       await save(edited);
       proposals = edited;
     });
-    saving = done.catch(() => {});
-    return done;
-  }
 
   const update = (isMeant, fields) =>
     change((all) => all.map((one) => (isMeant(one) ? { ...one, ...fields } : one)));
@@ -74,13 +72,10 @@ export function createProposalQueue({ api, saved, save, newId, now }) {
       change((all) => withOffer(without(all, proposal.id), { ...proposal, ...fields })),
     /** Sends all that is undecided. Calls made during a round share one more round after it. */
     sendAll() {
-      if (!nextRound) {
-        nextRound = sending.then(() => {
-          nextRound = null;
-          return sendRound();
-        });
-        sending = nextRound.catch(() => {});
-      }
+      nextRound ??= sendInTurn(() => {
+        nextRound = null;
+        return sendRound();
+      });
       return nextRound;
     },
   };

@@ -21,3 +21,5 @@ export const withoutAccents = (text) => text.replace(/[áéíóöőúüű]/g, (l
 
 /** Text as it is searched: foz finds főz. */
 export const fold = (text) => withoutAccents(normalise(text));
+
+export const capitalise = (text) => text[0].toUpperCase() + text.slice(1);

@@ -1,5 +1,6 @@
 import { TOPIC_KINDS } from '../content/topics/index.js';
 import { CASES } from '../grammar/nouns/index.js';
+import { capitalise } from '../grammar/text.js';
 import { expandTables } from './paradigmTables.js';
 
 function caseFields(pageId) {
@@ -7,7 +8,7 @@ function caseFields(pageId) {
   if (!found) return {};
   const { id, suffixes, meaning } = found;
   return {
-    title: id[0].toUpperCase() + id.slice(1),
+    title: capitalise(id),
     summary: `${suffixes ? `*${suffixes}*` : 'no ending'} · ${meaning}`,
     drillTopicId: pageId,
   };

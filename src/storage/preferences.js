@@ -1,3 +1,5 @@
+import { takeTurns } from './turns.js';
+
 const PREFIX = 'ragozo.';
 
 /**
@@ -14,7 +16,7 @@ export async function loadPreferences(storage) {
   );
   const shown = new Map(saved);
   const listeners = new Set();
-  let lastWrite = Promise.resolve();
+  const inTurn = takeTurns();
 
   function show(name, value) {
     shown.set(name, value);
@@ -36,9 +38,7 @@ export async function loadPreferences(storage) {
 
     set(name, value) {
       show(name, value);
-      const writing = lastWrite.then(() => write(name, value));
-      lastWrite = writing.catch(() => {});
-      return writing;
+      return inTurn(() => write(name, value));
     },
 
     subscribe(listener) {

@@ -1,5 +1,6 @@
 import { readMeta, writeMeta } from './meta.js';
 import { migrate } from './migrations.js';
+import { takeTurns } from './turns.js';
 
 /**
  * The one way to the device database. Work runs in turn on one connection, since other queries
@@ -23,24 +24,22 @@ export function createStore({ openDatabase, now, newId }) {
     return { db, tx: { ...queries, deviceId, now, newId } };
   })();
 
-  let last = opening.catch(() => {});
-  function inTurn(work) {
-    const result = last.then(() => opening).then(work);
-    last = result.catch(() => {});
-    return result;
-  }
+  // A refusal reaches each caller in its turn, however late the first one comes.
+  opening.catch(() => {});
+  const inTurn = takeTurns();
+  const onceOpen = (work) => inTurn(() => opening.then(work));
 
   return {
     /** Settles once the database is open and up to date, or has refused. */
-    opened: () => inTurn(() => {}),
+    opened: () => onceOpen(() => {}),
 
-    read: (query, ...values) => inTurn(({ tx }) => query(tx, ...values)),
+    read: (query, ...values) => onceOpen(({ tx }) => query(tx, ...values)),
 
     /** All of `change` is saved or none of it; listeners then learn which record types it touched. */
     async write(change, ...values) {
       const changed = new Set();
       let result;
-      await inTurn(({ db, tx }) =>
+      await onceOpen(({ db, tx }) =>
         db.withTransactionAsync(async () => {
           result = await change({ ...tx, changed }, ...values);
         }),

@@ -121,3 +121,7 @@ export const explain = (verb, cell) =>
     parts: partsOf(form),
     rules: rulesOf(form, verb, cell),
   }));
+
+/** The same without a prefixed verb's one-word commands, which make sense only after hogy. */
+export const tableForms = (verb, cell) =>
+  explain(verb, cell).filter(({ label }) => !label?.includes('one word'));

@@ -12,13 +12,13 @@ export {
 } from './cells.js';
 export { verbFor } from './derived.js';
 export { verbIds } from './entries.js';
-export { explain } from './explain.js';
+export { explain, tableForms } from './explain.js';
 export { whyEmpty } from './gaps.js';
 export { guessVerb } from './guess.js';
 export { commonVerbs, knownVerb } from './lexicon.js';
 export { mistakesFor } from './mistakes.js';
 export { potentialOf } from './potential.js';
-export { badgesOf } from './verb.js';
+export { badgesOf, BY_RULE_MARK } from './verb.js';
 
 /** The forms to show, the one to learn first. */
 export function formsOf(verb, cell) {

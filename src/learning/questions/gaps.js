@@ -1,6 +1,5 @@
+import { capitalise } from '../../grammar/text.js';
 import { makeQuestion } from './question.js';
-
-const capitalise = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** A sentence with a gap. Choices that would open the sentence get its capital letter. */
 export function gapQuestion({ answer, wrong, ...fields }) {

@@ -1,4 +1,5 @@
 import { CASES } from '../../grammar/nouns/index.js';
+import { capitalise } from '../../grammar/text.js';
 import { caseCells, declensionCells, harmonyCells, possessiveCells } from './nounCells.js';
 import { nounFormKey, nounFormQuestion } from './nounForms.js';
 import { sentenceItems } from './nounSentences.js';
@@ -25,7 +26,7 @@ function topic(id, group, title, pageId, itemsFor) {
 }
 
 function caseTopic({ id, suffixes }) {
-  const name = id[0].toUpperCase() + id.slice(1);
+  const name = capitalise(id);
   const title = suffixes ? `${name} (${suffixes})` : `${name} and plural`;
   return topic(`case-${id}`, 'Cases', title, `case-${id}`, (fields) => caseItems(id, fields));
 }

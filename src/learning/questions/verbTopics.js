@@ -12,7 +12,7 @@ const VERBS_PER_LEVEL = 50;
 const SHORTEST_DRILL = 10;
 
 /** Whether people say this cell of the verb. One that rarely takes an object is not drilled with one. */
-function isNatural(verb, { object, person }) {
+export function isNatural(verb, { object, person }) {
   if (verb.impersonal && person !== '3sg') return false;
   if (object === 'indefinite') return true;
   return verb.transitivity === 'normal' && (object === 'definite' || verb.takesPerson);

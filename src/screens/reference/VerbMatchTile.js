@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Tap from '../../components/Tap.js';
-import { describeCell } from '../../grammar/verbs/index.js';
+import { BY_RULE_MARK, describeCell } from '../../grammar/verbs/index.js';
 import { colors, GAP, RADIUS, shadow } from '../../theme.js';
-import { BY_RULE_MARK } from './conjugation/tables.js';
 
 /** A verb that a search found, with the cells that matched. */
 export default function VerbMatchTile({ match, onPress }) {

@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText.js';
 import { IN_HUNGARIAN } from '../../../components/Hungarian.js';
 import { fittedFontSize } from '../../../components/layout.js';
 import Tap from '../../../components/Tap.js';
-import { describeCell, explain } from '../../../grammar/verbs/index.js';
+import { describeCell, tableForms } from '../../../grammar/verbs/index.js';
 import { colors, RADIUS, shadow, typography } from '../../../theme.js';
 import FormText from './FormText.js';
 
@@ -11,10 +11,7 @@ export const TILE_INSET = 4;
 
 /** One cell: the form to learn, and under it the other standard forms. */
 export default function FormTile({ verb, cell, room, fontSize, isSelected, onSelect }) {
-  // The one-word command of a prefixed verb needs its hogy, which the explanation gives.
-  const [first, ...others] = explain(verb, cell).filter(
-    ({ label }) => !label?.includes('one word'),
-  );
+  const [first, ...others] = tableForms(verb, cell);
   const { fontScale } = useWindowDimensions();
   const fitted = (form) => ({
     fontSize: fittedFontSize(

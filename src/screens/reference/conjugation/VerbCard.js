@@ -7,8 +7,7 @@ import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
 import RichText from '../../../components/RichText.js';
 import Row from '../../../components/Row.js';
 import SpeakerButton from '../../../components/SpeakerButton.js';
-import { badgesOf } from '../../../grammar/verbs/index.js';
-import { BY_RULE_MARK } from './tables.js';
+import { badgesOf, BY_RULE_MARK } from '../../../grammar/verbs/index.js';
 
 const BESIDE_TITLE = 80;
 
