@@ -5,9 +5,7 @@ import { usePreference } from './usePreference.js';
 import { useStored } from './useStored.js';
 import { useToday } from './useToday.js';
 
-const NO_STREAK = { current: 0, lastActiveDate: null, gameTokens: 0 };
-
-const StreakContext = createContext(NO_STREAK);
+const StreakContext = createContext(null);
 
 /** `{ current, lastActiveDate, gameTokens }`. */
 export const useStreak = () => useContext(StreakContext);
@@ -16,7 +14,7 @@ export default function StreakProvider({ children }) {
   const today = useToday();
   const stored = useStored(['session', 'tokenSpend'], readStreak, today);
   // The last known streak stands in while the database opens.
-  const [cached, setCached] = usePreference('streak', NO_STREAK);
+  const [cached, setCached] = usePreference('streak');
 
   useEffect(() => {
     if (stored) setCached(stored);

@@ -1,10 +1,8 @@
 import { usePreference } from './usePreference.js';
 
-const FIRST_SETUP = { topicId: 'verbs-present', length: 10, levels: {} };
-
 /** The topic and length last drilled, and the level last used for each topic. */
 export function useDrillSetup() {
-  const [{ topicId, length, levels }, setSetup] = usePreference('drillSetup', FIRST_SETUP);
+  const [{ topicId, length, levels }, setSetup] = usePreference('drillSetup');
   const levelOf = (id) => levels[id] ?? 1;
   return {
     lastSetup: { topicId, length, level: levelOf(topicId) },

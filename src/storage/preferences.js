@@ -1,19 +1,26 @@
+import { PREFERENCES } from './preferenceSchema.js';
 import { takeTurns } from './turns.js';
 
 const PREFIX = 'ragozo.';
+
+function parsed(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
 
 /**
  * Small per-device values as JSON in AsyncStorage, read once and then served from memory.
  * A change shows at once, and is taken back if it cannot be saved.
  */
 export async function loadPreferences(storage) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-  const saved = new Map(
-    (await storage.multiGet(keys)).map(([key, json]) => [
-      key.slice(PREFIX.length),
-      JSON.parse(json),
-    ]),
-  );
+  async function load([name, { read }]) {
+    return [name, read(parsed(await storage.getItem(PREFIX + name)))];
+  }
+
+  const saved = new Map(await Promise.all(Object.entries(PREFERENCES).map(load)));
   const shown = new Map(saved);
   const listeners = new Set();
   const inTurn = takeTurns();
@@ -36,7 +43,8 @@ export async function loadPreferences(storage) {
   return {
     get: (name) => shown.get(name),
 
-    set(name, value) {
+    set(name, given) {
+      const value = PREFERENCES[name].read(given);
       show(name, value);
       return inTurn(() => write(name, value));
     },

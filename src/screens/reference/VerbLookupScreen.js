@@ -11,7 +11,6 @@ import { verbFor } from '../../grammar/verbs/index.js';
 import { usePreference } from '../../state/usePreference.js';
 import VerbMatchTile from './VerbMatchTile.js';
 
-const NO_LOOKUPS = [];
 const RECENT_COUNT = 10;
 
 // A dictionary form opens the table as a whole; any other form opens on its cell.
@@ -31,7 +30,7 @@ function search(query) {
 
 export default function VerbLookupScreen({ navigation }) {
   const [query, setQuery] = useState('');
-  const [recentIds, setRecentIds] = usePreference('recentLookups', NO_LOOKUPS);
+  const [recentIds, setRecentIds] = usePreference('recentLookups');
   const searched = useDeferredValue(query);
   const { message, matches } = useMemo(() => search(searched), [searched]);
   const showsRecent = searched.trim() === '' && recentIds.length > 0;

@@ -1,0 +1,64 @@
+import {
+  array,
+  boolean,
+  enums,
+  integer,
+  min,
+  nonempty,
+  nullable,
+  number,
+  pattern,
+  size,
+  string,
+  type,
+} from 'superstruct';
+import { deviceOnly, group, listOf, single, tableOf } from './preferenceKinds.js';
+
+const text = nonempty(string());
+const count = min(integer(), 0);
+const date = pattern(string(), /^\d{4}-\d\d-\d\d$/);
+const word = type({ id: text, hu: text, en: text });
+
+/** Every preference, with its default and its shape. preferenceKinds.js explains the kinds. */
+export const PREFERENCES = {
+  settings: group({
+    miniGames: single(boolean(), true),
+    enthusiastic: single(boolean(), false),
+    owl: single(boolean(), false),
+    speechRate: single(size(number(), 0.5, 2), 1),
+    dailyGoal: single(size(integer(), 1, 1000), 20),
+    contributorId: single(nullable(text), null),
+    isCurator: deviceOnly(single(boolean(), false)),
+  }),
+
+  drillSetup: group({
+    topicId: single(text, 'verbs-present'),
+    length: single(enums([10, 20, 30]), 10),
+    levels: tableOf(enums([1, 2, 3])),
+  }),
+
+  recentLookups: listOf(text),
+
+  gameBests: tableOf(count, Math.max),
+
+  // The last known streak, which stands in while the database opens.
+  streak: deviceOnly(
+    group({
+      current: single(count, 0),
+      lastActiveDate: single(nullable(date), null),
+      gameTokens: single(count, 0),
+    }),
+  ),
+
+  proposals: listOf(
+    type({ ...word.schema, contributorId: text, sectionId: text, status: text }),
+    (proposal) => proposal.id,
+  ),
+
+  sectionDownload: deviceOnly(
+    single(type({ version: count, sections: array(type({ id: text, words: array(word) })) }), {
+      version: 0,
+      sections: [],
+    }),
+  ),
+};
