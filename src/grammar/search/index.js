@@ -1,7 +1,7 @@
 import { withoutAccents } from '../text.js';
 import { shownForms } from '../verbs/conjugate.js';
 import { derivedVerb } from '../verbs/derived.js';
-import { coreOf, isShown, textOf } from '../verbs/form.js';
+import { coreOf, isShown, textOf } from '../form.js';
 import { knownVerb } from '../verbs/lexicon.js';
 import { englishMatches, glossIndex } from './english.js';
 import { guessesFor } from './guesses.js';

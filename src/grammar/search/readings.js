@@ -5,7 +5,7 @@ import { WORD_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
 import { ALL_CELLS, ONE_WORD_CELLS } from '../verbs/cells.js';
 import { allForms } from '../verbs/conjugate.js';
-import { coreOf } from '../verbs/form.js';
+import { coreOf } from '../form.js';
 import { recentCache } from '../verbs/recentCache.js';
 import { candidatesFor } from './candidates.js';
 import { prefixSpeltBy } from './prefixes.js';

@@ -2,7 +2,7 @@
 
 import { DIRECTIONS } from '../../content/verbs/prefixes.js';
 import { INFINITIVE } from './cells.js';
-import { because, isShown, TOLERATED } from './form.js';
+import { because, isShown, TOLERATED } from '../form.js';
 import { gapIn } from './gaps.js';
 import { inflect, listedForms } from './tenses.js';
 import { inflectionOf } from './verb.js';

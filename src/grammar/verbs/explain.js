@@ -3,7 +3,7 @@
 import { harmonise, harmonyOf } from '../sounds.js';
 import { PRONOUNS } from './cells.js';
 import { shownForms } from './conjugate.js';
-import { partsOf, textOf } from './form.js';
+import { partsOf, textOf } from '../form.js';
 import { affix, COMMONPLACE, LABELLING, noteOn, plainStemOf } from './notes.js';
 
 const OBJECTS = {

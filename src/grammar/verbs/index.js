@@ -1,5 +1,5 @@
 import { allForms } from './conjugate.js';
-import { isShown, textOf } from './form.js';
+import { isShown, textOf } from '../form.js';
 
 export {
   ALL_CELLS,

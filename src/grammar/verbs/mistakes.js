@@ -2,7 +2,7 @@
 
 import { ALL_CELLS, cellsOf } from './cells.js';
 import { allForms, buildForms } from './conjugate.js';
-import { textOf } from './form.js';
+import { textOf } from '../form.js';
 import { gapIn } from './gaps.js';
 import { knownVerb } from './lexicon.js';
 import { classOf } from './shape.js';

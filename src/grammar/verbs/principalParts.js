@@ -2,7 +2,7 @@
 
 import { endsInVowel } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because, coreOf, labelled, tolerated } from './form.js';
+import { add, because, coreOf, labelled, tolerated } from '../form.js';
 import { addLinkingVowel, IMPERATIVE_MARKS } from './soundRules.js';
 import { secondForm, stemsBefore, stemsOf } from './stems.js';
 

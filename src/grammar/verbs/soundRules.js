@@ -10,7 +10,7 @@ import {
   isVowel,
 } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because } from './form.js';
+import { add, because } from '../form.js';
 
 const SHORTENED = { ó: 'o', ő: 'ö', ű: 'ü' };
 

@@ -6,7 +6,7 @@
 
 import { decidingVowel, harmonyOf } from '../sounds.js';
 import { LOW_LINK, MID_LINK } from './endings.js';
-import { formFrom, labelled, TOLERATED, tolerated } from './form.js';
+import { formFrom, labelled, TOLERATED, tolerated } from '../form.js';
 import { linkingOf } from './shape.js';
 import { addLinkingVowel } from './soundRules.js';
 

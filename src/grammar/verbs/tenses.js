@@ -15,7 +15,7 @@ import {
   PRESENT_IK,
   PRESENT_L,
 } from './endings.js';
-import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from './form.js';
+import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from '../form.js';
 import { addShortD, assimilateEnding, avoidThreeLs, endsInSibilant } from './soundRules.js';
 import { stemsBefore } from './stems.js';
 

@@ -1,7 +1,7 @@
 // A Verb is an inflection (its base's class and principal parts) with a prefix and a way of use.
 
 import { INFINITIVE } from './cells.js';
-import { coreOf } from './form.js';
+import { coreOf } from '../form.js';
 import { principalPartsOf } from './principalParts.js';
 import { classOf } from './shape.js';
 import { inflect } from './tenses.js';

@@ -1,6 +1,6 @@
 // A form is built from a stem, a step at a time, and remembers the rules that each step applied.
 
-import { harmonise } from '../sounds.js';
+import { harmonise } from './sounds.js';
 
 /** The label of a dated or marginal variant: never shown, and never marked wrong. */
 export const TOLERATED = 'tolerated';
