@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import theme from './scripts/lint/theme.js';
 
 // A layer may import only the layers after it.
 const LAYERS = [
@@ -51,6 +52,12 @@ export default [
     files: ['src/**'],
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { zones: layerZones }] },
+  },
+  {
+    files: ['App.js', 'src/{screens,games,components}/**'],
+    ignores: TESTS,
+    plugins: { theme },
+    rules: { 'theme/roles': 'error' },
   },
   {
     files: ['src/{learning,grammar,content}/**', 'src/games/*/rules.js'],

@@ -1,43 +1,39 @@
-export const colors = {
-  taskPage: '#AFC1D0',
-  tabPage: '#F0F0F0',
-  header: '#4A6491',
-  card: '#FFFDEF',
-  sheet: '#FFF0E4',
-  navy: '#2D4769',
-  primary: '#1C3F60',
-  rust: '#BD462A',
-  teal: '#367088',
-  gold: '#FFD966',
-  tile: '#D1E3F1',
-  rightTile: '#AFFFCA',
-  wrongTile: '#FFBCBC',
-  disabled: '#E0E0E0',
-  text: '#152039',
-  mutedText: '#3F4A60',
-  onDark: '#FFFFFF',
-  ending: '#88321E',
-  wrong: '#88321E',
-  right: '#3A5525',
-  scrim: 'rgba(21, 32, 57, 0.6)',
-};
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { PALETTES } from './palettes.js';
+
+/** The theme in force: light or dark. */
+export const SchemeContext = createContext('light');
+
+/** The colours by role, for a component that paints with one itself. */
+export const useColors = () => PALETTES[useContext(SchemeContext)];
+
+/** A StyleSheet that follows the theme: gives the hook that reads it. */
+export function themedStyles(stylesFor) {
+  const sheets = {};
+  const sheetOf = (scheme) => (sheets[scheme] ??= StyleSheet.create(stylesFor(PALETTES[scheme])));
+  return function useStyles() {
+    return sheetOf(useContext(SchemeContext));
+  };
+}
 
 export const GAP = 10;
 export const RADIUS = 10;
 export const SHEET_RADIUS = 20;
 export const TARGET = 44;
 export const COLUMN_WIDTH = 640;
+export const DOUBLE_TAP_MS = 350;
 
 export const shadow = { boxShadow: '0 2px 3px rgba(0, 0, 0, 0.25)' };
 
-export const field = {
+export const fieldBox = (colors) => ({
   minHeight: 50,
   padding: GAP,
   borderWidth: 2,
   borderRadius: RADIUS,
-  borderColor: colors.navy,
-  backgroundColor: colors.onDark,
-};
+  borderColor: colors.control,
+  backgroundColor: colors.field,
+});
 
 export const typography = {
   prompt: { fontSize: 30, fontWeight: 'bold' },

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../theme.js';
+import { View } from 'react-native';
+import { themedStyles } from '../theme.js';
 import Hungarian, { IN_HUNGARIAN } from './Hungarian.js';
 import Tap from './Tap.js';
 
@@ -8,6 +8,7 @@ const KEY_GAP = 2;
 
 /** The accented vowels, in one row where nine full-size keys fit and otherwise in two. */
 export default function AccentKeys({ onKey }) {
+  const styles = useStyles();
   return (
     <View role="toolbar" aria-label="Accented letters" style={[styles.keys, styles.wrap]}>
       {HALVES.map((letters) => (
@@ -25,8 +26,8 @@ export default function AccentKeys({ onKey }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   keys: { flexDirection: 'row', gap: KEY_GAP },
   wrap: { flexWrap: 'wrap' },
   key: { flexGrow: 1, borderRadius: 6, backgroundColor: colors.tile },
-});
+}));

@@ -1,20 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, typography } from '../theme.js';
+import { typography, useColors } from '../theme.js';
 
-/** Text in one of the theme's variants. Inside it, nest a plain Text so that the style is inherited. */
-export default function AppText({
-  variant = 'body',
-  color = colors.text,
-  centred,
-  style,
-  ...props
-}) {
+/** Text in a variant and a colour role of the theme. Nest a plain Text in it, to inherit the style. */
+export default function AppText({ variant = 'body', color = 'text', centred, style, ...props }) {
+  const colors = useColors();
   return (
     <Text
       style={[
         styles.text,
         typography[variant],
-        { color },
+        { color: colors[color] },
         centred && { textAlign: 'center' },
         style,
       ]}

@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../theme.js';
+import { useColors } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
-export default function Badge({ label, icon, tone = 'teal' }) {
+export default function Badge({ label, icon, tone = 'feature' }) {
+  const colors = useColors();
   return (
     <Row style={[styles.badge, { backgroundColor: colors[tone] }]}>
-      {icon && <Icon name={icon} size={14} color={colors.onDark} />}
-      <AppText variant="small" color={colors.onDark} style={styles.label}>
+      {icon && <Icon name={icon} size={14} color="onFill" />}
+      <AppText variant="small" color="onFill" style={styles.label}>
         {label}
       </AppText>
     </Row>

@@ -1,23 +1,28 @@
 import { StyleSheet } from 'react-native';
-import { colors, GAP, RADIUS, shadow } from '../theme.js';
+import { GAP, RADIUS, shadow, useColors } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
 
 const KINDS = {
-  primary: { background: colors.primary, text: colors.onDark },
-  secondary: { background: colors.card, text: colors.primary, border: colors.primary },
-  light: { background: colors.card, text: colors.primary },
-  danger: { background: colors.wrong, text: colors.onDark },
-  disabled: { background: colors.disabled, text: colors.mutedText },
+  primary: { background: 'primary', text: 'onPrimary' },
+  secondary: { background: 'card', text: 'primary', border: 'primary' },
+  light: { background: 'card', text: 'primary' },
+  danger: { background: 'wrongFill', text: 'onFill' },
+  disabled: { background: 'disabled', text: 'mutedText' },
 };
 
 export default function Button({ label, icon, kind = 'primary', disabled, style, ...props }) {
+  const colors = useColors();
   const { background, text, border = background } = KINDS[disabled ? 'disabled' : kind];
   return (
     <Tap
       disabled={disabled}
-      style={[styles.button, { backgroundColor: background, borderColor: border }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={text} />}

@@ -1,8 +1,9 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, GAP, RADIUS, shadow } from '../theme.js';
+import { GAP, RADIUS, shadow, useColors } from '../theme.js';
 
-/** `tone` names a theme colour: card, sheet, rust for a banner, header for a strip. */
+/** `tone` names a colour role: card, sheet, banner, or header for a strip. */
 export default function Card({ tone = 'card', style, tabIndex, ...props }) {
+  const colors = useColors();
   return (
     <View
       // Android would make a focusable card one button, and read all its text in one go.

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, RADIUS, shadow } from '../theme.js';
+import { View } from 'react-native';
+import { RADIUS, shadow, themedStyles } from '../theme.js';
 import AppText from './AppText.js';
 import Tap from './Tap.js';
 
 /** One choice among a few `{ value, label }` options: radio buttons, or with `tabs` a tab list. */
 export default function Choices({ label, options, value, onChange, tabs }) {
+  const styles = useStyles();
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -21,7 +22,7 @@ export default function Choices({ label, options, value, onChange, tabs }) {
           >
             <AppText
               variant="strong"
-              color={isChosen ? colors.onDark : colors.navy}
+              color={isChosen ? 'onPrimary' : 'heading'}
               centred
               style={tabs && styles.tabLabel}
             >
@@ -34,7 +35,7 @@ export default function Choices({ label, options, value, onChange, tabs }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   option: {
     ...shadow,
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
   tab: { paddingHorizontal: 2, backgroundColor: colors.card },
   chosen: { backgroundColor: colors.primary },
   tabLabel: { fontSize: 12 },
-});
+}));

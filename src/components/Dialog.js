@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { colors, GAP, SHEET_RADIUS, TARGET } from '../theme.js';
+import { GAP, SHEET_RADIUS, TARGET, themedStyles } from '../theme.js';
 import Card from './Card.js';
 import DoubleTapShield, { useShield } from './DoubleTapShield.js';
 import IconButton from './IconButton.js';
@@ -12,6 +12,7 @@ import Title from './Title.js';
  * cross that `hasCross` gives to a dialog with no Cancel button of its own.
  */
 export default function Dialog({ visible, title, hasCross, onCancel, children }) {
+  const styles = useStyles();
   const raiseShield = useShield();
   // Closing uncovers the screen under the finger.
   useEffect(() => (visible ? raiseShield : undefined), [visible, raiseShield]);
@@ -55,7 +56,7 @@ export default function Dialog({ visible, title, hasCross, onCancel, children })
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
   centre: { flexGrow: 1, justifyContent: 'center', padding: 2 * GAP },
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
   sheet: { borderRadius: SHEET_RADIUS, padding: 2 * GAP, gap: 1.5 * GAP },
   clearOfCross: { marginHorizontal: TARGET - GAP },
   cross: { position: 'absolute', top: 8, right: 8 },
-});
+}));

@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const DOUBLE_TAP_MS = 350;
+import { DOUBLE_TAP_MS } from '../theme.js';
 
 export const ShieldContext = createContext(() => {});
 

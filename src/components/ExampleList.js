@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, GAP } from '../theme.js';
+import { GAP } from '../theme.js';
 import AppText from './AppText.js';
 import Hungarian from './Hungarian.js';
 import Row from './Row.js';
-import SpeakerButton from './SpeakerButton.js';
+import ListenButton from './ListenButton.js';
 
 /** `examples` are `[hungarian, english]` pairs. Each gets a speaker button. */
 export default function ExampleList({ examples }) {
@@ -12,12 +12,12 @@ export default function ExampleList({ examples }) {
       {examples.map(([hungarian, english]) => (
         <Row key={hungarian} role="listitem">
           <View style={styles.words}>
-            <Hungarian variant="strong" color={colors.ending}>
+            <Hungarian variant="strong" color="ending">
               {hungarian}
             </Hungarian>
             <AppText variant="small">{english}</AppText>
           </View>
-          <SpeakerButton text={hungarian} />
+          <ListenButton text={hungarian} />
         </Row>
       ))}
     </View>

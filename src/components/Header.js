@@ -1,8 +1,8 @@
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { useFonts } from 'expo-font';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, GAP } from '../theme.js';
+import { GAP, themedStyles } from '../theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import { NO_FOCUS_RING } from './layout.js';
@@ -10,6 +10,7 @@ import Row from './Row.js';
 
 /** The bar over every screen. Its options: `title`, `headerRight`, and `closes` for a cross. */
 export default function Header({ navigation, route, options, back }) {
+  const styles = useStyles();
   const [hasFont] = useFonts({ Montserrat_700Bold });
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -23,7 +24,7 @@ export default function Header({ navigation, route, options, back }) {
             icon={options.closes ? 'close' : 'chevron-back'}
             label={options.closes ? 'Close' : 'Back'}
             size={26}
-            color={colors.onDark}
+            color="onFill"
             onPress={() => navigation.goBack()}
           />
         )}
@@ -32,7 +33,7 @@ export default function Header({ navigation, route, options, back }) {
             role="heading"
             aria-level={1}
             tabIndex={-1}
-            color={colors.onDark}
+            color="onFill"
             maxFontSizeMultiplier={1.5}
             style={[NO_FOCUS_RING, hasFont ? styles.title : styles.standIn]}
           >
@@ -45,7 +46,7 @@ export default function Header({ navigation, route, options, back }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.header },
   content: { minHeight: 52, gap: 4, paddingHorizontal: GAP, paddingVertical: 4 },
   withBack: { paddingLeft: 2 },
@@ -54,9 +55,9 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     paddingHorizontal: GAP,
     paddingVertical: 5,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.pill,
   },
   title: { fontFamily: 'Montserrat_700Bold' },
   standIn: { fontWeight: 'bold' },
   right: { marginLeft: 'auto' },
-});
+}));

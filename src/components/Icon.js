@@ -1,15 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { colors } from '../theme.js';
+import { useColors } from '../theme.js';
 
 /** Decoration, hidden from screen readers. Its box holds the place while the font loads. */
-export default function Icon({ name, size = 22, color = colors.navy }) {
+export default function Icon({ name, size = 22, color = 'heading' }) {
+  const colors = useColors();
   return (
     <View
       aria-hidden
       style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
     >
-      <Ionicons name={name} size={size} color={color} />
+      <Ionicons name={name} size={size} color={colors[color]} />
     </View>
   );
 }

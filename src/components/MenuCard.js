@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, GAP, RADIUS, shadow } from '../theme.js';
+import { GAP, RADIUS, shadow, useColors } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import RichText from './RichText.js';
@@ -10,12 +10,13 @@ export default function MenuCard({
   title,
   subtitle,
   icon,
-  tone = 'navy',
+  tone = 'menu',
   disabled,
   children,
   ...props
 }) {
-  const color = disabled ? colors.mutedText : colors.onDark;
+  const colors = useColors();
+  const color = disabled ? 'mutedText' : 'onFill';
   return (
     <Tap
       disabled={disabled}

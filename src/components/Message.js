@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, GAP } from '../theme.js';
+import { GAP } from '../theme.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
@@ -11,7 +11,7 @@ export default function Message({ icon, title, text, children }) {
   return (
     <Card style={styles.card}>
       <Row style={styles.icon}>
-        <Icon name={icon} size={40} color={colors.teal} />
+        <Icon name={icon} size={40} color="emblem" />
       </Row>
       <Title centred>{title}</Title>
       {Boolean(text) && <AppText centred>{text}</AppText>}

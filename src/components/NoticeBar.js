@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentNotice, useNotify } from '../state/NoticeProvider.js';
-import { colors, GAP } from '../theme.js';
+import { GAP, useColors } from '../theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import { column } from './layout.js';
@@ -10,6 +10,7 @@ import TextLink from './TextLink.js';
 
 /** The current notice, in a strip of its own under the screen, so that it covers no control. */
 export default function NoticeBar() {
+  const colors = useColors();
   const notice = useCurrentNotice();
   const notify = useNotify();
   const { bottom } = useSafeAreaInsets();
@@ -23,23 +24,16 @@ export default function NoticeBar() {
   return (
     <View
       style={{
-        backgroundColor: notice.isError ? colors.wrong : colors.text,
+        backgroundColor: notice.isError ? colors.wrongFill : colors.notice,
         paddingBottom: bottom,
       }}
     >
       <Row style={[column, styles.row]}>
-        <AppText variant="small" color={colors.onDark} style={styles.message}>
+        <AppText variant="small" color="onFill" style={styles.message}>
           {notice.message}
         </AppText>
-        {notice.action && (
-          <TextLink label={notice.action.label} color={colors.gold} onPress={act} />
-        )}
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          color={colors.onDark}
-          onPress={() => notify(null)}
-        />
+        {notice.action && <TextLink label={notice.action.label} color="highlight" onPress={act} />}
+        <IconButton icon="close" label="Dismiss" color="onFill" onPress={() => notify(null)} />
       </Row>
     </View>
   );

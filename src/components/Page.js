@@ -3,7 +3,7 @@ import { useHeaderHeight } from '@react-navigation/elements';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../theme.js';
+import { useColors } from '../theme.js';
 import { column, TwoColumns } from './layout.js';
 
 /**
@@ -12,6 +12,7 @@ import { column, TwoColumns } from './layout.js';
  * A `header` tops the column, or in two columns joins the footer beside it.
  */
 export default function Page({ children, header, footer, scroll = true, scrollRef }) {
+  const colors = useColors();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { left, right, bottom } = useSafeAreaInsets();
   const isSplit = useContext(TwoColumns);

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useSections } from '../state/useSections.js';
-import { colors } from '../theme.js';
 import AppText from './AppText.js';
 import Hungarian from './Hungarian.js';
 
@@ -11,7 +10,7 @@ export default function ProposedWord({ proposal: { hu, en, sectionId } }) {
     <View>
       <Hungarian variant="heading">{hu}</Hungarian>
       <AppText>{en}</AppText>
-      <AppText variant="small" color={colors.mutedText}>
+      <AppText variant="small" color="mutedText">
         For {section?.title ?? sectionId}
       </AppText>
     </View>

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { vibrate } from '../device/haptics.js';
-import { colors } from '../theme.js';
 import AppText from './AppText.js';
 import Figure from './artwork/Figure.js';
 import Hungarian from './Hungarian.js';
@@ -31,10 +30,10 @@ export default function Reaction({ presentation, children }) {
         )}
         {line && voice === 'cheer' && (
           <View testID="cheer">
-            <Hungarian variant="heading" color={colors.rust} style={styles.cheer}>
+            <Hungarian variant="heading" color="accent" style={styles.cheer}>
               {line.text}
             </Hungarian>
-            <AppText variant="small" color={colors.mutedText}>
+            <AppText variant="small" color="mutedText">
               {line.meaning}
             </AppText>
           </View>

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../theme.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
@@ -12,7 +11,7 @@ export default function Stars({ level }) {
           key={star}
           name={star <= level ? 'star' : 'star-outline'}
           size={16}
-          color={colors.gold}
+          color="highlight"
         />
       ))}
     </Row>

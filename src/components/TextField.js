@@ -1,5 +1,5 @@
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, field, typography } from '../theme.js';
+import { TextInput, View } from 'react-native';
+import { fieldBox, themedStyles, typography, useColors } from '../theme.js';
 import AccentKeys from './AccentKeys.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -19,11 +19,13 @@ export default function TextField({
   accents,
   ...props
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { insert, inputProps } = useCaret(value, onChangeText);
   return (
     <View style={styles.field}>
       {!search && (
-        <AppText aria-hidden variant="label" color={colors.navy}>
+        <AppText aria-hidden variant="label" color="heading">
           {label}
         </AppText>
       )}
@@ -55,7 +57,7 @@ export default function TextField({
         )}
       </View>
       {Boolean(error) && (
-        <AppText role="alert" variant="small" color={colors.wrong} style={styles.error}>
+        <AppText role="alert" variant="small" color="wrong" style={styles.error}>
           {error}
         </AppText>
       )}
@@ -64,13 +66,13 @@ export default function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
-  input: { ...field, ...typography.body, color: colors.text },
+  input: { ...fieldBox(colors), ...typography.body, color: colors.text },
   searchInput: { paddingLeft: 40, paddingRight: 44 },
   invalid: { borderColor: colors.wrong },
   overlay: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   lens: { left: 12, pointerEvents: 'none' },
   clear: { right: 0 },
   error: { fontWeight: 'bold' },
-});
+}));

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../theme.js';
 import AppText from './AppText.js';
 import Tap from './Tap.js';
 
 /** A quiet action: underlined words, with a full-size target. */
-export default function TextLink({ label, color = colors.primary, ...props }) {
+export default function TextLink({ label, color = 'primary', ...props }) {
   return (
     <Tap {...props}>
       <AppText variant="small" color={color} style={styles.label}>

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 import { failures } from '../api/protocol.js';
 import { announce } from '../device/screenReader';
+import { DOUBLE_TAP_MS } from '../theme.js';
 import { useNotify } from './NoticeProvider.js';
 import { useServer } from './ProposalsProvider.js';
 import { readCuratorCode } from './useCurator.js';
-
-// The next proposal slides under the finger, and a decision cannot be undone.
-const DOUBLE_TAP_MS = 400;
 
 /** Runs `work(code)`, and gives the fields that it changes in the state, or only its `error`. */
 async function asCurator(api, work) {
@@ -50,6 +48,7 @@ export function useModeration() {
   }
 
   async function decide(code, call, proposal) {
+    // The next proposal slides under the finger, and a decision cannot be undone.
     const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     let message = `${call === 'approve' ? 'Approved' : 'Rejected'}: ${proposal.hu}`;
     try {

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
-import { colors, GAP } from '../../theme.js';
+import { GAP } from '../../theme.js';
 import AppText from '../AppText.js';
 import Hungarian from '../Hungarian.js';
 import { keepSuffixesWhole } from '../markedText.js';
@@ -27,7 +27,7 @@ const list = (node, items) => (
 const RULES = {
   body: (_, blocks) => <View style={styles.body}>{blocks}</View>,
   heading2: (node, words) => (
-    <AppText key={node.key} role="heading" aria-level={2} variant="heading" color={colors.navy}>
+    <AppText key={node.key} role="heading" aria-level={2} variant="heading" color="heading">
       {words}
     </AppText>
   ),

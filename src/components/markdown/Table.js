@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, GAP } from '../../theme.js';
+import { useWindowDimensions, View } from 'react-native';
+import { GAP, themedStyles } from '../../theme.js';
 import AppText from '../AppText.js';
 import { IN_HUNGARIAN } from '../Hungarian.js';
 import { useColumnWidth } from '../layout.js';
@@ -15,6 +15,7 @@ function roleOf(row, column) {
 
 /** A table inside a card. A cell is `{ text, isHungarian, content }`; the first row heads it. */
 export default function Table({ rows }) {
+  const styles = useStyles();
   const { fontSize, parts } = tableLayout(
     rows.map((cells) => cells.map((cell) => cell.text)),
     useColumnWidth() - 2 * INSET,
@@ -33,7 +34,7 @@ export default function Table({ rows }) {
             <View key={index} role={roleOf(row, index)} style={{ flex: width }}>
               <AppText
                 {...(cells[index].isHungarian && IN_HUNGARIAN)}
-                color={row === 0 ? colors.onDark : colors.text}
+                color={row === 0 ? 'onFill' : 'text'}
                 style={[styles.cell, { fontSize }]}
               >
                 {cells[index].content}
@@ -46,10 +47,10 @@ export default function Table({ rows }) {
   ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   table: { marginHorizontal: INSET - (GAP + 2), borderRadius: 6, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center' },
   striped: { backgroundColor: colors.tile },
-  headings: { backgroundColor: colors.navy },
+  headings: { backgroundColor: colors.menu },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
-});
+}));

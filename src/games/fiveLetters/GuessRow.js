@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Row from '../../components/Row.js';
-import { colors } from '../../theme.js';
+import { themedStyles } from '../../theme.js';
 import { flip, pop } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 import MarkedLetter from './MarkedLetter.js';
@@ -12,6 +12,7 @@ const PLACES = Array.from({ length: WORD_LENGTH }, (_, place) => place);
 
 /** One try: `cells` are its letters so far, with their marks once it has been entered. */
 export default function GuessRow({ number, cells, isCurrent, size }) {
+  const styles = useStyles();
   const box = { width: Math.max(size, 46), minHeight: size };
   return (
     <Row
@@ -41,9 +42,9 @@ export default function GuessRow({ number, cells, isCurrent, size }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { alignItems: 'stretch', gap: SPACING },
-  hollow: { borderRadius: 6, backgroundColor: `${colors.navy}33` },
+  hollow: { borderRadius: 6, backgroundColor: colors.hollow },
   current: { backgroundColor: colors.tile },
   fill: { flexGrow: 1 },
-});
+}));

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
-import { colors, shadow } from '../../theme.js';
+import { shadow, themedStyles } from '../../theme.js';
 import MarkedLetter from './MarkedLetter.js';
 import { describeLetter } from './marks.js';
 import { KEY_ROWS, markOfKey } from './rules.js';
 
 export default function Keyboard({ rows, canEnter, onMove }) {
+  const styles = useStyles();
   const command = (type, label, icon, isEnabled) => (
     <Tap
       aria-label={label}
@@ -16,7 +17,7 @@ export default function Keyboard({ rows, canEnter, onMove }) {
       onPress={() => onMove({ type })}
     >
       <View style={[styles.command, !isEnabled && styles.idle]}>
-        <Icon name={icon} color={isEnabled ? colors.onDark : colors.mutedText} />
+        <Icon name={icon} color={isEnabled ? 'onPrimary' : 'mutedText'} />
       </View>
     </Tap>
   );
@@ -47,7 +48,7 @@ export default function Keyboard({ rows, canEnter, onMove }) {
 }
 
 // The gaps between keys are padding, so that a tap anywhere on the keyboard finds a key.
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   keyboard: { margin: -8, marginBottom: -4 },
   row: { alignItems: 'stretch', gap: 0 },
   key: { flex: 1, minWidth: 0, minHeight: 48, padding: 2 },
@@ -61,4 +62,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   idle: { backgroundColor: colors.disabled },
-});
+}));

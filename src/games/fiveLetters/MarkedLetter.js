@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-import { colors, shadow } from '../../theme.js';
+import { shadow, useColors } from '../../theme.js';
 import { ON_BOARD } from '../parts/board.js';
 import { MARKS } from './marks.js';
 
 /** A letter on the board or on a key. Its mark is a sign as well as a colour. */
 export default function MarkedLetter({ letter, mark, fontSize }) {
-  const { tone = colors.card, ink = colors.text, icon } = MARKS[mark] ?? {};
+  const colors = useColors();
+  const { tone = 'card', ink = 'text', icon } = MARKS[mark] ?? {};
   return (
-    <View style={[styles.tile, { backgroundColor: tone }]}>
+    <View style={[styles.tile, { backgroundColor: colors[tone] }]}>
       <Hungarian {...ON_BOARD} variant="strong" color={ink} centred style={{ fontSize }}>
         {letter}
       </Hungarian>

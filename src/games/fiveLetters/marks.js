@@ -1,14 +1,12 @@
-import { colors } from '../../theme.js';
-
 export const MARKS = {
-  placed: { meaning: 'right place', icon: 'checkmark', tone: colors.rightTile, ink: colors.text },
+  placed: { meaning: 'right place', icon: 'checkmark', tone: 'rightTile', ink: 'text' },
   elsewhere: {
     meaning: 'another place',
     icon: 'swap-horizontal',
-    tone: colors.gold,
-    ink: colors.text,
+    tone: 'hintTile',
+    ink: 'text',
   },
-  absent: { meaning: 'not in the word', icon: 'close', tone: colors.mutedText, ink: colors.onDark },
+  absent: { meaning: 'not in the word', icon: 'close', tone: 'spent', ink: 'onFill' },
 };
 
 export const describeLetter = ({ letter, mark }) =>

@@ -1,31 +1,32 @@
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
-import { colors, GAP, RADIUS, shadow } from '../../theme.js';
+import { GAP, RADIUS, shadow, themedStyles, useColors } from '../../theme.js';
 import { ON_BOARD } from '../parts/board.js';
 import { pop } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 
 const BASKETS = {
-  back: { name: 'Back', vowels: 'a á o ó u ú', tone: colors.navy },
-  front: { name: 'Front', vowels: 'e é i í', tone: colors.teal },
-  rounded: { name: 'Rounded', vowels: 'ö ő ü ű', tone: colors.rust },
+  back: { name: 'Back', vowels: 'a á o ó u ú', tone: 'menu' },
+  front: { name: 'Front', vowels: 'e é i í', tone: 'feature' },
+  rounded: { name: 'Rounded', vowels: 'ö ő ü ű', tone: 'banner' },
 };
 
 const MARKS = {
-  right: { icon: 'checkmark-circle', tone: colors.rightTile, ink: colors.right },
-  wrong: { icon: 'close-circle', tone: colors.wrongTile, ink: colors.wrong },
+  right: { icon: 'checkmark-circle', tone: 'rightTile', ink: 'right' },
+  wrong: { icon: 'close-circle', tone: 'wrongTile', ink: 'wrong' },
 };
 
 /** It bounces for each new `lastCatch`. After a miss, `mark` is right or wrong. */
 export default function Basket({ harmony, mark, lastCatch, isAimedAt, ...props }) {
+  const colors = useColors();
+  const styles = useStyles();
   const look = { ...BASKETS[harmony], ...MARKS[mark] };
-  const { name, vowels, tone, icon = 'basket', ink = colors.onDark } = look;
+  const { name, vowels, tone, icon = 'basket', ink = 'onFill' } = look;
   return (
     <Tap
       aria-label={name}
-      style={[styles.basket, { backgroundColor: tone }, isAimedAt && styles.aimedAt]}
+      style={[styles.basket, { backgroundColor: colors[tone] }, isAimedAt && styles.aimedAt]}
       {...props}
     >
       <Motion effect={lastCatch && pop} cue={lastCatch} duration={400}>
@@ -41,7 +42,7 @@ export default function Basket({ harmony, mark, lastCatch, isAimedAt, ...props }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   basket: {
     ...shadow,
     flex: 1,
@@ -52,6 +53,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 3 * RADIUS,
     borderBottomRightRadius: 3 * RADIUS,
   },
-  aimedAt: { boxShadow: `0 0 0 4px ${colors.gold}` },
+  aimedAt: { boxShadow: `0 0 0 4px ${colors.highlight}` },
   text: { alignSelf: 'stretch' },
-});
+}));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useReduceMotion } from '../../state/DeviceProvider.js';
-import { colors, shadow, SHEET_RADIUS } from '../../theme.js';
+import { shadow, SHEET_RADIUS, themedStyles } from '../../theme.js';
 import DragArea from '../parts/DragArea.js';
 import { pop, shake } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
@@ -13,6 +13,7 @@ const FOLLOW_THROUGH = 0.08;
 
 /** The top card of the deck, which follows the finger. */
 export default function FlickCard({ word, isMissed, onAim, onFlick }) {
+  const styles = useStyles();
   const reduceMotion = useReduceMotion();
   const [offset] = useState(() => new Animated.ValueXY());
   const rotate = offset.x.interpolate({
@@ -46,7 +47,7 @@ export default function FlickCard({ word, isMissed, onAim, onFlick }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   under: {
     ...shadow,
     position: 'absolute',
@@ -56,4 +57,4 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '3deg' }],
   },
   lowest: { backgroundColor: colors.tile, transform: [{ rotate: '-4deg' }] },
-});
+}));

@@ -3,7 +3,7 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Hungarian from '../../components/Hungarian.js';
 
-import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
+import { GAP, SHEET_RADIUS } from '../../theme.js';
 import { clamp, ON_BOARD, useBoardFontSize, useSpareHeight } from '../parts/board.js';
 
 const WIDTH = 260;
@@ -24,7 +24,7 @@ export default function WordCard({ word }) {
       >
         {word.hu}
       </Hungarian>
-      <AppText selectable={false} centred color={colors.ending}>
+      <AppText selectable={false} centred color="ending">
         {word.en}
       </AppText>
     </Card>

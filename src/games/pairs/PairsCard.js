@@ -1,27 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 
 import Tap from '../../components/Tap.js';
-import { colors, RADIUS, shadow } from '../../theme.js';
+import { RADIUS, shadow, themedStyles, useColors } from '../../theme.js';
 import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 import { flip } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 
 const BACKS = {
-  hu: { name: 'Hungarian', tone: colors.rust },
-  en: { name: 'English', tone: colors.navy },
+  hu: { name: 'Hungarian', tone: 'banner' },
+  en: { name: 'English', tone: 'menu' },
 };
 
 const FACES = {
-  up: { tone: colors.card },
-  matched: { tone: colors.rightTile, icon: 'checkmark-circle', ink: colors.right },
-  missed: { tone: colors.wrongTile, icon: 'close-circle', ink: colors.wrong },
+  up: { tone: 'card' },
+  matched: { tone: 'rightTile', icon: 'checkmark-circle', ink: 'right' },
+  missed: { tone: 'wrongTile', icon: 'close-circle', ink: 'wrong' },
 };
 
 /** `face` is down, up, matched or missed. */
 export default function PairsCard({ word, language, number, face, width, ...props }) {
+  const colors = useColors();
+  const styles = useStyles();
   const isDown = face === 'down';
   const { tone, icon, ink } = FACES[face] ?? BACKS[language];
   const text = word[language];
@@ -38,11 +40,11 @@ export default function PairsCard({ word, language, number, face, width, ...prop
         effect={flip}
         cue={isDown}
         duration={180}
-        style={[styles.card, { backgroundColor: tone }]}
+        style={[styles.card, { backgroundColor: colors[tone] }]}
       >
         {isDown ? (
           <View style={styles.back}>
-            <AppText {...ON_BOARD} variant="heading" color={colors.onDark}>
+            <AppText {...ON_BOARD} variant="heading" color="onFill">
               {language.toUpperCase()}
             </AppText>
           </View>
@@ -66,7 +68,7 @@ export default function PairsCard({ word, language, number, face, width, ...prop
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     ...shadow,
     flexGrow: 1,
@@ -87,4 +89,4 @@ const styles = StyleSheet.create({
   },
   waiting: { opacity: 0.45 },
   mark: { position: 'absolute', top: 3, right: 3 },
-});
+}));

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Animated, Easing, View } from 'react-native';
 import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import { useColumnWidth } from '../../components/layout.js';
 import Tap from '../../components/Tap.js';
 
 import { useReduceMotion } from '../../state/DeviceProvider.js';
-import { colors, RADIUS } from '../../theme.js';
+import { RADIUS, themedStyles } from '../../theme.js';
 import { clamp } from '../parts/board.js';
 import DragArea from '../parts/DragArea.js';
 import { through, useNativeDriver } from '../parts/effects.js';
@@ -24,6 +24,7 @@ function markOf({ last, lane }, { forms, answer }, place) {
 
 /** Three lanes of paprikas over the basket. Without the clock they hang still. */
 export default function Field({ state, isTimed, isFalling, onMove }) {
+  const styles = useStyles();
   const { index, lane, last } = state;
   const wave = state.waves[index];
   const reduceMotion = useReduceMotion();
@@ -78,18 +79,18 @@ export default function Field({ state, isTimed, isFalling, onMove }) {
       </View>
       <DragArea isEnabled={isTimed} onTouch={steer} onMove={steer} style={styles.ground}>
         <Animated.View style={[styles.basket, { width: laneWidth }, slide]}>
-          <Icon name="basket" size={BASKET_SIZE} color={colors.gold} />
+          <Icon name="basket" size={BASKET_SIZE} color="highlight" />
         </Animated.View>
       </DragArea>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.tile },
   sky: { flexGrow: 1, minHeight: 1.6 * PAPRIKA_HEIGHT, flexDirection: 'row' },
   lane: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
   divided: { borderLeftWidth: 1, borderColor: colors.taskPage },
-  ground: { backgroundColor: colors.right },
+  ground: { backgroundColor: colors.rightFill },
   basket: { alignItems: 'center', pointerEvents: 'none' },
-});
+}));

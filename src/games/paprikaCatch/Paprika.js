@@ -1,25 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 
-import { colors, shadow } from '../../theme.js';
+import { shadow, themedStyles, useColors } from '../../theme.js';
 import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 
 export const PAPRIKA_HEIGHT = 104;
 
 const MARKS = {
-  right: { flesh: colors.right, icon: 'checkmark-circle' },
-  wrong: { flesh: colors.wrong, icon: 'close-circle' },
+  right: { flesh: 'rightFill', icon: 'checkmark-circle' },
+  wrong: { flesh: 'wrongFill', icon: 'close-circle' },
 };
 
 /** A pointed pod with a verb form on its label. Once landed, `mark` is right, wrong or passed. */
 export default function Paprika({ form, mark, width }) {
-  const { flesh = colors.rust, icon } = MARKS[mark] ?? {};
+  const colors = useColors();
+  const styles = useStyles();
+  const { flesh = 'banner', icon } = MARKS[mark] ?? {};
   const fontSize = useBoardFontSize(form, width - 4, 18);
   return (
     <View style={[styles.paprika, { width }, mark === 'passed' && styles.passed]}>
       <View style={styles.plant}>
-        <View style={[styles.pod, { backgroundColor: flesh }]} />
+        <View style={[styles.pod, { backgroundColor: colors[flesh] }]} />
         <View style={styles.shine} />
         <View style={styles.stalk} />
         <View style={styles.cap} />
@@ -29,14 +31,12 @@ export default function Paprika({ form, mark, width }) {
           {form}
         </Hungarian>
       </View>
-      {icon && <Icon name={icon} size={20} color={colors.onDark} />}
+      {icon && <Icon name={icon} size={20} color="onFill" />}
     </View>
   );
 }
 
-const green = { position: 'absolute', borderRadius: 6, backgroundColor: colors.right };
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   paprika: { height: PAPRIKA_HEIGHT, alignItems: 'center', gap: 2, paddingTop: 36 },
   passed: { opacity: 0.35 },
   plant: { position: 'absolute', inset: 0, alignItems: 'center', transform: [{ rotate: '-8deg' }] },
@@ -58,17 +58,26 @@ const styles = StyleSheet.create({
     height: 14,
     borderRadius: 2,
     opacity: 0.45,
-    backgroundColor: colors.onDark,
+    backgroundColor: colors.onFill,
     transform: [{ translateX: -13 }, { rotate: '24deg' }],
   },
   stalk: {
-    ...green,
+    position: 'absolute',
+    borderRadius: 6,
+    backgroundColor: colors.rightFill,
     top: 2,
     width: 6,
     height: 16,
     transform: [{ translateX: 3 }, { rotate: '24deg' }],
   },
-  cap: { ...green, top: 14, width: 26, height: 9 },
+  cap: {
+    position: 'absolute',
+    borderRadius: 6,
+    backgroundColor: colors.rightFill,
+    top: 14,
+    width: 26,
+    height: 9,
+  },
   label: {
     ...shadow,
     maxWidth: '100%',
@@ -77,4 +86,4 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -1,17 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
-import { colors, GAP } from '../../theme.js';
+import { GAP, themedStyles } from '../../theme.js';
 import { pop } from './effects.js';
 import Motion from './Motion.js';
 
 /** How far the game is, with its score. `lives` is `{ left, total }`; it and `seconds` are optional. */
 export default function GameStrip({ stage, score, lives, seconds }) {
+  const styles = useStyles();
   return (
     <Card tone="header" style={styles.strip}>
-      <AppText variant="label" color={colors.onDark} style={styles.stage}>
+      <AppText variant="label" color="onFill" style={styles.stage}>
         {stage}
       </AppText>
       {lives && (
@@ -21,23 +22,23 @@ export default function GameStrip({ stage, score, lives, seconds }) {
               key={life}
               name={life < lives.left ? 'heart' : 'heart-outline'}
               size={18}
-              color={colors.wrongTile}
+              color="heart"
             />
           ))}
         </Row>
       )}
       {seconds !== undefined && (
         <Row accessible role="img" aria-label={`Seconds left: ${seconds}`} style={styles.pill}>
-          <Icon name="timer-outline" size={16} color={colors.onDark} />
-          <AppText variant="strong" color={colors.onDark} style={styles.figure}>
+          <Icon name="timer-outline" size={16} color="onFill" />
+          <AppText variant="strong" color="onFill" style={styles.figure}>
             {seconds}
           </AppText>
         </Row>
       )}
       <View accessible role="img" aria-label={`Score: ${score}`}>
         <Motion effect={score > 0 ? pop : null} cue={score} style={styles.pill}>
-          <Icon name="star" size={16} color={colors.gold} />
-          <AppText variant="strong" color={colors.onDark} style={styles.figure}>
+          <Icon name="star" size={16} color="highlight" />
+          <AppText variant="strong" color="onFill" style={styles.figure}>
             {score}
           </AppText>
         </Motion>
@@ -46,7 +47,7 @@ export default function GameStrip({ stage, score, lives, seconds }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, padding: 6 },
   stage: { flexGrow: 1, marginLeft: GAP - 4 },
   lives: { gap: 1 },
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: 8,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.pill,
   },
   figure: { fontVariant: ['tabular-nums'] },
-});
+}));

@@ -5,7 +5,7 @@ import Card from '../../components/Card.js';
 import Hungarian from '../../components/Hungarian.js';
 import Row from '../../components/Row.js';
 import { describeCell, PRONOUNS, TENSE_NAMES } from '../../grammar/verbs/index.js';
-import { colors, GAP } from '../../theme.js';
+import { GAP } from '../../theme.js';
 import { pop } from './effects.js';
 import Motion from './Motion.js';
 
@@ -16,7 +16,7 @@ export const describeOrder = ({ verb, cell }) =>
 export default function VerbOrder({ verb, cell }) {
   return (
     <Card style={styles.card}>
-      <AppText role="heading" aria-level={2} centred color={colors.ending}>
+      <AppText role="heading" aria-level={2} centred color="ending">
         <Hungarian variant="heading" style={styles.verb}>
           {verb.id}
         </Hungarian>
@@ -25,8 +25,8 @@ export default function VerbOrder({ verb, cell }) {
       </AppText>
       <Motion effect={pop} cue={cell}>
         <Row wrap accessible role="img" aria-label={describeCell(cell)} style={styles.cell}>
-          <Badge tone="rust" icon="person" label={PRONOUNS[cell.person]} />
-          <Badge tone="navy" label={TENSE_NAMES[cell.tense]} />
+          <Badge tone="banner" icon="person" label={PRONOUNS[cell.person]} />
+          <Badge tone="menu" label={TENSE_NAMES[cell.tense]} />
           <Badge label={cell.object} />
         </Row>
       </Motion>

@@ -6,13 +6,13 @@ import Icon from '../../components/Icon.js';
 import { placeKeyboard } from '../../components/keyboard';
 import RichText from '../../components/RichText.js';
 import { moveKeyboardTo } from '../../device/focus';
-import { colors, GAP } from '../../theme.js';
+import { GAP } from '../../theme.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
 const KINDS = {
-  right: { tone: 'rightTile', icon: 'checkmark-circle', color: colors.right },
-  wrong: { tone: 'wrongTile', icon: 'close-circle', color: colors.wrong },
-  hint: { tone: 'sheet', icon: 'bulb-outline', color: colors.navy },
+  right: { tone: 'rightTile', icon: 'checkmark-circle', color: 'right' },
+  wrong: { tone: 'wrongTile', icon: 'close-circle', color: 'wrong' },
+  hint: { tone: 'sheet', icon: 'bulb-outline', color: 'heading' },
 };
 
 /**

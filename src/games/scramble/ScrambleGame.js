@@ -5,7 +5,7 @@ import Card from '../../components/Card.js';
 import { useColumnWidth } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
-import { colors, GAP } from '../../theme.js';
+import { GAP } from '../../theme.js';
 import { clamp, useSpareHeight } from '../parts/board.js';
 import { shake } from '../parts/effects.js';
 import GameStrip from '../parts/GameStrip.js';
@@ -48,7 +48,7 @@ export default function ScrambleGame(props) {
         <>
           <GameStrip stage={`Word ${index + 1} of ${rounds.length}`} score={state.score} />
           <Card style={styles.clue}>
-            <AppText variant="label" color={colors.mutedText} centred>
+            <AppText variant="label" color="mutedText" centred>
               The Hungarian for
             </AppText>
             <AppText role="heading" aria-level={2} variant="heading" centred style={styles.meaning}>

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme.js';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme.js';
 import Wheels from './Wheels.js';
 
 export default function Engine() {
+  const styles = useStyles();
   return (
     <View>
       <View style={styles.frame}>
@@ -19,11 +20,17 @@ export default function Engine() {
   );
 }
 
-const steam = { position: 'absolute', borderRadius: 10, backgroundColor: colors.onDark };
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { width: 48, height: 46, flexDirection: 'row', alignItems: 'flex-end' },
-  steam: { ...steam, top: -2, left: 10, width: 9, height: 9 },
+  steam: {
+    position: 'absolute',
+    borderRadius: 10,
+    backgroundColor: colors.onFill,
+    top: -2,
+    left: 10,
+    width: 9,
+    height: 9,
+  },
   highSteam: { top: -14, left: 16, width: 15, height: 13 },
   funnel: {
     position: 'absolute',
@@ -38,7 +45,7 @@ const styles = StyleSheet.create({
     height: 25,
     borderTopLeftRadius: 12,
     borderBottomLeftRadius: 6,
-    backgroundColor: colors.rust,
+    backgroundColor: colors.banner,
   },
   cab: {
     width: 22,
@@ -46,7 +53,7 @@ const styles = StyleSheet.create({
     padding: 4,
     borderTopWidth: 4,
     borderColor: colors.text,
-    backgroundColor: colors.wrong,
+    backgroundColor: colors.wrongFill,
   },
-  window: { height: 12, borderRadius: 2, backgroundColor: colors.gold },
-});
+  window: { height: 12, borderRadius: 2, backgroundColor: colors.highlight },
+}));

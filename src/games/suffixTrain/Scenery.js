@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon.js';
-import { colors } from '../../theme.js';
+import { themedStyles } from '../../theme.js';
 
 /** Hills behind the track. The sun and the cloud are in sight only where the screen is tall. */
 export default function Scenery() {
+  const styles = useStyles();
   return (
     <View style={StyleSheet.absoluteFill}>
       <View style={styles.sun} />
       <View style={styles.cloud}>
-        <Icon name="cloud" size={56} color={colors.onDark} />
+        <Icon name="cloud" size={56} color="onFill" />
       </View>
       <View style={[styles.hill, styles.near]} />
       <View style={[styles.hill, styles.far]} />
@@ -16,7 +17,7 @@ export default function Scenery() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   sun: {
     position: 'absolute',
     right: 26,
@@ -24,7 +25,7 @@ const styles = StyleSheet.create({
     width: 40,
     height: 40,
     borderRadius: 20,
-    backgroundColor: colors.gold,
+    backgroundColor: colors.highlight,
   },
   cloud: { position: 'absolute', left: 30, bottom: 136 },
   hill: {
@@ -33,9 +34,9 @@ const styles = StyleSheet.create({
     height: 240,
     borderRadius: 120,
     opacity: 0.16,
-    backgroundColor: colors.teal,
+    backgroundColor: colors.feature,
     transform: [{ scaleX: 1.8 }],
   },
   near: { left: '-5%', bottom: -170 },
   far: { right: '-12%', bottom: -145 },
-});
+}));

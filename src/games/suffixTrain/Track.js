@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import { useColumnWidth } from '../../components/layout.js';
 import { useReduceMotion } from '../../state/DeviceProvider.js';
-import { colors, COLUMN_WIDTH, GAP, RADIUS } from '../../theme.js';
+import { COLUMN_WIDTH, GAP, RADIUS, themedStyles } from '../../theme.js';
 import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 import { shake, slideIn, through } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
@@ -17,6 +17,7 @@ const appear = (progress) => ({ opacity: through(progress, 0, 0, 1) });
 
 /** The train being made up. A right one steams off, and leaves its word behind. */
 export default function Track({ wagons, result, onUncouple }) {
+  const styles = useStyles();
   const fontSize = useBoardFontSize(result?.form ?? '', useColumnWidth(), 34);
   const hasLeft = !useReduceMotion() && result?.isRight;
   const stopped = result && !result.isRight ? shake : null;
@@ -25,13 +26,7 @@ export default function Track({ wagons, result, onUncouple }) {
       <Scenery />
       {hasLeft && (
         <Motion aria-hidden effect={appear} duration={700} style={styles.word}>
-          <Hungarian
-            {...ON_BOARD}
-            variant="prompt"
-            color={colors.navy}
-            centred
-            style={{ fontSize }}
-          >
+          <Hungarian {...ON_BOARD} variant="prompt" color="heading" centred style={{ fontSize }}>
             {result.form}
           </Hungarian>
         </Motion>
@@ -65,7 +60,7 @@ export default function Track({ wagons, result, onUncouple }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scene: {
     flexGrow: 3,
     minHeight: 82,
@@ -86,4 +81,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.header,
   },
   sleeper: { width: 9, height: 4, backgroundColor: colors.text },
-});
+}));

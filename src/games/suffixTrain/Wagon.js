@@ -1,16 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Tap from '../../components/Tap.js';
-import { colors, shadow } from '../../theme.js';
+import { shadow, themedStyles, useColors } from '../../theme.js';
 import { clamp, ON_BOARD, useSpareHeight } from '../parts/board.js';
 import Wheels from './Wheels.js';
 
 // Height that the rest of the screen needs; with more to spare, the wagons grow.
 const AROUND_WAGONS = 520;
-const ROOFS = { prefix: colors.right, stem: colors.navy, tense: colors.teal, ending: colors.rust };
+const ROOFS = { prefix: 'rightFill', stem: 'menu', tense: 'feature', ending: 'banner' };
 
 export default function Wagon({ wagon, action, isAway, style, ...props }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { role, text } = wagon;
   const growth = clamp(useSpareHeight(AROUND_WAGONS) / 50 - 1, 0, 4);
   return (
@@ -22,9 +24,9 @@ export default function Wagon({ wagon, action, isAway, style, ...props }) {
       <View style={styles.body}>
         <AppText
           {...ON_BOARD}
-          color={colors.onDark}
+          color="onFill"
           centred
-          style={[styles.roof, { backgroundColor: ROOFS[role] }]}
+          style={[styles.roof, { backgroundColor: colors[ROOFS[role]] }]}
         >
           {role}
         </AppText>
@@ -42,9 +44,9 @@ export default function Wagon({ wagon, action, isAway, style, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   body: { ...shadow, overflow: 'hidden', borderRadius: 6, backgroundColor: colors.card },
   roof: { fontSize: 12, paddingHorizontal: 3 },
   text: { paddingHorizontal: 4, paddingTop: 3, paddingBottom: 7 },
   away: { opacity: 0.25 },
-});
+}));

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme.js';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme.js';
 
 export default function Wheels() {
+  const styles = useStyles();
   return (
     <View style={styles.axle}>
       <View style={styles.wheel} />
@@ -10,7 +11,7 @@ export default function Wheels() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   axle: { flexDirection: 'row', justifyContent: 'space-around', marginTop: -5 },
   wheel: {
     width: 12,
@@ -20,4 +21,4 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     backgroundColor: colors.card,
   },
-});
+}));

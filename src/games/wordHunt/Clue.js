@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
-import { colors, RADIUS, shadow } from '../../theme.js';
+import { RADIUS, shadow, themedStyles } from '../../theme.js';
 import { ON_BOARD } from '../parts/board.js';
 
 function labelOf({ word, line, isSpelt, isFound }) {
@@ -15,6 +15,7 @@ function labelOf({ word, line, isSpelt, isFound }) {
 
 /** A meaning to find. A hint, or finding it, puts the Hungarian in its place. */
 export default function Clue({ clue, onPress }) {
+  const styles = useStyles();
   const { word, line, isSpelt, isFound } = clue;
   return (
     <Tap
@@ -26,7 +27,7 @@ export default function Clue({ clue, onPress }) {
       {isSpelt || isFound ? (
         <>
           <View style={styles.mark}>
-            <Icon name={isFound ? 'checkmark-circle' : 'bulb'} size={13} color={colors.right} />
+            <Icon name={isFound ? 'checkmark-circle' : 'bulb'} size={13} color="right" />
           </View>
           <Hungarian {...ON_BOARD} variant="strong" centred>
             {word.hu}
@@ -41,7 +42,7 @@ export default function Clue({ clue, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   clue: {
     ...shadow,
     flexGrow: 1,
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: colors.sheet,
   },
-  spelt: { backgroundColor: colors.gold },
+  spelt: { backgroundColor: colors.hintTile },
   found: { backgroundColor: colors.rightTile },
   mark: { position: 'absolute', top: 2, right: 3 },
-});
+}));

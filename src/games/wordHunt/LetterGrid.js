@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import { useColumnWidth } from '../../components/layout.js';
 import Tap from '../../components/Tap.js';
-import { colors, RADIUS, shadow, TARGET } from '../../theme.js';
+import { RADIUS, shadow, TARGET, themedStyles } from '../../theme.js';
 import { clamp, ON_BOARD, useSpareHeight } from '../parts/board.js';
 import DragArea from '../parts/DragArea.js';
 import { COLUMNS, describePlace, ROWS } from './grid.js';
@@ -14,6 +13,7 @@ const AROUND_GRID = 340;
 const STRAY_CLICK = 50;
 
 export default function LetterGrid({ letters, lines, anchor, isEnabled, onMove }) {
+  const styles = useStyles();
   const width = Math.floor(useColumnWidth() / COLUMNS);
   const height = clamp(
     Math.floor(useSpareHeight(AROUND_GRID) / ROWS),
@@ -60,11 +60,11 @@ export default function LetterGrid({ letters, lines, anchor, isEnabled, onMove }
           from={line[0]}
           to={line.at(-1)}
           cell={cell}
-          tone={colors.rightTile}
-          ink={colors.right}
+          tone="rightTile"
+          ink="right"
         />
       ))}
-      {chosen && <Stroke {...chosen} cell={cell} tone={colors.gold} ink={colors.navy} />}
+      {chosen && <Stroke {...chosen} cell={cell} tone="hintTile" ink="heading" />}
       {letters.map((letter, place) => (
         <Tap
           key={place}
@@ -87,7 +87,7 @@ export default function LetterGrid({ letters, lines, anchor, isEnabled, onMove }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   grid: {
     ...shadow,
     alignSelf: 'center',
@@ -98,4 +98,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   cell: { minWidth: 0 },
-});
+}));

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../theme.js';
 import { columnOf, rowOf } from './grid.js';
 
 /** A ring drawn round the letters from one cell to another, as with a pencil. */
 export default function Stroke({ from, to, cell, tone, ink }) {
+  const colors = useColors();
   const across = (columnOf(to) - columnOf(from)) * cell.width;
   const down = (rowOf(to) - rowOf(from)) * cell.height;
   const height = 0.78 * Math.min(cell.width, cell.height);
@@ -15,7 +17,13 @@ export default function Stroke({ from, to, cell, tone, ink }) {
     transform: [{ rotate: `${Math.atan2(down, across)}rad` }],
   };
   return (
-    <View style={[styles.stroke, place, { backgroundColor: `${tone}AA`, borderColor: ink }]} />
+    <View
+      style={[
+        styles.stroke,
+        place,
+        { backgroundColor: `${colors[tone]}AA`, borderColor: colors[ink] },
+      ]}
+    />
   );
 }
 

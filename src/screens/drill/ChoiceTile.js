@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import Tap from '../../components/Tap.js';
-import { colors, RADIUS, shadow } from '../../theme.js';
+import { RADIUS, shadow, themedStyles } from '../../theme.js';
 import { SPEAKER_ROOM, TILE_PADDING } from './choiceLayout.js';
 import InLanguage from './InLanguage.js';
 import { VERDICTS } from './wording.js';
@@ -20,6 +20,7 @@ export default function ChoiceTile({
   fontSize,
   ...tap
 }) {
+  const styles = useStyles();
   return (
     <View style={[styles.cell, columns === 2 ? styles.half : styles.whole]}>
       <Tap
@@ -33,19 +34,19 @@ export default function ChoiceTile({
         </InLanguage>
         {verdict && (
           <Row style={styles.mark}>
-            <Icon name={VERDICTS[verdict].icon} size={16} color={colors[verdict]} />
-            <AppText lang="en" variant="label" color={colors[verdict]}>
+            <Icon name={VERDICTS[verdict].icon} size={16} color={verdict} />
+            <AppText lang="en" variant="label" color={verdict}>
               {VERDICTS[verdict].word}
             </AppText>
           </Row>
         )}
       </Tap>
-      {hasSpeaker && <SpeakerButton text={text} style={styles.speaker} />}
+      {hasSpeaker && <ListenButton text={text} style={styles.speaker} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   cell: { justifyContent: 'center' },
   half: { flexBasis: '40%', flexGrow: 1, minHeight: 72 },
   whole: { width: '100%', minHeight: 52 },
@@ -61,4 +62,4 @@ const styles = StyleSheet.create({
   mark: { justifyContent: 'center', gap: 2 },
   clearOfSpeaker: { paddingRight: TILE_PADDING + SPEAKER_ROOM },
   speaker: { position: 'absolute', right: TILE_PADDING },
-});
+}));

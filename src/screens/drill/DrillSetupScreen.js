@@ -8,7 +8,6 @@ import Page from '../../components/Page.js';
 import Choices from '../../components/Choices.js';
 import { LENGTHS, LEVELS, TOPIC_GROUPS, topicById } from '../../learning/questions/topics.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
-import { colors } from '../../theme.js';
 
 const LEVEL_CAPTIONS = {
   1: 'The commonest words, in their simplest forms.',
@@ -22,7 +21,7 @@ function TopicDialog({ topicId, onChoose, ...dialog }) {
   return (
     <Dialog hasCross title="Choose a topic" {...dialog}>
       {TOPIC_GROUPS.map(({ title, topics }) => [
-        <AppText key="title" variant="label" color={colors.navy}>
+        <AppText key="title" variant="label" color="heading">
           {title}
         </AppText>,
         <Choices

@@ -3,12 +3,13 @@ import AppText from '../../components/AppText.js';
 import Celebration from '../../components/artwork/Celebration.js';
 import Card from '../../components/Card.js';
 import Reaction from '../../components/Reaction.js';
-import { colors } from '../../theme.js';
+import { useColors } from '../../theme.js';
 import InLanguage from './InLanguage.js';
 import { aroundAnswer, rightChoice, VERDICTS } from './wording.js';
 
 /** The verdict and the right answer, which no mode changes, and what the modes add to them. */
 export default function FeedbackSheet({ answer, presentation, style, onLayout, children }) {
+  const colors = useColors();
   const { question, correct } = answer;
   const verdict = correct ? 'right' : 'wrong';
   const { before, after } = aroundAnswer(question);

@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Card from '../../components/Card.js';
 import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import Title from '../../components/Title.js';
-import { colors, GAP } from '../../theme.js';
+import { GAP, themedStyles } from '../../theme.js';
 import InLanguage from './InLanguage.js';
 import { hungarianOf, rightChoice } from './wording.js';
 
 /** Each missed question with its right answer. The wrong one is not shown again to be remembered. */
 export default function MistakeList({ questions }) {
+  const styles = useStyles();
   return (
     <Card>
       <Title>To revisit</Title>
@@ -20,22 +21,22 @@ export default function MistakeList({ questions }) {
               {question.prompt}
             </InLanguage>
             {Boolean(question.detail) && (
-              <RichText variant="small" color={colors.mutedText}>
+              <RichText variant="small" color="mutedText">
                 {question.detail}
               </RichText>
             )}
-            <InLanguage language={question.choiceLanguage} variant="heading" color={colors.right}>
+            <InLanguage language={question.choiceLanguage} variant="heading" color="right">
               {rightChoice(question)}
             </InLanguage>
           </View>
-          <SpeakerButton text={hungarianOf(question)} />
+          <ListenButton text={hungarianOf(question)} />
         </Row>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   mistake: { paddingTop: GAP, borderTopWidth: 1, borderColor: colors.disabled },
   words: { flex: 1, gap: 2 },
-});
+}));

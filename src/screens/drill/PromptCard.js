@@ -4,9 +4,9 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/layout.js';
 import RichText from '../../components/RichText.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import { startReadingAt } from '../../device/focus';
-import { colors, GAP, TARGET, typography } from '../../theme.js';
+import { GAP, TARGET, typography } from '../../theme.js';
 import InLanguage from './InLanguage.js';
 
 const SENTENCE_LENGTH = 18;
@@ -50,7 +50,7 @@ export default function PromptCard({ question }) {
       {hasNotes && (
         <View style={[styles.notes, hasSpeaker && styles.clearOfSpeaker]}>
           {Boolean(gloss) && (
-            <AppText variant="strong" color={colors.ending} centred>
+            <AppText variant="strong" color="ending" centred>
               {gloss}
             </AppText>
           )}
@@ -61,7 +61,7 @@ export default function PromptCard({ question }) {
           )}
         </View>
       )}
-      {hasSpeaker && <SpeakerButton text={prompt.replaceAll('___', '…')} style={styles.speaker} />}
+      {hasSpeaker && <ListenButton text={prompt.replaceAll('___', '…')} style={styles.speaker} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Heading from '../../components/Heading.js';
 import { column, TwoColumns, useIsSideways } from '../../components/layout.js';
-import ProgressBar from '../../components/ProgressBar.js';
+import Meter from '../../components/Meter.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { GAP } from '../../theme.js';
 import ChoiceGrid from './ChoiceGrid.js';
@@ -27,7 +27,7 @@ export default function QuestionView({ run, presentation }) {
         <View style={isSideways ? styles.halves : styles.part}>
           <View style={half}>
             <ScoreStrip right={right} wrong={wrong} left={total - answers.length} score={score} />
-            <ProgressBar label="Questions answered" done={answers.length} total={total} />
+            <Meter label="Questions answered" done={answers.length} total={total} />
             <Heading>{question.instruction}</Heading>
             <PromptCard question={question} />
           </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import TextLink from '../../components/TextLink.js';
 import { hungarianOf } from './wording.js';
 
@@ -27,7 +27,7 @@ export default function RuleNote({ question }) {
       {link && note}
       <Row style={styles.lastRow}>
         {link || note}
-        <SpeakerButton text={hungarianOf(question)} />
+        <ListenButton text={hungarianOf(question)} />
       </Row>
     </View>
   );

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
-import { colors, GAP } from '../../theme.js';
+import { GAP, themedStyles } from '../../theme.js';
 
 export default function ScoreStrip({ right, wrong, left, score }) {
+  const styles = useStyles();
   const counts = [
     ['checkmark', `Right ${right}`],
     ['close', `Wrong ${wrong}`],
@@ -22,8 +23,8 @@ export default function ScoreStrip({ right, wrong, left, score }) {
       <View style={styles.counts}>
         {counts.map(([icon, label]) => (
           <Row key={icon} style={styles.count}>
-            <Icon name={icon} size={14} color={colors.onDark} />
-            <AppText variant="label" color={colors.onDark}>
+            <Icon name={icon} size={14} color="onFill" />
+            <AppText variant="label" color="onFill">
               {label}
             </AppText>
           </Row>
@@ -31,7 +32,7 @@ export default function ScoreStrip({ right, wrong, left, score }) {
       </View>
       {pills.map((text, index) => (
         <View key={index} style={styles.pill}>
-          <AppText variant="heading" color={colors.onDark} centred>
+          <AppText variant="heading" color="onFill" centred>
             {text}
           </AppText>
         </View>
@@ -40,7 +41,7 @@ export default function ScoreStrip({ right, wrong, left, score }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 8, gap: 8 },
   counts: { flexGrow: 1, gap: 2 },
   count: { gap: 4 },
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     paddingHorizontal: GAP,
     paddingVertical: 6,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.pill,
   },
-});
+}));

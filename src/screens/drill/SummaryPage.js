@@ -14,7 +14,7 @@ import VoiceNotice from '../../components/VoiceNotice.js';
 import { startReadingAt } from '../../device/focus';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { usePresentation } from '../../state/usePresentation.js';
-import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
+import { GAP, SHEET_RADIUS } from '../../theme.js';
 import MistakeList from './MistakeList.js';
 import Rewards from './Rewards.js';
 
@@ -40,10 +40,10 @@ export default function SummaryPage({ run, request }) {
               ? `${request.kind === 'lesson' ? 'Lesson' : 'Drill'} passed!`
               : 'Not passed yet'}
           </Title>
-          <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
+          <AppText variant="prompt" color="ending" centred style={styles.score}>
             {score}%
           </AppText>
-          <AppText centred color={colors.mutedText}>
+          <AppText centred color="mutedText">
             {right} of {total} right{!passed && `. A pass is ${PASS_MARK}%.`}
           </AppText>
         </View>
@@ -51,7 +51,7 @@ export default function SummaryPage({ run, request }) {
         {passed && rewards && <Rewards rewards={rewards} offer={offer} />}
         {saveFailed && (
           <>
-            <AppText variant="strong" color={colors.wrong} centred>
+            <AppText variant="strong" color="wrong" centred>
               This result is not saved yet.
             </AppText>
             <Button label="Save again" onPress={run.retrySave} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
-import Figure from '../../components/Figure.js';
+import Total from '../../components/Total.js';
 import Row from '../../components/Row.js';
 import { nextLesson } from '../../learning/lessons.js';
 import { useStreak } from '../../state/StreakProvider.js';
@@ -36,11 +36,11 @@ export default function HomeBanner() {
     navigation.navigate('Drill', { kind: 'drill', ...lastSetup, length: QUICK_DRILL_LENGTH });
 
   return (
-    <Card tone="rust">
+    <Card tone="banner">
       <Row wrap>
-        <Figure icon="flame" value={streak.current} label="Day streak" />
-        <Figure icon="albums" value={due ?? '–'} label="Due today" />
-        <Figure
+        <Total icon="flame" value={streak.current} label="Day streak" />
+        <Total icon="albums" value={due ?? '–'} label="Due today" />
+        <Total
           icon={done >= dailyGoal ? 'checkmark-circle' : 'flag'}
           value={`${done ?? '–'}/${dailyGoal}`}
           label="Daily goal"

@@ -1,13 +1,14 @@
 import { reloadAppAsync } from 'expo';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Message from '../../components/Message.js';
 import { StorageContext, useOpenStorage } from '../../state/storage.js';
-import { colors } from '../../theme.js';
+import { themedStyles } from '../../theme.js';
 
 /** Shows the app over its storage, or says why it cannot. */
 export default function StartUp({ children }) {
+  const styles = useStyles();
   const { status, storage, error } = useOpenStorage();
   if (status === 'open') return <StorageContext value={storage}>{children}</StorageContext>;
   if (status === 'opening') return null;
@@ -34,6 +35,6 @@ export default function StartUp({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { flex: 1, justifyContent: 'center', backgroundColor: colors.taskPage },
-});
+}));

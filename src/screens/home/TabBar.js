@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
-import { colors, COLUMN_WIDTH } from '../../theme.js';
+import { COLUMN_WIDTH, themedStyles } from '../../theme.js';
 
 /** Tabs as wide as their labels, which the stock bar would cut short on a narrow phone. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
   return (
     <View
       role="navigation"
@@ -17,7 +18,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const isOpen = index === state.index;
-          const color = isOpen ? colors.rust : colors.header;
+          const color = isOpen ? 'accent' : 'idle';
           const { icon } = descriptors[key].options;
           return (
             <Tap
@@ -41,9 +42,9 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   tab: { flexGrow: 1, minHeight: 54, alignItems: 'center', gap: 1 },
   label: { fontSize: 12, fontWeight: 'bold' },
-});
+}));

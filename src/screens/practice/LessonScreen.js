@@ -7,12 +7,11 @@ import { useShield } from '../../components/DoubleTapShield.js';
 import ExampleList from '../../components/ExampleList.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
-import ProgressBar from '../../components/ProgressBar.js';
+import Meter from '../../components/Meter.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
 import { expandTables } from '../../learning/paradigmTables.js';
-import { colors } from '../../theme.js';
 
 export default function LessonScreen({ navigation, route }) {
   const { lessonId } = route.params;
@@ -52,10 +51,10 @@ export default function LessonScreen({ navigation, route }) {
 
   return (
     <Page footer={footer} scrollRef={scroll}>
-      <AppText variant="label" color={colors.navy} centred>
+      <AppText variant="label" color="heading" centred>
         Lesson {order} · card {shown + 1} of {cards.length}
       </AppText>
-      <ProgressBar label="Cards read" done={shown + 1} total={cards.length} />
+      <Meter label="Cards read" done={shown + 1} total={cards.length} />
       {/* Focusable, so that a keyboard can scroll a card that has no speaker to land on. */}
       <Card tabIndex={0}>
         <MarkdownText>{expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}</MarkdownText>

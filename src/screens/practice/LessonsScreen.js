@@ -1,6 +1,6 @@
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
-import Figure from '../../components/Figure.js';
+import Total from '../../components/Total.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
@@ -9,12 +9,11 @@ import { lessonsWithStatus } from '../../learning/lessons.js';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { useStored } from '../../state/useStored.js';
 import { readLessonScores } from '../../storage/sessions.js';
-import { colors } from '../../theme.js';
 import { describeRuns } from './describeRuns.js';
 
 const LOOKS = {
-  completed: { icon: 'checkmark-circle', tone: 'navy' },
-  available: { icon: 'play-circle', tone: 'teal' },
+  completed: { icon: 'checkmark-circle', tone: 'menu' },
+  available: { icon: 'play-circle', tone: 'feature' },
   locked: { icon: 'lock-closed', disabled: true },
 };
 
@@ -47,12 +46,12 @@ export default function LessonsScreen({ navigation }) {
 
   return (
     <Page>
-      <Card tone="rust">
+      <Card tone="banner">
         <Row wrap>
-          <Figure icon="school" value={`${completed.length}/${lessons.length}`} label="Completed" />
-          <Figure icon="trophy" value={mean} label="Mean best" />
+          <Total icon="school" value={`${completed.length}/${lessons.length}`} label="Completed" />
+          <Total icon="trophy" value={mean} label="Mean best" />
         </Row>
-        <AppText variant="small" color={colors.onDark} centred>
+        <AppText variant="small" color="onFill" centred>
           Score {PASS_MARK}% in a lesson to unlock the next.
         </AppText>
       </Card>

@@ -25,21 +25,21 @@ export default function PracticeScreen({ navigation }) {
     <Page>
       <HomeBanner />
       <MenuCard
-        tone="teal"
+        tone="feature"
         icon="school"
         title="Lessons"
         subtitle={lessonProgress(lessonScores ?? {})}
         onPress={() => navigation.navigate('Lessons')}
       />
       <MenuCard
-        tone="teal"
+        tone="feature"
         icon="options"
         title="Drill setup"
         subtitle="Topic, length and level"
         onPress={() => navigation.navigate('DrillSetup')}
       />
       <MenuCard
-        tone="teal"
+        tone="feature"
         icon="swap-horizontal"
         title="Vocabulary drill"
         subtitle="Hungarian to English and back"

@@ -18,7 +18,7 @@ import CellSheet, { notesOn } from './conjugation/CellSheet.js';
 import MoreForms from './conjugation/MoreForms.js';
 import { tablesAsText, tabOf, TABS, tensesUnder, tenseTitle } from './conjugation/tables.js';
 import TenseTable from './conjugation/TenseTable.js';
-import VerbCard from './conjugation/VerbCard.js';
+import VerbSummary from './conjugation/VerbSummary.js';
 
 /** What the open tab's dashes or doubtful forms need said. */
 function remarkOn(verb, tense) {
@@ -76,7 +76,7 @@ export default function ConjugationScreen({ navigation, route }) {
         selected && <CellSheet verb={verb} cell={selected} onClose={() => setSelected(null)} />
       }
     >
-      <VerbCard verb={verb} />
+      <VerbSummary verb={verb} />
       <Choices
         tabs
         label="Tense"

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Heading from '../../components/Heading.js';
 import Icon from '../../components/Icon.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Tap from '../../components/Tap.js';
-import { colors, field, GAP } from '../../theme.js';
+import { fieldBox, GAP, themedStyles } from '../../theme.js';
 import HomeBanner from '../home/HomeBanner.js';
 
 const list = (kind) => ['TopicList', { kind }];
@@ -25,6 +24,7 @@ const TOPICS = [
 ];
 
 export default function ReferenceScreen({ navigation }) {
+  const styles = useStyles();
   return (
     <Page>
       <HomeBanner />
@@ -35,7 +35,7 @@ export default function ReferenceScreen({ navigation }) {
         style={styles.search}
       >
         <Icon name="search" size={20} />
-        <AppText color={colors.mutedText} style={styles.examples}>
+        <AppText color="mutedText" style={styles.examples}>
           olvas, ettem, írd meg, to read
         </AppText>
       </Tap>
@@ -53,7 +53,7 @@ export default function ReferenceScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  search: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
+const useStyles = themedStyles((colors) => ({
+  search: { ...fieldBox(colors), flexDirection: 'row', alignItems: 'center', gap: GAP },
   examples: { flex: 1 },
-});
+}));

@@ -8,7 +8,6 @@ import Page from '../../components/Page.js';
 import RichText from '../../components/RichText.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { topicPage } from '../../learning/topicPages.js';
-import { colors } from '../../theme.js';
 
 export default function TopicScreen({ navigation, route }) {
   const { pageId, isOverDrill } = route.params;
@@ -27,7 +26,7 @@ export default function TopicScreen({ navigation, route }) {
     <Page footer={footer}>
       {/* Focusable, so that a keyboard can scroll the page when every speaker is disabled. */}
       <Card tabIndex={0}>
-        <RichText variant="heading" color={colors.ending} centred>
+        <RichText variant="heading" color="ending" centred>
           {page.summary}
         </RichText>
         <MarkdownText>{page.bodyMarkdown}</MarkdownText>

@@ -1,12 +1,12 @@
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Tap from '../../components/Tap.js';
 import { BY_RULE_MARK, describeCell } from '../../grammar/verbs/index.js';
-import { colors, GAP, RADIUS, shadow } from '../../theme.js';
+import { GAP, RADIUS, shadow, themedStyles } from '../../theme.js';
 
 /** A verb that a search found, with the cells that matched. */
 export default function VerbMatchTile({ match, onPress }) {
+  const styles = useStyles();
   const { verb, otherForms = [] } = match;
   const readings = [match, ...otherForms].filter(({ cells }) => cells.length > 0);
   return (
@@ -16,12 +16,12 @@ export default function VerbMatchTile({ match, onPress }) {
         {verb.gloss !== '' && `  ${verb.gloss}`}
       </AppText>
       {readings.map(({ form, cells }) => (
-        <AppText key={form} variant="small" color={colors.mutedText}>
+        <AppText key={form} variant="small" color="mutedText">
           <Hungarian style={styles.form}>{form}</Hungarian>: {cells.map(describeCell).join('; ')}
         </AppText>
       ))}
       {verb.byRule && (
-        <AppText variant="small" color={colors.wrong}>
+        <AppText variant="small" color="wrong">
           {BY_RULE_MARK}
         </AppText>
       )}
@@ -29,7 +29,7 @@ export default function VerbMatchTile({ match, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { ...shadow, gap: 2, padding: GAP, borderRadius: RADIUS, backgroundColor: colors.card },
   form: { fontWeight: 'bold', color: colors.ending },
-});
+}));

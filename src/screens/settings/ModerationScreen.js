@@ -8,9 +8,10 @@ import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import ProposedWord from '../../components/ProposedWord.js';
 import { useModeration } from '../../state/useModeration.js';
-import { colors } from '../../theme.js';
+import { useColors } from '../../theme.js';
 
 export default function ModerationScreen() {
+  const colors = useColors();
   const { proposals, next, isBusy, error, reload, loadMore, approve, reject } = useModeration();
 
   const hasMore = Boolean(next);
@@ -43,7 +44,7 @@ export default function ModerationScreen() {
     <>
       {error && (
         <Card role="alert" tone="sheet">
-          <AppText variant="strong" color={colors.wrong}>
+          <AppText variant="strong" color="wrong">
             {error.isUnauthorised ? 'Not authorised' : error.message}
           </AppText>
           {error.isUnauthorised && (

@@ -8,7 +8,7 @@ import Hungarian from '../../components/Hungarian.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSettings } from '../../state/useSettings.js';
@@ -49,7 +49,7 @@ export default function SettingsScreen({ navigation }) {
           <Hungarian variant="body" style={styles.sample}>
             {SAMPLE}
           </Hungarian>
-          <SpeakerButton text={SAMPLE} />
+          <ListenButton text={SAMPLE} />
         </Row>
       </ChoiceCard>
       <VoiceNotice />

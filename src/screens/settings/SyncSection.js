@@ -8,7 +8,6 @@ import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Title from '../../components/Title.js';
 import { useSync } from '../../state/SyncProvider.js';
-import { colors } from '../../theme.js';
 import { describeSync } from './syncWording.js';
 
 export default function SyncSection() {
@@ -27,7 +26,7 @@ export default function SyncSection() {
       <Card>
         <Title>Sync</Title>
         <Row>
-          <Icon name={icon} size={24} color={colors.navy} />
+          <Icon name={icon} size={24} color="heading" />
           <AppText variant="strong" style={styles.title}>
             {title}
           </AppText>

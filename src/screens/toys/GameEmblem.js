@@ -2,14 +2,15 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon.js';
 import { pop } from '../../games/parts/effects.js';
 import Motion from '../../games/parts/Motion.js';
-import { colors } from '../../theme.js';
+import { useColors } from '../../theme.js';
 
 const SIZE = 72;
 
-export default function GameEmblem({ icon, tone = 'teal', ink = 'onDark' }) {
+export default function GameEmblem({ icon, tone = 'feature', ink = 'onFill' }) {
+  const colors = useColors();
   return (
     <Motion effect={pop} duration={400} style={[styles.emblem, { backgroundColor: colors[tone] }]}>
-      <Icon name={icon} size={38} color={colors[ink]} />
+      <Icon name={icon} size={38} color={ink} />
     </Motion>
   );
 }

@@ -9,7 +9,7 @@ import GameTile from './GameTile.js';
 import TokenBanner from './TokenBanner.js';
 
 // A chequerboard over two columns.
-const TONES = ['navy', 'teal', 'teal', 'navy'];
+const TONES = ['menu', 'feature', 'feature', 'menu'];
 
 export default function GameGrid() {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import Card from '../../components/Card.js';
@@ -7,10 +7,11 @@ import Hungarian from '../../components/Hungarian.js';
 import Row from '../../components/Row.js';
 import Title from '../../components/Title.js';
 import { useAnnouncement } from '../../games/parts/useAnnouncement.js';
-import { colors, GAP, SHEET_RADIUS } from '../../theme.js';
+import { GAP, SHEET_RADIUS, themedStyles } from '../../theme.js';
 import GameEmblem from './GameEmblem.js';
 
 export default function GameResult({ game, result, best }) {
+  const styles = useStyles();
   const { isBest, met } = result;
   const title = isBest ? 'New best!' : 'Finished';
   const score = game.describeScore(result.score);
@@ -19,12 +20,12 @@ export default function GameResult({ game, result, best }) {
     <>
       <Card tone="sheet" style={styles.sheet}>
         {isBest ? (
-          <GameEmblem icon="trophy" tone="gold" ink="ending" />
+          <GameEmblem icon="trophy" tone="hintTile" ink="ending" />
         ) : (
           <GameEmblem icon={game.icon} />
         )}
         <Title centred>{title}</Title>
-        <AppText variant="prompt" color={colors.ending} centred style={styles.score}>
+        <AppText variant="prompt" color="ending" centred style={styles.score}>
           {score}
         </AppText>
         {best > 0 && !isBest && (
@@ -47,7 +48,7 @@ export default function GameResult({ game, result, best }) {
                 <Hungarian variant="strong" style={styles.text}>
                   {form ? `${hu} → ${form}` : hu}
                 </Hungarian>
-                <AppText color={colors.mutedText} style={styles.text}>
+                <AppText color="mutedText" style={styles.text}>
                   {en}
                 </AppText>
               </View>
@@ -59,7 +60,7 @@ export default function GameResult({ game, result, best }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   sheet: { gap: 6, padding: 1.6 * GAP, borderRadius: SHEET_RADIUS },
   score: { fontSize: 44 },
   best: { justifyContent: 'center' },
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
   word: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, paddingVertical: 8 },
   ruled: { borderTopWidth: 1, borderColor: colors.disabled },
   text: { maxWidth: '100%' },
-});
+}));

@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
-import { colors, GAP, RADIUS, shadow } from '../../theme.js';
+import { GAP, RADIUS, shadow, useColors } from '../../theme.js';
 
 export default function GameTile({ game, tone, isFree, best, onPress }) {
+  const colors = useColors();
   const terms = [
     isFree ? 'Free' : '1 token',
     ...(best ? [`best ${game.describeScore(best)}`] : []),
@@ -15,11 +16,11 @@ export default function GameTile({ game, tone, isFree, best, onPress }) {
       style={[styles.tile, { backgroundColor: colors[tone] }]}
       onPress={onPress}
     >
-      <Icon name={game.icon} size={26} color={colors.onDark} />
-      <AppText variant="strong" color={colors.onDark} centred style={styles.text}>
+      <Icon name={game.icon} size={26} color="onFill" />
+      <AppText variant="strong" color="onFill" centred style={styles.text}>
         {game.title}
       </AppText>
-      <AppText variant="small" color={colors.onDark} centred style={styles.text}>
+      <AppText variant="small" color="onFill" centred style={styles.text}>
         {terms.join(' · ')}
       </AppText>
     </Tap>

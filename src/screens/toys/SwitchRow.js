@@ -2,10 +2,11 @@ import { Platform, StyleSheet, Switch } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
-import { colors } from '../../theme.js';
+import { useColors } from '../../theme.js';
 
 /** The words flip the switch too, for a thumb; a keyboard or screen reader meets the switch alone. */
 export default function SwitchRow({ label, caption, value, onChange }) {
+  const colors = useColors();
   return (
     <Row>
       <Tap
@@ -16,7 +17,7 @@ export default function SwitchRow({ label, caption, value, onChange }) {
         style={styles.words}
       >
         <AppText variant="strong">{label}</AppText>
-        <AppText variant="small" color={colors.mutedText}>
+        <AppText variant="small" color="mutedText">
           {caption}
         </AppText>
       </Tap>
@@ -25,10 +26,10 @@ export default function SwitchRow({ label, caption, value, onChange }) {
         accessibilityHint={caption}
         value={value}
         onValueChange={onChange}
-        trackColor={{ true: colors.teal, false: colors.taskPage }}
+        trackColor={{ true: colors.feature, false: colors.taskPage }}
         ios_backgroundColor={colors.taskPage}
-        thumbColor={value ? colors.gold : colors.header}
-        activeThumbColor={colors.gold}
+        thumbColor={value ? colors.highlight : colors.idle}
+        activeThumbColor={colors.highlight}
         style={Platform.OS === 'web' && styles.phoneSized}
       />
     </Row>

@@ -8,7 +8,7 @@ export default function TokenBadge() {
   if (isFreePlay(streak)) return null;
   return (
     <View accessible role="img" aria-label={`Game tokens: ${streak.gameTokens}`}>
-      <Badge icon="ticket" tone="rust" label={String(streak.gameTokens)} />
+      <Badge icon="ticket" tone="banner" label={String(streak.gameTokens)} />
     </View>
   );
 }

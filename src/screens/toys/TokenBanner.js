@@ -6,7 +6,6 @@ import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import { daysToFreePlay, FREE_PLAY_STREAK, isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
-import { colors } from '../../theme.js';
 
 export const HOW_TO_EARN = 'Pass a drill or a lesson to earn a token.';
 
@@ -14,11 +13,11 @@ export default function TokenBanner() {
   const streak = useStreak();
   const isFree = isFreePlay(streak);
   return (
-    <Card tone="rust" style={styles.banner}>
+    <Card tone="banner" style={styles.banner}>
       <Row style={styles.figures}>
         <Row style={styles.tokens}>
-          <Icon name={isFree ? 'infinite' : 'ticket'} size={24} color={colors.onDark} />
-          <AppText variant="strong" color={colors.onDark} style={styles.count}>
+          <Icon name={isFree ? 'infinite' : 'ticket'} size={24} color="onFill" />
+          <AppText variant="strong" color="onFill" style={styles.count}>
             {isFree ? 'Free play' : counted(streak.gameTokens, 'game token')}
           </AppText>
         </Row>
@@ -29,11 +28,11 @@ export default function TokenBanner() {
                 key={day}
                 name={day < streak.current ? 'flame' : 'flame-outline'}
                 size={18}
-                color={colors.onDark}
+                color="onFill"
               />
             ))}
           </Row>
-          <AppText variant="label" color={colors.onDark}>
+          <AppText variant="label" color="onFill">
             {isFree
               ? `${streak.current}-day streak`
               : `${counted(daysToFreePlay(streak), 'day')} to free play`}
@@ -41,7 +40,7 @@ export default function TokenBanner() {
         </View>
       </Row>
       {!isFree && streak.gameTokens === 0 && (
-        <AppText variant="small" color={colors.onDark}>
+        <AppText variant="small" color="onFill">
           {HOW_TO_EARN}
         </AppText>
       )}

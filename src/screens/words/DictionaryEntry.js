@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import Card from '../../components/Card.js';
 import ExampleList from '../../components/ExampleList.js';
 import Hungarian from '../../components/Hungarian.js';
 import Row from '../../components/Row.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import TextLink from '../../components/TextLink.js';
 import { wordFromEntry } from '../../learning/wordLists.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSave } from '../../state/useStored.js';
 import { saveWord } from '../../storage/words.js';
-import { colors, TARGET } from '../../theme.js';
+import { TARGET, themedStyles } from '../../theme.js';
 
 function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
+  const styles = useStyles();
   const { headword, partOfSpeech, gloss, example, translation } = entry;
   const navigation = useNavigation();
   const save = useSave();
@@ -30,17 +31,17 @@ function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
     <Card style={styles.card}>
       <Row>
         <View style={styles.words}>
-          <AppText variant="heading" color={colors.navy}>
+          <AppText variant="heading" color="heading">
             <Hungarian>{headword}</Hungarian> <Text style={styles.part}>{partOfSpeech}</Text>
           </AppText>
           <AppText>{gloss}</AppText>
           {readings?.length > 0 && (
-            <AppText variant="small" color={colors.mutedText}>
+            <AppText variant="small" color="mutedText">
               <Hungarian style={styles.form}>{form}</Hungarian>: {readings.join('; ')}
             </AppText>
           )}
         </View>
-        <SpeakerButton text={headword} />
+        <ListenButton text={headword} />
       </Row>
       {example !== '' && <ExampleList examples={[[example, translation]]} />}
       <Row wrap style={styles.actions}>
@@ -68,7 +69,7 @@ function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
 
 export default memo(DictionaryEntry);
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { paddingBottom: 0 },
   words: { flex: 1, gap: 2 },
   part: { fontSize: 14, fontWeight: 'normal', fontStyle: 'italic', color: colors.mutedText },
@@ -79,4 +80,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.tile,
   },
-});
+}));

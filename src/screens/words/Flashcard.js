@@ -1,16 +1,17 @@
 import { useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/layout.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
+import ListenButton from '../../components/ListenButton.js';
 import { startReadingAt } from '../../device/focus';
-import { colors, GAP, shadow, SHEET_RADIUS, TARGET, typography } from '../../theme.js';
+import { GAP, shadow, SHEET_RADIUS, TARGET, themedStyles, typography } from '../../theme.js';
 
 const PADDING = 2 * GAP;
 
 /** The Hungarian on the front; on the back, the English and the notes under it. */
 export default function Flashcard({ word, isFlipped, onFlip }) {
+  const styles = useStyles();
   const width = useColumnWidth() - 2 * PADDING;
   const { fontScale } = useWindowDimensions();
   const fontSize = fittedFontSize(word.hu, width, typography.prompt.fontSize, fontScale);
@@ -42,7 +43,7 @@ export default function Flashcard({ word, isFlipped, onFlip }) {
         {isFlipped && (
           <AppText
             variant="heading"
-            color={colors.ending}
+            color="ending"
             centred
             style={[NO_FOCUS_RING, styles.english]}
             {...upperSide}
@@ -51,16 +52,16 @@ export default function Flashcard({ word, isFlipped, onFlip }) {
           </AppText>
         )}
         {isFlipped && Boolean(word.notes) && <AppText centred>{word.notes}</AppText>}
-        <AppText aria-hidden variant="small" color={colors.mutedText} centred>
+        <AppText aria-hidden variant="small" color="mutedText" centred>
           {isFlipped ? 'Swipe to rate, or choose below' : 'Tap to flip'}
         </AppText>
       </Pressable>
-      <SpeakerButton text={word.hu} style={styles.speaker} />
+      <ListenButton text={word.hu} style={styles.speaker} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { ...shadow, flexGrow: 1, borderRadius: SHEET_RADIUS, backgroundColor: colors.card },
   back: { backgroundColor: colors.sheet },
   face: {
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
   },
   english: { fontSize: 22 },
   speaker: { position: 'absolute', right: GAP, bottom: GAP },
-});
+}));

@@ -9,7 +9,7 @@ import TextLink from '../../components/TextLink.js';
 import { daysBetween } from '../../learning/calendar.js';
 import { useReview } from '../../state/useFlashcards.js';
 import { useToday } from '../../state/useToday.js';
-import { colors, TARGET } from '../../theme.js';
+import { TARGET } from '../../theme.js';
 import CardReview from './CardReview.js';
 
 function whatIsNext(today, nextDueDate) {
@@ -27,11 +27,11 @@ export default function FlashcardsScreen({ navigation, route }) {
 
   const strip = (
     <Card tone="header" style={styles.strip}>
-      <AppText variant="strong" color={colors.onDark} style={styles.tally}>
+      <AppText variant="strong" color="onFill" style={styles.tally}>
         {grouped(left ?? 0)} left · {done} rated
       </AppText>
       {done > 0 && (
-        <TextLink label="Undo" aria-label="Undo last rating" color={colors.onDark} onPress={undo} />
+        <TextLink label="Undo" aria-label="Undo last rating" color="onFill" onPress={undo} />
       )}
     </Card>
   );

@@ -10,10 +10,10 @@ import { useProposals, useServer } from '../../state/ProposalsProvider.js';
 import ProposalDialog from './ProposalDialog.js';
 
 const BADGES = {
-  queued: { label: 'Queued', icon: 'cloud-offline', tone: 'navy' },
-  pending: { label: 'Pending', icon: 'hourglass', tone: 'teal' },
-  approved: { label: 'Approved', icon: 'checkmark', tone: 'right' },
-  rejected: { label: 'Rejected', icon: 'close', tone: 'wrong' },
+  queued: { label: 'Queued', icon: 'cloud-offline', tone: 'menu' },
+  pending: { label: 'Pending', icon: 'hourglass', tone: 'feature' },
+  approved: { label: 'Approved', icon: 'checkmark', tone: 'rightFill' },
+  rejected: { label: 'Rejected', icon: 'close', tone: 'wrongFill' },
 };
 
 const MEANINGS = {

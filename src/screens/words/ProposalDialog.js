@@ -8,7 +8,6 @@ import TextField from '../../components/TextField.js';
 import { announce } from '../../device/screenReader';
 import { DUPLICATE_MESSAGE, pairKey, validateWord } from '../../learning/wordRules.js';
 import { useSections } from '../../state/useSections.js';
-import { colors } from '../../theme.js';
 import SectionField from './SectionField.js';
 
 function faultIn(section, word) {
@@ -71,7 +70,7 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
       )}
       <SectionField sectionId={fields.sectionId} onChange={setField('sectionId')} />
       {Boolean(errors.general) && (
-        <AppText role="alert" variant="strong" color={colors.wrong} centred>
+        <AppText role="alert" variant="strong" color="wrong" centred>
           {errors.general}
         </AppText>
       )}

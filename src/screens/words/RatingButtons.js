@@ -6,7 +6,7 @@ import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { nextInterval, RATINGS } from '../../learning/scheduling.js';
-import { colors, RADIUS, shadow } from '../../theme.js';
+import { RADIUS, shadow, useColors } from '../../theme.js';
 import { RATING_LOOKS } from './ratingLooks.js';
 
 export const RATING_HEIGHT = 72;
@@ -15,6 +15,7 @@ export const RATING_HEIGHT = 72;
 const PAIRS = [RATINGS.slice(0, 2), RATINGS.slice(2)];
 
 export default function RatingButtons({ card, onRate }) {
+  const colors = useColors();
   const raiseShield = useShield();
 
   function rate(rating) {
@@ -24,7 +25,7 @@ export default function RatingButtons({ card, onRate }) {
   }
 
   function buttonFor(rating) {
-    const { label, color, arrow } = RATING_LOOKS[rating];
+    const { label, tone, arrow } = RATING_LOOKS[rating];
     const days = nextInterval(card, rating);
     const interval = days === 0 ? 'today' : counted(days, 'day');
     return (
@@ -32,9 +33,9 @@ export default function RatingButtons({ card, onRate }) {
         key={rating}
         aria-label={`${label}, ${interval}`}
         onPress={() => rate(rating)}
-        style={[styles.button, { backgroundColor: color }]}
+        style={[styles.button, { backgroundColor: colors[tone] }]}
       >
-        <Icon name={arrow} size={14} color={colors.mutedText} />
+        <Icon name={arrow} size={14} color="mutedText" />
         <AppText variant="strong">{label}</AppText>
         <AppText variant="small">{interval}</AppText>
       </Tap>

@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Dialog from '../../components/Dialog.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
 import { useSections } from '../../state/useSections.js';
-import { colors, field, GAP } from '../../theme.js';
+import { fieldBox, GAP, themedStyles } from '../../theme.js';
 
 const NO_SECTION = { value: null, label: 'No section' };
 
 export default function SectionField({ sectionId, onChange }) {
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const options = [
     NO_SECTION,
@@ -29,7 +30,7 @@ export default function SectionField({ sectionId, onChange }) {
 
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" color={colors.navy}>
+      <AppText aria-hidden variant="label" color="heading">
         Section
       </AppText>
       <Tap aria-label={`Section: ${chosen.label}`} onPress={open} style={styles.box}>
@@ -56,9 +57,9 @@ export default function SectionField({ sectionId, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
-  box: { ...field, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  box: { ...fieldBox(colors), flexDirection: 'row', alignItems: 'center', gap: GAP },
   option: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 4 },
   value: { flex: 1 },
-});
+}));

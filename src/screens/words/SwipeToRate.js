@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText.js';
 import { RATINGS } from '../../learning/scheduling.js';
 import { useReduceMotion } from '../../state/DeviceProvider.js';
-import { colors, GAP, RADIUS } from '../../theme.js';
+import { GAP, RADIUS, themedStyles, useColors } from '../../theme.js';
 import { RATING_LOOKS } from './ratingLooks.js';
 
 const SWIPE_LENGTH = 80;
@@ -23,6 +23,8 @@ function ratingFor({ x, y }) {
 
 /** Lets a card be dragged to a rating. With `sidewaysOnly`, up and down are left for scrolling. */
 export default function SwipeToRate({ enabled, sidewaysOnly, onRate, children }) {
+  const colors = useColors();
+  const styles = useStyles();
   const reduceMotion = useReduceMotion();
   const [offset] = useState(() => new Animated.ValueXY(AT_REST));
   const [pending, setPending] = useState(null);
@@ -56,7 +58,7 @@ export default function SwipeToRate({ enabled, sidewaysOnly, onRate, children })
       <Animated.View style={[styles.card, { transform: offset.getTranslateTransform() }]}>
         {children}
         {pending && (
-          <View style={[styles.stamp, { backgroundColor: RATING_LOOKS[pending].color }]}>
+          <View style={[styles.stamp, { backgroundColor: colors[RATING_LOOKS[pending].tone] }]}>
             <AppText variant="heading">{RATING_LOOKS[pending].label}</AppText>
           </View>
         )}
@@ -65,7 +67,7 @@ export default function SwipeToRate({ enabled, sidewaysOnly, onRate, children })
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { flexGrow: 1 },
   stamp: {
     position: 'absolute',
@@ -78,4 +80,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     pointerEvents: 'none',
   },
-});
+}));

@@ -24,7 +24,7 @@ export default function VocabSetupScreen({ navigation }) {
   return (
     <Page>
       <AppText centred>Choose the words to be quizzed on.</AppText>
-      <MenuCard title="My words" icon="bookmark" tone="teal" {...drillCard(null)} />
+      <MenuCard title="My words" icon="bookmark" tone="feature" {...drillCard(null)} />
       <SectionMenu cardFor={drillCard} />
     </Page>
   );

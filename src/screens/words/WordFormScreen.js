@@ -13,7 +13,6 @@ import { announce } from '../../device/screenReader';
 import { MAX_NOTES_LENGTH } from '../../learning/wordRules.js';
 import { useLeaveGuard } from '../../state/useLeaveGuard.js';
 import { useWordForm } from '../../state/useWordForm.js';
-import { colors } from '../../theme.js';
 import ProposalPanel from './ProposalPanel.js';
 import SectionField from './SectionField.js';
 
@@ -71,7 +70,7 @@ export default function WordFormScreen({ navigation, route }) {
         <TextField label="English" onSubmitEditing={saveOrShowFault} {...bound('en')} />
         <SectionField sectionId={draft.sectionId} onChange={(id) => change('sectionId', id)} />
         <TextField label="Notes" multiline rows={3} textAlignVertical="top" {...bound('notes')} />
-        <AppText variant="small" color={colors.mutedText} style={styles.limit}>
+        <AppText variant="small" color="mutedText" style={styles.limit}>
           Optional · {[...draft.notes].length} of {MAX_NOTES_LENGTH} characters
         </AppText>
       </Card>

@@ -7,7 +7,6 @@ import { counted } from '../../components/counted.js';
 import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
 import { useSave } from '../../state/useStored.js';
 import { studySection } from '../../storage/words.js';
-import { colors } from '../../theme.js';
 
 /** A list's count, and the ways to learn it. */
 export default function WordListBanner({ section, size }) {
@@ -25,8 +24,8 @@ export default function WordListBanner({ section, size }) {
     navigation.navigate('Drill', { kind: 'vocab', sectionId: section?.id ?? null });
 
   return (
-    <Card tone="rust">
-      <AppText variant="heading" color={colors.onDark} centred>
+    <Card tone="banner">
+      <AppText variant="heading" color="onFill" centred>
         {counted(size, 'word')}
       </AppText>
       {size > 0 && (
@@ -40,7 +39,7 @@ export default function WordListBanner({ section, size }) {
         </ButtonRow>
       )}
       {size > 0 && !canDrill && (
-        <AppText variant="small" color={colors.onDark} centred>
+        <AppText variant="small" color="onFill" centred>
           A drill needs at least {FEWEST_DRILL_WORDS} words.
         </AppText>
       )}

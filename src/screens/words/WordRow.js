@@ -5,20 +5,20 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Hungarian from '../../components/Hungarian.js';
 import IconButton from '../../components/IconButton.js';
-import SpeakerButton from '../../components/SpeakerButton.js';
-import { colors, GAP } from '../../theme.js';
+import ListenButton from '../../components/ListenButton.js';
+import { GAP } from '../../theme.js';
 
 function WordRow({ word }) {
   const navigation = useNavigation();
   return (
     <Card style={styles.row}>
       <View style={styles.words}>
-        <Hungarian variant="heading" color={colors.navy}>
+        <Hungarian variant="heading" color="heading">
           {word.hu}
         </Hungarian>
         <AppText>{word.en}</AppText>
         {word.notes !== '' && (
-          <AppText variant="small" color={colors.mutedText}>
+          <AppText variant="small" color="mutedText">
             {word.notes}
           </AppText>
         )}
@@ -30,7 +30,7 @@ function WordRow({ word }) {
           onPress={() => navigation.navigate('WordForm', { word })}
         />
       )}
-      <SpeakerButton text={word.hu} />
+      <ListenButton text={word.hu} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import { counted } from '../../components/counted.js';
-import Figure from '../../components/Figure.js';
+import Total from '../../components/Total.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
@@ -22,10 +22,10 @@ export default function WordsScreen({ navigation }) {
 
   return (
     <Page>
-      <Card tone="rust">
+      <Card tone="banner">
         <Row wrap>
-          <Figure icon="albums" value={due ?? '–'} label="Due today" />
-          <Figure icon="bookmark" value={sizes?.get(null) ?? '–'} label="Own words" />
+          <Total icon="albums" value={due ?? '–'} label="Due today" />
+          <Total icon="bookmark" value={sizes?.get(null) ?? '–'} label="Own words" />
         </Row>
         <ButtonRow>
           <Button
@@ -40,19 +40,19 @@ export default function WordsScreen({ navigation }) {
           />
         </ButtonRow>
       </Card>
-      <MenuCard title="My words" icon="bookmark" tone="teal" {...listCard(null)} />
+      <MenuCard title="My words" icon="bookmark" tone="feature" {...listCard(null)} />
       <MenuCard
         title="Dictionary"
         subtitle="Look up Hungarian or English"
         icon="search"
-        tone="teal"
+        tone="feature"
         onPress={() => navigation.navigate('Dictionary')}
       />
       <MenuCard
         title="My proposals"
         subtitle="Words offered to everyone"
         icon="paper-plane"
-        tone="teal"
+        tone="feature"
         onPress={() => navigation.navigate('Proposals')}
       />
       <SectionMenu cardFor={listCard} />

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import IconButton from '../../../components/IconButton.js';
 import RichText from '../../../components/RichText.js';
 import TextLink from '../../../components/TextLink.js';
 import { describeCell, explain, whyEmpty } from '../../../grammar/verbs/index.js';
-import { colors, GAP, TARGET } from '../../../theme.js';
+import { GAP, TARGET, themedStyles } from '../../../theme.js';
 import FormText from './FormText.js';
 
 const ROLE_NAMES = {
@@ -41,6 +41,7 @@ export function notesOn(verb, cell) {
 
 /** The selected cell taken apart. It stays under the page, so a tap never moves the table. */
 export default function CellSheet({ verb, cell, onClose }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const [form] = explain(verb, cell);
@@ -55,7 +56,7 @@ export default function CellSheet({ verb, cell, onClose }) {
       >
         <View style={styles.title}>
           {form && <FormText form={form} joiner=" + " variant="heading" />}
-          <AppText variant="small" color={colors.mutedText}>
+          <AppText variant="small" color="mutedText">
             {[describeCell(cell), form && rolesOf(form, cell)].filter(Boolean).join(' · ')}
           </AppText>
         </View>
@@ -77,7 +78,7 @@ export default function CellSheet({ verb, cell, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   sheet: { padding: 0 },
   content: { gap: 4, padding: GAP + 2 },
   title: { paddingRight: TARGET - GAP },
@@ -88,4 +89,4 @@ const styles = StyleSheet.create({
     borderRadius: TARGET / 2,
     backgroundColor: colors.sheet,
   },
-});
+}));

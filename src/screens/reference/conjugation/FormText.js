@@ -1,11 +1,12 @@
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import Hungarian from '../../../components/Hungarian.js';
-import { colors } from '../../../theme.js';
+import { themedStyles } from '../../../theme.js';
 
 const ADDED = ['link', 'tense', 'ending'];
 
 /** A form with what was added to its stem in colour. `joiner` goes between its parts. */
 export default function FormText({ form, joiner = '', ...props }) {
+  const styles = useStyles();
   const parts = joiner ? form.parts.filter((part) => part.role !== 'space') : form.parts;
   return (
     <Hungarian variant="strong" {...props}>
@@ -19,6 +20,6 @@ export default function FormText({ form, joiner = '', ...props }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   added: { color: colors.ending },
-});
+}));

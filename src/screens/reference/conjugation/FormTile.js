@@ -1,16 +1,17 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import { IN_HUNGARIAN } from '../../../components/Hungarian.js';
 import { fittedFontSize } from '../../../components/layout.js';
 import Tap from '../../../components/Tap.js';
 import { describeCell, tableForms } from '../../../grammar/verbs/index.js';
-import { colors, RADIUS, shadow, typography } from '../../../theme.js';
+import { RADIUS, shadow, themedStyles, typography } from '../../../theme.js';
 import FormText from './FormText.js';
 
 export const TILE_INSET = 4;
 
 /** One cell: the form to learn, and under it the other standard forms. */
 export default function FormTile({ verb, cell, room, fontSize, isSelected, onSelect }) {
+  const styles = useStyles();
   const [first, ...others] = tableForms(verb, cell);
   const { fontScale } = useWindowDimensions();
   const fitted = (form) => ({
@@ -35,7 +36,7 @@ export default function FormTile({ verb, cell, room, fontSize, isSelected, onSel
         <AppText centred>–</AppText>
       )}
       {others.map((form) => (
-        <AppText key={form.text} centred color={colors.mutedText} style={styles.other}>
+        <AppText key={form.text} centred color="mutedText" style={styles.other}>
           <FormText form={form} variant="small" style={fitted(form)} />
           {form.label && ` (${form.label})`}
         </AppText>
@@ -44,7 +45,7 @@ export default function FormTile({ verb, cell, room, fontSize, isSelected, onSel
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     ...shadow,
     flex: 1,
@@ -59,4 +60,4 @@ const styles = StyleSheet.create({
   empty: { backgroundColor: colors.disabled },
   selected: { borderColor: colors.primary, backgroundColor: colors.card },
   other: { fontSize: 12 },
-});
+}));

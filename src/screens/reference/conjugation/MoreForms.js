@@ -17,7 +17,7 @@ export default function MoreForms(table) {
   if (verb.potentialOf) {
     return (
       <MenuCard
-        tone="teal"
+        tone="feature"
         title="The plain verb"
         subtitle={`*${verb.potentialOf}*`}
         onPress={() => open(verb.potentialOf)}
@@ -44,7 +44,7 @@ export default function MoreForms(table) {
         <>
           <Heading>Can, may</Heading>
           <MenuCard
-            tone="teal"
+            tone="feature"
             title="With -hat/-het"
             subtitle={`*${potential.id}*`}
             onPress={() => open(potential.id)}

@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText.js';
 import Hungarian from '../../../components/Hungarian.js';
 import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
 import { formsOf } from '../../../grammar/verbs/index.js';
-import { colors, typography } from '../../../theme.js';
+import { typography } from '../../../theme.js';
 import FormTile, { TILE_INSET } from './FormTile.js';
 import { isSameCell, rowsOf, subjectOf } from './tables.js';
 
@@ -29,13 +29,7 @@ export default function TenseTable({ verb, tense, selected, onSelect, onPlace })
       {rows[0].length > 1 && (
         <View style={[styles.row, { paddingLeft: subjectWidth + SPACE }]}>
           {rows[0].map(({ object }) => (
-            <AppText
-              key={object}
-              variant="label"
-              color={colors.navy}
-              centred
-              style={styles.heading}
-            >
+            <AppText key={object} variant="label" color="heading" centred style={styles.heading}>
               {object}
             </AppText>
           ))}
@@ -51,7 +45,7 @@ export default function TenseTable({ verb, tense, selected, onSelect, onPlace })
         >
           <Hungarian
             variant="small"
-            color={colors.navy}
+            color="heading"
             style={[styles.subject, { width: subjectWidth }]}
           >
             {subjectOf(row[0])}

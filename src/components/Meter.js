@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../theme.js';
+import { View } from 'react-native';
+import { themedStyles } from '../theme.js';
 
-export default function ProgressBar({ label, done, total }) {
+export default function Meter({ label, done, total }) {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -17,7 +18,7 @@ export default function ProgressBar({ label, done, total }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: { height: 10, borderRadius: 5, overflow: 'hidden', backgroundColor: colors.card },
   fill: { height: '100%', borderRadius: 5, backgroundColor: colors.primary },
-});
+}));

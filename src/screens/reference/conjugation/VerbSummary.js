@@ -6,12 +6,12 @@ import Hungarian from '../../../components/Hungarian.js';
 import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
 import RichText from '../../../components/RichText.js';
 import Row from '../../../components/Row.js';
-import SpeakerButton from '../../../components/SpeakerButton.js';
+import ListenButton from '../../../components/ListenButton.js';
 import { badgesOf, BY_RULE_MARK } from '../../../grammar/verbs/index.js';
 
 const BESIDE_TITLE = 80;
 
-export default function VerbCard({ verb }) {
+export default function VerbSummary({ verb }) {
   const { fontScale } = useWindowDimensions();
   const fontSize = fittedFontSize(verb.id, useColumnWidth() - BESIDE_TITLE, 30, fontScale);
   return (
@@ -27,10 +27,10 @@ export default function VerbCard({ verb }) {
             <Hungarian style={styles.infinitive}>{verb.infinitive}</Hungarian>
           </AppText>
         </View>
-        <SpeakerButton text={verb.id} />
+        <ListenButton text={verb.id} />
       </Row>
       <Row wrap>
-        {verb.byRule && <Badge tone="rust" icon="warning" label={BY_RULE_MARK} />}
+        {verb.byRule && <Badge tone="banner" icon="warning" label={BY_RULE_MARK} />}
         {badgesOf(verb).map((badge) => (
           <Badge key={badge} label={badge} />
         ))}

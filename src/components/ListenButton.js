@@ -1,18 +1,18 @@
-import { StyleSheet } from 'react-native';
 import { useSpeech } from '../state/SpeechProvider.js';
-import { colors, TARGET } from '../theme.js';
+import { TARGET, themedStyles } from '../theme.js';
 import { IN_HUNGARIAN } from './Hungarian.js';
 import IconButton from './IconButton.js';
 
 /** Says Hungarian text aloud. Without a Hungarian voice it stays in sight, disabled. */
-export default function SpeakerButton({ text, style }) {
+export default function ListenButton({ text, style }) {
+  const styles = useStyles();
   const { canSpeak, speak } = useSpeech();
   return (
     <IconButton
       {...IN_HUNGARIAN}
       icon={canSpeak ? 'volume-high' : 'volume-mute'}
       label={`Audio: ${text}`}
-      color={canSpeak ? colors.onDark : colors.mutedText}
+      color={canSpeak ? 'onPrimary' : 'mutedText'}
       disabled={!canSpeak}
       onPress={() => speak(text)}
       style={[styles.speaker, !canSpeak && styles.disabled, style]}
@@ -20,12 +20,12 @@ export default function SpeakerButton({ text, style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   speaker: {
     width: TARGET,
     height: TARGET,
     borderRadius: TARGET / 2,
-    backgroundColor: colors.navy,
+    backgroundColor: colors.control,
   },
   disabled: { backgroundColor: colors.disabled },
-});
+}));
