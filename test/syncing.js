@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { saveAttempt } from '../src/storage/attempts.js';
-import { keyFieldOf, RECORD_TYPES } from '../src/storage/records.js';
+import { RECORD_TYPES, SYNCING_TYPES } from '../src/storage/recordTypes.js';
 import { createStore } from '../src/storage/store.js';
 import { saveWord } from '../src/storage/words.js';
 import { createICloudStore } from '../src/sync/iCloudStore.js';
@@ -54,9 +54,9 @@ export async function twoPhones() {
 /** Everything that devices in step agree on. */
 export const contentsOf = (phone) => ({
   ...Object.fromEntries(
-    Object.entries(RECORD_TYPES).map(([type, { table }]) => [
+    SYNCING_TYPES.map((type) => RECORD_TYPES[type]).map(({ table, keyField }) => [
       table,
-      phone.rows(`SELECT * FROM ${table} ORDER BY ${keyFieldOf(type)}`),
+      phone.rows(`SELECT * FROM ${table} ORDER BY ${keyField}`),
     ]),
   ),
   questionStats: phone.rows('SELECT * FROM questionStats ORDER BY questionKey'),

@@ -66,6 +66,7 @@ const MIGRATIONS = [
 
   CREATE TABLE meta (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  'CREATE TABLE staleStats (questionKey TEXT PRIMARY KEY) WITHOUT ROWID',
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

@@ -1,4 +1,5 @@
-import { getRecords, keyFieldOf, RECORD_TYPES } from './records.js';
+import { getRecords } from './records.js';
+import { RECORD_TYPES } from './recordTypes.js';
 
 /** The oldest waiting changes as `{ type, record }`, and the `position` of the last of them. */
 export async function readOutbox(tx, limit) {
@@ -18,8 +19,8 @@ export const clearOutbox = (tx, position) =>
 
 /** Queues the next `limit` stored records of a type. Gives the last key, or null at the end. */
 export async function queueStored(tx, type, afterKey, limit) {
-  const key = keyFieldOf(type);
-  const batch = `SELECT ${key} AS id FROM ${RECORD_TYPES[type].table}
+  const { table, keyField: key } = RECORD_TYPES[type];
+  const batch = `SELECT ${key} AS id FROM ${table}
     WHERE ${key} > ? ORDER BY ${key} LIMIT ?`;
   await tx.run(
     `INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM (${batch})`,

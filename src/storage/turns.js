@@ -7,3 +7,16 @@ export function takeTurns() {
     return result;
   };
 }
+
+/**
+ * Gives a function that settles after a run of `work` that began later than the call. Calls made
+ * while that run waits for its turn share it.
+ */
+export function coalesced(work, inTurn = takeTurns()) {
+  let waiting = null;
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null;
+      return work();
+    }));
+}

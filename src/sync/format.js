@@ -1,9 +1,6 @@
-import { MAX_INTERVAL, MIN_EASE, RATINGS } from '../learning/scheduling.js';
-import { validateWord } from '../learning/wordRules.js';
-import { RECORD_TYPES } from '../storage/records.js';
+import { RECORD_TYPES } from '../storage/recordTypes.js';
 
-// A record travels as one line of JSON: [format, type, ...its fields in order].
-const FORMAT = 1;
+// A record travels as one line of JSON: [its type's version, type, ...its fields in order].
 
 const END_OF_9999 = 253_402_300_800_000;
 
@@ -14,22 +11,6 @@ const KINDS = {
   integer: (value) => Number.isInteger(value) && value >= 0 && value < END_OF_9999,
   // Some engines read 30 February as 2 March, so the date must also read back the same.
   date: (value) => KINDS.string(value) && new Date(value).toJSON()?.slice(0, 10) === value,
-};
-
-const MAKES_SENSE = {
-  word: (word) =>
-    ['custom', 'dictionary'].includes(word.source) &&
-    Object.keys(validateWord(word).errors).length === 0,
-  wordMerge: (merge) => merge.id !== merge.intoId,
-  flashcard: (card) =>
-    card.ease >= MIN_EASE &&
-    card.intervalDays <= MAX_INTERVAL &&
-    (card.lastRating === null || RATINGS.includes(card.lastRating)),
-  rating: ({ rating }) => RATINGS.includes(rating),
-  session: (session) =>
-    ['lesson', 'drill', 'vocab'].includes(session.kind) &&
-    session.score <= 100 &&
-    (!session.passed || (session.endedAt !== null && session.activeDate !== null)),
 };
 
 const fits = (value, kind) =>
@@ -45,23 +26,29 @@ export function arrayIn(line) {
   }
 }
 
-export const encode = ({ type, record }) =>
-  JSON.stringify([
-    FORMAT,
-    type,
-    ...Object.keys(RECORD_TYPES[type].fields).map((name) => record[name]),
-  ]);
+/** Written in the earliest version that holds the record, so that most releases can read it. */
+export function encode({ type, record }, types = RECORD_TYPES) {
+  const { names, lengths } = types[type];
+  const values = names.map((name) => record[name] ?? null);
+  const index = lengths.findIndex((length) => values.slice(length).every((one) => one === null));
+  return JSON.stringify([index + 1, type, ...values.slice(0, lengths[index])]);
+}
 
 /** `{ type, record }`, or null for a line that is damaged or comes from a newer release. */
-export function decode(line) {
-  const [format, type, ...values] = arrayIn(line) ?? [];
-  if (format !== FORMAT || !Object.keys(RECORD_TYPES).includes(type)) return null;
-  const fields = Object.entries(RECORD_TYPES[type].fields);
-  const isWellFormed =
-    values.length === fields.length &&
-    values[0] !== '' &&
-    fields.every(([, kind], index) => fits(values[index], kind));
-  if (!isWellFormed) return null;
-  const record = Object.fromEntries(fields.map(([name], index) => [name, values[index]]));
-  return (MAKES_SENSE[type]?.(record) ?? true) ? { type, record } : null;
+export function decode(line, types = RECORD_TYPES) {
+  const [version, type, ...values] = arrayIn(line) ?? [];
+  if (!Number.isInteger(version) || !KINDS.string(type) || !Object.hasOwn(types, type)) return null;
+  const { names, fields, lengths, isValid } = types[type];
+  if (values.length !== lengths[version - 1] || values[0] === '') return null;
+  const record = {};
+  names.forEach((name, index) => (record[name] = values[index] ?? null));
+  const isWellFormed = names.every((name) => fits(record[name], fields[name]));
+  return isWellFormed && isValid(record) ? { type, record } : null;
+}
+
+/** Whether a line's type, or its version of that type, is one that this release does not have. */
+export function isNewer(line) {
+  const [version, type] = arrayIn(line) ?? [];
+  if (!Number.isInteger(version) || !KINDS.string(type)) return false;
+  return !Object.hasOwn(RECORD_TYPES, type) || version > RECORD_TYPES[type].lengths.length;
 }

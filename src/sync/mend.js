@@ -1,5 +1,5 @@
 import { validateWord } from '../learning/wordRules.js';
-import { rebuildStats } from '../storage/attempts.js';
+import { markStale, rebuildStaleStats } from '../storage/attempts.js';
 import { readMeta, writeMeta } from '../storage/meta.js';
 import { getRecord, recordFrom, shareRecords } from '../storage/records.js';
 
@@ -103,7 +103,7 @@ async function carryAnswers(tx) {
     moves: (row.moves ?? 0) + 1,
   }));
   await shareRecords(tx, 'attempt', moved);
-  await rebuildStats(
+  await markStale(
     tx,
     [...rows, ...moved].map((attempt) => attempt.questionKey),
   );
@@ -127,13 +127,25 @@ async function matchCardsToWords(tx) {
   return rows.length;
 }
 
+const countAnswers = (tx) => rebuildStaleStats(tx, ROWS_AT_ONCE);
+
+/** Which of these words are gone because they became another word, which is still there. */
+export async function unitedAmong(tx, wordIds) {
+  const rows = await tx.all(
+    `SELECT gone.id FROM ${MERGES}
+     WHERE NOT kept.deleted AND merged.id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(wordIds),
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
 /** Saved with the merge that calls for it, so that the app may be closed in between. */
 export const askForMending = (tx) => writeMeta(tx, 'syncNeedsMending', true);
 
 /** Does a little of the mending that was asked for, and tells whether there may be more. */
 export async function mendSome(tx) {
   if (!(await readMeta(tx, 'syncNeedsMending'))) return false;
-  for (const step of [uniteDuplicates, carryCards, carryAnswers, matchCardsToWords]) {
+  for (const step of [countAnswers, uniteDuplicates, carryCards, carryAnswers, matchCardsToWords]) {
     if ((await step(tx)) > 0) return true;
   }
   await writeMeta(tx, 'syncNeedsMending', false);

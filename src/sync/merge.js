@@ -1,14 +1,12 @@
-import { applyResets, rebuildStats } from '../storage/attempts.js';
+import { applyResets, markStale, splitByReset } from '../storage/attempts.js';
 import { keepAside, readKeptAside, releaseKeptAside } from '../storage/keptAside.js';
-import { getRecords, keyFieldOf, putRecords, RECORD_TYPES } from '../storage/records.js';
+import { getRecords, putRecords } from '../storage/records.js';
+import { RECORD_TYPES } from '../storage/recordTypes.js';
 import { decode } from './format.js';
 import { askForMending } from './mend.js';
 
-const RANKED_BY = ['updatedAt', 'moves', 'deleted', 'deviceId'];
-
-/** Of two versions of a record, the newest wins, then a deletion, then the higher device id. */
-function beats(record, other) {
-  const decider = RANKED_BY.find((name) => record[name] !== other[name]);
+function beats(record, other, rankedBy) {
+  const decider = rankedBy.find((name) => record[name] !== other[name]);
   if (decider) return record[decider] > other[decider];
   // A backup restored to a second phone copies the device id, so even that can tie.
   return JSON.stringify(record) > JSON.stringify(other);
@@ -16,7 +14,7 @@ function beats(record, other) {
 
 /** The records that beat what is stored, and what they replace. */
 async function winnersAmong(tx, type, records) {
-  const keyField = keyFieldOf(type);
+  const { keyField, rankedBy } = RECORD_TYPES[type];
   const stored = await getRecords(
     tx,
     type,
@@ -26,7 +24,7 @@ async function winnersAmong(tx, type, records) {
   for (const record of records) {
     const key = record[keyField];
     const rival = winners.get(key) ?? stored.get(key);
-    if (!rival || beats(record, rival)) winners.set(key, record);
+    if (!rival || beats(record, rival, rankedBy)) winners.set(key, record);
   }
   return {
     winners: [...winners.values()],
@@ -34,41 +32,35 @@ async function winnersAmong(tx, type, records) {
   };
 }
 
-async function notYetReset(tx, attempts) {
-  const resets = await tx.all('SELECT generation, resetAt FROM historyResets');
-  return attempts.filter(
-    ({ generation, answeredAt }) =>
-      !resets.some((reset) => generation < reset.generation && answeredAt <= reset.resetAt),
-  );
-}
-
-async function mergeType(tx, type, records) {
-  const offered = type === 'attempt' ? await notYetReset(tx, records) : records;
+/** Stores, by `put`, those of the records that beat what is stored. `mendSome` is due afterwards. */
+export async function mergeRecords(tx, type, records, put = putRecords) {
+  const offered = type === 'attempt' ? (await splitByReset(tx, records)).spared : records;
   const { winners, replaced } = await winnersAmong(tx, type, offered);
   if (winners.length === 0) return;
-  await putRecords(tx, type, winners);
+  await put(tx, type, winners);
   await askForMending(tx);
   if (type === 'historyReset') await applyResets(tx);
   if (type === 'attempt') {
-    await rebuildStats(
+    await markStale(
       tx,
       [...winners, ...replaced].map((attempt) => attempt.questionKey),
     );
   }
 }
 
-async function mergeChanges(tx, changes) {
+/** Applies the lines that can be read, type by type, and gives the others. */
+async function applyReadable(tx, lines, merge) {
+  const changes = lines.map((line) => decode(line));
   for (const type of Object.keys(RECORD_TYPES)) {
     const records = changes.filter((change) => change?.type === type).map(({ record }) => record);
-    if (records.length > 0) await mergeType(tx, type, records);
+    if (records.length > 0) await merge(tx, type, records);
   }
+  return lines.filter((_, index) => !changes[index]);
 }
 
-/** Applies pulled lines. The outcome is the same in any order, however often a line comes. */
-export async function mergeLines(tx, lines) {
-  const changes = lines.map(decode);
-  await mergeChanges(tx, changes);
-  const unread = lines.filter((_, index) => !changes[index]);
+/** Applies lines. The outcome is the same in any order, however often a line comes. */
+export async function mergeLines(tx, lines, merge = mergeRecords) {
+  const unread = await applyReadable(tx, lines, merge);
   if (unread.length > 0) await keepAside(tx, unread);
 }
 
@@ -76,11 +68,11 @@ export async function mergeLines(tx, lines) {
 export async function retryKeptAside(tx, afterPosition, limit) {
   const rows = await readKeptAside(tx, afterPosition, limit);
   if (rows.length === 0) return null;
-  const changes = rows.map((row) => decode(row.line));
-  await mergeChanges(tx, changes);
+  const lines = rows.map((row) => row.line);
+  const unread = new Set(await applyReadable(tx, lines, mergeRecords));
   await releaseKeptAside(
     tx,
-    rows.filter((_, index) => changes[index]).map((row) => row.position),
+    rows.filter((row) => !unread.has(row.line)).map((row) => row.position),
   );
   return rows.at(-1).position;
 }

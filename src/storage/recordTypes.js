@@ -1,0 +1,128 @@
+import { sortKey } from '../grammar/alphabet.js';
+import { MAX_INTERVAL, MIN_EASE, RATINGS } from '../learning/scheduling.js';
+import { pairKey, validateWord } from '../learning/wordRules.js';
+
+// Records that can change say when and where they last did.
+const STAMP = { updatedAt: 'integer', deviceId: 'string' };
+
+/**
+ * A type of record. All of them are in a backup.
+ * - `fields` is version 1, in the order in which they travel, and never changes once released. The
+ *   first is the key, a string. `?` marks a field that may be null.
+ * - `added` lists the fields that each later version appends. All of them may be null.
+ * - `derived` works out further columns of the `table`, which do not travel.
+ * - `isValid` says whether a record with fields of the right kinds makes sense.
+ * - `rankedBy` merges: of two records with one key, the first field that differs decides, and the
+ *   higher value wins.
+ * - `syncs` is false for what must stay on the device.
+ */
+export function defineType({ fields, added = [], ...rest }) {
+  const upTo = (version) => Object.assign({}, fields, ...added.slice(0, version));
+  const all = upTo(added.length);
+  return {
+    derived: {},
+    isValid: () => true,
+    rankedBy: ['updatedAt', 'deleted', 'deviceId'],
+    syncs: true,
+    ...rest,
+    fields: all,
+    names: Object.keys(all),
+    keyField: Object.keys(all)[0],
+    lengths: [fields, ...added].map((_, version) => Object.keys(upTo(version)).length),
+  };
+}
+
+export const RECORD_TYPES = {
+  historyReset: defineType({
+    table: 'historyResets',
+    fields: { id: 'string', generation: 'integer', resetAt: 'integer' },
+  }),
+  // The word `id`, as it was at `updatedAt`, was a duplicate and became the word `intoId`.
+  wordMerge: defineType({
+    table: 'wordMerges',
+    fields: { id: 'string', intoId: 'string', ...STAMP },
+    isValid: (merge) => merge.id !== merge.intoId,
+  }),
+  word: defineType({
+    table: 'words',
+    fields: {
+      id: 'string',
+      hu: 'string',
+      en: 'string',
+      notes: 'string',
+      sectionId: 'string?',
+      source: 'string',
+      createdAt: 'integer',
+      deleted: 'boolean',
+      ...STAMP,
+    },
+    derived: { sortKey: (word) => sortKey(word.hu), pairKey },
+    isValid: (word) =>
+      ['custom', 'dictionary'].includes(word.source) &&
+      Object.keys(validateWord(word).errors).length === 0,
+  }),
+  flashcard: defineType({
+    table: 'flashcards',
+    fields: {
+      wordId: 'string',
+      ease: 'number',
+      intervalDays: 'integer',
+      dueDate: 'date',
+      lastRating: 'string?',
+      deleted: 'boolean',
+      ...STAMP,
+    },
+    isValid: (card) =>
+      card.ease >= MIN_EASE &&
+      card.intervalDays <= MAX_INTERVAL &&
+      (card.lastRating === null || RATINGS.includes(card.lastRating)),
+  }),
+  rating: defineType({
+    table: 'ratings',
+    fields: {
+      id: 'string',
+      wordId: 'string',
+      rating: 'string',
+      ratedAt: 'integer',
+      deleted: 'boolean',
+      ...STAMP,
+    },
+    isValid: ({ rating }) => RATINGS.includes(rating),
+  }),
+  attempt: defineType({
+    table: 'attempts',
+    fields: {
+      id: 'string',
+      questionKey: 'string',
+      correct: 'boolean',
+      answeredAt: 'integer',
+      sessionId: 'string',
+      // The latest reset that the answer comes after, or was restored after.
+      generation: 'integer',
+      // How often the answer has followed its word into a duplicate.
+      moves: 'integer?',
+    },
+    rankedBy: ['generation', 'moves'],
+  }),
+  session: defineType({
+    table: 'sessions',
+    fields: {
+      id: 'string',
+      kind: 'string',
+      topicId: 'string',
+      startedAt: 'integer',
+      endedAt: 'integer?',
+      score: 'integer',
+      passed: 'boolean',
+      activeDate: 'date?',
+      ...STAMP,
+    },
+    isValid: (session) =>
+      ['lesson', 'drill', 'vocab'].includes(session.kind) &&
+      session.score <= 100 &&
+      (!session.passed || (session.endedAt !== null && session.activeDate !== null)),
+  }),
+  tokenSpend: defineType({ table: 'tokenSpends', fields: { id: 'string', spentAt: 'integer' } }),
+};
+
+export const SYNCING_TYPES = Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].syncs);

@@ -1,0 +1,81 @@
+import { currentGeneration, readCovered, splitByReset } from '../storage/attempts.js';
+import { getRecords, readRecordsAfter, saveRecords, shareRecords } from '../storage/records.js';
+import { RECORD_TYPES } from '../storage/recordTypes.js';
+import { inBatches, LINES_AT_ONCE, withFewRefreshes } from './batches.js';
+import { encode } from './format.js';
+import { askForMending, mendSome, unitedAmong } from './mend.js';
+import { mergeLines, mergeRecords } from './merge.js';
+
+// A restore merges as a pull does, but passes on what it changes, removes nothing, and brings back
+// what has been deleted or reset.
+
+/** Every record on the device as a line, for a backup. */
+export async function readAllLines(tx) {
+  const batches = [];
+  for (const [type, { keyField }] of Object.entries(RECORD_TYPES)) {
+    let key = '';
+    while (key !== undefined) {
+      const records = await readRecordsAfter(tx, type, key, LINES_AT_ONCE);
+      batches.push(records.map((record) => encode({ type, record })));
+      key = records.at(-1)?.[keyField];
+    }
+  }
+  return batches.flat();
+}
+
+/** The answers, as if given after every reset so far. */
+async function pastResets(tx, attempts) {
+  const generation = await currentGeneration(tx);
+  return attempts.map((attempt) => ({ ...attempt, generation }));
+}
+
+async function restoreAttempts(tx, type, attempts) {
+  const { covered, spared } = await splitByReset(tx, attempts);
+  const back = await getRecords(
+    tx,
+    type,
+    covered.map(({ id }) => id),
+  );
+  const gone = covered.filter(({ id }) => !back.has(id));
+  await mergeRecords(tx, type, [...spared, ...(await pastResets(tx, gone))], shareRecords);
+}
+
+async function shareSparingAnswers(tx, type, resets) {
+  await shareRecords(tx, type, resets);
+  await shareRecords(tx, 'attempt', await pastResets(tx, await readCovered(tx)));
+}
+
+/** A record that is live on either side ends up live, as its newest version has it. */
+async function restoreDeletable(tx, type, records) {
+  const { keyField } = RECORD_TYPES[type];
+  const keysOf = (some) => some.map((record) => record[keyField]);
+  const before = await getRecords(tx, type, keysOf(records));
+  const live = keysOf([...records, ...before.values()].filter((record) => !record.deleted));
+  await mergeRecords(tx, type, records, shareRecords);
+  const gone = [...(await getRecords(tx, type, live)).values()].filter(({ deleted }) => deleted);
+  const united = await unitedAmong(tx, keysOf(gone));
+  const revived = gone
+    .filter((record) => !united.has(record[keyField]))
+    .map((record) => ({ ...record, deleted: false }));
+  if (revived.length === 0) return;
+  await saveRecords(tx, type, revived);
+  await askForMending(tx);
+}
+
+function restoreRecords(tx, type, records) {
+  if (type === 'attempt') return restoreAttempts(tx, type, records);
+  if (type === 'historyReset') return mergeRecords(tx, type, records, shareSparingAnswers);
+  if (RECORD_TYPES[type].fields.deleted) return restoreDeletable(tx, type, records);
+  return mergeRecords(tx, type, records, shareRecords);
+}
+
+/** Restores a backup's lines, telling `onProgress` the share done. Doing it again changes nothing. */
+export const restoreLines = (store, lines, onProgress = () => {}) =>
+  withFewRefreshes(store, async (write) => {
+    const batches = inBatches(lines, LINES_AT_ONCE);
+    for (const [index, batch] of batches.entries()) {
+      await write(mergeLines, batch, restoreRecords);
+      onProgress((index + 1) / batches.length);
+    }
+    while (await write(mendSome));
+  });
