@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { pairKey, validateWord } from './wordRules.js';
 
+const INVISIBLES = [
+  ...'\u200b\u200c\u200d\u200e\u2060\u3164\uffa0\u115f\u034f\ufe0f\u2800\u{e0041}',
+];
+
 const errorsFor = (fields) => validateWord({ hu: 'alma', en: 'apple', ...fields }).errors;
 
 describe('validateWord', () => {
@@ -11,12 +15,20 @@ describe('validateWord', () => {
     });
   });
 
-  test.each(['', '   ', '\u200b', undefined, null, 7])('%j is not a word', (value) => {
-    expect(errorsFor({ hu: value, en: value })).toEqual({
-      hu: 'Enter the Hungarian',
-      en: 'Enter the English',
-    });
+  test.each(INVISIBLES)('an invisible %j is dropped, so that ő still composes', (mark) => {
+    const { word } = validateWord({ hu: `${mark} fo${mark}\u030bz`, en: `cook${mark}` });
+    expect(word).toMatchObject({ hu: 'főz', en: 'cook' });
   });
+
+  test.each(['', '   ', ...INVISIBLES, '\u0301', undefined, null, 7])(
+    '%j is not a word',
+    (value) => {
+      expect(errorsFor({ hu: value, en: value })).toEqual({
+        hu: 'Enter the Hungarian',
+        en: 'Enter the English',
+      });
+    },
+  );
 
   test.each(['a', 'o\u030b', '🍎'])('a side holds 80 of %s and no more', (character) => {
     expect(errorsFor({ hu: character.repeat(80) })).toEqual({});
@@ -37,7 +49,7 @@ describe('validateWord', () => {
   });
 
   test('quotes, markup and joined emoji are ordinary text', () => {
-    const word = { hu: `"100%" <b>'`, en: '👩‍🏫', notes: '' };
+    const word = { hu: `"100%" <b>'`, en: '👩‍🏫 👩🏽‍🏫 ❤️‍🔥', notes: '' };
     expect(validateWord(word)).toEqual({ word, errors: {} });
   });
 
@@ -55,6 +67,11 @@ describe('validateWord', () => {
 describe('pairKey', () => {
   test('ignores letter case and spacing', () => {
     expect(pairKey({ hu: ' ŐSZ', en: 'Autumn ' })).toBe(pairKey({ hu: 'ősz', en: 'autumn' }));
+  });
+
+  test.each(INVISIBLES)('ignores an invisible %j', (mark) => {
+    const disguised = { hu: `al${mark}ma`, en: `apple ${mark}` };
+    expect(pairKey(disguised)).toBe(pairKey({ hu: 'alma', en: 'apple' }));
   });
 
   test('tells accents apart', () => {
