@@ -1,4 +1,6 @@
-import { CODE, newProposal } from '../test/proposals.js';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { approveNew, CODE, newProposal, times } from '../test/proposals.js';
 import { ENGINES } from '../test/scratchDatabase.js';
 import { testDatabase, testServer } from '../test/testServer.js';
 
@@ -23,6 +25,7 @@ describe.each(ENGINES)('over HTTP on %s', (engine) => {
     const proposals = `${url}/proposals`;
     for (const [response, status, cause] of [
       [await post(proposals, '{"id":'), 400, /not valid JSON/],
+      [await post(proposals, Buffer.from(JSON.stringify(newProposal()), 'latin1')), 400, /UTF-8/],
       [await post(proposals, ''), 400, /empty/],
       [await post(proposals, '[]'), 400, /JSON object/],
       [await post(proposals, 'null'), 400, /JSON object/],
@@ -57,29 +60,71 @@ describe.each(ENGINES)('over HTTP on %s', (engine) => {
     await expect(api.submit(newProposal())).rejects.toMatchObject({ status: 413 });
   });
 
-  test('the request limit counts all calls together, and says when to retry', async () => {
+  test('the request limit counts learners’ calls together, and spares the curator', async () => {
     const { url, api } = await start({ MAX_REQUESTS_PER_MINUTE: '3' });
     await api.sectionsSince(0);
-    await api.list(CODE);
-    await api.submit(newProposal());
+    await api.catalogue();
+    const { id } = await api.submit(newProposal());
     const response = await fetch(`${url}/sections`);
     expect(await statusAndCause(response)).toEqual([429, expect.stringMatching(/^Too many req/)]);
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
     expect(response.headers.get('Access-Control-Allow-Origin')).toBe('*');
+    expect((await api.approve(CODE, id)).status).toBe('approved');
   });
 
-  test('wrong codes shut an address out of curator calls only; right codes never count', async () => {
+  test('wrong codes from the curator’s own address never shut out the right one', async () => {
     const { api } = await start({ MAX_WRONG_CODES: '2' });
     const statuses = [];
     for (const code of [CODE, CODE, CODE, 'a', CODE, 'b', 'c', CODE]) {
       statuses.push((await api.list(code).catch((error) => error)).status ?? 200);
     }
-    expect(statuses).toEqual([200, 200, 200, 401, 200, 401, 429, 429]);
-    expect((await api.submit(newProposal())).status).toBe('pending');
+    expect(statuses).toEqual([200, 200, 200, 401, 200, 401, 429, 200]);
+    await Promise.allSettled(times(30, (index) => api.list(`guess ${index}`)));
+    expect((await approveNew(api)).status).toBe('approved');
+  });
+
+  test('a short code is checked once a second while an address guesses, and still gets in', async () => {
+    const { api } = await start({ CURATOR_CODE: '1848', MAX_WRONG_CODES: '1' });
+    await expect(api.list('1846')).rejects.toMatchObject({ status: 401 });
+    const started = performance.now();
+    await expect(api.list('1847')).rejects.toMatchObject({ status: 429 });
+    expect((await api.list('1848')).proposals).toEqual([]);
+    expect(performance.now() - started).toBeGreaterThan(950);
+  });
+
+  test('a long reply is compressed for a client that asks', async () => {
+    const words = times(50, (index) => ({ id: `${index}`, hu: `szó ${index}`, en: 'word' }));
+    const sections = [{ id: 'food', title: 'Food', words }];
+    const { url } = await testServer(await testDatabase(engine), { sections });
+    for (const [accepted, used] of [
+      ['gzip', 'gzip'],
+      ['identity', null],
+    ]) {
+      const response = await fetch(`${url}/sections`, { headers: { 'Accept-Encoding': accepted } });
+      expect(response.headers.get('Content-Encoding')).toBe(used);
+      expect((await response.json()).sections[0].words).toEqual(words);
+    }
+  });
+
+  test('stopping lets a slow upload finish, and cuts off a stalled one', async () => {
+    const { url, stop } = await start();
+    const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+    const [slow, stalled] = times(2, () =>
+      request(`${url}/proposals`, { method: 'POST', headers }),
+    );
+    await Promise.all([slow, stalled].map((upload) => once(upload, 'continue')));
+    const endings = Promise.all([once(slow, 'response'), once(stalled, 'error'), stop()]);
+    slow.end(JSON.stringify(newProposal()));
+    expect(await endings).toMatchObject([
+      [{ statusCode: 201 }],
+      [{ code: 'ECONNRESET' }],
+      undefined,
+    ]);
   });
 
   test.each([
     ['believed from a trusted proxy', 'loopback', [200, 429, 200]],
+    ['believed for one hop', '1', [200, 429, 200]],
     ['ignored otherwise', '', [200, 429, 429]],
   ])('X-Forwarded-For is %s', async (_, TRUST_PROXY, expected) => {
     const { url } = await start({ TRUST_PROXY, MAX_REQUESTS_PER_MINUTE: '1' });

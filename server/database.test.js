@@ -1,6 +1,6 @@
 import { copyFileSync } from 'node:fs';
 import { sql } from 'kysely';
-import { CODE, hungarianOf, newProposal } from '../test/proposals.js';
+import { CODE, CONTRIBUTOR, hungarianOf, newProposal } from '../test/proposals.js';
 import { ENGINES } from '../test/scratchDatabase.js';
 import { testDatabase, testServer } from '../test/testServer.js';
 import { openDatabase } from './database.js';
@@ -10,6 +10,15 @@ async function change(url, ...statements) {
   for (const statement of statements) await sql.raw(statement).execute(db);
   await db.destroy();
 }
+
+// The fixture is a SQLite file, so for PostgreSQL the later migration is undone.
+const AS_RELEASE_1 = [
+  'drop index proposals_word',
+  'drop index proposals_contributor',
+  'alter table proposals drop column word_id',
+  'alter table sections drop column stamp',
+  `delete from kysely_migration where name > '002'`,
+];
 
 test('a database written by release 1.0 opens with all that it held, and takes more', async () => {
   const database = await testDatabase('SQLite');
@@ -24,6 +33,11 @@ test('a database written by release 1.0 opens with all that it held, and takes m
   const { version, sections } = await api.sectionsSince(2);
   expect(version).toBe(3);
   expect(sections.map(hungarianOf)).toEqual([['alma', 'kenyér', 'körte', 'szilva']]);
+
+  await api.reopen(CODE, (await proposed('approved'))[0].id);
+  expect((await api.sectionsSince(3)).sections.map(hungarianOf)).toEqual([
+    ['alma', 'kenyér', 'szilva'],
+  ]);
 });
 
 test('a URL for another kind of database is refused, not taken for a file', async () => {
@@ -31,6 +45,32 @@ test('a URL for another kind of database is refused, not taken for a file', asyn
 });
 
 describe.each(ENGINES)('on %s', (engine) => {
+  test('words that 1.0 took with invisible marks all stay, and can be found and taken back', async () => {
+    const url = await testDatabase(engine);
+    const words = [
+      ['körte', 'pear'],
+      ['kör\u200dte', 'pear'],
+      ['szil\u2060va', 'plum'],
+    ];
+    const ids = words.map(() => newProposal().id);
+    await change(
+      url,
+      ...AS_RELEASE_1,
+      `insert into sections values ('food', 'Food', 1, 0, '')`,
+      ...words.flatMap(([hu, en], at) => [
+        `insert into words values ('food', 'w${at}', '${hu}', '${en}', '${hu}\n${en}', ${at + 1}, 0)`,
+        `insert into proposals (id, contributor_id, section_id, hu, en, status, created_at)
+         values ('${ids[at]}', '${CONTRIBUTOR}', 'food', '${hu}', '${en}', 'approved', '2027')`,
+      ]),
+    );
+    const { api } = await testServer(url);
+    const approved = async () => hungarianOf((await api.sectionsSince(0)).sections[0]).slice(2);
+    expect(await approved()).toEqual(words.map(([hu]) => hu));
+    await expect(api.submit(newProposal({ hu: 'szilva', en: 'plum' }))).rejects.toThrow('Already');
+    await api.reopen(CODE, ids[1]);
+    expect(await approved()).toEqual([words[0][0], words[2][0]]);
+  });
+
   test('a database from a newer release is refused', async () => {
     const url = await testDatabase(engine);
     await change(url, `insert into kysely_migration values ('999-later', '2099-01-01')`);

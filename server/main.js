@@ -1,5 +1,6 @@
 import sections from '../src/content/sections.json' with { type: 'json' };
 import { readConfig } from './config.js';
+import { SAFE_CODE_LENGTH } from './curatorGuard.js';
 import { startServer, urlOf } from './server.js';
 
 try {
@@ -8,6 +9,11 @@ try {
   process.once('SIGINT', stop).once('SIGTERM', stop);
   console.log(`Proposals server listening on ${urlOf(config.host, port)}`);
   if (!config.curatorCode) console.log('CURATOR_CODE is not set, so curator calls are refused.');
+  else if (config.curatorCode.length < SAFE_CODE_LENGTH) {
+    console.log(
+      `CURATOR_CODE is under ${SAFE_CODE_LENGTH} characters, so guessing slows the curator.`,
+    );
+  }
 } catch (error) {
   console.error(`The server cannot start: ${error.message || error.code}`);
   process.exitCode = 1;

@@ -14,6 +14,8 @@ async function launch(DATABASE_URL) {
 test.each([
   [{ PORT: 'eighty' }, 'PORT cannot be "eighty"'],
   [{ MAX_WRONG_CODES: '0' }, 'MAX_WRONG_CODES cannot be "0"'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY cannot be "true"'],
+  [{ TRUST_PROXY: 'loopback, 1' }, 'TRUST_PROXY cannot be'],
   [{ CURATOR_CODE: 'jelszó' }, 'CURATOR_CODE travels in a header'],
 ])('the server does not start with %j, and says why', async (env, cause) => {
   await expect(spawnServer(env)).rejects.toThrow(cause);

@@ -2,20 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { pairKey } from '../src/learning/wordRules.js';
 
 /**
- * Locks the revision until the transaction ends, and returns the next one. Revisions therefore
- * commit in order, so a client that has seen one has seen every earlier one.
+ * Runs `work(transaction, revision)` with the next revision locked. Changes therefore commit in
+ * order, so a client that has seen one revision has seen every earlier one.
  */
-export async function reserveRevision(transaction) {
-  const { revision } = await transaction
-    .updateTable('catalogue')
-    .set((row) => ({ revision: row.ref('revision') }))
-    .returning('revision')
-    .executeTakeFirstOrThrow();
-  return revision + 1;
+export function withNextRevision(db, work) {
+  return db.transaction().execute(async (transaction) => {
+    const { revision } = await transaction
+      .updateTable('catalogue')
+      .set((row) => ({ revision: row.ref('revision') }))
+      .returning('revision')
+      .executeTakeFirstOrThrow();
+    return work(transaction, revision + 1);
+  });
 }
 
-export function publishRevision(transaction, revision) {
-  return transaction.updateTable('catalogue').set({ revision }).execute();
+/** A restored database hands out its revisions again, but never a stamp. */
+export async function publish(transaction, revision, sectionIds) {
+  await transaction
+    .updateTable('sections')
+    .set({ version: revision, stamp: randomUUID() })
+    .where('id', 'in', sectionIds)
+    .execute();
+  await transaction.updateTable('catalogue').set({ revision }).execute();
 }
 
 /** Adds a word unless its section has it already, and says whether it did. */
@@ -29,57 +37,15 @@ export async function insertWord(transaction, sectionId, { id, hu, en }, order) 
   return inserted.length > 0;
 }
 
-export async function addApprovedWord(transaction, { sectionId, hu, en }) {
-  const revision = await reserveRevision(transaction);
-  const order = { approvedIn: revision, position: 0 };
-  if (!(await insertWord(transaction, sectionId, { id: randomUUID(), hu, en }, order))) return;
-  await transaction
-    .updateTable('sections')
-    .set({ version: revision })
-    .where('id', '=', sectionId)
-    .execute();
-  await publishRevision(transaction, revision);
-}
-
-async function changesSince(db, since) {
-  // One statement reads one moment, so the revision and the sections always agree.
-  const rows = await db
-    .selectFrom('catalogue')
-    .leftJoin('sections', (join) => join.on('sections.version', '>', since))
-    .leftJoin('words', 'words.sectionId', 'sections.id')
-    .select(['revision', 'sections.id as section', 'title', 'version', 'words.id', 'hu', 'en'])
-    .orderBy('sections.position')
-    .orderBy('words.approvedIn')
-    .orderBy('words.position')
-    .execute();
-
-  const sections = new Map();
-  for (const { section, title, version, id, hu, en } of rows) {
-    if (section === null) continue;
-    if (!sections.has(section)) sections.set(section, { id: section, title, version, words: [] });
-    if (id !== null) sections.get(section).words.push({ id, hu, en });
-  }
-  return { version: rows[0].revision, sections: [...sections.values()] };
-}
-
-/**
- * Answers `since` from a copy in memory, since every new install asks for every word. Each call
- * first brings the copy up to date, so it also sees what another process has approved.
- */
-export function sectionsReader(db) {
-  const empty = { version: 0, sections: new Map() };
-  let copy = empty;
-
-  return async function sectionsSince(since) {
-    const base = copy;
-    const { version, sections: changed } = await changesSince(db, base.version);
-    if (version < base.version) {
-      // The database was restored from a backup.
-      copy = empty;
-      return sectionsSince(since);
-    }
-    const sections = new Map([...base.sections, ...changed.map((one) => [one.id, one])]);
-    copy = { version, sections };
-    return { version, sections: [...sections.values()].filter((one) => one.version > since) };
-  };
+/** The id of the section's word with this pair: null without one, undefined without the section. */
+export async function twinOf(db, offer) {
+  const section = await db
+    .selectFrom('sections')
+    .leftJoin('words', (join) =>
+      join.onRef('words.sectionId', '=', 'sections.id').on('pairKey', '=', pairKey(offer)),
+    )
+    .select('words.id')
+    .where('sections.id', '=', offer.sectionId)
+    .executeTakeFirst();
+  return section?.id;
 }

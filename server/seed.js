@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { insertWord, publishRevision, reserveRevision } from './sections.js';
+import { insertWord, publish, withNextRevision } from './sections.js';
 
 function digestOf({ title, words }) {
   const content = [title, words.map(({ id, hu, en }) => [id, hu, en])];
@@ -18,8 +18,7 @@ async function replaceBundledWords(transaction, { id: sectionId, words }) {
 
 /** Makes the bundled part of every section match this release. Approved words stay. */
 export function seedSections(db, bundled) {
-  return db.transaction().execute(async (transaction) => {
-    const version = await reserveRevision(transaction);
+  return withNextRevision(db, async (transaction, version) => {
     const stored = await transaction.selectFrom('sections').selectAll().orderBy('id').execute();
     const dropped = stored
       .filter(({ id }) => !bundled.some((section) => section.id === id))
@@ -35,7 +34,7 @@ export function seedSections(db, bundled) {
         .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
         .execute();
       await replaceBundledWords(transaction, section);
-      await publishRevision(transaction, version);
+      await publish(transaction, version, [section.id]);
     }
   });
 }

@@ -1,6 +1,6 @@
 import { CODE, hungarianOf, newProposal, SECTIONS } from '../test/proposals.js';
 import { ENGINES } from '../test/scratchDatabase.js';
-import { testDatabase, testServer } from '../test/testServer.js';
+import { failsWith, testDatabase, testServer } from '../test/testServer.js';
 
 const [food, state] = SECTIONS;
 const [apple, bread] = food.words;
@@ -45,6 +45,14 @@ describe.each(ENGINES)('a later release on %s', (engine) => {
     const corrected = { ...pear, en: 'pear; light bulb' };
     const { sections } = await changesAfter([{ ...food, words: [corrected] }, state]);
     expect(sections[0].words).toEqual([corrected]);
+  });
+
+  test('that bundles an approved word puts it beyond the curator’s reach, and says so', async () => {
+    const { api } = await testServer(database, { sections: [{ ...food, words: [pear] }] });
+    const [proposal] = (await api.list(CODE, { status: 'approved' })).proposals;
+    expect((await api.approvals(CODE)).proposals).toEqual([]);
+    await failsWith(api.reopen(CODE, proposal.id), 409, 'comes with the app');
+    await failsWith(api.correct(CODE, proposal.id, { ...proposal, en: 'bulb' }), 409, 'comes with');
   });
 
   test('that bundles an approved word anew leaves it the id that flashcards know', async () => {

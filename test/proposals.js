@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const CODE = 'paprika-1848';
-const CONTRIBUTOR = '0c0ffee0-0000-4000-8000-000000000001';
+export const CONTRIBUTOR = '0c0ffee0-0000-4000-8000-000000000001';
 
 const word = (number, hu, en) => ({
   id: `00000000-0000-4000-8000-00000000000${number}`,
@@ -36,6 +36,10 @@ export const newProposal = (fields) => ({
   en: 'pear',
   ...fields,
 });
+
+/** Has someone propose a word and the curator approve it. */
+export const approveNew = async (api, fields) =>
+  api.approve(CODE, (await api.submit(newProposal(fields))).id);
 
 export const hungarianOf = (section) => section.words.map(({ hu }) => hu);
 

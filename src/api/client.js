@@ -1,17 +1,17 @@
 import { ApiError } from './ApiError.js';
-import { failures, fitsInHeader, STATUSES, TIMEOUT_MS } from './protocol.js';
+import { DOWNLOAD_TIMEOUT_MS, failures, fitsInHeader, STATUSES, TIMEOUT_MS } from './protocol.js';
 
 const hasText = (value, ...fields) => fields.every((field) => typeof value?.[field] === 'string');
 const isListOf = (list, isItem) => Array.isArray(list) && list.every(isItem);
 const isWord = (word) => hasText(word, 'id', 'hu', 'en');
 const isProposal = (proposal) => isWord(proposal) && STATUSES.includes(proposal.status);
 const isPage = (page) => isListOf(page?.proposals, isProposal);
+const hasVersion = (value) => Number.isInteger(value?.version);
 const isSection = (section) =>
-  hasText(section, 'id', 'title') &&
-  Number.isInteger(section.version) &&
-  isListOf(section.words, isWord);
-const isUpdate = (update) =>
-  Number.isInteger(update?.version) && isListOf(update.sections, isSection);
+  hasText(section, 'id', 'title') && hasVersion(section) && isListOf(section.words, isWord);
+const isUpdate = (update) => hasVersion(update) && isListOf(update.sections, isSection);
+const isCatalogue = (catalogue) =>
+  isListOf(catalogue?.sections, (entry) => hasText(entry, 'id', 'stamp') && hasVersion(entry));
 
 function queryOf(parameters) {
   return Object.entries(parameters)
@@ -28,10 +28,10 @@ function parseJson(text) {
   }
 }
 
-async function exchange(url, request) {
+async function exchange(url, { timeoutMs = TIMEOUT_MS, ...request }) {
   const controller = new AbortController();
   // The limit covers the body too: a connection can stall after the headers.
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...request, signal: controller.signal });
     return { ok: response.ok, status: response.status, answer: parseJson(await response.text()) };
@@ -42,7 +42,15 @@ async function exchange(url, request) {
   }
 }
 
-/** The five calls of the proposals server. Each resolves to its answer or throws an ApiError. */
+const posting = (body) => ({
+  method: 'POST',
+  headers: { 'Content-Type': 'application/json' },
+  body: JSON.stringify(body),
+});
+
+const pathOf = (id, verb) => `/proposals/${encodeURIComponent(id)}/${verb}`;
+
+/** The calls of the proposals server. Each resolves to its answer or throws an ApiError. */
 export function createClient(address) {
   async function call(path, request, isExpected) {
     const { ok, status, answer } = await exchange(address.replace(/\/+$/, '') + path, request);
@@ -55,24 +63,33 @@ export function createClient(address) {
     return answer;
   }
 
-  async function callAsCurator(code, method, path, isExpected) {
+  async function callAsCurator(code, path, request, isExpected) {
     if (!fitsInHeader(code)) throw failures.notAuthorised();
-    return call(path, { method, headers: { Authorization: `Bearer ${code}` } }, isExpected);
+    const headers = { ...request.headers, Authorization: `Bearer ${code}` };
+    return call(path, { ...request, headers }, isExpected);
   }
 
   const decide = (verb) => (code, id) =>
-    callAsCurator(code, 'POST', `/proposals/${encodeURIComponent(id)}/${verb}`, isProposal);
+    callAsCurator(code, pathOf(id, verb), { method: 'POST' }, isProposal);
 
   return {
-    submit({ id, contributorId, sectionId, hu, en }) {
-      const body = JSON.stringify({ id, contributorId, sectionId, hu, en });
-      const headers = { 'Content-Type': 'application/json' };
-      return call('/proposals', { method: 'POST', headers, body }, isProposal);
-    },
+    submit: ({ id, contributorId, sectionId, hu, en }) =>
+      call('/proposals', posting({ id, contributorId, sectionId, hu, en }), isProposal),
+    withdraw: ({ id, contributorId }) =>
+      call(pathOf(id, 'withdraw'), posting({ contributorId }), isProposal),
+    outcomes: ({ contributorId, after }) =>
+      call('/outcomes', posting({ contributorId, after }), isPage),
     list: (code, { status = 'pending', after, limit } = {}) =>
-      callAsCurator(code, 'GET', `/proposals?${queryOf({ status, after, limit })}`, isPage),
+      callAsCurator(code, `/proposals?${queryOf({ status, after, limit })}`, {}, isPage),
+    approvals: (code, { search, after, limit } = {}) =>
+      callAsCurator(code, `/approvals?${queryOf({ search, after, limit })}`, {}, isPage),
     approve: decide('approve'),
     reject: decide('reject'),
-    sectionsSince: (since) => call(`/sections?${queryOf({ since })}`, {}, isUpdate),
+    reopen: decide('reopen'),
+    correct: (code, id, { sectionId, hu, en }) =>
+      callAsCurator(code, pathOf(id, 'correct'), posting({ sectionId, hu, en }), isProposal),
+    catalogue: () => call('/catalogue', {}, isCatalogue),
+    sectionsSince: (since) =>
+      call(`/sections?${queryOf({ since })}`, { timeoutMs: DOWNLOAD_TIMEOUT_MS }, isUpdate),
   };
 }

@@ -35,6 +35,7 @@ test.each([
   const unreadable = { status: null, message: 'The server’s answer could not be read' };
   await expect(api.submit(newProposal())).rejects.toMatchObject(unreadable);
   await expect(api.list(CODE)).rejects.toMatchObject(unreadable);
+  await expect(api.catalogue()).rejects.toMatchObject(unreadable);
   await expect(api.sectionsSince(0)).rejects.toMatchObject(unreadable);
 });
 
@@ -61,7 +62,7 @@ test.each([
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, { signal }) => answer(signal));
   let failure;
   createClient('/api')
-    .sectionsSince(0)
+    .catalogue()
     .catch((error) => (failure = error.message));
   await jest.advanceTimersByTimeAsync(9_999);
   expect(failure).toBeUndefined();

@@ -1,19 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CODE, hungarianOf, newProposal, SECTIONS, times } from '../../test/proposals.js';
-import { ENGINES } from '../../test/scratchDatabase.js';
-import { testDatabase, testServer } from '../../test/testServer.js';
-import { createMemoryServer } from './memoryServer.js';
-
-const SERVERS = [
-  ['the stand-in', () => createMemoryServer({ sections: SECTIONS, curatorCode: CODE })],
-  ...ENGINES.map((engine) => [
-    `the server on ${engine}`,
-    async () => (await testServer(await testDatabase(engine))).api,
-  ]),
-];
-
-const failsWith = (call, status, cause) =>
-  expect(call).rejects.toMatchObject({ status, message: expect.stringContaining(cause) });
+import { failsWith, SERVERS } from '../../test/testServer.js';
 
 describe.each(SERVERS)('%s', (_, connect) => {
   let api;
@@ -65,6 +52,7 @@ describe.each(SERVERS)('%s', (_, connect) => {
       [{ sectionId: 'fo\u0000od' }, 'sectionId must be'],
       [{ sectionId: 'sport' }, '"sport" names no section'],
       [{ hu: '  ' }, 'Enter the Hungarian'],
+      [{ hu: '\u3164' }, 'Enter the Hungarian'],
       [{ en: 7 }, 'Enter the English'],
       [{ hu: 'ő'.repeat(81) }, 'at most 80 characters'],
       [{ en: 'pe\u0000ar' }, 'control characters'],
@@ -74,9 +62,12 @@ describe.each(SERVERS)('%s', (_, connect) => {
     expect(await queued()).toEqual([]);
   });
 
-  test('a duplicate ignores letter case, but not accents or the section', async () => {
+  test('a duplicate ignores letter case and invisible marks, but not accents or the section', async () => {
     const apple = { hu: 'ALMA', en: 'Apple' };
     await failsWith(api.submit(newProposal(apple)), 409, 'Already in this section');
+    for (const hu of ['al\u200dma', 'alma\u2060', '\u200ealma']) {
+      await failsWith(api.submit(newProposal({ ...apple, hu })), 409, 'Already in this section');
+    }
     await api.submit(newProposal({ ...apple, sectionId: 'state' }));
     await api.submit(newProposal({ ...apple, hu: 'álma' }));
     expect(await queued()).toHaveLength(2);

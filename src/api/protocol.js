@@ -1,12 +1,19 @@
 // What the server, its in-memory stand-in and the client agree on.
-import { DUPLICATE_MESSAGE, validateWord } from '../learning/wordRules.js';
+import {
+  comparable,
+  DUPLICATE_MESSAGE,
+  MAX_WORD_LENGTH,
+  validateWord,
+} from '../learning/wordRules.js';
 import { ApiError } from './ApiError.js';
 
 export const TIMEOUT_MS = 10_000;
+// 60,000 words are 2 MB, which a poor connection does not deliver in 10 seconds.
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
 export const STATUSES = ['pending', 'approved', 'rejected'];
 
 const PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 const MAX_INTEGER = 2 ** 31 - 1;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const SECTION_ID = /^[\w-]{1,64}$/;
@@ -22,6 +29,7 @@ export const failures = {
   duplicate: () => new ApiError(409, DUPLICATE_MESSAGE),
   idTaken: () => new ApiError(409, 'id belongs to another contributor’s proposal'),
   alreadyDecided: (status) => new ApiError(409, `This proposal is already ${status}`),
+  bundled: () => new ApiError(409, 'This word comes with the app, so only a release can change it'),
 };
 
 /** A curator code travels in a header, which holds printable ASCII only. */
@@ -40,29 +48,55 @@ function readWholeNumber(value, name, { least = 0, most = MAX_INTEGER } = {}) {
   throw new ApiError(400, `${name} must be a whole number from ${least} to ${most}`);
 }
 
-export function readProposal(body) {
-  if (typeof body !== 'object' || body === null || Array.isArray(body)) {
-    throw new ApiError(400, 'The body must be a JSON object');
-  }
-  const id = readId(body.id);
-  const contributorId = readId(body.contributorId, 'contributorId');
-  if (typeof body.sectionId !== 'string' || !SECTION_ID.test(body.sectionId)) {
-    throw new ApiError(400, 'sectionId must be the id of a section');
-  }
-  const { word, errors } = validateWord({ hu: body.hu, en: body.en });
-  const faults = Object.entries(errors).map(([field, fault]) => `${fault} (${field})`);
-  if (faults.length > 0) throw new ApiError(400, faults.join('; '));
-  return { id, contributorId, sectionId: body.sectionId, hu: word.hu, en: word.en };
+function readObject(body) {
+  if (typeof body === 'object' && body !== null && !Array.isArray(body)) return body;
+  throw new ApiError(400, 'The body must be a JSON object');
 }
 
-export function readPageQuery({ status = 'pending', after = 0, limit = PAGE_SIZE }) {
+export const readContributor = (body) => readId(readObject(body).contributorId, 'contributorId');
+
+/** A word for a section, as a contributor offers it or a curator corrects it. */
+export function readOffer(body) {
+  const { sectionId, hu, en } = readObject(body);
+  if (typeof sectionId !== 'string' || !SECTION_ID.test(sectionId)) {
+    throw new ApiError(400, 'sectionId must be the id of a section');
+  }
+  const { word, errors } = validateWord({ hu, en });
+  const faults = Object.entries(errors).map(([field, fault]) => `${fault} (${field})`);
+  if (faults.length > 0) throw new ApiError(400, faults.join('; '));
+  return { sectionId, hu: word.hu, en: word.en };
+}
+
+export const readProposal = (body) => ({
+  id: readId(readObject(body).id),
+  contributorId: readContributor(body),
+  ...readOffer(body),
+});
+
+const readLimit = (limit = PAGE_SIZE) =>
+  readWholeNumber(limit, 'limit', { least: 1, most: MAX_PAGE_SIZE });
+
+export function readPageQuery({ status = 'pending', after = 0, limit }) {
   if (!STATUSES.includes(status)) {
     throw new ApiError(400, `status must be one of ${STATUSES.join(', ')}`);
   }
+  return { status, after: readWholeNumber(after, 'after'), limit: readLimit(limit) };
+}
+
+export const readOutcomesQuery = (body) => ({
+  contributorId: readContributor(body),
+  after: readWholeNumber(body.after ?? 0, 'after'),
+});
+
+/** Approvals come newest first, so their first page is the one after the highest position. */
+export function readApprovalsQuery({ search = '', after = MAX_INTEGER, limit }) {
+  if (typeof search !== 'string' || search.length > MAX_WORD_LENGTH || /\p{Cc}/u.test(search)) {
+    throw new ApiError(400, `search must be text of at most ${MAX_WORD_LENGTH} characters`);
+  }
   return {
-    status,
+    search: comparable(search),
     after: readWholeNumber(after, 'after'),
-    limit: readWholeNumber(limit, 'limit', { least: 1, most: MAX_PAGE_SIZE }),
+    limit: readLimit(limit),
   };
 }
 
@@ -77,7 +111,7 @@ export function curatorView(proposal) {
   return { ...publicView(proposal), contributorId: proposal.contributorId };
 }
 
-/** One page of the queue, from up to `limit + 1` rows: a spare row shows that more follow. */
+/** One page of a list, from up to `limit + 1` rows: a spare row shows that more follow. */
 export function pageOf(rows, limit) {
   return {
     proposals: rows.slice(0, limit).map(curatorView),
