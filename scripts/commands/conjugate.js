@@ -15,6 +15,7 @@ import {
   TENSES,
 } from '../../src/grammar/verbs/index.js';
 import { derivedVerb } from '../../src/grammar/verbs/derived.js';
+import { verbGloss } from '../../src/learning/dictionary/glosses.js';
 import { cellColumns, matchesFor } from './find.js';
 import { InputError } from './InputError.js';
 
@@ -90,7 +91,7 @@ export function describe(input, options) {
   const verb = verbNamed(input, options);
   const potential = potentialOf(verb);
   const heading = [
-    [verb.id, verb.gloss].filter(Boolean).join(': '),
+    [verb.id, verbGloss(verb)].filter(Boolean).join(': '),
     badgesOf(verb).join(', '),
     verb.byRule && BY_RULE_MARK,
     OBJECT_NOTES[verb.transitivity],

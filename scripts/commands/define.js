@@ -1,3 +1,4 @@
+import { sensesText } from '../../src/learning/dictionary/glosses.js';
 import { searchDictionary } from '../../src/learning/dictionary/index.js';
 import { InputError } from './InputError.js';
 
@@ -12,17 +13,17 @@ function matchesFor(input) {
 /** headword, part of speech, gloss, example, translation */
 export const rows = (input) =>
   matchesFor(input).map(({ entry }) => [
-    entry.headword,
+    entry.lemma,
     entry.partOfSpeech,
-    entry.gloss,
-    entry.example,
-    entry.translation,
+    sensesText(entry),
+    entry.example?.hu ?? '',
+    entry.example?.en ?? '',
   ]);
 
 const linesFor = ({ entry, form, readings }) => [
-  `  ${entry.headword} (${entry.partOfSpeech}): ${entry.gloss}`,
+  `  ${entry.lemma} (${entry.partOfSpeech}): ${sensesText(entry)}`,
   ...(readings?.length ? [`    ${form}: ${readings.join(' | ')}`] : []),
-  ...(entry.example ? [`    ${entry.example}  ·  ${entry.translation}`] : []),
+  ...(entry.example ? [`    ${entry.example.hu}  ·  ${entry.example.en}`] : []),
 ];
 
 export function describe(input) {

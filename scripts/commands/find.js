@@ -1,5 +1,6 @@
-import { findVerbs } from '../../src/grammar/search/index.js';
 import { BY_RULE_MARK, describeCell } from '../../src/grammar/verbs/index.js';
+import { verbGloss } from '../../src/learning/dictionary/glosses.js';
+import { searchVerbs } from '../../src/learning/dictionary/verbSearch.js';
 import { InputError } from './InputError.js';
 
 const NO_CELL = { tense: null, object: null, person: null };
@@ -11,7 +12,7 @@ export const cellColumns = ({ tense, object, person }) => [
 ];
 
 export function matchesFor(input) {
-  const { problem, matches } = findVerbs(input);
+  const { problem, matches } = searchVerbs(input);
   if (problem) throw new InputError(problem);
   return matches;
 }
@@ -38,7 +39,7 @@ function lineFor(match) {
   const readings = formsIn(match).map(
     ({ form, cells }) => cells.length > 0 && `${form}: ${cells.map(describeCell).join(' | ')}`,
   );
-  const facts = [verb.gloss, ...readings, verb.byRule && BY_RULE_MARK];
+  const facts = [verbGloss(verb), ...readings, verb.byRule && BY_RULE_MARK];
   return `  ${[verb.id, ...facts.filter(Boolean)].join('  ·  ')}`;
 }
 

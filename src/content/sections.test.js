@@ -1,7 +1,8 @@
 import { misspelt } from '../../test/spelling.js';
 import { normalise, tidy } from '../grammar/text.js';
+import { glossFor } from '../learning/dictionary/glosses.js';
+import { shareMeaning } from '../learning/meanings.js';
 import sections from './sections.json' with { type: 'json' };
-import glosses from './verbs/glosses.json' with { type: 'json' };
 
 const UUID = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
 const PART_OF_SPEECH =
@@ -73,9 +74,8 @@ test('a section has four words of each part of speech that it uses, enough for a
 });
 
 test('a verb in a section means what it means in its conjugation table', () => {
-  const glossOf = new Map(glosses);
   const verbs = words.filter(({ partOfSpeech }) => partOfSpeech === 'verb');
-  expect(verbs.filter(({ hu, en }) => glossOf.get(hu) !== en)).toEqual([]);
+  expect(verbs.filter(({ hu, en }) => !shareMeaning(glossFor(hu, 'verb'), en))).toEqual([]);
 });
 
 test('every word is spelt correctly', async () => {

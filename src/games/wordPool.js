@@ -1,6 +1,7 @@
 import sections from '../content/sections.json' with { type: 'json' };
 import { storedNouns } from '../grammar/nouns/index.js';
 import { commonVerbs } from '../grammar/verbs/index.js';
+import { verbGloss } from '../learning/dictionary/glosses.js';
 import { shareMeaning } from '../learning/meanings.js';
 
 // Further down the list, verbs are too rare to be recalled from their meaning.
@@ -25,7 +26,7 @@ export function wordPool() {
   if (!pool) {
     const verbs = commonVerbs().slice(0, VERB_COUNT);
     const words = [
-      ...verbs.map((verb) => ({ hu: verb.id, en: verb.gloss })),
+      ...verbs.map((verb) => ({ hu: verb.id, en: verbGloss(verb) })),
       ...sections.flatMap((section) => section.words),
     ];
     pool = {

@@ -20,6 +20,7 @@ import {
   PRONOUNS,
   TENSE_NAMES,
 } from '../grammar/verbs/index.js';
+import { verbGloss } from './dictionary/glosses.js';
 
 const PLACEHOLDER = /^\{\{(.+): (.+)\}\}$/gm;
 // A table row is one line of Markdown, so a line break inside a cell is written as an entity.
@@ -90,7 +91,7 @@ const TABLES = {
       ...ids
         .map(verbNamed)
         .map((verb) => [
-          withMeaning(verb.id, verb.gloss),
+          withMeaning(verb.id, verbGloss(verb)),
           ...columns.map(({ formsFor }) => firstForm(formsFor(verb), verb.id)),
         ]),
     ];

@@ -1,5 +1,6 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { fold } from '../grammar/text.js';
+import { glossOf } from './dictionary/glosses.js';
 import { pairKey } from './wordRules.js';
 
 const inHungarianOrder = (words) =>
@@ -24,9 +25,9 @@ export function listedWords({ section, ownWords, search, limit }) {
 export const FEWEST_DRILL_WORDS = 5;
 
 /** A dictionary entry as an own word, with its example for a note. */
-export const wordFromEntry = ({ headword, gloss, example, translation }) => ({
-  hu: headword,
-  en: gloss,
-  notes: example && `${example}\n${translation}`,
+export const wordFromEntry = (entry) => ({
+  hu: entry.lemma,
+  en: glossOf(entry),
+  notes: entry.example ? `${entry.example.hu}\n${entry.example.en}` : '',
   source: 'dictionary',
 });

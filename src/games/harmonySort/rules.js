@@ -1,6 +1,7 @@
 import { nounForms } from '../../grammar/nouns/index.js';
 import { harmonise, HARMONIES, vowelsOf } from '../../grammar/sounds.js';
 import { acceptableForms, formsOf } from '../../grammar/verbs/index.js';
+import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { shuffle } from '../../learning/random.js';
 
 export const DECK_SIZE = 30;
@@ -18,7 +19,7 @@ function verbCard(verb) {
     allEndIn(acceptableForms(verb, present('1sg')), new RegExp(`${vowel}[km]$`)) &&
     allEndIn(acceptableForms(verb, present('2pl')), new RegExp(`t${vowel}k$`));
   const [proof] = formsOf(verb, present('2pl'));
-  return isCertain ? { hu: verb.id, en: verb.gloss, harmony: verb.harmony, proof } : null;
+  return isCertain ? { hu: verb.id, en: verbGloss(verb), harmony: verb.harmony, proof } : null;
 }
 
 function nounCard(noun) {

@@ -1,4 +1,5 @@
 import { formsOf, mistakesFor } from '../../grammar/verbs/index.js';
+import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { pick, sample, shuffle } from '../../learning/random.js';
 import { cellsToAsk, suitsCell } from '../verbCells.js';
 
@@ -82,7 +83,7 @@ function land(state) {
     lives: isRight ? state.lives : state.lives - 1,
     last: { isRight, points },
     score: state.score + points,
-    met: [...state.met, { hu: wave.verb.id, en: wave.verb.gloss, form: wave.answer }],
+    met: [...state.met, { hu: wave.verb.id, en: verbGloss(wave.verb), form: wave.answer }],
   };
 }
 

@@ -1,4 +1,5 @@
 import { acceptableForms, explain } from '../../grammar/verbs/index.js';
+import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { pick, sample, shuffle } from '../../learning/random.js';
 import { cellsToAsk, suitsCell } from '../verbCells.js';
 
@@ -114,7 +115,7 @@ function depart(state) {
     last: { isRight, form, points },
     run: isRight ? state.run + 1 : 0,
     score: state.score + points,
-    met: [...state.met, { hu: verb.id, en: verb.gloss, form }],
+    met: [...state.met, { hu: verb.id, en: verbGloss(verb), form }],
   };
 }
 

@@ -43,7 +43,7 @@ test('no decoy can be part of an acceptable form', () =>
 
 test('a variant form that the wagons can spell is accepted', () => {
   const [stem, mood, ending] = ['kér', 'j', 'él'].map((text) => ({ text }));
-  const train = { verb: {}, wagons: [stem, mood, ending], accepted: ['kérjél', 'kérj'] };
+  const train = { verb: { id: 'kér' }, wagons: [stem, mood, ending], accepted: ['kérjél', 'kérj'] };
   const state = { ...deal(startSuffixTrain), trains: [train] };
   expect(send(state, [stem, mood]).last).toMatchObject({ isRight: true, form: 'kérj' });
 });

@@ -3,7 +3,6 @@ import { shownForms } from '../verbs/conjugate.js';
 import { derivedVerb } from '../verbs/derived.js';
 import { coreOf, isShown, textOf } from '../form.js';
 import { knownVerb } from '../verbs/lexicon.js';
-import { englishMatches, glossIndex } from './english.js';
 import { guessesFor } from './guesses.js';
 import { lemmaShelves } from './lemmaShelves.js';
 import { readQuery } from './query.js';
@@ -116,8 +115,7 @@ function lemmaMatches(text) {
   return matches;
 }
 
-function glossMatches(text) {
-  const { whole, begun } = englishMatches(text, LIST_LENGTH);
+function glossMatches({ whole = [], begun = [] } = {}) {
   const inOrder = (ids, tier) =>
     ids.flatMap((id, rank) =>
       knownVerb(id) ? [{ ...matchOf(knownVerb(id), tier, 'english'), rank }] : [],
@@ -145,12 +143,17 @@ const ACCOUNTED_FOR = ['lemma', 'form', 'stem', 'byRule', 'english'];
 /**
  * { problem, matches: [{ verb, cells, form, otherForms, via, isPartial }] }, the best first. `cells`
  * are those of `form`; `otherForms`, as [{ form, cells }], are the verb's other spellings that fit.
- * A partial match merely begins with what was typed.
+ * A partial match merely begins with what was typed. `byMeaning` may add the ids of the verbs that
+ * mean the text, as { whole, begun }.
  */
-export function findVerbs(query) {
+export function findVerbs(query, byMeaning) {
   const { text, problem } = readQuery(query);
   if (problem) return { problem, matches: [] };
-  const found = [...formMatches(text), ...lemmaMatches(text), ...glossMatches(text)];
+  const found = [
+    ...formMatches(text),
+    ...lemmaMatches(text),
+    ...glossMatches(byMeaning?.(text, LIST_LENGTH)),
+  ];
   if (!found.some(({ tier }) => ACCOUNTED_FOR.includes(TIERS[tier]))) {
     found.push(...guessMatches(text));
   }
@@ -160,6 +163,5 @@ export function findVerbs(query) {
 /** Builds the indexes, which the first search would otherwise wait for. */
 export function warmUpSearch() {
   lemmaShelves();
-  glossIndex();
   readingsOf('olvas');
 }

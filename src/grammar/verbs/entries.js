@@ -1,8 +1,8 @@
 // The lexicon's files, merged on first use.
 
+import COMMON from '../../content/verbs/common.json' with { type: 'json' };
 import CORRECTIONS, { NOT_VERBS } from '../../content/verbs/corrections.js';
 import DEFECTIVE from '../../content/verbs/defective.js';
-import GLOSSES from '../../content/verbs/glosses.json' with { type: 'json' };
 import IRREGULAR from '../../content/verbs/irregular.js';
 import DERIVED from '../../content/verbs/lexicon.json' with { type: 'json' };
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
@@ -33,7 +33,7 @@ let prefixes;
 let ranks;
 let ids;
 
-/** lemma → facts, for every verb but those that are known through their gloss alone. */
+/** lemma → facts, for every verb but the prefixed ones that are listed only as common. */
 export const allEntries = () => (entries ??= mergeEntries());
 
 /** The prefixes that join any verb, and the rarer ones of listed verbs: észre-, tönkre-. */
@@ -46,24 +46,24 @@ export function allPrefixes() {
   return prefixes;
 }
 
-/** [lemma, gloss, …], the most useful first. */
-export const glossRows = () => GLOSSES;
+/** The most useful first. */
+export const commonIds = () => COMMON.map((row) => row[0]);
 
 export function rankOf(lemma) {
   if (!ranks) {
     ranks = new Map();
-    GLOSSES.forEach((row, rank) => ranks.set(row[0], rank));
+    COMMON.forEach((row, rank) => ranks.set(row[0], rank));
   }
   return ranks.get(lemma) ?? Infinity;
 }
 
-/** What the glossary says about a verb's meaning and use, if it has the verb. */
-export function glossedUsage(lemma) {
+/** How a verb is used, if it is a common one. */
+export function commonUsage(lemma) {
   const rank = rankOf(lemma);
   if (rank === Infinity) return undefined;
-  const [, gloss, object, subject] = GLOSSES[rank];
+  const [, object, subject] = COMMON[rank];
   const transitivity = TRANSITIVITY[object];
-  return { gloss, transitivity, takesPerson: object === 'person', impersonal: !!subject, rank };
+  return { transitivity, takesPerson: object === 'person', impersonal: !!subject, rank };
 }
 
 /** A bound base, such as the dolgoz of kidolgoz, is an entry but no verb. */
@@ -75,7 +75,7 @@ export function isListed(lemma) {
 /** Every dictionary form, the common ones first. */
 export function verbIds() {
   if (!ids) {
-    ids = GLOSSES.map((row) => row[0]);
+    ids = commonIds();
     allEntries().forEach((facts, id) => facts.bound || rankOf(id) !== Infinity || ids.push(id));
   }
   return ids;

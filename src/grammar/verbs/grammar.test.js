@@ -205,7 +205,6 @@ test('a prefix splits off in a command and in the future', () => {
   expect(first('meggyullad', 'past indefinite 3sg')).toBe('meggyulladt');
   expect(knownVerb('fölvesz')).toMatchObject({
     prefix: 'föl',
-    gloss: knownVerb('felvesz').gloss,
     byRule: false,
   });
 });

@@ -1,7 +1,7 @@
 // The verbs that the lexicon lists, loaded one at a time.
 
 import { OBJECT_PREFIXES, PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
-import { allEntries, glossedUsage, glossRows, isListed, rankOf } from './entries.js';
+import { allEntries, commonIds, commonUsage, isListed, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
 import { recentCache } from './recentCache.js';
@@ -13,7 +13,7 @@ const commonKept = recentCache(Infinity);
 const rareKept = recentCache(600);
 let common;
 
-/** What the entry says about objects, before any gloss has its say. */
+/** What the entry says about objects, before the list of common verbs has its say. */
 const listedTransitivity = (lemma, facts) =>
   facts.transitivity ?? (looksIntransitive(lemma) ? 'none' : 'normal');
 
@@ -30,7 +30,7 @@ function refined(base, { past, dropping }) {
 
 function loadEntry(id) {
   const facts = allEntries().get(id);
-  const usage = { ...facts, ...glossedUsage(id) };
+  const usage = { ...facts, ...commonUsage(id) };
   if (facts.potentialOf) return { ...potentialOf(knownVerb(facts.potentialOf)), ...usage };
   const lemma = id.slice(facts.prefix?.length ?? 0);
   const base = facts.prefix && baseVerb(lemma);
@@ -94,9 +94,9 @@ function variantVerb(id) {
 export function knownVerb(id) {
   if (!isListed(id)) return variantVerb(id);
   if (allEntries().has(id)) return entryVerb(id);
-  // A gloss is all that a prefixed verb needs to be an entry.
-  return kept(id, () => prefixedVerb(id, glossedUsage(id)));
+  // Being common is all that a prefixed verb needs to be an entry.
+  return kept(id, () => prefixedVerb(id, commonUsage(id)));
 }
 
-/** The glossed verbs, the most useful first. */
-export const commonVerbs = () => (common ??= glossRows().flatMap(([id]) => knownVerb(id) ?? []));
+/** The verbs that drills and games draw on, the most useful first. */
+export const commonVerbs = () => (common ??= commonIds().flatMap((id) => knownVerb(id) ?? []));

@@ -2,18 +2,14 @@ import { misspelt } from '../../../test/spelling.js';
 import { cellNamed } from '../../../test/verbs.js';
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
 import { harmonyOf } from '../sounds.js';
-import { allPrefixes, glossRows } from './entries.js';
+import { allPrefixes, commonIds } from './entries.js';
 import { commonVerbs, formsOf, guessVerb, knownVerb, verbFor, verbIds } from './index.js';
 import { splitsOf } from './prefix.js';
 
 const first = (verb, name) => formsOf(verb, cellNamed(name))[0];
 
-test('every glossed verb has a known class; add any that fails here to corrections.js', () => {
-  expect(
-    glossRows()
-      .map(([id]) => id)
-      .filter((id) => !knownVerb(id)),
-  ).toEqual([]);
+test('every common verb has a known class; add any that fails here to corrections.js', () => {
+  expect(commonIds().filter((id) => !knownVerb(id))).toEqual([]);
   expect(commonVerbs().length).toBeGreaterThanOrEqual(1500);
 });
 
@@ -31,7 +27,7 @@ test('each prefixed entry is listed once and spelt rightly', async () => {
   expect(await misspelt(ids)).toEqual([]);
 });
 
-test('a verb has its class, its infinitive and its gloss', () => {
+test('a verb has its class and its infinitive', () => {
   expect(knownVerb('dolgozik')).toMatchObject({
     id: 'dolgozik',
     infinitive: 'dolgozni',
@@ -40,7 +36,6 @@ test('a verb has its class, its infinitive and its gloss', () => {
     isIk: true,
     isSibilant: true,
     irregularForms: null,
-    gloss: 'to work',
   });
 });
 

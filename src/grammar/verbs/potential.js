@@ -13,10 +13,8 @@ const NOTE =
 function potentialOn(stem, verb) {
   const harmony = harmonyOfStem(stem, verb) === 'back' ? 'back' : 'front';
   const lemma = stem + harmonise(POTENTIAL, harmony);
-  const meaning = verb.gloss.split('; ')[0].replace(/^to /, '');
   return makeVerb(inflectionOf(lemma, { harmony, past: 'mixed' }), {
     ...verb,
-    gloss: meaning && `can ${meaning}; may ${meaning}`,
     splits: false,
     tenses: TENSES,
     note: verb.persons ? `${verb.note} ${NOTE}` : NOTE,

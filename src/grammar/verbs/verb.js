@@ -26,7 +26,6 @@ export function makeVerb(inflection, usage) {
     isIk: inflection.isIk,
     isSibilant: inflection.isSibilant,
     irregularForms: inflection.forms,
-    gloss: usage.gloss ?? '',
     prefix,
     splits: prefix !== null && usage.splits !== false,
     transitivity: usage.transitivity,

@@ -1,42 +1,61 @@
-import EXAMPLES from '../../content/dictionary/verbExamples.json' with { type: 'json' };
-import WORDS from '../../content/dictionary/words.js';
-import GLOSSES from '../../content/verbs/glosses.json' with { type: 'json' };
+// The dictionary's lines are split on first use, and each is parsed only when it is asked for.
+
+import FILES from '../../content/dictionary/index.js';
 import { normalise } from '../../grammar/text.js';
+import { parseLine, withoutMarks } from './line.js';
 
-const entryOf = ([headword, partOfSpeech, gloss, example = '', translation = '']) => ({
-  headword,
-  partOfSpeech,
-  gloss,
-  example,
-  translation,
-});
+const parsed = new Map();
+let text;
+let lines;
+let ranksBySpelling;
 
-function mergeEntries() {
-  const examples = new Map(EXAMPLES.map(([lemma, ...example]) => [lemma, example]));
-  const verbs = GLOSSES.map(([lemma, gloss]) => [
-    lemma,
-    'verb',
-    gloss,
-    ...(examples.get(lemma) ?? []),
-  ]);
-  const all = [...verbs, ...WORDS].map(entryOf);
-  return [...all.filter(({ example }) => example), ...all.filter(({ example }) => !example)];
+const wholeText = () => (text ??= FILES.map((file) => file.slice(1)).join(''));
+const toLines = (block) => block.slice(0, -1).split('\n');
+
+export const allLines = () => (lines ??= toLines(wholeText()));
+
+/** Each entry's lemma, by rank. One pass over the text is far quicker than parsing every line. */
+export const allLemmas = () => toLines(wholeText().replace(/[#|].*/g, ''));
+
+/** Each entry's meanings as one text, by rank. */
+export const allMeanings = () =>
+  toLines(withoutMarks(wholeText().replace(/^.*?\|.*?\|([^|\n]*).*/gm, '$1')));
+
+/** The commonest entry has rank 0. */
+export function entryAt(rank) {
+  if (!parsed.has(rank)) parsed.set(rank, parseLine(allLines()[rank], rank));
+  return parsed.get(rank);
 }
 
-let entries;
-let bySpelling;
+/** Parses the whole dictionary, which is too slow for a screen to wait for. */
+export const allEntries = () => allLines().map((_, rank) => entryAt(rank));
 
-/** The glossed verbs and all other words. The most useful, which have an example, come first. */
-export const allEntries = () => (entries ??= mergeEntries());
+function indexSpellings() {
+  const ranks = new Map();
+  allLemmas().forEach((lemma, rank) => {
+    const spelling = lemma.toLowerCase();
+    if (ranks.has(spelling)) ranks.get(spelling).push(rank);
+    else ranks.set(spelling, [rank]);
+  });
+  return ranks;
+}
 
-/** The entries with this very headword, whatever its letter case: vár is a verb and a castle. */
-export function entriesSpelt(text) {
-  if (!bySpelling) {
-    bySpelling = new Map();
-    for (const entry of allEntries()) {
-      const spelling = entry.headword.toLowerCase();
-      bySpelling.set(spelling, [...(bySpelling.get(spelling) ?? []), entry]);
-    }
-  }
-  return bySpelling.get(normalise(text)) ?? [];
+const spelt = (spelling) =>
+  (ranksBySpelling ??= indexSpellings()).get(spelling)?.map(entryAt) ?? [];
+
+/** The entries with this lemma, whatever its letter case: vár is a verb and a castle. */
+export const entriesSpelt = (typed) => spelt(normalise(typed));
+
+/** The entries of this very lemma, the commonest first: both for szél, and one for szél#edge. */
+export function entriesFor(name, partOfSpeech) {
+  const [lemma, tag] = name.split('#');
+  return spelt(lemma.toLowerCase()).filter(
+    (entry) =>
+      entry.lemma === lemma && entry.partOfSpeech === partOfSpeech && (!tag || entry.tag === tag),
+  );
+}
+
+export function entryById(id) {
+  const [partOfSpeech, name = ''] = id.split(':');
+  return entriesFor(name, partOfSpeech).find((entry) => entry.id === id);
 }

@@ -5,7 +5,8 @@ import { readQuery } from '../../grammar/search/query.js';
 import { fold, tidy, withoutAccents } from '../../grammar/text.js';
 import { describeCell } from '../../grammar/verbs/index.js';
 import { sensesOf } from '../meanings.js';
-import { allEntries, entriesSpelt } from './entries.js';
+import { allLemmas, allMeanings, entriesSpelt, entryAt } from './entries.js';
+import { sensesText } from './glosses.js';
 
 /** Partial matches fill the list up to this length. */
 const LIST_LENGTH = 40;
@@ -27,24 +28,18 @@ const asSenses = (text) =>
 let indexes;
 
 function buildIndexes() {
-  const lines = (textOf) => allEntries().map(textOf);
+  const meanings = allMeanings();
   return {
-    headwords: createLineIndex(
-      lines(({ headword }) => headword),
-      asWords,
-    ),
-    glosses: createLineIndex(
-      lines(({ gloss }) => gloss),
-      asWords,
-    ),
+    headwords: createLineIndex(allLemmas(), asWords),
+    glosses: createLineIndex(meanings, asWords),
     senses: createLineIndex(
-      lines(({ gloss }) => `;${gloss};`),
+      meanings.map((text) => `;${text};`),
       asSenses,
     ),
   };
 }
 
-const entriesAt = (places) => places.map((place) => allEntries()[place]);
+const entriesAt = (places) => places.map(entryAt);
 const matchesOf = (entries, isPartial = false) => entries.map((entry) => ({ entry, isPartial }));
 
 /** Those that pass the test, and then the others. */
@@ -54,11 +49,7 @@ const split = (items, test) => [items.filter(test), items.filter((item) => !test
 function inflectedMatches(text) {
   const matches = new Map();
   function add(lemma, partOfSpeech, form, readings) {
-    const spelt = entriesSpelt(lemma);
-    // The names of languages decline as nouns, and are listed as adjectives.
-    const entry =
-      spelt.find((each) => each.partOfSpeech === partOfSpeech) ??
-      spelt.find((each) => partOfSpeech === 'noun' && each.partOfSpeech === 'adjective');
+    const entry = entriesSpelt(lemma).find((each) => each.partOfSpeech === partOfSpeech);
     if (!entry) return;
     if (!matches.has(entry)) matches.set(entry, { entry, isPartial: false, form, readings: [] });
     if (matches.get(entry).form === form) matches.get(entry).readings.push(...readings);
@@ -78,7 +69,7 @@ function inflectedMatches(text) {
 function entriesMeaning(words) {
   const wantsVerb = words.startsWith('to ');
   const rankedAs = (sense) => (entry) => {
-    const place = sensesOf(singleSpaced(unpunctuated(entry.gloss))).indexOf(sense);
+    const place = sensesOf(singleSpaced(unpunctuated(sensesText(entry)))).indexOf(sense);
     const isOtherKind = (entry.partOfSpeech === 'verb') !== wantsVerb;
     // "To book" means the verb. Otherwise the kind only parts equals: "book" is könyv first.
     return { entry, rank: 4 * place + 2 * !entry.example + isOtherKind * (wantsVerb ? 100 : 1) };
@@ -101,7 +92,7 @@ export function searchDictionary(query) {
   indexes ??= buildIndexes();
 
   const words = asWords(text);
-  const isSpeltSo = (entry) => entry.headword.toLowerCase().startsWith(text);
+  const isSpeltSo = (entry) => entry.lemma.toLowerCase().startsWith(text);
   const [exact, unaccented] = split(entriesAt(indexes.headwords.equalTo(words)), isSpeltSo);
   const [exactForms, unaccentedForms] = split(
     inflectedMatches(text),
@@ -112,7 +103,7 @@ export function searchDictionary(query) {
 
   const tiers = [
     // The capital in Győr or Ön counts, where it tells two entries apart.
-    ...split(exact, (entry) => entry.headword === tidy(query)).map((each) => matchesOf(each)),
+    ...split(exact, (entry) => entry.lemma === tidy(query)).map((each) => matchesOf(each)),
     exactForms,
     matchesOf(entriesMeaning(words)),
     matchesOf(unaccented),

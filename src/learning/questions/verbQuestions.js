@@ -1,4 +1,5 @@
 import { explain, mistakesFor, PRONOUNS, TENSE_NAMES } from '../../grammar/verbs/index.js';
+import { verbGloss } from '../dictionary/glosses.js';
 import { sample } from '../random.js';
 import { makeQuestion } from './question.js';
 
@@ -31,7 +32,7 @@ export function conjugationQuestion({ verb, cell, topic, level }, random) {
     level,
     instruction: 'Choose the right form',
     prompt: verb.id,
-    gloss: verb.gloss,
+    gloss: verbGloss(verb),
     detail: `*${PRONOUNS[cell.person]}* · ${TENSE_NAMES[cell.tense]} · ${OBJECT_NAMES[cell.object]}`,
     answer: form.text,
     wrong: wrongChoices(verb, cell, topic.aboutMistake, random),

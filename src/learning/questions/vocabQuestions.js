@@ -1,4 +1,5 @@
 import { normalise } from '../../grammar/text.js';
+import { sensesText } from '../dictionary/glosses.js';
 import { sensesOf, shareMeaning } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
@@ -38,7 +39,7 @@ const overlap = (senses, others) =>
 function partOfSpeechOf({ hu, en, partOfSpeech }, entries) {
   if (partOfSpeech) return partOfSpeech;
   const looksLikeVerb = /^to /i.test(en);
-  const alike = entries.filter((entry) => shareMeaning(entry.gloss, en));
+  const alike = entries.filter((entry) => shareMeaning(sensesText(entry), en));
   const entry = alike.find((each) => (each.partOfSpeech === 'verb') === looksLikeVerb) ?? alike[0];
   if (entry) return entry.partOfSpeech;
   if (/[.!?]$/.test(hu)) return 'phrase';
@@ -65,10 +66,9 @@ export function vocabQuestions({ words, sections, entriesSpelt, random }) {
 
   // Kocsi may be kept as "carriage", but it also means "car", which rules out autó.
   const allSensesOf = ({ hu }) =>
-    [
-      ...glossesBySpelling.get(normalise(hu)),
-      ...entriesSpelt(hu).map(({ gloss }) => gloss),
-    ].flatMap(sensesOf);
+    [...glossesBySpelling.get(normalise(hu)), ...entriesSpelt(hu).map(sensesText)].flatMap(
+      sensesOf,
+    );
 
   function wrongWordsFor(word) {
     const partOfSpeech = partOfSpeechOf(word, entriesSpelt(word.hu));

@@ -6,8 +6,8 @@ import { column } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
 import { announce } from '../../device/screenReader';
-import { findVerbs, warmUpSearch } from '../../grammar/search/index.js';
 import { verbFor } from '../../grammar/verbs/index.js';
+import { searchVerbs, warmUpVerbSearch } from '../../learning/dictionary/verbSearch.js';
 import { usePreference } from '../../state/usePreference.js';
 import VerbMatchTile from './VerbMatchTile.js';
 
@@ -17,7 +17,7 @@ const RECENT_COUNT = 10;
 const withoutOwnCell = (match) => (match.form === match.verb.id ? { ...match, cells: [] } : match);
 
 function search(query) {
-  const { problem, matches } = findVerbs(query);
+  const { problem, matches } = searchVerbs(query);
   return {
     message:
       problem ??
@@ -37,7 +37,7 @@ export default function VerbLookupScreen({ navigation }) {
 
   // While the learner reaches for the first key.
   useEffect(() => {
-    const timer = setTimeout(warmUpSearch, 50);
+    const timer = setTimeout(warmUpVerbSearch, 50);
     return () => clearTimeout(timer);
   }, []);
 

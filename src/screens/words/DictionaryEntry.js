@@ -9,6 +9,7 @@ import Hungarian from '../../components/Hungarian.js';
 import Row from '../../components/Row.js';
 import ListenButton from '../../components/ListenButton.js';
 import TextLink from '../../components/TextLink.js';
+import { sensesText } from '../../learning/dictionary/glosses.js';
 import { wordFromEntry } from '../../learning/wordLists.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSave } from '../../state/useStored.js';
@@ -17,14 +18,14 @@ import { TARGET, themedStyles } from '../../theme.js';
 
 function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
   const styles = useStyles();
-  const { headword, partOfSpeech, gloss, example, translation } = entry;
+  const { lemma, partOfSpeech, example } = entry;
   const navigation = useNavigation();
   const save = useSave();
   const notify = useNotify();
 
   async function keep() {
     const { value } = await save(saveWord, wordFromEntry(entry));
-    if (value) notify({ message: `Added “${headword}” to My words` });
+    if (value) notify({ message: `Added “${lemma}” to My words` });
   }
 
   return (
@@ -32,25 +33,25 @@ function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
       <Row>
         <View style={styles.words}>
           <AppText variant="heading" color="heading">
-            <Hungarian>{headword}</Hungarian> <Text style={styles.part}>{partOfSpeech}</Text>
+            <Hungarian>{lemma}</Hungarian> <Text style={styles.part}>{partOfSpeech}</Text>
           </AppText>
-          <AppText>{gloss}</AppText>
+          <AppText>{sensesText(entry)}</AppText>
           {readings?.length > 0 && (
             <AppText variant="small" color="mutedText">
               <Hungarian style={styles.form}>{form}</Hungarian>: {readings.join('; ')}
             </AppText>
           )}
         </View>
-        <ListenButton text={headword} />
+        <ListenButton text={lemma} />
       </Row>
-      {example !== '' && <ExampleList examples={[[example, translation]]} />}
+      {example && <ExampleList examples={[[example.hu, example.en]]} />}
       <Row wrap style={styles.actions}>
         {isKept ? (
           <Badge icon="checkmark" label="In My words" />
         ) : (
           <TextLink
             label="Add to My words"
-            aria-label={`Add to My words: ${headword}`}
+            aria-label={`Add to My words: ${lemma}`}
             onPress={keep}
           />
         )}
@@ -58,8 +59,8 @@ function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
           <TextLink
             role="link"
             label="Conjugation"
-            aria-label={`Conjugation: ${headword}`}
-            onPress={() => navigation.navigate('Conjugation', { verbId: headword })}
+            aria-label={`Conjugation: ${lemma}`}
+            onPress={() => navigation.navigate('Conjugation', { verbId: lemma })}
           />
         )}
       </Row>

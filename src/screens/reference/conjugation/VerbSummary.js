@@ -8,11 +8,13 @@ import RichText from '../../../components/RichText.js';
 import Row from '../../../components/Row.js';
 import ListenButton from '../../../components/ListenButton.js';
 import { badgesOf, BY_RULE_MARK } from '../../../grammar/verbs/index.js';
+import { verbGloss } from '../../../learning/dictionary/glosses.js';
 
 const BESIDE_TITLE = 80;
 
 export default function VerbSummary({ verb }) {
   const { fontScale } = useWindowDimensions();
+  const gloss = verbGloss(verb);
   const fontSize = fittedFontSize(verb.id, useColumnWidth() - BESIDE_TITLE, 30, fontScale);
   return (
     <Card>
@@ -22,8 +24,8 @@ export default function VerbSummary({ verb }) {
             {verb.id}
           </Hungarian>
           <AppText>
-            {verb.gloss}
-            {Boolean(verb.gloss && verb.infinitive) && ' · '}
+            {gloss}
+            {Boolean(gloss && verb.infinitive) && ' · '}
             <Hungarian style={styles.infinitive}>{verb.infinitive}</Hungarian>
           </AppText>
         </View>

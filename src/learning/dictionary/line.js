@@ -1,0 +1,56 @@
+// One line of the dictionary: lemma|part of speech|senses|level|example|translation
+
+import { parseTakes } from './takes.js';
+
+export const PARTS_OF_SPEECH = {
+  n: 'noun',
+  v: 'verb',
+  adj: 'adjective',
+  adv: 'adverb',
+  pron: 'pronoun',
+  num: 'numeral',
+  conj: 'conjunction',
+  postp: 'postposition',
+  art: 'article',
+  prefix: 'prefix',
+  part: 'particle',
+  interj: 'interjection',
+  phr: 'phrase',
+  nphr: 'phrase',
+  vphr: 'phrase',
+};
+
+const HEADS = { nphr: 'noun', vphr: 'verb' };
+
+const SENSE = /^(?:\[(\w+)\] )?(.*?)(?: \{(.*)\})?$/;
+
+function parseSense(text) {
+  const [, label = null, meaning, takes] = SENSE.exec(text);
+  return { meaning, label, takes: takes ? parseTakes(takes) : [] };
+}
+
+/** Senses as the lines have them, any number at once, without their labels and what they take. */
+export const withoutMarks = (senses) => senses.replace(/\[\w+\] | \{.*?\}/g, '');
+
+/**
+ * An entry is `{ id, lemma, tag, partOfSpeech, head, rank, level, senses, example }`.
+ * - `tag` tells homonyms of one part of speech apart: the id `noun:szél#edge` has the tag "edge".
+ * - `head` is what a phrase's last word inflects as: "verb" in részt vesz, null in jó napot.
+ * - A sense is `{ meaning, label, takes }`, and the example `{ hu, en }`. What is lacking is null.
+ */
+export function parseLine(line, rank) {
+  const [name, code, senses, level, hu, en] = line.split('|');
+  const [lemma, tag = null] = name.split('#');
+  const partOfSpeech = PARTS_OF_SPEECH[code];
+  return {
+    id: `${partOfSpeech}:${name}`,
+    lemma,
+    tag,
+    partOfSpeech,
+    head: HEADS[code] ?? null,
+    rank,
+    level: level || null,
+    senses: senses.split('; ').map(parseSense),
+    example: hu ? { hu, en } : null,
+  };
+}
