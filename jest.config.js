@@ -1,5 +1,11 @@
 const RENDERED = ['**/src/{screens,components,state,device}/**/*.test.js', '**/[A-Z]*.test.js'];
+// The suites that meet a branch on the platform run under Android's preset too.
+const BOTH_PHONES = [
+  '**/src/{device,screens/home}/**/*.test.js',
+  '**/{DrillScreen,ScreenFrame,SyncSection,ToysScreen}.test.js',
+];
 const IOS_ONLY = '**/*.ios.test.js';
+const ANDROID_ONLY = '**/*.android.test.js';
 const not = (pattern) => `!${pattern}`;
 
 const phone = (platform, testMatch) => ({
@@ -7,8 +13,14 @@ const phone = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch,
-  setupFilesAfterEnv: ['<rootDir>/test/seed.js', '<rootDir>/test/phone.js'],
+  setupFilesAfterEnv: ['seed', 'quickReact', 'phone'].map((name) => `<rootDir>/test/${name}.js`),
 });
+
+// Node runs this code as it is, so only its imports are compiled.
+const IMPORTS_ONLY = {
+  configFile: false,
+  plugins: ['@babel/plugin-transform-modules-commonjs', 'dynamic-import-node'],
+};
 
 export default {
   testTimeout: 60_000,
@@ -17,10 +29,13 @@ export default {
       displayName: 'rules',
       testEnvironment: 'node',
       roots: ['<rootDir>/src', '<rootDir>/server', '<rootDir>/scripts'],
-      testMatch: ['**/*.test.js', ...[...RENDERED, IOS_ONLY].map(not)],
+      testMatch: ['**/*.test.js', ...[...RENDERED, IOS_ONLY, ANDROID_ONLY].map(not)],
+      transform: { '\\.js$': ['babel-jest', IMPORTS_ONLY] },
+      // Reading a global through Jest's sandbox is many times slower than reading a local.
+      sandboxInjectedGlobals: 'Array Infinity JSON Map Math Number Object Set String'.split(' '),
       setupFilesAfterEnv: ['<rootDir>/test/seed.js'],
     },
-    phone('ios', [...RENDERED, IOS_ONLY]),
-    phone('android', [...RENDERED, not(IOS_ONLY)]),
+    phone('ios', [...RENDERED, IOS_ONLY, not(ANDROID_ONLY)]),
+    phone('android', [...BOTH_PHONES, ANDROID_ONLY, not(IOS_ONLY)]),
   ],
 };
