@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import hermesLacks from './scripts/lint/hermes.js';
 import theme from './scripts/lint/theme.js';
 
 // A layer may import only the layers after it.
@@ -52,6 +53,11 @@ export default [
     files: ['src/**'],
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { zones: layerZones }] },
+  },
+  {
+    files: ['App.js', 'src/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: { 'no-restricted-syntax': ['error', ...hermesLacks] },
   },
   {
     files: ['App.js', 'src/{screens,games,components}/**'],

@@ -11,9 +11,8 @@ export default defineConfig({
   outputDir: `test-results/${port}`,
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
-  // Content is dealt at random and some games run on a clock. A second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+  workers: '100%',
+  fullyParallel: true,
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
