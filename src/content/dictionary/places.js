@@ -1,42 +1,30 @@
 export default `
 Afrika|n|Africa
-afrikai|adj|African
 Alföld|n|the Great Hungarian Plain
 Amerika|n|America
 Anglia|n|England
-arab|adj|Arab; Arabic
 Arad|n|Arad (city in western Romania)
-argentin|adj|Argentinian
 Argentína|n|Argentina
-ausztrál|adj|Australian
 Ausztrália|n|Australia
 Ausztria|n|Austria
 Ázsia|n|Asia
-ázsiai|adj|Asian
 Bácska|n|Bačka (in Serbia and Hungary)
 Bakony|n|the Bakony (mountains north of Lake Balaton)
 Bánát|n|the Banat (in Romania, Serbia and Hungary)
 Bécs|n|Vienna
-belga|adj|Belgian
 Belgium|n|Belgium
 Belgrád|n|Belgrade
 Beregszász|n|Berehove
-bolgár|adj|Bulgarian
 Brassó|n|Brașov
-brazil|adj|Brazilian
 Brazília|n|Brazil
-brit|adj|British
 Brüsszel|n|Brussels
 Buda|n|Buda (the part of Budapest west of the Danube)
-budapesti|adj|of Budapest
 Bukarest|n|Bucharest
 Bulgária|n|Bulgaria
 Bükk|n|the Bükk (mountains in northern Hungary)
-cseh|adj|Czech
 Csehország|n|Czechia
 Csehszlovákia|n|Czechoslovakia
 Csíkszereda|n|Miercurea Ciuc
-dán|adj|Danish
 Dánia|n|Denmark
 Debrecen|n|Debrecen (city in eastern Hungary)
 Délvidék|n|the former southern lands of Hungary (chiefly Vojvodina)
@@ -47,39 +35,25 @@ Eger|n|Eger (town in northern Hungary, known for its castle and wine)
 Egyesült Államok|nphr|the United States
 Egyesült Királyság|nphr|the United Kingdom
 Egyiptom|n|Egypt
-egyiptomi|adj|Egyptian
-erdélyi|adj|Transylvanian
 Eszék|n|Osijek
-észt|adj|Estonian
 Esztergom|n|Esztergom (town on the Danube, seat of Hungary's Catholic primate)
 Észtország|n|Estonia
 Európa|n|Europe
-felvidéki|adj|of former Upper Hungary
-finn|adj|Finnish
 Finnország|n|Finland
 Franciaország|n|France
 Gellért-hegy|n|Gellért Hill in Budapest
-görög|adj|Greek
 Görögország|n|Greece
 Győr|n|Győr (city in north-western Hungary)
 Halászbástya|n|the Fisherman's Bastion in Budapest
-holland|adj|Dutch
 Hollandia|n|the Netherlands
 Hortobágy|n|Hortobágy (grassland and national park in eastern Hungary)
-horvát|adj|Croatian
 Horvátország|n|Croatia
 India|n|India
-indiai|adj|Indian
-ír|adj|Irish
 Írország|n|Ireland
 Izrael|n|Israel
-izraeli|adj|Israeli
 Japán|n|Japan
-japán|adj|Japanese
 Jugoszlávia|n|Yugoslavia
 Kanada|n|Canada
-kanadai|adj|Canadian
-kárpátaljai|adj|Transcarpathian
 Kárpát-medence|n|the Carpathian Basin
 Kárpátok|n|the Carpathians
 Kassa|n|Košice
@@ -87,21 +61,16 @@ Kecskemét|n|Kecskemét (city in central Hungary)
 Kékes|n|Kékes (Hungary's highest peak, 1,014 m)
 Kijev|n|Kyiv
 Kína|n|China
-kínai|adj|Chinese
 Kisalföld|n|the Little Hungarian Plain
 Kolozsvár|n|Cluj-Napoca
 Kúria|n|the Curia (Hungary's supreme court)
 Lánchíd|n|the Chain Bridge in Budapest
-latin|adj|Latin
-lengyel|adj|Polish
 Lengyelország|n|Poland
 London|n|London
-magyarországi|adj|of Hungary; in Hungary
 Margitsziget|n|Margaret Island in Budapest
 Marosvásárhely|n|Târgu Mureș
 Mátra|n|the Mátra (mountains in northern Hungary)
 Mexikó|n|Mexico
-mexikói|adj|Mexican
 Miskolc|n|Miskolc (city in north-eastern Hungary)
 Mohács|n|Mohács (town in southern Hungary, site of the defeat of 1526)
 Moszkva|n|Moscow
@@ -110,45 +79,35 @@ Muravidék|n|Prekmurje (in Slovenia)
 Nagy-Britannia|n|Great Britain
 Nagyvárad|n|Oradea
 Németország|n|Germany
-norvég|adj|Norwegian
 Norvégia|n|Norway
 Nyíregyháza|n|Nyíregyháza (city in north-eastern Hungary)
 Olaszország|n|Italy
 Oroszország|n|Russia
 Országház|n|the Parliament building in Budapest
-osztrák|adj|Austrian
 Osztrák–Magyar Monarchia|nphr|Austria-Hungary (1867–1918)
 Párizs|n|Paris
 Partium|n|Partium (western Romania along the Hungarian border)
 Pécs|n|Pécs (city in south-western Hungary)
 Pest|n|Pest (the part of Budapest east of the Danube)
-portugál|adj|Portuguese
 Portugália|n|Portugal
 Pozsony|n|Bratislava
 Prága|n|Prague
-roma|adj|Roma; Romani
 Róma|n|Rome
 Románia|n|Romania
 Sepsiszentgyörgy|n|Sfântu Gheorghe
 Skócia|n|Scotland
-skót|adj|Scottish
 Sopron|n|Sopron (town in western Hungary, by the Austrian border)
-spanyol|adj|Spanish
 Spanyolország|n|Spain
 Svájc|n|Switzerland
-svájci|adj|Swiss
-svéd|adj|Swedish
 Svédország|n|Sweden
 Szabadka|n|Subotica
 Szatmárnémeti|n|Satu Mare
 Szeged|n|Szeged (city in southern Hungary, on the Tisza)
-székely|adj|Székely (of the Hungarians of eastern Transylvania)
 Székelyföld|n|Székely Land (in eastern Transylvania)
 Székesfehérvár|n|Székesfehérvár (city where Hungary's medieval kings were crowned)
 Szentendre|n|Szentendre (town on the Danube north of Budapest)
 Szerbia|n|Serbia
 Szlovákia|n|Slovakia
-szlovén|adj|Slovenian
 Szlovénia|n|Slovenia
 Szolnok|n|Szolnok (city in central Hungary, on the Tisza)
 Szombathely|n|Szombathely (city in western Hungary)
@@ -157,14 +116,12 @@ Szózat|n|the Szózat (Vörösmarty's Appeal, Hungary's second anthem)
 Temesvár|n|Timișoara
 Tihany|n|Tihany (village and abbey on Lake Balaton)
 Tokaj|n|Tokaj (town and wine region in north-eastern Hungary)
-török|adj|Turkish
 Törökország|n|Turkey
 Trianon|n|Trianon (the 1920 treaty that redrew Hungary's borders)
 Újvidék|n|Novi Sad
 Új-Zéland|n|New Zealand
 Ukrajna|n|Ukraine
 Ungvár|n|Uzhhorod
-vajdasági|adj|of Vojvodina
 Varsó|n|Warsaw
 Veszprém|n|Veszprém (city north of Lake Balaton)
 Visegrád|n|Visegrád (town and castle on the Danube Bend)

@@ -1,0 +1,450 @@
+export default `
+kerít|v|to get hold of; to fence in
+direkt|adv|[informal] on purpose
+egyensúly|n|balance
+közönséges|adj|ordinary; vulgar
+náluk|pron|at their place; on them; than them
+elpusztul|v|to perish; to be destroyed
+gyógyul|v|to heal; to be recovering
+bárhová|adv|to anywhere
+alj|n|bottom; lower part
+haszontalan|adj|useless
+közelít|v|to approach; to bring closer
+trón|n|throne
+választott|adj|chosen; elected
+átlép|v|to step over; to cross (a border)
+érdekelt|adj|concerned; having an interest
+ébreszt|v|to wake (someone); to awaken
+igencsak|adv|rather; very much
+lepedő|n|bed sheet
+színes|adj|colourful; in colour
+fantázia|n|imagination
+visszafelé|adv|backwards; on the way back
+csúszik|v|to slide; to be slippery
+penge|n|blade
+súg|v|to whisper; to prompt
+amolyan|pron|a kind of
+tinédzser|n|teenager
+tanácsadó|n|adviser
+gyanít|v|to suspect (that)
+mesterséges|adj|artificial
+lelkes|adj|enthusiastic
+hullik|v|to fall; to drop
+tép|v|to tear; to pluck
+rátalál|v|to come upon; to find
+normál|adj|normal; standard
+kábel|n|cable
+beindul|v|to start up; to get going
+összeomlik|v|to collapse
+bárhogy|adv|however; in any way
+kerületi|adj|of the district
+észlel|v|to perceive; to detect
+alagsor|n|basement
+óhajt|v|to desire; [formal] to wish
+jegyzet|n|note
+ejha|interj|wow; my word
+taps|n|applause
+elvezet|v|to lead (to a place); to drive
+beleszeret|v|to fall in love with
+adósság|n|debt
+kímél|v|to spare; to go easy on
+minap|adv|the other day
+robban|v|to explode
+varázsló|n|wizard
+lovagol|v|to ride (a horse)
+élvezet|n|pleasure
+kié|pron|whose
+mar|v|to bite; to corrode
+szósz|n|sauce
+törpe|n|dwarf
+megesküszik|v|to swear; to get married
+desszert|n|dessert
+nyugtalan|adj|restless; anxious
+megérez|v|to sense
+hál|v|to spend the night
+halhatatlan|adj|immortal
+héj|n|peel; shell; crust
+dong|v|to buzz; to drone
+hajléktalan|adj|homeless
+máj|n|liver
+kereskedő|n|merchant; dealer
+szembenéz|v|to face; to confront
+riasztó|n|alarm (the device)
+szenvedélyes|adj|passionate
+legközelebbi|adj|nearest; next
+kerget|v|to chase
+öregember|n|old man
+idegesít|v|to irritate; to make nervous
+ketrec|n|cage
+ideális|adj|ideal
+jelzés|n|signal; marking
+gyerekes|adj|childish
+kimarad|v|to be left out; to stay out
+kitör|v|to break out; to erupt
+értelmes|adj|intelligent; sensible
+utcai|adj|street
+adódik|v|to arise; to present itself
+lenn|adv|down; below
+érzelmi|adj|emotional
+paraszt|n|peasant; boor (as an insult)
+fagy|n|frost
+megszállott|adj|obsessed
+boldogtalan|adj|unhappy
+vonz|v|to attract
+zavart|adj|confused; embarrassed
+tanítvány|n|pupil; disciple
+kopik|v|to wear away
+folyadék|n|liquid
+gyakornok|n|trainee
+öné|pron|[formal] yours
+hever|v|to lie around
+álca|n|disguise
+szállítás|n|delivery; transport
+hőmérséklet|n|temperature
+oldalt|adv|at the side
+megsemmisít|v|to destroy; to annul
+izzad|v|to sweat
+megfullad|v|to drown; to suffocate
+koporsó|n|coffin
+gumi|n|rubber; tyre
+amatőr|adj|amateur
+harci|adj|combat; battle
+lel|v|to find (literary)
+lebukik|v|to get caught; to duck down
+téli|adj|winter
+kristály|n|crystal
+felkelt|v|to wake (someone); to arouse (interest)
+dög|n|carcass; beast (as an insult)
+szerelmi|adj|love; amorous
+kreatív|adj|creative
+naiv|adj|naive
+járkál|v|to walk about
+lezuhan|v|to crash; to fall from a height
+fiatalabb|adj|younger
+rongy|n|rag
+örökös|n|heir
+festék|n|paint
+rezsi|n|household bills
+ács|n|carpenter
+tört|adj|broken
+matek|n|[informal] maths
+felhúz|v|to pull up; to put on; to wind up
+eljegyzés|n|engagement
+megmérgez|v|to poison (someone)
+ingatlan|n|property; real estate
+dzsungel|n|jungle
+halvány|adj|pale; faint
+homályos|adj|dim; vague
+komp|n|ferry
+terhesség|n|pregnancy
+alul|adv|at the bottom; underneath
+halászik|v|to fish (with a net)
+tár|v|to open wide
+kiszabadul|v|to get free; to be released
+elefánt|n|elephant
+vadállat|n|wild animal
+legendás|adj|legendary
+ösztöndíj|n|scholarship
+ezentúl|adv|from now on
+kommunikál|v|to communicate
+igazságszolgáltatás|n|justice system
+indok|n|reason; grounds
+tanult|adj|educated; learnt
+állati|adj|animal; [informal] awesome
+engedelmeskedik|v|to obey
+látszólag|adv|seemingly
+latin|adj|Latin
+törött|adj|broken
+nyuszi|n|bunny
+pszichiáter|n|psychiatrist
+megnyugtat|v|to reassure; to calm
+remeg|v|to tremble
+ijeszt|v|to scare
+halom|n|heap; mound
+parti|n|party; game (of cards, chess)
+otthonról|adv|from home
+mindennapi|adj|everyday
+csalódott|adj|disappointed
+tréfa|n|joke
+oltár|n|altar
+szeretkezik|v|to make love
+napfény|n|sunlight
+feláldoz|v|to sacrifice
+felnéz|v|to look up; to look up to
+elhúz|v|to pull away; to draw (curtains); to drag out
+tündér|n|fairy
+fordított|adj|reversed; translated
+fejfájás|n|headache
+bedob|v|to throw in; to post (in a box)
+űrhajós|n|astronaut
+vadászat|n|hunting
+élőlény|n|living thing
+pazarol|v|to waste
+szellemi|adj|intellectual; mental
+bárány|n|lamb
+náci|n|Nazi
+merész|adj|daring
+meny|n|daughter-in-law
+űrhajó|n|spaceship
+idead|v|to give (to me); to hand over
+rabló|n|robber
+laptop|n|laptop
+járvány|n|epidemic
+köp|v|to spit
+ölelés|n|hug
+ép|adj|intact; sound
+csíp|v|to pinch; to sting; to be spicy
+használható|adj|usable
+édesség|n|sweets; dessert
+oda|prefix|there; over to (odamegy, odaad)
+holnapi|adj|tomorrow's
+szebb|adj|more beautiful
+rá|prefix|onto; at (rájön, ránéz)
+hiányzó|adj|missing; absent
+szovjet|adj|Soviet
+kalapács|n|hammer
+kezdő|adj|beginner's; initial
+szilárd|adj|solid; firm
+tégla|n|brick
+várakozik|v|to wait; to be kept waiting
+odébb|adv|further away; aside
+kuka|n|dustbin
+kölcsönös|adj|mutual
+befolyásos|adj|influential
+középen|adv|in the middle
+felfüggeszt|v|to suspend
+villany|n|electric light; electricity
+megharap|v|to bite (someone)
+gyanakodik|v|to be suspicious
+elbújik|v|to hide (oneself)
+cukorka|n|sweet; candy
+csakugyan|adv|really; indeed
+néma|adj|mute; silent
+jegyzőkönyv|n|minutes; official record
+megelőz|v|to prevent; to overtake
+elsétál|v|to walk (to a place); to walk away
+üdítő|n|soft drink
+masszázs|n|massage
+fárasztó|adj|tiring
+visszatérés|n|return
+betart|v|to keep to (a rule); to observe
+harmadszor|adv|for the third time; thirdly
+arrafelé|adv|around there; that way
+megbukik|v|to fail (an exam)
+rejtett|adj|hidden
+testi|adj|bodily
+mindenfelé|adv|in all directions
+kopasz|adj|bald
+sértetlen|adj|unharmed
+pulyka|n|turkey
+félre|adv|aside
+összeköt|v|to connect; to tie together
+báró|n|baron
+szerzetes|n|monk
+unokahúg|n|niece; younger female cousin
+kommunikáció|n|communication
+kamra|n|pantry; chamber
+kefél|v|to brush; [vulgar] to screw
+külföldön|adv|abroad
+lélegzet|n|breath
+illő|adj|fitting; proper
+mindörökké|adv|for ever and ever
+kommunista|adj|communist
+kinyílik|v|to open; to come open; to bloom
+délutáni|adj|afternoon
+biológia|n|biology
+lám|interj|you see; there you are
+leszed|v|to pick; to take down; to clear (the table)
+gödör|n|pit
+tesztel|v|to test
+melletti|adj|next to
+ahányszor|conj|as many times as
+uralom|n|rule; reign
+fölösleges|adj|unnecessary
+időnként|adv|from time to time
+lényegtelen|adj|unimportant
+töm|v|to stuff; to fill (a tooth)
+éber|adj|alert
+kád|n|bathtub
+késztet|v|to prompt; to urge
+felháborító|adj|outrageous
+csengő|n|doorbell
+iszonyú|adj|terrible
+régimódi|adj|old-fashioned
+élénk|adj|lively; vivid
+hozzáér|v|to touch; to brush against
+vasárnapi|adj|Sunday
+köröz|v|to circle; to list as wanted
+borít|v|to cover; to overturn
+helyettesít|v|to stand in for; to replace
+lágy|adj|soft
+titkárnő|n|secretary (a woman)
+tűr|v|to tolerate; to endure
+üzem|n|plant; works
+gondos|adj|careful; attentive
+sokféle|adj|many kinds of
+vigyázat|interj|caution; look out
+pipa|n|pipe (for smoking); tick (the mark)
+éhezik|v|to starve; to go hungry
+csecsemő|n|infant
+kagyló|n|shell; mussel; receiver (of a phone)
+máshova|adv|to somewhere else
+egyéni|adj|individual
+koktél|n|cocktail
+ismerős|adj|familiar
+tehetetlen|adj|helpless
+dugó|n|traffic jam; cork; plug
+kémkedik|v|to spy
+lead|v|to hand in; to cast (a vote); to lose (weight)
+elhagyatott|adj|deserted
+valahányszor|conj|whenever; every time that
+rajz|n|drawing
+hull|v|to fall (of leaves or snow)
+kitartó|adj|persistent
+felügyel|v|to supervise
+görög|adj|Greek
+óv|v|to protect; to caution
+csillagos|adj|starry; -star (of a hotel)
+pihenő|n|rest; rest area
+középső|adj|middle
+felmond|v|to give notice; to terminate
+földrengés|n|earthquake
+talaj|n|soil
+tippel|v|to guess; to bet
+skót|adj|Scottish
+elzár|v|to turn off (a tap); to block
+pláza|n|shopping centre
+balszerencse|n|bad luck
+rúd|n|pole; rod
+tálca|n|tray
+lenyel|v|to swallow (down)
+kapcsán|postp|in connection with
+állatkert|n|zoo
+jeges|adj|icy; iced
+bármennyi|pron|however much
+ennivaló|n|something to eat
+királyné|n|queen (a king's wife)
+tartály|n|tank; container
+ijed|v|to take fright
+szakadék|n|ravine; gap
+bók|n|compliment
+futár|n|courier
+magány|n|loneliness
+vakáció|n|school holidays
+dohány|n|tobacco
+hozzáfér|v|to have access to
+végzetes|adj|fatal
+ősszel|adv|in autumn
+önként|adv|voluntarily
+belenéz|v|to look into
+tüzes|adj|fiery
+képzett|adj|trained; qualified
+vásár|n|fair; sale
+hirdetés|n|advertisement
+karom|n|claw
+tétlen|adj|idle
+feltételes|adj|conditional
+fogság|n|captivity
+pillangó|n|butterfly
+mérgez|v|to poison; to be toxic
+kémia|n|chemistry
+bugyi|n|knickers
+egykor|adv|once; formerly; at one o'clock
+különféle|adj|various
+becenév|n|nickname
+borul|v|to overturn; to cloud over
+ösvény|n|path
+biológiai|adj|biological
+átél|v|to live through; to experience
+szóban|adv|orally
+érme|n|coin
+püspök|n|bishop
+hő|n|heat
+civilizáció|n|civilisation
+megkönnyebbülés|n|relief
+beosztás|n|position (at work); schedule
+meglepett|adj|surprised
+baráti|adj|friendly
+nevetés|n|laughter
+ugyanilyen|pron|of this same kind
+összeveszik|v|to fall out (with someone)
+elfogadható|adj|acceptable
+kitartás|n|perseverance
+lapát|n|shovel
+bálna|n|whale
+valahonnan|adv|from somewhere
+áldott|adj|blessed
+túra|n|hike; tour
+ordít|v|to yell; to bellow
+elrendez|v|to arrange; to sort out
+kijelöl|v|to designate; to mark out
+ölt|v|to put on; to take on (a form); to stitch
+eredetileg|adv|originally
+félénk|adj|shy
+gondnok|n|caretaker
+mogyoró|n|hazelnut; peanut
+légzés|n|breathing
+korty|n|sip; gulp
+szőrös|adj|hairy
+négyszer|adv|four times
+éppenséggel|part|as it happens; if need be
+vese|n|kidney
+kötődik|v|to be attached; to be linked
+ciki|adj|[informal] embarrassing
+kisgyerek|n|small child
+fék|n|brake
+spontán|adj|spontaneous
+másként|adv|differently
+evés|n|eating
+növekedik|v|to grow; to increase
+növekszik|v|to grow; to increase
+ócska|adj|shabby; worthless
+lapos|adj|flat
+álcáz|v|to disguise; to camouflage
+pszt|interj|shh
+lelkész|n|pastor
+perel|v|to sue
+fülke|n|booth; compartment
+szak|n|subject (at university)
+korlát|n|railing; limit
+kitüntetés|n|award; decoration
+afrikai|adj|African
+szikra|n|spark
+területi|adj|regional; territorial
+műhold|n|satellite
+vész|n|disaster; peril
+szivárvány|n|rainbow
+meggyógyít|v|to cure
+türelmetlen|adj|impatient
+digitális|adj|digital
+látszat|n|appearance; semblance
+kinézet|n|appearance; looks
+elkér|v|to ask to have; to ask to borrow
+bármennyire|adv|however much
+túllép|v|to exceed; to move on
+pláne|part|especially; [informal] let alone
+tekercs|n|roll; coil
+csekély|adj|slight
+kóla|n|cola
+drót|n|wire
+házassági|adj|marriage; marital
+ezalatt|adv|meanwhile
+korrekt|adj|fair; proper
+belefér|v|to fit in (a space or time)
+immár|adv|by now
+teknős|n|tortoise; turtle
+fordítva|adv|the other way round
+megmozdul|v|to make a move; to stir
+sápadt|adj|pale
+fánk|n|doughnut
+megbüntet|v|to punish; to fine
+megnyílik|v|to be opened; to open up
+hivatali|adj|office; official
+tüzel|v|to fire; to burn fuel
+űz|v|to chase; to pursue (a trade or sport)
+berúg|v|[informal] to get drunk; to kick in
+gyakorlati|adj|practical
+pillanatnyilag|adv|at the moment
+kiadó|adj|to let; for rent
+fátyol|n|veil
+`;
