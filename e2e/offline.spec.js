@@ -1,4 +1,4 @@
-import { cp, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { addServiceWorker } from '../scripts/serviceWorker.js';
 import { answerAll, switchOn } from './drilling.js';
@@ -45,6 +45,13 @@ async function install(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
+async function searchDictionary(page) {
+  await openTab(page, 'Words');
+  await page.getByRole('button', { name: /^Dictionary/ }).click();
+  await page.getByRole('textbox').fill('honositas');
+  await expect(page.getByText('naturalisation').first()).toBeVisible();
+}
+
 hosted('once loaded, the app starts and works with no network', async ({ page, context, site }) => {
   await install(page);
   await site.server.close();
@@ -62,11 +69,47 @@ hosted('once loaded, the app starts and works with no network', async ({ page, c
   await expect(page.getByText('+1 game token')).toBeVisible();
   await openApp(page);
   await expect(control(page, 'Daily goal: 10/20', 'img')).toBeVisible();
-  await openTab(page, 'Words');
-  await page.getByRole('button', { name: /^Dictionary/ }).click();
-  await page.getByRole('textbox').fill('honositas');
-  await expect(page.getByText('naturalisation').first()).toBeVisible();
+  await searchDictionary(page);
   expect(failed).toEqual([]);
+});
+
+/** Deploys a release in which the page has a mark and every script has a new name. */
+async function deploy({ folder }) {
+  const scripts = join(folder, '_expo/static/js/web');
+  const names = await readdir(scripts);
+  const renamed = (text) => names.reduce((all, name) => all.replaceAll(name, `2${name}`), text);
+  for (const name of names) {
+    await writeFile(
+      join(scripts, `2${name}`),
+      renamed(await readFile(join(scripts, name), 'utf8')),
+    );
+    await rm(join(scripts, name));
+  }
+  const index = join(folder, 'index.html');
+  const html = renamed(await readFile(index, 'utf8'));
+  await writeFile(index, html.replace('<head>', '<head><meta name="next">'));
+  await addServiceWorker(folder);
+}
+
+const untilReleaseWaits = (page) =>
+  expect
+    .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
+    .toBe(true);
+
+hosted('a second tab lets no new release in under the first', async ({ page, context, site }) => {
+  await install(page);
+  await deploy(site);
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await untilReleaseWaits(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Ragozó is open in another tab')).toBeVisible();
+
+  await page.bringToFront();
+  await searchDictionary(page);
+  await page.close();
+  await expect(second.locator('meta[name="next"]')).toBeAttached();
+  await searchDictionary(second);
 });
 
 hosted('a new release takes over at the next start, with progress kept', async ({ page, site }) => {
@@ -75,16 +118,9 @@ hosted('a new release takes over at the next start, with progress kept', async (
   await answerAll(page, { right: 10 });
   await expect(page.getByText('+1 game token')).toBeVisible();
 
-  const index = join(site.folder, 'index.html');
-  await writeFile(
-    index,
-    (await readFile(index, 'utf8')).replace('<head>', '<head><meta name="next">'),
-  );
-  await addServiceWorker(site.folder);
+  await deploy(site);
   await openApp(page);
-  await expect
-    .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
-    .toBe(true);
+  await untilReleaseWaits(page);
 
   await page.reload();
   await expect(page.locator('meta[name="next"]')).toBeAttached();

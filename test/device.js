@@ -23,6 +23,7 @@ export async function resetDevice() {
     db: openSqlite(),
     voices: [{ identifier: 'hungarian-voice', language: 'hu-HU' }],
     spoken: [],
+    timeZone: 'UTC',
     announced: [],
     clipboard: '',
     secrets: new Map(),
@@ -46,3 +47,12 @@ export const setAppState = (state) => emit('change', (AppState.currentState = st
 
 /** Makes every database write fail, or work again. */
 export const setDiskFull = (isFull) => device.db.sqlite.pragma(`query_only = ${isFull}`);
+
+/** Holds up every database write, until the function that it gives is called. */
+export function stallDisk() {
+  const { execAsync } = device.db;
+  let resume;
+  const stalled = new Promise((resolve) => (resume = resolve));
+  device.db.execAsync = (sql) => stalled.then(() => execAsync(sql));
+  return resume;
+}

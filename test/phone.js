@@ -24,6 +24,7 @@ jest.mock('expo-speech', () => ({
   stop: async () => {},
   speak: (text, options) => mockDevice.spoken.push({ text, ...options }),
 }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockDevice.timeZone }] }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));

@@ -19,16 +19,6 @@ export function openSqlite(source = ':memory:') {
     getFirstAsync: statement('get'),
     runAsync: statement('run'),
     execAsync: async (sql) => sqlite.exec(sql),
-    async withTransactionAsync(work) {
-      sqlite.exec('BEGIN');
-      try {
-        await work();
-        sqlite.exec('COMMIT');
-      } catch (error) {
-        sqlite.exec('ROLLBACK');
-        throw error;
-      }
-    },
   };
 }
 

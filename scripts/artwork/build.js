@@ -6,14 +6,14 @@ import { iconScenes } from './icons.js';
 import { lottieFile } from './lottie.js';
 import { moodScenes } from './moods.js';
 
-const ASSETS = new URL('../../assets/', import.meta.url);
+const ROOT = new URL('../../', import.meta.url);
 const STILL_PIXELS_PER_UNIT = 1.8;
 
 async function save(file, contents) {
-  const target = new URL(file, ASSETS);
+  const target = new URL(file, ROOT);
   await mkdir(new URL('.', target), { recursive: true });
   await writeFile(target, contents);
-  console.log(`assets/${file}\t${Math.ceil(contents.length / 1024)} kB`);
+  console.log(`${file}\t${Math.ceil(contents.length / 1024)} kB`);
 }
 
 const camera = await openCamera();
@@ -27,11 +27,11 @@ const photograph = (name, scene, zoom) =>
 
 try {
   for (const { name, moving, still } of [...moodScenes(), ...celebrationScenes()]) {
-    await save(`lottie/${name}.json`, `${lottieFile(name, moving)}\n`);
-    await save(`stills/${name}.png`, await photograph(name, still, STILL_PIXELS_PER_UNIT));
+    await save(`assets/lottie/${name}.json`, `${lottieFile(name, moving)}\n`);
+    await save(`assets/stills/${name}.png`, await photograph(name, still, STILL_PIXELS_PER_UNIT));
   }
-  for (const { name, pixels, scene } of iconScenes()) {
-    await save(`${name}.png`, await photograph(name, scene, pixels / scene.width));
+  for (const { path, pixels, scene } of iconScenes()) {
+    await save(`${path}.png`, await photograph(path, scene, pixels / scene.width));
   }
 } finally {
   await camera.close();

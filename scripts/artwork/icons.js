@@ -12,16 +12,19 @@ const PORTRAIT = {
 };
 
 const portrait = (scale, y) => group([owl(PORTRAIT)], { pivot: [100, 100], at: [100, y], scale });
-const icon = (name, pixels, shapes) => ({
-  name,
+const onGold = () => [box(100, 100, 204, 204, 0, GOLD), portrait(118, 126)];
+const icon = (path, pixels, shapes) => ({
+  path,
   pixels,
   scene: { width: 200, height: 200, shapes },
 });
 
 export const iconScenes = () => [
-  icon('icon', 1024, [box(100, 100, 204, 204, 0, GOLD), portrait(118, 126)]),
+  icon('assets/icon', 1024, onGold()),
+  icon('public/icon-192', 192, onGold()),
+  icon('public/icon-512', 512, onGold()),
   // Android may crop an adaptive icon to the circle in its middle 61%.
-  icon('adaptive-icon', 1024, [portrait(56, 102)]),
-  icon('splash', 600, [portrait(100, 100)]),
-  icon('favicon', 64, [box(100, 100, 200, 200, 40, GOLD), portrait(132, 136)]),
+  icon('assets/adaptive-icon', 1024, [portrait(56, 102)]),
+  icon('assets/splash', 600, [portrait(100, 100)]),
+  icon('assets/favicon', 64, [box(100, 100, 200, 200, 40, GOLD), portrait(132, 136)]),
 ];

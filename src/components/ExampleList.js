@@ -17,7 +17,7 @@ export default function ExampleList({ examples }) {
             </Hungarian>
             <AppText variant="small">{english}</AppText>
           </View>
-          <ListenButton text={hungarian} />
+          <ListenButton isBundled text={hungarian} />
         </Row>
       ))}
     </View>

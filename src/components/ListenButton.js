@@ -3,8 +3,11 @@ import { TARGET, themedStyles } from '../theme.js';
 import { IN_HUNGARIAN } from './Hungarian.js';
 import IconButton from './IconButton.js';
 
-/** Says Hungarian text aloud. Without a Hungarian voice it stays in sight, disabled. */
-export default function ListenButton({ text, style }) {
+/**
+ * Says Hungarian text aloud. Without a Hungarian voice it stays in sight, disabled. Unless the text
+ * `isBundled` with the app, the learner is asked before it goes to an online voice.
+ */
+export default function ListenButton({ text, isBundled, style }) {
   const styles = useStyles();
   const { canSpeak, speak } = useSpeech();
   return (
@@ -14,7 +17,7 @@ export default function ListenButton({ text, style }) {
       label={`Audio: ${text}`}
       color={canSpeak ? 'onPrimary' : 'mutedText'}
       disabled={!canSpeak}
-      onPress={() => speak(text)}
+      onPress={() => speak(text, { isBundled })}
       style={[styles.speaker, !canSpeak && styles.disabled, style]}
     />
   );

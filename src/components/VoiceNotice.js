@@ -5,7 +5,7 @@ import AppText from './AppText.js';
 import Card from './Card.js';
 import TextLink from './TextLink.js';
 
-/** Says why the speaker buttons of a screen are disabled, when they are. */
+/** Says why the speaker buttons of a screen are disabled or silent, when they are. */
 export default function VoiceNotice() {
   if (!useSpeech().isVoiceMissing) return null;
   return (

@@ -1,4 +1,4 @@
-const LOCK = 'ragozo';
+export const LOCK = 'ragozo';
 const untilTabCloses = new Promise(() => {});
 let holding;
 

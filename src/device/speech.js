@@ -7,7 +7,7 @@ const ANSWER_WAIT = 1500;
 const isHungarian = (voice) => /^hun?([-_]|$)/i.test(voice.language);
 const needsNetwork = (voice) => voice.localService === false || /network/.test(voice.identifier);
 
-/** The identifier of a Hungarian voice, or null. The system may refuse or never answer. */
+/** A Hungarian voice as `{ id, isOnline }`, or null. The system may refuse or never answer. */
 export async function findHungarianVoice() {
   let timer;
   const voices = await Promise.race([
@@ -15,16 +15,26 @@ export async function findHungarianVoice() {
     new Promise((resolve) => (timer = setTimeout(resolve, ANSWER_WAIT, []))),
   ]);
   clearTimeout(timer);
-  const hungarian = voices.filter(isHungarian);
-  return (hungarian.find((voice) => !needsNetwork(voice)) ?? hungarian[0])?.identifier ?? null;
+  const hungarian = voices
+    .filter(isHungarian)
+    .map((voice) => ({ id: voice.identifier, isOnline: needsNetwork(voice) }));
+  return hungarian.find((voice) => !voice.isOnline) ?? hungarian[0] ?? null;
 }
 
-export async function speakHungarian(text, { voice, rate }) {
+let latest;
+
+/** `onEnd` learns whether the voice could speak, unless another text has cut this one short. */
+export async function speakHungarian(text, { voice, rate, onEnd }) {
+  const utterance = (latest = {});
+  // A browser reports being cut short as an error too.
+  const end = (hasSpoken) => utterance === latest && onEnd(hasSpoken);
   // Utterances queue, and a learner wants the last one tapped.
   await Speech.stop();
   Speech.speak(text, {
-    voice,
+    voice: voice.id,
     rate,
+    onDone: () => end(true),
+    onError: () => end(false),
     // Android reads the whole tag as a language name, and falls back to the phone's own.
     language: Platform.OS === 'android' ? 'hu' : 'hu-HU',
     // A session of its own, which the iOS silent switch does not mute.

@@ -4,7 +4,13 @@ export const FREE_PLAY_STREAK = 5;
 export const MAX_TOKENS = 10;
 
 // Travel can put an active date up to two days ahead; further than that, a clock was wrong.
-const DAYS_AHEAD = 2;
+export const DAYS_AHEAD = 2;
+
+/** How many of these dates, latest first, follow on from one another. */
+function runOf(dates) {
+  const gap = dates.findIndex((date, index) => daysBetween(date, dates[0]) !== index);
+  return gap === -1 ? dates.length : gap;
+}
 
 /** The run of active days that ends on the latest of them, or 0 if that is before yesterday. */
 export function streakOf(activeDates, today) {
@@ -13,11 +19,10 @@ export function streakOf(activeDates, today) {
     .sort()
     .reverse();
   const lastActiveDate = dates[0] ?? null;
-  if (!lastActiveDate || daysBetween(lastActiveDate, today) > 1) {
-    return { current: 0, lastActiveDate };
-  }
-  const gap = dates.findIndex((date, index) => daysBetween(date, lastActiveDate) !== index);
-  return { current: gap === -1 ? dates.length : gap, lastActiveDate };
+  // A date still to come must not hide the run that reaches yesterday.
+  const ends = dates.filter((date) => daysBetween(date, today) <= 1);
+  const current = Math.max(0, ...ends.map((_, index) => runOf(dates.slice(index))));
+  return { current, lastActiveDate };
 }
 
 /** The balance after earning (+1) and spending (−1) in this order, kept in range at each step. */

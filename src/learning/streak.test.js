@@ -12,6 +12,9 @@ test.each([
   [[1, 2, 3], 3],
   [[2, 3], 0],
   [[0, 2, 3], 1],
+  [[-1, 1, 2, 3], 3],
+  [[-1, 0, 1, 2, 3], 5],
+  [[-2, 0, 1], 2],
 ])('active %j days ago is a streak of %i', (days, current) => {
   expect(streakOf(daysAgo(days), TODAY).current).toBe(current);
 });
@@ -26,7 +29,7 @@ test('a pass stamped next year by a wrong clock does not hide the real streak', 
 });
 
 test('another active day never shortens a streak', () => {
-  const day = fc.nat(12);
+  const day = fc.integer({ min: -5, max: 12 });
   fc.assert(
     fc.property(fc.array(day), day, (days, extra) => {
       expect(streakOf(daysAgo([...days, extra]), TODAY).current).toBeGreaterThanOrEqual(

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { announce } from '../device/screenReader';
+import { causeOf } from '../storage/failures.js';
 
 const SHOWN_FOR = 4000;
 
@@ -15,17 +16,26 @@ export const useCurrentNotice = () => useContext(NoticeContext);
  */
 export const useNotify = () => useContext(NotifyContext);
 
-/** Awaits a write and gives `{ ok, value }`, telling the learner if it failed. */
+let writesBegun = 0;
+
+/**
+ * Awaits a write and gives `{ ok, value }`, telling the learner if it failed. That notice goes
+ * when a write begun after the failure succeeds.
+ */
 export function useReportedWrite() {
   const notify = useNotify();
   return useCallback(
     async (writing) => {
+      const turn = ++writesBegun;
       try {
-        return { ok: true, value: await writing };
+        const value = await writing;
+        notify((notice) => (notice?.failedAfter < turn ? null : notice));
+        return { ok: true, value };
       } catch (error) {
         notify({
           isError: true,
-          message: `Could not save (${error.message}). What was saved before is safe. Free some space and try again.`,
+          message: `Could not save. ${causeOf(error)} What was saved before is safe.`,
+          failedAfter: writesBegun,
         });
         return { ok: false };
       }

@@ -1,18 +1,27 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { onForeground } from '../device/foreground.js';
 import { findHungarianVoice, speakHungarian } from '../device/speech.js';
+import { useNotify } from './NoticeProvider.js';
 import { useSettings } from './useSettings.js';
 
 // The system's list is often empty at first, so an empty answer is asked again after these waits.
 const RETRY_WAITS = [1000, 4000, 10000];
 
+const ASK_FIRST =
+  'Your only Hungarian voice works online. To read out your own text, it sends that text to its provider.';
+const OUT_OF_REACH = 'The Hungarian voice could not speak. It needs a connection.';
+const NOT_INSTALLED = 'The Hungarian voice could not speak. Settings says how to install it.';
+
 const SpeechContext = createContext(null);
 
-/** `{ canSpeak, isVoiceMissing, speak(text) }`. Both flags are false until the system answers. */
+/**
+ * `{ canSpeak, isVoiceMissing, speak(text, { isBundled }) }`. Both flags are false until the system
+ * answers. Text counts as the learner's own unless it `isBundled`, and goes to an online voice only
+ * once they have agreed. After a voice has failed both flags are true: it may be tried again.
+ */
 export const useSpeech = () => useContext(SpeechContext);
 
-export default function SpeechProvider({ children }) {
-  const [{ speechRate }] = useSettings();
+function useHungarianVoice() {
   const [voice, setVoice] = useState();
 
   useEffect(() => {
@@ -34,14 +43,35 @@ export default function SpeechProvider({ children }) {
     };
   }, []);
 
-  const speech = useMemo(
-    () => ({
-      canSpeak: Boolean(voice),
-      isVoiceMissing: voice === null,
-      speak: (text) => voice && speakHungarian(text, { voice, rate: speechRate }),
-    }),
-    [voice, speechRate],
-  );
+  return voice;
+}
+
+export default function SpeechProvider({ children }) {
+  const [{ speechRate: rate, mayUseOnlineVoice }, changeSettings] = useSettings();
+  const notify = useNotify();
+  const voice = useHungarianVoice();
+  // Android also lists voices whose data is not installed, which shows only on speaking.
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const speech = useMemo(() => {
+    function onEnd(hasSpoken) {
+      setHasFailed(!hasSpoken);
+      if (!hasSpoken) notify({ message: voice.isOnline ? OUT_OF_REACH : NOT_INSTALLED });
+    }
+
+    function speak(text, { isBundled = false } = {}) {
+      if (!voice) return;
+      const say = () => speakHungarian(text, { voice, rate, onEnd });
+      if (isBundled || !voice.isOnline || mayUseOnlineVoice) return say();
+      function allow() {
+        changeSettings({ mayUseOnlineVoice: true });
+        say();
+      }
+      notify({ message: ASK_FIRST, action: { label: 'Allow', onPress: allow } });
+    }
+
+    return { canSpeak: Boolean(voice), isVoiceMissing: voice === null || hasFailed, speak };
+  }, [voice, rate, mayUseOnlineVoice, hasFailed, changeSettings, notify]);
 
   return <SpeechContext value={speech}>{children}</SpeechContext>;
 }

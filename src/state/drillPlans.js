@@ -1,5 +1,5 @@
 import { lessonById, lessonQuestions } from '../learning/lessons.js';
-import { drillQuestions, topicById } from '../learning/questions/topics.js';
+import { drillQuestions, topicOrFirst } from '../learning/questions/topics.js';
 import { shuffleChoices } from '../learning/questions/question.js';
 import {
   selectWordIds,
@@ -17,10 +17,10 @@ const NO_DICTIONARY = { entriesSpelt: () => [] };
 
 const PLANS = {
   async drill(tx, { topicId, level, length }, { random }) {
-    const topic = topicById(topicId);
+    const topic = topicOrFirst(topicId);
     const weights = await readWeights(tx);
     const questions = drillQuestions({ topic, level, length, weights, random });
-    return { title: topic.title, level, topicId, weights, questions };
+    return { title: topic.title, level, topicId: topic.id, weights, questions };
   },
 
   async lesson(tx, { lessonId }) {

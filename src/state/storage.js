@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { prepareStorage } from '../device/browserStorage';
 import { becomeSoleInstance } from '../device/soleInstance';
 import { loadPreferences } from '../storage/preferences.js';
 import { createStore } from '../storage/store.js';
@@ -10,6 +11,13 @@ export const StorageContext = createContext(null);
 
 export const useStore = () => useContext(StorageContext).store;
 export const usePreferences = () => useContext(StorageContext).preferences;
+
+async function openDatabase() {
+  await prepareStorage();
+  // Android may mount the app anew in the same process. A connection shared with the earlier mount
+  // would be closed as soon as that mount is garbage-collected.
+  return openDatabaseAsync('ragozo.db', { useNewConnection: true });
+}
 
 /**
  * Opens what the device has stored. `status` is opening, otherTab, failed (with `error`) or open
@@ -22,9 +30,7 @@ export function useOpenStorage() {
     async function open() {
       await becomeSoleInstance(() => setState({ status: 'otherTab' }));
       const store = createStore({
-        // Android mounts the app anew when the text size changes. A connection shared with the
-        // earlier mount would be closed as soon as that mount is garbage-collected.
-        openDatabase: () => openDatabaseAsync('ragozo.db', { useNewConnection: true }),
+        openDatabase,
         now: () => Date.now(),
         newId: randomUUID,
       });

@@ -24,12 +24,7 @@ function useSavedRun({ session, questions, answers }) {
     });
   }, [save, session, questions, answers, retries]);
 
-  function retrySave() {
-    setSaveFailed(false);
-    setRetries(retries + 1);
-  }
-
-  return { rewards, saveFailed, retrySave };
+  return { rewards, saveFailed, retrySave: () => setRetries(retries + 1) };
 }
 
 /**
@@ -52,8 +47,11 @@ export function useDrillRun(request) {
 
   if (error) throw error;
 
-  const { session, title, level, questions, index, answers } = run;
-  const runningStatus = index < questions.length ? 'asking' : 'finished';
+  const { session, title, level, questions, answers } = run;
+  // The last question stays until the result is saved, so that no pass is shown and then lost.
+  const isFinished = run.index === questions.length && (saved.rewards || saved.saveFailed);
+  const index = Math.min(run.index, questions.length - 1);
+  const runningStatus = isFinished ? 'finished' : 'asking';
   return {
     status: session ? runningStatus : 'loading',
     title,

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { causeOf } from '../storage/failures.js';
 import { useNotify, useReportedWrite } from './NoticeProvider.js';
 import { useStore } from './storage.js';
 
@@ -15,12 +16,17 @@ export function useStored(types, query, ...values) {
   useEffect(() => {
     const [watched, args] = JSON.parse(request);
     let wanted = true;
-    const read = () =>
-      store.read(query, ...args).then(
-        (value) => wanted && setResult(value),
-        (error) =>
-          notify({ isError: true, message: `Could not read your data (${error.message}).` }),
-      );
+    let failure;
+    async function read() {
+      try {
+        const value = await store.read(query, ...args);
+        if (wanted) setResult(value);
+        if (failure) notify((notice) => (notice === failure ? null : notice));
+      } catch (error) {
+        failure = { isError: true, message: `Could not read your data. ${causeOf(error)}` };
+        notify(failure);
+      }
+    }
     read();
     const stop = store.subscribe((changed) => watched.some((type) => changed.has(type)) && read());
     return () => {

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { onForeground } from '../device/foreground.js';
+import { followTimeZone } from '../device/timeZone';
 import { dayBounds, localDate } from '../learning/calendar.js';
 
 const today = () => localDate(Date.now());
@@ -7,6 +8,7 @@ const today = () => localDate(Date.now());
 function onNewDay(listener) {
   let timer;
   function waitForMidnight() {
+    followTimeZone();
     clearTimeout(timer);
     timer = setTimeout(check, dayBounds(today())[1] - Date.now());
   }

@@ -1,5 +1,6 @@
 import { localDate } from '../learning/calendar.js';
 import { newCard, rated } from '../learning/scheduling.js';
+import { DAYS_AHEAD } from '../learning/streak.js';
 import { getRecord, getRecords, recordFrom, saveRecords } from './records.js';
 
 // A card can outlive its word: deleted on another device, or dropped from its section by an update.
@@ -9,15 +10,20 @@ const CARDS = `flashcards WHERE NOT deleted AND (
   EXISTS (SELECT 1 FROM words INDEXED BY liveWords WHERE id = wordId AND NOT words.deleted)
   OR wordId IN (SELECT value FROM json_each(?1)))`;
 
+// On the day ?2. A card due further off than its interval was dated by a clock that ran ahead.
+// The + keeps a count off the date index: reading rows in their stored order is the faster way.
+const IS_DUE = `(+dueDate <= ?2 OR julianday(dueDate) - julianday(?2) > intervalDays + ${DAYS_AHEAD})`;
+
 // New cards come in the order added. One rated Again is today's latest changed, and so the last.
 const IN_TURN = 'ORDER BY dueDate, updatedAt, rowid';
 
-export async function countDue(tx, today, curatedIds = []) {
-  // The + keeps SQLite off the date index: reading rows in their stored order is the faster way.
+/** The number of cards that are due, or are among those `chosen` to go ahead of their day. */
+export async function countDue(tx, today, curatedIds = [], chosen = []) {
   const { due } = await tx.first(
-    `SELECT count(*) AS due FROM ${CARDS} AND +dueDate <= ?2`,
+    `SELECT count(*) AS due FROM ${CARDS} AND (${IS_DUE} OR wordId IN (SELECT value FROM json_each(?3)))`,
     JSON.stringify(curatedIds),
     today,
+    JSON.stringify(chosen.map((card) => card.wordId)),
   );
   return due;
 }
@@ -33,7 +39,7 @@ async function readCards(tx, curatedIds, clauses, ...values) {
 
 /** The cards that are not due yet, the soonest first. */
 export const readAhead = (tx, today, curatedIds, limit) =>
-  readCards(tx, curatedIds, `dueDate > ?2 ${IN_TURN} LIMIT ?3`, today, limit);
+  readCards(tx, curatedIds, `dueDate > ?2 AND NOT ${IS_DUE} ${IN_TURN} LIMIT ?3`, today, limit);
 
 /** Those of the cards that have not changed since they were read. */
 async function stillUnrated(tx, curatedIds, cards) {
@@ -54,14 +60,13 @@ async function stillUnrated(tx, curatedIds, cards) {
  */
 export async function readReview(tx, today, curatedIds, chosen) {
   const first = await stillUnrated(tx, curatedIds, chosen);
-  const [due] = await readCards(tx, curatedIds, `dueDate <= ?2 ${IN_TURN} LIMIT 1`, today);
+  const [due] = await readCards(tx, curatedIds, `${IS_DUE} ${IN_TURN} LIMIT 1`, today);
   const card = first[0] ?? due;
   if (!card) return { nextDueDate: (await readAhead(tx, today, curatedIds, 1))[0]?.dueDate };
-  const early = first.filter(({ dueDate }) => dueDate > today);
   return {
     card,
     ownWord: await getRecord(tx, 'word', card.wordId),
-    left: early.length + (await countDue(tx, today, curatedIds)),
+    left: await countDue(tx, today, curatedIds, first),
   };
 }
 

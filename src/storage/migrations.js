@@ -1,3 +1,5 @@
+import { inTransaction } from './transaction.js';
+
 // A released migration never changes: add the next one. Instants are epoch milliseconds.
 const MIGRATIONS = [
   `
@@ -76,7 +78,7 @@ export async function migrate(db, migrations = MIGRATIONS) {
     throw new Error('It was saved by a newer version of Ragozó. Update the app.');
   }
   for (let next = version; next < migrations.length; next++) {
-    await db.withTransactionAsync(() =>
+    await inTransaction(db, () =>
       db.execAsync(`${migrations[next]}; PRAGMA user_version = ${next + 1}`),
     );
   }

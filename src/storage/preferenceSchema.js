@@ -28,6 +28,8 @@ export const PREFERENCES = {
     speechRate: single(size(number(), 0.5, 2), 1),
     dailyGoal: single(size(integer(), 1, 1000), 20),
     contributorId: single(nullable(text), null),
+    // Agreed for this device's voice, whose provider need not be another device's.
+    mayUseOnlineVoice: deviceOnly(single(boolean(), false)),
     isCurator: deviceOnly(single(boolean(), false)),
   }),
 

@@ -1,3 +1,4 @@
+import { createListeners } from './listeners.js';
 import { PREFERENCES } from './preferenceSchema.js';
 import { takeTurns } from './turns.js';
 
@@ -22,12 +23,12 @@ export async function loadPreferences(storage) {
 
   const saved = new Map(await Promise.all(Object.entries(PREFERENCES).map(load)));
   const shown = new Map(saved);
-  const listeners = new Set();
+  const { subscribe, notify } = createListeners();
   const inTurn = takeTurns();
 
   function show(name, value) {
     shown.set(name, value);
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   async function write(name, value) {
@@ -49,9 +50,6 @@ export async function loadPreferences(storage) {
       return inTurn(() => write(name, value));
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

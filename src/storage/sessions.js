@@ -77,12 +77,18 @@ const RUNS_AND_MEAN = 'count(*) AS runs, round(avg(score)) AS meanScore';
 
 const byTopic = (rows) => Object.fromEntries(rows.map(({ topicId, ...row }) => [topicId, row]));
 
-/** `{ runs, meanScore }` by topic, over the drills finished since history was last reset. */
+const LAST_RESET = '(SELECT coalesce(max(resetAt), -1) FROM historyResets)';
+
+/**
+ * `{ runs, meanScore }` by topic, over the drills since history was last reset. One that seems older
+ * counts if it still has answers: a clock was wrong, or a backup has brought them back.
+ */
 export const readDrillScores = async (tx) =>
   byTopic(
     await tx.all(
       `SELECT topicId, ${RUNS_AND_MEAN} FROM sessions
-       WHERE kind = 'drill' AND endedAt > (SELECT coalesce(max(resetAt), 0) FROM historyResets)
+       WHERE kind = 'drill' AND endedAt IS NOT NULL AND (startedAt > ${LAST_RESET}
+         OR id IN (SELECT sessionId FROM attempts WHERE answeredAt <= ${LAST_RESET}))
        GROUP BY topicId`,
     ),
   );
@@ -96,10 +102,15 @@ export async function readLessonScores(tx) {
   return byTopic(rows.map((row) => ({ ...row, passed: Boolean(row.passed) })));
 }
 
-/** Answers and card ratings on a local day: what the daily goal counts. */
+/**
+ * Answers and card ratings on a local day: what the daily goal counts. An answer is stamped after its
+ * question's last one, which a wrong clock may have put years ahead, so its session dates it then.
+ */
 export async function countDoneOn(tx, date) {
   const { done } = await tx.first(
     `SELECT (SELECT count(*) FROM attempts WHERE answeredAt >= ?1 AND answeredAt < ?2)
+          + (SELECT count(*) FROM attempts CROSS JOIN sessions ON sessions.id = sessionId
+             WHERE answeredAt >= ?2 AND startedAt >= ?1 AND startedAt < ?2)
           + (SELECT count(*) FROM ratings WHERE NOT deleted AND ratedAt >= ?1 AND ratedAt < ?2) AS done`,
     ...dayBounds(date),
   );

@@ -1,5 +1,7 @@
+import { createListeners } from './listeners.js';
 import { readMeta, writeMeta } from './meta.js';
 import { migrate } from './migrations.js';
+import { inTransaction } from './transaction.js';
 import { takeTurns } from './turns.js';
 
 /**
@@ -7,7 +9,7 @@ import { takeTurns } from './turns.js';
  * would otherwise slip into an open transaction, and waits until `openDatabase` has answered.
  */
 export function createStore({ openDatabase, now, newId }) {
-  const listeners = new Set();
+  const { subscribe, notify } = createListeners();
 
   const opening = (async () => {
     const db = await openDatabase();
@@ -38,19 +40,13 @@ export function createStore({ openDatabase, now, newId }) {
     /** All of `change` is saved or none of it; listeners then learn which record types it touched. */
     async write(change, ...values) {
       const changed = new Set();
-      let result;
-      await onceOpen(({ db, tx }) =>
-        db.withTransactionAsync(async () => {
-          result = await change({ ...tx, changed }, ...values);
-        }),
+      const result = await onceOpen(({ db, tx }) =>
+        inTransaction(db, () => change({ ...tx, changed }, ...values)),
       );
-      if (changed.size > 0) listeners.forEach((listener) => listener(changed));
+      if (changed.size > 0) notify(changed);
       return result;
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,4 +1,5 @@
 import { openSqlite, storeOn } from '../../test/sqlite.js';
+import { causeOf } from './failures.js';
 import { migrate } from './migrations.js';
 import { getRecord, saveRecords } from './records.js';
 
@@ -22,6 +23,19 @@ test('a failed write leaves nothing of itself, tells no listener and harms no ot
   expect(results.map((result) => result.status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(await store.read(spentIds)).toEqual(['a', 'c']);
   expect(listener).toHaveBeenCalledTimes(2);
+});
+
+test('a full disk is named as the cause, and writing works again once there is room', async () => {
+  const db = openSqlite();
+  const store = storeOn(db);
+  await store.opened();
+  db.sqlite.pragma(`max_page_count = ${db.sqlite.pragma('page_count', { simple: true })}`);
+  const longId = 'a'.repeat(50_000);
+  const fill = (tx) => tx.run('INSERT INTO tokenSpends VALUES (?, 1)', longId);
+  expect(await store.write(fill).catch(causeOf)).toMatch(/storage is full/);
+  db.sqlite.pragma('max_page_count = 10000');
+  await store.write(fill);
+  expect(await store.read(spentIds)).toEqual([longId]);
 });
 
 test('a change is stamped later than the last one, even by a clock set back', async () => {

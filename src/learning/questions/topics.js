@@ -17,6 +17,9 @@ export const topicById = (id) =>
     ? oneVerbTopic(id.slice(ONE_VERB.length))
     : DRILL_TOPICS.find((topic) => topic.id === id);
 
+/** A remembered topic may be damaged, or come from the backup of a release with more topics. */
+export const topicOrFirst = (id) => topicById(id) ?? DRILL_TOPICS[0];
+
 export const drillQuestions = ({ topic, level, length, weights, random }) =>
   selectQuestions({
     pool: topic.pool(level),

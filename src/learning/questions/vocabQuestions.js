@@ -99,6 +99,8 @@ export function vocabQuestions({ words, sections, entriesSpelt, random }) {
       id: `${VOCAB_KEY_PREFIX}${word.id}:${from}-${to}`,
       topicId: 'vocab',
       level: 1,
+      // Curated words have no source.
+      hasOwnText: Boolean(word.source),
       instruction,
       prompt: word[from],
       promptLanguage: from,

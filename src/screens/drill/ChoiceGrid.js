@@ -25,6 +25,7 @@ export default function ChoiceGrid({ question, answer, onChoose }) {
           text={text}
           language={choiceLanguage}
           hasSpeaker={hasSpeakers}
+          isBundled={!question.hasOwnText}
           verdict={verdictOn(index)}
           disabled={Boolean(answer)}
           onPress={() => onChoose(index)}

@@ -15,6 +15,7 @@ export default function ChoiceTile({
   text,
   language,
   hasSpeaker,
+  isBundled,
   verdict,
   columns,
   fontSize,
@@ -41,7 +42,7 @@ export default function ChoiceTile({
           </Row>
         )}
       </Tap>
-      {hasSpeaker && <ListenButton text={text} style={styles.speaker} />}
+      {hasSpeaker && <ListenButton isBundled={isBundled} text={text} style={styles.speaker} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import Dialog from '../../components/Dialog.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Choices from '../../components/Choices.js';
-import { LENGTHS, LEVELS, TOPIC_GROUPS, topicById } from '../../learning/questions/topics.js';
+import { LENGTHS, LEVELS, TOPIC_GROUPS, topicOrFirst } from '../../learning/questions/topics.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
 
 const LEVEL_CAPTIONS = {
@@ -41,11 +41,11 @@ export default function DrillSetupScreen({ navigation, route }) {
   const onTopic = (topicId) => ({ topicId, level: levelOf(topicId) });
   const [setup, setSetup] = useState({
     ...lastSetup,
-    ...onTopic(route.params?.topicId ?? lastSetup.topicId),
+    ...onTopic(topicOrFirst(route.params?.topicId ?? lastSetup.topicId).id),
   });
   const [isChoosing, setIsChoosing] = useState(false);
   const change = (changes) => setSetup({ ...setup, ...changes });
-  const topic = topicById(setup.topicId);
+  const topic = topicOrFirst(setup.topicId);
   const available = topic.pool(setup.level).length;
 
   function chooseTopic(topicId) {

@@ -29,7 +29,7 @@ export default function MistakeList({ questions }) {
               {rightChoice(question)}
             </InLanguage>
           </View>
-          <ListenButton text={hungarianOf(question)} />
+          <ListenButton isBundled={!question.hasOwnText} text={hungarianOf(question)} />
         </Row>
       ))}
     </Card>

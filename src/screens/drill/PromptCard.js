@@ -61,7 +61,13 @@ export default function PromptCard({ question }) {
           )}
         </View>
       )}
-      {hasSpeaker && <ListenButton text={prompt.replaceAll('___', '…')} style={styles.speaker} />}
+      {hasSpeaker && (
+        <ListenButton
+          isBundled={!question.hasOwnText}
+          text={prompt.replaceAll('___', '…')}
+          style={styles.speaker}
+        />
+      )}
     </Card>
   );
 }

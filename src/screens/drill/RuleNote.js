@@ -27,7 +27,7 @@ export default function RuleNote({ question }) {
       {link && note}
       <Row style={styles.lastRow}>
         {link || note}
-        <ListenButton text={hungarianOf(question)} />
+        <ListenButton isBundled={!question.hasOwnText} text={hungarianOf(question)} />
       </Row>
     </View>
   );

@@ -4,6 +4,7 @@ import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Message from '../../components/Message.js';
 import { StorageContext, useOpenStorage } from '../../state/storage.js';
+import { causeOf } from '../../storage/failures.js';
 import { themedStyles } from '../../theme.js';
 
 /** Shows the app over its storage, or says why it cannot. */
@@ -25,7 +26,7 @@ export default function StartUp({ children }) {
           <Message
             icon="warning"
             title="Your saved data could not be opened"
-            text={`Nothing has been erased or replaced. ${error.message}`}
+            text={`Nothing has been erased or replaced. ${causeOf(error)}`}
           >
             <Button label="Try again" onPress={() => reloadAppAsync()} />
           </Message>

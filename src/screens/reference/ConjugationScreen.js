@@ -44,7 +44,7 @@ export default function ConjugationScreen({ navigation, route }) {
   function select(cell) {
     setSelected(cell);
     const [form] = formsOf(verb, cell);
-    if (form) speak(form);
+    if (form) speak(form, { isBundled: true });
     announce(spokenText(notesOn(verb, cell).join(' ')));
   }
 

@@ -9,6 +9,7 @@ import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import ListenButton from '../../components/ListenButton.js';
+import TextLink from '../../components/TextLink.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSettings } from '../../state/useSettings.js';
@@ -27,7 +28,7 @@ const DAILY_GOALS = [10, 20, 30, 50, 100].map((value) => ({ value, label: String
 const SAMPLE = 'Jó napot kívánok! Magyarul tanulok.';
 
 export default function SettingsScreen({ navigation }) {
-  const [{ speechRate, dailyGoal }, change] = useSettings();
+  const [{ speechRate, dailyGoal, mayUseOnlineVoice }, change] = useSettings();
   const [isAskingToReset, setIsAskingToReset] = useState(false);
   const save = useSave();
   const notify = useNotify();
@@ -49,8 +50,14 @@ export default function SettingsScreen({ navigation }) {
           <Hungarian variant="body" style={styles.sample}>
             {SAMPLE}
           </Hungarian>
-          <ListenButton text={SAMPLE} />
+          <ListenButton isBundled text={SAMPLE} />
         </Row>
+        {mayUseOnlineVoice && (
+          <TextLink
+            label="Stop sending my own text to the online voice"
+            onPress={() => change({ mayUseOnlineVoice: false })}
+          />
+        )}
       </ChoiceCard>
       <VoiceNotice />
       <ChoiceCard

@@ -23,12 +23,14 @@ test('the daily goal reaches Home and survives a restart', async () => {
   expect(screen.getByLabelText('Daily goal: 0/50')).toBeOnTheScreen();
 });
 
-test('a setting that cannot be saved says so and goes back', async () => {
+test('a setting that cannot be saved says why and goes back, until a retry works', async () => {
   await openSettings();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Setting the value exceeded the quota.'));
   await press('50', 'radio');
-  expect(screen.getByText(/Could not save \(disk full\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not save. This device’s storage is full/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '20' })).toBeChecked();
+  await press('50', 'radio');
+  expect(screen.queryByText(/^Could not save/)).toBeNull();
 });
 
 test('Reset history asks first, clears answers and keeps the streak', async () => {

@@ -56,7 +56,7 @@ export default function Flashcard({ word, isFlipped, onFlip }) {
           {isFlipped ? 'Swipe to rate, or choose below' : 'Tap to flip'}
         </AppText>
       </Pressable>
-      <ListenButton text={word.hu} style={styles.speaker} />
+      <ListenButton text={word.hu} isBundled={!word.source} style={styles.speaker} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ function WordRow({ word }) {
           onPress={() => navigation.navigate('WordForm', { word })}
         />
       )}
-      <ListenButton text={word.hu} />
+      <ListenButton text={word.hu} isBundled={word.source === 'curated'} />
     </Card>
   );
 }
