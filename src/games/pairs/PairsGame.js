@@ -6,7 +6,7 @@ import GameStrip from '../parts/GameStrip.js';
 import { useGame } from '../parts/useGame.js';
 import Verdict from '../parts/Verdict.js';
 import PairsCard from './PairsCard.js';
-import { BOARDS, canTurn, isCleared, playPairs, startPairs } from './rules.js';
+import { BOARDS, canTurn, faceOf, isCleared, playPairs, startPairs } from './rules.js';
 
 const COLUMNS = 3;
 const SPACING = 6;
@@ -22,12 +22,6 @@ function verdictOn({ last, turned, boards, index }) {
   const { word, language } = boards[index][turned[0]];
   const wanted = language === 'hu' ? `English for *${word.hu}*` : `Hungarian for “${word.en}”`;
   return { text: `Find the ${wanted}.` };
-}
-
-function faceOf({ matched, turned }, place) {
-  if (matched.includes(place)) return 'matched';
-  if (!turned.includes(place)) return 'down';
-  return turned.length === 2 ? 'missed' : 'up';
 }
 
 export default function PairsGame(props) {

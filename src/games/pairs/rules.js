@@ -33,8 +33,11 @@ export function startPairs(pool, random) {
 
 export const isCleared = (state) => state.matched.length === state.boards[state.index].length;
 
-export const isFaceUp = (state, place) =>
-  state.turned.includes(place) || state.matched.includes(place);
+export function faceOf({ matched, turned }, place) {
+  if (matched.includes(place)) return 'matched';
+  if (!turned.includes(place)) return 'down';
+  return turned.length === 2 ? 'missed' : 'up';
+}
 
 /** The second card of a turn has to be in the other language. */
 export function canTurn(state, place) {

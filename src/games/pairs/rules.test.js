@@ -1,6 +1,6 @@
 import { deal, forEveryDeal } from '../../../test/games.js';
 import { shareMeaning } from '../../learning/meanings.js';
-import { isFaceUp, playPairs, startPairs } from './rules.js';
+import { faceOf, playPairs, startPairs } from './rules.js';
 
 const start = deal(startPairs);
 const wordsOf = (cards) => [...new Set(cards.map((card) => card.word))];
@@ -26,15 +26,15 @@ test('two boards hold twelve words, and no two of them share a meaning', () =>
 test('a pair stays face up, and each pair in a row is worth more', () => {
   const state = tryPair(tryPair(start, first), second);
   expect(state).toMatchObject({ score: 50, met: [first, second] });
-  expect(isFaceUp(state, placeOf(state, first, 'en'))).toBe(true);
+  expect(faceOf(state, placeOf(state, first, 'en'))).toBe('matched');
   expect(turn(state, first, 'hu')).toBe(state);
 });
 
 test('a wrong pair tells what the Hungarian means, and stays up until the next tap', () => {
   const missed = turn(turn(start, second, 'en'), first, 'hu');
   expect(missed.last).toMatchObject({ isRight: false, word: first });
-  expect(isFaceUp(missed, placeOf(start, first, 'hu'))).toBe(true);
-  expect(isFaceUp(turn(missed, third, 'hu'), placeOf(start, first, 'hu'))).toBe(false);
+  expect(faceOf(missed, placeOf(start, first, 'hu'))).toBe('missed');
+  expect(faceOf(turn(missed, third, 'hu'), placeOf(start, first, 'hu'))).toBe('down');
 });
 
 test('a guess is free, but passing over a partner already seen costs five', () => {
