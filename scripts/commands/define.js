@@ -1,5 +1,5 @@
 import { sensesText } from '../../src/learning/dictionary/glosses.js';
-import { searchDictionary } from '../../src/learning/dictionary/index.js';
+import { searchDictionary } from '../../src/learning/dictionary/search.js';
 import { InputError } from './InputError.js';
 
 /** Whole matches, or failing those the entries that begin with the input or contain it. */

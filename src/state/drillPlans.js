@@ -1,3 +1,4 @@
+import { entriesSpelt } from '../learning/dictionary/entries.js';
 import { lessonById, lessonQuestions } from '../learning/lessons.js';
 import { drillQuestions, topicOrFirst } from '../learning/questions/topics.js';
 import { shuffleChoices } from '../learning/questions/question.js';
@@ -10,10 +11,6 @@ import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
 import { getRecords } from '../storage/records.js';
 import { readWordIds, withoutOwnTwins } from '../storage/words.js';
-import { loadDictionary } from './useDictionary.js';
-
-// The dictionary only refines the wrong choices, so a browser that cannot fetch it drills without.
-const NO_DICTIONARY = { entriesSpelt: () => [] };
 
 const PLANS = {
   async drill(tx, { topicId, level, length }, { random }) {
@@ -43,7 +40,6 @@ const PLANS = {
     const asked = selectWordIds({ wordIds, weights, random });
     const own = await getRecords(tx, 'word', asked);
     const words = asked.map((id) => own.get(id) ?? curated.get(id));
-    const { entriesSpelt } = await loadDictionary().catch(() => NO_DICTIONARY);
     return {
       title: section?.title ?? 'My words',
       topicId: sectionId ?? 'my-words',

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
@@ -6,36 +6,27 @@ import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
+import { searchDictionary, warmUpDictionary } from '../../learning/dictionary/search.js';
 import { wordFromEntry } from '../../learning/wordLists.js';
 import { pairKey } from '../../learning/wordRules.js';
-import { useDictionary } from '../../state/useDictionary.js';
 import { useStored } from '../../state/useStored.js';
 import { readKeptPairs } from '../../storage/words.js';
 import DictionaryEntry from './DictionaryEntry.js';
 
-const NOT_LOADED = { problem: null, matches: [] };
-
 const keyOf = ({ entry }) => pairKey(wordFromEntry(entry));
 
 export default function DictionaryScreen({ navigation }) {
-  const { search, hasFailed, retry } = useDictionary();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
-  const { problem, matches } = useMemo(() => search?.(query) ?? NOT_LOADED, [search, query]);
+  const { problem, matches } = useMemo(() => searchDictionary(query), [query]);
   const kept = useStored(['word'], readKeptPairs, matches.map(keyOf));
 
+  useEffect(() => {
+    const timer = setTimeout(warmUpDictionary, 50);
+    return () => clearTimeout(timer);
+  }, []);
+
   function whenEmpty() {
-    if (hasFailed) {
-      return (
-        <Message
-          icon="cloud-offline"
-          title="The dictionary did not load"
-          text="A browser fetches it once. Check your connection."
-        >
-          <Button label="Try again" onPress={retry} />
-        </Message>
-      );
-    }
     if (query.trim() === '') {
       return (
         <Message
@@ -45,7 +36,6 @@ export default function DictionaryScreen({ navigation }) {
         />
       );
     }
-    if (!search) return <Message icon="hourglass" title="Opening the dictionary…" />;
     if (problem)
       return <Message icon="alert-circle" title="That cannot be looked up" text={problem} />;
     return (
@@ -63,7 +53,7 @@ export default function DictionaryScreen({ navigation }) {
     <Page scroll={false}>
       <FlatList
         data={matches}
-        keyExtractor={(match) => `${keyOf(match)} ${match.entry.partOfSpeech}`}
+        keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <DictionaryEntry match={item} isKept={kept?.has(keyOf(item))} />}
         ListHeaderComponent={
           <TextField
