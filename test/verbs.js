@@ -6,11 +6,14 @@ import {
   knownVerb,
   potentialOf,
   verbIds,
+  WORD_CELLS,
 } from '../src/grammar/verbs/index.js';
 
 /** A cell from its name: "past definite 3sg", "personalInfinitive 1sg" or "infinitive". */
 export function cellNamed(name) {
-  const cell = ALL_CELLS.find((each) => Object.values(each).filter(Boolean).join(' ') === name);
+  const cell = [...ALL_CELLS, ...WORD_CELLS].find(
+    (each) => Object.values(each).filter(Boolean).join(' ') === name,
+  );
   if (!cell) throw new Error(`There is no cell "${name}".`);
   return cell;
 }

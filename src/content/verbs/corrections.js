@@ -159,22 +159,32 @@ export default [
       past: 'short',
       potentialStems: ['al', 'alud'],
       forms: {
-        'present definite 3sg': ['alus-sza'],
-        'present definite 1pl': ['alus-szuk'],
-        'present definite 2pl': ['alus-szátok'],
-        'present definite 3pl': ['alus-szák'],
+        'present definite 3sg': ['alu-ssza'],
+        'present definite 1pl': ['alu-sszuk'],
+        'present definite 2pl': ['alu-sszátok'],
+        'present definite 3pl': ['alu-sszák'],
+        adverbialParticiple: ['al-va', '…'],
       },
     },
     'alszik',
   ],
   [{ secondStem: 'feküd', past: 'short', potentialStems: ['feküd', 'fek'] }, 'fekszik'],
+  [{ forms: { adverbialParticiple: ['fek-ve', '…'] } }, 'fekszik'],
   // Its v stands only in the present: megbúvik, but megbújt.
-  [{ alternation: 'szStem', secondStem: 'búj', firstPerson: 'k' }, 'búvik'],
+  [{ alternation: 'szStem', secondStem: 'búj', firstPerson: 'k', participle: 'v' }, 'búvik'],
   [{ forms: { 'imperative indefinite 3sg': ['…', 'tes-s-ék'] } }, 'tetszik'],
   [{ secondStem: 'szándékoz' }, 'szándékszik'],
   [{ cluster: 'second' }, 'emlékszik szándékszik'],
   [{ potentialStems: ['nyugod', 'nyug'] }, 'nyugszik'],
   [{ forms: { 'past indefinite 3sg': ['…', 'esküd-t-'] } }, 'esküszik esküdik'],
+
+  // Stems in sz that have v in the present participle: alvó, törekvő, növekvő.
+  [{ participle: 'vOnly' }, 'alszik fekszik'],
+  [{ participle: 'v' }, 'cselekszik dicsekszik gyanakszik igyekszik nyugszik törekszik'],
+  [{ participle: 'vBeforeO' }, 'esküszik haragszik növekszik'],
+
+  // A past participle beside the one that the past tense gives.
+  [{ forms: { pastParticiple: ['…', 'ír-o-tt-'] } }, 'ír'],
 ];
 
 /** Hunspell entries that are not dictionary forms. */

@@ -7,18 +7,15 @@ export const PREFIXES = `
   .trim()
   .split(/\s+/);
 
+/** Made from postpositions and pronouns: elétesz. They join any listed verb, but never a guess. */
+export const POSTPOSITION_PREFIXES =
+  'alája belé elé elébe eléje föléje köré köréje közéje melléje mögé mögéje reá'.split(' ');
+
 /** These can stand before a verb that has a prefix already: újrabekapcsol. */
 export const OUTER_PREFIXES = ['újra', 'vissza', 'tovább'];
 
 /** These give an object to any activity: végigüli az előadást, körbetáncolja a fát. */
 export const OBJECT_PREFIXES = 'agyon át keresztül körbe körül tele túl végig'.split(' ');
-
-/** These are everyday words too, which need not belong to the verb: írtam neki, ki mondta? */
-export const WORD_PREFIXES = `
-  abba alá bele egyet együtt előre hozzá ide jól jót ki közben külön mellé nagyot neki oda ott rá
-  rajta rosszul tovább túl újra utána végig végre viszont`
-  .trim()
-  .split(/\s+/);
 
 /** Another spelling → the usual one. */
 export const PREFIX_VARIANTS = { fölül: 'felül', föl: 'fel', fönn: 'fenn' };

@@ -1,9 +1,10 @@
 // Verbs for a word that the lexicon cannot account for.
 
-import { INFINITIVE } from '../verbs/cells.js';
+import { textOf } from '../form.js';
+import { INFINITIVE, ONE_WORD_CELLS } from '../verbs/cells.js';
+import { allForms } from '../verbs/conjugate.js';
 import { verbFor } from '../verbs/derived.js';
 import { looksLikeWord } from '../verbs/guess.js';
-import { tableOf } from './readings.js';
 
 // New verbs are made with these suffixes: lájkol, xeroxoz, eszkalálódik.
 const NEW_VERB = /.{2}(?:[oeöáuü]l|[aáeéioóöő]z(?:ik)?|ít|[oeöóő]dik)$/;
@@ -25,10 +26,8 @@ function infinitiveGuesses(word) {
 function inflectedGuess(stem, word) {
   for (const lemma of [stem, `${stem}ik`].filter((each) => NEW_VERB.test(each))) {
     const verb = verbFor(lemma);
-    const core = word.slice(verb.prefix?.length ?? 0);
-    const rows = tableOf(verb).rows.filter((row) => row.core === core && row.auxiliary === '');
-    if (rows.length > 0)
-      return [{ verb, cells: [...new Set(rows.map((row) => row.cell))], form: word }];
+    const cells = ONE_WORD_CELLS.filter((cell) => allForms(verb, cell).map(textOf).includes(word));
+    if (cells.length > 0) return [{ verb, cells, form: word }];
   }
   return [];
 }

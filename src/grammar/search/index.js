@@ -2,11 +2,13 @@ import { withoutAccents } from '../text.js';
 import { shownForms } from '../verbs/conjugate.js';
 import { derivedVerb } from '../verbs/derived.js';
 import { coreOf, isShown, textOf } from '../form.js';
+import { formsBehind } from '../verbs/formsBehind.js';
 import { knownVerb } from '../verbs/lexicon.js';
+import { verbPhrases } from '../verbs/phrases.js';
+import { formsBegunBy } from './completions.js';
 import { guessesFor } from './guesses.js';
 import { lemmaShelves } from './lemmaShelves.js';
 import { readQuery } from './query.js';
-import { narrowed, readingsOf, readingsOfPhrase } from './readings.js';
 
 /** Matches that only begin with the query fill the list up to this length. */
 const LIST_LENGTH = 30;
@@ -17,12 +19,12 @@ const TIERS = [
   'form',
   'stem',
   'commonWithoutAccents',
-  'prefixAsWord',
+  'besidePhrase',
   'byRule',
   'english',
   'withoutAccents',
   'byRuleWithoutAccents',
-  'prefixMisplaced',
+  'doubtfulPrefix',
   'lemmaBegun',
   'formBegun',
   'englishBegun',
@@ -44,13 +46,16 @@ function tierOf(verb, isExact, exactTier) {
 function formsIn(readings) {
   const forms = new Map();
   for (const { verb, cell, form } of readings) {
-    const shown = isShown(form) ? form : shownForms(verb, cell)[0];
+    const shown = isShown(form) ? form : (shownForms(verb, cell)[0] ?? form);
     if (!forms.has(coreOf(shown))) forms.set(coreOf(shown), { form: textOf(shown), cells: [] });
     const { cells } = forms.get(coreOf(shown));
     if (!cells.includes(cell)) cells.push(cell);
   }
   return [...forms.values()];
 }
+
+/** Those that pass the test, or all of them if none does. */
+const narrowed = (readings, test) => (readings.some(test) ? readings.filter(test) : readings);
 
 /** One match from one verb's readings: exact spellings hide the others, and shown forms the dated. */
 function matchFrom(all, text) {
@@ -80,18 +85,55 @@ function matchFrom(all, text) {
   return [match, { ...plain, rank: verb.rank }];
 }
 
-function formMatches(text) {
-  const readings = readingsOf(text);
+const BLIND = { blind: true };
+
+const wordReadings = (word, doubt) =>
+  formsBehind(word, BLIND).map(({ verb, cell, form, text }) => ({
+    verb,
+    cell,
+    form,
+    isExact: text === word,
+    isWhole: true,
+    doubt,
+  }));
+
+/** A verb that has a prefix apart from it is also offered alone, with a `doubt` that names its tier. */
+function phraseReadings(words) {
+  const phrases = verbPhrases(words, BLIND);
+  // In "el szerettem volna menni" the verb that matters is the one with the prefix.
+  const main = narrowed(phrases, ({ readings }) => readings[0].verb.prefix);
+  const doubtOf = (phrase) =>
+    phrase.isDoubtful ? 'doubtfulPrefix' : main.includes(phrase) ? undefined : 'besidePhrase';
+  const joined = phrases.flatMap((phrase) =>
+    phrase.readings.map((reading) => ({
+      ...reading,
+      isExact: words[phrase.at].endsWith(coreOf(reading.form)),
+      isWhole: true,
+      doubt: doubtOf(phrase),
+    })),
+  );
+  const alone = words.flatMap((word, at) => {
+    const phrase = phrases.find(({ places }) => places.includes(at));
+    if (phrase && phrase.at !== at) return [];
+    const isSecond = phrases.some(({ isDoubtful }) => !isDoubtful);
+    return wordReadings(word, isSecond ? 'besidePhrase' : undefined);
+  });
+  return [...joined, ...alone];
+}
+
+function formMatches(text, withPartial) {
+  const readings = wordReadings(text);
   // A hyphen that belongs to no verb joins two: jön-megy.
   const words = text.split(readings.length > 0 || text.includes(' ') ? ' ' : '-');
-  if (words.length > 1 && words[0] !== 'to') readings.push(...readingsOfPhrase(words));
+  if (words.length > 1 && words[0] !== 'to') readings.push(...phraseReadings(words));
+  if (withPartial) readings.push(...formsBegunBy(text));
   // A suffix is the last resort: kértetek is kér, hardly kértet.
   const isSettled = readings.some(({ verb, isWhole, doubt }) => isWhole && !doubt && !verb.byRule);
   const byVerb = new Map();
   for (const reading of readings) {
     if (reading.verb.suffixedFrom && (isSettled || !reading.isWhole)) continue;
-    if (!byVerb.has(reading.verb.id)) byVerb.set(reading.verb.id, []);
-    byVerb.get(reading.verb.id).push(reading);
+    if (!byVerb.has(reading.verb.key)) byVerb.set(reading.verb.key, []);
+    byVerb.get(reading.verb.key).push(reading);
   }
   return [...byVerb.values()].flatMap((ofVerb) => matchFrom(ofVerb, text));
 }
@@ -150,7 +192,7 @@ export function findVerbs(query, byMeaning) {
   const { text, problem } = readQuery(query);
   if (problem) return { problem, matches: [] };
   const found = [
-    ...formMatches(text),
+    ...formMatches(text, true),
     ...lemmaMatches(text),
     ...glossMatches(byMeaning?.(text, LIST_LENGTH)),
   ];
@@ -163,5 +205,5 @@ export function findVerbs(query, byMeaning) {
 /** Builds the indexes, which the first search would otherwise wait for. */
 export function warmUpSearch() {
   lemmaShelves();
-  readingsOf('olvas');
+  formsBehind('olvas');
 }

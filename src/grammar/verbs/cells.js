@@ -24,7 +24,25 @@ export const TENSE_NAMES = {
 
 export const TENSES = Object.keys(TENSE_NAMES);
 
-export const INFINITIVE = { tense: 'infinitive', object: null, person: null };
+/** The words that any verb makes. Each is a cell of its own, outside the tables. */
+const WORD_NAMES = {
+  presentParticiple: 'present participle',
+  pastParticiple: 'past participle',
+  futureParticiple: 'future participle',
+  adverbialParticiple: 'participle in -va/-ve',
+  possible: 'adjective in -ható/-hető',
+  impossible: 'adjective in -hatatlan/-hetetlen',
+  undone: 'adjective in -atlan/-etlen',
+  verbalNoun: 'noun in -ás/-és',
+};
+
+const alone = (tense) => ({ tense, object: null, person: null });
+
+export const INFINITIVE = alone('infinitive');
+
+export const WORD_CELLS = Object.keys(WORD_NAMES).map(alone);
+
+export const PARTICIPLES = WORD_CELLS.filter(({ tense }) => tense.endsWith('Participle'));
 
 const column = (tense, object) => PERSONS.map((person) => ({ tense, object, person }));
 
@@ -52,5 +70,5 @@ export const cellKey = ({ tense, object, person }) =>
 /** "past, definite, ő" */
 export function describeCell({ tense, object, person }) {
   const who = object === 'you' ? ['én → téged'] : [object, PRONOUNS[person]];
-  return [TENSE_NAMES[tense], ...who].filter(Boolean).join(', ');
+  return [TENSE_NAMES[tense] ?? WORD_NAMES[tense], ...who].filter(Boolean).join(', ');
 }

@@ -2,8 +2,8 @@
 
 import { DIRECTIONS } from '../../content/verbs/prefixes.js';
 import { INFINITIVE } from './cells.js';
-import { because, isShown, TOLERATED } from '../form.js';
-import { gapIn } from './gaps.js';
+import { because, isShown, TOLERATED, tolerated } from '../form.js';
+import { gapIn, isMarginal } from './gaps.js';
 import { inflect, listedForms } from './tenses.js';
 import { inflectionOf } from './verb.js';
 
@@ -90,6 +90,10 @@ export function buildForms(verb, cell) {
     : joinPrefix(forms, verb);
 }
 
-export const allForms = (verb, cell) => (gapIn(verb, cell) ? [] : buildForms(verb, cell));
+export function allForms(verb, cell) {
+  if (gapIn(verb, cell)) return [];
+  const forms = buildForms(verb, cell);
+  return isMarginal(verb, cell) ? forms.map(tolerated) : forms;
+}
 
 export const shownForms = (verb, cell) => allForms(verb, cell).filter(isShown);

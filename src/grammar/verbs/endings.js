@@ -102,6 +102,18 @@ export const PERSONAL_INFINITIVE = {
 
 export const POTENTIAL = ['hat', 'het'];
 
+export const WORD_ENDINGS = {
+  presentParticiple: ['ó', 'ő'],
+  futureParticiple: ['andó', 'endő'],
+  adverbialParticiple: ['va', 've'],
+  possible: ['ható', 'hető'],
+  impossible: ['hatatlan', 'hetetlen'],
+  undone: ['atlan', 'etlen'],
+  verbalNoun: ['ás', 'és'],
+};
+
+export const DATED_ADVERBIAL = ['ván', 'vén'];
+
 /** Linking vowels: mid before -tok and -tt, low before the other endings. */
 export const MID_LINK = ['o', 'e', 'ö'];
 export const LOW_LINK = ['a', 'e'];

@@ -6,7 +6,7 @@ import DEFECTIVE from '../../content/verbs/defective.js';
 import IRREGULAR from '../../content/verbs/irregular.js';
 import DERIVED from '../../content/verbs/lexicon.json' with { type: 'json' };
 import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
-import { PREFIXES } from '../../content/verbs/prefixes.js';
+import { POSTPOSITION_PREFIXES, PREFIXES } from '../../content/verbs/prefixes.js';
 
 const NO_FACTS = {};
 const TRANSITIVITY = { person: 'normal', thing: 'normal', rare: 'rare', none: 'none' };
@@ -39,7 +39,7 @@ export const allEntries = () => (entries ??= mergeEntries());
 /** The prefixes that join any verb, and the rarer ones of listed verbs: észre-, tönkre-. */
 export function allPrefixes() {
   if (!prefixes) {
-    const found = new Set(PREFIXES);
+    const found = new Set([...PREFIXES, ...POSTPOSITION_PREFIXES]);
     allEntries().forEach(({ prefix }) => prefix && found.add(prefix));
     prefixes = [...found];
   }

@@ -8,6 +8,13 @@ export function gapIn({ transitivity, tenses, persons }, { tense, object, person
   return null;
 }
 
+// These say what is done to something: olvasandó, olvasható.
+const PASSIVE = ['futureParticiple', 'possible', 'impossible', 'undone'];
+
+/** True where the rules give a form that is seldom or never wanted: menendő. */
+export const isMarginal = ({ transitivity }, { tense }) =>
+  transitivity !== 'normal' && PASSIVE.includes(tense);
+
 /** Marked text for a cell that has no form. */
 export function whyEmpty(verb, cell) {
   const gap = gapIn(verb, cell);

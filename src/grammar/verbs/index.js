@@ -9,6 +9,7 @@ export {
   PRONOUNS,
   TENSE_NAMES,
   TENSES,
+  WORD_CELLS,
 } from './cells.js';
 export { verbFor } from './derived.js';
 export { verbIds } from './entries.js';
@@ -17,7 +18,9 @@ export { whyEmpty } from './gaps.js';
 export { guessVerb } from './guess.js';
 export { commonVerbs, knownVerb } from './lexicon.js';
 export { mistakesFor } from './mistakes.js';
+export { verbPhrases } from './phrases.js';
 export { potentialOf } from './potential.js';
+export { verbReadings, wordsFromVerbs } from './readings.js';
 export { badgesOf, BY_RULE_MARK } from './verb.js';
 
 /** The forms to show, the one to learn first. */

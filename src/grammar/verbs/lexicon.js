@@ -1,6 +1,11 @@
 // The verbs that the lexicon lists, loaded one at a time.
 
-import { OBJECT_PREFIXES, PREFIX_VARIANTS } from '../../content/verbs/prefixes.js';
+import {
+  OBJECT_PREFIXES,
+  OUTER_PREFIXES,
+  POSTPOSITION_PREFIXES,
+  PREFIX_VARIANTS,
+} from '../../content/verbs/prefixes.js';
 import { allEntries, commonIds, commonUsage, isListed, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
@@ -8,6 +13,8 @@ import { recentCache } from './recentCache.js';
 import { looksIntransitive } from './shape.js';
 import { endsInSibilant } from './soundRules.js';
 import { inflectionOf, makeVerb } from './verb.js';
+
+const BY_RULE = { byRule: true };
 
 const commonKept = recentCache(Infinity);
 const rareKept = recentCache(600);
@@ -31,7 +38,9 @@ function refined(base, { past, dropping }) {
 function loadEntry(id) {
   const facts = allEntries().get(id);
   const usage = { ...facts, ...commonUsage(id) };
-  if (facts.potentialOf) return { ...potentialOf(knownVerb(facts.potentialOf)), ...usage };
+  if (facts.potentialOf) {
+    return { ...potentialOf(knownVerb(facts.potentialOf)), ...usage, key: id, derivation: null };
+  }
   const lemma = id.slice(facts.prefix?.length ?? 0);
   const base = facts.prefix && baseVerb(lemma);
   if (base) return withPrefix(facts.prefix, refined(base, facts), usage);
@@ -67,8 +76,8 @@ function transitivityWithPrefix(prefix, base) {
 }
 
 /** The verb that reads as a prefix and a listed base, if there is one. */
-export function prefixedVerb(id, usage) {
-  for (const [prefix, rest] of splitsOf(id)) {
+function prefixedVerb(id, usage, prefixes) {
+  for (const [prefix, rest] of splitsOf(id, prefixes)) {
     const base = baseVerb(rest);
     if (base && !base.prefix && !base.tenses) {
       return withPrefix(prefix, base, {
@@ -97,6 +106,24 @@ export function knownVerb(id) {
   // Being common is all that a prefixed verb needs to be an entry.
   return kept(id, () => prefixedVerb(id, commonUsage(id)));
 }
+
+/** újrabekapcsol, meg-megáll */
+function doublyPrefixedVerb(id) {
+  for (const [prefix, rest] of splitsOf(id)) {
+    const isPair = rest.startsWith('-');
+    const base = isPair
+      ? singlyPrefixedVerb(rest.slice(1))
+      : OUTER_PREFIXES.includes(prefix) && knownVerb(rest);
+    if (base?.prefix) return withPrefix(isPair ? `${prefix}-` : prefix, base, BY_RULE);
+  }
+  return undefined;
+}
+
+const singlyPrefixedVerb = (id) =>
+  knownVerb(id) ?? prefixedVerb(id, BY_RULE) ?? prefixedVerb(id, BY_RULE, POSTPOSITION_PREFIXES);
+
+/** A known verb, or one that prefixes make of it. */
+export const plainVerb = (id) => singlyPrefixedVerb(id) ?? doublyPrefixedVerb(id);
 
 /** The verbs that drills and games draw on, the most useful first. */
 export const commonVerbs = () => (common ??= commonIds().flatMap((id) => knownVerb(id) ?? []));

@@ -1,5 +1,5 @@
 // The rules that shaped a form, told to a beginner in marked text. Each note is given the form,
-// its `word` as marked text, the verb, the class of its `base`, and the cell.
+// its `word` and that word's `core` as marked text, the verb, the class of its `base`, and the cell.
 
 import { finalConsonant } from '../sounds.js';
 import { endsInCluster, endsInLongVowelAndT } from './soundRules.js';
@@ -8,13 +8,23 @@ export const affix = (text) => `*-${text}*`;
 
 const SECOND_STEM_RULES = ['szStem', 'vStem', 'vowelDrops', 'vowelReturns'];
 
+const OWN_STEM_RULES = ['potentialStem', 'szBecomesV'];
+
+/** An irregular past or command is one piece with its mark: tett-, tegy-. */
+const irregularStemOf = (form, { tense }) =>
+  form.stem + (tense === 'imperative' || /^tt?$/.test(form.mark) ? form.mark : '');
+
 /** A form's stem as it was before any ending changed its last sound. */
-export const plainStemOf = (form, base) =>
-  form.rules.some((rule) => SECOND_STEM_RULES.includes(rule)) ? base.secondStem : base.stem;
+export function plainStemOf(form, base, cell) {
+  const follows = (rules) => form.rules.some((rule) => rules.includes(rule));
+  if (follows(['irregularStem'])) return `${irregularStemOf(form, cell)}-`;
+  if (follows(OWN_STEM_RULES)) return `${form.stem}-`;
+  return follows(SECOND_STEM_RULES) ? base.secondStem : base.stem;
+}
 
 function assimilation(context) {
   if (context.form.rules.includes('shortCommand')) return null;
-  const sound = finalConsonant(plainStemOf(context.form, context.base));
+  const sound = finalConsonant(plainStemOf(context.form, context.base, context.cell));
   const spelling = sound.length > 1 ? `, and the two are written **${sound[0]}${sound}**` : '';
   return `After **${sound}**, the **j** turns into another **${sound}**${spelling}: ${context.word}.`;
 }
@@ -35,26 +45,30 @@ function linkingVowel({ word, form }) {
     : `**${form.stem}** takes ${link} here: ${word}.`;
 }
 
-function longPast({ word, form, base }) {
+function longPast({ word, core, form, base, cell }) {
+  if (cell.tense === 'pastParticiple') return null;
   const mark = affix(form.link + form.mark);
   const isAlone = base.past === 'mixed' && form.ending === '';
   return isAlone
-    ? `This verb marks the past with ${mark} only here, in ${word}; its other forms have a plain *-t*.`
+    ? `This verb marks the past with ${mark} only in ${core}; its other persons have a plain *-t*.`
     : `The past is marked here by ${mark}, with a linking vowel: ${word}.`;
 }
 
 /** Reference page → rule → note. */
 const NOTES = {
   'verbs-irregular': {
-    irregularForm: ({ word }) => `The usual rules do not give ${word}: learn it by heart.`,
-    irregularStem: ({ word, form, verb, cell }) => {
-      const mark = cell.tense === 'imperative' || /^tt?$/.test(form.mark) ? form.mark : '';
-      return `*${verb.id}* is irregular: ${word} is built on **${form.stem}${mark}-**.`;
-    },
+    irregularForm: ({ core }) => `The usual rules do not give ${core}: learn it by heart.`,
+    irregularStem: ({ word, form, verb, cell }) =>
+      `*${verb.id}* is irregular: ${word} is built on **${irregularStemOf(form, cell)}-**.`,
+    potentialStem: ({ word, form, base }) =>
+      form.stem !== base.stem && `Before *-hat* or *-het*, the stem is **${form.stem}-**: ${word}.`,
   },
   'verbs-stems': {
     szStem: ({ word, base }) =>
       `The stem **${base.stem}-** gives way to **${base.secondStem}-** here: ${word}.`,
+    szBecomesV: ({ word, form, base }) =>
+      form.stem !== base.stem &&
+      `The stem **${base.stem}-** gives way to **${form.stem}-** here: ${word}.`,
     vStem: ({ word, base }) =>
       `Before a vowel, **${base.stem}** becomes **${base.secondStem}-**: ${word}.`,
     vowelDrops: ({ word, base }) =>

@@ -3,7 +3,7 @@
 import { harmonise } from '../sounds.js';
 import { POTENTIAL } from './endings.js';
 import { harmonyOfStem } from './stems.js';
-import { inflectionOf, makeVerb } from './verb.js';
+import { derivationOf, inflectionOf, makeVerb } from './verb.js';
 
 const TENSES = ['present', 'past', 'conditional', 'pastConditional', 'imperative'];
 
@@ -19,6 +19,7 @@ function potentialOn(stem, verb) {
     tenses: TENSES,
     note: verb.persons ? `${verb.note} ${NOTE}` : NOTE,
     potentialOf: verb.id,
+    derivation: derivationOf(verb, 'potential', stem),
   });
 }
 

@@ -24,6 +24,9 @@ const endsInIk = (lemma) => lemma.endsWith('ik') && syllablesIn(lemma) > 1;
 
 export const withoutIk = (lemma) => (endsInIk(lemma) ? lemma.slice(0, -2) : lemma);
 
+/** A quick test that passes every verb whose spelling predicts a second stem, and a few more. */
+export const mayChangeStem = (lemma) => /(?:[oeö]g|[^aáeéiíoóöőuúüű][lrz]ik|[íóőű])$/.test(lemma);
+
 /** Which way the stem changes; see stems.js. */
 function alternationOf(stem, isIk) {
   if (endsInVowel(stem)) return 'vStem';
@@ -126,6 +129,7 @@ export function classOf(lemma, facts = {}) {
     firstPerson: facts.firstPerson ?? firstPersonOf(stem, isIk),
     mayLoseIk: facts.mayLoseIk ?? false,
     irregularStems: facts.irregularStems ?? null,
+    participle: facts.participle ?? 'second',
     potentialStems: facts.potentialStems ?? null,
     forms: facts.forms ?? null,
   };

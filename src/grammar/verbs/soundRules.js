@@ -37,6 +37,9 @@ export const restoreVowel = (stem, harmony) =>
 export const replaceSzWithD = (stem, harmony) =>
   `${stem.slice(0, -2)}${harmonise(MID_LINK, harmony)}d`;
 
+/** alsz → alv */
+export const replaceSzWithV = (stem) => `${stem.slice(0, -2)}v`;
+
 /** lő → löv */
 export function insertV(stem) {
   const vowel = stem[stem.length - 1];
@@ -58,10 +61,15 @@ export function avoidThreeLs(form) {
   return next;
 }
 
-/** A sibilant swallows the j after it and grows long: olvas + j → olvas·s, mász + j → más·sz. */
+/**
+ * A sibilant swallows the j after it and grows long: olvas + j → olvas·s. A long digraph is written
+ * as one letter, which no cut may part: mász + j → má·ssz.
+ */
 function lengthenSibilant(stem) {
-  const sibilant = finalConsonant(stem);
-  return [doubleFinalConsonant(stem).slice(0, -sibilant.length), sibilant];
+  const long = doubleFinalConsonant(stem);
+  const { length } = finalConsonant(stem);
+  const cut = length === 1 ? -1 : -1 - length;
+  return [long.slice(0, cut), long.slice(cut)];
 }
 
 /** olvas + ja → olvassa */
@@ -100,7 +108,7 @@ export function addShortD(command) {
   const next = because('shortCommand', command);
   const marked = command.stem + command.mark;
   if (endsInSibilant(marked) && endsInLongConsonant(marked)) {
-    next.stem = command.stem.slice(0, -1) + command.mark;
+    next.stem = withoutFinalConsonant(marked).slice(0, -1) + finalConsonant(marked);
   }
   if (!marked.endsWith('ts')) next.mark = '';
   // No letter is written three times running: fedd meg, from fedd.

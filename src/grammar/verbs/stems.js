@@ -6,7 +6,7 @@
 
 import { decidingVowel, harmonyOf } from '../sounds.js';
 import { LOW_LINK, MID_LINK } from './endings.js';
-import { formFrom, labelled, TOLERATED, tolerated } from '../form.js';
+import { add, formFrom, labelled, TOLERATED, tolerated } from '../form.js';
 import { linkingOf } from './shape.js';
 import { addLinkingVowel } from './soundRules.js';
 
@@ -65,6 +65,8 @@ const CLUSTER = {
 export const harmonyOfStem = (stem, verb) => (decidingVowel(stem) ? harmonyOf(stem) : verb.harmony);
 
 export const secondForm = (stem, verb, rule) => formFrom(stem, harmonyOfStem(stem, verb), rule);
+
+export const ended = (forms, ending) => forms.map((form) => add(form, 'ending', ending));
 
 const single = (form, linking) => ({
   beforeVowel: [form],

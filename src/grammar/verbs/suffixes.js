@@ -2,36 +2,73 @@
 
 import { harmonise } from '../sounds.js';
 import { MID_LINK } from './endings.js';
+import { stemsBeforeVowel } from './participles.js';
 import { syllablesIn } from './shape.js';
 import { endsInCluster } from './soundRules.js';
+import { secondForm } from './stems.js';
+import { derivationOf, inflectionOf, makeVerb } from './verb.js';
 
-const suffixed = ({ stem, harmony }, ...suffixes) =>
-  stem + suffixes.map((variants) => harmonise(variants, harmony)).join('');
+const [GAT, AT, TAT, ODIK] = [
+  ['gat', 'get'],
+  ['at', 'et'],
+  ['tat', 'tet'],
+  ['ódik', 'ődik'],
+];
 
-/** "now and then": olvasgat, írogat */
-const frequentative = (form) =>
-  syllablesIn(form.stem) === 1 || endsInCluster(form.stem)
-    ? suffixed(form, MID_LINK, ['gat', 'get'])
-    : suffixed(form, ['gat', 'get']);
+/** How the stem of such a verb ends, without accents: ·ogat, ·tet, ·od. */
+export const SUFFIX_SPELLINGS = /(?:[oe]?g[ae]t|t?[ae]t|od)$/;
 
-/** "have it done": csináltat, festet, mosat */
-function causatives(form, takesObject) {
-  const [short, long] = [suffixed(form, ['at', 'et']), suffixed(form, ['tat', 'tet'])];
-  if (form.stem.endsWith('t') && endsInCluster(form.stem)) return [short];
-  return syllablesIn(form.stem) === 1 && takesObject ? [short, long] : [long];
+/** These keep their short stem before a suffix, and so need a vowel: ugrat, mozgat, lövet. */
+function boundStem({ alternation, dropping, isSibilant, parts }) {
+  const isBound = alternation === 'hiddenVowel' ? !isSibilant : dropping === 'always';
+  return isBound || alternation === 'vStem' ? parts.other.beforeVowel[0] : null;
 }
 
-/** "get done": íródik, képződik */
-const middle = (form) => suffixed(form, ['ódik', 'ődik']);
-
-/** The dictionary forms that these suffixes can make of a verb, without any prefix. */
-export function suffixedLemmas({ inflection, transitivity }) {
-  if (inflection.irregularStems || inflection.alternation === 'vStem') return [];
-  const { full, beforeVowel } = inflection.parts.other;
-  const takesObject = transitivity === 'normal';
-  return [
-    ...full.map(frequentative),
-    ...full.flatMap((form) => causatives(form, takesObject)),
-    ...(takesObject ? beforeVowel.map(middle) : []),
-  ];
+/** "now and then": olvasgat, írogat, eszeget, lövöget */
+function frequentatives({ inflection }) {
+  const form = boundStem(inflection) ?? inflection.parts.other.full[0];
+  if (!form || (inflection.irregularStems && !inflection.isSibilant)) return [];
+  const links = syllablesIn(form.stem) === 1 || endsInCluster(form.stem);
+  return [links ? [form, MID_LINK, GAT] : [form, GAT]];
 }
+
+/** "have it done": csináltat, festet, mosat, etet, altat */
+function causatives({ inflection, transitivity }) {
+  const { potentialStems, irregularStems, parts } = inflection;
+  if (irregularStems && transitivity === 'none') return [];
+  if (potentialStems) return potentialStems.map((stem) => [secondForm(stem, inflection), TAT]);
+  if (boundStem(inflection)) return [[boundStem(inflection), AT]];
+  return parts.other.full.flatMap((form) => {
+    if (form.stem.endsWith('t')) return [[form, endsInCluster(form.stem) ? AT : TAT]];
+    const mayBeShort = syllablesIn(form.stem) === 1 && transitivity === 'normal';
+    return mayBeShort ? [AT, TAT].map((suffix) => [form, suffix]) : [[form, TAT]];
+  });
+}
+
+/** "get done": íródik, képződik, tevődik */
+const middles = ({ inflection, transitivity }) =>
+  transitivity === 'normal' ? stemsBeforeVowel(inflection).map((form) => [form, ODIK]) : [];
+
+const SUFFIXES = { frequentative: frequentatives, causative: causatives, middle: middles };
+
+/** [{ kind, stem, lemma }]: what the suffixes can make of a verb, without its prefix. */
+export const suffixesOn = (verb) =>
+  verb.tenses
+    ? []
+    : Object.entries(SUFFIXES).flatMap(([kind, make]) =>
+        make(verb).map(([{ stem, harmony }, ...suffixes]) => ({
+          kind,
+          stem,
+          lemma: stem + suffixes.map((variants) => harmonise(variants, harmony)).join(''),
+        })),
+      );
+
+export const suffixedVerb = (base, { kind, stem, lemma }) =>
+  makeVerb(inflectionOf(lemma), {
+    prefix: base.prefix,
+    splits: base.splits,
+    transitivity: kind === 'middle' ? 'none' : 'normal',
+    suffixedFrom: base.id,
+    derivation: derivationOf(base, kind, stem),
+    byRule: true,
+  });

@@ -16,12 +16,11 @@ import {
   PRESENT_L,
 } from './endings.js';
 import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from '../form.js';
+import { WORD_RULES } from './participles.js';
 import { addShortD, assimilateEnding, avoidThreeLs, endsInSibilant } from './soundRules.js';
-import { stemsBefore } from './stems.js';
+import { ended, stemsBefore } from './stems.js';
 
 const N = ['n'];
-
-const ended = (forms, ending) => forms.map((form) => add(form, 'ending', ending));
 
 const allBecause = (rule, forms, label) => forms.map((form) => because(rule, form, label));
 
@@ -121,7 +120,15 @@ const infinitive = ({ parts }) => ended(parts.beforeN, INFINITIVE_NI);
 const personalInfinitive = ({ parts }, { person }) =>
   parts.beforeN.map((form) => add(add(form, 'mark', N), 'ending', PERSONAL_INFINITIVE[person]));
 
-const TENSE_RULES = { present, past, conditional, imperative, infinitive, personalInfinitive };
+const TENSE_RULES = {
+  present,
+  past,
+  conditional,
+  imperative,
+  infinitive,
+  personalInfinitive,
+  ...WORD_RULES,
+};
 
 /** The forms that the verb lists for this cell, if it does. "…" stands for the regular ones. */
 export function listedForms(verb, cell) {

@@ -1,0 +1,51 @@
+// What a word may be as a verb, in the shape that the analyser gives every reading.
+
+import { isShown } from '../form.js';
+import { harmonyOf } from '../sounds.js';
+import { formsBehind, wordsBeginning } from './formsBehind.js';
+import { coreParts, prefixPart } from './partMeanings.js';
+
+function partsOf({ verb, cell, form }) {
+  const parts = coreParts(form, verb, cell);
+  if (verb.prefix) parts.unshift(prefixPart(verb.prefix));
+  return parts;
+}
+
+/** The lemma is the verb under any suffix that the lexicon does not list: olvas for olvashatok. */
+export const readingOf = ({ verb, cell, form }, text, parts) => ({
+  lemma: (verb.derivation?.root ?? verb).id,
+  partOfSpeech: 'verb',
+  cell,
+  text,
+  parts,
+  label: form.label?.replace(/(?:, )?one word$/, '') || null,
+  source: verb.byRule ? 'derived' : 'listed',
+  verb,
+  form,
+});
+
+/** Every reading of a normalised word as a verb's form or participle. With `blind`, accents do not count. */
+export const verbReadings = (word, options) =>
+  formsBehind(word, options).map((hit) => readingOf(hit, hit.text, partsOf(hit)));
+
+function wordOf(hit) {
+  const { verb, cell, form, text } = hit;
+  const partOfSpeech = cell.tense === 'verbalNoun' ? 'noun' : 'adjective';
+  // Írt is back, as ír is; after a front stem the last vowel decides: ülő, but ülés.
+  const isRounded = harmonyOf(text) === 'rounded';
+  const harmony = form.harmony === 'back' ? 'back' : isRounded ? 'rounded' : 'front';
+  return {
+    lemma: text,
+    partOfSpeech,
+    kind: cell.tense,
+    parts: partsOf(hit),
+    label: isShown(form) ? null : form.label,
+    source: 'derived',
+    facts: { partOfSpeech, harmony, lowering: cell.tense === 'pastParticiple' },
+    verb,
+    cell,
+  };
+}
+
+/** The nouns and adjectives made from verbs that begin a word, with the `facts` to decline them by. */
+export const wordsFromVerbs = (word, options) => wordsBeginning(word, options).map(wordOf);

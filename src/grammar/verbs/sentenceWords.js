@@ -1,0 +1,53 @@
+// A sentence's words as the verb phrases see them: each in its clause, and read only when asked.
+
+import { ARTICLES, CONJUNCTIONS } from '../../content/verbs/phraseWords.js';
+import { withoutAccents } from '../text.js';
+import { formsBehind } from './formsBehind.js';
+import { prefixSpeltBy } from './prefixSpellings.js';
+
+// No prefix or auxiliary strays further from its verb, and so a long text takes linear time.
+const REACH = 8;
+
+const isWord = (token) => /[a-záéíóöőúüű\d]/.test(token);
+
+export const isFinite = ({ cell }) => cell.object !== null;
+
+export const isInfinitive = ({ cell }) => /nfinitive$/.test(cell.tense);
+
+export const isAmong = (ids) => (hit) => ids.has((hit.verb.derivation?.root ?? hit.verb).id);
+
+export function sentenceOf(tokens, blind) {
+  // The -e of a question is no part of the verb: meg tudod-e csinálni?
+  const words = tokens.map((token) => token.replace(/-e$/, ''));
+  const endsClause = (at) => !isWord(words[at] ?? '') || CONJUNCTIONS.has(words[at]);
+  const known = new Map();
+
+  function read(at, loosePrefix) {
+    const hits = formsBehind(words[at], { blind, loosePrefix });
+    const exact = hits.filter(({ text }) => text === words[at]);
+    // Text with no accents may be missing them; an accent that was typed is meant.
+    return exact.length > 0 && words[at] !== withoutAccents(words[at]) ? exact : hits;
+  }
+
+  /** Without its accents a prefix may be another word: hozza is a verb before it is hozzá. */
+  function prefixAt(at) {
+    const prefix = prefixSpeltBy(words[at] ?? '');
+    const isMeant = prefix === words[at] || (prefix && blind && !formsBehind(words[at]).length);
+    return isMeant ? prefix : undefined;
+  }
+
+  function verbsAt(at) {
+    if (endsClause(at) || prefixAt(at) || ARTICLES.has(words[at - 1])) return [];
+    if (!known.has(at)) known.set(at, read(at));
+    return known.get(at);
+  }
+
+  /** The places of the clause's words on one side (-1 or 1) of a place, the nearest first. */
+  function beside(at, step) {
+    const places = [];
+    for (let to = at + step; !endsClause(to) && places.length < REACH; to += step) places.push(to);
+    return places;
+  }
+
+  return { words, endsClause, prefixAt, verbsAt, beside, read };
+}

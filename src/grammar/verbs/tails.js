@@ -1,0 +1,97 @@
+// What a form has in place of its stem's end, learnt by conjugating model verbs: szere·ssen has
+// the tail "ssen" where the stem had "t". So no ending or sound rule is written a second time.
+
+import { coreOf } from '../form.js';
+import { HARMONIES } from '../sounds.js';
+import { withoutAccents } from '../text.js';
+import { ALL_CELLS, cellKey, ONE_WORD_CELLS, PARTICIPLES, WORD_CELLS } from './cells.js';
+import { allEntries } from './entries.js';
+import { entryVerb } from './lexicon.js';
+import { inflect } from './tenses.js';
+import { inflectionOf } from './verb.js';
+
+const EVERY_CELL = [...ONE_WORD_CELLS, ...WORD_CELLS];
+const CELL_ORDER = new Map([...ALL_CELLS, ...WORD_CELLS].map((cell, at) => [cell, at]));
+
+const within = (tenses) => EVERY_CELL.filter(({ tense }) => tenses.test(tense));
+
+/** [lemmas, facts, the cells in which they differ from those above], each tried in every harmony. */
+const models = () => [
+  ['zengik', { linking: 'either', past: 'longOrShort', mayLoseIk: true }, EVERY_CELL],
+  ['lő', {}, within(/^past|^imperative/)],
+  ['mosik mászik nézik edzik', {}, within(/^present$|^imperative/)],
+  ['lát fut fest oszt fedd izz', {}, within(/^imperative/)],
+  ['hall', {}, ONE_WORD_CELLS.filter(({ object }) => object === 'you')],
+  ['törekszik', {}, WORD_CELLS],
+];
+
+/** [stem, form, cell] for the models, and for whatever is irregular in the lexicon. */
+function eachExample(visit) {
+  const visitCells = (inflection, cells) => {
+    // A model's second stem is in the index of stems, as every verb's is.
+    const stems = [inflection.secondStem, inflection.stem];
+    for (const cell of cells) {
+      for (const form of inflect(inflection, cell)) {
+        visit(stems[form.stem === stems[0] ? 0 : 1], coreOf(form), cell);
+      }
+    }
+  };
+  for (const [lemmas, facts, cells] of models()) {
+    for (const lemma of lemmas.split(' ')) {
+      for (const harmony of HARMONIES)
+        visitCells(inflectionOf(lemma, { ...facts, harmony }), cells);
+    }
+  }
+  // Leszek is a future of one word.
+  const listable = [...EVERY_CELL, ...ALL_CELLS.filter(({ tense }) => tense === 'future')];
+  const keys = listable.map(cellKey);
+  allEntries().forEach(({ forms, irregularStems }, id) => {
+    if (!forms) return;
+    const isOwn = (_, at) => keys[at] in forms || (irregularStems && at < EVERY_CELL.length);
+    visitCells(entryVerb(id).inflection, listable.filter(isOwn));
+  });
+}
+
+const newNode = () => ({ before: new Map(), tails: [] });
+
+/** Files a tail under its letters without accents, the last one first. */
+function file(root, text, lost, cell) {
+  const plain = withoutAccents(text);
+  let node = root;
+  for (let at = plain.length - 1; at >= 0; at -= 1) {
+    const letter = plain.charCodeAt(at);
+    if (!node.before.has(letter)) node.before.set(letter, newNode());
+    node = node.before.get(letter);
+  }
+  let tail = node.tails.find((each) => each.text === text && each.lost === lost);
+  if (!tail) node.tails.push((tail = { text, lost, cells: [] }));
+  if (!tail.cells.includes(cell)) tail.cells.push(cell);
+}
+
+function buildTrees() {
+  const trees = { forms: newNode(), words: newNode() };
+  const seen = new Map([...CELL_ORDER.keys()].map((cell) => [cell, new Set()]));
+  eachExample((stem, form, cell) => {
+    let shared = 0;
+    while (shared < stem.length && stem[shared] === form[shared]) shared += 1;
+    const [text, lost] = [form.slice(shared), stem.slice(shared)];
+    if (seen.get(cell).has(`${text} ${lost}`)) return;
+    seen.get(cell).add(`${text} ${lost}`);
+    const isWord = WORD_CELLS.includes(cell);
+    if (!isWord || PARTICIPLES.includes(cell)) file(trees.forms, text, withoutAccents(lost), cell);
+    if (isWord && cell.tense !== 'adverbialParticiple') {
+      file(trees.words, text, withoutAccents(lost), cell);
+    }
+  });
+  return trees;
+}
+
+let trees;
+
+/**
+ * { forms, words }: the tails of a verb's own forms, and those of the words that decline. A node is
+ * { before: a letter's code → node, tails: [{ text, lost, cells }] }.
+ */
+export const tailTrees = () => (trees ??= buildTrees());
+
+export const inTableOrder = (a, b) => CELL_ORDER.get(a.cell) - CELL_ORDER.get(b.cell);
