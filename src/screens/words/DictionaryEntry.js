@@ -42,7 +42,7 @@ function DictionaryEntry({ match: { entry, form, readings }, isKept }) {
             </AppText>
           )}
         </View>
-        <ListenButton text={lemma} />
+        <ListenButton isBundled text={lemma} />
       </Row>
       {example && <ExampleList examples={[[example.hu, example.en]]} />}
       <Row wrap style={styles.actions}>

@@ -29,7 +29,7 @@ export default function VerbSummary({ verb }) {
             <Hungarian style={styles.infinitive}>{verb.infinitive}</Hungarian>
           </AppText>
         </View>
-        <ListenButton text={verb.id} />
+        <ListenButton isBundled text={verb.id} />
       </Row>
       <Row wrap>
         {verb.byRule && <Badge tone="banner" icon="warning" label={BY_RULE_MARK} />}
