@@ -16,7 +16,7 @@ import {
 } from './protocol.js';
 
 /** What the stand-in does on each call, to its `data`. */
-export function createMemoryCalls(data) {
+export function createMemoryCalls(data, newId) {
   const sectionOf = ({ sectionId }) => data.sections.find(({ id }) => id === sectionId);
   const twinOf = (offer) => sectionOf(offer).words.find((word) => pairKey(word) === pairKey(offer));
   const wordOf = (proposal) => sectionOf(proposal).words.find(({ id }) => id === proposal.wordId);
@@ -29,7 +29,7 @@ export function createMemoryCalls(data) {
 
   function publish(...offers) {
     data.revision += 1;
-    const marks = () => ({ version: data.revision, stamp: crypto.randomUUID() });
+    const marks = () => ({ version: data.revision, stamp: newId() });
     for (const offer of offers) Object.assign(sectionOf(offer), marks());
   }
 
@@ -70,7 +70,7 @@ export function createMemoryCalls(data) {
     if (status === 'rejected') return updateWithTwins(proposal, { status });
     if (!twinOf(proposal)) {
       publish(proposal);
-      putWord({ id: crypto.randomUUID(), approvedIn: data.revision }, proposal);
+      putWord({ id: newId(), approvedIn: data.revision }, proposal);
     }
     return updateWithTwins(proposal, { status, wordId: twinOf(proposal).id });
   };

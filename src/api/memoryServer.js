@@ -2,6 +2,9 @@ import { ApiError } from './ApiError.js';
 import { createMemoryCalls } from './memoryCalls.js';
 import { DOWNLOAD_TIMEOUT_MS, failures, TIMEOUT_MS } from './protocol.js';
 
+let idsGiven = 0;
+
+const newId = () => `stand-in-${(idsGiven += 1)}`;
 const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 const copyOf = (value) => JSON.parse(JSON.stringify(value));
 
@@ -22,11 +25,11 @@ export function createMemoryServer({ sections, curatorCode }) {
       id,
       title,
       version: 1,
-      stamp: crypto.randomUUID(),
+      stamp: newId(),
       words: words.map(({ id, hu, en }) => ({ id, hu, en, isBundled: true })),
     })),
   };
-  const { forLearners, forCurators } = createMemoryCalls(data);
+  const { forLearners, forCurators } = createMemoryCalls(data, newId);
   const calls = [];
   let behaviour = {};
 
