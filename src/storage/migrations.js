@@ -69,6 +69,19 @@ const MIGRATIONS = [
   CREATE TABLE meta (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
   'CREATE TABLE staleStats (questionKey TEXT PRIMARY KEY) WITHOUT ROWID',
+  `
+  CREATE TABLE proposals (
+    id TEXT PRIMARY KEY, contributorId TEXT NOT NULL, sectionId TEXT NOT NULL, hu TEXT NOT NULL,
+    en TEXT NOT NULL, wordId TEXT, wordText TEXT, status TEXT NOT NULL, reason TEXT,
+    isRefused INTEGER NOT NULL, createdAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  );
+
+  CREATE TABLE downloadedSections (
+    id TEXT PRIMARY KEY, title TEXT NOT NULL, version INTEGER NOT NULL, stamp TEXT,
+    words TEXT NOT NULL
+  );
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

@@ -52,15 +52,20 @@ export const PREFERENCES = {
     }),
   ),
 
-  proposals: listOf(
-    type({ ...word.schema, contributorId: text, sectionId: text, status: text }),
-    (proposal) => proposal.id,
+  // Release 1.0 kept these two here. firstRelease.js moves them to the database.
+  proposals: deviceOnly(
+    listOf(type({ ...word.schema, contributorId: text, sectionId: text, status: text })),
   ),
-
   sectionDownload: deviceOnly(
-    single(type({ version: count, sections: array(type({ id: text, words: array(word) })) }), {
-      version: 0,
-      sections: [],
-    }),
+    single(
+      type({
+        version: count,
+        sections: array(type({ id: text, title: text, version: count, words: array(word) })),
+      }),
+      {
+        version: 0,
+        sections: [],
+      },
+    ),
   ),
 };
