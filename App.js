@@ -7,20 +7,26 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import NoticeBar from './src/components/NoticeBar.js';
 import { header, screenLayout } from './src/screens/frame.js';
+import HomeScreen from './src/screens/home/HomeScreen.js';
 import StartUp from './src/screens/home/StartUp.js';
+import LazyScreen from './src/screens/navigation/LazyScreen.js';
+import { useAddresses } from './src/screens/navigation/useAddresses.js';
+import { fetchCatalogueEarly } from './src/screens/navigation/useCatalogue';
 import { ROUTES } from './src/screens/routes.js';
 import AppProviders from './src/state/AppProviders.js';
 import { useReduceMotion } from './src/state/DeviceProvider.js';
 
 // Takes hidden tabs out of the keyboard's way, as phones do by default.
 if (Platform.OS === 'web') enableScreens();
+fetchCatalogueEarly();
 
 const Stack = createStackNavigator();
 
 function Screens() {
   const reduceMotion = useReduceMotion();
+  const addresses = useAddresses();
   return (
-    <NavigationContainer>
+    <NavigationContainer {...addresses}>
       <Stack.Navigator
         screenLayout={screenLayout}
         screenOptions={{
@@ -32,8 +38,13 @@ function Screens() {
           ...(reduceMotion && { animation: 'none' }),
         }}
       >
-        {Object.entries(ROUTES).map(([name, { screen, ...options }]) => (
-          <Stack.Screen key={name} name={name} getComponent={screen} options={options} />
+        <Stack.Screen
+          name="Home"
+          component={HomeScreen}
+          options={{ headerShown: false, title: 'Ragozó' }}
+        />
+        {Object.entries(ROUTES).map(([name, options]) => (
+          <Stack.Screen key={name} name={name} component={LazyScreen} options={options} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

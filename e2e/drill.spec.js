@@ -157,6 +157,7 @@ test('a double tap answers once, and a drill that is killed keeps its answers', 
   // Home, underneath, counts an answer once it is stored.
   await expect(page.getByLabel('Daily goal: 3/20')).toBeAttached();
   await page.reload();
+  await press(page, 'Close');
   await expect(figure(page, 'Daily goal: 3/20')).toBeVisible();
   await expect(figure(page, 'Day streak: 0')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { NO_FOCUS_RING } from './layout.js';
 import Row from './Row.js';
 
 /** The bar over every screen. Its options: `title`, `headerRight`, and `closes` for a cross. */
-export default function Header({ navigation, route, options, back }) {
+export default function Header({ navigation, route, options, back, children }) {
   const styles = useStyles();
   const [hasFont] = useFonts({ Montserrat_700Bold });
   const { top, left, right } = useSafeAreaInsets();
@@ -41,6 +41,7 @@ export default function Header({ navigation, route, options, back }) {
           </AppText>
         </View>
         <View style={styles.right}>{options.headerRight?.()}</View>
+        {children}
       </Row>
     </View>
   );

@@ -14,6 +14,7 @@ function caseFields(pageId) {
   };
 }
 
+export const isTopicKind = (kind) => Object.keys(TOPIC_KINDS).includes(kind);
 export const kindTitle = (kind) => TOPIC_KINDS[kind].title;
 
 /** The pages of one kind, for a menu: their tables are not built. */

@@ -1,42 +1,41 @@
-import DrillScreen from './drill/DrillScreen.js';
-import DrillSetupScreen from './drill/DrillSetupScreen.js';
-import HomeScreen from './home/HomeScreen.js';
-import LessonScreen from './practice/LessonScreen.js';
-import LessonsScreen from './practice/LessonsScreen.js';
-import ConjugationScreen from './reference/ConjugationScreen.js';
-import TopicScreen from './reference/TopicScreen.js';
-import TopicListScreen from './reference/TopicListScreen.js';
-import VerbLookupScreen from './reference/VerbLookupScreen.js';
-import CreditsScreen from './settings/CreditsScreen.js';
-import ModerationScreen from './settings/ModerationScreen.js';
-import GameScreen from './toys/GameScreen.js';
-import GamesScreen from './toys/GamesScreen.js';
-import DictionaryScreen from './words/DictionaryScreen.js';
-import FlashcardsScreen from './words/FlashcardsScreen.js';
-import ProposalsScreen from './words/ProposalsScreen.js';
-import VocabSetupScreen from './words/VocabSetupScreen.js';
-import WordFormScreen from './words/WordFormScreen.js';
-import WordListScreen from './words/WordListScreen.js';
+// Every screen's address and header. Its component is listed in catalogue.js.
+//   path       its address, in which `:id` is a parameter and `:id?` one that may be left out.
+//              A link carries no other parameter.
+//   isShared   its header offers the link.
+//   linkOpens  the route that a link opens instead, for a screen that only the app may start.
+// The rest are React Navigation's options, and Header's.
 
-// Each route's screen, named inside a function so that its code runs when it is first opened.
+export const TABS = {
+  Reference: { path: '', icon: 'book', title: 'Ragozó' },
+  Practice: { path: 'practice', icon: 'school' },
+  Words: { path: 'words', icon: 'albums' },
+  Toys: { path: 'toys', icon: 'game-controller', title: 'Toys & Amusements' },
+  Settings: { path: 'settings', icon: 'settings' },
+};
+
 export const ROUTES = {
-  Home: { screen: () => HomeScreen, headerShown: false, title: 'Ragozó' },
-  VerbLookup: { screen: () => VerbLookupScreen, title: 'Verb lookup' },
-  Conjugation: { screen: () => ConjugationScreen },
-  TopicList: { screen: () => TopicListScreen },
-  Topic: { screen: () => TopicScreen },
-  Lessons: { screen: () => LessonsScreen },
-  Lesson: { screen: () => LessonScreen },
-  DrillSetup: { screen: () => DrillSetupScreen, title: 'Drill setup' },
-  Drill: { screen: () => DrillScreen, closes: true },
-  WordList: { screen: () => WordListScreen },
-  WordForm: { screen: () => WordFormScreen },
-  Dictionary: { screen: () => DictionaryScreen },
-  Flashcards: { screen: () => FlashcardsScreen, gestureEnabled: false },
-  VocabSetup: { screen: () => VocabSetupScreen, title: 'Vocabulary drill' },
-  Proposals: { screen: () => ProposalsScreen, title: 'My proposals' },
-  Games: { screen: () => GamesScreen, title: 'Mini games' },
-  Game: { screen: () => GameScreen, closes: true, gestureEnabled: false },
-  Moderation: { screen: () => ModerationScreen },
-  Credits: { screen: () => CreditsScreen },
+  VerbLookup: { path: 'lookup', title: 'Verb lookup' },
+  Conjugation: { path: 'verb/:verbId', isShared: true },
+  TopicList: { path: 'grammar/:kind' },
+  Topic: { path: 'rule/:pageId', isShared: true },
+
+  Lessons: { path: 'lessons' },
+  Lesson: { path: 'lesson/:lessonId?', isShared: true },
+  DrillSetup: { path: 'drill-setup/:topicId?', title: 'Drill setup' },
+  Drill: { path: 'drill', linkOpens: 'DrillSetup', closes: true },
+
+  WordList: { path: 'list/:sectionId?' },
+  WordForm: { path: 'my-word/:wordId?' },
+  Dictionary: { path: 'dictionary' },
+  Flashcards: { path: 'cards', gestureEnabled: false },
+  VocabSetup: { path: 'vocabulary', title: 'Vocabulary drill' },
+  Proposals: { path: 'proposals', title: 'My proposals' },
+
+  Games: { path: 'games', title: 'Mini games' },
+  Game: { path: 'game/:gameId', closes: true, gestureEnabled: false },
+
+  Moderation: { path: 'moderation' },
+  Credits: { path: 'credits' },
+
+  NotFound: { path: 'not-found' },
 };

@@ -4,33 +4,24 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import Total from '../../components/Total.js';
 import Row from '../../components/Row.js';
-import { nextLesson } from '../../learning/lessons.js';
 import { useStreak } from '../../state/StreakProvider.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
 import { useDueCount } from '../../state/useFlashcards.js';
 import { useSettings } from '../../state/useSettings.js';
-import { useStore } from '../../state/storage.js';
 import { useStored } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
-import { countDoneOn, readLessonScores } from '../../storage/sessions.js';
+import { countDoneOn } from '../../storage/sessions.js';
 
 const QUICK_DRILL_LENGTH = 10;
 
 export default function HomeBanner() {
   const navigation = useNavigation();
-  const store = useStore();
   const today = useToday();
   const streak = useStreak();
   const [{ dailyGoal }] = useSettings();
   const { lastSetup } = useDrillSetup();
   const due = useDueCount();
   const done = useStored(['attempt', 'rating'], countDoneOn, today);
-
-  async function continueLesson() {
-    const lesson = nextLesson(await store.read(readLessonScores));
-    if (lesson) navigation.navigate('Lesson', { lessonId: lesson.id });
-    else navigation.navigate('Lessons');
-  }
 
   const quickDrill = () =>
     navigation.navigate('Drill', { kind: 'drill', ...lastSetup, length: QUICK_DRILL_LENGTH });
@@ -47,7 +38,11 @@ export default function HomeBanner() {
         />
       </Row>
       <ButtonRow>
-        <Button kind="light" label="Continue lesson" onPress={continueLesson} />
+        <Button
+          kind="light"
+          label="Continue lesson"
+          onPress={() => navigation.navigate('Lesson')}
+        />
         <Button kind="light" label="Quick drill" onPress={quickDrill} />
       </ButtonRow>
     </Card>

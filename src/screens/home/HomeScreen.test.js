@@ -3,6 +3,10 @@ import { openApp, openTab, press, restartApp, setClock } from '../../../test/app
 import { device } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
 
+jest.mock('../reference/VerbLookupScreen.js', () => () => {
+  throw new Error('Broken');
+});
+
 test('Home opens on Reference, with five tabs', async () => {
   await openApp();
   expect(screen.getAllByRole('tab')).toHaveLength(5);
@@ -42,8 +46,8 @@ test('a database that will not open is reported and kept', async () => {
 
 test('an error in one screen shows a way back', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await openApp({ drillSetup: { topicId: 'no-such-topic', length: 10, levels: {} } });
-  await press('Quick drill');
+  await openApp();
+  await press('Look up a verb');
   expect(await screen.findByText('This screen ran into a problem')).toBeOnTheScreen();
   await press('Go back');
   expect(await screen.findByRole('button', { name: 'Quick drill' })).toBeOnTheScreen();

@@ -11,6 +11,7 @@ import { useListSizes } from '../../state/useListSizes.js';
 import { useSections } from '../../state/useSections.js';
 import { useWordList } from '../../state/useWordList.js';
 import { GAP } from '../../theme.js';
+import NotFoundScreen from '../navigation/NotFoundScreen.js';
 import WordListBanner from './WordListBanner.js';
 import WordRow from './WordRow.js';
 
@@ -22,10 +23,13 @@ export default function WordListScreen({ navigation, route }) {
   const section = useSections().find(({ id }) => id === sectionId);
   const sizes = useListSizes(section ? [section] : []);
   const { words, search, setSearch, showMore } = useWordList(section);
-  const title = section?.title ?? 'My words';
+  const title = sectionId ? section?.title : 'My words';
 
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
 
+  if (sectionId && !section) return <NotFoundScreen />;
   if (!sizes || !words) return <Page />;
   const size = sizes.get(section?.id ?? null);
 

@@ -27,7 +27,7 @@ function WordRow({ word }) {
         <IconButton
           icon="create-outline"
           label={`Edit ${word.hu}`}
-          onPress={() => navigation.navigate('WordForm', { word })}
+          onPress={() => navigation.navigate('WordForm', { wordId: word.id })}
         />
       )}
       <ListenButton text={word.hu} isBundled={word.source === 'curated'} />

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+let fetched = null;
+const fetchCatalogue = async () => (fetched = await import('../catalogue.js'));
+
+/** The catalogue of screens, or null while the browser fetches it. */
+export function useCatalogue() {
+  const [catalogue, setCatalogue] = useState(fetched);
+  const [error, setError] = useState(null);
+  useEffect(() => {
+    fetchCatalogue().then(setCatalogue, setError);
+  }, []);
+  if (error) throw new Error('It could not be downloaded. Check your connection.');
+  return catalogue;
+}
+
+/** The first touch or key starts the download. If it fails, the screen that needs it asks again. */
+export function fetchCatalogueEarly() {
+  for (const event of ['pointerdown', 'keydown']) {
+    addEventListener(event, () => fetchCatalogue().catch(() => {}), { once: true, capture: true });
+  }
+}
