@@ -7,9 +7,10 @@ export const percent = (right, asked) => (asked === 0 ? 0 : Math.floor((right * 
 
 const weightOf = ({ wrongCount, rightStreak }) => Math.max(1, 1 + 2 * wrongCount - rightStreak);
 
-/** A question's stat from its answers, oldest first, each true if it was right. */
-export function statOf(answers) {
-  const wrongCount = answers.filter((correct) => !correct).length;
-  const rightStreak = answers.length - 1 - answers.lastIndexOf(false);
+/** A question's stat from its answers, oldest first, each true if right, on top of an `earlier` one. */
+export function statOf(answers, earlier = { wrongCount: 0, rightStreak: 0 }) {
+  const wrongCount = earlier.wrongCount + answers.filter((correct) => !correct).length;
+  const lastWrong = answers.lastIndexOf(false);
+  const rightStreak = answers.length - 1 - lastWrong + (lastWrong < 0 ? earlier.rightStreak : 0);
   return { wrongCount, rightStreak, weight: weightOf({ wrongCount, rightStreak }) };
 }

@@ -38,7 +38,7 @@ function faultInSide(text, language) {
 }
 
 /** The rules for a word, in the form and on the server. `errors` is empty for a valid one. */
-export function validateWord({ hu, en, notes }) {
+export function validateWord({ hu, en, notes }, notesLimit = MAX_NOTES_LENGTH) {
   const word = {
     hu: tidy(withoutInvisible(textOf(hu))),
     en: tidy(withoutInvisible(textOf(en))),
@@ -47,7 +47,7 @@ export function validateWord({ hu, en, notes }) {
   const faults = {
     hu: faultInSide(word.hu, 'Hungarian'),
     en: faultInSide(word.en, 'English'),
-    notes: faultIn(word.notes, 'Notes', MAX_NOTES_LENGTH),
+    notes: faultIn(word.notes, 'Notes', notesLimit),
   };
   return { word, errors: Object.fromEntries(Object.entries(faults).filter(([, fault]) => fault)) };
 }

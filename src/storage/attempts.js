@@ -1,58 +1,14 @@
-import { statOf } from '../learning/scoring.js';
-import { putRecords, recordFrom, replaceRows, saveRecords } from './records.js';
+import { putRecords, recordFrom, saveRecords } from './records.js';
+import { RECORD_TYPES } from './recordTypes.js';
+import { countAnswers, rebuildStats } from './stats.js';
 
 export const currentGeneration = async (tx) =>
   (await tx.first('SELECT coalesce(max(generation), 0) AS value FROM historyResets')).value;
 
-/** Works the stats of these questions out again from their attempts. */
-export async function rebuildStats(tx, questionKeys) {
-  const keys = JSON.stringify(questionKeys);
-  const rows = await tx.all(
-    `SELECT questionKey, group_concat(correct, '' ORDER BY answeredAt, id) AS answers FROM attempts
-     WHERE questionKey IN (SELECT value FROM json_each(?)) GROUP BY questionKey`,
-    keys,
-  );
-  const stats = rows.map(({ questionKey, answers }) => {
-    const { wrongCount, rightStreak, weight } = statOf([...answers].map((bit) => bit === '1'));
-    return [questionKey, wrongCount, rightStreak, weight];
-  });
-  await tx.run(
-    'DELETE FROM questionStats WHERE questionKey IN (SELECT value FROM json_each(?))',
-    keys,
-  );
-  await replaceRows(
-    tx,
-    'questionStats',
-    ['questionKey', 'wrongCount', 'rightStreak', 'weight'],
-    stats,
-  );
-}
-
-/** Leaves the stats of these questions for later, so that a long history is counted only once. */
-export const markStale = (tx, questionKeys) =>
-  tx.run(
-    'INSERT OR IGNORE INTO staleStats SELECT value FROM json_each(?)',
-    JSON.stringify(questionKeys),
-  );
-
-/** Rebuilds up to `limit` of the stats that were left for later, and gives their number. */
-export async function rebuildStaleStats(tx, limit) {
-  const rows = await tx.all('SELECT questionKey FROM staleStats ORDER BY 1 LIMIT ?', limit);
-  if (rows.length === 0) return 0;
-  const keys = rows.map((row) => row.questionKey);
-  await rebuildStats(tx, keys);
-  await tx.run('DELETE FROM staleStats WHERE questionKey <= ?', keys.at(-1));
-  tx.changed.add('attempt');
-  return keys.length;
-}
-
 export async function saveAttempt(tx, { id, questionKey, correct, sessionId }) {
   // The order of a question's answers decides its weight, so it must survive a clock set back.
-  const { latest } = await tx.first(
-    'SELECT coalesce(max(answeredAt), 0) AS latest FROM attempts WHERE questionKey = ?',
-    questionKey,
-  );
-  const answeredAt = Math.max(tx.now(), latest + 1);
+  const [before] = await countAnswers(tx, [questionKey]);
+  const answeredAt = Math.max(tx.now(), (before?.answeredAt ?? 0) + 1);
   const generation = await currentGeneration(tx);
   await saveRecords(tx, 'attempt', [
     { id, questionKey, correct, answeredAt, sessionId, generation },
@@ -71,41 +27,49 @@ export async function readWeights(tx, prefix = '') {
 }
 
 // A reset covers the answers given before it, on a device that had not heard of it. An answer from
-// a device that had is kept, however slow its clock.
-const COVERED = `EXISTS (SELECT 1 FROM historyResets AS reset
-  WHERE attempts.generation < reset.generation AND attempts.answeredAt <= reset.resetAt)`;
+// a device that had is kept, however slow its clock. A tally goes if any of its answers may.
+const COVERED = {
+  attempt: `EXISTS (SELECT 1 FROM historyResets AS reset
+    WHERE history.generation < reset.generation AND history.answeredAt <= reset.resetAt)`,
+  answerTally: 'history.generation < (SELECT coalesce(max(generation), 0) FROM historyResets)',
+};
 
-/** The stored answers that a reset covers. */
-export const readCovered = async (tx) =>
-  (await tx.all(`SELECT * FROM attempts WHERE ${COVERED}`)).map((row) =>
-    recordFrom('attempt', row),
-  );
+/** The types of record that a reset clears. */
+export const HISTORY_TYPES = Object.keys(COVERED);
 
-/** These answers, which need not be stored, as those that a reset `covered` and those it `spared`. */
-export async function splitByReset(tx, attempts) {
-  if ((await currentGeneration(tx)) === 0) return { covered: [], spared: attempts };
+const coveredRows = (type) => `${RECORD_TYPES[type].table} AS history WHERE ${COVERED[type]}`;
+
+/** The stored records that a reset covers. */
+export const readCovered = async (tx, type) =>
+  (await tx.all(`SELECT * FROM ${coveredRows(type)}`)).map((row) => recordFrom(type, row));
+
+/** These records, which need not be stored, as those that a reset `covered` and those it `spared`. */
+export async function splitByReset(tx, type, records) {
+  if ((await currentGeneration(tx)) === 0) return { covered: [], spared: records };
   const { places } = await tx.first(
     `SELECT json_group_array(key) AS places FROM (
        SELECT key, value ->> 0 AS generation, value ->> 1 AS answeredAt FROM json_each(?)
-     ) AS attempts WHERE ${COVERED}`,
-    JSON.stringify(attempts.map(({ generation, answeredAt }) => [generation, answeredAt])),
+     ) AS history WHERE ${COVERED[type]}`,
+    JSON.stringify(records.map(({ generation, answeredAt }) => [generation, answeredAt])),
   );
-  const covered = new Set(JSON.parse(places).map((place) => attempts[place]));
-  return { covered: [...covered], spared: attempts.filter((attempt) => !covered.has(attempt)) };
+  const covered = new Set(JSON.parse(places).map((place) => records[place]));
+  return { covered: [...covered], spared: records.filter((record) => !covered.has(record)) };
 }
 
-/** Removes the answers that a reset covers. */
+/** Removes what a reset covers. */
 export async function applyResets(tx) {
-  if (!(await tx.first(`SELECT 1 FROM attempts WHERE ${COVERED} LIMIT 1`))) return;
+  const { changes } = await tx.run(`DELETE FROM ${coveredRows('answerTally')}`);
+  if (changes === 0 && !(await tx.first(`SELECT 1 FROM ${coveredRows('attempt')} LIMIT 1`))) return;
   // Few answers outlive a reset, and emptying a table is far quicker than deleting row by row.
-  const kept = await tx.all(`SELECT * FROM attempts WHERE NOT ${COVERED}`);
+  const kept = await tx.all(`SELECT * FROM attempts AS history WHERE NOT ${COVERED.attempt}`);
+  const tallies = await tx.all('SELECT questionKey FROM answerTallies');
   await tx.run('DELETE FROM attempts');
   await tx.run('DELETE FROM questionStats');
   await putRecords(tx, 'attempt', kept);
   await tx.run(`DELETE FROM outbox WHERE type = 'attempt' AND id NOT IN (SELECT id FROM attempts)`);
   await rebuildStats(
     tx,
-    kept.map((attempt) => attempt.questionKey),
+    [...kept, ...tallies].map((row) => row.questionKey),
   );
 }
 

@@ -82,6 +82,12 @@ const MIGRATIONS = [
     words TEXT NOT NULL
   );
   `,
+  `
+  CREATE TABLE answerTallies (
+    questionKey TEXT PRIMARY KEY, generation INTEGER NOT NULL, answerCount INTEGER NOT NULL,
+    wrongCount INTEGER NOT NULL, rightStreak INTEGER NOT NULL, answeredAt INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

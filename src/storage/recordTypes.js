@@ -14,7 +14,8 @@ const STAMP = { updatedAt: 'integer', deviceId: 'string' };
  * - `isValid` says whether a record with fields of the right kinds makes sense.
  * - `rankedBy` merges: of two records with one key, the first field that differs decides, and the
  *   higher value wins.
- * - `syncs` is false for what must stay on the device.
+ * - `syncs` is false for what stays out of the sync log.
+ * - `canWait` says that a change need not be pushed before the practice ends.
  */
 export function defineType({ fields, added = [], ...rest }) {
   const upTo = (version) => Object.assign({}, fields, ...added.slice(0, version));
@@ -24,6 +25,7 @@ export function defineType({ fields, added = [], ...rest }) {
     isValid: () => true,
     rankedBy: ['updatedAt', 'deleted', 'deviceId'],
     syncs: true,
+    canWait: () => false,
     ...rest,
     fields: all,
     names: Object.keys(all),
@@ -57,9 +59,10 @@ export const RECORD_TYPES = {
       ...STAMP,
     },
     derived: { sortKey: (word) => sortKey(word.hu), pairKey },
+    // United twins have the notes of both, which can be longer than the form allows.
     isValid: (word) =>
       ['custom', 'dictionary'].includes(word.source) &&
-      Object.keys(validateWord(word).errors).length === 0,
+      Object.keys(validateWord(word, Infinity).errors).length === 0,
   }),
   flashcard: defineType({
     table: 'flashcards',
@@ -76,6 +79,7 @@ export const RECORD_TYPES = {
       card.ease >= MIN_EASE &&
       card.intervalDays <= MAX_INTERVAL &&
       (card.lastRating === null || RATINGS.includes(card.lastRating)),
+    canWait: () => true,
   }),
   rating: defineType({
     table: 'ratings',
@@ -88,6 +92,7 @@ export const RECORD_TYPES = {
       ...STAMP,
     },
     isValid: ({ rating }) => RATINGS.includes(rating),
+    canWait: () => true,
   }),
   attempt: defineType({
     table: 'attempts',
@@ -103,6 +108,22 @@ export const RECORD_TYPES = {
       moves: 'integer?',
     },
     rankedBy: ['generation', 'moves'],
+    canWait: () => true,
+  }),
+  // Stands in for a question's answers up to `answeredAt`, until as many have arrived.
+  answerTally: defineType({
+    table: 'answerTallies',
+    fields: {
+      questionKey: 'string',
+      generation: 'integer',
+      answerCount: 'integer',
+      wrongCount: 'integer',
+      rightStreak: 'integer',
+      answeredAt: 'integer',
+    },
+    isValid: (tally) => tally.wrongCount + tally.rightStreak <= tally.answerCount,
+    rankedBy: ['generation', 'answerCount', 'answeredAt'],
+    syncs: false,
   }),
   session: defineType({
     table: 'sessions',
@@ -121,6 +142,7 @@ export const RECORD_TYPES = {
       ['lesson', 'drill', 'vocab'].includes(session.kind) &&
       session.score <= 100 &&
       (!session.passed || (session.endedAt !== null && session.activeDate !== null)),
+    canWait: (session) => session.endedAt === null,
   }),
   tokenSpend: defineType({ table: 'tokenSpends', fields: { id: 'string', spentAt: 'integer' } }),
 };

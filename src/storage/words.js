@@ -3,6 +3,7 @@ import { localDate } from '../learning/calendar.js';
 import { pairKey } from '../learning/wordRules.js';
 import { ensureCards, removeCard } from './flashcards.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
+import { releaseTwinNotes } from './twins.js';
 
 // A learner's own words. Curated ones are bundled, and only their flashcards are stored.
 
@@ -113,6 +114,7 @@ export async function saveWord(tx, { id = tx.newId(), ...fields }, curatedWords 
   // A word whose proposal was approved has a curated twin, and its notes can still be edited.
   const staysPut = stored?.sectionId === word.sectionId && pairKey(stored) === pairKey(word);
   if (await isDuplicate(tx, word, staysPut ? [] : curatedWords)) return null;
+  if (stored && stored.notes !== word.notes) await releaseTwinNotes(tx, stored);
   await saveRecords(tx, 'word', [word]);
   await ensureCards(tx, [id]);
   return word;

@@ -1,7 +1,7 @@
-import { validateWord } from '../learning/wordRules.js';
-import { markStale, rebuildStaleStats } from '../storage/attempts.js';
+import { markStale, rebuildStaleStats } from '../storage/stats.js';
 import { readMeta, writeMeta } from '../storage/meta.js';
 import { getRecord, recordFrom, shareRecords } from '../storage/records.js';
+import { linesLacking, MERGES } from '../storage/twins.js';
 
 // Records merge one by one, which can break a rule that spans several: one word twice in a section,
 // or a word without its card. Mending uses neither this device's clock nor its id, so every device
@@ -12,12 +12,6 @@ const NO_DEVICE = '';
 const WORDS_AT_ONCE = 20;
 const ROWS_AT_ONCE = 200;
 
-// A merge holds until its word changes again, as when another device had edited it.
-const MERGES = `wordMerges AS merged
-  CROSS JOIN words AS gone ON gone.id = merged.id AND gone.updatedAt = merged.updatedAt
-    AND gone.deleted
-  CROSS JOIN words AS kept ON kept.id = merged.intoId`;
-
 // A deletion wins a tie, so it needs no later stamp.
 const tombstoneOf = (record) => ({ ...record, deleted: true });
 
@@ -27,14 +21,6 @@ const revised = (record, changes) => ({
   deviceId: NO_DEVICE,
   ...changes,
 });
-
-function withNotesOf(word, twin) {
-  if (word.notes.includes(twin.notes)) return word;
-  const notes = twin.notes.includes(word.notes) ? twin.notes : `${word.notes}\n${twin.notes}`;
-  if (validateWord({ ...word, notes }).errors.notes) return word;
-  // A longer device id wins the tie with the version that it extends, and a deletion still wins.
-  return { ...word, notes, deviceId: `${word.deviceId}+` };
-}
 
 /** The latest changed of a word's duplicates stays, so that no two devices remove each other's. */
 async function uniteDuplicates(tx) {
@@ -56,9 +42,28 @@ async function uniteDuplicates(tx) {
       'wordMerge',
       twins.map(({ id, updatedAt }) => ({ id, intoId: kept.id, updatedAt, deviceId: NO_DEVICE })),
     );
-    await shareRecords(tx, 'word', [twins.reduce(withNotesOf, kept), ...twins.map(tombstoneOf)]);
+    await shareRecords(tx, 'word', twins.map(tombstoneOf));
   }
   return pairs.length;
+}
+
+/** A united word has every line of its twins' notes, however long that makes its own. */
+async function carryNotes(tx) {
+  const rows = await tx.all(
+    `SELECT kept.*, gone.notes AS twinNotes FROM ${MERGES}
+     WHERE gone.notes NOT IN ('', kept.notes) ORDER BY gone.updatedAt DESC, gone.id DESC`,
+  );
+  const longer = new Map();
+  for (const row of rows) {
+    const word = longer.get(row.id) ?? recordFrom('word', row);
+    const lacking = linesLacking(word.notes, row.twinNotes);
+    if (lacking.length === 0) continue;
+    const notes = [word.notes, ...lacking].filter(Boolean).join('\n');
+    // A longer device id wins the tie with the version that it extends, and a deletion still wins.
+    longer.set(row.id, { ...word, notes, deviceId: `${word.deviceId}+` });
+  }
+  if (longer.size > 0) await shareRecords(tx, 'word', [...longer.values()]);
+  return longer.size;
 }
 
 /** A united word keeps the card that was rated last. */
@@ -87,13 +92,15 @@ async function carryCards(tx) {
   return rows.length;
 }
 
-/** Answers follow their word. They are found by key: `vocab:<wordId>:en-hu`. */
+// A word's questions are found by key: `vocab:<wordId>:en-hu`.
+const ABOUT_GONE_WORD = `questionKey > 'vocab:' || gone.id || ':'
+  AND questionKey < 'vocab:' || gone.id || ';'`;
+
+/** Answers follow their word. */
 async function carryAnswers(tx) {
   const rows = await tx.all(
     `SELECT attempts.*, gone.id AS goneId, kept.id AS keptId FROM ${MERGES}
-     CROSS JOIN attempts ON questionKey > 'vocab:' || gone.id || ':'
-       AND questionKey < 'vocab:' || gone.id || ';'
-     LIMIT ?`,
+     CROSS JOIN attempts ON ${ABOUT_GONE_WORD} LIMIT ?`,
     ROWS_AT_ONCE,
   );
   if (rows.length === 0) return 0;
@@ -106,6 +113,20 @@ async function carryAnswers(tx) {
   await markStale(
     tx,
     [...rows, ...moved].map((attempt) => attempt.questionKey),
+  );
+  return rows.length;
+}
+
+/** A tally of answers that have moved to another word would never give way to them. */
+async function dropTallies(tx) {
+  const rows = await tx.all(
+    `DELETE FROM answerTallies WHERE questionKey IN (
+       SELECT questionKey FROM wordMerges AS gone CROSS JOIN answerTallies ON ${ABOUT_GONE_WORD})
+     RETURNING questionKey`,
+  );
+  await markStale(
+    tx,
+    rows.map((row) => row.questionKey),
   );
   return rows.length;
 }
@@ -127,17 +148,17 @@ async function matchCardsToWords(tx) {
   return rows.length;
 }
 
-const countAnswers = (tx) => rebuildStaleStats(tx, ROWS_AT_ONCE);
+const recount = (tx) => rebuildStaleStats(tx, ROWS_AT_ONCE);
 
-/** Which of these words are gone because they became another word, which is still there. */
-export async function unitedAmong(tx, wordIds) {
-  const rows = await tx.all(
-    `SELECT gone.id FROM ${MERGES}
-     WHERE NOT kept.deleted AND merged.id IN (SELECT value FROM json_each(?))`,
-    JSON.stringify(wordIds),
-  );
-  return new Set(rows.map((row) => row.id));
-}
+const STEPS = [
+  recount,
+  uniteDuplicates,
+  carryNotes,
+  carryCards,
+  carryAnswers,
+  dropTallies,
+  matchCardsToWords,
+];
 
 /** Saved with the merge that calls for it, so that the app may be closed in between. */
 export const askForMending = (tx) => writeMeta(tx, 'syncNeedsMending', true);
@@ -145,7 +166,7 @@ export const askForMending = (tx) => writeMeta(tx, 'syncNeedsMending', true);
 /** Does a little of the mending that was asked for, and tells whether there may be more. */
 export async function mendSome(tx) {
   if (!(await readMeta(tx, 'syncNeedsMending'))) return false;
-  for (const step of [countAnswers, uniteDuplicates, carryCards, carryAnswers, matchCardsToWords]) {
+  for (const step of STEPS) {
     if ((await step(tx)) > 0) return true;
   }
   await writeMeta(tx, 'syncNeedsMending', false);

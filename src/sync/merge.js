@@ -1,7 +1,8 @@
-import { applyResets, markStale, splitByReset } from '../storage/attempts.js';
+import { applyResets, HISTORY_TYPES, splitByReset } from '../storage/attempts.js';
 import { keepAside, readKeptAside, releaseKeptAside } from '../storage/keptAside.js';
 import { getRecords, putRecords } from '../storage/records.js';
 import { RECORD_TYPES } from '../storage/recordTypes.js';
+import { markStale } from '../storage/stats.js';
 import { decode } from './format.js';
 import { askForMending } from './mend.js';
 
@@ -34,16 +35,17 @@ async function winnersAmong(tx, type, records) {
 
 /** Stores, by `put`, those of the records that beat what is stored. `mendSome` is due afterwards. */
 export async function mergeRecords(tx, type, records, put = putRecords) {
-  const offered = type === 'attempt' ? (await splitByReset(tx, records)).spared : records;
+  const isHistory = HISTORY_TYPES.includes(type);
+  const offered = isHistory ? (await splitByReset(tx, type, records)).spared : records;
   const { winners, replaced } = await winnersAmong(tx, type, offered);
   if (winners.length === 0) return;
   await put(tx, type, winners);
   await askForMending(tx);
   if (type === 'historyReset') await applyResets(tx);
-  if (type === 'attempt') {
+  if (isHistory) {
     await markStale(
       tx,
-      [...winners, ...replaced].map((attempt) => attempt.questionKey),
+      [...winners, ...replaced].map((record) => record.questionKey),
     );
   }
 }

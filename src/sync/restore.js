@@ -1,9 +1,15 @@
-import { currentGeneration, readCovered, splitByReset } from '../storage/attempts.js';
+import {
+  currentGeneration,
+  HISTORY_TYPES,
+  readCovered,
+  splitByReset,
+} from '../storage/attempts.js';
 import { getRecords, readRecordsAfter, saveRecords, shareRecords } from '../storage/records.js';
 import { RECORD_TYPES } from '../storage/recordTypes.js';
+import { unitedAmong } from '../storage/twins.js';
 import { inBatches, LINES_AT_ONCE, withFewRefreshes } from './batches.js';
 import { encode } from './format.js';
-import { askForMending, mendSome, unitedAmong } from './mend.js';
+import { askForMending, mendSome } from './mend.js';
 import { mergeLines, mergeRecords } from './merge.js';
 
 // A restore merges as a pull does, but passes on what it changes, removes nothing, and brings back
@@ -23,26 +29,29 @@ export async function readAllLines(tx) {
   return batches.flat();
 }
 
-/** The answers, as if given after every reset so far. */
-async function pastResets(tx, attempts) {
+/** Answers or tallies, as if they came after every reset so far. */
+async function pastResets(tx, records) {
   const generation = await currentGeneration(tx);
-  return attempts.map((attempt) => ({ ...attempt, generation }));
+  return records.map((record) => ({ ...record, generation }));
 }
 
-async function restoreAttempts(tx, type, attempts) {
-  const { covered, spared } = await splitByReset(tx, attempts);
+async function restoreHistory(tx, type, records) {
+  const { keyField } = RECORD_TYPES[type];
+  const { covered, spared } = await splitByReset(tx, type, records);
   const back = await getRecords(
     tx,
     type,
-    covered.map(({ id }) => id),
+    covered.map((record) => record[keyField]),
   );
-  const gone = covered.filter(({ id }) => !back.has(id));
+  const gone = covered.filter((record) => !back.has(record[keyField]));
   await mergeRecords(tx, type, [...spared, ...(await pastResets(tx, gone))], shareRecords);
 }
 
-async function shareSparingAnswers(tx, type, resets) {
-  await shareRecords(tx, type, resets);
-  await shareRecords(tx, 'attempt', await pastResets(tx, await readCovered(tx)));
+async function shareSparingHistory(tx, resetType, resets) {
+  await shareRecords(tx, resetType, resets);
+  for (const type of HISTORY_TYPES) {
+    await shareRecords(tx, type, await pastResets(tx, await readCovered(tx, type)));
+  }
 }
 
 /** A record that is live on either side ends up live, as its newest version has it. */
@@ -63,8 +72,8 @@ async function restoreDeletable(tx, type, records) {
 }
 
 function restoreRecords(tx, type, records) {
-  if (type === 'attempt') return restoreAttempts(tx, type, records);
-  if (type === 'historyReset') return mergeRecords(tx, type, records, shareSparingAnswers);
+  if (HISTORY_TYPES.includes(type)) return restoreHistory(tx, type, records);
+  if (type === 'historyReset') return mergeRecords(tx, type, records, shareSparingHistory);
   if (RECORD_TYPES[type].fields.deleted) return restoreDeletable(tx, type, records);
   return mergeRecords(tx, type, records, shareRecords);
 }

@@ -36,6 +36,8 @@ async function sharedWord(hu) {
 const rate = (phone, id, rating) =>
   phone.write(async (tx) => rateCard(tx, await getRecord(tx, 'flashcard', id), rating));
 const liveCards = (phone) => phone.rows('SELECT * FROM flashcards WHERE NOT deleted');
+const notesOn = (phone) =>
+  phone.rows('SELECT notes FROM words WHERE NOT deleted').map((row) => row.notes);
 const weightsOf = async (phone) => Object.fromEntries(await phone.store.read(readWeights));
 
 describe('conflicts', () => {
@@ -112,6 +114,29 @@ describe('the same word added on two devices', () => {
     ]);
     expect(liveCards(a)).toMatchObject([{ wordId: second.id, intervalDays: 4 }]);
     expect(await weightsOf(a)).toEqual({ [`vocab:${second.id}:en-hu`]: 5 });
+  });
+
+  test('keeps both notes, though together they are longer than the form allows', async () => {
+    const [first, second] = ['a', 'b'].map((letter) => letter.repeat(400));
+    await addWord(a, 'alma', { notes: first });
+    b.time += 1000;
+    await addWord(b, 'alma', { notes: second });
+    await syncBoth();
+    expect(notesOn(a)).toEqual([`${second}\n${first}`]);
+  });
+
+  test('keeps both notes through an edit on a device that had not heard, until one removes them', async () => {
+    await addWord(a, 'alma', { notes: 'red' });
+    b.time += 1000;
+    const { id } = await addWord(b, 'alma', { notes: 'bored' });
+    await b.sync();
+    await a.sync();
+    await b.write(saveWord, { id, notes: 'green' });
+    await syncBoth();
+    expect(notesOn(a)).toEqual(['green\nred']);
+    await a.write(saveWord, { id, notes: 'yellow' });
+    await syncBoth();
+    expect(notesOn(b)).toEqual(['yellow']);
   });
 
   test('also takes the ratings and answers of a device that had not heard yet', async () => {

@@ -3,6 +3,7 @@ import { openApp, openTab, press, setClock, settle, type } from '../../../test/a
 import { device, resetDevice, setAppState } from '../../../test/device.js';
 import { createAccount, createICloud } from '../../../test/iCloud.js';
 import { addWord, createPhone, syncAll, wordsOf } from '../../../test/syncing.js';
+import { saveWord } from '../../storage/words.js';
 
 let mockICloud;
 jest.mock('react-native-cloud-storage', () => ({
@@ -94,6 +95,33 @@ test("an open list shows a word on iCloud's change event, or without one in 30 s
   mockICloud.download({ isAsleep: true });
   await wait(30_000);
   expect(screen.getByText('körte')).toBeVisible();
+});
+
+test.each([
+  ['nothing', () => {}, 'word'],
+  ['the English', () => type('English', 'apple'), 'apple'],
+])('Save keeps a note that arrived while Edit was open, with %s changed', async (_, edit, en) => {
+  const phone = createPhone(account);
+  const { id } = await addWord(phone, 'alma');
+  await act(phone.sync);
+  await openOn(account);
+  await openMyWords();
+  await press('Edit alma');
+  const notes = 'red '.repeat(200).trim();
+  await act(() => phone.write(saveWord, { id, notes }).then(phone.sync));
+  mockICloud.download();
+  await settle();
+  await edit();
+  await press('Save');
+  await wait(1000);
+  mockICloud.upload();
+  await act(phone.sync);
+  expect(phone.rows('SELECT en, notes FROM words')).toEqual([{ en, notes }]);
+
+  await press('Edit alma');
+  await type('English', 'an apple');
+  await press('Save');
+  expect(screen.getByText('an apple')).toBeVisible();
 });
 
 test('going to the background pushes at once', async () => {

@@ -10,7 +10,6 @@ import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Page from '../../components/Page.js';
 import TextField from '../../components/TextField.js';
 import { announce } from '../../device/screenReader';
-import { MAX_NOTES_LENGTH } from '../../learning/wordRules.js';
 import { useLeaveGuard } from '../../state/useLeaveGuard.js';
 import { useWordForm } from '../../state/useWordForm.js';
 import ProposalPanel from './ProposalPanel.js';
@@ -22,7 +21,10 @@ export default function WordFormScreen({ navigation, route }) {
   const [word] = useState(
     () => saved ?? { id: randomUUID(), hu: '', en: '', notes: '', sectionId },
   );
-  const { draft, errors, isChanged, isDone, change, submit, remove } = useWordForm(word);
+  const { draft, errors, notesLimit, isChanged, isDone, change, submit, remove } = useWordForm(
+    word,
+    !saved,
+  );
   const guard = useLeaveGuard(isChanged && !isDone);
   const scroller = useRef(null);
   const title = saved ? 'Edit word' : 'New word';
@@ -71,7 +73,7 @@ export default function WordFormScreen({ navigation, route }) {
         <SectionField sectionId={draft.sectionId} onChange={(id) => change('sectionId', id)} />
         <TextField label="Notes" multiline rows={3} textAlignVertical="top" {...bound('notes')} />
         <AppText variant="small" color="mutedText" style={styles.limit}>
-          Optional · {[...draft.notes].length} of {MAX_NOTES_LENGTH} characters
+          Optional · {[...draft.notes].length} of {notesLimit} characters
         </AppText>
       </Card>
       {saved && !isChanged && <ProposalPanel word={saved} />}
