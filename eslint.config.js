@@ -9,6 +9,7 @@ const LAYERS = [
   'games',
   'components',
   'state',
+  'backup',
   'sync',
   'api',
   'storage',

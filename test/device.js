@@ -26,6 +26,10 @@ export async function resetDevice() {
     timeZone: 'UTC',
     announced: [],
     clipboard: '',
+    isDiskFull: false,
+    files: new Map(),
+    fileToPick: null,
+    shared: [],
     secrets: new Map(),
     reduceMotion: false,
     screenReader: false,
@@ -45,8 +49,9 @@ export const setReduceMotion = (isOn) => emit('reduceMotionChanged', (device.red
 export const setScreenReader = (isOn) => emit('screenReaderChanged', (device.screenReader = isOn));
 export const setAppState = (state) => emit('change', (AppState.currentState = state));
 
-/** Makes every database write fail, or work again. */
-export const setDiskFull = (isFull) => device.db.sqlite.pragma(`query_only = ${isFull}`);
+/** Makes every write to the database or to a file fail, or work again. */
+export const setDiskFull = (isFull) =>
+  device.db.sqlite.pragma(`query_only = ${(device.isDiskFull = isFull)}`);
 
 /** Holds up every database write, until the function that it gives is called. */
 export function stallDisk() {

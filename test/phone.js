@@ -25,6 +25,8 @@ jest.mock('expo-speech', () => ({
   speak: (text, options) => mockDevice.spoken.push({ text, ...options }),
 }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockDevice.timeZone }] }));
+jest.mock('expo-file-system', () => require('./files.js').fileSystem);
+jest.mock('expo-sharing', () => require('./files.js').sharing);
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));

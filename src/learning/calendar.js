@@ -6,6 +6,10 @@ const options = (zone) => ({ zone, locale: 'en' });
 /** The local calendar date of an instant, as 2026-03-29. `zone` defaults to the device's. */
 export const localDate = (instant, zone) => DateTime.fromMillis(instant, options(zone)).toISODate();
 
+/** "29 Mar 2026 at 14:05", in the device's zone. */
+export const timeOf = (instant) =>
+  DateTime.fromMillis(instant, options()).toFormat("d LLL yyyy 'at' HH:mm");
+
 export const addDays = (date, days) =>
   DateTime.fromISO(date, options('utc')).plus({ days }).toISODate();
 

@@ -43,6 +43,15 @@ export const PREFERENCES = {
 
   gameBests: tableOf(count, Math.max),
 
+  backedUpAt: deviceOnly(single(nullable(count), null)),
+
+  safetyHints: deviceOnly(
+    group({
+      backUpShownAt: single(nullable(count), null),
+      installDismissedAt: single(nullable(count), null),
+    }),
+  ),
+
   // The last known streak, which stands in while the database opens.
   streak: deviceOnly(
     group({

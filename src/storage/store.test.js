@@ -32,7 +32,7 @@ test('a full disk is named as the cause, and writing works again once there is r
   db.sqlite.pragma(`max_page_count = ${db.sqlite.pragma('page_count', { simple: true })}`);
   const longId = 'a'.repeat(50_000);
   const fill = (tx) => tx.run('INSERT INTO tokenSpends VALUES (?, 1)', longId);
-  expect(await store.write(fill).catch(causeOf)).toMatch(/storage is full/);
+  expect(await store.write(fill).catch(causeOf)).toMatch(/storage seems to be full/);
   db.sqlite.pragma('max_page_count = 10000');
   await store.write(fill);
   expect(await store.read(spentIds)).toEqual([longId]);

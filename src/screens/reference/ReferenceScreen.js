@@ -6,6 +6,7 @@ import Page from '../../components/Page.js';
 import Tap from '../../components/Tap.js';
 import { fieldBox, GAP, themedStyles } from '../../theme.js';
 import HomeBanner from '../home/HomeBanner.js';
+import SafetyHint from '../home/SafetyHint.js';
 
 const list = (kind) => ['TopicList', { kind }];
 
@@ -39,6 +40,7 @@ export default function ReferenceScreen({ navigation }) {
           olvas, ettem, írd meg, to read
         </AppText>
       </Tap>
+      <SafetyHint />
       <Heading>Grammar</Heading>
       {TOPICS.map(([title, subtitle, icon, route]) => (
         <MenuCard

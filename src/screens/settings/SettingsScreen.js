@@ -14,7 +14,9 @@ import VoiceNotice from '../../components/VoiceNotice.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSettings } from '../../state/useSettings.js';
 import { useSave } from '../../state/useStored.js';
+import { useSync } from '../../state/SyncProvider.js';
 import { resetHistory } from '../../storage/attempts.js';
+import BackupSection from './BackupSection.js';
 import CuratorSection from './CuratorSection.js';
 import SyncSection from './SyncSection.js';
 
@@ -30,6 +32,7 @@ const SAMPLE = 'Jó napot kívánok! Magyarul tanulok.';
 export default function SettingsScreen({ navigation }) {
   const [{ speechRate, dailyGoal, mayUseOnlineVoice }, change] = useSettings();
   const [isAskingToReset, setIsAskingToReset] = useState(false);
+  const isSyncing = ['on', 'checking', 'failed'].includes(useSync().status);
   const save = useSave();
   const notify = useNotify();
 
@@ -70,6 +73,7 @@ export default function SettingsScreen({ navigation }) {
           Answers and card ratings in a day. It never affects your streak.
         </AppText>
       </ChoiceCard>
+      <BackupSection />
       <SyncSection />
       <CuratorSection />
       <MenuCard
@@ -81,7 +85,7 @@ export default function SettingsScreen({ navigation }) {
       <ConfirmDialog
         visible={isAskingToReset}
         title="Reset history?"
-        message="This clears your answers, the priority of missed questions and your drill scores, on all your devices. It keeps your words, cards, lessons, streak and tokens."
+        message={`This clears your answers, today’s included, so they leave the daily goal. It also clears the priority of missed questions and your drill scores${isSyncing ? ', on all your devices' : ''}. It keeps your words, cards, lessons, streak and tokens.`}
         confirmLabel="Reset"
         onConfirm={reset}
         onCancel={() => setIsAskingToReset(false)}

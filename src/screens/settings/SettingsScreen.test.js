@@ -38,6 +38,7 @@ test('Reset history asks first, clears answers and keeps the streak', async () =
   await openSettings();
   await press('Reset history');
   expect(screen.getByText(/keeps your words, cards, lessons, streak and tokens/)).toBeOnTheScreen();
+  expect(screen.getByText(/leave the daily goal/)).not.toHaveTextContent(/devices/);
   await press('Reset');
   await openTab('Reference');
   expect(screen.getByLabelText('Daily goal: 0/20')).toBeOnTheScreen();

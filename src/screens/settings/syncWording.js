@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { timeOf } from '../../learning/calendar.js';
 
 const OFF = { icon: 'cloud-offline', title: 'Sync off' };
 
@@ -28,9 +28,6 @@ const STATUSES = {
     note: 'Your changes are safe on this device, and sync will try again by itself.',
   },
 };
-
-const timeOf = (instant) =>
-  DateTime.fromMillis(instant, { locale: 'en' }).toFormat("d LLL yyyy 'at' HH:mm");
 
 const keptAsideNote = (count) =>
   `${count === 1 ? '1 change' : `${count} changes`} from another device could not be read and ` +

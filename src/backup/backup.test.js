@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
+import { playSession } from '../../test/history.js';
+import { memoryStorage } from '../../test/memoryStorage.js';
+import { openSqlite, storeOn } from '../../test/sqlite.js';
+import { readWeights, resetHistory } from '../storage/attempts.js';
+import { loadPreferences } from '../storage/preferences.js';
+import { readDrillScores } from '../storage/sessions.js';
+import { readAllLines } from '../sync/restore.js';
+import { makeBackup, restoreBackup } from './backup.js';
+import { readBackupFile } from './backupFile.js';
+
+async function deviceWith(values = {}, db = openSqlite()) {
+  const preferences = await loadPreferences(memoryStorage());
+  for (const [name, value] of Object.entries(values)) await preferences.set(name, value);
+  const store = storeOn(db);
+  await store.opened();
+  return { db, store, preferences };
+}
+
+const backupOf = async (device) =>
+  readBackupFile(new Blob((await makeBackup(device, Date.now())).pieces));
+
+test('all that release 1.0 stored reaches a new device', async () => {
+  const db = openSqlite();
+  db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+  const [old, fresh] = [await deviceWith(settings, db), await deviceWith()];
+  const backup = await backupOf(old);
+  expect(backup.contents).toEqual({ words: 2, cards: 2, answers: 3, lessons: 1, days: 2 });
+  await restoreBackup(fresh, backup);
+  expect(await fresh.store.read(readAllLines)).toEqual(await old.store.read(readAllLines));
+  expect(await fresh.store.read(readWeights)).toEqual(await old.store.read(readWeights));
+  for (const name of ['settings', 'drillSetup', 'recentLookups', 'gameBests']) {
+    expect(fresh.preferences.get(name)).toMatchObject(settings[name]);
+  }
+});
+
+test('preferences merge: what was changed here stays, and twice is the same as once', async () => {
+  const backup = await backupOf(
+    await deviceWith({
+      settings: { owl: true, dailyGoal: 30 },
+      gameBests: { pairs: 240, scramble: 10 },
+      recentLookups: ['olvas', 'ír'],
+    }),
+  );
+  const here = await deviceWith({
+    settings: { dailyGoal: 50 },
+    gameBests: { pairs: 100, scramble: 90 },
+    recentLookups: ['ír', 'ad'],
+  });
+  for (let time = 0; time < 2; time++) {
+    await restoreBackup(here, backup);
+    expect(here.preferences.get('settings')).toMatchObject({ owl: true, dailyGoal: 50 });
+    expect(here.preferences.get('gameBests')).toEqual({ pairs: 240, scramble: 90 });
+    expect(here.preferences.get('recentLookups')).toEqual(['ír', 'ad', 'olvas']);
+  }
+});
+
+test('being a curator, and leave to use an online voice, stay on their device', async () => {
+  const curator = await deviceWith({ settings: { isCurator: true, mayUseOnlineVoice: true } });
+  const backup = await backupOf(curator);
+  expect(backup.preferences.settings).toMatchObject({ isCurator: false, mayUseOnlineVoice: false });
+  await restoreBackup(curator, backup);
+  expect(curator.preferences.get('settings').isCurator).toBe(true);
+});
+
+test('drill scores that were reset after the backup come back with their answers', async () => {
+  const device = await deviceWith();
+  await playSession(device.db, { at: Date.now() - 1000 });
+  const backup = await backupOf(device);
+  await device.store.write(resetHistory);
+  await restoreBackup(device, backup);
+  expect(await device.store.read(readDrillScores)).toEqual({
+    harmony: { runs: 1, meanScore: 100 },
+  });
+});

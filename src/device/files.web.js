@@ -1,0 +1,19 @@
+// Safari reads the address only once the learner has agreed to the download.
+const KEPT_FOR = 10 * 60_000;
+
+export async function saveFile({ name, mimeType, pieces }) {
+  const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEPT_FOR);
+}
+
+export function pickFile() {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  // Safari tells nothing of an input that is outside the page.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(input.files[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  }).finally(() => input.remove());
+}
