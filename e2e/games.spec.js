@@ -71,7 +71,7 @@ test('Harmony Sort is played by flicks and taps, and a miss shows the right bask
   const basket = (harmony) => buttons(page, new RegExp(`^${harmony}$`, 'i'));
   await openGame(page, 'Harmony Sort');
   await inspect(page, 'harmony-instructions');
-  await press(page, 'Play without the clock');
+  await press(page, 'Play without the clock · 1 token');
   await sees(page, '1 of 30');
   await inspect(page, 'harmony');
 
@@ -81,9 +81,13 @@ test('Harmony Sort is played by flicks and taps, and a miss shows the right bask
   await inspect(page, 'harmony-miss');
   await press(page, 'Next');
 
+  let previous;
   for (let card = 2; card <= 30; card++) {
     await sees(page, new RegExp(`^${card} of 30`));
     const harmony = await harmonyShown();
+    // The same basket again at once would be a double tap.
+    if (harmony === previous) await page.waitForTimeout(400);
+    previous = harmony;
     if (card > 12) await basket(harmony).click();
     else {
       const from = await centreOf(page.getByRole('heading', { level: 2 }));
@@ -175,9 +179,14 @@ test('Five Letters is solved from its marks', async ({ page }) => {
   let possible = secretsIn(words).map((word) => word.hu);
   let tries = 0;
   async function guess(text) {
-    for (const letter of text) await buttons(page, new RegExp(`^${letter}( |$)`)).click();
-    if (tries === 2) await inspect(page, 'five');
-    await press(page, 'Guess');
+    if (text === 'aeltr') {
+      await buttons(page, /^x$/).click();
+      for (const key of ['Backspace', ...'AELTR', 'Enter']) await page.keyboard.press(key);
+    } else {
+      for (const letter of text) await buttons(page, new RegExp(`^${letter}( |$)`)).click();
+      if (tries === 2) await inspect(page, 'five');
+      await press(page, 'Guess');
+    }
     tries += 1;
     const [row] = await labelsOf(page.getByRole('img', { name: `Try ${tries}:` }));
     possible = possible.filter((word) => row.endsWith(describeRow(markGuess(text, word))));

@@ -1,6 +1,8 @@
+import { counted } from '../components/counted.js';
 import FiveLettersGame from './fiveLetters/FiveLettersGame.js';
 import { triesTaken } from './fiveLetters/rules.js';
 import HarmonySortGame from './harmonySort/HarmonySortGame.js';
+import { DECK_SIZE, SECONDS } from './harmonySort/rules.js';
 import PairsGame from './pairs/PairsGame.js';
 import PaprikaCatchGame from './paprikaCatch/PaprikaCatchGame.js';
 import ScrambleGame from './scramble/ScrambleGame.js';
@@ -12,9 +14,15 @@ function describeTries(score) {
   return triesTaken(score) === 1 ? '1 try' : `${triesTaken(score)} tries`;
 }
 
+function describeSorting({ score, bonus, timeLeft }) {
+  if (bonus > 0) return `${score - bonus} sorted + ${counted(bonus, 'second')} left = ${score}`;
+  return `${score} of ${DECK_SIZE} sorted${timeLeft === 0 ? ` + 0 seconds left = ${score}` : ''}`;
+}
+
 /**
- * A higher score is always better. `view` is a function so that a game's code runs when it is
- * played; the view takes `pool`, `isTimed`, `isPaused` and `onFinish({ score, met })`.
+ * A higher score is always better. A game with a clock has a last tip for each way to play it.
+ * `view` is a function so that a game's code runs when it is played; the view takes `pool`,
+ * `isTimed`, `isPaused`, and `onDecided` and `onFinish` for `useGame`.
  */
 export const GAMES = [
   {
@@ -25,9 +33,13 @@ export const GAMES = [
     tips: [
       'The last vowel mostly decides. Leave out a verb’s *-ik*.',
       'Mind **i**, **í** and **é**: *tanít* is back by its **a**, and *híd* is an exception.',
-      'Three misses end the game. Sort all 30 and each second left is a point.',
+      `Each of the ${DECK_SIZE} words is a point. Three misses end the game.`,
     ],
-    hasClock: true,
+    clockTips: {
+      timed: `You have ${SECONDS} seconds. Sort every word, and each second left is a point too.`,
+      untimed: 'There is no clock: take your time over each word.',
+    },
+    describeSum: describeSorting,
     view: () => HarmonySortGame,
   },
   {
@@ -70,6 +82,7 @@ export const GAMES = [
     aim: 'Guess the Hungarian word in six tries. Any five letters will do as a guess.',
     tips: [
       'A tick is the right place, arrows mean another place, and a cross is not in the word.',
+      'A dash marks a letter that the word has, but not so many times.',
       'Accents count: **o**, **ó**, **ö** and **ő** are four letters. There are no digraphs.',
       'After two tries you are told the meaning.',
     ],
@@ -83,6 +96,7 @@ export const GAMES = [
     aim: 'Find the Hungarian for six meanings in the grid.',
     tips: [
       'Words run across, down or diagonally. Tap the first letter and the last, or drag.',
+      'A digraph such as **sz** or **gy** is one letter, so it is one square.',
       'Stuck? Tap a meaning to see its word, for half the points. Tap again to give it up.',
     ],
     view: () => WordHuntGame,
@@ -92,13 +106,17 @@ export const GAMES = [
     title: 'Paprika Catch',
     icon: 'basket',
     aim: 'Catch the paprika with the right verb form.',
-    tips: [
-      'Tap a paprika to catch it, or slide the basket underneath.',
-      'The sooner the catch, the more points. Three misses end the game.',
-    ],
-    hasClock: true,
+    tips: ['Tap a paprika to catch it. Three misses end the game.'],
+    clockTips: {
+      timed: 'You can also slide the basket underneath. The sooner the catch, the more points.',
+      untimed: 'The paprikas wait for you, and each catch is a point.',
+    },
     view: () => PaprikaCatchGame,
   },
 ].map((game) => ({ describeScore: String, ...game }));
+
+/** Scores with the clock and without it cannot be compared, so each has a best of its own. */
+export const bestIdOf = (game, isTimed) =>
+  game.clockTips && !isTimed ? `${game.id}Untimed` : game.id;
 
 export const gameById = (id) => GAMES.find((game) => game.id === id);

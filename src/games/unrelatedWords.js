@@ -1,5 +1,4 @@
 import { sensesOf } from '../learning/meanings.js';
-import { shuffle } from '../learning/random.js';
 
 const SMALL_WORDS = new Set(['to', 'a', 'an', 'the', 'of', 'be', 'in', 'on', 'at', 'for']);
 
@@ -9,11 +8,11 @@ const termsOf = (word) =>
     ...sense.split(' ').filter((term) => !SMALL_WORDS.has(term)),
   ]);
 
-/** The words in random order, less any whose gloss comes near an earlier one: "to go", "to go in". */
-export function sampleUnrelated(words, count, random) {
+/** The first words, less any whose gloss comes near an earlier one: "to go", "to go in". */
+export function firstUnrelated(words, count) {
   const chosen = [];
   const taken = new Set();
-  for (const word of shuffle(words, random)) {
+  for (const word of words) {
     if (chosen.length === count) break;
     const terms = termsOf(word);
     if (terms.some((term) => taken.has(term))) continue;

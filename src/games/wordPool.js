@@ -1,7 +1,8 @@
 import sections from '../content/sections.json' with { type: 'json' };
 import { storedNouns } from '../grammar/nouns/index.js';
 import { commonVerbs } from '../grammar/verbs/index.js';
-import { verbGloss } from '../learning/dictionary/glosses.js';
+import { entriesSpelt } from '../learning/dictionary/entries.js';
+import { isVulgar, verbGloss } from '../learning/dictionary/glosses.js';
 import { shareMeaning } from '../learning/meanings.js';
 
 // Further down the list, verbs are too rare to be recalled from their meaning.
@@ -21,8 +22,7 @@ export function mergeHomographs(words) {
 
 let pool;
 
-/** What the games play with: `words` ({ hu, en }), and `verbs` and `nouns` for the engines. */
-export function wordPool() {
+function bundledPool() {
   if (!pool) {
     const verbs = commonVerbs().slice(0, VERB_COUNT);
     const words = [
@@ -36,4 +36,26 @@ export function wordPool() {
     };
   }
   return pool;
+}
+// A learner's meaning is shown inside marked text, and their word is played only if it is a real one.
+const playable = (words) =>
+  words
+    .map(({ hu, en }) => ({ hu: hu.toLowerCase(), en: en.replace(/[*~]/g, '') }))
+    .filter(({ hu }) => {
+      const entries = entriesSpelt(hu);
+      const isListed = entries.some((entry) => entry.lemma === hu) && !entries.some(isVulgar);
+      return SINGLE_WORD.test(hu) && isListed;
+    });
+
+/**
+ * What the games play with: `words` ({ hu, en }), `verbs` and `nouns` for the engines, and the
+ * spellings that are `due` for this learner's revision, whose words join the rest.
+ */
+export function wordPool({ words = [], lemmas = [] } = {}) {
+  const bundled = bundledPool();
+  return {
+    ...bundled,
+    words: mergeHomographs([...playable(words), ...bundled.words]),
+    due: new Set([...words.map(({ hu }) => hu.toLowerCase()), ...lemmas]),
+  };
 }

@@ -16,3 +16,9 @@ test('the pool holds verbs and section words, all single, lower case and well sp
   expect(spellings.filter((hu) => /[^\p{Ll}]/u.test(hu))).toEqual([]);
   expect(await misspelt(spellings)).toEqual([]);
 });
+
+test('a learner’s due words join the pool, unless misspelt, vulgar or more than one word', () => {
+  const words = ['Anyakönyv', 'hatosag', 'szar', 'jó napot'].map((hu) => ({ hu, en: '*my* own' }));
+  const own = wordPool({ words }).words.filter(({ en }) => en.includes('own') && en.includes('my'));
+  expect(own).toEqual([{ hu: 'anyakönyv', en: expect.stringMatching(/^my own/) }]);
+});

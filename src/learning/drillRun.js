@@ -1,4 +1,5 @@
 import { isPass, percent } from './scoring.js';
+import { hasLapsed } from './streak.js';
 
 export const NEW_RUN = { questions: [], index: 0, answers: [] };
 
@@ -17,6 +18,8 @@ export function runReducer(run, action) {
         questionKey: question.id,
         chosenIndex: action.index,
         correct: action.index === question.correctIndex,
+        mistakeKind: question.mistakeKinds?.[action.index],
+        isChoice: true,
         missedBefore: run.weights.has(question.id),
       };
       return { ...run, answers: [...run.answers, answer] };
@@ -41,5 +44,5 @@ export const rewardsOf = ({ before, after }) => ({
   streak: after,
   tokenEarned: after.gameTokens > before.gameTokens,
   streakGrew: after.current > before.current,
-  streakLost: before.current === 0 && before.lastActiveDate !== null,
+  streakLost: hasLapsed(before),
 });

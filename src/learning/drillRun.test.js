@@ -1,6 +1,6 @@
 import { NEW_RUN, rewardsOf, runReducer } from './drillRun.js';
 
-const questions = ['a', 'b'].map((id) => ({ id, correctIndex: 0 }));
+const questions = ['a', 'b'].map((id) => ({ id, correctIndex: 0, mistakeKinds: [null, 'person'] }));
 const start = { type: 'start', plan: { questions, weights: new Map([['b', 3]]) } };
 const choose = (index) => ({ type: 'choose', index });
 const next = { type: 'next' };
@@ -9,7 +9,7 @@ const play = (...actions) => [start, ...actions].reduce(runReducer, NEW_RUN);
 test('a second tap neither answers again nor skips a question', () => {
   const run = play(next, choose(1), choose(0), next, next);
   expect(run.index).toBe(1);
-  expect(run.answers).toMatchObject([{ questionKey: 'a', correct: false }]);
+  expect(run.answers).toMatchObject([{ questionKey: 'a', correct: false, mistakeKind: 'person' }]);
 });
 
 test('an answer knows whether its question was missed before', () => {

@@ -10,18 +10,19 @@ const VOICES = {
 /**
  * A line for each of a session's presentations: the Owl's marked `{ text }`, or a Hungarian
  * `{ text, meaning }`. Each comes from the most particular moment that has a line not yet said.
- * Silence (null) is better than a repeat.
+ * When all are spent, it is the one said longest ago. With no voice it is null.
  */
 export function chooseLines(presentations, random) {
   const said = new Set();
   return presentations.map(({ voice, moments, run }) => {
-    for (const moment of moments) {
-      const fresh = VOICES[voice].pools()[moment]?.filter((entry) => !said.has(entry));
-      if (!fresh?.length) continue;
-      const entry = pick(fresh, random);
-      said.add(entry);
-      return VOICES[voice].line(entry, run);
-    }
-    return null;
+    if (!voice) return null;
+    const pools = moments.map((moment) => VOICES[voice].pools()[moment] ?? []);
+    const fresh = pools
+      .map((pool) => pool.filter((entry) => !said.has(entry)))
+      .find((pool) => pool.length > 0);
+    const entry = fresh ? pick(fresh, random) : [...said].find((old) => pools.flat().includes(old));
+    said.delete(entry);
+    said.add(entry);
+    return VOICES[voice].line(entry, run);
   });
 }

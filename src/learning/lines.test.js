@@ -7,18 +7,14 @@ import { answerEvents, presentationOf } from './presentation.js';
 import { seededRandom } from './random.js';
 
 const MISTAKE_KINDS = `harmony person definiteness sibilant assimilation linkingVowel ik stem tense
-  case owner number prefix wordOrder meaning`.split(/\s+/);
+  case owner number prefix wordOrder meaning spelling accent hearing forgotten gaveUp`.split(/\s+/);
 const VOICES = [{ owl: true }, { enthusiastic: true }];
 const LONGEST_SESSION = 30;
 
 const allOwlLines = Object.values(owlLines).flat();
 const allCheers = Object.values(cheers).flat();
 
-const answerOf = ({ kind, ...fields }) => ({
-  question: { mistakeKinds: [kind] },
-  chosenIndex: 0,
-  ...fields,
-});
+const answerOf = ({ kind, ...fields }) => ({ mistakeKind: kind, ...fields });
 const linesOf = (switches, events, seed = 1) =>
   chooseLines(
     events.map((event) => presentationOf(switches, event, false)),
@@ -73,9 +69,20 @@ test('the Owl counts a run truly', () => {
   expect(Object.values(otherMoments).join()).not.toContain('{');
 });
 
-test('when a moment’s lines are spent, the Owl only glares', () => {
-  const lines = linesOf({ owl: true }, Array(owlLines.leave.length + 1).fill({ type: 'leave' }));
-  expect(lines.indexOf(null)).toBe(owlLines.leave.length);
+test.each(VOICES)('spent lines come round again, the oldest first: %j', (switches) => {
+  const texts = linesOf(switches, Array(20).fill({ type: 'leave' })).map(({ text }) => text);
+  const { size } = new Set(texts);
+  expect(size).toBeGreaterThan(3);
+  expect(texts.slice(size)).toEqual(texts.slice(0, -size));
+});
+
+test('only a pick among choices hears about the other choices', () => {
+  const said = (isChoice) =>
+    linesOf({ owl: true }, answerEvents(Array(40).fill({ correct: false, isChoice })))
+      .map(({ text }) => text)
+      .filter((text) => owlLines.wrongChoice.includes(text));
+  expect(said(false)).toEqual([]);
+  expect(said(true)).not.toEqual([]);
 });
 
 test('with both modes off nothing is said', () => {

@@ -1,9 +1,11 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
-//   { type: 'answer', correct, run, mistakeKind, missedBefore }, see answerEvents
+//   { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess }, see answerEvents
 //   { type: 'finish', passed, score, rewards }, once the session is saved
 //   { type: 'leave' }
+//   { type: 'gameStart' }, { type: 'gameLeave' } and { type: 'gameOver', score, isBest }
+//   { type: 'return', streak }, on Home
 // An event marked `atRest` is only being shown, not happening now.
-import { FREE_PLAY_STREAK, isFreePlay } from './streak.js';
+import { FREE_PLAY_STREAK, hasLapsed, isFreePlay } from './streak.js';
 
 /** The shortest run of right answers that earns each celebration, grandest first. */
 const CELEBRATIONS = [
@@ -17,14 +19,16 @@ const CELEBRATIONS = [
 const NOTABLE_RUN = 3;
 const GRAND_RUN = 5;
 
-/** An event per answer. `run` counts the right answers in a row that it extends, or else ends. */
+/**
+ * An event per answer. `run` counts the right answers in a row that it extends, or else ends.
+ * `isChoice` is a pick among four with a note to read, and `isGuess` a try that is nobody's fault.
+ */
 export function answerEvents(answers) {
   let rightInARow = 0;
-  return answers.map(({ question, chosenIndex, correct, missedBefore }) => {
+  return answers.map(({ correct, mistakeKind, missedBefore, isChoice, isGuess }) => {
     const run = correct ? rightInARow + 1 : rightInARow;
     rightInARow = correct ? run : 0;
-    const mistakeKind = question.mistakeKinds?.[chosenIndex];
-    return { type: 'answer', correct, run, mistakeKind, missedBefore };
+    return { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess };
   });
 }
 
@@ -42,23 +46,32 @@ function onRightAnswer({ run, missedBefore }) {
   };
 }
 
-function onWrongAnswer({ run, missedBefore, mistakeKind }) {
+const ON_GUESS = { moments: ['guess'], mood: 'suspicious', celebration: 'hearts', haptic: null };
+
+function onWrongAnswer({ run, missedBefore, mistakeKind, isChoice, isGuess }) {
+  if (isGuess) return ON_GUESS;
   return {
-    moments: [run >= GRAND_RUN && 'runBroken', missedBefore && 'repeat', mistakeKind, 'wrong'],
+    moments: [
+      run >= GRAND_RUN && 'runBroken',
+      missedBefore && 'repeat',
+      mistakeKind,
+      isChoice && 'wrongChoice',
+      'wrong',
+    ],
     mood: missedBefore ? 'outraged' : 'stern',
     celebration: 'hearts',
     haptic: 'tap',
   };
 }
 
-function onPass({ score, rewards }) {
+function onPass({ score, rewards }, miniGames) {
   const grewTo = rewards.streakGrew ? rewards.streak.current : 0;
   const isPerfect = score === 100;
   const mood = isPerfect ? 'astonished' : 'grudging';
   return {
     moments: [
       rewards.streakLost && 'streakLost',
-      grewTo === FREE_PLAY_STREAK && 'freePlay',
+      miniGames && grewTo === FREE_PLAY_STREAK && 'freePlay',
       isPerfect && 'perfect',
       grewTo > 1 && 'streakKept',
       'pass',
@@ -72,10 +85,25 @@ function onPass({ score, rewards }) {
 const ON_FAIL = { moments: ['fail'], mood: 'weary', celebration: 'hearts', haptic: 'tap' };
 const ON_LEAVE = { moments: ['leave'], mood: 'suspicious', celebration: 'hearts', haptic: null };
 
+function onGameOver({ score, isBest }) {
+  if (isBest)
+    return { moments: ['newBest'], mood: 'astonished', celebration: 'finale', haptic: 'fanfare' };
+  return score > 0
+    ? { moments: ['gameOver'], mood: 'grudging', celebration: 'confetti', haptic: 'success' }
+    : { ...ON_FAIL, moments: ['noScore'] };
+}
+
+const onReturn = ({ streak }) =>
+  hasLapsed(streak) && { moments: ['lapsed'], mood: 'weary', celebration: 'hearts', haptic: null };
+
 const REACTIONS = {
   answer: (event) => (event.correct ? onRightAnswer(event) : onWrongAnswer(event)),
-  finish: (event) => (event.passed ? onPass(event) : ON_FAIL),
+  finish: (event, miniGames) => (event.passed ? onPass(event, miniGames) : ON_FAIL),
   leave: () => ON_LEAVE,
+  gameStart: () => ({ moments: ['gameStart'], mood: 'stern', celebration: 'star', haptic: null }),
+  gameLeave: () => ({ ...ON_LEAVE, moments: ['gameLeave'] }),
+  gameOver: onGameOver,
+  return: onReturn,
 };
 
 function offerAfter({ passed, rewards }) {
@@ -90,8 +118,9 @@ function offerAfter({ passed, rewards }) {
  * still pictures, the haptic, and the game `offer` (free, token or null).
  */
 export function presentationOf({ miniGames, enthusiastic, owl }, event, reduceMotion) {
-  const { moments, mood, celebration, haptic } = REACTIONS[event.type](event);
-  const voice = (owl && 'owl') || (enthusiastic && 'cheer') || null;
+  const reaction = REACTIONS[event.type](event, miniGames);
+  const { moments, mood = null, celebration = null, haptic = null } = reaction || {};
+  const voice = (reaction && ((owl && 'owl') || (enthusiastic && 'cheer'))) || null;
   return {
     voice,
     moments: voice ? moments.filter(Boolean) : [],

@@ -87,10 +87,28 @@ test('celebrations escalate with a run, and a wrong answer starts them again', (
   );
 });
 
-test('an answer’s event names the mistake of the choice that was made', () => {
-  const question = { mistakeKinds: ['person', null, 'harmony', 'tense'] };
-  const [event] = answerEvents([{ question, chosenIndex: 2, correct: false }]);
-  expect(shown(event).moments).toEqual(['harmony', 'wrong']);
+test('an answer’s event names its mistake, and a guess is no mistake', () => {
+  const momentsOf = (given) => shown(answerEvents([{ correct: false, ...given }])[0]).moments;
+  expect(momentsOf({ mistakeKind: 'harmony' })).toEqual(['harmony', 'wrong']);
+  expect(momentsOf({ mistakeKind: 'harmony', isGuess: true })).toEqual(['guess']);
+});
+
+test('with Mini games off, nobody says that games are free', () => {
+  const event = finish({ current: 5, streakGrew: true });
+  const { moments } = presentationOf({ ...ALL_ON, miniGames: false }, event, false);
+  expect(moments).toEqual(['streakKept', 'pass']);
+});
+
+test.each([
+  { current: 0, lastActiveDate: null },
+  { current: 2, lastActiveDate: '2027-01-05' },
+])('coming back to the streak %j is no occasion', (streak) => {
+  expect(shown({ type: 'return', streak })).toMatchObject({
+    voice: null,
+    owlMood: null,
+    celebration: null,
+    haptic: null,
+  });
 });
 
 test.each([
@@ -107,6 +125,12 @@ test.each([
   ['streakLost', 'weary', finish({ streakGrew: true, streakLost: true })],
   ['fail', 'weary', finish({ score: 60, streakLost: true })],
   ['leave', 'suspicious', { type: 'leave' }],
+  ['gameStart', 'stern', { type: 'gameStart' }],
+  ['gameLeave', 'suspicious', { type: 'gameLeave' }],
+  ['gameOver', 'grudging', { type: 'gameOver', score: 3, isBest: false }],
+  ['noScore', 'weary', { type: 'gameOver', score: 0, isBest: false }],
+  ['newBest', 'astonished', { type: 'gameOver', score: 3, isBest: true }],
+  ['lapsed', 'weary', { type: 'return', streak: { current: 0, lastActiveDate: '2027-01-01' } }],
 ])('the Owl meets the moment "%s" looking %s', (moment, mood, event) => {
   const { moments, owlMood } = shown(event);
   expect([moments[0], owlMood]).toEqual([moment, mood]);

@@ -29,6 +29,8 @@ export function streakOf(activeDates, today) {
 export const tokenBalance = (changes) =>
   changes.reduce((tokens, change) => Math.min(MAX_TOKENS, Math.max(0, tokens + change)), 0);
 
+export const hasLapsed = (streak) => streak.current === 0 && streak.lastActiveDate !== null;
+
 export const daysToFreePlay = (streak) => Math.max(0, FREE_PLAY_STREAK - streak.current);
 
 export const isFreePlay = (streak) => daysToFreePlay(streak) === 0;

@@ -37,6 +37,12 @@ async function readCards(tx, curatedIds, clauses, ...values) {
   return rows.map((row) => recordFrom('flashcard', row));
 }
 
+/** The words of the cards that are due, in their turn. */
+export const readDueIds = async (tx, today, curatedIds, limit) =>
+  (await readCards(tx, curatedIds, `${IS_DUE} ${IN_TURN} LIMIT ?3`, today, limit)).map(
+    (card) => card.wordId,
+  );
+
 /** The cards that are not due yet, the soonest first. */
 export const readAhead = (tx, today, curatedIds, limit) =>
   readCards(tx, curatedIds, `dueDate > ?2 AND NOT ${IS_DUE} ${IN_TURN} LIMIT ?3`, today, limit);

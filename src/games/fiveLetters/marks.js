@@ -6,6 +6,7 @@ export const MARKS = {
     tone: 'hintTile',
     ink: 'text',
   },
+  spare: { meaning: 'no more of it', icon: 'remove', tone: 'spent', ink: 'onFill' },
   absent: { meaning: 'not in the word', icon: 'close', tone: 'spent', ink: 'onFill' },
 };
 

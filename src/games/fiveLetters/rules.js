@@ -1,4 +1,4 @@
-import { pick } from '../../learning/random.js';
+import { dueFirst } from '../dueFirst.js';
 import { wordsOfLength } from '../letterTiles.js';
 
 export const WORD_LENGTH = 5;
@@ -12,12 +12,16 @@ export const KEY_ROWS = ['áéíóöőúüű', 'qwertzuiop', 'asdfghjkl', 'yxcvb
 export const secretsIn = (words) =>
   wordsOfLength(words, WORD_LENGTH, WORD_LENGTH).filter((word) => word.hu.length === WORD_LENGTH);
 
-/** Marks each letter placed, elsewhere or absent. A letter of the secret answers for one only. */
+/**
+ * Marks each letter placed, elsewhere or absent. A letter of the secret answers for one only, and
+ * a further copy of it is spare.
+ */
 export function markGuess(guess, secret) {
   const unplaced = [...secret].filter((letter, index) => letter !== guess[index]);
   return [...guess].map((letter, index) => {
     if (letter === secret[index]) return { letter, mark: 'placed' };
-    if (!unplaced.includes(letter)) return { letter, mark: 'absent' };
+    if (!secret.includes(letter)) return { letter, mark: 'absent' };
+    if (!unplaced.includes(letter)) return { letter, mark: 'spare' };
     unplaced.splice(unplaced.indexOf(letter), 1);
     return { letter, mark: 'elsewhere' };
   });
@@ -32,24 +36,38 @@ export const markOfKey = (rows, letter) =>
 /** Fewer tries make a higher score, and 0 is a word not found. */
 export const triesTaken = (score) => TRIES + 1 - score;
 
-export function startFiveLetters({ words }, random) {
-  const secret = pick(secretsIn(words), random);
-  return { secret, rows: [], typed: '', outcome: null, score: 0, met: [secret], isOver: false };
+export function startFiveLetters({ words, due }, random) {
+  const [secret] = dueFirst(secretsIn(words), due, random);
+  return {
+    secret,
+    rows: [],
+    typed: '',
+    outcome: null,
+    score: 0,
+    answers: [],
+    met: [secret],
+    isOver: false,
+  };
 }
 
 function enter(state) {
   const rows = [...state.rows, markGuess(state.typed, state.secret.hu)];
-  const entered = { ...state, rows, typed: '' };
-  if (state.typed === state.secret.hu) {
-    return { ...entered, outcome: 'found', score: TRIES + 1 - rows.length };
-  }
-  return rows.length === TRIES ? { ...entered, outcome: 'missed' } : entered;
+  const correct = state.typed === state.secret.hu;
+  const isLastTry = rows.length === TRIES;
+  const answer = correct || isLastTry ? { correct } : { correct, isGuess: true };
+  const entered = { ...state, rows, typed: '', answers: [...state.answers, answer] };
+  if (correct) return { ...entered, outcome: 'found', score: TRIES + 1 - rows.length };
+  return isLastTry ? { ...entered, outcome: 'missed' } : entered;
 }
 
 export function playFiveLetters(state, move) {
   if (state.outcome) return move.type === 'next' ? { ...state, isOver: true } : state;
   const isFull = state.typed.length === WORD_LENGTH;
-  if (move.type === 'type' && !isFull) return { ...state, typed: state.typed + move.letter };
+  if (move.type === 'type') {
+    const letter = move.letter.toLowerCase();
+    const fits = !isFull && KEY_ROWS.some((keys) => keys.includes(letter));
+    return fits ? { ...state, typed: state.typed + letter } : state;
+  }
   if (move.type === 'erase') return { ...state, typed: state.typed.slice(0, -1) };
   return move.type === 'enter' && isFull ? enter(state) : state;
 }

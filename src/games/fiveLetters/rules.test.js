@@ -11,20 +11,21 @@ import {
   triesTaken,
 } from './rules.js';
 
-const start = deal(startFiveLetters, { words: [{ hu: 'ablak', en: 'window' }] });
+const start = deal(startFiveLetters, { words: [{ hu: 'ablak', en: 'window' }], due: new Set() });
 const type = (state, text) =>
   [...text].reduce((now, letter) => playFiveLetters(now, { type: 'type', letter }), state);
 const guess = (state, text) => playFiveLetters(type(state, text), { type: 'enter' });
 const marks = (text, secret) =>
   markGuess(text, secret)
-    .map(({ mark }) => ({ placed: '=', elsewhere: '~', absent: '.' })[mark])
+    .map(({ mark }) => ({ placed: '=', elsewhere: '~', spare: '-', absent: '.' })[mark])
     .join('');
 
 test.each([
   ['ablak', 'ablak', '====='],
-  ['aaaaa', 'ablak', '=..=.'],
+  ['aaaaa', 'ablak', '=--=-'],
   ['kalap', 'ablak', '~~==.'],
-  ['llama', 'ablak', '~.~.~'],
+  ['llama', 'ablak', '~-~.~'],
+  ['rrrrr', 'rövid', '=----'],
   ['tükor', 'tükör', '===.='],
 ])('%s against %s is marked %s', (text, secret, expected) => {
   expect(marks(text, secret)).toBe(expected);
@@ -35,7 +36,9 @@ test('a letter is marked present as often as both words have it', () => {
   const count = (text) => [...text].filter((letter) => letter === 'a').length;
   fc.assert(
     fc.property(word, word, (text, secret) => {
-      const hits = markGuess(text, secret).filter((c) => c.letter === 'a' && c.mark !== 'absent');
+      const hits = markGuess(text, secret).filter(
+        (c) => c.letter === 'a' && /placed|elsewhere/.test(c.mark),
+      );
       expect(hits).toHaveLength(Math.min(count(text), count(secret)));
     }),
   );
@@ -66,4 +69,8 @@ test('finding the word scores by the tries taken; six misses score nothing', () 
   const missed = Array(6).fill('kalap').reduce(guess, start);
   expect(guess(missed, 'ablak')).toMatchObject({ outcome: 'missed', score: 0, isOver: false });
   expect(playFiveLetters(missed, { type: 'next' }).isOver).toBe(true);
+});
+
+test('a keyboard’s capital is its letter, and a key that is no Hungarian letter does nothing', () => {
+  expect(type(start, 'Ő1 ßa').typed).toBe('őa');
 });

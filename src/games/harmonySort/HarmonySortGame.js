@@ -37,7 +37,7 @@ const dropInto = (x, from) => (progress) => ({
 });
 
 export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
-  const [state, move] = useGame(startHarmonySort, playHarmonySort, props);
+  const [state, move, progress] = useGame(startHarmonySort, playHarmonySort, props);
   const { deck, index, last, lives, isStopped } = state;
   useClock(isTimed && !isPaused && !isStopped, move);
   const width = useColumnWidth();
@@ -70,7 +70,7 @@ export default function HarmonySortGame({ isTimed, isPaused, ...props }) {
           {...verdictOn(last)}
           upNext={`*${card.hu}*, ${card.en}.`}
           onNext={isStopped ? () => move({ type: 'next' }) : null}
-          isLast={lives === 0 || index + 1 === deck.length}
+          {...progress}
         />
       }
     >

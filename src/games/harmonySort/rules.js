@@ -3,10 +3,11 @@ import { harmonise, HARMONIES, vowelsOf } from '../../grammar/sounds.js';
 import { acceptableForms, formsOf } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { shuffle } from '../../learning/random.js';
+import { dueFirst } from '../dueFirst.js';
 
 export const DECK_SIZE = 30;
 export const LIVES = 3;
-const TIME_LIMIT = 60_000;
+export const SECONDS = 60;
 
 const present = (person) => ({ tense: 'present', object: 'indefinite', person });
 
@@ -48,9 +49,9 @@ export function candidates({ verbs, nouns }) {
   return words.filter(({ hu }) => seen.get(hu) === 1);
 }
 
-function draw(words, count, random) {
+function draw(words, count) {
   const cards = [];
-  for (const word of shuffle(words, random)) {
+  for (const word of words) {
     if (cards.length === count) break;
     const card = word.card();
     if (card) cards.push(card);
@@ -65,13 +66,12 @@ const isDeceptive = (card) =>
 const WARM_UP = 5;
 
 export function startHarmonySort(pool, random) {
-  const words = candidates(pool);
+  const words = dueFirst(candidates(pool), pool.due, random);
   const cards = shuffle(
     HARMONIES.flatMap((harmony) =>
       draw(
         words.filter((word) => word.harmony === harmony),
         DECK_SIZE / HARMONIES.length,
-        random,
       ),
     ),
     random,
@@ -81,10 +81,12 @@ export function startHarmonySort(pool, random) {
     deck: [...warmUp, ...cards.filter((card) => !warmUp.includes(card))],
     index: 0,
     lives: LIVES,
-    timeLeft: TIME_LIMIT,
+    timeLeft: 1000 * SECONDS,
+    bonus: 0,
     last: null,
     isStopped: false,
     score: 0,
+    answers: [],
     met: [],
     isOver: false,
   };
@@ -97,8 +99,8 @@ function nextCard(state) {
   if (state.lives === 0) return { ...state, isOver: true };
   if (index < state.deck.length) return { ...state, index, isStopped: false };
   // A clock that never ran earns nothing.
-  const bonus = state.timeLeft < TIME_LIMIT ? secondsLeft(state) : 0;
-  return { ...state, score: state.score + bonus, isOver: true };
+  const bonus = state.timeLeft < 1000 * SECONDS ? secondsLeft(state) : 0;
+  return { ...state, bonus, score: state.score + bonus, isOver: true };
 }
 
 function sort(state, basket) {
@@ -107,6 +109,7 @@ function sort(state, basket) {
   const sorted = {
     ...state,
     last: { card, basket, isRight },
+    answers: [...state.answers, { correct: isRight, mistakeKind: 'harmony' }],
     met: [...state.met, { hu: card.hu, en: card.en }],
   };
   return isRight

@@ -25,7 +25,7 @@ function verdictOn({ last, turned, boards, index }) {
 }
 
 export default function PairsGame(props) {
-  const [state, move] = useGame(startPairs, playPairs, props);
+  const [state, move, progress] = useGame(startPairs, playPairs, props);
   const { index, turned } = state;
   const cards = state.boards[index];
   const width = (useColumnWidth() - SPACING * (COLUMNS - 1)) / COLUMNS;
@@ -40,7 +40,7 @@ export default function PairsGame(props) {
           {...verdictOn(state)}
           upNext={wrongCard ? `You turned ${wrongCard.word[wrongCard.language]}.` : ''}
           onNext={isCleared(state) ? () => move({ type: 'next' }) : null}
-          isLast={index + 1 === BOARDS}
+          {...progress}
         />
       }
     >

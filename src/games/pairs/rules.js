@@ -1,5 +1,6 @@
 import { shuffle } from '../../learning/random.js';
-import { sampleUnrelated } from '../unrelatedWords.js';
+import { dueFirst } from '../dueFirst.js';
+import { firstUnrelated } from '../unrelatedWords.js';
 
 export const BOARDS = 2;
 const PAIRS_PER_BOARD = 6;
@@ -24,11 +25,21 @@ const cardsOf = (words) =>
 const FRESH_BOARD = { turned: [], seen: [], matched: [], last: null };
 
 export function startPairs(pool, random) {
-  const words = sampleUnrelated(pool.words.filter(fitsCard), BOARDS * PAIRS_PER_BOARD, random);
+  const fitting = dueFirst(pool.words.filter(fitsCard), pool.due, random);
+  const words = firstUnrelated(fitting, BOARDS * PAIRS_PER_BOARD);
   const boards = Array.from({ length: BOARDS }, (_, board) =>
     shuffle(cardsOf(words.filter((_word, index) => index % BOARDS === board)), random),
   );
-  return { boards, index: 0, ...FRESH_BOARD, run: 0, score: 0, met: [], isOver: false };
+  return {
+    boards,
+    index: 0,
+    ...FRESH_BOARD,
+    run: 0,
+    score: 0,
+    answers: [],
+    met: [],
+    isOver: false,
+  };
 }
 
 export const isCleared = (state) => state.matched.length === state.boards[state.index].length;
@@ -61,6 +72,7 @@ function turnSecond(state, second) {
       last: { isRight: true, word, points },
       run: state.run + 1,
       score: state.score + points,
+      answers: [...state.answers, { correct: true }],
       met: [...state.met, word],
     };
   }
@@ -75,6 +87,7 @@ function turnSecond(state, second) {
     last: { isRight: false, word: hungarian, points: -cost },
     run: 0,
     score: state.score - cost,
+    answers: [...state.answers, { correct: false, isGuess: !isLapse, mistakeKind: 'forgotten' }],
   };
 }
 

@@ -24,7 +24,7 @@ function verdictOn({ last }, wave, isTimed) {
 }
 
 export default function PaprikaCatchGame({ isTimed, isPaused, ...props }) {
-  const [state, move] = useGame(startPaprikaCatch, playPaprikaCatch, props);
+  const [state, move, progress] = useGame(startPaprikaCatch, playPaprikaCatch, props);
   const { waves, index, last, lives } = state;
   const wave = waves[index];
   const isWaiting = last !== null && !(isTimed && last.isRight);
@@ -46,7 +46,7 @@ export default function PaprikaCatchGame({ isTimed, isPaused, ...props }) {
         <Verdict
           {...verdictOn(state, wave, isTimed)}
           onNext={isWaiting ? () => move({ type: 'next' }) : null}
-          isLast={lives === 0 || index + 1 === waves.length}
+          {...progress}
         />
       }
     >

@@ -1,6 +1,7 @@
 import { formsOf, mistakesFor } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { pick, sample, shuffle } from '../../learning/random.js';
+import { dueFirst } from '../dueFirst.js';
 import { cellsToAsk, suitsCell } from '../verbCells.js';
 
 export const LANES = 3;
@@ -24,12 +25,11 @@ const fitsLane = (form) => form.length <= LONGEST_FORM && !form.includes(' ');
 function makeWave(verb, cell, random) {
   const [answer] = formsOf(verb, cell);
   if (!answer || !fitsLane(answer)) return null;
-  const mistakes = mistakesFor(verb, cell)
-    .map(({ text }) => text)
-    .filter(fitsLane);
+  const mistakes = mistakesFor(verb, cell).filter(({ text }) => fitsLane(text));
   if (mistakes.length < LANES - 1) return null;
   const decoys = sample(mistakes.slice(0, LANES), LANES - 1, random);
-  return { verb, cell, answer, forms: shuffle([answer, ...decoys], random) };
+  const forms = shuffle([answer, ...decoys.map(({ text }) => text)], random);
+  return { verb, cell, answer, decoys, forms };
 }
 
 function fallTime(index) {
@@ -38,7 +38,7 @@ function fallTime(index) {
   return Math.round(SLOWEST_FALL - speedUp) + (isNewOrder ? TIME_TO_READ_ORDER : 0);
 }
 
-export function startPaprikaCatch({ verbs }, random) {
+export function startPaprikaCatch({ verbs, due }, random) {
   const waves = [];
   for (const tense of ORDER_TENSES) {
     const isNew = (cell) => cell.person !== waves.at(-1)?.cell.person;
@@ -49,7 +49,7 @@ export function startPaprikaCatch({ verbs }, random) {
       random,
     );
     const goal = waves.length + WAVES_PER_ORDER;
-    for (const verb of shuffle(verbs, random)) {
+    for (const verb of dueFirst(verbs, due, random)) {
       if (waves.length === goal) break;
       if (!suitsCell(verb, cell) || waves.some((wave) => wave.verb === verb)) continue;
       const wave = makeWave(verb, cell, random);
@@ -64,6 +64,7 @@ export function startPaprikaCatch({ verbs }, random) {
     lives: LIVES,
     last: null,
     score: 0,
+    answers: [],
     met: [],
     isOver: false,
   };
@@ -75,7 +76,8 @@ const pointsFor = (elapsed, wave) =>
 
 function land(state) {
   const wave = state.waves[state.index];
-  const isRight = wave.forms[state.lane] === wave.answer;
+  const mistake = wave.decoys.find(({ text }) => text === wave.forms[state.lane]);
+  const isRight = !mistake;
   const points = isRight ? pointsFor(state.elapsed, wave) : 0;
   return {
     ...state,
@@ -83,6 +85,7 @@ function land(state) {
     lives: isRight ? state.lives : state.lives - 1,
     last: { isRight, points },
     score: state.score + points,
+    answers: [...state.answers, { correct: isRight, mistakeKind: mistake?.kind }],
     met: [...state.met, { hu: wave.verb.id, en: verbGloss(wave.verb), form: wave.answer }],
   };
 }

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { spokenText } from '../../components/markedText.js';
+import { spokenLine, spokenText } from '../../components/markedText.js';
 import { announce } from '../../device/screenReader';
 
-/** Has a screen reader say this marked text whenever it changes. */
-export function useAnnouncement(markedText) {
+/** Has a screen reader say this marked text, and the Owl's line or a cheer, whenever they change. */
+export function useAnnouncement(markedText, line) {
+  const words = [spokenText(markedText), spokenLine(line)].join(' ').trim();
   useEffect(() => {
-    if (markedText) announce(spokenText(markedText));
-  }, [markedText]);
+    if (words) announce(words);
+  }, [words]);
 }

@@ -21,12 +21,12 @@ const AROUND_RACK = 440;
 const VERDICTS = {
   right: ({ word, points }) => ({ kind: 'right', text: `**Right, +${points}:** *${word.hu}*.` }),
   missed: ({ word }) => ({ kind: 'wrong', text: `**The word was** *${word.hu}*.` }),
-  slip: () => ({ kind: 'wrong', text: '**Not quite.** Take a letter, and try once more.' }),
+  slip: () => ({ kind: 'wrong', text: '**Not quite.** Here is a letter, for one more try.' }),
   otherWord: ({ word }) => ({ text: `*${word.hu}* means “${word.en}”. Try another order.` }),
 };
 
 export default function ScrambleGame(props) {
-  const [state, move] = useGame(startScramble, playScramble, props);
+  const [state, move, progress] = useGame(startScramble, playScramble, props);
   const { rounds, index, placed, given, last } = state;
   const { word, tiles } = rounds[index];
   const settled = isSettled(state);
@@ -64,7 +64,7 @@ export default function ScrambleGame(props) {
             given > 0 ? `It starts ${opening.join(', ')}.` : `${word.en}: ${tiles.join(', ')}.`
           }
           onNext={settled ? () => move({ type: 'next' }) : null}
-          isLast={index + 1 === rounds.length}
+          {...progress}
         />
       }
     >

@@ -1,5 +1,6 @@
 import { shareMeaning } from '../../learning/meanings.js';
-import { pick, shuffle } from '../../learning/random.js';
+import { shuffle } from '../../learning/random.js';
+import { dueFirst } from '../dueFirst.js';
 import { tilesOf, wordsOfLength } from '../letterTiles.js';
 
 export const WORD_LENGTHS = [4, 4, 5, 5, 6, 6, 7, 8];
@@ -17,18 +18,18 @@ function makeRound(word, words, random) {
   return { word, tiles, anagrams };
 }
 
-// `placed` lists the tiles laid, by their place in the rack; the first `given` of them are hints.
-const FRESH_WORD = { placed: [], given: 0, hasSlipped: false, last: null };
+// `placed` lists the tiles laid, by their place in the rack; the first `given` of them are fixed.
+const FRESH_WORD = { placed: [], given: 0, hints: 0, hasSlipped: false, last: null };
 
-export function startScramble({ words }, random) {
+export function startScramble({ words, due }, random) {
   const rounds = [];
   for (const length of WORD_LENGTHS) {
     const unused = wordsOfLength(words, length, length).filter((word) =>
       rounds.every((round) => round.word !== word),
     );
-    rounds.push(makeRound(pick(unused, random), words, random));
+    rounds.push(makeRound(dueFirst(unused, due, random)[0], words, random));
   }
-  return { rounds, index: 0, ...FRESH_WORD, score: 0, met: [], isOver: false };
+  return { rounds, index: 0, ...FRESH_WORD, score: 0, answers: [], met: [], isOver: false };
 }
 
 export const isSettled = (state) => ['right', 'missed'].includes(state.last?.outcome);
@@ -42,12 +43,31 @@ function openingOf({ word, tiles }, count) {
   return places;
 }
 
-function giveLetters(state, given) {
-  const round = state.rounds[state.index];
-  const laid = { ...state, given, placed: openingOf(round, given) };
-  return given < round.tiles.length
-    ? laid
-    : { ...laid, last: { outcome: 'missed', word: round.word }, met: [...state.met, round.word] };
+const MISSPELT = { correct: false, mistakeKind: 'spelling' };
+
+const fixLetters = (state, given) => ({
+  ...state,
+  given,
+  placed: openingOf(state.rounds[state.index], given),
+});
+
+function loseWord(state) {
+  const { word, tiles } = state.rounds[state.index];
+  return {
+    ...fixLetters(state, tiles.length),
+    last: { outcome: 'missed', word },
+    answers: [...state.answers, MISSPELT],
+    met: [...state.met, word],
+  };
+}
+
+/** Keeps the letters that are right so far, and adds the next. */
+function giveHint(state) {
+  const { word, tiles } = state.rounds[state.index];
+  const right = tilesOf(word.hu).findIndex((letter, slot) => letter !== tiles[state.placed[slot]]);
+  const hinted = { ...fixLetters(state, right + 1), hints: state.hints + 1 };
+  if (hinted.hints === tiles.length) return loseWord(hinted);
+  return hinted.given === tiles.length ? judge(hinted) : hinted;
 }
 
 function judge(state) {
@@ -55,18 +75,20 @@ function judge(state) {
   const built = state.placed.map((place) => round.tiles[place]).join('');
   const word = round.anagrams.find((anagram) => anagram.hu === built);
   if (word && shareMeaning(word.en, round.word.en)) {
-    const points = round.tiles.length - state.given;
+    const points = round.tiles.length - state.hints;
     return {
       ...state,
       last: { outcome: 'right', word, points },
       score: state.score + points,
+      answers: [...state.answers, { correct: true }],
       met: [...state.met, word],
     };
   }
   // A real word with another meaning is no slip.
-  if (word) return { ...giveLetters(state, state.given), last: { outcome: 'otherWord', word } };
-  if (state.hasSlipped) return giveLetters(state, round.tiles.length);
-  return giveLetters({ ...state, hasSlipped: true, last: { outcome: 'slip' } }, state.given + 1);
+  if (word) return { ...fixLetters(state, state.given), last: { outcome: 'otherWord', word } };
+  if (state.hasSlipped) return loseWord(state);
+  const answers = [...state.answers, MISSPELT];
+  return giveHint({ ...state, answers, hasSlipped: true, last: { outcome: 'slip' } });
 }
 
 /** A word is judged when its last tile is laid. One slip costs a hint; a second loses the word. */
@@ -78,7 +100,7 @@ export function playScramble(state, move) {
       ? { ...state, ...FRESH_WORD, index: state.index + 1 }
       : { ...state, isOver: true };
   }
-  if (move.type === 'hint') return giveLetters({ ...state, last: null }, state.given + 1);
+  if (move.type === 'hint') return giveHint({ ...state, last: null });
   if (move.type === 'lift' && move.slot >= state.given) {
     return { ...state, placed: state.placed.filter((_, slot) => slot !== move.slot) };
   }

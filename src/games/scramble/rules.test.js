@@ -63,6 +63,17 @@ test('a hint lays the next letter for good, and that letter earns nothing', () =
   expect(lay(hinted, 'átszik').score).toBe(5);
 });
 
+test.each([
+  ['emlék', 'emléksz', 7],
+  ['emék', 'eml', 7],
+  ['emlékszi', 'emlékszik', 7],
+])('after %s a hint keeps what is right, and makes it %s for a point', (before, after, score) => {
+  const word = { hu: 'emlékszik', en: 'to remember' };
+  const hinted = playScramble(lay(withWord(word), before), { type: 'hint' });
+  expect(laid(hinted)).toBe(after);
+  expect(lay(hinted, word.hu.slice(after.length)).score).toBe(score);
+});
+
 test('a laid tile can be lifted again, and cannot be laid twice', () => {
   const state = lay(withWord(PLAY), 'jk');
   expect(laid(playScramble(state, { type: 'lift', slot: 1 }))).toBe('j');

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import Button from '../../components/Button.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import GameStrip from '../parts/GameStrip.js';
@@ -22,7 +21,7 @@ function verdictOn({ last, coupled }, train) {
 }
 
 export default function SuffixTrainGame(props) {
-  const [state, move] = useGame(startSuffixTrain, playSuffixTrain, props);
+  const [state, move, progress] = useGame(startSuffixTrain, playSuffixTrain, props);
   const { trains, index, coupled, last } = state;
   const train = trains[index];
 
@@ -38,7 +37,12 @@ export default function SuffixTrainGame(props) {
         <Verdict
           {...verdictOn(state, train)}
           onNext={last ? () => move({ type: 'next' }) : null}
-          isLast={index + 1 === trains.length}
+          action={{
+            label: 'Depart',
+            disabled: coupled.length === 0,
+            onPress: () => move({ type: 'depart' }),
+          }}
+          {...progress}
         />
       }
     >
@@ -46,7 +50,7 @@ export default function SuffixTrainGame(props) {
         key={index}
         wagons={coupled}
         result={last}
-        onUncouple={(wagon) => move({ type: 'uncouple', wagon })}
+        onUncouple={(slot) => move({ type: 'uncouple', slot })}
       />
       <Row wrap style={styles.yard}>
         {train.yard.map((wagon, place) => (
@@ -61,12 +65,6 @@ export default function SuffixTrainGame(props) {
           />
         ))}
       </Row>
-      <Button
-        label="Depart"
-        icon="flag"
-        disabled={Boolean(last) || coupled.length === 0}
-        onPress={() => move({ type: 'depart' })}
-      />
     </Page>
   );
 }

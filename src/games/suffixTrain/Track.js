@@ -40,13 +40,13 @@ export default function Track({ wagons, result, onUncouple }) {
         <Motion effect={slideIn} duration={500}>
           <Engine />
         </Motion>
-        {wagons.map((wagon) => (
+        {wagons.map((wagon, slot) => (
           <Motion key={wagon.role + wagon.text} effect={slideIn}>
             <Wagon
               wagon={wagon}
               action="Uncouple"
               disabled={Boolean(result)}
-              onPress={() => onUncouple(wagon)}
+              onPress={() => onUncouple(slot)}
             />
           </Motion>
         ))}

@@ -1,6 +1,7 @@
-import { acceptableForms, explain } from '../../grammar/verbs/index.js';
+import { acceptableForms, explain, mistakesFor } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { pick, sample, shuffle } from '../../learning/random.js';
+import { dueFirst } from '../dueFirst.js';
 import { cellsToAsk, suitsCell } from '../verbCells.js';
 
 // The trains grow, from stem and ending to prefix, stem, tense and ending.
@@ -84,7 +85,7 @@ function fillYard(train, decoys) {
 
 function makeTrain({ tenses, length, hasPrefix }, verbs, random) {
   const cells = tenses.flatMap(cellsToAsk);
-  for (const verb of shuffle(verbs, random)) {
+  for (const verb of verbs) {
     const cell = pick(cells, random);
     if (Boolean(verb.prefix) !== hasPrefix || !suitsCell(verb, cell)) continue;
     const [form] = explain(verb, cell);
@@ -96,18 +97,30 @@ function makeTrain({ tenses, length, hasPrefix }, verbs, random) {
   throw new Error(`No verb makes a train of ${length} wagons.`);
 }
 
-export function startSuffixTrain({ verbs }, random) {
+export function startSuffixTrain({ verbs, due }, random) {
   const trains = [];
   for (const service of TIMETABLE) {
     const unused = verbs.filter((verb) => trains.every((train) => train.verb !== verb));
-    trains.push(makeTrain(service, unused, random));
+    trains.push(makeTrain(service, dueFirst(unused, due, random), random));
   }
-  return { trains, index: 0, coupled: [], last: null, run: 0, score: 0, met: [], isOver: false };
+  return {
+    trains,
+    index: 0,
+    coupled: [],
+    last: null,
+    run: 0,
+    score: 0,
+    answers: [],
+    met: [],
+    isOver: false,
+  };
 }
 
 function depart(state) {
-  const { verb, wagons, accepted } = state.trains[state.index];
-  const isRight = accepted.includes(spell(state.coupled));
+  const { verb, cell, wagons, accepted } = state.trains[state.index];
+  const built = spell(state.coupled);
+  const isRight = accepted.includes(built);
+  const mistakeKind = mistakesFor(verb, cell).find(({ text }) => text === built)?.kind;
   const form = spell(isRight ? state.coupled : wagons);
   const points = isRight ? WAGON_POINTS * wagons.length + RUN_POINTS * state.run : 0;
   return {
@@ -115,6 +128,7 @@ function depart(state) {
     last: { isRight, form, points },
     run: isRight ? state.run + 1 : 0,
     score: state.score + points,
+    answers: [...state.answers, { correct: isRight, mistakeKind }],
     met: [...state.met, { hu: verb.id, en: verbGloss(verb), form }],
   };
 }
@@ -130,7 +144,7 @@ export function playSuffixTrain(state, move) {
   }
   if (move.type === 'depart' && coupled.length > 0) return depart(state);
   if (move.type === 'uncouple') {
-    return { ...state, coupled: coupled.filter((wagon) => wagon !== move.wagon) };
+    return { ...state, coupled: coupled.filter((_, slot) => slot !== move.slot) };
   }
   const hasRoom = coupled.length < LONGEST_TRAIN && !coupled.includes(move.wagon);
   return move.type === 'couple' && hasRoom

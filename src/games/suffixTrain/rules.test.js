@@ -1,5 +1,5 @@
 import { deal, forEveryDeal } from '../../../test/games.js';
-import { acceptableForms, formsOf } from '../../grammar/verbs/index.js';
+import { acceptableForms, formsOf, knownVerb } from '../../grammar/verbs/index.js';
 import {
   playSuffixTrain,
   spell,
@@ -43,7 +43,13 @@ test('no decoy can be part of an acceptable form', () =>
 
 test('a variant form that the wagons can spell is accepted', () => {
   const [stem, mood, ending] = ['kér', 'j', 'él'].map((text) => ({ text }));
-  const train = { verb: { id: 'kér' }, wagons: [stem, mood, ending], accepted: ['kérjél', 'kérj'] };
+  const cell = { tense: 'imperative', object: 'indefinite', person: '2sg' };
+  const train = {
+    verb: knownVerb('kér'),
+    cell,
+    wagons: [stem, mood, ending],
+    accepted: ['kérjél', 'kérj'],
+  };
   const state = { ...deal(startSuffixTrain), trains: [train] };
   expect(send(state, [stem, mood]).last).toMatchObject({ isRight: true, form: 'kérj' });
 });
@@ -63,7 +69,7 @@ test('a train takes four wagons, each once, gives them back, and cannot leave em
   const { yard } = start.trains[0];
   const full = couple(start, [yard[0], ...yard]);
   expect(full.coupled).toEqual(yard.slice(0, 4));
-  const shorter = playSuffixTrain(full, { type: 'uncouple', wagon: yard[0] });
+  const shorter = playSuffixTrain(full, { type: 'uncouple', slot: 0 });
   expect(shorter.coupled).toEqual(yard.slice(1, 4));
   expect(send(start, [])).toBe(start);
 });

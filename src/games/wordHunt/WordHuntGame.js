@@ -31,7 +31,7 @@ function verdictOn({ last, anchor }) {
 }
 
 export default function WordHuntGame(props) {
-  const [state, move] = useGame(startWordHunt, playWordHunt, props);
+  const [state, move, progress] = useGame(startWordHunt, playWordHunt, props);
   const { clues } = state;
   const found = clues.filter((clue) => clue.isFound);
   const cleared = isCleared(state);
@@ -51,7 +51,7 @@ export default function WordHuntGame(props) {
       footer={
         <Verdict
           {...verdictOn(state)}
-          isLast
+          {...progress}
           onNext={cleared ? () => move({ type: 'next' }) : null}
         />
       }

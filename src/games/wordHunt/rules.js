@@ -1,6 +1,7 @@
 import { shareMeaning } from '../../learning/meanings.js';
+import { dueFirst } from '../dueFirst.js';
 import { wordsOfLength } from '../letterTiles.js';
-import { sampleUnrelated } from '../unrelatedWords.js';
+import { firstUnrelated } from '../unrelatedWords.js';
 import { hideWords, lineBetween, ROWS, spell } from './grid.js';
 
 export const CLUE_COUNT = 6;
@@ -8,14 +9,24 @@ const SHORTEST = 3;
 const LONGEST_CLUE = 20;
 const SPARE_WORDS = 30;
 
-export function startWordHunt({ words }, random) {
+export function startWordHunt({ words, due }, random) {
   const fitting = wordsOfLength(words, SHORTEST, ROWS).filter(
     ({ en }) => en.length <= LONGEST_CLUE,
   );
-  const chosen = sampleUnrelated(fitting, SPARE_WORDS, random);
+  const chosen = firstUnrelated(dueFirst(fitting, due, random), SPARE_WORDS);
   const { letters, hidden } = hideWords(chosen, CLUE_COUNT, random);
   const clues = hidden.map((clue) => ({ ...clue, isSpelt: false, isFound: false }));
-  return { words, letters, clues, anchor: null, last: null, score: 0, met: [], isOver: false };
+  return {
+    words,
+    letters,
+    clues,
+    anchor: null,
+    last: null,
+    score: 0,
+    answers: [],
+    met: [],
+    isOver: false,
+  };
 }
 
 export const isCleared = (state) => state.clues.every((clue) => clue.isFound);
@@ -29,6 +40,7 @@ const strikeOff = (state, clue, { word, line, points }) => ({
   anchor: null,
   last: { outcome: points > 0 ? 'found' : 'shown', word, points },
   score: state.score + points,
+  answers: [...state.answers, { correct: points > 0, mistakeKind: 'gaveUp' }],
   met: [...state.met, word],
 });
 
@@ -44,7 +56,12 @@ function trace(state, from, to) {
     }
   }
   const isStraight = lineBetween(from, to).length > 0;
-  return { ...state, anchor: null, last: { outcome: isStraight ? 'nothing' : 'crooked' } };
+  return {
+    ...state,
+    anchor: null,
+    last: { outcome: isStraight ? 'nothing' : 'crooked' },
+    answers: [...state.answers, { correct: false, isGuess: true }],
+  };
 }
 
 function touch(state, cell) {

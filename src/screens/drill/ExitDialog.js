@@ -1,23 +1,10 @@
-import { useState } from 'react';
-import ConfirmDialog from '../../components/ConfirmDialog.js';
-import Reaction from '../../components/Reaction.js';
-import { usePresentation } from '../../state/usePresentation.js';
+import LeaveDialog from '../../components/LeaveDialog.js';
 
-const LEAVE = { type: 'leave' };
-
-/** `guard` comes from useLeaveGuard. Each time it asks, the Owl has something new to say. */
 export default function ExitDialog({ guard, saveFailed }) {
-  const [timesStayed, setTimesStayed] = useState(0);
-  const presentation = usePresentation(Array(timesStayed + 1).fill(LEAVE));
-
-  function stay() {
-    setTimesStayed(timesStayed + 1);
-    guard.stay();
-  }
-
   return (
-    <ConfirmDialog
-      visible={guard.isAsking}
+    <LeaveDialog
+      guard={guard}
+      event={{ type: 'leave' }}
       title="Leave this session?"
       message={
         saveFailed
@@ -25,11 +12,6 @@ export default function ExitDialog({ guard, saveFailed }) {
           : 'Your answers so far are kept, but an unfinished session earns no token or streak day.'
       }
       cancelLabel="Keep going"
-      confirmLabel="Leave"
-      onCancel={stay}
-      onConfirm={guard.leave}
-    >
-      <Reaction presentation={presentation} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { spokenText } from '../../components/markedText.js';
+import { spokenLine, spokenText } from '../../components/markedText.js';
 import { daysToFreePlay } from '../../learning/streak.js';
 
 export const VERDICTS = {
@@ -25,7 +25,7 @@ export function spokenFeedback({ question, correct }, line) {
   return [
     `${VERDICTS[correct ? 'right' : 'wrong'].word}.${before}${rightChoice(question)}${after}`,
     spokenText(question.ruleNote),
-    line && (line.meaning ?? `The Owl says: ${spokenText(line.text)}`),
+    spokenLine(line),
   ]
     .filter(Boolean)
     .join(' ');

@@ -13,14 +13,10 @@ const SAMPLE = {
   choices: ['olvasol', 'olvassz'],
   correctIndex: 0,
   choiceLanguage: 'hu',
-  mistakeKinds: [null, 'sibilant'],
   ruleNote: 'After **s**, the *te* ending is *-ol*, not *-sz*.',
 };
 const RIGHT = { question: SAMPLE, chosenIndex: 0, correct: true };
-const WRONG = { question: SAMPLE, chosenIndex: 1, correct: false };
-
-// Then the pretend session starts again, before its lines can run out.
-const LONGEST_SESSION = 20;
+const WRONG = { question: SAMPLE, chosenIndex: 1, correct: false, mistakeKind: 'sibilant' };
 
 /**
  * A drill's own feedback on a pretend session, so right answers in a row escalate here too.
@@ -28,12 +24,9 @@ const LONGEST_SESSION = 20;
  */
 export default function FeedbackPreview({ isLive }) {
   const [given, setGiven] = useState([]);
-  const answers = given.length > 0 ? given : [RIGHT];
-  const atRest = given.length === 0 && !isLive;
-  const presentation = usePresentation(
-    answerEvents(answers).map((event) => ({ ...event, atRest })),
-  );
-  const give = (answer) => setGiven(given.length < LONGEST_SESSION ? [...given, answer] : [answer]);
+  const waiting = { ...answerEvents([RIGHT])[0], atRest: !isLive };
+  const presentation = usePresentation([waiting, ...answerEvents(given)]);
+  const give = (answer) => setGiven([...given, answer]);
 
   const tellFeedback = useEffectEvent(() =>
     announce(spokenFeedback(given.at(-1), presentation.line)),
@@ -50,7 +43,7 @@ export default function FeedbackPreview({ isLive }) {
       </Row>
       <FeedbackSheet
         key={given.length}
-        answer={answers.at(-1)}
+        answer={given.at(-1) ?? RIGHT}
         presentation={presentation}
         style={styles.flat}
       >

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Row from '../../components/Row.js';
-import { GAMES } from '../../games/catalogue.js';
+import { bestIdOf, GAMES } from '../../games/catalogue.js';
+import { useAllowsClock } from '../../games/parts/useClock.js';
 import { useBests } from '../../games/useBests.js';
 import { isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
@@ -15,6 +16,7 @@ export default function GameGrid() {
   const navigation = useNavigation();
   const isFree = isFreePlay(useStreak());
   const [bests] = useBests();
+  const allowsClock = useAllowsClock();
   return (
     <>
       <TokenBanner />
@@ -25,7 +27,7 @@ export default function GameGrid() {
             game={game}
             tone={TONES[index % TONES.length]}
             isFree={isFree}
-            best={bests[game.id]}
+            best={bests[bestIdOf(game, allowsClock)] ?? bests[bestIdOf(game, false)]}
             onPress={() => navigation.navigate('Game', { gameId: game.id })}
           />
         ))}

@@ -7,13 +7,15 @@ import Title from '../../components/Title.js';
 import { GAP, SHEET_RADIUS, themedStyles } from '../../theme.js';
 import GameEmblem from './GameEmblem.js';
 
-export default function GameInstructions({ game, best, isUntimed }) {
+export default function GameInstructions({ game, best, isTimed }) {
   const styles = useStyles();
+  const isUntimed = Boolean(game.clockTips) && !isTimed;
+  const tips = game.tips.concat(game.clockTips?.[isTimed ? 'timed' : 'untimed'] ?? []);
   return (
     <Card style={styles.sheet}>
       <GameEmblem icon={game.icon} />
       <Title centred>{game.aim}</Title>
-      {game.tips.map((tip) => (
+      {tips.map((tip) => (
         <Row key={tip} style={styles.tip}>
           <View style={styles.bullet} />
           <RichText style={styles.text}>{tip}</RichText>

@@ -1,11 +1,10 @@
 import { createElement, useLayoutEffect } from 'react';
-import ConfirmDialog from '../../components/ConfirmDialog.js';
+import LeaveDialog from '../../components/LeaveDialog.js';
 import { useShield } from '../../components/DoubleTapShield.js';
 import { TwoColumns, useIsSideways } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import { gameById } from '../../games/catalogue.js';
-import { wordPool } from '../../games/wordPool.js';
-import { useReduceMotion, useScreenReader } from '../../state/DeviceProvider.js';
+import { useAllowsClock } from '../../games/parts/useClock.js';
 import { useLeaveGuard } from '../../state/useLeaveGuard.js';
 import GameInstructions from './GameInstructions.js';
 import GameResult from './GameResult.js';
@@ -17,13 +16,11 @@ const tokenBadge = () => <TokenBadge />;
 
 export default function GameScreen({ navigation, route }) {
   const game = gameById(route.params.gameId);
-  const { play, result, best, start, finish } = useGamePlay(game.id);
-  const guard = useLeaveGuard(Boolean(play?.isPaid));
+  const { play, result, bestOf, start, decide, finish } = useGamePlay(game);
+  const guard = useLeaveGuard(Boolean(play) && !result);
   const isSideways = useIsSideways();
   const raiseShield = useShield();
-  const reduceMotion = useReduceMotion();
-  const screenReader = useScreenReader();
-  const allowsClock = !reduceMotion && !screenReader;
+  const allowsClock = useAllowsClock();
 
   useLayoutEffect(() => {
     navigation.setOptions({ title: game.title, headerRight: play ? undefined : tokenBadge });
@@ -35,15 +32,15 @@ export default function GameScreen({ navigation, route }) {
         footer={
           <PlayButtons
             isReplay={Boolean(result)}
-            offersClock={game.hasClock && allowsClock}
-            onPlay={(wantsClock) => start(wantsClock).then(raiseShield)}
+            offersClock={Boolean(game.clockTips) && allowsClock}
+            onPlay={(wantsClock) => start(wantsClock && allowsClock).then(raiseShield)}
           />
         }
       >
         {result ? (
-          <GameResult game={game} result={result} best={best} />
+          <GameResult game={game} {...result} />
         ) : (
-          <GameInstructions game={game} best={best} isUntimed={game.hasClock && !allowsClock} />
+          <GameInstructions game={game} best={bestOf(allowsClock)} isTimed={allowsClock} />
         )}
       </Page>
     );
@@ -52,19 +49,18 @@ export default function GameScreen({ navigation, route }) {
   return (
     <TwoColumns value={isSideways}>
       {createElement(game.view(), {
-        pool: wordPool(),
-        isTimed: play.wantsClock && allowsClock,
+        pool: play.pool,
+        isTimed: play.isTimed && allowsClock,
         isPaused: guard.isAsking,
+        onDecided: decide,
         onFinish: finish,
       })}
-      <ConfirmDialog
-        visible={guard.isAsking}
+      <LeaveDialog
+        guard={guard}
+        event={{ type: 'gameLeave' }}
         title="Leave the game?"
-        message="Your token is spent, and this score will not count."
+        message={`${play.isPaid ? 'Your token is spent, and this' : 'This'} score will not count.`}
         cancelLabel="Keep playing"
-        confirmLabel="Leave"
-        onCancel={guard.stay}
-        onConfirm={guard.leave}
       />
     </TwoColumns>
   );

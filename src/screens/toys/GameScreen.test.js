@@ -1,7 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deviceStore, openApp, openTab, press, restartApp, settle } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
+import { keepWords } from '../../../test/words.js';
+import { spokenText } from '../../components/markedText.js';
+import owlLines from '../../content/owlLines.json' with { type: 'json' };
 import { GAMES } from '../../games/catalogue.js';
 import { tilesOf } from '../../games/letterTiles.js';
 import { wordPool } from '../../games/wordPool.js';
@@ -32,9 +36,13 @@ async function playScramble({ isSolving }) {
       );
     }
   }
+  // Hints in quick succession would count as double taps.
+  let time = performance.now();
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (time += 1000));
   while (screen.queryByText('Hint')) {
     fireEvent.press(screen.queryByText(/^(Next|Finish)$/) ?? screen.getByText('Hint'));
   }
+  clock.mockRestore();
   await settle();
 }
 
@@ -76,7 +84,7 @@ test('a token that cannot be saved as spent starts no game, and Play works after
   expect(await screen.findByText('Board 1 of 2')).toBeOnTheScreen();
 });
 
-test('in free play every game starts without a token, and is left without a question', async () => {
+test('in free play every game starts without a token, and leaving midway asks', async () => {
   await openToys([4, 3, 2, 1, 0]);
   expect(await screen.findByText('Free play')).toBeOnTheScreen();
   for (const { title, aim } of GAMES) {
@@ -84,6 +92,8 @@ test('in free play every game starts without a token, and is left without a ques
     await press('Play · free');
     expect(screen.queryByText(aim)).toBeNull();
     await press('Close');
+    expect(screen.getByText('This score will not count.')).toBeOnTheScreen();
+    await press('Leave');
   }
   expect(await rowsIn('tokenSpends')).toBe(0);
 });
@@ -125,4 +135,62 @@ test('a best is saved and outlasts a worse game; each play costs a token and rec
 test('the best of Five Letters is told in tries', async () => {
   await openToys([], { gameBests: { fiveLetters: 4 } });
   expect(button('Five Letters, 1 token, best 3 tries')).toBeOnTheScreen();
+});
+
+/** Starts Five Letters on the learner's one due word, and guesses it on an attached keyboard. */
+async function solveFiveLetters(beforeGuess = () => {}) {
+  await keepWords(deviceStore(), [['ablak', 'window']]);
+  await openToys([4, 3, 2, 1, 0]);
+  await press('Five Letters, Free');
+  Math.random = () => 0.1;
+  await press('Play · free');
+  beforeGuess();
+  fireEvent.changeText(screen.getByTestId('typing'), 'Ablak');
+  fireEvent(screen.getByTestId('typing'), 'submitEditing');
+  await settle();
+}
+
+test('a solved game counts when it is closed without Finish, and nothing is asked', async () => {
+  await solveFiveLetters();
+  await press('Close');
+  expect(button('Five Letters, Free, best 1 try')).toBeOnTheScreen();
+});
+
+test('a best that could not be saved is not called a new best', async () => {
+  await solveFiveLetters(() => AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full')));
+  await press('Finish');
+  expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+});
+
+test.each([
+  [{}, ''],
+  [{ owl: true }, 'owl-line'],
+  [{ enthusiastic: true }, 'cheer'],
+  [{ owl: true, enthusiastic: true }, 'owl-line'],
+])('with %j, every game is met with "%s"', async (settings, voice) => {
+  await openToys([4, 3, 2, 1, 0], { settings });
+  for (const { title } of GAMES) {
+    await press(`${title}, Free`);
+    await press('Play · free');
+    const voices = screen.queryAllByTestId(/^(owl-line|cheer)$/).map(({ props }) => props.testID);
+    expect(voices.join()).toBe(voice);
+    await press('Close');
+    await press('Leave');
+  }
+});
+
+test('the Owl marks each word of a game, and its result', async () => {
+  await openToys([0], { settings: { owl: true, enthusiastic: true } });
+  await press('Scramble, 1 token');
+  await press('Play · 1 token');
+  await playScramble({ isSolving: true });
+  const heard = (moment) =>
+    owlLines[moment].some((line) =>
+      device.announced.some((words) => words.endsWith(spokenText(line))),
+    );
+  expect(['gameStart', 'right', 'spelling', 'newBest'].filter((moment) => !heard(moment))).toEqual(
+    [],
+  );
+  expect(screen.getByTestId('animation-finale', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -36,12 +36,13 @@ export default function PlayButtons({ isReplay, offersClock, onPlay }) {
     );
   }
 
-  const label = `${isReplay ? 'Play again' : 'Play'} · ${isFree ? 'free' : '1 token'}`;
+  const price = isFree ? 'free' : '1 token';
+  const label = `${isReplay ? 'Play again' : 'Play'} · ${price}`;
   return (
     <>
       {offersClock && (
         <TextLink
-          label="Play without the clock"
+          label={`Play without the clock · ${price}`}
           disabled={isSettling}
           style={styles.link}
           onPress={() => onPlay(false)}

@@ -47,6 +47,14 @@ describe('the Toys tab', () => {
     expect(positions()).toEqual([false, true, true]);
   });
 
+  test('has a new line for the first "Preview right"', async () => {
+    await openApp({ settings: { owl: true } });
+    await openTab('Toys');
+    const waiting = shownText('owl-line');
+    await press('Preview right');
+    expect(shownText('owl-line')).not.toBe(waiting);
+  });
+
   test('shows each change in the preview at once', async () => {
     await openApp();
     await openTab('Toys');

@@ -1,33 +1,54 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { bestIdOf } from '../../games/catalogue.js';
 import { useBests } from '../../games/useBests.js';
+import { wordPool } from '../../games/wordPool.js';
 import { isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
+import { useSections } from '../../state/useSections.js';
 import { useSave } from '../../state/useStored.js';
+import { useToday } from '../../state/useToday.js';
+import { readRevision } from '../../storage/revision.js';
 import { payForPlay } from '../../storage/sessions.js';
 
-/** Paying for a game, playing it and keeping its best. `play` is set only while one is under way. */
-export function useGamePlay(gameId) {
+async function payAndDeal(tx, playId, today, sections) {
+  const mayPlay = await payForPlay(tx, playId);
+  return mayPlay && wordPool(await readRevision(tx, today, sections));
+}
+
+/**
+ * Paying for a game, playing it and keeping its best. `play` is set while one is on show, and
+ * `result` from when its score is final. Its `isBest` is undefined while a new best is being saved.
+ */
+export function useGamePlay(game) {
   const save = useSave();
+  const today = useToday();
+  const sections = useSections();
   const isFree = isFreePlay(useStreak());
   const [bests, saveBest] = useBests();
   // Every tap on Play carries the same id until that game ends, so it is charged once.
   const [playId, setPlayId] = useState(randomUUID);
   const [play, setPlay] = useState(null);
   const [result, setResult] = useState(null);
-  const best = bests[gameId] ?? 0;
+  const bestOf = (isTimed) => bests[bestIdOf(game, isTimed)] ?? 0;
 
   return {
     play,
     result,
-    best,
-    async start(wantsClock) {
-      const { value: mayPlay } = await save(payForPlay, playId);
-      if (mayPlay) setPlay({ wantsClock, isPaid: !isFree });
+    bestOf,
+    async start(isTimed) {
+      const { value: pool } = await save(payAndDeal, playId, today, sections);
+      if (!pool) return;
+      setPlay({ pool, isTimed, isPaid: !isFree });
+      setResult(null);
     },
-    finish({ score, met }) {
-      if (score > best) saveBest(gameId, score);
-      setResult({ score, met, isBest: score > best });
+    async decide(end) {
+      const best = bestOf(play.isTimed);
+      const id = bestIdOf(game, play.isTimed);
+      setResult({ end, best });
+      setResult({ end, best, isBest: end.score > best && (await saveBest(id, end.score)) });
+    },
+    finish() {
       setPlay(null);
       setPlayId(randomUUID());
     },
