@@ -1,7 +1,16 @@
+import isEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
 import { causeOf } from '../storage/failures.js';
 import { useNotify, useReportedWrite } from './NoticeProvider.js';
 import { useStore } from './storage.js';
+
+/** The first of a run of equal values. Parts that are the very same object are not looked into. */
+function useFirstEqual(value) {
+  const [first, setFirst] = useState(value);
+  if (isEqual(first, value)) return first;
+  setFirst(value);
+  return value;
+}
 
 /**
  * The result of `query(tx, ...values)`, read again whenever a record of these types changes, here
@@ -11,10 +20,10 @@ export function useStored(types, query, ...values) {
   const store = useStore();
   const notify = useNotify();
   const [result, setResult] = useState();
-  const request = JSON.stringify([types, values]);
+  const request = useFirstEqual([types, values]);
 
   useEffect(() => {
-    const [watched, args] = JSON.parse(request);
+    const [watched, args] = request;
     let wanted = true;
     let failure;
     async function read() {
