@@ -47,8 +47,21 @@ describe('the summary', () => {
       await press('Play · free');
       expect(button('Play · free')).toBeNull();
       await press('Close');
+      await press('Leave');
     }
     expect(count('tokenSpends')).toBe(0);
+  });
+
+  test('after a token earned from a game’s page, Back leads from the grid to Home', async () => {
+    await openApp();
+    await openTab('Toys');
+    await press('Pairs, 1 token');
+    await press('Choose a drill');
+    await press('Start drill');
+    await answerAll({ right: 10 });
+    await press('Play a mini game');
+    await press('Back');
+    expect(screen.getByRole('tab', { name: 'Toys' })).toBeSelected();
   });
 
   test('with Mini games off a pass still earns its token, but nothing is offered', async () => {

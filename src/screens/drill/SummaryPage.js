@@ -30,6 +30,10 @@ export default function SummaryPage({ run, request }) {
     startReadingAt(title.current);
   }, []);
 
+  // Straight over Home, however the learner came here, so that rounds of earning and playing do not pile up.
+  const openGames = () =>
+    navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name: 'Games' }] });
+
   return (
     <Page>
       {presentation && <Finale presentation={presentation} />}
@@ -57,7 +61,7 @@ export default function SummaryPage({ run, request }) {
             <Button label="Save again" onPress={run.retrySave} />
           </>
         )}
-        {offer && <Button label="Play a mini game" onPress={() => navigation.replace('Games')} />}
+        {offer && <Button label="Play a mini game" onPress={openGames} />}
         {!passed && rewards && (
           <Button label="Try again" onPress={() => navigation.replace('Drill', request)} />
         )}

@@ -11,6 +11,7 @@ import { useSettings } from '../../state/useSettings.js';
 import { useStored } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
 import { countDoneOn } from '../../storage/sessions.js';
+import Welcome from './Welcome.js';
 
 const QUICK_DRILL_LENGTH = 10;
 
@@ -27,24 +28,27 @@ export default function HomeBanner() {
     navigation.navigate('Drill', { kind: 'drill', ...lastSetup, length: QUICK_DRILL_LENGTH });
 
   return (
-    <Card tone="banner">
-      <Row wrap>
-        <Total icon="flame" value={streak.current} label="Day streak" />
-        <Total icon="albums" value={due ?? '–'} label="Due today" />
-        <Total
-          icon={done >= dailyGoal ? 'checkmark-circle' : 'flag'}
-          value={`${done ?? '–'}/${dailyGoal}`}
-          label="Daily goal"
-        />
-      </Row>
-      <ButtonRow>
-        <Button
-          kind="light"
-          label="Continue lesson"
-          onPress={() => navigation.navigate('Lesson')}
-        />
-        <Button kind="light" label="Quick drill" onPress={quickDrill} />
-      </ButtonRow>
-    </Card>
+    <>
+      <Card tone="banner">
+        <Row wrap>
+          <Total icon="flame" value={streak.current} label="Day streak" />
+          <Total icon="albums" value={due ?? '–'} label="Due today" />
+          <Total
+            icon={done >= dailyGoal ? 'checkmark-circle' : 'flag'}
+            value={`${done ?? '–'}/${dailyGoal}`}
+            label="Daily goal"
+          />
+        </Row>
+        <ButtonRow>
+          <Button
+            kind="light"
+            label="Continue lesson"
+            onPress={() => navigation.navigate('Lesson')}
+          />
+          <Button kind="light" label="Quick drill" onPress={quickDrill} />
+        </ButtonRow>
+      </Card>
+      <Welcome streak={streak} />
+    </>
   );
 }

@@ -53,3 +53,17 @@ test('an error in one screen shows a way back', async () => {
   expect(await screen.findByRole('button', { name: 'Quick drill' })).toBeOnTheScreen();
   log.mockRestore();
 });
+
+test.each([
+  [true, [3, 2], 1],
+  [true, [2, 1], 0],
+  [true, [], 0],
+  [false, [3, 2], 0],
+])(
+  'with the Owl %s and passes %j days ago, Home has %i remarks on the streak',
+  async (owl, days, count) => {
+    await passOnDaysAgo(device.db, days);
+    await openApp({ settings: { owl } });
+    expect(screen.queryAllByTestId('owl-line')).toHaveLength(count);
+  },
+);
