@@ -1,24 +1,20 @@
+import { chromium } from '@playwright/test';
 import { CODE, newProposal } from '../test/proposals.js';
-import { control, expect, openApp, openTab, press, test, watchForFaults } from './fixtures.js';
+import { launchOptions } from './chromium.js';
+import { expect, openApp, openTab, press, test, watchForFaults } from './fixtures.js';
 import { inspect } from './inspect.js';
+import { fill, openWords } from './ownWords.js';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-async function openWords(page, card) {
-  await openApp(page);
-  await openTab(page, 'Words');
-  await press(page, card);
-}
-
-async function addWordAndChooseSection(page, { hu, en }, section) {
+/** From a word list, up to the dialog's last tap. */
+async function offerNewWord(page, { hu, en }) {
   await press(page, 'Add a word');
-  await control(page, 'Hungarian', 'textbox').fill(hu);
-  await control(page, 'English', 'textbox').fill(en);
-  await press(page, 'Save');
-  await press(page, `Edit ${hu}`);
+  await fill(page, 'Hungarian', hu);
+  await fill(page, 'English', en);
   await press(page, 'Propose to section');
   await press(page.getByRole('dialog'), /^Section:/);
-  await press(page, section, 'radio');
+  await press(page, 'Food and drink', 'radio');
 }
 
 async function enterCode(page, code) {
@@ -26,29 +22,32 @@ async function enterCode(page, code) {
   await press(page, 'Unlock');
 }
 
-test('check 11: a word proposed offline is queued, sent, approved, and reaches a second profile', async ({
+async function searchFood(page, text) {
+  await openWords(page, /^Food and drink/);
+  await page.getByLabel('Search this list').fill(text);
+}
+
+test('check 11: a word proposed offline is queued, sent and approved, and its changes reach a second profile', async ({
   page,
   context,
   browser,
   baseURL,
+  request,
 }) => {
+  const word = { hu: 'szilvásgombóc', en: 'plum dumplin' };
   await openWords(page, /^My words/);
   await expect(shown(page, 'Add your first word')).toBeVisible();
   await context.setOffline(true);
-  await addWordAndChooseSection(
-    page,
-    { hu: 'szilvásgombóc', en: 'plum dumpling' },
-    'Food and drink',
-  );
+  await offerNewWord(page, word);
   await inspect(page, 'propose');
   await press(page, 'Propose');
-  await expect(shown(page, 'Queued')).toBeVisible();
   await shown(page, 'Queued').scrollIntoViewIfNeeded();
   await inspect(page, 'proposal-queued');
 
   await context.setOffline(false);
   await expect(shown(page, 'Pending')).toBeVisible();
 
+  await request.post('/api/proposals', { data: newProposal({ ...word, hu: 'Szilvásgombóc' }) });
   await openApp(page);
   await openTab(page, 'Settings');
   await enterCode(page, 'wrong');
@@ -56,41 +55,65 @@ test('check 11: a word proposed offline is queued, sent, approved, and reaches a
   await inspect(page, 'curator-refused');
   await enterCode(page, CODE);
   await press(page, /^Moderation/);
-  await expect(control(page, 'Approve szilvásgombóc')).toBeVisible();
-  await inspect(page, 'moderation');
   await press(page, 'Approve szilvásgombóc');
-  await expect(control(page, 'Approve szilvásgombóc')).toBeHidden();
+  await expect(shown(page, 'Already in this section')).toBeVisible();
+  await inspect(page, 'moderation');
 
-  await openWords(page, /^My proposals/);
-  await expect(shown(page, 'Approved')).toBeVisible();
-  await inspect(page, 'proposals');
+  await press(page, 'Approved', 'tab');
+  await press(page, 'Correct szilvásgombóc');
+  await fill(page, 'English', 'plum dumpling');
+  await inspect(page, 'moderation-correct');
+  await press(page, 'Save');
+  await expect(shown(page, 'plum dumpling')).toBeVisible();
+  await inspect(page, 'moderation-approved');
 
   const secondProfile = await browser.newContext();
   const faults = watchForFaults(secondProfile, baseURL);
   const learner = await secondProfile.newPage();
-  await openWords(learner, /^Food and drink/);
-  await learner.getByLabel('Search this list').fill('gomboc');
-  await expect(shown(learner, 'szilvásgombóc')).toBeVisible();
+  await searchFood(learner, 'gomboc');
+  await expect(shown(learner, 'plum dumpling')).toBeVisible();
+  await press(page, 'Take back szilvásgombóc');
+  await expect(shown(page, 'No approved word found')).toBeVisible();
+  await searchFood(learner, 'gomboc');
+  await expect(shown(learner, 'No word matches')).toBeVisible();
   await secondProfile.close();
   expect(faults).toEqual([]);
 });
 
-test('a refused proposal shows why, and can be edited', async ({ page, request }) => {
-  const word = { hu: 'megszentségteleníthetetlen', en: 'impossible to desecrate' };
-  await openWords(page, /^My words/);
-  await addWordAndChooseSection(page, word, 'Food and drink');
-  const data = newProposal(word);
-  await request.post('/api/proposals', { data });
-  const headers = { Authorization: `Bearer ${CODE}` };
-  await request.post(`/api/proposals/${data.id}/approve`, { headers });
-  await press(page, 'Propose');
-  await expect(page.getByText('refused it: Already in this section')).toBeVisible();
+test('a proposal shown as Queued survives a killed browser, and can be edited', async ({
+  baseURL,
+  viewport,
+}, testInfo) => {
+  async function launchOffline() {
+    const options = { ...launchOptions, baseURL, viewport, serviceWorkers: 'block' };
+    const profile = await chromium.launchPersistentContext(testInfo.outputPath('profile'), options);
+    await profile.route('**/api/**', (route) => route.abort());
+    return profile;
+  }
 
+  const killed = await launchOffline();
+  const session = await killed.browser().newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  await openWords(killed.pages()[0], /^My words/);
+  await offerNewWord(killed.pages()[0], { hu: 'megszentségteleníthetetlen', en: 'undesecratable' });
+  await press(killed.pages()[0], 'Propose');
+  await expect(shown(killed.pages()[0], 'Queued')).toBeVisible();
+  // The browser leads a process group, which has its storage service too.
+  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  await killed.waitForEvent('close');
+
+  const profile = await launchOffline();
+  const [page] = profile.pages();
   await openWords(page, /^My proposals/);
-  await inspect(page, 'proposal-refused');
+  await expect(shown(page, 'Queued')).toBeVisible();
+  await press(page, 'Check now');
+  await expect(page.getByRole('alert')).toContainText('Could not check');
+  await inspect(page, 'proposals');
+
+  await profile.unrouteAll();
   await press(page, 'Edit');
-  await control(page, 'English', 'textbox').fill('that cannot be desecrated');
-  await inspect(page, 'proposal-edit');
+  await fill(page, 'English', 'that cannot be desecrated');
   await press(page, 'Propose');
   await expect(shown(page, 'Pending')).toBeVisible();
+  await profile.close();
 });

@@ -1,8 +1,36 @@
-import { pairKey } from '../learning/wordRules.js';
-
-export const NO_DOWNLOAD = { version: 0, sections: [] };
+import { isAmong, pairKey } from '../learning/wordRules.js';
+import { keepStudied, readDownloads, readStamps, replaceDownloads } from '../storage/downloads.js';
 
 const byId = (items = []) => new Map(items.map((item) => [item.id, item]));
+
+function overlaySection(section, { title, version, words }) {
+  if (words.length === 0) return { ...section, title, version };
+  const known = byId(section.words);
+  const corrections = byId(words.filter(({ id }) => known.has(id)));
+  const added = words.filter(({ id }) => !known.has(id));
+  // If a later app bundles an approved word anew, flashcards still know it by its first id.
+  const spellings = new Set(section.words.map(({ hu }) => hu.toLowerCase()));
+  const rivals = new Set(added.filter(({ hu }) => spellings.has(hu.toLowerCase())).map(pairKey));
+  const kept = section.words
+    .map((word) => ({ ...word, ...corrections.get(word.id) }))
+    .filter((word) => !rivals.has(pairKey(word)));
+  const withoutPart = added.map(({ id, hu, en }) => ({ id, hu, en, partOfSpeech: null }));
+  return { ...section, title, version, words: [...kept, ...withoutPart] };
+}
+
+function overlaySections(bundled, downloads) {
+  if (downloads.length === 0) return bundled;
+  const sections = byId(bundled);
+  for (const update of downloads) {
+    const section = sections.get(update.id) ?? { id: update.id, group: 'everyday', words: [] };
+    sections.set(update.id, overlaySection(section, update));
+  }
+  return [...sections.values()].filter(({ words }) => words.length > 0);
+}
+
+/** The bundled sections with the server's additions and corrections. No bundled word is taken away. */
+export const readSections = async (tx, bundled) =>
+  overlaySections(bundled, await readDownloads(tx));
 
 // Keeping only the differences keeps the copy small, and lets a later app's corrections show.
 function newsIn(section, bundledSection) {
@@ -11,40 +39,44 @@ function newsIn(section, bundledSection) {
   return { ...section, words: section.words.filter(isNews) };
 }
 
+/** The words that an update takes away, as they would be among a learner's own. */
+function departures(before, after) {
+  const staying = new Set(after.flatMap(({ words }) => words.map(({ id }) => id)));
+  return before.flatMap(({ id: sectionId, title, words }) => {
+    const successors = byId(after).get(sectionId)?.words ?? [];
+    const notes = `This word was taken out of “${title}”. It may be wrong, so check it.`;
+    return words
+      .filter(({ id }) => !staying.has(id))
+      .map(({ id, hu, en }) =>
+        // Approved anew, it has another id. Filed in the section, the own word stands in for that one.
+        isAmong(successors, { hu, en }) ? { id, hu, en, sectionId } : { id, hu, en, notes },
+      );
+  });
+}
+
+async function applyUpdate(tx, { catalogue, changed, bundled }) {
+  const before = await readDownloads(tx);
+  const [stored, sent, bundledById] = [before, changed, bundled].map((list) => byId(list));
+  const after = catalogue.flatMap(({ id, stamp }) =>
+    sent.has(id) ? { ...newsIn(sent.get(id), bundledById.get(id)), stamp } : (stored.get(id) ?? []),
+  );
+  await replaceDownloads(tx, after);
+  await keepStudied(
+    tx,
+    departures(overlaySections(bundled, before), overlaySections(bundled, after)),
+  );
+}
+
 /**
- * The download brought up to date, or the same object if nothing changed. Throws on failure.
- * `loadBundled` is called only when there is news, so that an ordinary start does not pay for it.
+ * Makes the stored sections match the server's, or throws and leaves them. It goes by stamps, since
+ * a server that was restored or started empty gives the same versions to other words.
  */
-export async function updateDownload(api, download, loadBundled) {
-  const { version, sections } = await api.sectionsSince(download.version);
-  if (version === download.version) return download;
-  // A revision never falls, unless the server's database was replaced.
-  if (version < download.version) return updateDownload(api, NO_DOWNLOAD, loadBundled);
-  const bundledById = byId(loadBundled());
-  const changed = sections.map((section) => newsIn(section, bundledById.get(section.id)));
-  return { version, sections: [...byId([...download.sections, ...changed]).values()] };
-}
-
-function overlaySection(section, { title, version, words }) {
-  if (words.length === 0) return { ...section, title, version };
-  const [known, downloaded] = [byId(section.words), byId(words)];
-  const added = words.filter(({ id }) => !known.has(id));
-  // If a later app bundles an approved word anew, flashcards still know it by its first id.
-  const addedPairs = new Set(added.map(pairKey));
-  const kept = section.words
-    .map((word) => ({ ...word, ...downloaded.get(word.id) }))
-    .filter((word) => !addedPairs.has(pairKey(word)));
-  const withoutPart = added.map((word) => ({ ...word, partOfSpeech: null }));
-  return { ...section, title, version, words: [...kept, ...withoutPart] };
-}
-
-/** The bundled sections with the download's additions and corrections. It takes nothing away. */
-export function overlaySections(bundled, download) {
-  if (download.sections.length === 0) return bundled;
-  const sections = byId(bundled);
-  for (const update of download.sections) {
-    const section = sections.get(update.id) ?? { id: update.id, group: 'everyday', words: [] };
-    sections.set(update.id, overlaySection(section, update));
-  }
-  return [...sections.values()].filter(({ words }) => words.length > 0);
+export async function downloadSections(api, store, bundled) {
+  const { sections: catalogue } = await api.catalogue();
+  const stamps = await store.read(readStamps);
+  const stale = catalogue.filter(({ id, stamp }) => stamps.get(id) !== stamp);
+  if (stale.length === 0 && catalogue.length === stamps.size) return;
+  const since = Math.min(...stale.map(({ version }) => version)) - 1;
+  const changed = stale.length > 0 ? (await api.sectionsSince(since)).sections : [];
+  await store.write(applyUpdate, { catalogue, changed, bundled });
 }

@@ -59,3 +59,11 @@ export const comparable = (text) => normalise(text.replace(INVISIBLE, ''));
 export function pairKey({ hu, en }) {
   return `${comparable(hu)}\n${comparable(en)}`;
 }
+
+const pairsByList = new WeakMap();
+
+/** Whether a list that never changes, such as a curated section's, has a duplicate of the word. */
+export function isAmong(words, word) {
+  if (!pairsByList.has(words)) pairsByList.set(words, new Set(words.map(pairKey)));
+  return pairsByList.get(words).has(pairKey(word));
+}

@@ -19,8 +19,8 @@ export const useNotify = () => useContext(NotifyContext);
 let writesBegun = 0;
 
 /**
- * Awaits a write and gives `{ ok, value }`, telling the learner if it failed. That notice goes
- * when a write begun after the failure succeeds.
+ * Awaits a write and gives `{ ok, value }`, or `{ ok, message }` after telling the learner that it
+ * failed. That notice goes when a write begun after the failure succeeds.
  */
 export function useReportedWrite() {
   const notify = useNotify();
@@ -32,12 +32,9 @@ export function useReportedWrite() {
         notify((notice) => (notice?.failedAfter < turn ? null : notice));
         return { ok: true, value };
       } catch (error) {
-        notify({
-          isError: true,
-          message: `Could not save. ${causeOf(error)} What was saved before is safe.`,
-          failedAfter: writesBegun,
-        });
-        return { ok: false };
+        const message = `Could not save. ${causeOf(error)} What was saved before is safe.`;
+        notify({ isError: true, message, failedAfter: writesBegun });
+        return { ok: false, message };
       }
     },
     [notify],

@@ -1,75 +1,68 @@
-import { randomUUID } from 'expo-crypto';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { connect } from '../api/connection.js';
 import { createProposalQueue } from '../api/proposalQueue.js';
 import { onForeground } from '../device/foreground.js';
 import { onReconnect } from '../device/network.js';
-import { useReportedWrite } from './NoticeProvider.js';
-import { usePreferences } from './storage.js';
-import { usePreference } from './usePreference.js';
-import { downloadSections } from './useSections.js';
-import { useSettings } from './useSettings.js';
-
-const PROPOSALS = 'proposals';
-const NO_PROPOSALS = [];
+import { adoptFirstRelease } from '../storage/firstRelease.js';
+import { followWords } from '../storage/proposals.js';
+import { coalesced } from '../storage/turns.js';
+import { usePreferences, useStore } from './storage.js';
+import { downloadCurated, SectionsProvider } from './useSections.js';
 
 const ServerContext = createContext(null);
 
-/** `{ api, refresh }`: the client, or null without a server, and a way to catch up with it now. */
+/**
+ * `api` is the client, or null in a build with no server. `sendNew()` sends what was just queued,
+ * `download()` updates the sections, and `refresh()` catches up in every way. Each resolves to its
+ * failure or to null: what failed stays as it was, for the next occasion.
+ */
 export const useServer = () => useContext(ServerContext);
 
-/** This device's proposals, oldest first. Each action resolves to whether it was saved. */
-export function useProposals() {
-  const { queue, refresh } = useServer();
-  const [proposals] = usePreference(PROPOSALS, NO_PROPOSALS);
-  const [settings, changeSettings] = useSettings();
-  const reported = useReportedWrite();
+function linkToServer(store, preferences) {
+  const api = connect();
+  const queue = createProposalQueue(api, store);
+  const download = coalesced(() => downloadCurated(api, store));
 
-  async function saveAndSend(saving) {
-    const { ok } = await reported(saving);
-    if (ok) refresh();
-    return ok;
-  }
+  const action =
+    (prepare, ...calls) =>
+    async () => {
+      try {
+        await prepare();
+        if (api) await Promise.all(calls.map((call) => call()));
+        return null;
+      } catch (error) {
+        return error;
+      }
+    };
+  const adopt = () => adoptFirstRelease(store, preferences);
 
   return {
-    proposals,
-    async propose({ sectionId, hu, en }) {
-      const contributorId = settings.contributorId ?? randomUUID();
-      if (!settings.contributorId && !(await changeSettings({ contributorId }))) return false;
-      return saveAndSend(queue.add({ contributorId, sectionId, hu, en }));
-    },
-    revise: (proposal, fields) => saveAndSend(queue.revise(proposal, fields)),
-    withdraw: async ({ id }) => (await reported(queue.withdraw(id))).ok,
-  };
-}
-
-function linkToServer(preferences) {
-  const api = connect();
-  const queue = createProposalQueue({
     api,
-    saved: preferences.get(PROPOSALS) ?? NO_PROPOSALS,
-    save: (proposals) => preferences.set(PROPOSALS, proposals),
-    newId: randomUUID,
-    now: () => Date.now(),
-  });
-
-  // A failure leaves the queue and the last good copy as they were, for the next occasion.
-  const refresh = () =>
-    Promise.allSettled([queue.sendAll(), api && downloadSections(api, preferences)]);
-
-  return { api, queue, refresh };
+    sendNew: action(() => store.write(followWords), queue.sendNew),
+    download: action(adopt, download),
+    refresh: action(adopt, queue.catchUp, download),
+  };
 }
 
 /** Catches up with the server at start, in the foreground and when the network returns. */
 export default function ProposalsProvider({ children }) {
+  const store = useStore();
   const preferences = usePreferences();
-  const [server] = useState(() => linkToServer(preferences));
+  const [server] = useState(() => linkToServer(store, preferences));
 
   useEffect(() => {
     server.refresh();
-    const stops = [onForeground(server.refresh), onReconnect(server.refresh)];
+    const stops = [
+      onForeground(server.refresh),
+      onReconnect(server.refresh),
+      store.subscribe((changed) => changed.has('word') && server.sendNew()),
+    ];
     return () => stops.forEach((stop) => stop());
-  }, [server]);
+  }, [server, store]);
 
-  return <ServerContext value={server}>{children}</ServerContext>;
+  return (
+    <ServerContext value={server}>
+      <SectionsProvider>{children}</SectionsProvider>
+    </ServerContext>
+  );
 }

@@ -1,21 +1,25 @@
-import { useMemo } from 'react';
-import { NO_DOWNLOAD, overlaySections, updateDownload } from '../api/sectionUpdates.js';
+import { createContext, useContext } from 'react';
+import { downloadSections, readSections } from '../api/sectionUpdates.js';
 import bundledSections from '../content/sections.json' with { type: 'json' };
-import { usePreference } from './usePreference.js';
+import { isAmong } from '../learning/wordRules.js';
+import { useStored } from './useStored.js';
 
-const DOWNLOAD = 'sectionDownload';
+const SectionsContext = createContext(null);
+
+const readCurated = (tx) => readSections(tx, bundledSections);
+
+export const downloadCurated = (api, store) => downloadSections(api, store, bundledSections);
 
 /** The curated sections: the bundled ones, with what the last good download adds. */
-export function useSections() {
-  const [download] = usePreference(DOWNLOAD, NO_DOWNLOAD);
-  return useMemo(() => overlaySections(bundledSections, download), [download]);
+export const useSections = () => useContext(SectionsContext) ?? bundledSections;
+
+/** Gives `isInSection({ sectionId, hu, en })`: whether that curated section has the word. */
+export function useIsInSection() {
+  const sections = useSections();
+  return (offer) =>
+    sections.some(({ id, words }) => id === offer.sectionId && isAmong(words, offer));
 }
 
-export async function downloadSections(api, preferences) {
-  const lastDownload = () => preferences.get(DOWNLOAD) ?? NO_DOWNLOAD;
-  const before = lastDownload();
-  const after = await updateDownload(api, before, () => bundledSections);
-  // Of two downloads that overlap, the slower must not put back an older copy.
-  const isLatest = lastDownload() === before || after.version > lastDownload().version;
-  if (after !== before && isLatest) await preferences.set(DOWNLOAD, after);
+export function SectionsProvider({ children }) {
+  return <SectionsContext value={useStored(['download'], readCurated)}>{children}</SectionsContext>;
 }

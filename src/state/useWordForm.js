@@ -8,10 +8,11 @@ import { useSave } from './useStored.js';
 const FIELDS = ['hu', 'en', 'notes', 'sectionId'];
 
 /** A draft of a word that has its `id` from the start, so a double tap on Save adds one word. */
-export function useWordForm(word, isNew) {
+export function useWordForm(opened, opensNew) {
   const save = useSave();
   const notify = useNotify();
   const sections = useSections();
+  const [{ word, isNew }, setSaved] = useState({ word: opened, isNew: opensNew });
   const [draft, setDraft] = useState(word);
   const [errors, setErrors] = useState({});
   const [isDone, setIsDone] = useState(false);
@@ -19,38 +20,43 @@ export function useWordForm(word, isNew) {
   // Notes that were joined from two devices may stay as long as they are.
   const notesLimit = Math.max(MAX_NOTES_LENGTH, [...word.notes].length);
 
-  function finish(notice) {
-    notify(notice);
-    setIsDone(true);
-  }
-
   function change(field, value) {
     setDraft((old) => ({ ...old, [field]: value }));
     setErrors(({ [field]: mended, pair, ...others }) => others);
   }
 
-  async function store({ word: checked, errors: faults }) {
-    if (Object.keys(faults).length > 0) return faults;
-    const { id, sectionId } = draft;
-    const curatedWords = sections.find((section) => section.id === sectionId)?.words;
-    const all = { ...checked, sectionId };
-    // Another device may have changed the other fields since the form opened.
-    const fields = isNew ? all : Object.fromEntries(changed.map((field) => [field, all[field]]));
-    const { ok, value } = await save(saveWord, { ...fields, id }, curatedWords);
-    if (ok && !value) return { pair: DUPLICATE_MESSAGE };
-    if (ok) finish({ message: `Saved “${value.hu}”` });
-    return {};
-  }
-
-  /** Saves the draft if it can, and gives the errors. */
-  async function submit() {
-    if (!isNew && changed.length === 0) {
-      setIsDone(true);
-      return {};
-    }
-    const faults = await store(validateWord(draft, notesLimit));
+  /** Shows the draft's errors, and gives them. */
+  function check() {
+    const { errors: faults } = validateWord(draft, notesLimit);
     setErrors(faults);
     return faults;
+  }
+
+  /** Saves the checked draft and stays open. Gives the saved `value`, or in `message` why not. */
+  async function keep() {
+    if (!isNew && changed.length === 0) return {};
+    const { id, sectionId } = draft;
+    const curatedWords = sections.find((section) => section.id === sectionId)?.words;
+    const all = { ...validateWord(draft).word, sectionId };
+    // Another device may have changed the other fields since the form opened.
+    const fields = isNew ? all : Object.fromEntries(changed.map((field) => [field, all[field]]));
+    const { ok, value, message } = await save(saveWord, { ...fields, id }, curatedWords);
+    if (!ok) return { message };
+    if (!value) return { message: DUPLICATE_MESSAGE, isDuplicate: true };
+    setSaved({ word: draft, isNew: false });
+    return { value };
+  }
+
+  /** Saves the draft and closes the form if it can, and gives the errors. */
+  async function submit() {
+    const faults = check();
+    if (Object.keys(faults).length > 0) return faults;
+    const { value, message, isDuplicate } = await keep();
+    if (value) notify({ message: `Saved “${value.hu}”` });
+    if (!message) setIsDone(true);
+    const refusal = isDuplicate ? { pair: message } : {};
+    setErrors(refusal);
+    return refusal;
   }
 
   async function undoRemove() {
@@ -60,7 +66,8 @@ export function useWordForm(word, isNew) {
 
   async function remove() {
     if (!(await save(deleteWord, word.id)).ok) return;
-    finish({ message: `Deleted “${word.hu}”`, action: { label: 'Undo', onPress: undoRemove } });
+    notify({ message: `Deleted “${word.hu}”`, action: { label: 'Undo', onPress: undoRemove } });
+    setIsDone(true);
   }
 
   return {
@@ -68,8 +75,11 @@ export function useWordForm(word, isNew) {
     errors,
     notesLimit,
     isChanged: changed.length > 0,
+    isNew,
     isDone,
     change,
+    check,
+    keep,
     submit,
     remove,
   };

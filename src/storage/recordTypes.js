@@ -145,6 +145,27 @@ export const RECORD_TYPES = {
     canWait: (session) => session.endedAt === null,
   }),
   tokenSpend: defineType({ table: 'tokenSpends', fields: { id: 'string', spentAt: 'integer' } }),
+  // storage/proposals.js explains the fields.
+  proposal: defineType({
+    table: 'proposals',
+    fields: {
+      id: 'string',
+      contributorId: 'string',
+      sectionId: 'string',
+      hu: 'string',
+      en: 'string',
+      wordId: 'string?',
+      wordText: 'string?',
+      status: 'string',
+      reason: 'string?',
+      isRefused: 'boolean',
+      createdAt: 'integer',
+      deleted: 'boolean',
+      ...STAMP,
+    },
+    isValid: ({ status }) => ['queued', 'pending', 'approved', 'rejected'].includes(status),
+    syncs: false,
+  }),
 };
 
 export const SYNCING_TYPES = Object.keys(RECORD_TYPES).filter((type) => RECORD_TYPES[type].syncs);

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { openApp, openTab, press, restartApp, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { network } from '../../../test/network.js';
-import { CODE, newProposal, SECTIONS, times } from '../../../test/proposals.js';
+import {
+  approveNew,
+  CODE,
+  hungarianOf,
+  newProposal,
+  SECTIONS,
+  times,
+} from '../../../test/proposals.js';
 import { createMemoryServer } from '../../api/memoryServer.js';
 
 const pear = newProposal();
@@ -16,6 +23,7 @@ beforeEach(async () => {
 });
 
 const statusOf = async (proposal) => (await network.server.submit(proposal)).status;
+const foodWords = async () => hungarianOf((await network.server.sectionsSince(0)).sections[0]);
 const moderationCard = () => screen.queryByRole('button', { name: /^Moderation/ });
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
@@ -84,8 +92,10 @@ test.each([
   await openModeration();
   network.server.behave(trouble);
   for (const action of ['Approve körte', 'Reject szilva', 'Reload']) {
+    device.announced.length = 0;
     await press(action);
     await expectText(message);
+    expect(device.announced).toEqual([message]);
     expect(screen.getAllByRole('button', { name: /^Approve / })).toHaveLength(2);
   }
   network.server.behave();
@@ -100,6 +110,46 @@ test('a proposal that another curator has decided leaves the queue, with the out
   await press('Approve körte');
   await expectText('This proposal is already rejected');
   expect(screen.queryByText('körte')).toBeNull();
+});
+
+test('Undo puts a decided proposal back in the queue', async () => {
+  await openModeration();
+  await press('Approve körte');
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: 'Approve körte' })).toBeEnabled();
+  expect(await foodWords()).toEqual(['alma', 'kenyér']);
+});
+
+test('a proposal shows as a duplicate once its twin is approved', async () => {
+  await network.server.submit(newProposal({ hu: 'Körte' }));
+  await openModeration();
+  expect(screen.queryByText('Already in this section')).toBeNull();
+  await press('Approve körte');
+  await expectText('Approved: körte');
+  await expectText('Already in this section');
+});
+
+test('an approved word is found, corrected and taken back, and a refusal stays in the dialog', async () => {
+  await approveNew(network.server, { hu: 'dinye', en: 'melon' });
+  await network.server.approve(CODE, plum.id);
+  await openModeration();
+  await press('Approved', 'tab');
+  await type('Search approved words', 'Melon');
+  expect(screen.queryByText('szilva')).toBeNull();
+  await press('Correct dinye');
+  await type('Hungarian', 'dinnye');
+  network.server.behave({ fail: true });
+  await press('Save');
+  await expectText('The server cannot be reached');
+  network.server.behave();
+  await press('Save');
+  expect(await foodWords()).toEqual(['alma', 'kenyér', 'dinnye', 'szilva']);
+
+  await press('Take back dinnye');
+  await expectText('Pending again: dinnye');
+  expect(await foodWords()).toEqual(['alma', 'kenyér', 'szilva']);
+  await press('Pending', 'tab');
+  await expectText('dinnye');
 });
 
 test('a long queue comes a page at a time', async () => {

@@ -6,24 +6,26 @@ import Dialog from '../../components/Dialog.js';
 import Hungarian from '../../components/Hungarian.js';
 import TextField from '../../components/TextField.js';
 import { announce } from '../../device/screenReader';
-import { DUPLICATE_MESSAGE, pairKey, validateWord } from '../../learning/wordRules.js';
+import { validateWord } from '../../learning/wordRules.js';
 import { useSections } from '../../state/useSections.js';
 import SectionField from './SectionField.js';
 
-function faultIn(section, word) {
-  if (!section) return 'Choose a section';
-  const key = pairKey(word);
-  return section.words.some((other) => pairKey(other) === key) ? DUPLICATE_MESSAGE : null;
-}
-
 /**
  * Asks which section a word is offered to, and with `editable` for its text too. Mount it to show
- * it. `onSubmit(fields)` resolves to whether they were saved.
+ * it. `onSubmit(offer)` resolves to null, or to the fault that keeps the dialog open.
  */
-export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
+export default function ProposalDialog({
+  title,
+  submitLabel = 'Propose',
+  word,
+  editable,
+  onSubmit,
+  onClose,
+}) {
   const sections = useSections();
   const [fields, setFields] = useState({ hu: word.hu, en: word.en, sectionId: word.sectionId });
   const [errors, setErrors] = useState({});
+  const [isBusy, setIsBusy] = useState(false);
 
   useEffect(() => {
     const fault = Object.values(errors).find(Boolean);
@@ -38,15 +40,17 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
   async function submit() {
     const { word: tidied, errors: faults } = validateWord(fields);
     const section = sections.find(({ id }) => id === fields.sectionId);
-    const general = faultIn(section, tidied);
-    setErrors({ ...faults, general });
-    if (general || faults.hu || faults.en) return;
-    if (await onSubmit({ hu: tidied.hu, en: tidied.en, sectionId: section.id })) onClose();
-    else setErrors({ general: 'Could not save. Free some space and try again.' });
+    setErrors({ ...faults, general: !section && 'Choose a section' });
+    if (!section || faults.hu || faults.en) return;
+    setIsBusy(true);
+    const general = await onSubmit({ hu: tidied.hu, en: tidied.en, sectionId: section.id });
+    setIsBusy(false);
+    if (general) setErrors({ general });
+    else onClose();
   }
 
   return (
-    <Dialog visible title={editable ? 'Edit proposal' : 'Propose to section'} onCancel={onClose}>
+    <Dialog visible title={title} onCancel={onClose}>
       {editable ? (
         <>
           <TextField
@@ -76,7 +80,7 @@ export default function ProposalDialog({ word, editable, onSubmit, onClose }) {
       )}
       <ButtonRow>
         <Button label="Cancel" kind="secondary" onPress={onClose} />
-        <Button label="Propose" onPress={submit} />
+        <Button label={submitLabel} disabled={isBusy} onPress={submit} />
       </ButtonRow>
     </Dialog>
   );

@@ -2,13 +2,19 @@ import { useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import { pairKey } from '../../learning/wordRules.js';
-import { useProposals } from '../../state/ProposalsProvider.js';
-import ProposalCard from './ProposalCard.js';
+import { useServer } from '../../state/ProposalsProvider.js';
+import { useProposalActions, useProposals } from '../../state/useProposals.js';
+import ProposalCard, { NO_SERVER } from './ProposalCard.js';
 import ProposalDialog from './ProposalDialog.js';
 
-/** Offers a saved word to a curated section, and shows what has become of each offer. */
-export default function ProposalPanel({ word }) {
-  const { proposals, propose } = useProposals();
+/**
+ * Offers the form's word to a curated section, and shows what has become of each offer. `isValid()`
+ * checks the form first, and `saveWord()` saves it when the offer is made.
+ */
+export default function ProposalPanel({ word, isValid, saveWord }) {
+  const { api } = useServer();
+  const proposals = useProposals() ?? [];
+  const { propose } = useProposalActions();
   const [isAsking, setIsAsking] = useState(false);
   const key = pairKey(word);
 
@@ -16,7 +22,7 @@ export default function ProposalPanel({ word }) {
     <>
       {/* Above the button, so that a new one appears where the learner is looking. */}
       {proposals
-        .filter((proposal) => proposal.wordKey === key || pairKey(proposal) === key)
+        .filter((proposal) => proposal.wordId === word.id || pairKey(proposal) === key)
         .map((proposal) => (
           <ProposalCard key={proposal.id} proposal={proposal} />
         ))}
@@ -24,13 +30,21 @@ export default function ProposalPanel({ word }) {
         label="Propose to section"
         icon="paper-plane"
         kind="secondary"
-        onPress={() => setIsAsking(true)}
+        disabled={!api}
+        onPress={() => setIsAsking(isValid())}
       />
       <AppText variant="small" centred>
-        If a curator approves it, every learner gets this word. Your notes are not sent.
+        {api
+          ? 'If a curator approves it, every learner gets this word. Your notes are not sent.'
+          : NO_SERVER}
       </AppText>
       {isAsking && (
-        <ProposalDialog word={word} onSubmit={propose} onClose={() => setIsAsking(false)} />
+        <ProposalDialog
+          title="Propose to section"
+          word={word}
+          onSubmit={(offer) => propose(word.id, offer, saveWord)}
+          onClose={() => setIsAsking(false)}
+        />
       )}
     </>
   );

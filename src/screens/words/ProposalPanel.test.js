@@ -9,9 +9,9 @@ import {
   setClock,
   type,
 } from '../../../test/app.js';
-import { device, setAppState } from '../../../test/device.js';
+import { device, setAppState, setDiskFull } from '../../../test/device.js';
 import { network, setAirplaneMode } from '../../../test/network.js';
-import { CODE, newProposal } from '../../../test/proposals.js';
+import { approveNew, CODE } from '../../../test/proposals.js';
 import { createMemoryServer } from '../../api/memoryServer.js';
 import sections from '../../content/sections.json' with { type: 'json' };
 import { saveWord } from '../../storage/words.js';
@@ -47,11 +47,6 @@ async function chooseSection(title) {
   await press(title, 'radio');
 }
 
-async function approveElsewhere(word) {
-  const { id } = await network.server.submit(newProposal(word));
-  await network.server.approve(CODE, id);
-}
-
 test('check 11: a word proposed in airplane mode shows "Queued", and is pending after reconnecting', async () => {
   await setAirplaneMode(true);
   await openApp();
@@ -59,11 +54,8 @@ test('check 11: a word proposed in airplane mode shows "Queued", and is pending 
   await press('Add a word');
   await type('Hungarian', DUMPLING.hu);
   await type('English', DUMPLING.en);
-  await press('Save');
-  await press(`Edit ${DUMPLING.hu}`);
-  await press('Propose to section');
   await chooseSection('Food and drink');
-  await press('Propose');
+  await propose();
   await expectText('Queued');
   await expectText(/The server cannot be reached/);
 
@@ -73,6 +65,16 @@ test('check 11: a word proposed in airplane mode shows "Queued", and is pending 
   expect(await pendingOnServer()).toMatchObject([
     { ...DUMPLING, status: 'pending', contributorId },
   ]);
+  await press('Back');
+  expect(await screen.findByRole('button', { name: `Edit ${DUMPLING.hu}` })).toBeOnTheScreen();
+});
+
+test('proposing an unfinished word shows the form’s fault, and no dialog', async () => {
+  await openSavedWord();
+  await type('English', '');
+  await press('Propose to section');
+  await expectText('Enter the English');
+  expect(screen.queryByRole('button', { name: 'Propose' })).toBeNull();
 });
 
 test('the queue is sent at the next start, under one contributor id', async () => {
@@ -115,17 +117,42 @@ test('a server slower than 10 seconds leaves the proposal queued, until "Check n
   await restartApp();
   await openWords(/^My proposals/);
   await expectText('Queued');
+  await press('Check now');
+  await expectText('Could not check. The server cannot be reached.');
   network.server.behave();
   await press('Check now');
+  expect(screen.queryByText(/^Could not check/)).toBeNull();
   await expectText('Pending');
 });
 
-test('a build with no server keeps the proposal queued and says why', async () => {
+test('a build with no server says so before anything is proposed', async () => {
   network.server = null;
   await openSavedWord();
-  await propose();
-  await expectText('Queued');
   await expectText(/built without a server address/);
+  expect(screen.getByRole('button', { name: 'Propose to section' })).toBeDisabled();
+});
+
+test('proposing again says that it is under way, and after a rejection sends it anew', async () => {
+  await openSavedWord();
+  await propose();
+  await propose();
+  await expectText('You have already proposed it for this section');
+  await network.server.reject(CODE, (await pendingOnServer())[0].id);
+  await setAppState('active');
+  await expectText('Rejected');
+  await press('Propose');
+  await expectText('Pending');
+  expect(await pendingOnServer()).toMatchObject([DUMPLING]);
+});
+
+test('a proposal rejected as a duplicate says that the word is there', async () => {
+  await openSavedWord();
+  await propose();
+  await network.server.reject(CODE, (await pendingOnServer())[0].id);
+  await approveNew(network.server, DUMPLING);
+  await setAppState('active');
+  await expectText('Already there');
+  expect(screen.queryByText(/left it out/)).toBeNull();
 });
 
 test('a proposal needs a section that does not have the word yet', async () => {
@@ -142,21 +169,39 @@ test('a proposal needs a section that does not have the word yet', async () => {
 
 test('a proposal that cannot be saved stays in its dialog, unsent', async () => {
   await openSavedWord();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  setDiskFull(true);
   await propose();
-  await expectText('Could not save. Free some space and try again.');
+  // In the dialog, as well as in the notice that it covers.
+  expect(await screen.findAllByText(/^Could not save/)).toHaveLength(2);
   expect(await pendingOnServer()).toEqual([]);
+  setDiskFull(false);
   await press('Propose');
   await expectText('Pending');
 });
 
-describe('a proposal that the server refuses', () => {
+test('a proposal that the server refuses shows why', async () => {
+  await openSavedWord();
+  await approveNew(network.server, DUMPLING);
+  await propose();
+  await expectText('Queued');
+  await expectText(/refused it: Already in this section/);
+});
+
+describe('a queued proposal', () => {
   beforeEach(async () => {
     await openSavedWord();
-    await approveElsewhere(DUMPLING);
+    await setAirplaneMode(true);
     await propose();
     await expectText('Queued');
-    await expectText(/refused it: Already in this section/);
+  });
+
+  test('is corrected with its word', async () => {
+    await type('English', 'plum dumplings');
+    await press('Save');
+    await press(`Edit ${DUMPLING.hu}`);
+    await setAirplaneMode(false);
+    await expectText('Pending');
+    expect(await pendingOnServer()).toMatchObject([{ en: 'plum dumplings' }]);
   });
 
   test('can be edited', async () => {
@@ -168,6 +213,7 @@ describe('a proposal that the server refuses', () => {
     await expectText('Enter the English');
     typeEnglish('potato dumpling with a plum inside');
     await press('Propose');
+    await setAirplaneMode(false);
     await expectText('Pending');
     expect(await pendingOnServer()).toMatchObject([{ en: 'potato dumpling with a plum inside' }]);
   });
@@ -181,7 +227,7 @@ describe('a proposal that the server refuses', () => {
 });
 
 test('an approved word arrives in its section, and stays when the server is out of reach', async () => {
-  await approveElsewhere(DUMPLING);
+  await approveNew(network.server, DUMPLING);
   await openApp();
   await setAirplaneMode(true);
   await restartApp();

@@ -21,13 +21,11 @@ export default function WordFormScreen({ navigation, route }) {
   const [word] = useState(
     () => saved ?? { id: randomUUID(), hu: '', en: '', notes: '', sectionId },
   );
-  const { draft, errors, notesLimit, isChanged, isDone, change, submit, remove } = useWordForm(
-    word,
-    !saved,
-  );
+  const form = useWordForm(word, !saved);
+  const { draft, errors, notesLimit, isChanged, isNew, isDone, change } = form;
   const guard = useLeaveGuard(isChanged && !isDone);
   const scroller = useRef(null);
-  const title = saved ? 'Edit word' : 'New word';
+  const title = isNew ? 'New word' : 'Edit word';
 
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -35,14 +33,17 @@ export default function WordFormScreen({ navigation, route }) {
     if (isDone) navigation.goBack();
   }, [isDone, navigation]);
 
-  // Save sits in the footer, so the field at fault may be out of sight.
-  async function saveOrShowFault() {
-    const [field, fault] = Object.entries(await submit())[0] ?? [];
-    if (!fault) return;
+  // The buttons sit below the fields, so the one at fault may be out of sight.
+  function showFault(faults) {
+    const [field, fault] = Object.entries(faults)[0] ?? [];
+    if (!fault) return false;
     announce(fault);
     if (field === 'notes') scroller.current?.scrollToEnd({ animated: false });
     else scroller.current?.scrollTo({ y: 0, animated: false });
+    return true;
   }
+
+  const saveOrShowFault = async () => showFault(await form.submit());
 
   const bound = (field) => ({
     value: draft[field],
@@ -55,7 +56,7 @@ export default function WordFormScreen({ navigation, route }) {
       scrollRef={scroller}
       footer={
         <ButtonRow>
-          {saved && <Button label="Delete" kind="secondary" icon="trash" onPress={remove} />}
+          {!isNew && <Button label="Delete" kind="secondary" icon="trash" onPress={form.remove} />}
           <Button label="Save" onPress={saveOrShowFault} />
         </ButtonRow>
       }
@@ -76,7 +77,7 @@ export default function WordFormScreen({ navigation, route }) {
           Optional · {[...draft.notes].length} of {notesLimit} characters
         </AppText>
       </Card>
-      {saved && !isChanged && <ProposalPanel word={saved} />}
+      <ProposalPanel word={draft} isValid={() => !showFault(form.check())} saveWord={form.keep} />
       <ConfirmDialog
         visible={guard.isAsking}
         title="Discard your changes?"
