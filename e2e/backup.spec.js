@@ -31,7 +31,7 @@ test('a backup made in one profile restores in another', async ({ page, browser,
   await expect(other.getByRole('main').getByText(/cut short/)).toBeVisible();
   await inspect(other, 'backup-refused');
   await choose(other, backup);
-  await expect(other.getByText(/10 answers .* 1 active day/)).toBeVisible();
+  await expect(other.getByText(/10\sanswers.*1\sactive\sday/)).toBeVisible();
   await control(other, 'Restore').scrollIntoViewIfNeeded();
   await inspect(other, 'backup-preview');
   await press(other, 'Restore');

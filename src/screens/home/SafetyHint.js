@@ -8,7 +8,7 @@ import { useSafetyHint } from '../../state/useSafetyHint.js';
 import { GAP } from '../../theme.js';
 
 export const WHY_INSTALL =
-  'This browser erases a site’s data after a week without a visit. To keep your progress, tap Share, then Add to Home Screen (Add to Dock on a Mac).';
+  'This browser erases a site’s data after a week without a visit. To keep yours, tap Share, then Add to Home Screen (on a Mac, Add to Dock). The app starts empty there, so take any progress along in a backup.';
 
 /** A quiet word on keeping the only copy of the learner's progress, when one is due. */
 export default function SafetyHint() {

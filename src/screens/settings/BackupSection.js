@@ -21,7 +21,9 @@ const listed = ({ words, cards, answers, lessons, days }) =>
     counted(answers, 'answer'),
     `${counted(lessons, 'lesson')} passed`,
     counted(days, 'active day'),
-  ].join(' · ');
+  ]
+    .map((item) => item.replaceAll(' ', '\u00A0'))
+    .join(' · ');
 
 function Overview({ onRestore }) {
   const { backedUpAt, isBusy, backUp } = useBackUp();
@@ -34,11 +36,7 @@ function Overview({ onRestore }) {
         One file holds your words, cards, history and settings. Keep it somewhere other than this
         device, and restore it on any phone or browser.
       </AppText>
-      {mayEraseUnlessInstalled() && (
-        <AppText variant="small">
-          {WHY_INSTALL} The app starts empty there, so save a backup here and restore it there.
-        </AppText>
-      )}
+      {mayEraseUnlessInstalled() && <AppText variant="small">{WHY_INSTALL}</AppText>}
       <ButtonRow>
         <Button label={isBusy ? 'Saving…' : 'Save a backup'} disabled={isBusy} onPress={backUp} />
         <Button label="Restore…" kind="secondary" disabled={isBusy} onPress={onRestore} />

@@ -27,7 +27,9 @@ test('a setting that cannot be saved says why and goes back, until a retry works
   await openSettings();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Setting the value exceeded the quota.'));
   await press('50', 'radio');
-  expect(screen.getByText(/^Could not save. This device’s storage is full/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Could not save. This device’s storage seems to be full/),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '20' })).toBeChecked();
   await press('50', 'radio');
   expect(screen.queryByText(/^Could not save/)).toBeNull();
