@@ -1,12 +1,16 @@
-// Derives src/content/verbs/lexicon.json from Hunspell's Hungarian dictionary (Debian: hunspell-hu).
+// Derives the lexicon.json of src/content/verbs and of src/content/nouns from Hunspell's Hungarian
+// dictionary (Debian: hunspell-hu).
 // Usage: npm run lexicon [-- PATH], where PATH.dic and PATH.aff are the dictionary.
 import { existsSync, writeFileSync } from 'node:fs';
 
 import { sortKey } from '../../src/grammar/alphabet.js';
 import { deriveFacts } from './facts.js';
 import { readDictionary } from './hunspell.js';
+import { readSuffixRules } from './nouns/affixes.js';
+import { pack } from './nouns/pack.js';
+import { deriveWords } from './nouns/words.js';
 
-const OUTPUT = new URL('../../src/content/verbs/lexicon.json', import.meta.url);
+const outputFor = (folder) => new URL(`../../src/content/${folder}/lexicon.json`, import.meta.url);
 
 const path = process.argv[2] ?? '/usr/share/hunspell/hu_HU';
 if (!existsSync(`${path}.dic`)) {
@@ -14,10 +18,16 @@ if (!existsSync(`${path}.dic`)) {
   process.exit(2);
 }
 
-const rows = [...deriveFacts(readDictionary(path))]
+const dictionary = readDictionary(path);
+
+const rows = [...deriveFacts(dictionary)]
   .map(([lemma, facts]) => ({ key: sortKey(lemma), lemma, facts }))
   .sort((a, b) => (a.key < b.key ? -1 : 1))
   .map(({ lemma, facts }) => JSON.stringify(Object.keys(facts).length ? [lemma, facts] : [lemma]));
 
-writeFileSync(OUTPUT, `[\n${rows.join(',\n')}\n]\n`);
+writeFileSync(outputFor('verbs'), `[\n${rows.join(',\n')}\n]\n`);
 console.log(`Wrote ${rows.length} verbs.`);
+
+const words = deriveWords(dictionary, readSuffixRules(path));
+writeFileSync(outputFor('nouns'), pack(words));
+console.log(`Wrote ${words.length} other words.`);

@@ -1,8 +1,8 @@
 import sections from '../content/sections.json' with { type: 'json' };
-import { storedNouns } from '../grammar/nouns/index.js';
 import { commonVerbs } from '../grammar/verbs/index.js';
 import { entriesSpelt } from '../learning/dictionary/entries.js';
 import { isVulgar, verbGloss } from '../learning/dictionary/glosses.js';
+import { drillNouns } from '../learning/questions/drillNouns.js';
 import { shareMeaning } from '../learning/meanings.js';
 
 // Further down the list, verbs are too rare to be recalled from their meaning.
@@ -32,7 +32,7 @@ function bundledPool() {
     pool = {
       words: mergeHomographs(words.filter((word) => SINGLE_WORD.test(word.hu))),
       verbs,
-      nouns: storedNouns(),
+      nouns: drillNouns(),
     };
   }
   return pool;

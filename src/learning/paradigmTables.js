@@ -3,7 +3,6 @@
 import {
   CASES,
   caseNamed,
-  knownNoun,
   nounCell,
   nounForms,
   NUMBERS,
@@ -21,6 +20,7 @@ import {
   TENSE_NAMES,
 } from '../grammar/verbs/index.js';
 import { verbGloss } from './dictionary/glosses.js';
+import { drillNoun, nounGloss } from './questions/drillNouns.js';
 
 const PLACEHOLDER = /^\{\{(.+): (.+)\}\}$/gm;
 // A table row is one line of Markdown, so a line break inside a cell is written as an entity.
@@ -35,7 +35,7 @@ function required(value, description) {
 }
 
 const verbNamed = (id) => required(knownVerb(id), `the verb ${id}`);
-const nounNamed = (lemma) => required(knownNoun(lemma), `the noun ${lemma}`);
+const nounNamed = (lemma) => required(drillNoun(lemma), `the noun ${lemma}`);
 const firstForm = (forms, word) => hungarian(required(forms[0], `a form of ${word}`));
 const withMeaning = (word, gloss) => lines([hungarian(word), gloss.split(/; | \(/)[0]]);
 const declined = (lemma, part) => firstForm(nounForms(nounNamed(lemma), nounCell(part)), lemma);
@@ -102,14 +102,14 @@ const TABLES = {
     return [
       ['noun', ...columns.map(({ heading }) => heading)],
       ...lemmas.map((lemma) => [
-        withMeaning(lemma, nounNamed(lemma).gloss),
+        withMeaning(lemma, nounGloss(nounNamed(lemma))),
         ...columns.map(({ part }) => declined(lemma, part)),
       ]),
     ];
   },
 
   possess: ([number], lemmas) => [
-    ['whose', ...lemmas.map((lemma) => withMeaning(lemma, nounNamed(lemma).gloss))],
+    ['whose', ...lemmas.map((lemma) => withMeaning(lemma, nounGloss(nounNamed(lemma))))],
     ...OWNERS.map((owner) => [
       OWNER_WORDS[owner],
       ...lemmas.map((lemma) => declined(lemma, { number, owner })),

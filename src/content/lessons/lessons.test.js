@@ -1,12 +1,14 @@
 import { badlyMarked } from '../../../test/markedText.js';
 import { questionFaults } from '../../../test/questions.js';
 import { hungarianIn, misspelt } from '../../../test/spelling.js';
-import { findNouns, nounForms } from '../../grammar/nouns/index.js';
+import { analyse } from '../../grammar/analyser/index.js';
+import { nounForms } from '../../grammar/nouns/index.js';
 import { findVerbs } from '../../grammar/search/index.js';
 import { acceptableForms } from '../../grammar/verbs/index.js';
 import { lessonQuestions } from '../../learning/lessons.js';
 import { expandTables } from '../../learning/paradigmTables.js';
 import { topicPage } from '../../learning/topicPages.js';
+import { drillNoun } from '../../learning/questions/drillNouns.js';
 import { LESSONS } from './index.js';
 
 const TEXT = expect.stringMatching(/\S/);
@@ -28,15 +30,16 @@ const hungarianAsked = (lesson) =>
     question.choiceLanguage === 'hu' ? question.choices[question.correctIndex] : '',
   ]);
 
-const nounMatches = (word) => findNouns(word).filter(({ form }) => form.toLowerCase() === word);
+const nounMatches = (word) =>
+  analyse(word).filter(({ lemma, cell }) => cell?.case && drillNoun(lemma));
 const verbMatches = (word) =>
   findVerbs(word).matches.filter(({ form, via }) => form === word && via !== 'guess');
 
 /** What each reading of a word asks a learner to know: házamban needs ház, an owner and a case. */
 const readingsOf = (word) => [
   [word],
-  ...nounMatches(word).map(({ noun, cell }) => [
-    noun.lemma,
+  ...nounMatches(word).map(({ lemma, cell }) => [
+    lemma,
     cell.case,
     cell.number,
     Boolean(cell.owner),
@@ -52,7 +55,7 @@ const readingsOf = (word) => [
 
 /** Every form that the engines accept in a cell where this word stands. */
 const variantsOf = (word) => [
-  ...nounMatches(word).flatMap(({ noun, cell }) => nounForms(noun, cell)),
+  ...nounMatches(word).flatMap(({ nominal, cell }) => nounForms(nominal, cell)),
   ...verbMatches(word).flatMap(({ verb, cells }) =>
     cells.flatMap((cell) => acceptableForms(verb, cell)),
   ),

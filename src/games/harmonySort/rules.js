@@ -2,6 +2,7 @@ import { nounForms } from '../../grammar/nouns/index.js';
 import { harmonise, HARMONIES, vowelsOf } from '../../grammar/sounds.js';
 import { acceptableForms, formsOf } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
+import { nounGloss } from '../../learning/questions/drillNouns.js';
 import { shuffle } from '../../learning/random.js';
 import { dueFirst } from '../dueFirst.js';
 
@@ -31,7 +32,7 @@ function nounCard(noun) {
     noun.tolerated.length === 0 &&
     !noun.tags.includes('owned');
   return isCertain
-    ? { hu: noun.lemma, en: noun.gloss, harmony: noun.harmony, proof: forms[0] }
+    ? { hu: noun.lemma, en: nounGloss(noun), harmony: noun.harmony, proof: forms[0] }
     : null;
 }
 

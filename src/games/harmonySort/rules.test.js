@@ -1,6 +1,6 @@
 import { deal, forEveryDeal } from '../../../test/games.js';
 import { misspelt } from '../../../test/spelling.js';
-import { knownNoun } from '../../grammar/nouns/index.js';
+import { drillNoun } from '../../learning/questions/drillNouns.js';
 import { knownVerb } from '../../grammar/verbs/index.js';
 import { wordPool } from '../wordPool.js';
 import {
@@ -42,7 +42,7 @@ test('a card carries the harmony that its endings show, whatever its vowels sugg
 
 test('a word that could go in two baskets is never dealt', () => {
   expect(verbCards('őriz', 'megír')).toEqual([]);
-  expect(cardsOf({ verbs: [], nouns: ['hotel', 'férfi', 'öcs'].map(knownNoun) })).toEqual([]);
+  expect(cardsOf({ verbs: [], nouns: ['hotel', 'férfi', 'öcs'].map(drillNoun) })).toEqual([]);
   const heart = { lemma: 'szív', gloss: 'heart', harmony: 'front' };
   expect(cardsOf({ verbs: [knownVerb('szív')], nouns: [heart] })).toEqual([]);
 });

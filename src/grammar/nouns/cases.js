@@ -20,7 +20,17 @@ const TABLE = [
   ['ablative', ['tól', 'től'], 'from'],
 ];
 
-export const CASES = TABLE.map(([id, endings, meaning]) => ({
+// Endings that work like cases, but suit only some words and so stand outside the table.
+const FURTHER = [
+  ['temporal', ['kor'], 'at (a time)'],
+  ['modal', ['képpen'], 'as, by way of'],
+  ['distributive', ['nként'], 'per, one by one'],
+  ['recurring', ['nta', 'nte'], 'every'],
+  ['sociative', ['stul', 'stül'], 'together with'],
+  ['adverb', ['an', 'en'], 'in that way, -ly'],
+];
+
+const caseFrom = ([id, endings, meaning]) => ({
   id,
   endings,
   suffixes: endings
@@ -28,9 +38,15 @@ export const CASES = TABLE.map(([id, endings, meaning]) => ({
     .map((ending) => `-${ending}`)
     .join('/'),
   meaning,
-}));
+});
 
-export const caseNamed = (id) => CASES.find((each) => each.id === id);
+export const CASES = TABLE.map(caseFrom);
+
+export const FURTHER_CASES = FURTHER.map(caseFrom);
+
+const BY_ID = new Map([...CASES, ...FURTHER_CASES].map((each) => [each.id, each]));
+
+export const caseNamed = (id) => BY_ID.get(id);
 
 /** Each row answers where, where to and where from. */
 export const PLACE_GRID = {

@@ -1,30 +1,88 @@
-import { addCase } from './caseEndings.js';
+import { formFrom, isShown, textOf, tolerated } from '../form.js';
+import { beforeEnding, caseForms } from './caseEndings.js';
+import { caseNamed } from './cases.js';
+import { isBare } from './cells.js';
+import { gradedForms } from './degrees.js';
+import { append, fromEach } from './endings.js';
+import { harmoniesOf } from './nominal.js';
 import { possessedForms } from './possessives.js';
-import { harmonyOfWord } from './stems.js';
+import { isPrincipalPart, principalPart } from './principalParts.js';
 
-/** What the case ending is added to: the noun, its plural or a possessed form. */
-export function basesOf(noun, { number, owner }) {
-  if (owner) return possessedForms(noun, number, owner);
-  return number === 'pl' ? noun.plural : [noun.lemma];
+const NONE = [];
+
+const POSSESSEES = {
+  sg: ['é', 'the one belonging to'],
+  pl: ['éi', 'the ones belonging to'],
+};
+
+// These go on the stem or nowhere: there is no ~~házaimanként~~.
+const ON_STEM_ONLY = ['distributive', 'recurring', 'sociative', 'adverb'];
+
+export const isGradable = ({ partOfSpeech, facts }) =>
+  facts.comparative === undefined ? partOfSpeech === 'adjective' : facts.comparative !== '';
+
+const hasAdverb = ({ partOfSpeech, facts }) => partOfSpeech === 'adjective' || !!facts.adverb;
+
+/** The word itself, its plural or a possessed form. */
+function numberedForms(nominal, { number, owner }) {
+  if (owner) return possessedForms(nominal, number, owner);
+  if (number === 'pl') return principalPart(nominal, 'plural', 'plural', 'more than one');
+  return harmoniesOf(nominal).map((harmony) => formFrom(nominal.lemma, harmony, null));
 }
 
-/** A vacillating noun takes either set of endings: fotelben, fotelban. */
-function harmoniesOf(noun, base) {
-  const harmony = harmonyOfWord(noun, base);
-  if (!noun.vacillates || base !== noun.lemma) return [harmony];
-  return [harmony, harmony === 'back' ? 'front' : 'back'];
+/** What the case ending is added to. The endings stack in this order: szüle-i-m-é-hez. */
+export function basesOf(nominal, cell) {
+  const adding = (text, role, meaning) => (form) =>
+    append(beforeEnding(nominal, form), text, role, meaning);
+  let forms = numberedForms(nominal, cell);
+  if (cell.family) forms = forms.map(adding('ék', 'family', 'and family, and company'));
+  if (cell.possessee) {
+    const [text, meaning] = POSSESSEES[cell.possessee];
+    forms = forms.map(adding(text, 'possessee', meaning));
+  }
+  return forms;
 }
 
-export const isBare = ({ number, owner }) => number !== 'pl' && !owner;
+/** Whether the cell's ending varies from word to word, and so is no matter of `addCase`. */
+export const isOnStem = (nominal, cell) =>
+  isBare(cell) && (isPrincipalPart(cell.case) || nominal.facts[cell.case] !== undefined);
 
-export const isStored = (cell) =>
-  isBare(cell) && (cell.case === 'accusative' || cell.case === 'superessive');
+function plainForms(nominal, cell) {
+  if (cell.case === 'adverb' && !hasAdverb(nominal)) return NONE;
+  if (isOnStem(nominal, cell)) {
+    return principalPart(nominal, cell.case, 'case', caseNamed(cell.case).meaning);
+  }
+  if (ON_STEM_ONLY.includes(cell.case) || (cell.family && cell.number === 'pl')) return NONE;
+  return fromEach(basesOf(nominal, cell), (base) => caseForms(nominal, base, cell.case));
+}
 
-/** The forms of one cell, the one to learn first. A place name has only the plain singular. */
-export function nounForms(noun, cell) {
-  if (isStored(cell)) return noun[cell.case];
-  const forms = basesOf(noun, cell).flatMap((base) =>
-    harmoniesOf(noun, base).map((harmony) => addCase(base, cell.case, harmony)),
+const tabledForms = (table, cell) =>
+  table
+    .filter(
+      (row) => isBare(cell) && row.cell?.case === cell.case && row.cell?.person === cell.person,
+    )
+    .map(({ form }) => form);
+
+/** Every form of a cell, the one to learn first and tolerated ones too. A text may come twice. */
+export function allNounForms(nominal, cell) {
+  const { facts } = nominal;
+  if (facts.table) return tabledForms(facts.table, cell);
+  if (facts.onlyCases && (!isBare(cell) || !facts.onlyCases.includes(cell.case))) return NONE;
+  if (cell.degree) return isGradable(nominal) ? gradedForms(nominal, cell, plainForms) : NONE;
+  if (cell.number !== 'pl' && !cell.owner) return plainForms(nominal, cell);
+  if (facts.singularOnly || (facts.unowned && cell.owner)) return NONE;
+  // "The Kovácses" and "my Budapest" can be read, but do not belong in a table.
+  const forms = plainForms(nominal, cell);
+  return nominal.partOfSpeech === 'name' ? forms.map(tolerated) : forms;
+}
+
+/** The forms that a table shows in a cell, the one to learn first. */
+export function decline(nominal, cell) {
+  const seen = new Set();
+  return allNounForms(nominal, cell).filter(
+    (form) => isShown(form) && !seen.has(textOf(form)) && seen.add(textOf(form)),
   );
-  return [...new Set(forms)];
 }
+
+/** The same as text. */
+export const nounForms = (nominal, cell) => decline(nominal, cell).map(textOf);

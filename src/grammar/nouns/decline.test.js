@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { misspelt } from '../../../test/spelling.js';
-import { allNounCells, knownNoun, nounCell, nounForms, OWNERS, storedNouns } from './index.js';
+import { keyNouns } from '../../../test/nouns.js';
+import { allNounCells, knownNoun, nounCell, nounForms, OWNERS } from './index.js';
 
 const forms = (lemma, part) => nounForms(knownNoun(lemma), nounCell(part));
 const form = (lemma, part) => forms(lemma, part)[0];
@@ -124,7 +125,7 @@ test('a place name keeps its capital, and has no plural and no owner', () => {
 });
 
 test('every cell of a common noun is filled, with no form twice', () => {
-  const common = storedNouns().filter((noun) => !noun.tags.includes('name'));
+  const common = keyNouns().filter((noun) => noun.partOfSpeech === 'noun');
   fc.assert(
     fc.property(fc.constantFrom(...common), fc.constantFrom(...allNounCells()), (noun, cell) => {
       const found = nounForms(noun, cell);
@@ -136,7 +137,7 @@ test('every cell of a common noun is filled, with no form twice', () => {
 
 test('Hunspell accepts the form to learn in every plain and possessed cell', async () => {
   // Hunspell knows báty only with an owner, and gives öcs no rounded allative.
-  const checked = storedNouns().filter(({ tags }) => !tags.includes('kin'));
+  const checked = keyNouns().filter(({ lemma }) => lemma !== 'báty' && lemma !== 'öcs');
   const cells = allNounCells().filter((cell) => !cell.owner || cell.case === 'nominative');
   const all = checked.flatMap((noun) => cells.flatMap((cell) => nounForms(noun, cell).slice(0, 1)));
   // These two are regular, but Hunspell bars them: they look like misbuilt forms of other words.

@@ -1,8 +1,9 @@
-export { CASES, caseNamed, PLACE_GRID } from './cases.js';
+export { CASES, caseNamed, FURTHER_CASES, PLACE_GRID } from './cases.js';
 export { allNounCells, describeNounCell, nounCell, NUMBERS, OWNER_WORDS, OWNERS } from './cells.js';
-export { nounForms } from './decline.js';
-export { findNouns } from './find.js';
-export { knownNoun, storedNouns } from './lexicon.js';
+export { decline, isGradable, nounForms } from './decline.js';
+export { DEGREES } from './degrees.js';
+export { knownNoun, listedNominals } from './lexicon.js';
 export { nounMistakes } from './mistakes.js';
+export { nominalFrom } from './nominal.js';
 export { nounNote } from './notes.js';
 export { STEM_CLASSES } from './stems.js';

@@ -1,24 +1,28 @@
-import { knownNoun, STEM_CLASSES, storedNouns } from './index.js';
+import { nounKey } from '../../../test/nouns.js';
+import { knownNoun, listedNominals, nounCell, nounForms } from './index.js';
 
-const TAGS = 'person role kin animal thing place in on time language name mass owned several'.split(
-  ' ',
-);
-
-test('at least 550 nouns are stored, each once', () => {
-  const lemmas = storedNouns().map(({ lemma }) => lemma.toLowerCase());
-  expect(lemmas.length).toBeGreaterThanOrEqual(550);
-  expect(new Set(lemmas).size).toBe(lemmas.length);
+test('the lexicon and the rules give every form of the key, in its order', () => {
+  const wrong = nounKey().filter(
+    ({ lemma, cell, forms }) => nounForms(knownNoun(lemma), cell).join() !== forms.join(),
+  );
+  expect(wrong).toEqual([]);
 });
 
-test('each noun has a gloss, its stored forms, a stem class and only known tags', () => {
-  const isComplete = (noun) =>
-    noun.gloss !== '' &&
-    noun.accusative.length > 0 &&
-    noun.superessive.length > 0 &&
-    (noun.tags.includes('name') || (noun.plural.length > 0 && noun.possessive.length > 0)) &&
-    STEM_CLASSES.includes(noun.stemClass) &&
-    noun.tags.every((tag) => TAGS.includes(tag));
-  expect(storedNouns().filter((noun) => !isComplete(noun))).toEqual([]);
+test('homonyms decline apart', () => {
+  const plurals = listedNominals('szél').map((noun) => [
+    noun.id,
+    ...nounForms(noun, nounCell({ number: 'pl' })),
+  ]);
+  expect(plurals).toEqual([
+    ['szél', 'szelek'],
+    ['szél#edge', 'szélek'],
+  ]);
+  expect(nounForms(knownNoun('ár#flood'), nounCell({ owner: '3sg' }))).toEqual(['árja']);
+});
+
+test('a listed compound follows a correction of its last member', () => {
+  expect(nounForms(knownNoun('nagyapa'), nounCell({ owner: '3sg' }))).toEqual(['nagyapja']);
+  expect(nounForms(knownNoun('kapa'), nounCell({ owner: '3sg' }))).toEqual(['kapája']);
 });
 
 test.each([
@@ -28,7 +32,7 @@ test.each([
   ['shortening', 'kéz víz út madár híd'],
   ['dropping', 'bokor tükör étterem teher'],
   ['v-stem', 'ló kő tó hó szó mű falu'],
-])('the stored forms show the class %s in %s', (stemClass, lemmas) => {
+])('the class %s holds %s', (stemClass, lemmas) => {
   const classes = lemmas.split(' ').map((lemma) => knownNoun(lemma).stemClass);
   expect(new Set(classes)).toEqual(new Set([stemClass]));
 });

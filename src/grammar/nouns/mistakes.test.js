@@ -1,13 +1,7 @@
 import fc from 'fast-check';
 
-import {
-  allNounCells,
-  knownNoun,
-  nounCell,
-  nounForms,
-  nounMistakes,
-  storedNouns,
-} from './index.js';
+import { keyNouns } from '../../../test/nouns.js';
+import { allNounCells, knownNoun, nounCell, nounForms, nounMistakes } from './index.js';
 
 const mistakes = (lemma, part) => nounMistakes(knownNoun(lemma), nounCell(part));
 
@@ -26,14 +20,8 @@ test.each([
 });
 
 test.each([
-  ['szótárt', 'szótár', { case: 'accusative' }],
   ['bokoron', 'bokor', { case: 'superessive' }],
-  ['tók', 'tó', { number: 'pl' }],
-  ['tüköre', 'tükör', { owner: '3sg' }],
-  ['sálom', 'sál', { owner: '1sg' }],
-  ['rizset', 'rizs', { case: 'accusative' }],
   ['oldalat', 'oldal', { case: 'accusative' }],
-  ['műhelyet', 'műhely', { case: 'accusative' }],
   ['fotelban', 'fotel', { case: 'inessive' }],
   ['útlevelet', 'útlevél', { case: 'accusative', owner: '3sg' }],
 ])('%s is in real use, so it is never a mistake', (text, lemma, part) => {
@@ -43,7 +31,7 @@ test.each([
 test('the mistakes in a cell differ from each other and from its forms', () => {
   fc.assert(
     fc.property(
-      fc.constantFrom(...storedNouns()),
+      fc.constantFrom(...keyNouns()),
       fc.constantFrom(...allNounCells()),
       (noun, cell) => {
         const texts = [

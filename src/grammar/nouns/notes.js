@@ -1,16 +1,14 @@
-import {
-  decidingVowel,
-  finalConsonant,
-  endsInLongConsonant,
-  harmonise,
-  harmonyOf,
-  vowelsOf,
-} from '../sounds.js';
-import { assimilates, endingsAfter } from './caseEndings.js';
+// A note walks along a form's own parts and rules, so it says only what the engine did.
+
+import { formFrom, partsOf, textOf } from '../form.js';
+import { finalConsonant, harmonise } from '../sounds.js';
+import { assimilates, caseForms, endingsAfter, soundAtEnd } from './caseEndings.js';
 import { caseNamed } from './cases.js';
-import { OWNER_WORDS } from './cells.js';
-import { basesOf, isBare, isStored, nounForms } from './decline.js';
-import { changesStem, harmonyOfWord, lengthen, splitEnding } from './stems.js';
+import { isBare, OWNER_WORDS } from './cells.js';
+import { basesOf, decline, isOnStem } from './decline.js';
+import { stemAndEnding } from './endings.js';
+import { harmonyReason } from './harmonyNote.js';
+import { lengthen } from './stems.js';
 
 const STEM_CHANGES = {
   shortening: 'shortens its vowel',
@@ -18,112 +16,118 @@ const STEM_CHANGES = {
   'v-stem': 'changes to a stem in **v**',
 };
 
-// nyugdíj is back because díj is, not because of its u.
-const ENDS_IN_BACK_EXCEPTION = /.(?:díj|híd|cél)$/;
+const keptStemNote = (lemma) => `*${lemma}* keeps its full stem before this ending.`;
 
-function lengtheningNote(word, caseId) {
-  if (lengthen(word) === word || caseId === 'nominative') return null;
-  const change =
-    caseId === 'formal' ? 'stays short here' : `lengthens to **${lengthen(word).slice(-1)}**`;
+function lengtheningNote(word, form) {
+  if (lengthen(word) === word || textOf(form).startsWith(`${word}-`)) return null;
+  const change = textOf(form).startsWith(word)
+    ? 'stays short here'
+    : `lengthens to **${lengthen(word).slice(-1)}**`;
   return `The final **${word.slice(-1)}** of *${word}* ${change}.`;
 }
 
 /** What the stem does before the ending that follows it directly. */
-function stemNote({ lemma, stemClass }, { stem, ending }) {
-  if (stemClass === 'lengthening') return lengtheningNote(lemma);
-  if (stem !== lemma) return `*${lemma}* ${STEM_CHANGES[stemClass]}: **${stem}-**.`;
-  const isLowered = stemClass === 'lowering' && /^[ae][kmdt]/.test(ending);
-  return isLowered ? `*${lemma}* is a lowering stem, which links with **${ending[0]}**.` : null;
+function stemNote({ lemma, hyphen, stem, stemClass }, form) {
+  if (hyphen) return `The end of *${lemma}* is not said as it is spelt, so a hyphen comes first.`;
+  if (form.rules.includes('irregular')) {
+    return `*${lemma}* has an irregular stem here: **${form.stem}-**.`;
+  }
+  if (form.stem === stem) return `*${lemma}* ${STEM_CHANGES[stemClass]}: **${stem}-**.`;
+  if (form.rules.includes('lowering')) {
+    return `*${lemma}* is a lowering stem, which links with **${form.after[0].text[0]}**.`;
+  }
+  return stem ? keptStemNote(lemma) : lengtheningNote(lemma, form);
 }
 
-const keptStemNote = (noun) =>
-  changesStem(noun) ? `*${noun.lemma}* keeps its full stem before this ending.` : null;
-
-function harmonyReason(noun, word, endings) {
-  const harmony = harmonyOfWord(noun, word);
-  const lowerCase = word.toLowerCase();
-  const vowels = vowelsOf(lowerCase);
-  const last = vowels[vowels.length - 1];
-  const deciding = decidingVowel(lowerCase);
-  if (harmony !== harmonyOf(lowerCase)) {
-    return harmony === 'back'
-      ? `*${word}* is an exception that takes back endings`
-      : `*${word}* is a compound whose last part is front`;
-  }
-  if (ENDS_IN_BACK_EXCEPTION.test(word)) {
-    return `*${word}* is a compound whose last part takes back endings`;
-  }
-  if (harmony === 'back') {
-    return deciding === last
-      ? `The last vowel of *${word}* is the back **${last}**`
-      : `In *${word}* the **${last}** is neutral and the back **${deciding}** decides`;
-  }
-  if (endings.length === 3) {
-    const shape = harmony === 'rounded' ? 'rounded' : 'front, unrounded';
-    return `The last vowel of *${word}* is the ${shape} **${last}**`;
-  }
-  return vowels.some((vowel) => harmonyOf(vowel) === 'back')
-    ? `In *${word}* the front **${deciding}** comes later and decides`
-    : `*${word}* has only front vowels`;
+function assimilationNote(sound, form) {
+  const consonant = finalConsonant(sound);
+  if (form.rules.includes('silentH')) return 'Its **v** stays, as the **h** may be silent';
+  return form.rules.includes('noTriple')
+    ? `Its **v** is lost after the long **${consonant[0]}${consonant}**`
+    : `Its **v** copies the final **${consonant}**`;
 }
 
-function assimilationNote(word, form) {
-  const consonant = finalConsonant(word);
-  return endsInLongConsonant(word)
-    ? `Its **v** is lost after the long **${consonant[0]}${consonant}**: *${form}*.`
-    : `Its **v** copies the final **${consonant}**: *${form}*.`;
+function joinNote(sound, caseId, form) {
+  if (assimilates(sound, caseId)) return `. ${assimilationNote(sound, form)}`;
+  if (form.rules.includes('zAssimilation')) return '. The **z** copies its first sound';
+  return form.rules.includes('noTriple') ? '. No letter is written three times' : '';
 }
 
-function caseNote(noun, word, caseId, form) {
-  const name = `the ${caseId} (${caseNamed(caseId).meaning})`;
-  const endings = endingsAfter(word, caseId);
-  const ending = `*-${harmonise(endings, harmonyOfWord(noun, word))}*`;
-  if (endings.length === 1) {
-    const when = ['accusative', 'superessive'].includes(caseId) ? 'After a vowel' : 'On any noun';
-    return `${when}, ${name} is ${ending}: *${form}*.`;
+const nameOf = (caseId) => `the ${caseId} (${caseNamed(caseId).meaning})`;
+
+function caseNote(nominal, base, caseId, form) {
+  const sound = soundAtEnd(nominal, base);
+  const endings = endingsAfter(sound, caseId);
+  const ending = `*-${harmonise(endings, base.harmony)}*`;
+  const when = ['accusative', 'superessive'].includes(caseId) ? 'After a vowel' : 'On any word';
+  const rule =
+    endings.length === 1
+      ? `${when}, ${nameOf(caseId)} is ${ending}`
+      : `${harmonyReason(nominal, base, endings.length)}, so ${nameOf(caseId)} is ${ending}`;
+  return `${rule}${joinNote(sound, caseId, form)}: *${textOf(form)}*.`;
+}
+
+function onStemNote(nominal, caseId, form) {
+  const { ending } = stemAndEnding(form);
+  if (caseId === 'accusative') {
+    const link = ending === 't' ? 'needs no linking vowel' : `is linked by **${ending[0]}**`;
+    return `Here the accusative *-t* ${link}: *${textOf(form)}*.`;
   }
-  const rule = `${harmonyReason(noun, word, endings)}, so ${name} is ${ending}`;
-  if (assimilates(word, caseId)) return `${rule}. ${assimilationNote(word, form)}`;
-  return `${rule}: *${form}*.`;
-}
-
-function accusativeNote({ stem, ending }) {
-  const link = ending === 't' ? 'needs no linking vowel' : `is linked by **${ending[0]}**`;
-  return `Here the accusative *-t* ${link}: *${stem}${ending}*.`;
-}
-
-function storedCaseNotes(noun, caseId, form) {
-  const parts = splitEnding(noun, form);
-  if (caseId === 'accusative') return [stemNote(noun, parts), accusativeNote(parts)];
-  const stem = stemNote(noun, parts) ?? keptStemNote(noun);
+  const base = formFrom(nominal.lemma, nominal.harmony, null);
+  const byRule = harmonise(endingsAfter(nominal.sound, caseId), base.harmony);
   // tavon and tükrön: the ending follows the changed stem, which is no word on its own.
-  if (parts.stem !== lengthen(noun.lemma)) {
-    return [stem, `The superessive (on) adds *-${parts.ending}*: *${form}*.`];
-  }
-  return [stem, caseNote(noun, noun.lemma, caseId, form)];
+  return caseId === 'superessive' && ending === byRule && form.stem === lengthen(nominal.lemma)
+    ? caseNote(nominal, base, caseId, form)
+    : `Here ${nameOf(caseId)} adds *-${ending}*: *${textOf(form)}*.`;
 }
 
-function baseNotes(noun, { number, owner }, base) {
+function baseNote({ number, owner, family, possessee }, base) {
+  if (family || possessee) return partsNote(base);
   const things = number === 'pl' ? 'several things' : 'one thing';
   const meaning = owner ? `“${OWNER_WORDS[owner]}” with ${things}` : 'the plural';
-  const parts = splitEnding(noun, base);
-  if (!parts) return [`*${noun.lemma}* has an irregular form for ${meaning}: *${base}*.`];
-  return [stemNote(noun, parts), `The ending for ${meaning} is *-${parts.ending}*: *${base}*.`];
+  return `The ending for ${meaning} is *-${stemAndEnding(base).ending}*: *${textOf(base)}*.`;
 }
 
-function notesOn(noun, cell) {
-  const [form] = nounForms(noun, cell);
-  if (isStored(cell)) return storedCaseNotes(noun, cell.case, form);
-  const [base] = basesOf(noun, cell);
+/** For a form that is no matter of one rule: each part with what it means. */
+function partsNote(form) {
+  const meanings = partsOf(form)
+    .filter(({ meaning }) => meaning)
+    .map(({ text, meaning }) => `**${text}** is “${meaning}”`);
+  const steps =
+    meanings.length > 0 ? `Here ${meanings.join(', and ')}` : 'This is a word of its own';
+  return `${steps}: *${textOf(form)}*.`;
+}
+
+/** The base that this very form was built on, where a cell has several. */
+function baseOf(nominal, cell, form) {
+  const bases = basesOf(nominal, cell);
+  const isUnder = (base) =>
+    cell.case === 'nominative'
+      ? textOf(base) === textOf(form)
+      : caseForms(nominal, base, cell.case).some((each) => textOf(each) === textOf(form));
+  return bases.find(isUnder);
+}
+
+function notesOn(nominal, cell, form) {
+  if (nominal.facts.table) return [partsNote(form)];
+  if (cell.degree) {
+    const isChanged = form.stem !== nominal.lemma;
+    return [isChanged && stemNote(nominal, { ...form, before: [] }), partsNote(form)];
+  }
+  if (isOnStem(nominal, cell))
+    return [stemNote(nominal, form), onStemNote(nominal, cell.case, form)];
+  const base = baseOf(nominal, cell, form);
+  const baseNotes = isBare(cell) ? [] : [stemNote(nominal, base), baseNote(cell, base)];
   if (cell.case === 'nominative') {
-    return isBare(cell) ? [`The singular has no ending: *${form}*.`] : baseNotes(noun, cell, base);
+    return isBare(cell) ? [`The singular has no ending: *${textOf(form)}*.`] : baseNotes;
   }
   return [
-    ...(isBare(cell) ? [keptStemNote(noun)] : baseNotes(noun, cell, base)),
-    lengtheningNote(base, cell.case),
-    caseNote(noun, base, cell.case, form),
+    ...baseNotes,
+    isBare(cell) ? stemNote(nominal, form) : lengtheningNote(textOf(base), form),
+    caseNote(nominal, base, cell.case, form),
   ];
 }
 
-/** Marked text on how the form to learn in this cell is built, step by step. */
-export const nounNote = (noun, cell) => notesOn(noun, cell).filter(Boolean).join(' ');
+/** Marked text on how a form of this cell is built, step by step: by default the one to learn. */
+export const nounNote = (nominal, cell, form = decline(nominal, cell)[0]) =>
+  notesOn(nominal, cell, form).filter(Boolean).join(' ');

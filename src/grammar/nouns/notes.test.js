@@ -1,4 +1,5 @@
-import { allNounCells, knownNoun, nounCell, nounForms, nounNote, storedNouns } from './index.js';
+import { keyNouns } from '../../../test/nouns.js';
+import { allNounCells, knownNoun, nounCell, nounForms, nounNote } from './index.js';
 
 test.each([
   ['alma', { case: 'inessive' }, 'The final **a** of *alma* lengthens to **á**.'],
@@ -13,10 +14,10 @@ test.each([
   ['toll', { case: 'instrumental' }, 'lost after the long **ll**'],
   ['papír', { case: 'dative' }, 'the **í** is neutral and the back **a** decides'],
   ['híd', { case: 'dative' }, 'an exception that takes back endings'],
-  ['lakcím', { case: 'dative' }, 'a compound whose last part is front'],
-  ['nyugdíj', { case: 'dative' }, 'a compound whose last part takes back endings'],
+  ['lakcím', { case: 'dative' }, 'follows its last part, *cím*, which takes front endings'],
+  ['nyugdíj', { case: 'dative' }, 'follows its last part, *díj*, which takes back endings'],
   ['erdő', { case: 'allative' }, 'the rounded **ő**'],
-  ['apa', { owner: '3sg' }, 'an irregular form for “his or her”'],
+  ['apa', { owner: '3sg' }, 'an irregular stem here: **ap-**'],
 ])('the note on %s %j says: %s', (lemma, part, words) => {
   expect(nounNote(knownNoun(lemma), nounCell(part))).toContain(words);
 });
@@ -24,7 +25,7 @@ test.each([
 test('every note ends on the very form that it explains', () => {
   const cases = ['nominative', 'accusative', 'superessive', 'instrumental'];
   const cells = allNounCells().filter((cell) => cases.includes(cell.case));
-  const faulty = storedNouns().flatMap((noun) =>
+  const faulty = keyNouns().flatMap((noun) =>
     cells.flatMap((cell) => {
       const [form] = nounForms(noun, cell);
       const note = form && nounNote(noun, cell);

@@ -1,67 +1,56 @@
-import { endsInVowel, harmonise } from '../sounds.js';
-import { harmonyOfWord, lengthen, withoutLink } from './stems.js';
+import { harmonise } from '../sounds.js';
+import { OWNER_MEANINGS } from './cells.js';
+import { appendOneOf } from './endings.js';
+import { principalPart } from './principalParts.js';
+import { harmonyAfter } from './stems.js';
 
-const ONE_THING = {
-  '1sg': ['m'],
-  '2sg': ['d'],
-  '1pl': ['nk'],
-  '2pl': ['tok', 'tek', 'tök'],
-};
-const OUR_AFTER_CONSONANT = ['unk', 'ünk'];
+const OUR = ['unk', 'ünk'];
 const THEIR = ['uk', 'ük'];
+const YOUR = ['tok', 'tek', 'tök'];
 
-// These follow the -i that marks several things: háza-i-m.
+// Each takes the ending of "my" or "his", less its last letter: -om gives o, and -ja gives j.
+const ONE_THING = {
+  '2sg': (link) => `${link}d`,
+  // -unk takes the place of a link: kezem but kezünk.
+  '1pl': (link, harmony) => (link ? harmonise(OUR, harmony) : 'nk'),
+  '2pl': (link, harmony) => link + harmonise(YOUR, harmony),
+  // "Their" keeps whatever "his" does: házuk, kalapjuk, ajtajuk.
+  '3pl': (glide, harmony) => glide + harmonise(THEIR, harmony),
+};
+
+// These follow the -i that marks several things: ház-ai-m.
 const MANY_THINGS = {
   '1sg': ['m'],
   '2sg': ['d'],
-  '3sg': [''],
   '1pl': ['nk'],
   '2pl': ['tok', 'tek'],
   '3pl': ['k'],
 };
 
-const withoutLastLetter = (form) => form.slice(0, -1);
-
 const isThirdPerson = (owner) => owner === '3sg' || owner === '3pl';
 
-const add = (noun, stem, endings) => stem + harmonise(endings, harmonyOfWord(noun, stem));
-
-/** "My" and "your" have the stem and the link of the plural: kezek, kezem, kezetek. */
-const myStems = (noun) => (noun.my ?? noun.plural).map(withoutLastLetter);
-
-/** -unk takes the place of a link: kezem but kezünk. */
-function ours(noun, stem) {
-  const bare = withoutLink(stem);
-  const endings = bare === stem ? ONE_THING['1pl'] : OUR_AFTER_CONSONANT;
-  return bare + harmonise(endings, harmonyOfWord(noun, stem));
+function oneThing(nominal, owner) {
+  const name = isThirdPerson(owner) ? 'his' : 'my';
+  const forms = principalPart(nominal, name, 'owner', OWNER_MEANINGS[owner]);
+  if (!ONE_THING[owner]) return forms;
+  for (const form of forms) {
+    const [part] = form.after;
+    part.text = ONE_THING[owner](part.text.slice(0, -1), form.harmony);
+    form.harmony = harmonyAfter(form.harmony, part.text);
+  }
+  return forms;
 }
 
-/** "Their" keeps whatever "his" does: házuk, kalapjuk, ajtajuk. */
-const theirs = (noun, his) => withoutLastLetter(his) + harmonise(THEIR, harmonyOfWord(noun, his));
-
-function oneThing(noun, owner) {
-  if (owner === '3sg') return noun.possessive;
-  if (owner === '3pl') return noun.possessive.map((his) => theirs(noun, his));
-  return myStems(noun).map((stem) =>
-    owner === '1pl' ? ours(noun, stem) : add(noun, stem, ONE_THING[owner]),
+function manyThings(nominal, owner) {
+  if (owner === '3sg') {
+    return principalPart(nominal, 'hisMany', 'owner', `${OWNER_MEANINGS[owner]} (several things)`);
+  }
+  const name = isThirdPerson(owner) ? 'hisMany' : 'myMany';
+  return principalPart(nominal, name, 'plural', 'several things').map((form) =>
+    appendOneOf(form, MANY_THINGS[owner], 'owner', OWNER_MEANINGS[owner]),
   );
 }
 
-/** -i follows a final vowel other than i (almái, ajtói), or else "his" (házai, kocsijai). */
-function hisMany(noun) {
-  const { lemma, stemClass, possessive } = noun;
-  if (noun.hisMany) return noun.hisMany;
-  if (possessive.length === 0) return [];
-  const followsVowel = endsInVowel(lemma) && !lemma.endsWith('i') && stemClass !== 'v-stem';
-  return followsVowel ? [`${lengthen(lemma)}i`] : possessive.map((his) => `${his}i`);
-}
-
-function manyThings(noun, owner) {
-  const stems =
-    noun.myMany && !isThirdPerson(owner) ? noun.myMany.map(withoutLastLetter) : hisMany(noun);
-  return stems.map((stem) => add(noun, stem, MANY_THINGS[owner]));
-}
-
 /** The possessed forms before any case ending, the one to learn first. */
-export const possessedForms = (noun, number, owner) =>
-  number === 'pl' ? manyThings(noun, owner) : oneThing(noun, owner);
+export const possessedForms = (nominal, number, owner) =>
+  number === 'pl' ? manyThings(nominal, owner) : oneThing(nominal, owner);

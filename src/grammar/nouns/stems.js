@@ -1,4 +1,4 @@
-import { endsInVowel, harmonyOf } from '../sounds.js';
+import { decidingVowel, endsInVowel, harmonyOf } from '../sounds.js';
 import { withoutAccents } from '../text.js';
 
 export const STEM_CLASSES = [
@@ -10,64 +10,31 @@ export const STEM_CLASSES = [
   'v-stem',
 ];
 
-const LONG = { a: 'á', e: 'é' };
-const TAKES_BARE_T = /[aáeéiíoóöőuúüű](?:[jlnrsz]|ly|ny|sz|zs)$/;
+const LONG = { a: 'á', e: 'é', o: 'ó', ö: 'ő' };
+const SHORT = { á: 'a', é: 'e', í: 'i', ú: 'u', ű: 'ü' };
 
-/** alma → almá-, háza → házá-. Other words are left as they are. */
-export const lengthen = (word) => word.replace(/[ae]$/, (vowel) => LONG[vowel]);
-
-/** A noun's own final vowel is long before an ending, so a short one is a link: keze- → kez-. */
-export const withoutLink = (stem) => stem.replace(/[aeoö]$/, '');
-
-/** The stem that the plural shows: kez- for kéz, bokr- for bokor, lov- for ló. */
-export const stemInPlural = (plural) => withoutLink(plural.slice(0, -1));
-
-/** "His" ends in a or e by harmony, so it settles the exceptions: hídja, célja, lakcíme. */
-export function harmonyFrom(lemma, possessive) {
-  const byRule = harmonyOf(lemma.toLowerCase());
-  if (!possessive) return byRule;
-  if (possessive.endsWith('a')) return 'back';
-  return byRule === 'back' ? 'front' : byRule;
+/** alma → almá-, háza → házá-, Chicago → Chicagó-. Other words are left as they are. */
+export function lengthen(word) {
+  const long = LONG[word[word.length - 1]];
+  return long ? word.slice(0, -1) + long : word;
 }
 
-/** Links with a for o (házak) or e for ö (könyvek), or where no link is due (tejet). */
-function isLowering({ lemma, harmony, plural, accusative }) {
-  if (harmony === 'front') return TAKES_BARE_T.test(lemma) && accusative[0] === `${lemma}et`;
-  return plural[0] === `${lemma}${harmony === 'back' ? 'a' : 'e'}k`;
-}
+/** The stem before a linking vowel, for each class that makes it by rule. */
+export const BOUND_STEMS = {
+  // madár → madar-
+  shortening: (word) => word.replace(/[áéíúű](?=[^aáeéiíoóöőuúüű]+$)/, (vowel) => SHORT[vowel]),
+  // bokor → bokr-, borjú → borj-
+  dropping: (word) => word.replace(/[aeoöuúű](?=[^aáeéiíoóöőuúüű]*$)/, ''),
+};
 
-export function stemClassOf(noun) {
-  const { lemma, plural } = noun;
-  if (lengthen(lemma) !== lemma) return 'lengthening';
-  if (plural.length === 0) return 'regular';
-  const stem = stemInPlural(plural[0]);
+/** The class that a bound stem shows: lov- of ló, kez- of kéz, terh- of teher. */
+export function classOfStem(lemma, stem) {
   if (endsInVowel(lemma) && stem.endsWith('v')) return 'v-stem';
-  if (stem.startsWith(lemma)) return isLowering(noun) ? 'lowering' : 'regular';
   return withoutAccents(stem) === withoutAccents(lemma) ? 'shortening' : 'dropping';
 }
 
-export const changesStem = ({ stemClass }) =>
-  stemClass === 'shortening' || stemClass === 'dropping' || stemClass === 'v-stem';
-
-/** The harmony of a noun with or without endings. The last vowel decides rounding: könyvekhez. */
-export function harmonyOfWord(noun, word) {
-  if (noun.harmony === 'back') return 'back';
-  const byRule = harmonyOf(word.toLowerCase());
-  // Only a vacillating noun has back forms beside its front ones: fotelokban, fotelekben.
-  return byRule === 'back' && !noun.vacillates ? 'front' : byRule;
-}
-
-const FIRST_ENDING =
-  /^(?:[aeoö]?(?:[ktnmd]|t[oeö]k)|[uü]?nk|j?(?:[ae]|[uü]k)|(?:j?[ae])?i(?:[mdk]|nk|t[oe]k)?)$/;
-
-/**
- * Splits a plural, a possessed form or a stored case into { stem, ending }: kez + ek, almá + m.
- * An irregular form (apja, öcsém) gives null.
- */
-export function splitEnding(noun, word) {
-  const stems = [lengthen(noun.lemma), ...(changesStem(noun) ? noun.plural.map(stemInPlural) : [])];
-  const stem = stems.find(
-    (each) => word.startsWith(each) && FIRST_ENDING.test(word.slice(each.length)),
-  );
-  return stem ? { stem, ending: word.slice(stem.length) } : null;
+/** The harmony after an ending, whose own vowel decides: könyvhöz, but könyvekhez. */
+export function harmonyAfter(harmony, ending) {
+  if (decidingVowel(ending)) return harmonyOf(ending);
+  return harmony === 'rounded' && /[ié]/.test(ending) ? 'front' : harmony;
 }

@@ -1,15 +1,18 @@
-import { describeNounCell, findNouns } from '../../grammar/nouns/index.js';
+import { describeNounCell } from '../../grammar/nouns/index.js';
 import { findVerbs, warmUpSearch } from '../../grammar/search/index.js';
 import { createLineIndex } from '../../grammar/search/lineIndex.js';
 import { readQuery } from '../../grammar/search/query.js';
 import { fold, tidy, withoutAccents } from '../../grammar/text.js';
 import { describeCell } from '../../grammar/verbs/index.js';
 import { sensesOf } from '../meanings.js';
+import { rankedReadings } from '../readings/index.js';
 import { allLemmas, allMeanings, entriesSpelt, entryAt } from './entries.js';
 import { sensesText } from './glosses.js';
 
 /** Partial matches fill the list up to this length. */
 const LIST_LENGTH = 40;
+// An adjective with an owner is seldom meant: hazainkban.
+const UNLIKELY = 3;
 const SHORTEST_ENGLISH_BEGINNING = 3;
 
 // Punctuation parts words and is otherwise ignored: e-mail, stb., Kárpát-medence.
@@ -45,7 +48,7 @@ const matchesOf = (entries, isPartial = false) => entries.map((entry) => ({ entr
 /** Those that pass the test, and then the others. */
 const split = (items, test) => [items.filter(test), items.filter((item) => !test(item))];
 
-/** The verbs and stored nouns of which the text is a form, each with its `readings`. */
+/** The words of which the text is a form, each with its `readings`. */
 function inflectedMatches(text) {
   const matches = new Map();
   function add(lemma, partOfSpeech, form, readings) {
@@ -57,8 +60,13 @@ function inflectedMatches(text) {
   for (const { verb, cells, form, via, isPartial } of findVerbs(text).matches) {
     if (via === 'form' && !isPartial) add(verb.id, 'verb', form, cells.map(describeCell));
   }
-  for (const { noun, cell, form } of findNouns(text)) {
-    if (form !== noun.lemma) add(noun.lemma, 'noun', form, [describeNounCell(cell)]);
+  const readings = rankedReadings(text, { blind: true });
+  const likely = readings.filter(
+    ({ partOfSpeech, cost }) => partOfSpeech !== 'adjective' || cost < readings[0].cost + UNLIKELY,
+  );
+  for (const { entry, cell, text: form, lemma } of likely) {
+    if (entry && cell?.case && form !== lemma)
+      add(lemma, entry.partOfSpeech, form, [describeNounCell(cell)]);
   }
   // Looser leads (olvashatok to olvas, "írd meg" to ír) count only if nothing spells the text.
   const [spelt, loose] = split([...matches.values()], ({ form }) => fold(form) === fold(text));

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { nounCell, nounForms, storedNouns } from '../../grammar/nouns/index.js';
+import { nounCell, nounForms } from '../../grammar/nouns/index.js';
+import { drillNouns } from '../questions/drillNouns.js';
 import { fold } from '../../grammar/text.js';
 import { sensesOf } from '../meanings.js';
 import { allEntries } from './entries.js';
@@ -23,7 +24,7 @@ test('an entry is found without its accents, and by each English sense that can 
 });
 
 test('every stored noun is found from its accusative', () => {
-  const lost = storedNouns().filter((noun) => {
+  const lost = drillNouns().filter((noun) => {
     const [form] = nounForms(noun, nounCell({ case: 'accusative' }));
     return !entriesFor(form).some(({ lemma }) => lemma === noun.lemma);
   });

@@ -1,8 +1,9 @@
 import { questionFaults } from '../../../test/questions.js';
 import { hungarianIn, misspelt } from '../../../test/spelling.js';
 import frames from '../../content/exercises/nounSentences.json' with { type: 'json' };
-import { allNounCells, CASES, knownNoun, nounForms } from '../../grammar/nouns/index.js';
+import { allNounCells, CASES, nounForms } from '../../grammar/nouns/index.js';
 import { seededRandom } from '../random.js';
+import { drillNoun } from './drillNouns.js';
 import { GRAMMAR_TOPICS } from './grammarTopics.js';
 
 const LEVELS = [1, 2, 3];
@@ -88,7 +89,7 @@ describe('exactly one choice is acceptable', () => {
   const nounQuestions = questions.filter(
     ({ id, topicId }) => !id.startsWith('prefix:') && topicId !== 'cases-all',
   );
-  const nounOf = ({ id }) => knownNoun(id.split(':')[id.startsWith('decl:') ? 1 : 2]);
+  const nounOf = ({ id }) => drillNoun(id.split(':')[id.startsWith('decl:') ? 1 : 2]);
   const formsByNoun = new Map();
 
   /** Every cell of the question's noun that a choice spells. */
@@ -141,7 +142,7 @@ describe('exactly one choice is acceptable', () => {
 test('mass nouns and place names are never asked in the plural', () => {
   const plurals = questions.filter(({ id }) => /^decl:[^:]+:[^:]+:pl/.test(id));
   const absurd = plurals.filter(({ prompt }) =>
-    knownNoun(prompt).tags.some((tag) => tag === 'mass' || tag === 'name'),
+    drillNoun(prompt).tags.some((tag) => tag === 'mass' || tag === 'name'),
   );
   expect(idsOf(absurd)).toEqual([]);
 });

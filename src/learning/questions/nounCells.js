@@ -1,6 +1,7 @@
 // Which forms each drill asks for at each level: only those that make sense for the noun.
-import { nounCell, OWNERS, storedNouns } from '../../grammar/nouns/index.js';
+import { nounCell, OWNERS } from '../../grammar/nouns/index.js';
 import { harmonyOf, vowelsOf } from '../../grammar/sounds.js';
+import { drillNouns } from './drillNouns.js';
 
 // Above level 1 there are fewer bare forms, so that they do not crowd out the sentences.
 const FORMS_AT_LEVEL = { 1: 60, 2: 24, 3: 24 };
@@ -31,15 +32,14 @@ const has = (noun, tag) => noun.tags.includes(tag);
 
 const suits = (noun, caseId) => SUITS[caseId]?.some((tag) => has(noun, tag)) ?? true;
 
-const isCountable = (noun) =>
-  noun.plural.length > 0 && !has(noun, 'mass') && !has(noun, 'language');
+const isCountable = (noun) => !['name', 'mass', 'language'].some((tag) => has(noun, tag));
 
 const isIrregular = ({ stemClass }) => stemClass !== 'regular' && stemClass !== 'lengthening';
 
 /** Nouns are stored by theme, so an even spread draws on every theme. */
 function spread(level, test) {
   // A vacillating noun has no wrong harmony to offer.
-  const nouns = storedNouns().filter((noun) => !noun.vacillates && test(noun));
+  const nouns = drillNouns().filter((noun) => !noun.vacillates && test(noun));
   const count = Math.min(FORMS_AT_LEVEL[level], nouns.length);
   return Array.from({ length: count }, (_, at) => nouns[Math.floor((at * nouns.length) / count)]);
 }

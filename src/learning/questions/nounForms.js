@@ -7,6 +7,7 @@ import {
   OWNERS,
   PLACE_GRID,
 } from '../../grammar/nouns/index.js';
+import { nounGloss } from './drillNouns.js';
 import { PRONOUNS } from '../../grammar/verbs/index.js';
 import { makeQuestion } from './question.js';
 
@@ -42,12 +43,17 @@ function neighboursOf(cell) {
   return [cases[0], ...singular, ...owners];
 }
 
+const sureMistakes = (noun, cell) =>
+  nounMistakes(noun, cell).filter(
+    ({ text }) => !noun.tolerated.some((form) => text.startsWith(form)),
+  );
+
 /**
  * Wrong choices: misbuilt forms, and sound forms of the cells that `rivals` change this one into.
  * The kinds of mistake that a topic is about (`focus`) come first, then `leading` rivals.
  */
 export function wrongNounForms(noun, cell, rivals, { focus = [], leading = 1 }) {
-  const misbuilt = nounMistakes(noun, cell);
+  const misbuilt = sureMistakes(noun, cell);
   const isHarmony = ({ kind }) => kind === 'harmony';
   const rivalCells = rivals.map((change) => ({ ...cell, ...change }));
   const otherCells = rivalCells.map((rival, index) => ({
@@ -62,7 +68,7 @@ export function wrongNounForms(noun, cell, rivals, { focus = [], leading = 1 }) 
     ...misbuilt.filter(isHarmony).slice(0, 1),
     ...otherCells,
     ...misbuilt,
-    ...rivalCells.flatMap((rival) => nounMistakes(noun, rival)),
+    ...rivalCells.flatMap((rival) => sureMistakes(noun, rival)),
   ].filter(({ text }) => text && !right.includes(text));
 }
 
@@ -89,7 +95,7 @@ export function nounFormQuestion(noun, cell, { focus, ...fields }) {
     id: nounFormKey(noun, cell),
     instruction: 'Choose the right form',
     prompt: noun.lemma,
-    gloss: noun.gloss,
+    gloss: nounGloss(noun),
     detail: detailOf(cell),
     answer: nounForms(noun, cell)[0],
     wrong: wrongNounForms(noun, cell, neighboursOf(cell), { focus }),

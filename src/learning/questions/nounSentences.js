@@ -1,13 +1,7 @@
 import frames from '../../content/exercises/nounSentences.json' with { type: 'json' };
-import {
-  knownNoun,
-  nounCell,
-  nounForms,
-  nounNote,
-  NUMBERS,
-  OWNERS,
-} from '../../grammar/nouns/index.js';
+import { nounCell, nounForms, nounNote, NUMBERS, OWNERS } from '../../grammar/nouns/index.js';
 import { isVowel } from '../../grammar/sounds.js';
+import { drillNoun } from './drillNouns.js';
 import { gapQuestion } from './gaps.js';
 import { nounPageId, wrongNounForms } from './nounForms.js';
 
@@ -32,19 +26,16 @@ function englishFor(frame, english) {
   return frame.en.replace('{a}', `${article} {}`).replace('{}', english);
 }
 
-const firstSense = (noun, cell) =>
-  noun.gloss.split(/; | \(/)[0] + (cell.number === 'pl' ? 's' : '');
-
-/** An entry is a lemma, or "gyerek=children" where the sentence needs other English. */
+/** An entry is a lemma and its English in this sentence: "gyerek=children". */
 const readEntry = (entry) => entry.split('=');
 
 function sentenceQuestion(frame, entry, { focus, ...fields }) {
   const [lemma, english] = readEntry(entry);
-  const noun = knownNoun(lemma);
+  const noun = drillNoun(lemma);
   const cell = nounCell(featuresOf(frame.cell));
   return gapQuestion({
     prompt: hungarianFor(frame, noun),
-    gloss: englishFor(frame, english ?? firstSense(noun, cell)),
+    gloss: englishFor(frame, english),
     answer: nounForms(noun, cell)[0],
     // A sentence is about which ending is needed, more than about how it is built.
     wrong: wrongNounForms(noun, cell, frame.rivals.map(featuresOf), { focus, leading: 2 }),
@@ -63,7 +54,7 @@ export const sentenceItems = (topic, level, fieldsFor) =>
         const [lemma] = readEntry(entry);
         const key = `gap:${frame.id}:${lemma}`;
         const build = () =>
-          sentenceQuestion(frame, entry, { id: key, ...fieldsFor(knownNoun(lemma)) });
+          sentenceQuestion(frame, entry, { id: key, ...fieldsFor(drillNoun(lemma)) });
         return { key, build };
       }),
     );

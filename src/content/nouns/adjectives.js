@@ -1,0 +1,38 @@
+// Adjectives and words of quantity, corrected as corrections.js corrects nouns.
+
+import { each } from './corrections.js';
+
+export const ADJECTIVES = {
+  jó: { plural: '~k', comparative: 'jo+bb', adverb: '~l' },
+  rossz: { adverb: '~ul' },
+  nagy: { lowering: false, plural: '~ok', comparative: '~obb', adverb: '~on' },
+  kicsi: { harmony: 'front', lowering: false, comparative: 'kis+ebb', adverb: '' },
+  // It stands only before a noun.
+  kis: { onlyCases: ['nominative'], comparative: '' },
+  szép: { comparative: 'sze+bb' },
+  hosszú: { plural: '~ak|~k', comparative: 'hossz+abb', adverb: 'hossz+an' },
+  lassú: { plural: '~ak|~k', comparative: 'lass+abb|~bb', adverb: 'lass+an' },
+  könnyű: { plural: '~ek|~k', comparative: 'könny+ebb', adverb: 'könny+en' },
+  ifjú: { plural: 'ifj+ak|~k', comparative: 'ifj+abb', adverb: '~n|ifj+an' },
+  szörnyű: { plural: '~ek|~k', comparative: '~bb|?szörny+ebb', adverb: 'szörny+en|~en' },
+  bő: { plural: 'bőv+ek|~k', comparative: 'bőv+ebb', adverb: 'bőv+en' },
+  hű: { plural: '~ek|~k', comparative: '~bb|hív+ebb', adverb: '~en|hív+en' },
+  régi: { adverb: 'rég+en', comparative: '~bb|rég+ebbi' },
+  igaz: { my: '~am', adverb: '~án|?~ul' },
+  fiatal: { lowering: false, adverb: '~on' },
+  gazdag: { lowering: false, adverb: '~on' },
+  szabad: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
+  vastag: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
+  vak: { lowering: false, adverb: '~on' },
+  ...each('agg álnok amatőr boldog pimasz pogány rivális vagány vitéz', { lowering: false }),
+};
+
+export const QUANTITIES = {
+  sok: { lowering: true, comparative: 'tö+bb', adverb: '~an' },
+  több: { lowering: true, his: '~je|~e', adverb: '~en' },
+  kevés: { stemClass: 'shortening', comparative: '=ebb', adverb: '=en' },
+  elég: { stemClass: 'shortening', adverb: '=en' },
+  ...each('pár egypár egynéhány', { accusative: '~at|~t', lowering: true, adverb: '~an' }),
+  ...each('számos', { lowering: true, adverb: '~an' }),
+  összes: {},
+};

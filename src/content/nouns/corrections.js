@@ -1,0 +1,153 @@
+// Nouns and names that Hunspell lacks, gets wrong or cannot put in order. An entry replaces
+// Hunspell's word, and the word's compounds follow it. docs/nouns.md explains the facts.
+
+/** The same facts for each of these words. */
+export const each = (words, facts) =>
+  Object.fromEntries(words.split(/\s+/).map((word) => [word, facts]));
+
+const LOWERING = { lowering: true };
+const SHORTENING = { stemClass: 'shortening' };
+
+const FAMILY = {
+  apa: { his: 'ap+ja|?~ja', hisMany: '~i|?ap+jai' },
+  anya: { his: 'any+ja|?~ja', hisMany: '~i|?any+jai' },
+  atya: { his: 'aty+ja|?~ja', hisMany: '~i|?aty+jai' },
+  szülő: { hisMany: 'szül+ei|?~i' },
+  fiú: { my: 'fi+am|~m', his: 'fi+a|~ja', hisMany: 'fi+ai|~i' },
+  báty: { plural: 'bátyá+k', my: 'bátyá+m', his: '~ja', myMany: 'bátyá+i' },
+  öcs: { my: 'öcsé+m', his: 'öccs+e|?~e', myMany: 'öcsé+i' },
+  nagybácsi: { my: 'nagybátyá+m|~m', his: 'nagybáty+ja|~ja', myMany: 'nagybátyá+i|~jai' },
+  nagynéni: {
+    harmony: 'front',
+    my: 'nagynéné+m|~m',
+    his: 'nagynén+je|~je',
+    myMany: 'nagynéné+i|~jei',
+  },
+  vő: { plural: '~k|vej+ek', my: 'vej+em|~m', his: 'vej+e', hisMany: 'vej+ei' },
+  férfi: {
+    harmony: 'back',
+    vacillates: true,
+    plural: '~ak|?~k',
+    his: '~ja|?~a',
+    hisMany: '~jai|~ai',
+    myMany: '~jai',
+  },
+  barát: { his: '~ja', hisMany: '~ai|?~jai' },
+  szomszéd: { his: '~ja|~a', hisMany: '~ai|~jai' },
+};
+
+// The final vowel gives way to -aj- or -ej- before "his".
+const J_STEMS = {
+  ajtó: { his: 'ajtaj+a|~ja', hisMany: '~i|?ajtaj+ai' },
+  disznó: { his: 'disznaj+a|~ja', hisMany: '~i|?disznaj+ai|?diszn+ai' },
+  zászló: { his: 'zászlaj+a|~ja', hisMany: '~i|?zászlaj+ai|?zászl+ai' },
+  erdő: { his: 'erdej+e|~je', hisMany: 'erd+ei|~i|?erdej+ei', myMany: '~i|erd+ei' },
+  erő: { his: 'erej+e|?~je', hisMany: '~i|?erej+ei' },
+  esztendő: { his: 'esztendej+e|~je', hisMany: 'esztend+ei|~i' },
+  idő: { his: 'idej+e|?~je', hisMany: '~i|?idej+ei' },
+  tető: { his: 'tetej+e|~je' },
+  tüdő: { his: 'tüdej+e|?~je' },
+  belső: { his: 'belsej+e|~je' },
+  külső: { his: 'külsej+e|~je' },
+};
+
+const OTHER_STEMS = {
+  bajusz: {
+    plural: '~ok|bajsz+ok',
+    accusative: '~t|bajsz+ot',
+    my: 'bajsz+om|~om',
+    his: 'bajsz+a|~a',
+  },
+  bíró: { plural: '~k|bírá+k', his: '~ja|bírá+ja', hisMany: '~i|bírá+i' },
+  falu: { plural: 'falv+ak|~k', his: '~ja|falv+a', hisMany: 'falv+ai|~i' },
+  hamu: { plural: '~k|hamv+ak', his: '~ja|hamv+a', hisMany: 'hamv+ai|~i' },
+  lé: { stem: 'lev', superessive: '=en|~n' },
+  száj: { ...LOWERING, my: 'szá+m|~am' },
+  szó: {
+    stem: 'szav',
+    plural: '=ak|~k',
+    accusative: '~t',
+    superessive: '~n|?=on',
+    my: '=am|?~m',
+    his: '=a|?~ja',
+    hisMany: '=ai|?~i',
+  },
+  éjfél: { ...SHORTENING, accusative: '~t|=et', his: '=e|?~je' },
+  keresztnév: SHORTENING,
+  műhely: { accusative: '~t|~et' },
+  oldal: { ...LOWERING, accusative: '~t|~at', his: '~a' },
+  öröm: { accusative: '~et|~öt', his: '~e|?~je' },
+  hold: { ...LOWERING, hisMany: '~jai|?~ai' },
+  ...each('fej hely jel munkahely munkatárs olaj kőolaj kötőjel vízjel', LOWERING),
+  ...each('cipzár kaptár közelmúlt', { ...LOWERING, plural: '~ak|~ok' }),
+};
+
+// Homonyms that decline apart. The commoner has no tag, and the tags are the dictionary's.
+const HOMONYMS = {
+  ár: { ...LOWERING, his: '~a' },
+  'ár#flood': { ...LOWERING, accusative: '~t|~at', his: '~ja' },
+  daru: {},
+  'daru#bird': { stem: 'darv', accusative: '~t|=at', superessive: '~n' },
+  kar: { his: '~ja' },
+  'kar#faculty': { his: '~a' },
+  nyár: { ...SHORTENING, recurring: '=anta' },
+  'nyár#poplar': { ...LOWERING, his: '~ja|~a' },
+  sarok: { stemClass: 'dropping' },
+  'sarok#heel': { stemClass: 'dropping', ...LOWERING },
+  szél: SHORTENING,
+  'szél#edge': { accusative: '~t|~et', his: '~e' },
+};
+
+const WITH_OR_WITHOUT_J = {
+  ...each('állat csapat csillag paradicsom sógor szappan tanár titkár udvar vihar', {
+    his: '~a|?~ja',
+  }),
+  ...each(`bélyeg bőr cég füzet gép november október polgármester szeptember szín szőnyeg üveg`, {
+    his: '~e|?~je',
+  }),
+  ...each('boríték tányér', { his: '~ja|?~a' }),
+  ...each('énekkar zenekar', { his: '~a' }),
+  ...each('fotel hotel', { vacillates: true, his: '~je|~e|~ja' }),
+  citrom: { his: '~ja|~a' },
+  pék: { his: '~je|?~e' },
+  sál: { ...LOWERING, his: '~ja|?~a' },
+  számítógép: { harmony: 'front', his: '~e|?~je' },
+  tál: { ...LOWERING, his: '~a|?~ja' },
+  ügyvéd: { hisMany: '~jei|?~ei' },
+  zsilip: { his: '~je|~e' },
+};
+
+// "Every day", "every week".
+const TIMES = {
+  nap: { recurring: '~onta' },
+  hajnal: { his: '~a', recurring: '~onta|~anta' },
+  hét: { ...SHORTENING, recurring: '=ente' },
+  tél: { ...SHORTENING, recurring: '=ente' },
+  hó: { stem: 'hav', recurring: '=onta' },
+  ...each('éjjel év reggel', { recurring: '~ente' }),
+};
+
+// Hunspell builds these, or has them only as adjectives. The drills need them listed.
+const UNLISTED = {
+  ...each(
+    `anyanyelv ápoló edző férj fiatal fogorvos honosítás kávézó kerítés kirándulás könyvelő nyugdíjas
+    önéletrajz sportoló sütő születés szülőváros tanító tanuló telefonszám törölköző`,
+    {},
+  ),
+  lakcím: { harmony: 'front' },
+  honvéd: { harmony: 'front' },
+};
+
+export const NOUNS = {
+  ...FAMILY,
+  ...J_STEMS,
+  ...OTHER_STEMS,
+  ...HOMONYMS,
+  ...WITH_OR_WITHOUT_J,
+  ...TIMES,
+  ...UNLISTED,
+};
+
+export const NAMES = {
+  Győr: { superessive: '~ön|?~ött' },
+};

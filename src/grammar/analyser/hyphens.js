@@ -1,0 +1,41 @@
+// Words joined by a hyphen that is no matter of spelling an ending: EU-tag, tudja-e, adó-.
+
+import { withLead } from '../nouns/nominal.js';
+import { confirm, membersOf } from './confirm.js';
+import { cellsFor } from './propose.js';
+
+const PARTICLES = {
+  '-e': { text: '-e', role: 'particle', meaning: 'whether' },
+  '-': { text: '-', role: 'hyphen', meaning: 'shares its end with a later word' },
+};
+const HYPHEN = { text: '-', role: 'hyphen', meaning: 'joins two words' };
+
+const followedBy = (part) => (reading) => ({
+  ...reading,
+  text: reading.text + part.text,
+  parts: [...reading.parts, part],
+});
+
+/** Adds the readings of a word around its last hyphen. `read` gives those of either side. */
+export function readHyphenated(search, typed, read) {
+  const at = typed.lastIndexOf('-');
+  if (at < 1) return;
+  const firsts = read(typed.slice(0, at));
+  const particle = PARTICLES[search.word.slice(at)];
+  if (particle) return search.found.push(...firsts.map(followedBy(particle)));
+  // EU-ben is a misbuilt ending, and no compound.
+  if (firsts.length === 0 || cellsFor(search.plain.slice(at + 1)).length > 0) return;
+  const first = firsts.find(({ text }) => typed.startsWith(text)) ?? firsts[0];
+  const lead = `${first.text}-`;
+  for (const head of read(typed.slice(at + 1))) {
+    if (head.nominal && head.cell?.case && !head.nominal.facts.table) {
+      const members = [...first.parts, HYPHEN, ...membersOf(head.nominal)];
+      confirm(search, withLead(lead, head.nominal, 'compound', members), head.cell);
+    } else if (!head.verb || first.verb) {
+      // Twin words inflect twice: sír-rí, sírt-rítt.
+      const parts = [...first.parts, HYPHEN, ...head.parts];
+      const lemma = `${first.lemma}-${head.lemma}`;
+      search.found.push({ ...head, lemma, text: lead + head.text, parts, source: 'compound' });
+    }
+  }
+}

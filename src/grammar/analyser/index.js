@@ -1,0 +1,55 @@
+// From a word to all that it may be. docs/analyser.md describes the way.
+
+import { TOLERATED } from '../form.js';
+import { normalise, tidy } from '../text.js';
+import { verbReadings } from '../verbs/readings.js';
+import { readCompounds } from './compounds.js';
+import { searchFor } from './confirm.js';
+import { readHyphenated } from './hyphens.js';
+import { readSuperlatives } from './readAs.js';
+import { readWord } from './words.js';
+
+/** No word is longer, so longer text has no readings. */
+export const LONGEST_WORD = 80;
+
+const MOST_HYPHENS = 4;
+const CLEAN = /^[a-záéíóöőúüű]*$/;
+
+const numeralsBeginning = () => [];
+
+/** Whether a reading leaves no need to look for a compound. A name or a dated form may be chance. */
+const isSolid = ({ partOfSpeech, label, source, verb }) =>
+  partOfSpeech !== 'name' && label !== TOLERATED && !(verb && source === 'derived');
+
+function readNominals(search, others) {
+  readWord(search);
+  const settles = (reading) => isSolid(reading) && (!search.blind || reading.text === search.word);
+  if (search.options?.takesApart || !(search.found.some(settles) || others.some(settles))) {
+    readCompounds(search, numeralsBeginning);
+  }
+}
+
+function readingsOf(typed, word, options) {
+  const search = searchFor(word, options);
+  const others = verbReadings(word, options);
+  readNominals(search, others);
+  readSuperlatives(search, (rest) => readNominals(rest, []));
+  if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
+    readHyphenated(search, typed, (side) => analyse(side, options));
+  }
+  return others.length === 0 ? search.found : others.concat(search.found);
+}
+
+/**
+ * Every reading of a word, in no order of likelihood. Letter case does not count. Options:
+ * - `blind`: nor do accents.
+ * - `extraWords(key)`: words that the lexicon lacks, by a stem in lower case without accents.
+ * - `takesApart`: listed words are also read as the derived words and compounds that they are.
+ */
+export function analyse(text, options) {
+  if (text.length > 2 * LONGEST_WORD) return [];
+  const isClean = CLEAN.test(text);
+  const typed = isClean ? text : tidy(text).replace(/[‐‑]/g, '-');
+  if (typed === '' || typed.length > LONGEST_WORD) return [];
+  return readingsOf(typed, isClean ? text : normalise(typed), options);
+}

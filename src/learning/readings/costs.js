@@ -1,0 +1,115 @@
+// How unlikely a reading is. A cost is roughly the logarithm of how many words pass before it is
+// met, so costs add up, and a difference of 2.3 means ten times as rare.
+
+import { TOLERATED } from '../../grammar/form.js';
+import { entryOf } from './headwords.js';
+
+const UNRANKED_WORD = 10.3;
+const COMPOUND = 10.6;
+const SUFFIX = 2.4;
+const GUESS = 16;
+const NUMBER_OR_PLACE = 7.5;
+// A lemma comes before a form of another word, unless that is far commoner.
+const INFLECTED = 0.8;
+const DATED = 3.5;
+const LESS_USUAL_VARIANT = 1;
+const WRONG_LETTER_CASE = 4;
+// Text with no accents at all may well be missing them. Text with some has them where it means to.
+const ACCENTS = { untyped: 2, wrong: 5 };
+
+const CASES = {
+  nominative: 0,
+  accusative: 1.2,
+  adverb: 1.5,
+  recurring: 1.5,
+  terminative: 3.5,
+  causal: 3.5,
+  translative: 4.5,
+  formal: 4.5,
+  temporal: 4.5,
+  distributive: 4.5,
+  essive: 5.5,
+  modal: 6,
+  sociative: 7,
+};
+const OTHER_CASE = 2;
+const OWNERS = { '3sg': 1.2, '1sg': 2.6, '1pl': 3, '3pl': 3, '2sg': 3.4, '2pl': 5.5 };
+const PLURAL = 1.3;
+const DEGREE = 2;
+const POSSESSEE = 5.5;
+const FAMILY = 6.5;
+// Adjectives, names and pronouns seldom have an owner.
+const OWNED_NON_NOUN = 4;
+
+const TENSES = { present: 0.3, past: 0.4, infinitive: 1, imperative: 2, conditional: 2.2 };
+const OTHER_TENSE = 2.2;
+const PERSONS = { '3sg': 0, '3pl': 0.9, '1sg': 1, '1pl': 1.5, '2sg': 1.9, '2pl': 3.5 };
+const RARE_OBJECT = 3;
+
+const rankCost = (entry) => (entry ? Math.log(entry.rank + 20) : UNRANKED_WORD);
+
+const stemCost = ({ lemma, partOfSpeech = 'verb' }) => rankCost(entryOf({ lemma, partOfSpeech }));
+
+/** For a word with no entry: a little rarer than its rarest member, for each step of building it. */
+export function membersCost(members) {
+  let rarest = 0;
+  let steps = -1;
+  for (const part of members) {
+    if (part.role === 'stem') rarest = Math.max(rarest, stemCost(part));
+    if (part.role !== 'hyphen') steps += 1;
+  }
+  return rarest + steps * SUFFIX;
+}
+
+function wordCost({ source, nominal, verb, parts, number, place }, entry) {
+  if (entry) return rankCost(entry) + (verb?.derivation ? SUFFIX - 1 : 0);
+  if (number || place) return NUMBER_OR_PLACE;
+  if (source === 'rule') return GUESS;
+  if (source === 'listed') return UNRANKED_WORD;
+  if (verb) return UNRANKED_WORD + 1;
+  const cost = membersCost(nominal?.members ?? parts);
+  return source === 'compound' ? COMPOUND + cost / 10 : Math.min(cost, UNRANKED_WORD + cost / 10);
+}
+
+function nominalCost({ partOfSpeech, cell }) {
+  const owned = cell.owner
+    ? OWNERS[cell.owner] + (partOfSpeech === 'noun' ? 0 : OWNED_NON_NOUN)
+    : 0;
+  return (
+    (CASES[cell.case] ?? OTHER_CASE) +
+    owned +
+    (cell.number === 'pl' ? PLURAL : 0) +
+    (cell.degree ? DEGREE : 0) +
+    (cell.possessee ? POSSESSEE : 0) +
+    (cell.family ? FAMILY : 0)
+  );
+}
+
+const verbCost = ({ verb, cell }) =>
+  (TENSES[cell.tense] ?? OTHER_TENSE) +
+  (PERSONS[cell.person] ?? 0) +
+  (cell.object && cell.object !== 'indefinite' && verb.transitivity !== 'normal' ? RARE_OBJECT : 0);
+
+function cellCost(reading) {
+  if (reading.text === reading.lemma) return reading.verb || reading.cell?.owner ? 0.1 : 0;
+  if (reading.verb) return INFLECTED + verbCost(reading);
+  return INFLECTED + (reading.cell?.case ? nominalCost(reading) : 0);
+}
+
+function spellingCost({ text, label }, { typed, word, hasAccents }) {
+  let cost = label ? (label === TOLERATED ? DATED : LESS_USUAL_VARIANT) : 0;
+  if (text === word) return cost;
+  const lowerCase = text.toLowerCase();
+  if (lowerCase !== word) cost += hasAccents ? ACCENTS.wrong : ACCENTS.untyped;
+  if (lowerCase === text) return cost;
+  // Any word may be capitalised, but a name must be, and an abbreviation is so throughout.
+  const isCapital = (letter) => letter !== letter.toLowerCase();
+  const matches =
+    isCapital(typed[0]) === isCapital(text[0]) &&
+    (!isCapital(text[1] ?? '') || isCapital(typed[1] ?? ''));
+  return cost + (matches ? -0.5 : WRONG_LETTER_CASE);
+}
+
+/** `input` is { typed, word, hasAccents }: the word as it was typed, and normalised. */
+export const costOf = (reading, entry, input) =>
+  wordCost(reading, entry) + cellCost(reading) + spellingCost(reading, input);

@@ -1,0 +1,83 @@
+// A word's readings, the likeliest first, with what the dictionary knows of each.
+
+import { analyse } from '../../grammar/analyser/index.js';
+import { normalise, withoutAccents } from '../../grammar/text.js';
+import { costOf } from './costs.js';
+import { entryOf, extraWords } from './headwords.js';
+import { meaningOf, partMeaning } from './meanings.js';
+
+export { membersOfReading } from './meanings.js';
+
+const EXACT = { blind: false, extraWords };
+const BLIND = { blind: true, extraWords };
+
+const sameEndings = ({ cell: a }, { cell: b }) =>
+  a?.case === b?.case &&
+  a?.number === b?.number &&
+  a?.owner === b?.owner &&
+  a?.degree === b?.degree &&
+  a?.possessee === b?.possessee;
+
+/** Hunspell lists many words twice over, as noun and adjective or as adverb and conjunction. */
+function isRepeat({ reading, entry }, earlier) {
+  const other = earlier.reading;
+  if (reading.verb || other.verb || reading.lemma !== other.lemma || reading.text !== other.text)
+    return false;
+  if (entry && entry !== earlier.entry) return false;
+  const isHomonym =
+    reading.nominal?.id !== other.nominal?.id &&
+    reading.source === 'listed' &&
+    other.source === 'listed';
+  return !isHomonym && (reading.text === reading.lemma || sameEndings(reading, other));
+}
+
+/** A participle that is a word in its own right leads as that word: vezető before vezet. */
+function preferOwnLemmas(rows) {
+  for (const { reading, cost } of rows) {
+    if (!reading.verb || reading.cell.person || reading.cell.tense === 'infinitive') continue;
+    for (const own of rows) {
+      if (own.reading.lemma === reading.text && !own.reading.verb)
+        own.cost = Math.min(own.cost, cost - 0.1);
+    }
+  }
+}
+
+/** [{ reading, entry, cost }], the likeliest first. The cheap way in, for callers with many words. */
+export function rankedRows(
+  typed,
+  { blind = false, readings = analyse(typed, blind ? BLIND : EXACT) } = {},
+) {
+  const rows = readings.map((reading) => ({
+    reading,
+    entry: entryOf(reading.nominal ?? reading),
+    cost: 0,
+  }));
+  if (rows.length === 0) return rows;
+  const word = normalise(typed);
+  const input = { typed: typed.trim(), word, hasAccents: blind && withoutAccents(word) !== word };
+  for (const row of rows) row.cost = costOf(row.reading, row.entry, input);
+  if (rows.length === 1) return rows;
+  preferOwnLemmas(rows);
+  rows.sort((a, b) => a.cost - b.cost);
+  return rows.filter(
+    (row, at) => !rows.some((earlier, before) => before < at && isRepeat(row, earlier)),
+  );
+}
+
+/**
+ * The readings of a word, the likeliest first. With `blind`, accents do not count. Each gains its
+ * `entry` (or undefined), `meaning`, `cost` and `isExact`, and each of its parts a meaning.
+ * `readings` ranks those in place of the word's own: guesses, or a verb's with its loose prefix.
+ */
+export const rankedReadings = (typed, options) =>
+  rankedRows(typed, options).map(({ reading, entry, cost }) => ({
+    ...reading,
+    parts: reading.parts.map((part) => {
+      const isWhole = entry && part.lemma === reading.lemma && !part.meaning;
+      return { ...part, meaning: isWhole ? entry.senses[0].meaning : partMeaning(part) };
+    }),
+    entry,
+    meaning: meaningOf(reading, entry),
+    cost,
+    isExact: reading.text.toLowerCase() === normalise(typed),
+  }));

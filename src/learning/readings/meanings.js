@@ -1,0 +1,58 @@
+// What a reading means: its entry's gloss or, for a word with no entry, its members' meanings.
+
+import { readingsAsLemma } from '../../grammar/analyser/lemmas.js';
+import { glossOf, verbGloss } from '../dictionary/glosses.js';
+import { membersCost } from './costs.js';
+import { entryOf } from './headwords.js';
+
+// What builds a word, as against what inflects it.
+const MEMBER_ROLES = ['stem', 'prefix', 'suffix', 'derivation'];
+const TAKING_APART = { takesApart: true };
+const TWIN_KINDS = { noun: 'adjective', adjective: 'noun' };
+
+const glosses = new Map();
+const takenApart = new WeakMap();
+
+function glossOfEntry(entry) {
+  if (!glosses.has(entry)) glosses.set(entry, glossOf(entry));
+  return glosses.get(entry);
+}
+
+/** The dictionary may have as a noun what the lexicon has as an adjective, or the other way. */
+const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>
+  entryOf({ lemma, partOfSpeech }) ??
+  (TWIN_KINDS[partOfSpeech] && entryOf({ lemma, partOfSpeech: TWIN_KINDS[partOfSpeech] }));
+
+/** A part's own meaning, or the first sense of the word that it is; '' if that is not known. */
+export const partMeaning = (part) => part.meaning ?? looseEntryOf(part)?.senses[0].meaning ?? '';
+
+/** The members of a listed word that has no entry, if the dictionary knows them all. */
+function knownMembers(nominal) {
+  if (!takenApart.has(nominal)) {
+    const ways = readingsAsLemma(nominal.lemma, TAKING_APART)
+      .map(({ parts }) => parts)
+      .filter((parts) => parts.length > 1 && parts.every(partMeaning));
+    takenApart.set(nominal, ways.sort((a, b) => membersCost(a) - membersCost(b))[0] ?? null);
+  }
+  return takenApart.get(nominal);
+}
+
+/** The parts that make a reading's lemma: barát + ság. null for a word of one piece. */
+export function membersOfReading({ nominal, parts, source }) {
+  if (!nominal) return parts.filter(({ role }) => MEMBER_ROLES.includes(role));
+  if (source !== 'listed') return nominal.members;
+  return nominal.partOfSpeech in TWIN_KINDS ? knownMembers(nominal) : null;
+}
+
+export function meaningOf(reading, entry) {
+  if (entry && !reading.verb?.derivation) return glossOfEntry(entry);
+  const own = reading.meaning ?? (reading.verb && verbGloss(reading.verb));
+  if (own) return own;
+  const twin = entry ?? looseEntryOf(reading);
+  if (twin) return glossOfEntry(twin);
+  const members = membersOfReading(reading) ?? [];
+  // A stem that the dictionary lacks stands as it is, so that the other members keep their places.
+  return members.length > 1
+    ? members.map((part) => partMeaning(part) || part.text).join(' + ')
+    : '';
+}
