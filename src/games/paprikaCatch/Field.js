@@ -88,7 +88,7 @@ export default function Field({ state, isTimed, isFalling, onMove }) {
 
 const useStyles = themedStyles((colors) => ({
   field: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.tile },
-  sky: { flexGrow: 1, minHeight: 1.6 * PAPRIKA_HEIGHT, flexDirection: 'row' },
+  sky: { flexGrow: 1, minHeight: 1.25 * PAPRIKA_HEIGHT, flexDirection: 'row' },
   lane: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
   divided: { borderLeftWidth: 1, borderColor: colors.taskPage },
   ground: { backgroundColor: colors.rightFill },

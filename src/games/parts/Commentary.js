@@ -4,7 +4,8 @@ import { answerEvents } from '../../learning/presentation.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-const START = { type: 'gameStart' };
+// At rest, so that nothing bursts over a board that has yet to be read.
+const START = { type: 'gameStart', atRest: true };
 
 /**
  * What the Owl or Enthusiastic Mode makes of the latest of a game's `answers`, in a strip that keeps
