@@ -4,7 +4,10 @@ import { playSession } from '../../test/history.js';
 import { memoryStorage } from '../../test/memoryStorage.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { readWeights, resetHistory } from '../storage/attempts.js';
+import { readBests } from '../storage/bests.js';
+import { adoptFirstRelease } from '../storage/firstRelease.js';
 import { loadPreferences } from '../storage/preferences.js';
+import { readProposals } from '../storage/proposals.js';
 import { readDrillScores } from '../storage/sessions.js';
 import { readAllLines } from '../sync/restore.js';
 import { makeBackup, restoreBackup } from './backup.js';
@@ -14,7 +17,7 @@ async function deviceWith(values = {}, db = openSqlite()) {
   const preferences = await loadPreferences(memoryStorage());
   for (const [name, value] of Object.entries(values)) await preferences.set(name, value);
   const store = storeOn(db);
-  await store.opened();
+  await adoptFirstRelease(store, preferences);
   return { db, store, preferences };
 }
 
@@ -30,12 +33,16 @@ test('all that release 1.0 stored reaches a new device', async () => {
   await restoreBackup(fresh, backup);
   expect(await fresh.store.read(readAllLines)).toEqual(await old.store.read(readAllLines));
   expect(await fresh.store.read(readWeights)).toEqual(await old.store.read(readWeights));
-  for (const name of ['settings', 'drillSetup', 'recentLookups', 'gameBests']) {
+  expect(await fresh.store.read(readBests)).toEqual(settings.gameBests);
+  expect(await fresh.store.read(readProposals)).toMatchObject([
+    { hu: 'szervusz', status: 'queued' },
+  ]);
+  for (const name of ['settings', 'drillSetup', 'recentLookups']) {
     expect(fresh.preferences.get(name)).toMatchObject(settings[name]);
   }
 });
 
-test('preferences merge: what was changed here stays, and twice is the same as once', async () => {
+test('settings and bests merge: what was changed here stays, and twice is the same as once', async () => {
   const backup = await backupOf(
     await deviceWith({
       settings: { owl: true, dailyGoal: 30 },
@@ -51,7 +58,7 @@ test('preferences merge: what was changed here stays, and twice is the same as o
   for (let time = 0; time < 2; time++) {
     await restoreBackup(here, backup);
     expect(here.preferences.get('settings')).toMatchObject({ owl: true, dailyGoal: 50 });
-    expect(here.preferences.get('gameBests')).toEqual({ pairs: 240, scramble: 90 });
+    expect(await here.store.read(readBests)).toEqual({ pairs: 240, scramble: 90 });
     expect(here.preferences.get('recentLookups')).toEqual(['ír', 'ad', 'olvas']);
   }
 });

@@ -6,7 +6,7 @@ import { createTally } from './contents.js';
 // Lines of JSON: a heading, the preferences, a line for each record, and a checksum of them all.
 const FORMAT = 1;
 const HEADING_START = '{"ragozoBackup":';
-const ENDING = /^\{"checksum":-?\d+\}$/;
+const ENDING = /^\{"checksum":.*\}/;
 
 // About 1.4 million answers, and within the longest string that Hermes can hold.
 const MOST_MEGABYTES = 200;

@@ -1,5 +1,6 @@
 // What release 1.0 stored differently, and SQL alone cannot migrate.
 import { pairKey } from '../learning/wordRules.js';
+import { saveBests } from './bests.js';
 import { readStamps, replaceDownloads } from './downloads.js';
 import { readMeta, writeMeta } from './meta.js';
 import { textOf } from './proposals.js';
@@ -35,7 +36,7 @@ async function recordOf(
   };
 }
 
-async function adopt(tx, proposals, sections) {
+async function adopt(tx, proposals, sections, bests) {
   const stored = await getRecords(
     tx,
     'proposal',
@@ -50,14 +51,17 @@ async function adopt(tx, proposals, sections) {
       sections.map((section) => ({ ...section, stamp: null })),
     );
   }
+  await saveBests(tx, bests);
   await renewPairKeys(tx);
 }
 
-/** Moves its proposals and downloaded sections into the database. It may be cut short at any point. */
+/** Moves its proposals, sections and bests into the database. It may be cut short at any point. */
 export async function adoptFirstRelease(store, preferences) {
   const proposals = preferences.get('proposals');
   const { sections } = preferences.get('sectionDownload');
-  await store.write(adopt, proposals, sections);
+  const bests = preferences.get('gameBests');
+  await store.write(adopt, proposals, sections, bests);
+  if (Object.keys(bests).length > 0) await preferences.set('gameBests', null);
   if (proposals.length > 0) await preferences.set('proposals', null);
   if (sections.length > 0) await preferences.set('sectionDownload', null);
 }

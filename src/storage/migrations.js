@@ -88,6 +88,7 @@ const MIGRATIONS = [
     wrongCount INTEGER NOT NULL, rightStreak INTEGER NOT NULL, answeredAt INTEGER NOT NULL
   ) WITHOUT ROWID;
   `,
+  'CREATE TABLE bests (id TEXT PRIMARY KEY, score INTEGER NOT NULL)',
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

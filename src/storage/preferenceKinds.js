@@ -5,37 +5,43 @@ import { is } from 'superstruct';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
+// Superstruct throws on a value that it cannot print in its message, such as {"toString":0}.
+function fits(value, shape) {
+  try {
+    return is(value, shape);
+  } catch {
+    return false;
+  }
+}
+
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
 
 /** One value. A backup fills it in only where the learner has not changed it on this device. */
 export const single = (shape, initial) => ({
   initial,
-  read: (stored) => (is(stored, shape) ? stored : initial),
+  read: (stored) => (fits(stored, shape) ? stored : initial),
   restore: (here, backedUp) => (isSame(here, initial) ? backedUp : here),
 });
 
 /** Items, of which a bad one is dropped. A backup appends those that `keyOf` finds missing. */
 export const listOf = (shape, keyOf = (item) => item) => ({
   initial: [],
-  read: (stored) => (Array.isArray(stored) ? stored.filter((item) => is(item, shape)) : []),
+  read: (stored) => (Array.isArray(stored) ? stored.filter((item) => fits(item, shape)) : []),
   restore(here, backedUp) {
     const known = new Set(here.map(keyOf));
     return [...here, ...backedUp.filter((item) => !known.has(keyOf(item)))];
   },
 });
 
-/** Values by id, of which a bad one is dropped. `choose` settles an id that a backup has too. */
-export const tableOf = (shape, choose = (here) => here) => ({
+/** Values by id, of which a bad one is dropped. A backup adds the ids that are missing. */
+export const tableOf = (shape) => ({
   initial: {},
   read: (stored) =>
     stored?.constructor === Object
-      ? Object.fromEntries(Object.entries(stored).filter(([, value]) => is(value, shape)))
+      ? Object.fromEntries(Object.entries(stored).filter(([, value]) => fits(value, shape)))
       : {},
-  restore: (here, backedUp) => ({
-    ...here,
-    ...mapValues(backedUp, (value, id) => (id in here ? choose(here[id], value) : value)),
-  }),
+  restore: (here, backedUp) => ({ ...backedUp, ...here }),
 });
 
 /** Named preferences kept as one object, each falling back and restored by its own rule. */

@@ -41,8 +41,6 @@ export const PREFERENCES = {
 
   recentLookups: listOf(text),
 
-  gameBests: tableOf(count, Math.max),
-
   backedUpAt: deviceOnly(single(nullable(count), null)),
 
   safetyHints: deviceOnly(
@@ -61,7 +59,8 @@ export const PREFERENCES = {
     }),
   ),
 
-  // Release 1.0 kept these two here. firstRelease.js moves them to the database.
+  // Release 1.0 kept these here. firstRelease.js moves them to the database.
+  gameBests: deviceOnly(tableOf(count)),
   proposals: deviceOnly(
     listOf(type({ ...word.schema, contributorId: text, sectionId: text, status: text })),
   ),

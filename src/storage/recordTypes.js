@@ -145,6 +145,12 @@ export const RECORD_TYPES = {
     canWait: (session) => session.endedAt === null,
   }),
   tokenSpend: defineType({ table: 'tokenSpends', fields: { id: 'string', spentAt: 'integer' } }),
+  best: defineType({
+    table: 'bests',
+    fields: { id: 'string', score: 'integer' },
+    rankedBy: ['score'],
+    syncs: false,
+  }),
   // storage/proposals.js explains the fields.
   proposal: defineType({
     table: 'proposals',

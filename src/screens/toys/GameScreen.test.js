@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { deviceStore, openApp, openTab, press, restartApp, settle } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
@@ -157,7 +156,7 @@ test('a solved game counts when it is closed without Finish, and nothing is aske
 });
 
 test('a best that could not be saved is not called a new best', async () => {
-  await solveFiveLetters(() => AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full')));
+  await solveFiveLetters(() => setDiskFull(true));
   await press('Finish');
   expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
