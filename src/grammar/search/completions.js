@@ -28,7 +28,7 @@ export function formsBegunBy(word) {
   for (const prefix of prefixesStarting(plain)) {
     const shortest = Math.max(plain.length - LONGEST_ENDING, prefix.length + 2);
     for (let end = plain.length; end >= shortest; end -= 1) {
-      for (const verb of verbsByStem(prefix, plain.slice(prefix.length, end))) verbs.add(verb);
+      for (const verb of verbsByStem(prefix, plain, prefix.length, end)) verbs.add(verb);
     }
   }
   return [...verbs].flatMap((verb) => {

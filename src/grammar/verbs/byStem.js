@@ -1,7 +1,7 @@
 // The verbs that have a given stem: listed ones, and those that a prefix or a suffix makes of them.
 
-import { withoutAccents } from '../text.js';
 import { isListed } from './entries.js';
+import { codeAt, keyOf } from './letterCodes.js';
 import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
 import { recentCache } from './recentCache.js';
@@ -11,8 +11,9 @@ import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';
 
 const NONE = [];
 const POTENTIAL_SPELLINGS = /.h[ae]t$/;
+const [T, D] = [codeAt('t', 0), codeAt('d', 0)];
 
-const kept = recentCache(6000);
+const kept = recentCache(12000);
 
 /** The verbs that a prefix ('' for none) makes of an entry. Kidolgoz is ki + dolgozik. */
 function verbsOn(prefix, id) {
@@ -22,48 +23,59 @@ function verbsOn(prefix, id) {
   return [prefix + id, ...twin].map(plainVerb).filter((verb) => verb?.prefix === prefix);
 }
 
-const plainVerbsOn = (prefix, stem) => idsByStem(stem).flatMap((id) => verbsOn(prefix, id));
+function plainVerbsOn(prefix, stem) {
+  const verbs = [];
+  for (const id of idsByStem(keyOf(stem))) verbs.push(...verbsOn(prefix, id));
+  return verbs;
+}
 
-/** The stems that may stand before a suffix: olvas·gat, olvasg·at. */
+/** The lexicon's stems that may stand before a suffix: olvas·gat, olvasg·at. */
 function stemsUnderSuffix(stem) {
   const longest = SUFFIX_SPELLINGS.exec(stem)?.index ?? stem.length;
   const stems = [];
   for (let cut = longest; cut <= stem.length - 2; cut += 1) {
-    if (idsByStem(stem.slice(0, cut)).length > 0) stems.push(stem.slice(0, cut));
+    if (idsByStem(keyOf(stem, 0, cut)).length > 0) stems.push(stem.slice(0, cut));
   }
   return stems;
 }
 
 /** olvasgat, megcsináltat, íródik, unless the lexicon has them as verbs of their own. */
-const suffixedVerbsOn = (prefix, stem) =>
-  stemsUnderSuffix(stem)
-    .flatMap((under) => plainVerbsOn(prefix, under))
-    .flatMap((base) =>
-      suffixesOn(base)
-        .filter(({ lemma }) => withoutAccents(withoutIk(lemma)) === stem)
-        .filter(({ lemma }) => !plainVerb(prefix + lemma))
-        .map((suffix) => suffixedVerb(base, suffix)),
-    );
+function suffixedVerbsOn(prefix, stem) {
+  const verbs = [];
+  for (const under of stemsUnderSuffix(stem)) {
+    for (const base of plainVerbsOn(prefix, under)) {
+      for (const suffix of suffixesOn(base)) {
+        const fits = keyOf(withoutIk(suffix.lemma)) === keyOf(stem);
+        if (fits && !plainVerb(prefix + suffix.lemma)) verbs.push(suffixedVerb(base, suffix));
+      }
+    }
+  }
+  return verbs;
+}
 
 function findVerbs(prefix, stem) {
-  const before = POTENTIAL_SPELLINGS.test(stem) && stem.slice(0, -3);
-  const bases = before ? [...plainVerbsOn(prefix, before), ...suffixedVerbsOn(prefix, before)] : [];
-  const potentials = bases
-    .flatMap(potentialsOf)
-    .filter(({ inflection }) => withoutAccents(inflection.stem) === stem);
-  const verbs = [...plainVerbsOn(prefix, stem), ...potentials, ...suffixedVerbsOn(prefix, stem)];
-  return verbs.filter(({ key }, at) => verbs.findIndex((other) => other.key === key) === at);
+  const verbs = plainVerbsOn(prefix, stem).concat(suffixedVerbsOn(prefix, stem));
+  if (POTENTIAL_SPELLINGS.test(stem)) {
+    const before = stem.slice(0, -3);
+    for (const base of verbsByStem(prefix, before)) {
+      const fits = ({ inflection }) => keyOf(inflection.stem) === keyOf(stem);
+      verbs.push(...potentialsOf(base).filter(fits));
+    }
+  }
+  return verbs;
 }
 
-// Most of the stems that are asked for are none, and must cost no more than a look in the index.
-function mayBeStem(stem) {
-  if (idsByStem(stem).length > 0) return true;
-  if (!stem.endsWith('t') && !stem.endsWith('od')) return false;
-  return POTENTIAL_SPELLINGS.test(stem)
-    ? mayBeStem(stem.slice(0, -3))
-    : stemsUnderSuffix(stem).length > 0;
-}
+const mayHaveSuffix = (stem) => POTENTIAL_SPELLINGS.test(stem) || stemsUnderSuffix(stem).length > 0;
 
-/** The verbs with this prefix ('' for none) that have this stem, which has no accents. */
-export const verbsByStem = (prefix, stem) =>
-  mayBeStem(stem) ? kept(prefix ? `${prefix} ${stem}` : stem, () => findVerbs(prefix, stem)) : NONE;
+/**
+ * The verbs with this prefix ('' for none) that may have a stem, accents aside. The stem is a
+ * stretch of the text, and then whatever a tail has `lost` of it.
+ */
+export function verbsByStem(prefix, text, from = 0, to = text.length, lost = '') {
+  const isFiled = idsByStem(keyOf(lost, 0, lost.length, keyOf(text, from, to))).length > 0;
+  const last = lost ? codeAt(lost, lost.length - 1) : codeAt(text, to - 1);
+  if (!isFiled && last !== T && last !== D) return NONE;
+  const stem = text.slice(from, to) + lost;
+  if (!isFiled && !mayHaveSuffix(stem)) return NONE;
+  return kept(prefix ? `${prefix} ${stem}` : stem, () => findVerbs(prefix, stem));
+}

@@ -1,6 +1,5 @@
 // Any verb by its dictionary form: a listed one, one that is made from it, or else a guess.
 
-import { withoutAccents } from '../text.js';
 import { verbsByStem } from './byStem.js';
 import { guessVerb } from './guess.js';
 import { plainVerb } from './lexicon.js';
@@ -9,9 +8,9 @@ import { withoutIk } from './shape.js';
 
 /** olvashat, megcsináltat. Of twins, the known comes before the rest, and the commoner first. */
 function verbWithSuffix(key) {
-  const plain = withoutAccents(withoutIk(key.split('#')[0]));
-  return prefixesStarting(plain)
-    .flatMap((prefix) => verbsByStem(prefix, plain.slice(prefix.length)))
+  const stem = withoutIk(key.split('#')[0]);
+  return prefixesStarting(stem)
+    .flatMap((prefix) => verbsByStem(prefix, stem, prefix.length))
     .filter((verb) => verb.id === key || verb.key === key)
     .sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
 }

@@ -5,44 +5,50 @@ import { coreOf, textOf } from '../form.js';
 import { withoutAccents } from '../text.js';
 import { verbsByStem } from './byStem.js';
 import { allForms } from './conjugate.js';
+import { codeAt, keyOf } from './letterCodes.js';
 import { prefixesStarting } from './prefixSpellings.js';
 import { inTableOrder, tailTrees } from './tails.js';
 
-/** Adds { verb, cell, form, text } if the verb has the search's word, as far as `end`, in the cell. */
-function confirm({ word, plain, blind, loosePrefix, found }, end, verb, cell) {
+const spellsBlindly = (word, text) =>
+  keyOf(word, 0, text.length) === keyOf(text) && withoutAccents(word).startsWith(withoutAccents(text));
+
+/** Adds { verb, cell, form, text } if the verb has the word, as far as `end`, in the cell. */
+function confirm({ word, blind, loosePrefix, found }, end, verb, cell) {
   for (const form of allForms(verb, cell)) {
     const text = loosePrefix ? coreOf(form) : textOf(form);
     if (text.length !== end) continue;
-    if (!word.startsWith(text) && !(blind && plain.startsWith(withoutAccents(text)))) continue;
+    if (!word.startsWith(text) && !(blind && spellsBlindly(word, text))) continue;
     const isSame = (hit) => hit.cell === cell && hit.text === text && hit.verb.key === verb.key;
     if (!found.some(isSame)) found.push({ verb, cell, form, text });
   }
 }
 
 function tryTail(search, end, { text, lost, cells }) {
-  const { word, plain, blind, loosePrefix, prefixes } = search;
+  const { word, blind, loosePrefix, prefixes } = search;
   const cut = end - text.length;
   if (!blind && !word.startsWith(text, cut)) return;
-  for (const prefix of prefixes) {
-    const start = loosePrefix ? 0 : prefix.length;
+  for (let each = 0; each < prefixes.length; each += 1) {
+    const start = loosePrefix ? 0 : prefixes[each].length;
     if (start > cut) continue;
-    for (const verb of verbsByStem(prefix, plain.slice(start, cut) + lost)) {
-      for (const cell of cells) confirm(search, end, verb, cell);
+    const verbs = verbsByStem(prefixes[each], word, start, cut, lost);
+    for (let at = 0; at < verbs.length; at += 1) {
+      for (const cell of cells) confirm(search, end, verbs[at], cell);
     }
   }
 }
 
+// Counted loops, because an interpreter makes an iterator for each "of", and every word comes here.
 function tryTails(search, end, tree) {
-  for (let [node, at] = [tree, end]; node; node = node.before.get(search.plain.charCodeAt(at))) {
-    for (const tail of node.tails) tryTail(search, end, tail);
-    at -= 1;
+  let node = tree;
+  for (let at = end - 1; node; at -= 1) {
+    for (let each = 0; each < node.filed.length; each += 1) tryTail(search, end, node.filed[each]);
+    node = node.next.get(codeAt(search.word, at));
   }
 }
 
 function searchFor(word, { blind = false, loosePrefix = null } = {}) {
-  const plain = withoutAccents(word);
-  const prefixes = loosePrefix ? [loosePrefix] : prefixesStarting(plain);
-  return { word, plain, blind, loosePrefix, prefixes, found: [] };
+  const prefixes = loosePrefix ? [loosePrefix] : prefixesStarting(word);
+  return { word, blind, loosePrefix, prefixes, found: [] };
 }
 
 /**

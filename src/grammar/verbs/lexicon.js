@@ -15,9 +15,10 @@ import { endsInSibilant } from './soundRules.js';
 import { inflectionOf, makeVerb } from './verb.js';
 
 const BY_RULE = { byRule: true };
+const VARIANTS = Object.keys(PREFIX_VARIANTS);
 
 const commonKept = recentCache(Infinity);
-const rareKept = recentCache(600);
+const rareKept = recentCache(4000);
 let common;
 
 /** What the entry says about objects, before the list of common verbs has its say. */
@@ -91,7 +92,7 @@ function prefixedVerb(id, usage, prefixes) {
 
 /** fölvesz is felvesz in its other spelling. */
 function variantVerb(id) {
-  const variant = Object.keys(PREFIX_VARIANTS).find((prefix) => id.startsWith(prefix));
+  const variant = VARIANTS.find((prefix) => id.startsWith(prefix));
   const usual = variant && knownVerb(PREFIX_VARIANTS[variant] + id.slice(variant.length));
   if (!usual?.prefix) return undefined;
   return kept(id, () =>

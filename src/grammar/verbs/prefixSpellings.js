@@ -3,37 +3,46 @@
 import { OUTER_PREFIXES } from '../../content/verbs/prefixes.js';
 import { withoutAccents } from '../text.js';
 import { allPrefixes } from './entries.js';
+import { codeAt, newNode, nodeAfter } from './letterCodes.js';
 
-let byInitial;
+let tree;
 
-function spellingsFrom(initial) {
-  if (!byInitial) {
-    byInitial = new Map();
-    for (const prefix of allPrefixes()) {
-      const plain = withoutAccents(prefix);
-      byInitial.set(plain[0], [...(byInitial.get(plain[0]) ?? []), { prefix, plain }]);
-    }
+function buildTree() {
+  const root = newNode();
+  for (const prefix of allPrefixes()) {
+    let node = root;
+    for (let at = 0; at < prefix.length; at += 1) node = nodeAfter(node, codeAt(prefix, at));
+    node.filed.push(prefix);
   }
-  return byInitial.get(initial) ?? [];
+  return root;
 }
 
-/** '' and the prefixes with which a plain word may begin, double ones too: újra·be-, meg-meg-. */
+/** The prefixes that a word may have from this place on, the shortest first. */
+export function prefixesAt(word, start = 0) {
+  const found = [];
+  let node = (tree ??= buildTree());
+  for (let at = start; node; at += 1) {
+    for (let each = 0; each < node.filed.length; each += 1) found.push(node.filed[each]);
+    node = node.next.get(codeAt(word, at));
+  }
+  return found;
+}
+
+/** The prefixes with which a word may begin, double ones too (újra·be-, meg-meg-), and '' for none. */
 export function prefixesStarting(word) {
-  const found = [''];
-  for (const { prefix, plain } of spellingsFrom(word[0])) {
-    if (!word.startsWith(plain)) continue;
-    found.push(prefix);
+  const found = prefixesAt(word);
+  for (let at = found.length - 1; at >= 0; at -= 1) {
+    const prefix = found[at];
     const outer = word[prefix.length] === '-' ? `${prefix}-` : prefix;
     if (outer === prefix && !OUTER_PREFIXES.includes(prefix)) continue;
-    for (const inner of spellingsFrom(word[outer.length])) {
-      if (word.startsWith(inner.plain, outer.length)) found.push(outer + inner.prefix);
-    }
+    for (const inner of prefixesAt(word, outer.length)) found.push(outer + inner);
   }
+  found.push('');
   return found;
 }
 
 /** The prefix that a whole word spells, with or without its accents: rá or ra, but not még. */
 export const prefixSpeltBy = (word) =>
-  spellingsFrom(withoutAccents(word)[0]).find(
-    ({ prefix, plain }) => word === prefix || word === plain,
-  )?.prefix;
+  prefixesAt(word).find(
+    (prefix) => prefix.length === word.length && (word === prefix || word === withoutAccents(prefix)),
+  );

@@ -4,8 +4,9 @@ export function recentCache(limit) {
   let newer = new Map();
   let older = new Map();
   return (key, make) => {
-    if (newer.has(key)) return newer.get(key);
-    const value = older.has(key) ? older.get(key) : make(key);
+    const latest = newer.get(key);
+    if (latest !== undefined) return latest;
+    const value = older.get(key) ?? make(key);
     if (newer.size >= limit / 2) [older, newer] = [newer, new Map()];
     newer.set(key, value);
     return value;

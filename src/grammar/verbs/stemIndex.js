@@ -1,7 +1,7 @@
 // The lexicon's verbs by their stems, without prefix or accents: érez under erez and erz.
 
-import { withoutAccents } from '../text.js';
 import { allEntries } from './entries.js';
+import { keyOf } from './letterCodes.js';
 import { classOf, mayChangeStem } from './shape.js';
 
 const NONE = [];
@@ -15,27 +15,23 @@ function stemsOf(lemma, facts) {
 
 function buildIndex() {
   const entries = allEntries();
-  const [stems, ids] = [[], []];
-  const file = (stem, id) => stem && stems.push(stem) && ids.push(id);
+  const byKey = new Map();
+  const file = (key, id) => {
+    const filed = byKey.get(key);
+    if (!filed) byKey.set(key, [id]);
+    else if (!filed.includes(id)) filed.push(id);
+  };
   entries.forEach((facts, id) => {
     const lemma = facts.prefix ? id.slice(facts.prefix.length) : id;
     // A prefixed verb is reached through its base, unless that never stands alone: eltökél.
     if (facts.prefix && entries.has(lemma)) return;
     const { stem, secondStem, dropping, irregularStems } = facts;
     if (stem || secondStem || dropping || irregularStems || mayChangeStem(lemma)) {
-      for (const each of stemsOf(lemma, facts)) file(each, id);
-    } else file(lemma.endsWith('ik') ? lemma.slice(0, -2) : lemma, id);
+      for (const each of stemsOf(lemma, facts)) if (each) file(keyOf(each), id);
+    } else file(keyOf(lemma, 0, lemma.length - (lemma.endsWith('ik') ? 2 : 0)), id);
   });
-  const byStem = new Map();
-  // One long text loses its accents much faster than ten thousand short ones.
-  withoutAccents(stems.join(' '))
-    .split(' ')
-    .forEach((stem, at) => {
-      const filed = byStem.get(stem);
-      if (!filed) byStem.set(stem, [ids[at]]);
-      else if (!filed.includes(ids[at])) filed.push(ids[at]);
-    });
-  return byStem;
+  return byKey;
 }
 
-export const idsByStem = (stem) => (index ??= buildIndex()).get(stem) ?? NONE;
+/** The ids of the verbs that may have the stem with this key. */
+export const idsByStem = (key) => (index ??= buildIndex()).get(key) ?? NONE;

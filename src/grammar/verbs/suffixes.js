@@ -15,8 +15,8 @@ const [GAT, AT, TAT, ODIK] = [
   ['ódik', 'ődik'],
 ];
 
-/** How the stem of such a verb ends, without accents: ·ogat, ·tet, ·od. */
-export const SUFFIX_SPELLINGS = /(?:[oe]?g[ae]t|t?[ae]t|od)$/;
+/** How the stem of such a verb ends, with or without accents: ·ogat, ·tet, ·ód. */
+export const SUFFIX_SPELLINGS = /(?:[oeö]?g[ae]t|t?[ae]t|[oóöő]d)$/;
 
 /** These keep their short stem before a suffix, and so need a vowel: ugrat, mozgat, lövet. */
 function boundStem({ alternation, dropping, isSibilant, parts }) {
@@ -50,18 +50,20 @@ const middles = ({ inflection, transitivity }) =>
   transitivity === 'normal' ? stemsBeforeVowel(inflection).map((form) => [form, ODIK]) : [];
 
 const SUFFIXES = { frequentative: frequentatives, causative: causatives, middle: middles };
+const KINDS = Object.keys(SUFFIXES);
 
 /** [{ kind, stem, lemma }]: what the suffixes can make of a verb, without its prefix. */
-export const suffixesOn = (verb) =>
-  verb.tenses
-    ? []
-    : Object.entries(SUFFIXES).flatMap(([kind, make]) =>
-        make(verb).map(([{ stem, harmony }, ...suffixes]) => ({
-          kind,
-          stem,
-          lemma: stem + suffixes.map((variants) => harmonise(variants, harmony)).join(''),
-        })),
-      );
+export function suffixesOn(verb) {
+  const made = [];
+  for (const kind of verb.tenses ? [] : KINDS) {
+    for (const [{ stem, harmony }, ...suffixes] of SUFFIXES[kind](verb)) {
+      let lemma = stem;
+      for (const variants of suffixes) lemma += harmonise(variants, harmony);
+      made.push({ kind, stem, lemma });
+    }
+  }
+  return made;
+}
 
 export const suffixedVerb = (base, { kind, stem, lemma }) =>
   makeVerb(inflectionOf(lemma), {

@@ -3,9 +3,9 @@
 
 import { coreOf } from '../form.js';
 import { HARMONIES } from '../sounds.js';
-import { withoutAccents } from '../text.js';
 import { ALL_CELLS, cellKey, ONE_WORD_CELLS, PARTICIPLES, WORD_CELLS } from './cells.js';
 import { allEntries } from './entries.js';
+import { codeAt, newNode, nodeAfter } from './letterCodes.js';
 import { entryVerb } from './lexicon.js';
 import { inflect } from './tenses.js';
 import { inflectionOf } from './verb.js';
@@ -52,46 +52,32 @@ function eachExample(visit) {
   });
 }
 
-const newNode = () => ({ before: new Map(), tails: [] });
-
-/** Files a tail under its letters without accents, the last one first. */
+/** Files a tail under its letters, the last one first. */
 function file(root, text, lost, cell) {
-  const plain = withoutAccents(text);
   let node = root;
-  for (let at = plain.length - 1; at >= 0; at -= 1) {
-    const letter = plain.charCodeAt(at);
-    if (!node.before.has(letter)) node.before.set(letter, newNode());
-    node = node.before.get(letter);
-  }
-  let tail = node.tails.find((each) => each.text === text && each.lost === lost);
-  if (!tail) node.tails.push((tail = { text, lost, cells: [] }));
+  for (let at = text.length - 1; at >= 0; at -= 1) node = nodeAfter(node, codeAt(text, at));
+  let tail = node.filed.find((each) => each.text === text && each.lost === lost);
+  if (!tail) node.filed.push((tail = { text, lost, cells: [] }));
   if (!tail.cells.includes(cell)) tail.cells.push(cell);
 }
 
 function buildTrees() {
   const trees = { forms: newNode(), words: newNode() };
-  const seen = new Map([...CELL_ORDER.keys()].map((cell) => [cell, new Set()]));
   eachExample((stem, form, cell) => {
-    let shared = 0;
+    let shared = form.startsWith(stem) ? stem.length : 0;
     while (shared < stem.length && stem[shared] === form[shared]) shared += 1;
-    const [text, lost] = [form.slice(shared), stem.slice(shared)];
-    if (seen.get(cell).has(`${text} ${lost}`)) return;
-    seen.get(cell).add(`${text} ${lost}`);
+    const text = form.slice(shared);
+    const lost = stem.slice(shared);
     const isWord = WORD_CELLS.includes(cell);
-    if (!isWord || PARTICIPLES.includes(cell)) file(trees.forms, text, withoutAccents(lost), cell);
-    if (isWord && cell.tense !== 'adverbialParticiple') {
-      file(trees.words, text, withoutAccents(lost), cell);
-    }
+    if (!isWord || PARTICIPLES.includes(cell)) file(trees.forms, text, lost, cell);
+    if (isWord && cell.tense !== 'adverbialParticiple') file(trees.words, text, lost, cell);
   });
   return trees;
 }
 
 let trees;
 
-/**
- * { forms, words }: the tails of a verb's own forms, and those of the words that decline. A node is
- * { before: a letter's code → node, tails: [{ text, lost, cells }] }.
- */
+/** Trees of { text, lost, cells }: for a verb's own `forms`, and for its `words` that decline. */
 export const tailTrees = () => (trees ??= buildTrees());
 
 export const inTableOrder = (a, b) => CELL_ORDER.get(a.cell) - CELL_ORDER.get(b.cell);
