@@ -44,10 +44,10 @@ function regularFacts(entry, fullStems) {
     dropping: droppingOf(entry),
     ...objectFacts(entry),
   };
-  // Where Hunspell does not list the full stem, one in -l has none (siklik), and one in -z avoids it.
+  // Where Hunspell does not list the full stem, that of one in -l is unsettled (siklik), and one in -z avoids it.
   const { secondStem, isSibilant } = classOf(entry.word, facts);
   if (shape.alternation === 'hiddenVowel' && !fullStems.includes(secondStem)) {
-    Object.assign(facts, isSibilant ? { cluster: 'only' } : { secondStem: null });
+    facts.cluster = isSibilant ? 'only' : 'unsettled';
   }
   const transitivity = looksIntransitive(entry.word) ? 'none' : 'normal';
   return unlike(facts, { ...shape, transitivity });

@@ -19,13 +19,14 @@ test('a lemma is one normalised word, with fel- rather than föl-, and spelt cor
 });
 
 test('a row ends with its kind of object, then "it" if the subject is not a person', () => {
-  const labels = /^(person|thing|rare|none)(,it)?$/;
+  const labels = /^(person|thing|sometimes|rare|none)(,it)?$/;
   expect(common.filter((row) => !labels.test(row.slice(1).join()))).toEqual([]);
 });
 
 test.each([
   ['szeret', 'person'],
   ['olvas', 'thing'],
+  ['kerül', 'sometimes'],
   ['alszik', 'rare'],
   ['megy', 'none'],
   ['tetszik', 'none'],

@@ -13,11 +13,12 @@ export default [
   // Verbs that Hunspell lacks.
   [{ transitivity: 'normal' }, 'grillez'],
   [{ transitivity: 'rare' }, 'szelfizik'],
-  [{}, 'bulizik piknikezik tellik'],
+  [{}, 'bulizik piknikezik rokonszenvezik tellik'],
   [{ potentialOf: 'van' }, 'lehet'],
 
-  // Verbs that only look as if they had a prefix, and one with two.
+  // Verbs that only look as if they had a prefix, and those whose prefix Hunspell hides.
   [{ transitivity: 'normal' }, 'felügyel'],
+  [{ prefix: 'együtt', transitivity: 'none', dropping: 'normally' }, 'együttérez'],
   [{ prefix: 'újra' }, 'újrafeldolgoz újrafelhasznál újramegtestesül'],
 
   // Bases that are used only after a prefix: dolgozik, but kidolgoz.
@@ -68,12 +69,13 @@ export default [
 
   // Linking vowels.
   [{ linking: 'never', past: 'mixed', imperative: 'tBecomesSs' }, 'lát'],
-  [{ imperative: 'tBecomesSs' }, 'bocsát'],
+  [{ linking: 'normally', imperative: 'tBecomesSs' }, 'bocsát'],
   [{ linking: 'rarely' }, 'áll múlik száll szól'],
   [{ linking: 'usually' }, 'küld'],
   [{ linking: 'always' }, 'hall'],
   [{ linking: 'normally' }, 'edz pedz'],
   [{ linking: 'either', past: 'mixed' }, 'véd'],
+  [{ linking: 'sometimes', past: 'mixed' }, 'függ'],
   [{ linking: 'either', past: 'longOrShort' }, 'hull hullik'],
 
   // The past.
@@ -88,6 +90,18 @@ export default [
     betéved eltéved letéved megtéved odatéved`,
   ],
   [{ past: 'long' }, 'számkivet'],
+  [{ past: 'longOrMixed' }, 'küzd'],
+  // As "to take (time), to be affordable" it often borrows from tellik: sok időbe tellett.
+  [
+    {
+      forms: {
+        'past indefinite 3sg': ['…', 'tell-e-tt-'],
+        'conditional indefinite 3sg': ['…', 'tell-e-ne-'],
+      },
+    },
+    'telik',
+  ],
+  [{ forms: { 'present indefinite 2pl': ['mond-tok', 'mond-o--tok'] } }, 'mond'],
   [{ forms: { 'past indefinite 3sg': ['…', 'ajánl-t- (tolerated)'] } }, 'ajánl'],
 
   // The first person of -ik verbs.
@@ -112,7 +126,7 @@ export default [
   ],
   [
     { dropping: 'usually' },
-    `becsmérel bélyegez birtokol bitorol csépel érdemel helyesel igényel ingerel irigyel ismétel
+    `becsmérel bélyegez birtokol bitorol csépel éljenez érdemel gyakorol helyesel igényel ingerel irigyel ismétel
     javasol kísérel kormányoz kotor kölcsönöz közöl lélegez mérsékel őröl ösztönöz összegez pótol
     sugároz toboroz töröl üdvözöl versenyez vezérel
     ámolyog bazsalyog bolyog börtönöz inog kiképez koboz öldököl rögtönöz tébolyog továbbképez utánoz
@@ -122,7 +136,7 @@ export default [
     { dropping: 'sometimes' },
     'bujdokol eszközöl gyalogol képez lovagol nyeldekel térdepel udvarol',
   ],
-  [{ dropping: 'withObject' }, 'bérel énekel gyakorol örököl ünnepel vezényel'],
+  [{ dropping: 'withObject' }, 'bérel énekel örököl pazarol ünnepel vezényel'],
   [
     { dropping: 'rarely' },
     `alelnököl cserez elnököl fegyverez hajporoz hengerel idegez káromol kerepel köröz mángorol merényel
@@ -145,8 +159,12 @@ export default [
   [{ secondStem: 'botol' }, 'botlik'],
   [{ secondStem: 'hajol' }, 'hajlik'],
   [{ secondStem: 'parázsol' }, 'parázslik'],
-  // Porol is another verb, so porlik has no full stem.
-  [{ secondStem: null }, 'porlik'],
+  // Hunspell lists no full stem for these, but their imperatives are in use: hanyatoljon.
+  [
+    { cluster: 'only' },
+    'csömörlik csuszamlik feneklik gyülemlik hámlik hanyatlik kotlik porlik sereglik vonaglik',
+  ],
+  [{ cluster: 'second' }, 'fuldoklik haldoklik'],
   [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],
   [{ cluster: 'first' }, 'hangzik visszhangzik burjánzik hullámzik'],
 
@@ -175,13 +193,19 @@ export default [
   [{ forms: { 'imperative indefinite 3sg': ['…', 'tes-s-ék'] } }, 'tetszik'],
   [{ secondStem: 'szándékoz' }, 'szándékszik'],
   [{ cluster: 'second' }, 'emlékszik szándékszik'],
+  [{ forms: { 'present indefinite 3pl': ['igyekez-nek', 'igyeksz-e--nek'] } }, 'igyekszik'],
   [{ potentialStems: ['nyugod', 'nyug'] }, 'nyugszik'],
   [{ forms: { 'past indefinite 3sg': ['…', 'esküd-t-'] } }, 'esküszik esküdik'],
 
   // Stems in sz that have v in the present participle: alvó, törekvő, növekvő.
   [{ participle: 'vOnly' }, 'alszik fekszik'],
-  [{ participle: 'v' }, 'cselekszik dicsekszik gyanakszik igyekszik nyugszik törekszik'],
-  [{ participle: 'vBeforeO' }, 'esküszik haragszik növekszik'],
+  [
+    { participle: 'v' },
+    'cselekszik dicsekszik esküszik gyanakszik igyekszik menekszik nyugszik törekszik',
+  ],
+  [{ participle: 'vBeforeO' }, 'haragszik növekszik'],
+  // Stems that seldom drop their vowel, but do so in these words: rabló, rablás.
+  [{ participle: 'usual' }, 'elnököl hengerel káromol merényel mészárol rabol szónokol varázsol'],
 
   // A past participle beside the one that the past tense gives.
   [{ forms: { pastParticiple: ['…', 'ír-o-tt-'] } }, 'ír'],

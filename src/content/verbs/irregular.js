@@ -52,7 +52,7 @@ export default {
       ),
       ...WILL_BE,
       ...BE,
-      presentParticiple: ['val-ó', ...BE.presentParticiple],
+      presentParticiple: [...BE.presentParticiple, 'val-ó (tolerated)'],
     },
   },
   lesz: szVerb('le', { ...WILL_BE, ...BE }, 'none'),

@@ -9,7 +9,13 @@ import PREFIXED from '../../content/verbs/prefixed.json' with { type: 'json' };
 import { POSTPOSITION_PREFIXES, PREFIXES } from '../../content/verbs/prefixes.js';
 
 const NO_FACTS = {};
-const TRANSITIVITY = { person: 'normal', thing: 'normal', rare: 'rare', none: 'none' };
+const TRANSITIVITY = {
+  person: 'normal',
+  thing: 'normal',
+  sometimes: 'rare',
+  rare: 'rare',
+  none: 'none',
+};
 
 const wordsIn = (list) => list.trim().split(/\s+/);
 
@@ -63,7 +69,13 @@ export function commonUsage(lemma) {
   if (rank === Infinity) return undefined;
   const [, object, subject] = COMMON[rank];
   const transitivity = TRANSITIVITY[object];
-  return { transitivity, takesPerson: object === 'person', impersonal: !!subject, rank };
+  return {
+    transitivity,
+    takesPerson: object === 'person',
+    objectBySense: object === 'sometimes',
+    impersonal: !!subject,
+    rank,
+  };
 }
 
 /** A bound base, such as the dolgoz of kidolgoz, is an entry but no verb. */

@@ -10,7 +10,8 @@ import { prefixesStarting } from './prefixSpellings.js';
 import { inTableOrder, tailTrees } from './tails.js';
 
 const spellsBlindly = (word, text) =>
-  keyOf(word, 0, text.length) === keyOf(text) && withoutAccents(word).startsWith(withoutAccents(text));
+  keyOf(word, 0, text.length) === keyOf(text) &&
+  withoutAccents(word).startsWith(withoutAccents(text));
 
 /** Adds { verb, cell, form, text } if the verb has the word, as far as `end`, in the cell. */
 function confirm({ word, blind, loosePrefix, found }, end, verb, cell) {

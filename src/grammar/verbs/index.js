@@ -14,7 +14,7 @@ export {
 export { verbFor } from './derived.js';
 export { verbIds } from './entries.js';
 export { explain, tableForms } from './explain.js';
-export { whyEmpty } from './gaps.js';
+export { objectNote, whyEmpty } from './gaps.js';
 export { guessVerb } from './guess.js';
 export { commonVerbs, knownVerb } from './lexicon.js';
 export { mistakesFor } from './mistakes.js';

@@ -20,10 +20,9 @@ const isCommand = ({ cell }) => cell.tense === 'imperative';
 
 /** { at, hits } if the word there makes a verb with the prefix, in a cell that `fits`. */
 function hostAt(sentence, at, prefix, fits) {
-  const alone = sentence.verbsAt(at).filter(fits);
-  if (alone.length === 0) return null;
+  if (!sentence.mayBeVerb(at)) return null;
   // An auxiliary takes no new prefix: there is no bevan.
-  const mustBeListed = EVERYDAY_PREFIXES.has(prefix) || alone.some(isAuxiliary);
+  const mustBeListed = EVERYDAY_PREFIXES.has(prefix) || sentence.verbsAt(at).some(isAuxiliary);
   const all = sentence.read(at, prefix).filter(fits);
   const listed = all.filter(({ verb }) => !verb.byRule);
   const hits = listed.length > 0 || mustBeListed ? listed : all;

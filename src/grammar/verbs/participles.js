@@ -20,27 +20,35 @@ const SZ_STEMS = {
     [second, tolerated(v)],
   ],
   // veszekedő, veszekedés
-  second: (v, second) => [
+  usual: (v, second) => [
     [second, tolerated(v)],
     [second, tolerated(v)],
   ],
 };
 
+/** A vowel that may drop mostly does in these words: vásárolok, but vásárló and vásárlás. */
+function shortStemFirst(forms, { alternation, participle, secondStem }) {
+  if (alternation !== 'dropping' || participle === 'full') return forms;
+  const short = forms.filter(({ stem }) => stem === secondStem);
+  const full = forms.filter(({ stem }) => stem !== secondStem);
+  return [...short.map((form) => ({ ...form, label: null })), ...full];
+}
+
 /** [the stems before -ó, those before the other endings that start with a vowel] */
 function vowelStems(verb) {
   const { irregularStems, alternation, stem, parts } = verb;
-  if (!irregularStems && alternation !== 'szStem') {
-    return [parts.other.beforeVowel, parts.other.beforeVowel];
+  if (alternation === 'szStem') {
+    const withV = formFrom(
+      stem.endsWith('sz') ? replaceSzWithV(stem) : stem,
+      verb.harmony,
+      'szBecomesV',
+    );
+    return SZ_STEMS[verb.participle](withV, parts.other.full[0]);
   }
-  if (irregularStems) {
-    const forms = [secondForm(irregularStems.beforeVowel, verb, 'irregularStem')];
-    return [forms, forms];
-  }
-  const withV = stem.endsWith('sz') ? replaceSzWithV(stem) : stem;
-  return SZ_STEMS[verb.participle](
-    formFrom(withV, verb.harmony, 'szBecomesV'),
-    parts.other.full[0],
-  );
+  const forms = irregularStems
+    ? [secondForm(irregularStems.beforeVowel, verb, 'irregularStem')]
+    : shortStemFirst(parts.other.beforeVowel, verb);
+  return [forms, forms];
 }
 
 /** tev-ődik, érz-ődik */
@@ -62,12 +70,13 @@ function adverbialParticiple(verb) {
   ];
 }
 
-/** This ending keeps a vowel that others drop: ellenőrizetlen, jegyezetlen. */
-function undone(verb, cell) {
+/** These endings keep a vowel that may drop, unless it must: ellenőrizetlen, vásárolandó. */
+function onFullStem(verb, cell) {
   if (verb.alternation !== 'dropping') return beforeVowel(verb, cell);
   const { full, beforeVowel: usual } = verb.parts.other;
+  const keepsVowel = cell.tense === 'undone' && verb.dropping !== 'always';
   const short = usual.filter(({ stem }) => stem !== full[0].stem);
-  return ended([...full, ...short.map(tolerated)], WORD_ENDINGS.undone);
+  return ended(keepsVowel ? [...full, ...short] : usual, WORD_ENDINGS[cell.tense]);
 }
 
 const beforeVowel = (verb, { tense }) => ended(stemsBeforeVowel(verb), WORD_ENDINGS[tense]);
@@ -76,11 +85,11 @@ const onPotential = (verb, { tense }) => ended(potentialStems(verb), WORD_ENDING
 
 export const WORD_RULES = {
   presentParticiple: (verb) => ended(vowelStems(verb)[0], WORD_ENDINGS.presentParticiple),
-  pastParticiple: ({ parts }) => parts.past3sg,
-  futureParticiple: beforeVowel,
+  pastParticiple: (verb) => shortStemFirst(verb.parts.past3sg, verb),
+  futureParticiple: onFullStem,
   adverbialParticiple,
   possible: onPotential,
   impossible: onPotential,
-  undone,
+  undone: onFullStem,
   verbalNoun: beforeVowel,
 };

@@ -17,5 +17,8 @@ export function withPrefix(prefix, base, usage) {
   const { transitivity, tenses, persons } = base;
   const note = tenses || persons ? base.note : null;
   const inherited = { transitivity, tenses, persons, note, splits: !base.prefix };
-  return makeVerb(base.inflection, Object.assign(inherited, usage, { prefix: prefix + (base.prefix ?? '') }));
+  return makeVerb(
+    base.inflection,
+    Object.assign(inherited, usage, { prefix: prefix + (base.prefix ?? '') }),
+  );
 }

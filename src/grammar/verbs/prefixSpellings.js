@@ -44,5 +44,6 @@ export function prefixesStarting(word) {
 /** The prefix that a whole word spells, with or without its accents: rá or ra, but not még. */
 export const prefixSpeltBy = (word) =>
   prefixesAt(word).find(
-    (prefix) => prefix.length === word.length && (word === prefix || word === withoutAccents(prefix)),
+    (prefix) =>
+      prefix.length === word.length && (word === prefix || word === withoutAccents(prefix)),
   );

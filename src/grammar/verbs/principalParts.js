@@ -2,7 +2,7 @@
 
 import { endsInVowel } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because, coreOf, labelled, tolerated } from '../form.js';
+import { add, because, coreOf, isShown, labelled, tolerated } from '../form.js';
 import { addLinkingVowel, IMPERATIVE_MARKS } from './soundRules.js';
 import { secondForm, stemsBefore, stemsOf } from './stems.js';
 
@@ -37,6 +37,8 @@ const PAST_CLASSES = {
     [...long, ...short],
     [...long, ...short],
   ],
+  // küzdött, küzdöttem or küzdtem
+  longOrMixed: (short, long) => [long, [...long, ...short]],
   // lopódzott, lopództam or lopódzottam
   mixedOrLong: (short, long) => [long, [...short, ...long]],
 };
@@ -49,7 +51,7 @@ const tolerating = (forms, others) => [
 /** ugrott, ugrottam; hiányzott, hiányoztam */
 function pastOfHiddenVowel(verb, { beforeVowel, beforeConsonant, full }) {
   const long = beforeVowel.map(longPast);
-  const onFullStem = full.map(/[lr]$/.test(verb.stem) ? shortPast : longPast);
+  const onFullStem = full.filter(isShown).map(/[lr]$/.test(verb.stem) ? shortPast : longPast);
   const inOrder = beforeConsonant.map(({ form, linking }) => {
     if (linking === 'never') return shortPast(form);
     return verb.past === 'mixed' ? tolerated(long[0]) : long[0];
@@ -95,7 +97,7 @@ function irregularPart(written, verb) {
 export function principalPartsOf(verb) {
   const { present, other } = stemsOf(verb);
   const { irregularStems, potentialStems } = verb;
-  const potential = potentialStems ?? other.full.map((form) => form.stem);
+  const potential = potentialStems ?? other.full.filter(isShown).map((form) => form.stem);
   if (irregularStems) {
     const past = irregularPart(irregularStems.past, verb);
     const beforeN = irregularPart(irregularStems.beforeN, verb);

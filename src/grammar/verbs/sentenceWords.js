@@ -36,8 +36,10 @@ export function sentenceOf(tokens, blind) {
     return isMeant ? prefix : undefined;
   }
 
+  const mayBeVerb = (at) => !endsClause(at) && !prefixAt(at) && !ARTICLES.has(words[at - 1]);
+
   function verbsAt(at) {
-    if (endsClause(at) || prefixAt(at) || ARTICLES.has(words[at - 1])) return [];
+    if (!mayBeVerb(at)) return [];
     if (!known.has(at)) known.set(at, read(at));
     return known.get(at);
   }
@@ -49,5 +51,5 @@ export function sentenceOf(tokens, blind) {
     return places;
   }
 
-  return { words, endsClause, prefixAt, verbsAt, beside, read };
+  return { words, endsClause, prefixAt, mayBeVerb, verbsAt, beside, read };
 }

@@ -106,8 +106,7 @@ export function classOf(lemma, facts = {}) {
   const dropping = facts.dropping ?? (isIk ? 'never' : droppingOf(stem));
   const alternation =
     facts.alternation ?? (dropping === 'never' ? alternationOf(stem, isIk) : 'dropping');
-  const secondStem =
-    facts.secondStem === undefined ? secondStemOf(stem, harmony, alternation) : facts.secondStem;
+  const secondStem = facts.secondStem ?? secondStemOf(stem, harmony, alternation);
   // Outside the present, an sz-stem verb is a regular verb on its second stem.
   const mainStem = alternation === 'szStem' ? secondStem : stem;
   const linking = facts.linking ?? linkingOf(mainStem, isIk);
@@ -125,11 +124,11 @@ export function classOf(lemma, facts = {}) {
     cluster: facts.cluster ?? clusterOf(stem, alternation),
     linking,
     past: facts.past ?? pastOf(mainStem, isIk, linking),
-    imperative: facts.imperative ?? imperativeRuleFor(fullStem ?? stem),
+    imperative: facts.imperative ?? imperativeRuleFor(fullStem),
     firstPerson: facts.firstPerson ?? firstPersonOf(stem, isIk),
     mayLoseIk: facts.mayLoseIk ?? false,
     irregularStems: facts.irregularStems ?? null,
-    participle: facts.participle ?? 'second',
+    participle: facts.participle ?? (dropping === 'rarely' ? 'full' : 'usual'),
     potentialStems: facts.potentialStems ?? null,
     forms: facts.forms ?? null,
   };

@@ -93,10 +93,12 @@ const ALTERNATIONS = {
     return throughout({ ...single(own, verb.linking), beforeVowel });
   },
 
-  // ugrik, ugorj. Some have no full stem, and so no imperative: siklik.
+  // ugrik, ugorj. In some the full stem is unsettled, and with it the imperative: csukoljon.
   hiddenVowel(verb, own) {
-    if (!verb.secondStem) return throughout({ ...single(own, 'always'), full: [] });
     const full = secondForm(verb.secondStem, verb, 'vowelReturns');
+    if (verb.cluster === 'unsettled') {
+      return throughout({ ...single(own, 'always'), full: [tolerated(full)] });
+    }
     const beforeConsonant = clusterOrSecond(verb, own, full, 'always');
     return throughout({ beforeVowel: [own], beforeConsonant, full: [full] });
   },

@@ -19,8 +19,8 @@ const within = (tenses) => EVERY_CELL.filter(({ tense }) => tenses.test(tense));
 const models = () => [
   ['zengik', { linking: 'either', past: 'longOrShort', mayLoseIk: true }, EVERY_CELL],
   ['lő', {}, within(/^past|^imperative/)],
-  ['mosik mászik nézik edzik', {}, within(/^present$|^imperative/)],
-  ['lát fut fest oszt fedd izz', {}, within(/^imperative/)],
+  ['mosik mászik nézik edzik izzik', {}, within(/^present$|^imperative/)],
+  ['lát futik festik osztik fedd', {}, within(/^imperative/)],
   ['hall', {}, ONE_WORD_CELLS.filter(({ object }) => object === 'you')],
   ['törekszik', {}, WORD_CELLS],
 ];
