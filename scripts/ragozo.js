@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { InputError } from './commands/InputError.js';
-import { inputLines } from './commands/inputLines.js';
+import { inputIn, inputLines } from './commands/inputLines.js';
 
 const HELP = `Usage: ragozo COMMAND [OPTION]... [WORD]...
 
@@ -23,6 +23,8 @@ Options:
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
 const COMMANDS = ['conjugate', 'find', 'decline', 'define'];
+// These load only what their rows need.
+const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {
   tsv: { type: 'boolean' },
   'by-rule': { type: 'boolean' },
@@ -48,24 +50,59 @@ function readArguments() {
   return { name, words, options: { tsv: !!values.tsv, byRule: !!values['by-rule'] } };
 }
 
-async function answer(command, input, options) {
-  if (!options.tsv) return `${await command.describe(input, options)}\n\n`;
+/** Text from a command's `describe` or its `rows` of columns, or else its `tsvBytes` as they are. */
+function answer(command, input, options) {
+  if (!options.tsv) return `${command.describe(input, options)}\n\n`;
   if (input.includes('\t')) throw new InputError('Give one input per line, with no tabs.');
-  const rows = await command.rows(input, options);
-  return rows.map((row) => `${input}\t${row.join('\t')}\n`).join('');
+  if (command.tsvBytes) return command.tsvBytes(input, options);
+  let text = '';
+  for (const row of command.rows(input, options)) {
+    text += input;
+    for (const column of row) text += `\t${column ?? ''}`;
+    text += '\n';
+  }
+  return text;
 }
 
+const quoted = (input) => `"${input.length > 90 ? `${input.slice(0, 80)}…` : input}"`;
+
+// One write for each answer would cost more than the answer.
+const WRITE_LENGTH = 2 ** 16;
+
 async function run({ name, words, options }) {
-  const command = await import(`./commands/${name}.js`);
-  const inputs = words.length > 0 ? words.map((text) => ({ text })) : inputLines(process.stdin);
-  for await (const { text, number } of inputs) {
+  const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
+  const isPiped = words.length === 0;
+  let answers = [];
+  let length = 0;
+  let number = 0;
+
+  async function flush() {
+    const output = command.tsvBytes ? Buffer.concat(answers, length) : answers.join('');
+    [answers, length] = [[], 0];
+    if (!process.stdout.write(output)) await once(process.stdout, 'drain');
+  }
+
+  for await (const lines of isPiped ? inputLines(process.stdin) : [words]) {
     try {
-      const output = await answer(command, text.trim(), options);
-      if (!process.stdout.write(output)) await once(process.stdout, 'drain');
-    } catch (error) {
-      if (!(error instanceof InputError)) throw error;
-      console.error(`ragozo: ${number ? `line ${number}: ` : ''}"${text}": ${error.message}`);
-      process.exitCode = 1;
+      for (const line of lines) {
+        number += 1;
+        const input = isPiped ? inputIn(line, number) : line.trim();
+        if (isPiped && input === '') continue;
+        try {
+          answers.push(answer(command, input, options));
+          length += answers.at(-1).length;
+        } catch (error) {
+          if (!(error instanceof InputError)) throw error;
+          await flush();
+          console.error(
+            `ragozo: ${isPiped ? `line ${number}: ` : ''}${quoted(input)}: ${error.message}`,
+          );
+          process.exitCode = 1;
+        }
+        if (length >= WRITE_LENGTH) await flush();
+      }
+    } finally {
+      await flush();
     }
   }
 }

@@ -3,7 +3,6 @@ import { withoutAccents } from '../../src/grammar/text.js';
 import { cellKey } from '../../src/grammar/verbs/cells.js';
 import { gapIn } from '../../src/grammar/verbs/gaps.js';
 import { formsOf, guessVerb, verbFor } from '../../src/grammar/verbs/index.js';
-import { isAnalysis } from '../commands/find.js';
 
 /** A key gives a prefixed command as one word. */
 function shownFor(verb, { cell, accepted }) {
@@ -13,7 +12,7 @@ function shownFor(verb, { cell, accepted }) {
 }
 
 const finds = (form, lemma) =>
-  findVerbs(form).matches.some((match) => isAnalysis(match) && match.verb.id === lemma);
+  findVerbs(form, { wholeOnly: true }).matches.some(({ verb }) => verb.id === lemma);
 
 /** Measure → (row) → whether the engine gets it right. */
 const MEASURES = {

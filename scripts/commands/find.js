@@ -1,38 +1,31 @@
 import { BY_RULE_MARK, describeCell } from '../../src/grammar/verbs/index.js';
 import { verbGloss } from '../../src/learning/dictionary/glosses.js';
 import { searchVerbs } from '../../src/learning/dictionary/verbSearch.js';
+import { cellColumns } from './cellColumns.js';
 import { InputError } from './InputError.js';
 
-const NO_CELL = { tense: null, object: null, person: null };
+/** Neither a guess from the word's shape nor a verb that it merely begins. */
+const WHOLE_ONLY = { wholeOnly: true };
 
-export const cellColumns = ({ tense, object, person }) => [
-  tense ?? '-',
-  object ?? '-',
-  person ?? '-',
-];
-
-export function matchesFor(input) {
-  const { problem, matches } = searchVerbs(input);
+function matchesFor(input, options) {
+  const { problem, matches } = searchVerbs(input, options);
   if (problem) throw new InputError(problem);
   return matches;
 }
 
-/** Whole matches only: neither a guess from the word's shape nor a verb that it merely begins. */
-export const isAnalysis = ({ via, isPartial }) => via !== 'guess' && !isPartial;
-
 const formsIn = (match) => [match, ...match.otherForms];
 
 /** lemma, tense, object, person */
-export const rows = (input) =>
-  matchesFor(input)
-    .filter(isAnalysis)
-    .flatMap((match) => {
-      const cells = formsIn(match).flatMap((each) => each.cells);
-      return (cells.length > 0 ? cells : [NO_CELL]).map((cell) => [
-        match.verb.id,
-        ...cellColumns(cell),
-      ]);
-    });
+export function rows(input) {
+  const table = [];
+  for (const match of matchesFor(input, WHOLE_ONLY)) {
+    if (match.cells.length === 0) table.push([match.verb.id, ...cellColumns({})]);
+    for (const { cells } of formsIn(match)) {
+      for (const cell of cells) table.push([match.verb.id, ...cellColumns(cell)]);
+    }
+  }
+  return table;
+}
 
 function lineFor(match) {
   const { verb } = match;
@@ -44,7 +37,7 @@ function lineFor(match) {
 }
 
 export function describe(input) {
-  const matches = matchesFor(input);
-  const shown = matches.some(isAnalysis) ? matches.filter(isAnalysis) : matches;
+  const whole = matchesFor(input, WHOLE_ONLY);
+  const shown = whole.length > 0 ? whole : matchesFor(input);
   return [input, ...(shown.length > 0 ? shown.map(lineFor) : ['  No verb found.'])].join('\n');
 }

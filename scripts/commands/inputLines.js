@@ -1,17 +1,25 @@
-import { createInterface } from 'node:readline';
-
 import { InputError } from './InputError.js';
 
-/** The lines of a UTF-8 stream that hold something, as { text, number }. */
+// A return at the very end of a chunk may be half of a Windows line break.
+const LINE_BREAK = /\r\n|\n|\r(?!$)/;
+
+/** The lines of a UTF-8 stream, as many at a time as have arrived. */
 export async function* inputLines(stream) {
-  let number = 0;
-  for await (const line of createInterface({ input: stream, crlfDelay: Infinity })) {
-    number += 1;
-    if (line.includes('\uFFFD') || line.includes('\0')) {
-      throw new InputError(`line ${number} is not UTF-8 text; save the input as UTF-8`);
-    }
-    // trim() also removes a byte order mark.
-    const text = line.trim();
-    if (text !== '') yield { text, number };
+  let unfinished = '';
+  for await (const chunk of stream.setEncoding('utf8')) {
+    const held = unfinished.endsWith('\r') ? '\r' : '';
+    const lines = (held + chunk).split(LINE_BREAK);
+    lines[0] = unfinished.slice(0, unfinished.length - held.length) + lines[0];
+    unfinished = lines.pop();
+    yield lines;
   }
+  yield [unfinished];
+}
+
+/** A line without its outer spaces or a byte order mark, both of which trim() removes. */
+export function inputIn(line, number) {
+  if (line.includes('\uFFFD') || line.includes('\0')) {
+    throw new InputError(`line ${number} is not UTF-8 text; save the input as UTF-8`);
+  }
+  return line.trim();
 }

@@ -20,7 +20,7 @@ test('only what the shape of a verb does not predict is stored', () => {
     nyit: { harmony: 'back' },
     mozog: { transitivity: 'none' },
     énekel: { dropping: 'sometimes' },
-    siklik: { harmony: 'back', secondStem: null },
+    siklik: { harmony: 'back', cluster: 'unsettled' },
     romlik: {},
     haragudik: {},
     haragszik: { secondStem: 'haragud' },

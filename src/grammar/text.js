@@ -6,6 +6,8 @@ const PLAIN = { á: 'a', é: 'e', í: 'i', ó: 'o', ö: 'o', ő: 'o', ú: 'u', �
 export const tidy = (text) =>
   text
     .replace(/[\u00ad\u200b\ufeff]/g, '')
+    // No letter has more marks than this, and composing a long run of them takes quadratic time.
+    .replace(/(\p{M}{4})\p{M}+/gu, '$1')
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .trim();

@@ -20,3 +20,8 @@ test('tidying twice changes nothing more', () => {
     }),
   );
 });
+
+test('a heap of combining marks is cut short, and a letter keeps its own', () => {
+  expect(normalise(`a${'\u0301\u0323'.repeat(40_000)}`).length).toBeLessThan(6);
+  expect(normalise('Nguyễn'.normalize('NFD'))).toBe('nguyễn');
+});

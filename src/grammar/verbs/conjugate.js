@@ -4,8 +4,8 @@ import { DIRECTIONS } from '../../content/verbs/prefixes.js';
 import { INFINITIVE } from './cells.js';
 import { because, isShown, TOLERATED, tolerated } from '../form.js';
 import { gapIn, isMarginal } from './gaps.js';
+import { classOf } from './shape.js';
 import { inflect, listedForms } from './tenses.js';
-import { inflectionOf } from './verb.js';
 
 const SPACE = { role: 'space', text: ' ' };
 const VOLNA = { role: 'auxiliary', text: 'volna' };
@@ -47,7 +47,7 @@ function splitCommand(forms, verb) {
 
 /** fog·ok, fog·ja */
 function auxiliaryFor({ object, person }) {
-  fog ??= inflectionOf('fog');
+  fog ??= classOf('fog');
   const [{ stem, ending }] = inflect(fog, { tense: 'present', object, person });
   return [
     { role: 'auxiliary', text: stem },

@@ -1,26 +1,26 @@
 // A cell's forms with their parts and rules, all read from the forms as they were built.
 
-import { coreOf, partsOf, textOf } from '../form.js';
+import { partsOf, textOf } from '../form.js';
 import { buildForms, shownForms } from './conjugate.js';
 import { harmonyRule } from './harmonyNotes.js';
 import { COMMONPLACE, LABELLING, noteOn } from './notes.js';
 import { tenseRule } from './tenseNotes.js';
-import { withParts } from './verb.js';
+import { withFacts } from './verb.js';
 
 const IRREGULAR_RULES = ['irregularForm', 'irregularStem'];
 
 /** An irregular verb has regular forms too (vannak, jönnék), and the usual rules explain those. */
 function regularTwinOf(form, verb, cell) {
   if (!form.rules.some((rule) => IRREGULAR_RULES.includes(rule))) return form;
-  const inflection = withParts({ ...verb.inflection, irregularStems: null, forms: null });
+  const inflection = withFacts(verb.inflection, { irregularStems: null, forms: null });
   const regular = buildForms({ ...verb, inflection }, cell);
   return regular.find((other) => textOf(other) === textOf(form)) ?? form;
 }
 
 function rulesOf(form, verb, cell) {
   const word = `*${textOf(form)}*`;
-  // In "evett volna" and "edd meg", a rule of the stem or the ending shaped only the one word.
-  const core = `*${coreOf(form)}*`;
+  // In "evett volna", a rule of the stem or the ending shaped only the one word.
+  const core = cell.tense === 'pastConditional' ? `*${textOf({ ...form, after: [] })}*` : word;
   const context = { word, core, form, verb, base: verb.inflection, cell };
   const applied = [...form.rules].reverse().flatMap((rule) => noteOn(rule, context));
   const isCommonplace = ({ id }) => COMMONPLACE.includes(id);

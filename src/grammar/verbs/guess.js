@@ -3,8 +3,8 @@
 import IRREGULAR from '../../content/verbs/irregular.js';
 import { harmonyOf } from '../sounds.js';
 import { splitsOf } from './prefix.js';
-import { looksIntransitive, syllablesIn, withoutIk } from './shape.js';
-import { inflectionOf, makeVerb } from './verb.js';
+import { classOf, looksIntransitive, syllablesIn, withoutIk } from './shape.js';
+import { makeVerb } from './verb.js';
 
 // How a Hungarian word or a loan can begin: a vowel, one consonant, or a cluster such as pr or szt.
 const ONSET = /^(?:(?:sz|s)?[ptk]r?|[bfgkp]l|[bdfg]r|cs|dzs|[glnt]y|sz|zs|[a-z])?[aáeéiíoóöőuúüű]/;
@@ -32,7 +32,7 @@ export function guessVerb(lemma) {
     ? [lemma.slice(0, irregular.index), irregular[0]]
     : (splitsOf(lemma).find(looksPrefixed) ?? ['', lemma]);
   const facts = irregular ? IRREGULAR[base] : {};
-  return makeVerb(inflectionOf(base, facts), {
+  return makeVerb(classOf(base, facts), {
     prefix: prefix || null,
     splits: !/.{2}h[ae]t$/.test(base),
     transitivity: facts.transitivity ?? (looksIntransitive(base) ? 'rare' : 'normal'),

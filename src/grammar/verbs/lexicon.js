@@ -10,16 +10,16 @@ import { allEntries, commonIds, commonUsage, isListed, rankOf } from './entries.
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
 import { recentCache } from './recentCache.js';
-import { looksIntransitive } from './shape.js';
+import { classOf, looksIntransitive } from './shape.js';
 import { endsInSibilant } from './soundRules.js';
-import { inflectionOf, makeVerb } from './verb.js';
+import { makeVerb } from './verb.js';
 
 const BY_RULE = { byRule: true };
 const VARIANTS = Object.keys(PREFIX_VARIANTS);
 
 const commonKept = recentCache(Infinity);
 const rareKept = recentCache(4000);
-let common;
+let commonList;
 
 /** What the entry says about objects, before the list of common verbs has its say. */
 const listedTransitivity = (lemma, facts) =>
@@ -33,20 +33,25 @@ function refined(base, { past, dropping }) {
     ...(past && { past }),
     ...(dropping && { dropping }),
   };
-  return { ...base, inflection: inflectionOf(base.id, facts) };
+  return { ...base, inflection: classOf(base.id, facts) };
 }
 
 function loadEntry(id) {
   const facts = allEntries().get(id);
-  const usage = { ...facts, ...commonUsage(id) };
+  const common = commonUsage(id);
+  const usage = common ? { ...facts, ...common } : facts;
   if (facts.potentialOf) {
-    return { ...potentialOf(knownVerb(facts.potentialOf)), ...usage, key: id, derivation: null };
+    // Lehet is a word of its own, and opens by its plain name.
+    const potential = potentialOf(knownVerb(facts.potentialOf));
+    const own = makeVerb(potential.inflection, { ...potential, ...usage, derivation: null });
+    return Object.assign(own, { key: id });
   }
   const lemma = id.slice(facts.prefix?.length ?? 0);
   const base = facts.prefix && baseVerb(lemma);
   if (base) return withPrefix(facts.prefix, refined(base, facts), usage);
-  const transitivity = listedTransitivity(lemma, facts);
-  return makeVerb(inflectionOf(lemma, facts), { transitivity, ...usage });
+  const verb = makeVerb(classOf(lemma, facts), usage);
+  verb.transitivity ??= listedTransitivity(lemma, facts);
+  return verb;
 }
 
 const kept = (id, load) => (rankOf(id) === Infinity ? rareKept : commonKept)(id, load);
@@ -60,7 +65,7 @@ function baseVerb(lemma) {
   if (!endsInSibilant(lemma) || !allEntries().has(`${lemma}ik`)) return undefined;
   const { prefix, harmony, inflection } = entryVerb(`${lemma}ik`);
   if (prefix || inflection.secondStem || inflection.irregularStems) return undefined;
-  return makeVerb(inflectionOf(lemma, { harmony }), { transitivity: 'normal' });
+  return makeVerb(classOf(lemma, { harmony }), { transitivity: 'normal' });
 }
 
 /** Not megy, nor a verb of what merely happens to one: gyógyul, szárad, záródik, romlik. */
@@ -127,4 +132,4 @@ const singlyPrefixedVerb = (id) =>
 export const plainVerb = (id) => singlyPrefixedVerb(id) ?? doublyPrefixedVerb(id);
 
 /** The verbs that drills and games draw on, the most useful first. */
-export const commonVerbs = () => (common ??= commonIds().flatMap((id) => knownVerb(id) ?? []));
+export const commonVerbs = () => (commonList ??= commonIds().flatMap((id) => knownVerb(id) ?? []));

@@ -6,7 +6,7 @@ import { textOf } from '../form.js';
 import { gapIn } from './gaps.js';
 import { knownVerb } from './lexicon.js';
 import { classOf } from './shape.js';
-import { withParts } from './verb.js';
+import { withFacts } from './verb.js';
 
 const ENOUGH = 6;
 
@@ -84,7 +84,7 @@ export function mistakesFor(verb, cell) {
     mistakes.push({ text: textOf(form), kind });
   };
   const believing = (facts) =>
-    buildForms({ ...verb, inflection: withParts({ ...verb.inflection, ...facts }) }, cell);
+    buildForms({ ...verb, inflection: withFacts(verb.inflection, facts) }, cell);
 
   for (const [kind, facts] of wrongBeliefs(verb.inflection, cell)) {
     // One belief gives both olvassz, a wrong ending, and olvasja, a j left as it was.

@@ -1,5 +1,5 @@
 // The rules that shaped a form, told to a beginner in marked text. Each note is given the form,
-// its `word` and that word's `core` as marked text, the verb, the class of its `base`, and the cell.
+// its `word` as marked text (and as `core` without volna), the verb, the class of its `base`, and the cell.
 
 import { finalConsonant } from '../sounds.js';
 import { endsInCluster, endsInLongVowelAndT } from './soundRules.js';

@@ -1,19 +1,20 @@
 import { cellNamed } from '../../../test/verbs.js';
 import { lettersOf } from '../alphabet.js';
-import { coreOf } from '../form.js';
+import { textOf } from '../form.js';
 import { harmonyOf, vowelsOf } from '../sounds.js';
 import { buildForms } from './conjugate.js';
 import { ALL_CELLS, commonVerbs, explain, verbFor, WORD_CELLS } from './index.js';
 import { classOf } from './shape.js';
-import { withParts } from './verb.js';
 
 const notesOn = (id, name) =>
   explain(verbFor(id), cellNamed(name))[0].rules.map(({ note }) => note);
 
 function regularCores(verb, cell) {
   const { lemma, harmony } = verb.inflection;
-  const inflection = withParts(classOf(lemma, { harmony }));
-  return buildForms({ ...verb, inflection }, cell).map(coreOf);
+  const inflection = classOf(lemma, { harmony });
+  return buildForms({ ...verb, inflection }, cell).map((form) =>
+    textOf(form).replace(/ volna$/, ''),
+  );
 }
 
 const added = ({ parts }) =>

@@ -2,8 +2,10 @@
 
 import { harmonise } from '../sounds.js';
 import { POTENTIAL } from './endings.js';
+import { principalPartsOf } from './principalParts.js';
+import { classOf } from './shape.js';
 import { harmonyOfStem } from './stems.js';
-import { derivationOf, inflectionOf, makeVerb } from './verb.js';
+import { derivationOf, makeVerb } from './verb.js';
 
 const TENSES = ['present', 'past', 'conditional', 'pastConditional', 'imperative'];
 
@@ -13,7 +15,7 @@ const NOTE =
 function potentialOn(stem, verb) {
   const harmony = harmonyOfStem(stem, verb) === 'back' ? 'back' : 'front';
   const lemma = stem + harmonise(POTENTIAL, harmony);
-  return makeVerb(inflectionOf(lemma, { harmony, past: 'mixed' }), {
+  return makeVerb(classOf(lemma, { harmony, past: 'mixed' }), {
     ...verb,
     splits: false,
     tenses: TENSES,
@@ -25,6 +27,8 @@ function potentialOn(stem, verb) {
 
 /** The usual one first: alhat, aludhat. A defective verb has none. */
 export const potentialsOf = (verb) =>
-  verb.tenses ? [] : verb.inflection.parts.potential.map((stem) => potentialOn(stem, verb));
+  verb.tenses
+    ? []
+    : principalPartsOf(verb.inflection).potential.map((stem) => potentialOn(stem, verb));
 
 export const potentialOf = (verb) => potentialsOf(verb)[0] ?? null;

@@ -94,7 +94,7 @@ function irregularPart(written, verb) {
   return [add(secondForm(stem, verb, 'irregularStem'), 'mark', [mark])];
 }
 
-export function principalPartsOf(verb) {
+function buildParts(verb) {
   const { present, other } = stemsOf(verb);
   const { irregularStems, potentialStems } = verb;
   const potential = potentialStems ?? other.full.filter(isShown).map((form) => form.stem);
@@ -108,3 +108,5 @@ export function principalPartsOf(verb) {
   const imperative = other.full.map((form) => addImperativeMark(form, verb.imperative));
   return { present, other, past3sg, past, beforeN: stemsBefore('n', other), imperative, potential };
 }
+
+export const principalPartsOf = (verb) => (verb.parts ??= buildParts(verb));

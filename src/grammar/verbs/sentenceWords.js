@@ -29,14 +29,14 @@ export function sentenceOf(tokens, blind) {
     return exact.length > 0 && words[at] !== withoutAccents(words[at]) ? exact : hits;
   }
 
-  /** Without its accents a prefix may be another word: hozza is a verb before it is hozzá. */
   function prefixAt(at) {
     const prefix = prefixSpeltBy(words[at] ?? '');
-    const isMeant = prefix === words[at] || (prefix && blind && !formsBehind(words[at]).length);
-    return isMeant ? prefix : undefined;
+    return blind || prefix === words[at] ? prefix : undefined;
   }
 
-  const mayBeVerb = (at) => !endsClause(at) && !prefixAt(at) && !ARTICLES.has(words[at - 1]);
+  // Without its accents a prefix may still be a verb: hozza, hozzá.
+  const mayBeVerb = (at) =>
+    !endsClause(at) && prefixAt(at) !== words[at] && !ARTICLES.has(words[at - 1]);
 
   function verbsAt(at) {
     if (!mayBeVerb(at)) return [];

@@ -131,5 +131,7 @@ export function classOf(lemma, facts = {}) {
     participle: facts.participle ?? (dropping === 'rarely' ? 'full' : 'usual'),
     potentialStems: facts.potentialStems ?? null,
     forms: facts.forms ?? null,
+    // The principal parts, once a form has needed them.
+    parts: null,
   };
 }

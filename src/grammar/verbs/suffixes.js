@@ -3,10 +3,11 @@
 import { harmonise } from '../sounds.js';
 import { MID_LINK } from './endings.js';
 import { stemsBeforeVowel } from './participles.js';
-import { syllablesIn } from './shape.js';
+import { principalPartsOf } from './principalParts.js';
+import { classOf, syllablesIn } from './shape.js';
 import { endsInCluster } from './soundRules.js';
 import { secondForm } from './stems.js';
-import { derivationOf, inflectionOf, makeVerb } from './verb.js';
+import { derivationOf, makeVerb } from './verb.js';
 
 const [GAT, AT, TAT, ODIK] = [
   ['gat', 'get'],
@@ -55,6 +56,7 @@ const KINDS = Object.keys(SUFFIXES);
 /** [{ kind, stem, lemma }]: what the suffixes can make of a verb, without its prefix. */
 export function suffixesOn(verb) {
   const made = [];
+  principalPartsOf(verb.inflection);
   for (const kind of verb.tenses ? [] : KINDS) {
     for (const [{ stem, harmony }, ...suffixes] of SUFFIXES[kind](verb)) {
       let lemma = stem;
@@ -66,7 +68,7 @@ export function suffixesOn(verb) {
 }
 
 export const suffixedVerb = (base, { kind, stem, lemma }) =>
-  makeVerb(inflectionOf(lemma), {
+  makeVerb(classOf(lemma), {
     prefix: base.prefix,
     splits: base.splits,
     transitivity: kind === 'middle' ? 'none' : 'normal',

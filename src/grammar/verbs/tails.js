@@ -7,8 +7,8 @@ import { ALL_CELLS, cellKey, ONE_WORD_CELLS, PARTICIPLES, WORD_CELLS } from './c
 import { allEntries } from './entries.js';
 import { codeAt, newNode, nodeAfter } from './letterCodes.js';
 import { entryVerb } from './lexicon.js';
+import { classOf } from './shape.js';
 import { inflect } from './tenses.js';
-import { inflectionOf } from './verb.js';
 
 const EVERY_CELL = [...ONE_WORD_CELLS, ...WORD_CELLS];
 const CELL_ORDER = new Map([...ALL_CELLS, ...WORD_CELLS].map((cell, at) => [cell, at]));
@@ -38,8 +38,7 @@ function eachExample(visit) {
   };
   for (const [lemmas, facts, cells] of models()) {
     for (const lemma of lemmas.split(' ')) {
-      for (const harmony of HARMONIES)
-        visitCells(inflectionOf(lemma, { ...facts, harmony }), cells);
+      for (const harmony of HARMONIES) visitCells(classOf(lemma, { ...facts, harmony }), cells);
     }
   }
   // Leszek is a future of one word.

@@ -17,6 +17,7 @@ import {
 } from './endings.js';
 import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from '../form.js';
 import { WORD_RULES } from './participles.js';
+import { principalPartsOf } from './principalParts.js';
 import { addShortD, assimilateEnding, avoidThreeLs, endsInSibilant } from './soundRules.js';
 import { ended, stemsBefore } from './stems.js';
 
@@ -130,14 +131,18 @@ const TENSE_RULES = {
   ...WORD_RULES,
 };
 
+function regularForms(verb, cell) {
+  principalPartsOf(verb);
+  return TENSE_RULES[cell.tense](verb, cell);
+}
+
 /** The forms that the verb lists for this cell, if it does. "…" stands for the regular ones. */
 export function listedForms(verb, cell) {
   return verb.forms?.[cellKey(cell)]?.flatMap((written) => {
     if (!written.startsWith('…')) return parseForm(written, verb.harmony, 'irregularForm');
     const { label } = parseForm(written);
-    return TENSE_RULES[cell.tense](verb, cell).map((form) => labelled(label, form));
+    return regularForms(verb, cell).map((form) => labelled(label, form));
   });
 }
 
-export const inflect = (verb, cell) =>
-  listedForms(verb, cell) ?? TENSE_RULES[cell.tense](verb, cell);
+export const inflect = (verb, cell) => listedForms(verb, cell) ?? regularForms(verb, cell);

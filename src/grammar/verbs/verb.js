@@ -2,54 +2,51 @@
 
 import { INFINITIVE } from './cells.js';
 import { coreOf } from '../form.js';
-import { principalPartsOf } from './principalParts.js';
-import { classOf } from './shape.js';
 import { inflect } from './tenses.js';
 
-export function withParts(verbClass) {
-  verbClass.parts = principalPartsOf(verbClass);
-  return verbClass;
-}
+/** The same class with other facts, whose principal parts are then worked out anew. */
+export const withFacts = (inflection, facts) => ({ ...inflection, ...facts, parts: null });
 
-export const inflectionOf = (lemma, facts) => withParts(classOf(lemma, facts));
-
-export function makeVerb(inflection, usage) {
-  const prefix = usage.prefix ?? null;
-  const lead = prefix ?? '';
-  const id = lead + inflection.lemma;
-  const tenses = usage.tenses ?? null;
-  const hasInfinitive = !tenses || tenses.includes('infinitive');
-  return {
-    id,
+class Verb {
+  constructor(inflection, usage) {
+    const lead = usage.prefix ?? '';
+    this.id = lead + inflection.lemma;
     // Twins share a -hat verb's spelling but not its meaning or objects: bánhat#bán, bánhat#bánik.
-    key: usage.potentialOf ? `${id}#${usage.potentialOf}` : id,
-    infinitive: hasInfinitive ? lead + coreOf(inflect(inflection, INFINITIVE)[0]) : null,
-    stem: lead + inflection.stem,
-    harmony: inflection.harmony,
-    isIk: inflection.isIk,
-    isSibilant: inflection.isSibilant,
-    irregularForms: inflection.forms,
-    prefix,
-    splits: prefix !== null && usage.splits !== false,
-    transitivity: usage.transitivity,
-    takesPerson: usage.takesPerson ?? false,
+    this.key = usage.potentialOf ? `${this.id}#${usage.potentialOf}` : this.id;
+    this.stem = lead + inflection.stem;
+    this.harmony = inflection.harmony;
+    this.isIk = inflection.isIk;
+    this.isSibilant = inflection.isSibilant;
+    this.irregularForms = inflection.forms;
+    this.prefix = usage.prefix ?? null;
+    this.splits = this.prefix !== null && usage.splits !== false;
+    this.transitivity = usage.transitivity;
+    this.takesPerson = usage.takesPerson ?? false;
     // It takes an object in one meaning and none in another: kerül, "to cost" and "to avoid".
-    objectBySense: usage.objectBySense ?? false,
-    impersonal: usage.impersonal ?? false,
-    tenses,
-    persons: usage.persons ?? null,
-    note: usage.note ?? null,
+    this.objectBySense = usage.objectBySense ?? false;
+    this.impersonal = usage.impersonal ?? false;
+    this.tenses = usage.tenses ?? null;
+    this.persons = usage.persons ?? null;
+    this.note = usage.note ?? null;
     // The verb's place among the common verbs.
-    rank: usage.rank ?? Infinity,
-    byRule: usage.byRule ?? false,
+    this.rank = usage.rank ?? Infinity;
+    this.byRule = usage.byRule ?? false;
     // For olvashat, the id of olvas.
-    potentialOf: usage.potentialOf ?? null,
+    this.potentialOf = usage.potentialOf ?? null;
     // For olvasgat, the id of olvas.
-    suffixedFrom: usage.suffixedFrom ?? null,
-    derivation: usage.derivation ?? null,
-    inflection,
-  };
+    this.suffixedFrom = usage.suffixedFrom ?? null;
+    this.derivation = usage.derivation ?? null;
+    this.inflection = inflection;
+  }
+
+  /** Worked out on demand, so that loading a verb conjugates nothing. */
+  get infinitive() {
+    if (this.tenses && !this.tenses.includes('infinitive')) return null;
+    return (this.prefix ?? '') + coreOf(inflect(this.inflection, INFINITIVE)[0]);
+  }
 }
+
+export const makeVerb = (inflection, usage) => new Verb(inflection, usage);
 
 /** { root, suffixes: [{ kind, at }] }: the verb under all suffixes, and where in the stem each starts. */
 export const derivationOf = (base, kind, stem) => ({

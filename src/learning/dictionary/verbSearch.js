@@ -8,37 +8,44 @@ const SHORTEST_BEGINNING = 3;
 
 let verbs;
 
-function indexVerbs() {
-  const isVerb = (_, rank) => allLines()[rank].includes('|v|');
-  const meanings = allMeanings().filter(isVerb);
-  return { ids: allLemmas().filter(isVerb), meanings, index: createLineIndex(meanings) };
+const sensesOf = (gloss) =>
+  gloss
+    .toLowerCase()
+    .replace(/ ?\([^)]*\)/g, '')
+    .split('; ');
+
+/** Sense → the ids of the verbs that have it, those whose first sense it is ahead of the others. */
+function idsBySense(ids, meanings) {
+  const bySense = new Map();
+  const file = (sense, at) => bySense.set(sense, [...(bySense.get(sense) ?? []), ids[at]]);
+  const senses = meanings.map(sensesOf);
+  senses.forEach(([first], at) => file(first, at));
+  senses.forEach(([, ...later], at) => later.forEach((sense) => file(sense, at)));
+  return bySense;
 }
 
-const sensesOf = (gloss) => gloss.split('; ').map((sense) => sense.replace(/ ?\([^)]*\)/g, ''));
+function indexVerbs() {
+  const isVerb = (_, rank) => allLines()[rank].includes('|v|');
+  const [ids, meanings] = [allLemmas().filter(isVerb), allMeanings().filter(isVerb)];
+  return { ids, bySense: idsBySense(ids, meanings), index: createLineIndex(meanings) };
+}
 
 /**
- * { whole, begun }: the ids of the verbs that have this very sense, their first sense ahead of their
- * others; and of at most `limit` whose gloss has a word that begins so.
+ * { whole, begun }: the ids of the verbs that have this very sense, and of at most `limit` whose
+ * gloss has a word that begins so.
  */
 function englishMatches(text, limit) {
   const wanted = text.replace(/^to /, '');
   // A Hungarian accent rules out English, and saves the search.
   if (wanted.length < 2 || /[áíóöőúüű]/.test(wanted)) return { whole: [], begun: [] };
-  const { ids, meanings, index } = (verbs ??= indexVerbs());
-  const firstSense = [];
-  const laterSense = [];
-  const begun = [];
-  const mayBegin = wanted.length >= SHORTEST_BEGINNING || wanted !== text;
-  for (const at of index.withWordBeginning(wanted)) {
-    const sense = sensesOf(meanings[at].toLowerCase()).indexOf(`to ${wanted}`);
-    if (sense === 0) firstSense.push(ids[at]);
-    else if (sense > 0) laterSense.push(ids[at]);
-    else if (mayBegin && begun.length < limit) begun.push(ids[at]);
-  }
-  return { whole: [...firstSense, ...laterSense], begun };
+  const { ids, bySense, index } = (verbs ??= indexVerbs());
+  const mayBegin = limit > 0 && (wanted.length >= SHORTEST_BEGINNING || wanted !== text);
+  const begun = mayBegin ? index.withWordBeginning(wanted, limit).map((at) => ids[at]) : [];
+  return { whole: bySense.get(`to ${wanted}`) ?? [], begun };
 }
 
-export const searchVerbs = (query) => findVerbs(query, englishMatches);
+export const searchVerbs = (query, { wholeOnly } = {}) =>
+  findVerbs(query, { wholeOnly, byMeaning: englishMatches });
 
 /** Builds the indexes, which the first search would otherwise wait for. */
 export function warmUpVerbSearch() {

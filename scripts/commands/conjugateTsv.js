@@ -1,0 +1,92 @@
+// `conjugate --tsv`. Verbs of one class that rhyme differ only in how they begin, so the engine
+// conjugates the first of them into a pattern, with gaps that the others fill.
+
+import { isShown, textOf } from '../../src/grammar/form.js';
+import { isVowel } from '../../src/grammar/sounds.js';
+import { ALL_CELLS } from '../../src/grammar/verbs/cells.js';
+import { allForms } from '../../src/grammar/verbs/conjugate.js';
+import { isMarginal } from '../../src/grammar/verbs/gaps.js';
+import { harmonyOfStem } from '../../src/grammar/verbs/stems.js';
+import { withFacts } from '../../src/grammar/verbs/verb.js';
+import { cellColumns } from './cellColumns.js';
+import { verbNamed } from './verbNamed.js';
+
+// The tenses of an answer key, and the future.
+const TENSES = ['present', 'past', 'conditional', 'future', 'imperative', 'infinitive'];
+const CELLS = ALL_CELLS.filter((cell) => TENSES.includes(cell.tense));
+const COLUMNS = CELLS.map((cell) => `\t${cellColumns(cell).join('\t')}\t`);
+const TO_YOU = CELLS.find((cell) => cell.object === 'you');
+
+/** input, tense, object, person, form */
+export function rowsOf(input, verb) {
+  let text = '';
+  CELLS.forEach((cell, at) => {
+    for (const form of allForms(verb, cell)) {
+      if (isShown(form)) text += `${input}${COLUMNS[at]}${textOf(form)}\n`;
+    }
+  });
+  return text;
+}
+
+const [INPUT, PREFIX, START] = ['<', '^', '~'];
+const [INPUTS, PREFIXES, STARTS] = [/</g, /\^/g, /~/g];
+
+/** UTF-8 as a string of one character a byte, which is copied and written out with no encoding. */
+const asBytes = (text) => (/[^ -~]/.test(text) ? Buffer.from(text).toString('latin1') : text);
+
+/** Where the last vowel is: no ending depends on the letters before it, harmony aside. */
+function rhymeIn(stem) {
+  let at = stem.length - 1;
+  while (at > 0 && !isVowel(stem[at])) at -= 1;
+  return at;
+}
+
+/** The start that all of a verb's stems share. Listed forms are written out, and have none. */
+function startOf({ lemma, stem, secondStem, forms }) {
+  const start = stem.slice(0, Math.min(rhymeIn(stem), rhymeIn(secondStem ?? stem)));
+  return !forms && lemma.startsWith(start) && (secondStem ?? stem).startsWith(start) ? start : '';
+}
+
+/** All that the forms after the start depend on. */
+function keyOf(verb, { length }) {
+  const { inflection, prefix, splits, transitivity, tenses, persons } = verb;
+  const { lemma, harmony, linking, past, imperative, firstPerson, secondStem } = inflection;
+  let key = `${lemma.slice(length)} ${harmony} ${linking} ${past} ${imperative} ${firstPerson}`;
+  key += ` ${transitivity} ${length > 0} ${prefix === null} ${splits} ${isMarginal(verb, TO_YOU)}`;
+  if (!lemma.startsWith(inflection.stem)) key += ` ${inflection.stem}`;
+  if (tenses || persons) key += ` ${tenses} ${persons}`;
+  if (secondStem) {
+    const { alternation, dropping, cluster } = inflection;
+    key += ` ${secondStem.slice(length)} ${harmonyOfStem(secondStem, inflection)}`;
+    key += ` ${alternation} ${dropping} ${cluster}`;
+  }
+  return inflection.forms ? `${key} listed` : key;
+}
+
+function patternOf(verb, start) {
+  const marked = (text) => text && start + START + text.slice(start.length);
+  const { lemma, stem, secondStem } = verb.inflection;
+  const facts = { lemma: marked(lemma), stem: marked(stem), secondStem: marked(secondStem) };
+  const inflection = start ? withFacts(verb.inflection, facts) : verb.inflection;
+  const prefix = verb.prefix && PREFIX;
+  const rows = rowsOf(INPUT, { ...verb, prefix, inflection });
+  return asBytes(rows.replaceAll(start + START, START));
+}
+
+const patterns = new Map();
+
+/** The verb's rows in UTF-8. */
+export function bytesOf(input, verb) {
+  // Which commands an irregular verb has may depend on its prefix: gyere be, but jöjj rá.
+  if (verb.inflection.forms?.['imperative indefinite 2pl']) return Buffer.from(rowsOf(input, verb));
+  const start = startOf(verb.inflection);
+  const key = keyOf(verb, start);
+  if (!patterns.has(key)) patterns.set(key, patternOf(verb, start));
+  let rows = patterns.get(key);
+  if (start) rows = rows.replace(STARTS, asBytes(start));
+  if (verb.prefix) rows = rows.replace(PREFIXES, asBytes(verb.prefix));
+  // The input has passed as a query, so it holds no $ for replace() to expand.
+  return Buffer.from(rows.replace(INPUTS, asBytes(input)), 'latin1');
+}
+
+export const tsvBytes = (input, options) => bytesOf(input, verbNamed(input, options));
