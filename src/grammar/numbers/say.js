@@ -1,0 +1,65 @@
+import { nounCell } from '../nouns/index.js';
+import { normalise, tidy } from '../text.js';
+import { beforeNoun } from './cardinals.js';
+import { readDigits } from './inDigits.js';
+import { wordsToDigits } from './inWords.js';
+import { spellOut } from './speech.js';
+import { allSpoken, spoken, wayFor } from './ways.js';
+
+const LONGEST = 2000;
+const WITH_ENDING = /\d[.%]?-\p{L}+/u;
+
+/** A number as a kind of numeral in a case: (1921, { case: 'inessive' }), (3, { kind: 'times' }). */
+export const numberInWords = (number, { kind = 'cardinal', ...cell } = {}) =>
+  spoken(wayFor(number), { kind, cell: nounCell(cell) });
+
+/** A bare number that ends in kettő has its form before a noun too. */
+function waysOf({ type, ways, uses: [use] }) {
+  const words = allSpoken(ways, use);
+  const counts = type === 'amount' && ways[0].number !== null && use.kind === 'cardinal';
+  return counts ? [...new Set([...words, ...words.map(beforeNoun)])] : words;
+}
+
+/** Words as they are spelt, or else without their accents, hyphens and spaces. */
+function digitsFor(text) {
+  const words = normalise(text).replace(/(^|[^ieé])k[eé]t$/, '$1kettő');
+  return (
+    wordsToDigits(words) ??
+    wordsToDigits(words, { blind: true }) ??
+    wordsToDigits(words.replaceAll(' ', ''), { blind: true })
+  );
+}
+
+function refusal({ problem, mended }) {
+  return { problem: mended ? `${problem} Write ${mended}.` : problem, mended: mended ?? null };
+}
+
+/** A sentence is spelt out whole, unless one of its numbers has the wrong ending. */
+function saySentence(text) {
+  const faulty = text
+    .split(' ')
+    .filter((word) => WITH_ENDING.test(word))
+    .map((word) => readDigits(word.replace(/^[^\d]+|[^\p{L}]+$/gu, '')))
+    .find((each) => each?.problem);
+  if (faulty) return refusal(faulty);
+  const words = spellOut(text);
+  return words === text ? null : { type: 'text', digits: text, english: null, words: [words] };
+}
+
+/**
+ * A number, date or time, in digits or in words, as { type, digits, english, words }, where `words`
+ * has each way of saying it. One that cannot be right gives { problem, mended }, and any other
+ * text null.
+ */
+export function sayNumber(input) {
+  if (input.length > LONGEST) return { problem: `Give at most ${LONGEST} characters.` };
+  // An ending may come after a dash, a space or nothing: 1921–ben, 1921ben.
+  const text = tidy(input).replace(/^(\d+)(?: ?[-–‑] ?)?(\p{L}{1,3})$/u, (all, number, ending) =>
+    readDigits(all)?.uses ? all : `${number}-${ending}`,
+  );
+  const digits = /\d|^[IVXLCDM]+(?:\.|$)/.test(text) ? text : digitsFor(text);
+  const expression = digits && readDigits(digits);
+  if (!expression) return saySentence(digits ?? text);
+  if (expression.problem) return refusal(expression);
+  return { type: expression.type, digits, english: expression.english, words: waysOf(expression) };
+}
