@@ -45,3 +45,20 @@ test('a form of another word is refused, with a hint', () => {
   expect(() => rows('kezet')).toThrow('Did you mean "kéz" (kezet: accusative, singular)?');
   expect(() => rows('?!')).toThrow(InputError);
 });
+
+test.each([
+  ['Kassa', ['Kassán'], ['Kassára']],
+  ['kolozsvár', ['Kolozsváron', 'Kolozsvárott'], ['Kolozsvárra']],
+  ['Satu Mare', ['Szatmárnémetiben'], ['Szatmárnémetibe']],
+  ['Egyesült Államok', ['Egyesült Államokban'], ['Egyesült Államokba']],
+  ['Pápa', ['Pápán'], ['Pápára']],
+  ['Nagyréde', ['Nagyrédén', 'Nagyrédében'], ['Nagyrédére', 'Nagyrédébe']],
+  ['pápa', [], []],
+])('a place has rows for where, to and from: %s', (input, where, to) => {
+  expect([formsIn(input, 'where,sg,-'), formsIn(input, 'to,sg,-')]).toEqual([where, to]);
+});
+
+test('what is not known of a place is said, and its forms are no places', () => {
+  expect(describeNoun('Zzyzx Spokane')).toContain('Its sound is not known');
+  expect(() => rows('Kassán')).toThrow('Did you mean "Kassa"');
+});

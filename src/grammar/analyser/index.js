@@ -1,6 +1,8 @@
 // From a word to all that it may be. docs/analyser.md describes the way.
 
 import { TOLERATED } from '../form.js';
+import { numberReadings, numeralsBeginning } from '../numbers/readings.js';
+import { placeReadings } from '../places/readings.js';
 import { normalise, tidy } from '../text.js';
 import { verbReadings } from '../verbs/readings.js';
 import { readCompounds } from './compounds.js';
@@ -14,8 +16,6 @@ export const LONGEST_WORD = 80;
 
 const MOST_HYPHENS = 4;
 const CLEAN = /^[a-záéíóöőúüű]*$/;
-
-const numeralsBeginning = () => [];
 
 /** Whether a reading leaves no need to look for a compound. A name or a dated form may be chance. */
 const isSolid = ({ partOfSpeech, label, source, verb }) =>
@@ -31,7 +31,10 @@ function readNominals(search, others) {
 
 function readingsOf(typed, word, options) {
   const search = searchFor(word, options);
-  const others = verbReadings(word, options);
+  const others = verbReadings(word, options).concat(
+    numberReadings(typed, options),
+    placeReadings(word, options),
+  );
   readNominals(search, others);
   readSuperlatives(search, (rest) => readNominals(rest, []));
   if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
