@@ -1,12 +1,20 @@
 // A stand-in for the native half of react-native-cloud-storage, written from its Swift source.
 // Nothing travels by itself: a test calls `upload` and `download`, for as much as it likes.
+import { createListeners } from '../src/storage/listeners.js';
 import { loadCloudLibrary } from './iCloudLibrary.js';
 
 const MAX_KEYS = 1024;
 const MAX_BYTES = 1024 * 1024;
 
-/** What Apple's servers hold for one account. */
-export const createAccount = () => ({ values: new Map(), files: new Map() });
+/**
+ * What Apple's servers hold for one account. The library never runs the query that discovers files,
+ * so unless `deliversFiles`, a phone knows only those that it wrote.
+ */
+export const createAccount = ({ deliversFiles = true } = {}) => ({
+  values: new Map(),
+  files: new Map(),
+  deliversFiles,
+});
 
 export const bytesUsed = (values) => Buffer.byteLength([...values].flat().join(''));
 
@@ -20,14 +28,8 @@ function change(values, key, value) {
 }
 
 function emitter() {
-  const listeners = new Set();
-  return {
-    emit: (event) => listeners.forEach((listener) => listener(event)),
-    listen(listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    },
-  };
+  const { subscribe, notify } = createListeners();
+  return { emit: notify, listen: (listener) => ({ remove: subscribe(listener) }) };
 }
 
 /** iCloud as one phone sees it, signed in to `account` unless that is null. */
@@ -60,14 +62,16 @@ export function createICloud(account = null) {
     kvGetAllItems: () => [...local.values].map(([key, value]) => ({ key, value })),
     kvSetItem: setValue,
     kvRemoveItem: (key) => setValue(key, null),
-    kvSync: () => true,
+    kvSync: () => iCloud.canSynchronize,
   };
 
   const fileCalls = {
     isCloudAvailable: () => account !== null,
     listFiles: () => [
       'Documents',
-      ...[...container()].map(([name, text]) => (text === null ? `.${name}.icloud` : name)),
+      ...[...container()]
+        .filter(([name]) => iCloud.isListed(name))
+        .map(([name, text]) => (text === null ? `.${name}.icloud` : name)),
     ],
     createFile(name, text) {
       container().set(name, text);
@@ -125,6 +129,9 @@ export function createICloud(account = null) {
     /** Tests replace these to make a native call fail or wait, before or after it takes effect. */
     beforeCall() {},
     afterCall() {},
+    /** And these, to make `synchronize()` give false, or a listing miss some files. */
+    canSynchronize: true,
+    isListed: everything,
 
     /** Changes the account, or with null signs out. What had not been uploaded is lost. */
     signIn(next) {
@@ -152,6 +159,7 @@ export function createICloud(account = null) {
       if (!account) return;
       const reason = downloadValues(values);
       if (reason && !isAsleep) announce(reason);
+      if (!account.deliversFiles) return;
       for (const [name, text] of [...account.files].filter(files)) {
         if (local.wantedFiles.delete(name)) local.files.set(name, text);
         else if (!local.files.has(name)) local.files.set(name, null);

@@ -1,4 +1,5 @@
 // One seeded history of three phones: what their owner does, and what goes wrong around them.
+import { localDate } from '../src/learning/calendar.js';
 import { pick, seededRandom } from '../src/learning/random.js';
 import { RATINGS } from '../src/learning/scheduling.js';
 import { resetHistory } from '../src/storage/attempts.js';
@@ -8,12 +9,13 @@ import { getRecord } from '../src/storage/records.js';
 import { finishSession, payForPlay } from '../src/storage/sessions.js';
 import { deleteWord, restoreWord, saveWord } from '../src/storage/words.js';
 import { createAccount } from './iCloud.js';
-import { createPhone, restoreFrom, syncAll } from './syncing.js';
+import { createPhone, progressOf, restoreFrom, syncAll, syncForADay } from './syncing.js';
 
 const STEPS = 70;
 const HOUR = 3_600_000;
 // Small, so that a short history seals files and sweeps pages many times.
-const LIMITS = { pageBytes: 900, pages: 4, totalBytes: 512_000 };
+const SIZES = { part: 8, lessonRuns: 2, sessions: 50, answers: 3 };
+const LIMITS = { pageBytes: 900, pages: 4, sizes: SIZES };
 
 /** The owner's changes, each a function of a transaction. */
 function changesFor(random) {
@@ -30,7 +32,12 @@ function changesFor(random) {
   const withWord = (change) => withAny('SELECT id FROM words WHERE NOT deleted', change);
 
   function play(tx, keys) {
-    const session = { id: tx.newId(), kind: 'drill', topicId: 'harmony', startedAt: tx.now() };
+    const session = {
+      id: tx.newId(),
+      kind: pick(['drill', 'lesson'], random),
+      topicId: 'harmony',
+      startedAt: tx.now(),
+    };
     const answers = keys.map((key) => ({
       id: tx.newId(),
       questionKey: key,
@@ -59,13 +66,16 @@ function changesFor(random) {
   ];
 }
 
-/** Gives the phones once all is calm again, and each record as the owner `wrote` it. */
+/**
+ * Gives the phones once all is calm again, and each record as the owner `wrote` it. In every third
+ * history no file arrives until the end, and `withoutFiles` is each phone's progress before that.
+ */
 export async function playHistory(seed) {
   const random = seededRandom(seed);
   const hex = () => (2 ** 32 + Math.floor(random() * 2 ** 32)).toString(16).slice(1);
   const half = () => random() < 0.5;
   const options = { limits: LIMITS, newId: () => hex() + hex() };
-  const [home, elsewhere] = [createAccount(), createAccount()];
+  const [home, elsewhere] = [createAccount({ deliversFiles: seed % 3 > 0 }), createAccount()];
   const accounts = [home, home, home];
   const phones = accounts.map(() => createPhone(home, options));
   const skews = phones.map(() => pick([0, 0, -30 * HOUR, 2 * HOUR], random));
@@ -101,7 +111,7 @@ export async function playHistory(seed) {
     if (accounts[index] !== home) signIn(index, home);
     phones[index].iCloud.transfer();
     await phones[index].syncer.acceptAccount();
-    await phones[index].sync();
+    await syncForADay(phones[index]);
   }
 
   // No design saves what never left a wiped phone, so it is online for its last moments.
@@ -118,14 +128,21 @@ export async function playHistory(seed) {
     await phone.syncer.sync();
     phone.iCloud.upload({ values: half, files: half });
   };
+  async function syncMissingFiles(phone) {
+    phone.iCloud.isListed = half;
+    await phone.sync();
+    phone.iCloud.isListed = () => true;
+  }
   const events = [
     [40, makeChange],
     [12, (phone) => phone.sync()],
     [12, flakySync],
-    [8, (phone) => phone.syncer.sync()],
+    [5, (phone) => phone.syncer.sync()],
+    [3, (phone) => phone.syncer.check()],
     [6, (phone) => syncWith(phone, () => makeChange(phone))],
     [8, (phone) => syncWith(phone, () => Promise.reject(new Error('Killed'))).then(phone.restart)],
     [2, (phone) => phone.iCloud.evictFiles()],
+    [3, syncMissingFiles],
     [2, (phone) => phone.write((tx) => tx.run(`DELETE FROM meta WHERE name = 'syncCursor'`))],
     [4, (_, index) => signIn(index, pick([home, home, null, elsewhere], random))],
     [2, (phone) => phone.syncer.acceptAccount()],
@@ -143,7 +160,14 @@ export async function playHistory(seed) {
 
   for (const index of phones.keys()) await comeHome(index);
   await syncAll(...phones);
+  let withoutFiles = [];
+  if (!home.deliversFiles) {
+    const all = [...phones, createPhone(home, options)];
+    await syncAll(...all);
+    withoutFiles = await Promise.all(all.map((phone) => progressOf(phone, localDate(time))));
+    home.deliversFiles = true;
+  }
   await syncAll(...phones);
   const unsent = await Promise.all(phones.map((phone) => phone.store.read(readOutbox, 1)));
-  return { phones, wrote, unsent: unsent.flatMap((outbox) => outbox.changes) };
+  return { phones, wrote, withoutFiles, unsent: unsent.flatMap((outbox) => outbox.changes) };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { localDate } from '../src/learning/calendar.js';
 import { saveAttempt } from '../src/storage/attempts.js';
 import { RECORD_TYPES, SYNCING_TYPES } from '../src/storage/recordTypes.js';
+import { readLessonScores, readStreak } from '../src/storage/sessions.js';
 import { createStore } from '../src/storage/store.js';
 import { saveWord } from '../src/storage/words.js';
 import { createICloudStore } from '../src/sync/iCloudStore.js';
@@ -61,6 +63,27 @@ export const contentsOf = (phone) => ({
   ),
   questionStats: phone.rows('SELECT * FROM questionStats ORDER BY questionKey'),
 });
+
+/** What devices agree on with no file delivered, by the tier of the summary that carries it. */
+export async function progressOf(phone, today = localDate(phone.time)) {
+  const { gameTokens, ...streak } = await phone.store.read(readStreak, today);
+  return {
+    words: phone.rows('SELECT * FROM words WHERE NOT deleted ORDER BY id'),
+    cards: phone.rows('SELECT * FROM flashcards WHERE NOT deleted ORDER BY wordId'),
+    lessons: await phone.store.read(readLessonScores),
+    streak,
+    tokens: gameTokens,
+  };
+}
+
+/** Long enough, with rounds on the way, for a file that is never listed to count as lost. */
+export async function syncForADay(phone) {
+  const { time } = phone;
+  for (const hours of [0, 12, 24]) {
+    phone.time = time + hours * 3_600_000;
+    await phone.sync();
+  }
+}
 
 export const wordsOf = (phone) =>
   phone.rows('SELECT hu FROM words WHERE NOT deleted ORDER BY sortKey').map((row) => row.hu);

@@ -13,6 +13,18 @@ export async function readOutbox(tx, limit) {
   return { changes, position: rows.at(-1)?.position };
 }
 
+export const hasChanges = async (tx) => (await tx.first('SELECT 1 FROM outbox LIMIT 1')) !== null;
+
+// More than a long practice leaves, as after a restore.
+const MOST_WAITING = 300;
+
+/** Whether the outbox has a change that should not wait for the practice to end. */
+export async function isPushDue(tx) {
+  const { changes } = await readOutbox(tx, MOST_WAITING);
+  const cannotWait = ({ type, record }) => !RECORD_TYPES[type].canWait(record);
+  return changes.length === MOST_WAITING || changes.some(cannotWait);
+}
+
 /** A record that changed again since it was read has moved to a later position, and so stays. */
 export const clearOutbox = (tx, position) =>
   tx.run('DELETE FROM outbox WHERE position <= ?', position);

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import written from '../../test/fixtures/icloud-1.0.json' with { type: 'json' };
+import { createAccount } from '../../test/iCloud.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { contentsOf, createPhone, syncAll, wordsOf } from '../../test/syncing.js';
+import { decode, encode } from './format.js';
 
 const oldAccount = () => ({
+  ...createAccount(),
   values: new Map(Object.entries(written.values)),
   files: new Map(Object.entries(written.files)),
 });
@@ -36,6 +39,13 @@ test('a fresh install reads every kind of record that release 1.0 left in iCloud
   const tables = ['wordMerges', 'ratings', 'attempts', 'sessions', 'tokenSpends', 'historyResets'];
   expect(tables.filter((table) => contents[table].length === 0)).toEqual([]);
   expect(phone.syncer.getState()).toMatchObject({ status: 'on', keptAside: 1, isWaiting: false });
+});
+
+test('a record that uses no later field is written just as release 1.0 wrote it', () => {
+  const texts = [...Object.values(written.files), ...Object.values(written.values)];
+  const lines = texts.flatMap((text) => text.split('\n')).filter((line) => decode(line));
+  expect(new Set(lines.map((line) => decode(line).type)).size).toBe(8);
+  expect(lines.map((line) => encode(decode(line)))).toEqual(lines);
 });
 
 test('an updated phone carries on from its cursor, its page and its outbox', async () => {

@@ -1,50 +1,63 @@
 import { readMeta, writeMeta } from '../storage/meta.js';
-import { clearOutbox, queueStored, readOutbox } from '../storage/outbox.js';
+import { clearOutbox, hasChanges, queueStored, readOutbox } from '../storage/outbox.js';
 import { SYNCING_TYPES } from '../storage/recordTypes.js';
-import { LINES_AT_ONCE, withFewRefreshes } from './batches.js';
+import { inBatches, LINES_AT_ONCE, withFewRefreshes } from './batches.js';
 import { encode } from './format.js';
 import { mendSome } from './mend.js';
 import { mergeLines, retryKeptAside } from './merge.js';
+import { offerSummary } from './summary.js';
 
-const PUSHED_AT_ONCE = 400;
-const QUEUED_AT_ONCE = 1000;
+const PULLS_PER_REFRESH = 5;
 
-const PULLS_PER_REFRESH = 25;
+const readCursor = (store) => store.read(readMeta, 'syncCursor');
 
 async function pullBatch(store, syncStore, write) {
-  const { records, cursor, ...rest } = await syncStore.pull(
-    await store.read(readMeta, 'syncCursor'),
-  );
+  const { records, cursor, ...rest } = await syncStore.pull(await readCursor(store));
   if (!rest.hasMore) return rest;
-  let start = 0;
-  for (; start + LINES_AT_ONCE < records.length; start += LINES_AT_ONCE) {
-    await write(mergeLines, records.slice(start, start + LINES_AT_ONCE));
-  }
+  const batches = inBatches(records, LINES_AT_ONCE);
+  const last = batches.pop() ?? [];
+  for (const batch of batches) await write(mergeLines, batch);
   // The cursor moves with the last records, so an interrupted batch comes again.
   await write(async (tx) => {
-    await mergeLines(tx, records.slice(start));
+    await mergeLines(tx, last);
     await writeMeta(tx, 'syncCursor', cursor);
   });
   return rest;
 }
 
-/** Tells whether there was anything to push. */
-async function pushBatch(store, syncStore) {
-  const { changes, position } = await store.read(readOutbox, PUSHED_AT_ONCE);
-  if (position === undefined) return false;
-  await syncStore.push(changes.map((change) => encode(change)));
-  await store.write(clearOutbox, position);
-  return true;
+async function summarise(store, syncStore) {
+  const offer = (take, sizes) => offerSummary(store, take, sizes);
+  const cursor = await syncStore.summarise(await readCursor(store), offer);
+  await store.write(writeMeta, 'syncCursor', cursor);
 }
 
-/** Pulls and pushes by turns until neither has more. Tells whether some records are yet to come. */
-export const exchange = (store, syncStore) =>
+async function pushAll(store, syncStore) {
+  for (;;) {
+    const { changes, position } = await store.read(readOutbox, LINES_AT_ONCE);
+    if (position === undefined) return;
+    await syncStore.push(changes.map((change) => encode(change)));
+    await store.write(clearOutbox, position);
+  }
+}
+
+/** Pulls and pushes by turns until neither has more. Gives what the last pull said is yet to come. */
+export const exchange = (store, syncStore, mayPush) =>
   withFewRefreshes(store, async (write, refresh) => {
     for (let pulls = 1; ; pulls++) {
-      const { hasMore, isWaiting } = await pullBatch(store, syncStore, write);
-      if (!hasMore) while (await write(mendSome));
-      if (!(await pushBatch(store, syncStore)) && !hasMore) return isWaiting;
+      const { hasMore, needsSummary, needsRoom, ...rest } = await pullBatch(
+        store,
+        syncStore,
+        write,
+      );
       if (pulls % PULLS_PER_REFRESH === 0) await refresh();
+      if (hasMore) continue;
+      while (await write(mendSome));
+      await refresh();
+      // Idle devices leave two summaries alone, or each would go on replacing the other's.
+      const willPush = mayPush && (await store.read(hasChanges));
+      if (needsSummary || (needsRoom && willPush)) await summarise(store, syncStore);
+      if (!willPush) return rest;
+      await pushAll(store, syncStore);
     }
   });
 
@@ -52,7 +65,7 @@ export const exchange = (store, syncStore) =>
 export async function joinAccount(store, syncStore) {
   for (const type of SYNCING_TYPES) {
     let key = '';
-    while (key !== null) key = await store.write(queueStored, type, key, QUEUED_AT_ONCE);
+    while (key !== null) key = await store.write(queueStored, type, key, LINES_AT_ONCE);
   }
   await syncStore.join();
 }
@@ -62,4 +75,5 @@ export const applyKeptAside = (store) =>
   withFewRefreshes(store, async (write) => {
     let position = 0;
     while (position !== null) position = await write(retryKeptAside, position, LINES_AT_ONCE);
+    while (await write(mendSome));
   });

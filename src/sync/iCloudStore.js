@@ -1,77 +1,57 @@
-import { readMeta, writeMeta } from '../storage/meta.js';
-import { bytesIn, isId, linesOf, pageText, parsePage, splitForSealing } from './pages.js';
+import { writeMeta } from '../storage/meta.js';
+import { createICloudCalls, STORE_IS_FULL } from './iCloudCalls.js';
+import {
+  linesOfPart,
+  partIdsIn,
+  summarised,
+  summaryBytes,
+  tiersMissing,
+  writeSummary,
+} from './iCloudSummary.js';
+import { keyOf, lookAt, pathOf, placeholderOf, sealedBy, union } from './iCloudView.js';
+import { bytesIn, linesOf, pageText, splitForSealing } from './pages.js';
 
 // iCloud settles a conflict by dropping one side, so nothing here is ever written twice: each page
 // and file gets a new name, and a page is removed only once its records are in another page or a
 // file. That needs no device identity, which a restored backup would copy.
 
-// Well inside iCloud's 1,024 keys and 1 MiB, since several devices may write at once.
-const LIMITS = { pageBytes: 48_000, pages: 8, totalBytes: 512_000 };
+// Inside iCloud's 1,024 keys and 1 MiB, with room for one more page and the summary's head.
+const LIMITS = { pageBytes: 48_000, pages: 8, allPagesBytes: 200_000, summaryBytes: 750_000 };
 
-const keyOf = (id) => `page.${id}`;
-const pathOf = (id) => `${id}.jsonl`;
-const placeholderOf = (id) => `.${pathOf(id)}.icloud`;
+const LINES_IN_A_PULL = 8000;
+// Asking for a file that is not even listed rarely helps, and there may be a thousand.
+const UNLISTED_ASKED_FOR = 20;
+// iCloud tells of a refused upload, but never of one that it took.
+const TIME_TO_REFUSE = 60_000;
 
-/** The ids in those of the names that are spelt the way `nameOf` spells them. */
-const idsIn = (names, nameOf) =>
-  names.flatMap((name) => name.split('.').filter((id) => isId(id) && nameOf(id) === name));
-
-const union = (...lists) => [...new Set(lists.flat())];
-
-/**
- * The SyncStore on iCloud, over react-native-cloud-storage's two classes. `store` is the device
- * database, where it keeps its log: its page, and the files that it has `written`.
- */
-export function createICloudStore({ CloudStorage, CloudKVStorage, store, newId, limits = LIMITS }) {
-  const drive = new CloudStorage();
-  const values = new CloudKVStorage();
+/** The SyncStore on iCloud, over react-native-cloud-storage's two classes and the device database. */
+export function createICloudStore({ store, newId, limits: ownLimits, ...library }) {
+  const limits = { ...LIMITS, ...ownLimits };
+  const calls = createICloudCalls(library);
   const newName = () => newId().replace(/-/g, '').slice(0, 16);
   const saveLog = (log) => store.write(writeMeta, 'iCloudLog', log);
 
-  /** What iCloud holds, as far as this device has heard. */
-  async function look() {
-    if (!(await drive.isCloudAvailable())) return { status: 'off' };
-    await values.sync();
-    const log = await store.read(readMeta, 'iCloudLog');
-    const items = await values.getAllItems();
-    const names = await drive.readdir('/');
-    const pages = new Map(
-      idsIn(Object.keys(items), keyOf).map((id) => [id, parsePage(items[keyOf(id)])]),
-    );
-    const downloaded = new Set(idsIn(names, pathOf));
-    const listed = new Set([...downloaded, ...idsIn(names, placeholderOf)]);
-    // A listing can miss a file, and a page can be lost, so each makes up for the other.
-    const files = union(...[...pages.values()].map((page) => page.files), [...listed]);
-    const hasPage = pages.has(log?.pageId) || files.includes(log?.pageId);
-    const status = statusOf(log, hasPage, listed);
-    return { status, log, items, pages, files, downloaded, hasPage };
-  }
-
-  // The library does not name the account, so it is known by what this device left in it.
-  function statusOf(log, hasPage, listed) {
-    if (!log) return 'unjoined';
-    if (log.written.every((id) => listed.has(id))) return 'on';
-    const hasOwnFile = log.written.some((id) => listed.has(id));
-    return hasPage || hasOwnFile ? 'unjoined' : 'otherAccount';
-  }
+  let refusal = null;
+  calls.subscribe(({ reason }) => {
+    if (reason === 'quota_violation') refusal = { at: null, isRetried: false };
+  });
 
   async function lookWhileOn() {
-    const view = await look();
-    if (view.status !== 'on') throw new Error('The iCloud account changed');
+    const view = await lookAt(calls, store);
+    if (view.status !== 'on') throw new Error('The iCloud account changed.');
     return view;
   }
 
   async function seal(log, id, lines) {
-    await drive.writeFile(pathOf(id), lines.join('\n'));
+    await calls.writeFile(pathOf(id), lines.join('\n'));
     return { ...log, files: union(log.files, [id]), written: union(log.written, [id]) };
   }
 
   async function publish(log) {
     const pageId = newName();
-    await values.setItem(keyOf(pageId), pageText(log));
+    await calls.setValue(keyOf(pageId), pageText(log));
     await saveLog({ ...log, pageId });
-    if (log.pageId) await values.removeItem(keyOf(log.pageId));
-    await values.sync();
+    if (log.pageId) await calls.removeValue(keyOf(log.pageId));
   }
 
   /** Frees the keys of other installs, dead or alive, and takes over the naming of their files. */
@@ -82,33 +62,90 @@ export function createICloudStore({ CloudStorage, CloudKVStorage, store, newId, 
     }
     await saveLog(log);
     // Removed first, or a full store would have no room for the new page.
-    for (const [id] of pages) await values.removeItem(keyOf(id));
+    for (const [id] of pages) await calls.removeValue(keyOf(id));
     await publish(log);
   }
 
-  async function tidy({ log, items, pages, hasPage }) {
+  /** After a refusal: `rest`, then `retry` once, and if that is not refused too, it is over. */
+  function stepAfterRefusal(now) {
+    if (!refusal) return null;
+    refusal.at ??= now;
+    if (Math.abs(now - refusal.at) < TIME_TO_REFUSE) return refusal.isRetried ? null : 'rest';
+    refusal = refusal.isRetried ? null : { at: now, isRetried: true };
+    return refusal && 'retry';
+  }
+
+  /** Tells whether it wrote to iCloud. */
+  async function tidy({ log, items, pages, hasPage }, mustPublish) {
     const others = [...pages].filter(([id]) => id !== log.pageId);
-    const isCrowded =
-      pages.size > limits.pages || bytesIn(Object.values(items).join('')) > limits.totalBytes;
+    const bytes = bytesIn([...pages.keys()].map((id) => items[keyOf(id)]).join(''));
+    const isCrowded = pages.size > limits.pages || bytes > limits.allPagesBytes;
     // Sweeping a lone page would free nothing, and two devices would take turns at it for ever.
     if (isCrowded && pages.size > 1) await sweep(log, others);
     // iCloud discards a value that is written before its first download, or that a sign-out cuts off.
-    else if (log.pageId && !hasPage) await publish(log);
+    else if (!hasPage || mustPublish) await publish(log);
+    else return false;
+    return true;
   }
 
-  // Asking fails until iCloud has heard of the file, and is repeated at the next pull.
-  const askFor = (id) =>
-    drive
-      .triggerSync(pathOf(id))
-      .catch(() => drive.triggerSync(placeholderOf(id)))
-      .catch(() => {});
+  /** The account's files, as those whose records this device has, and the others, latest first. */
+  function sortFiles({ log, files }, since) {
+    const had = new Set([...since.files, ...log.written, log.pageId]);
+    return {
+      known: union(
+        files.filter((id) => had.has(id)),
+        sealedBy(log),
+      ),
+      unread: files.filter((id) => !had.has(id)).reverse(),
+    };
+  }
+
+  function pullValues({ log, items, pages }, since) {
+    const newPages = [...pages].filter(([id]) => id !== log.pageId && !since.pages.includes(id));
+    const parts = partIdsIn(items);
+    const newParts = parts.filter((id) => !since.parts?.includes(id));
+    if (newPages.length + newParts.length === 0) return null;
+    const records = [
+      ...newPages.flatMap(([, page]) => page.lines),
+      ...newParts.flatMap((id) => linesOfPart(items, id)),
+    ];
+    return { records, cursor: { ...since, pages: [...pages.keys()], parts }, hasMore: true };
+  }
+
+  // Later files first, so that a reset tends to come before the answers that it covers.
+  async function pullFiles(ids, since) {
+    const read = [];
+    let records = [];
+    for (const id of ids) {
+      if (records.length >= LINES_IN_A_PULL) break;
+      const text = await calls.readFile(pathOf(id));
+      if (text === null) continue;
+      read.push(id);
+      records = records.concat(linesOf(text));
+    }
+    if (read.length === 0) return null;
+    return { records, cursor: { ...since, files: [...since.files, ...read] }, hasMore: true };
+  }
+
+  function askFor(unread, listed) {
+    const unlisted = unread.filter((id) => !listed.has(id)).slice(0, UNLISTED_ASKED_FOR);
+    const ids = [...unread.filter((id) => listed.has(id)), ...unlisted];
+    return calls.askFor(ids.flatMap((id) => [pathOf(id), placeholderOf(id)]));
+  }
+
+  /** Whether some of this device's records have left the key-value store, and no summary has them. */
+  function needsSummary({ log, items, files }) {
+    const covered = summarised(items);
+    const swept = files.filter((id) => id === log.pageId);
+    return [...sealedBy(log), ...swept].some((id) => !covered.has(id));
+  }
 
   return {
-    status: async () => (await look()).status,
+    status: async () => (await lookAt(calls, store)).status,
 
     async join() {
       const marker = newName();
-      await drive.writeFile(pathOf(marker), '');
+      await calls.writeFile(pathOf(marker), '');
       await saveLog({ pageId: null, files: [], lines: [], written: [marker] });
     },
 
@@ -120,37 +157,53 @@ export function createICloudStore({ CloudStorage, CloudKVStorage, store, newId, 
     },
 
     async pull(since = { pages: [], files: [] }) {
-      const view = await lookWhileOn();
-      const { log, pages, files, downloaded } = view;
+      let view = await lookWhileOn();
+      const fromValues = pullValues(view, since);
+      if (fromValues) return fromValues;
 
-      const newPages = [...pages].filter(([id]) => id !== log.pageId && !since.pages.includes(id));
-      if (newPages.length > 0) {
-        const records = newPages.flatMap(([, page]) => page.lines);
-        return { records, cursor: { ...since, pages: [...pages.keys()] }, hasMore: true };
-      }
       // Only now, with every page applied, can this device send their records again if need be.
-      await tidy(view);
+      const log = { ...view.log, misses: view.misses };
+      if (JSON.stringify(log.misses) !== JSON.stringify(view.log.misses ?? null))
+        await saveLog(log);
+      const step = stepAfterRefusal(view.now);
+      if (step !== 'rest' && (await tidy({ ...view, log }, step === 'retry')))
+        view = await lookWhileOn();
 
-      const known = new Set([...since.files, ...log.written]);
-      // Later files first, so that a reset tends to come before the answers that it covers.
-      const unread = files.filter((id) => !known.has(id)).reverse();
-      for (const id of unread.filter((each) => downloaded.has(each))) {
-        const text = await drive.readFile(pathOf(id)).catch(() => null);
-        if (text === null) continue;
-        const cursor = { ...since, files: [...since.files, id] };
-        return { records: linesOf(text), cursor, hasMore: true };
-      }
-      for (const id of unread) await askFor(id);
-      return { records: [], cursor: since, hasMore: false, isWaiting: unread.length > 0 };
-    },
-
-    subscribe(listener) {
-      values.subscribeToExternalChanges(listener);
-      drive.subscribeToCloudAvailability(listener);
-      return () => {
-        values.unsubscribeFromExternalChanges(listener);
-        drive.unsubscribeFromCloudAvailability(listener);
+      const { unread } = sortFiles(view, since);
+      const fromFiles = await pullFiles(
+        unread.filter((id) => view.downloaded.has(id)),
+        since,
+      );
+      if (fromFiles) return fromFiles;
+      await askFor(unread, view.listed);
+      return {
+        records: [],
+        cursor: since,
+        hasMore: false,
+        isWaiting: unread.length > 0,
+        missing: tiersMissing(view.items, unread),
+        needsSummary: step !== 'rest' && needsSummary(view),
+        needsRoom: summaryBytes(view.items) > limits.summaryBytes,
       };
     },
+
+    async summarise(since = { pages: [], files: [] }, offer) {
+      const view = await lookWhileOn();
+      const { items } = view;
+      // What has arrived since the last pull must be applied first.
+      if (partIdsIn(items).some((id) => !since.parts?.includes(id))) return since;
+      const place = { calls, newName, items, limits };
+      return {
+        ...since,
+        parts: await writeSummary({ ...place, ...sortFiles(view, since) }, offer),
+      };
+    },
+
+    async flush(isForced) {
+      await calls.synchronise(isForced);
+      if (refusal) throw new Error(STORE_IS_FULL);
+    },
+
+    subscribe: calls.subscribe,
   };
 }

@@ -1,15 +1,17 @@
+import { createListeners } from '../storage/listeners.js';
+
 /** An account for the in-memory SyncStore: every record that was pushed to it, in order. */
-export const createMemoryAccount = () => ({ records: [], listeners: new Set() });
+export const createMemoryAccount = () => ({ records: [], changes: createListeners() });
 
 const BATCH = 500;
 
 /** The SyncStore in memory, with `signIn(account)`, and `signIn(null)` to sign out. */
 export function createMemoryStore(firstAccount) {
-  const listeners = new Set();
-  const notify = () => listeners.forEach((listener) => listener());
+  const { subscribe, notify } = createListeners();
   const visited = [];
   let account = null;
   let joined = null;
+  let stopListening;
 
   function status() {
     if (!account) return 'off';
@@ -22,9 +24,9 @@ export function createMemoryStore(firstAccount) {
   }
 
   function signIn(next) {
-    account?.listeners.delete(notify);
+    stopListening?.();
     account = next;
-    account?.listeners.add(notify);
+    stopListening = account?.changes.subscribe((pusher) => pusher !== notify && notify());
     if (!visited.includes(account)) visited.push(account);
     notify();
   }
@@ -33,6 +35,7 @@ export function createMemoryStore(firstAccount) {
 
   return {
     signIn,
+    subscribe,
 
     status: async () => status(),
 
@@ -43,7 +46,7 @@ export function createMemoryStore(firstAccount) {
     async push(records) {
       refuseUnlessOn();
       account.records.push(...records);
-      account.listeners.forEach((listener) => listener !== notify && listener());
+      account.changes.notify(notify);
     },
 
     // The cursor is a position in each account that this device has been in.
@@ -53,12 +56,9 @@ export function createMemoryStore(firstAccount) {
       const start = since[number] ?? 0;
       const records = account.records.slice(start, start + BATCH);
       const cursor = { ...since, [number]: start + records.length };
-      return { records, cursor, hasMore: records.length > 0, isWaiting: false };
+      return { records, cursor, hasMore: records.length > 0, isWaiting: false, missing: [] };
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    flush: async () => {},
   };
 }

@@ -15,6 +15,9 @@ import { mergeLines, mergeRecords } from './merge.js';
 // A restore merges as a pull does, but passes on what it changes, removes nothing, and brings back
 // what has been deleted or reset.
 
+// A commit costs about the same for few lines as for many, and the learner is waiting for these.
+const RESTORED_AT_ONCE = 20_000;
+
 /** Every record on the device as a line, for a backup. */
 export async function readAllLines(tx) {
   const batches = [];
@@ -81,7 +84,7 @@ function restoreRecords(tx, type, records) {
 /** Restores a backup's lines, telling `onProgress` the share done. Doing it again changes nothing. */
 export const restoreLines = (store, lines, onProgress = () => {}) =>
   withFewRefreshes(store, async (write) => {
-    const batches = inBatches(lines, LINES_AT_ONCE);
+    const batches = inBatches(lines, RESTORED_AT_ONCE);
     for (const [index, batch] of batches.entries()) {
       await write(mergeLines, batch, restoreRecords);
       onProgress((index + 1) / batches.length);

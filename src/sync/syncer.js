@@ -1,22 +1,25 @@
 import { countKeptAside } from '../storage/keptAside.js';
+import { createListeners } from '../storage/listeners.js';
 import { readMeta, writeMeta } from '../storage/meta.js';
+import { isPushDue } from '../storage/outbox.js';
+import { coalesced, takeTurns } from '../storage/turns.js';
 import { applyKeptAside, exchange, joinAccount } from './exchange.js';
 
 /**
  * Keeps the device database and a SyncStore in step, one round at a time. Its state is
- * `{ status, lastSyncAt, isWaiting, keptAside, error }`, where the status is checking, off,
+ * `{ status, lastSyncAt, isWaiting, missing, keptAside, error }`, where the status is checking, off,
  * otherAccount, on or failed.
  */
 export function createSyncer(store, syncStore) {
-  const listeners = new Set();
+  const { subscribe, notify } = createListeners();
+  const inTurn = takeTurns();
   let state = { status: 'checking' };
   let hasStarted = false;
-  let current = Promise.resolve();
-  let waiting = null;
+  let isPushWanted = false;
 
   function update(changes) {
     state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    notify();
   }
 
   async function start() {
@@ -26,44 +29,42 @@ export function createSyncer(store, syncStore) {
   }
 
   async function round(mayChangeAccount) {
+    const isFull = isPushWanted || state.status !== 'on';
+    isPushWanted = false;
     if (!hasStarted) await start();
     const status = await syncStore.status();
     if (status === 'off' || (status === 'otherAccount' && !mayChangeAccount)) return { status };
     if (state.status === 'off' || status !== 'on') update({ status: 'checking' });
     if (status !== 'on') await joinAccount(store, syncStore);
-    const isWaiting = await exchange(store, syncStore);
+    const mayPush = isFull || (await store.read(isPushDue));
+    const { isWaiting, missing } = await exchange(store, syncStore, mayPush);
+    await syncStore.flush(isFull);
     return store.write(async (tx) => {
       const lastSyncAt = tx.now();
       await writeMeta(tx, 'lastSyncAt', lastSyncAt);
-      return { status: 'on', lastSyncAt, isWaiting, keptAside: await countKeptAside(tx) };
+      return { status: 'on', lastSyncAt, isWaiting, missing, keptAside: await countKeptAside(tx) };
     });
   }
 
-  function afterCurrent(work) {
-    current = current
-      .then(work)
-      .then(update, (error) => update({ status: 'failed', error: error.message }));
-    return current;
-  }
+  const shown = (running) =>
+    running.then(update, (error) => update({ status: 'failed', error: error.message }));
+
+  const check = coalesced(() => shown(round(false)), inTurn);
 
   return {
     getState: () => state,
+    subscribe,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    /** A round that pulls, and pushes only if a change cannot wait. */
+    check,
 
-    /** Settles after a round that began later than the call. Calls meanwhile share that round. */
+    /** A round that pulls, and pushes everything. */
     sync() {
-      waiting ??= afterCurrent(() => {
-        waiting = null;
-        return round(false);
-      });
-      return waiting;
+      isPushWanted = true;
+      return check();
     },
 
     /** The learner's yes to uploading to a different account. */
-    acceptAccount: () => afterCurrent(() => round(true)),
+    acceptAccount: () => inTurn(() => shown(round(true))),
   };
 }

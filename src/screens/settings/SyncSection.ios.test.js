@@ -170,7 +170,7 @@ test('Settings tells of a failure, of history on its way and of changes kept asi
   account.values.set('page.0123456789abcdef', '["fedcba9876543210"]\n[2,"badge"]');
   await openOn(account);
   await openTab('Settings');
-  expect(screen.getByText(/history has yet to arrive/)).toBeVisible();
+  expect(screen.getByText(/may lack older history and part of your words/)).toBeVisible();
   expect(screen.getByText(/^1 change from another device could not be read/)).toBeVisible();
 
   mockICloud.beforeCall = () => Promise.reject(new Error('Busy'));
@@ -178,5 +178,5 @@ test('Settings tells of a failure, of history on its way and of changes kept asi
   expect(screen.getByText('Sync failed')).toBeVisible();
   mockICloud.beforeCall = () => {};
   await press('Try again');
-  expect(screen.getByText('Sync on')).toBeVisible();
+  expect(screen.getByText('Sync incomplete')).toBeVisible();
 });

@@ -17,6 +17,7 @@ const STATUSES = {
     title: 'Sync on',
     note: 'Your words, cards and history are shared with your other Apple devices.',
   },
+  incomplete: { icon: 'cloud-download', title: 'Sync incomplete' },
   otherAccount: {
     icon: 'pause-circle',
     title: 'Sync paused',
@@ -29,18 +30,42 @@ const STATUSES = {
   },
 };
 
+// In the order in which they get room in iCloud's summary.
+const PROGRESS = {
+  words: 'words',
+  cards: 'cards',
+  lessons: 'lesson results',
+  streak: 'streak',
+  tokens: 'tokens',
+  others: 'other saved work',
+  mistakes: 'mistakes to review',
+};
+
+const ONLY_HISTORY =
+  'Some older history has yet to arrive from iCloud. Your words, cards, lesson results, streak, tokens and mistakes are here.';
+
+const listOf = (names) => names.join(', ').replace(/, ([^,]*)$/, ' and $1');
+
+const lackingNotes = (names) => [
+  `Some files have yet to arrive from iCloud, so this device may lack older history and part of your ${listOf(names)}.`,
+  'If this lasts, save a backup on your other device and restore it here.',
+];
+
 const keptAsideNote = (count) =>
   `${count === 1 ? '1 change' : `${count} changes`} from another device could not be read and ` +
   `${count === 1 ? 'is' : 'are'} kept aside. Updating the app may help.`;
 
 /** `{ icon, title, notes }` for the syncer's state. */
-export function describeSync({ status, lastSyncAt, isWaiting, keptAside, error }) {
-  const { note, ...heading } = STATUSES[status];
+export function describeSync({ status, lastSyncAt, isWaiting, missing, keptAside, error }) {
+  const isBehind = status === 'on' && isWaiting;
+  const lacking = isBehind ? Object.keys(PROGRESS).filter((tier) => missing.includes(tier)) : [];
+  const isIncomplete = lacking.length > 0;
+  const { note, ...heading } = STATUSES[isIncomplete ? 'incomplete' : status];
   const notes = [
-    note,
+    ...(isIncomplete ? lackingNotes(lacking.map((tier) => PROGRESS[tier])) : [note]),
     status === 'failed' && `Reason: ${error}`,
     lastSyncAt && `Last sync: ${timeOf(lastSyncAt)}`,
-    status === 'on' && isWaiting && 'Some older history has yet to arrive from iCloud.',
+    isBehind && !isIncomplete && ONLY_HISTORY,
     keptAside && keptAsideNote(keptAside),
   ];
   return { ...heading, notes: notes.filter(Boolean) };
