@@ -358,4 +358,8 @@ napközben|adv|during the day
 bukkan|v|to come across; to emerge
 hazavisz|v|to take home
 felül|adv|on top
+ár#flood|n|flood; current (of a river)|B2|Az ár elvitte a hidat.|The flood swept away the bridge.
+nappal|n|daytime; day (not night)|A2|Nyáron hosszabbak a nappalok.|The days are longer in summer.
+hegy#tip|n|tip; point (of a pencil or knife)|B2|Kitört a ceruzám hegye.|The tip of my pencil has broken off.
+paradicsom#paradise|n|paradise|B2|Ez a sziget maga a paradicsom.|This island is paradise itself.
 `;
