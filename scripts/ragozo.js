@@ -12,6 +12,7 @@ Commands:
   find        the verb behind any form      ragozo find ettem "írd meg"
   decline     the cases of a noun           ragozo decline ház
   define      look up the dictionary        ragozo define alma
+  say         a number, date or time        ragozo say 1921-ben 14:30
 
 With no words, one input per line is read from standard input.
 
@@ -22,7 +23,7 @@ Options:
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
-const COMMANDS = ['conjugate', 'find', 'decline', 'define'];
+const COMMANDS = ['conjugate', 'find', 'decline', 'define', 'say'];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {
