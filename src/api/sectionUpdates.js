@@ -1,5 +1,11 @@
 import { isAmong, pairKey } from '../learning/wordRules.js';
-import { keepStudied, readDownloads, readStamps, replaceDownloads } from '../storage/downloads.js';
+import {
+  keepOnlyDownloads,
+  keepStudied,
+  readDownloads,
+  readStamps,
+  saveDownloads,
+} from '../storage/downloads.js';
 
 const byId = (items = []) => new Map(items.map((item) => [item.id, item]));
 
@@ -55,16 +61,15 @@ function departures(before, after) {
 }
 
 async function applyUpdate(tx, { catalogue, changed, bundled }) {
-  const before = await readDownloads(tx);
-  const [stored, sent, bundledById] = [before, changed, bundled].map((list) => byId(list));
-  const after = catalogue.flatMap(({ id, stamp }) =>
-    sent.has(id) ? { ...newsIn(sent.get(id), bundledById.get(id)), stamp } : (stored.get(id) ?? []),
-  );
-  await replaceDownloads(tx, after);
-  await keepStudied(
-    tx,
-    departures(overlaySections(bundled, before), overlaySections(bundled, after)),
-  );
+  const before = await readSections(tx, bundled);
+  const [listed, bundledById] = [byId(catalogue), byId(bundled)];
+  const news = changed.map((section) => ({
+    ...newsIn(section, bundledById.get(section.id)),
+    stamp: listed.get(section.id)?.stamp ?? null,
+  }));
+  await saveDownloads(tx, news);
+  await keepOnlyDownloads(tx, [...listed.keys()]);
+  await keepStudied(tx, departures(before, await readSections(tx, bundled)));
 }
 
 /**

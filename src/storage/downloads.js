@@ -5,7 +5,7 @@ import { saveWord } from './words.js';
 // It is a copy and no record, but listeners hear of a change as of the type `download`.
 
 export async function readDownloads(tx) {
-  const rows = await tx.all('SELECT * FROM downloadedSections ORDER BY rowid');
+  const rows = await tx.all('SELECT * FROM downloadedSections ORDER BY id');
   return rows.map((row) => ({ ...row, words: JSON.parse(row.words) }));
 }
 
@@ -14,8 +14,15 @@ export async function readStamps(tx) {
   return new Map(rows.map(({ id, stamp }) => [id, stamp]));
 }
 
-export async function replaceDownloads(tx, sections) {
-  await tx.run('DELETE FROM downloadedSections');
+export async function keepOnlyDownloads(tx, sectionIds) {
+  await tx.run(
+    'DELETE FROM downloadedSections WHERE id NOT IN (SELECT value FROM json_each(?))',
+    JSON.stringify(sectionIds),
+  );
+  tx.changed.add('download');
+}
+
+export async function saveDownloads(tx, sections) {
   await replaceRows(
     tx,
     'downloadedSections',

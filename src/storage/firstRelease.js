@@ -1,7 +1,7 @@
 // What release 1.0 stored differently, and SQL alone cannot migrate.
 import { pairKey } from '../learning/wordRules.js';
 import { saveBests } from './bests.js';
-import { readStamps, replaceDownloads } from './downloads.js';
+import { readStamps, saveDownloads } from './downloads.js';
 import { readMeta, writeMeta } from './meta.js';
 import { textOf } from './proposals.js';
 import { getRecords, putRecords, recordFrom, saveRecords } from './records.js';
@@ -46,7 +46,7 @@ async function adopt(tx, proposals, sections, bests) {
     await saveRecords(tx, 'proposal', [await recordOf(tx, proposal)]);
   }
   if (sections.length > 0 && (await readStamps(tx)).size === 0) {
-    await replaceDownloads(
+    await saveDownloads(
       tx,
       sections.map((section) => ({ ...section, stamp: null })),
     );

@@ -1,6 +1,6 @@
 import { fold } from '../grammar/text.js';
 import { localDate } from '../learning/calendar.js';
-import { pairKey } from '../learning/wordRules.js';
+import { isAmong, pairKey } from '../learning/wordRules.js';
 import { ensureCards, removeCard } from './flashcards.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { releaseTwinNotes } from './twins.js';
@@ -83,12 +83,11 @@ export async function studySection(tx, { id, words }) {
 }
 
 async function isDuplicate(tx, word, curatedWords) {
-  const key = pairKey(word);
-  if (curatedWords.some((curated) => pairKey(curated) === key)) return true;
+  if (isAmong(curatedWords, word)) return true;
   const twin = await tx.first(
     `SELECT id FROM words INDEXED BY wordsByPair
      WHERE NOT deleted AND pairKey = ? AND sectionId IS ? AND id != ?`,
-    key,
+    pairKey(word),
     word.sectionId,
     word.id,
   );
