@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet } from 'react-native';
@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import NoticeBar from './src/components/NoticeBar.js';
+import { holdSplash } from './src/device/appearance';
 import { header, screenLayout } from './src/screens/frame.js';
 import HomeScreen from './src/screens/home/HomeScreen.js';
 import StartUp from './src/screens/home/StartUp.js';
@@ -15,18 +16,23 @@ import { fetchCatalogueEarly } from './src/screens/navigation/useCatalogue';
 import { ROUTES } from './src/screens/routes.js';
 import AppProviders from './src/state/AppProviders.js';
 import { useReduceMotion } from './src/state/DeviceProvider.js';
+import ThemeProvider from './src/state/ThemeProvider.js';
+import { useColors } from './src/theme.js';
 
 // Takes hidden tabs out of the keyboard's way, as phones do by default.
 if (Platform.OS === 'web') enableScreens();
 fetchCatalogueEarly();
+holdSplash();
 
 const Stack = createStackNavigator();
 
 function Screens() {
   const reduceMotion = useReduceMotion();
   const addresses = useAddresses();
+  // What shows behind a screen as it slides.
+  const colors = { ...DefaultTheme.colors, background: useColors().tabPage };
   return (
-    <NavigationContainer {...addresses}>
+    <NavigationContainer {...addresses} theme={{ ...DefaultTheme, colors }}>
       <Stack.Navigator
         screenLayout={screenLayout}
         screenOptions={{
@@ -55,14 +61,17 @@ export default function App() {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider>
+        {/* The header is dark in both themes. */}
         <StatusBar style="light" />
         <StartUp>
           <AppProviders>
-            {/* Its own insets, since a notice under the screens takes the bottom one. */}
-            <SafeAreaProvider>
-              <Screens />
-            </SafeAreaProvider>
-            <NoticeBar />
+            <ThemeProvider>
+              {/* Its own insets, since a notice under the screens takes the bottom one. */}
+              <SafeAreaProvider>
+                <Screens />
+              </SafeAreaProvider>
+              <NoticeBar />
+            </ThemeProvider>
           </AppProviders>
         </StartUp>
       </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { answerAll } from './drilling.js';
 import { control, expect, openApp, openTab, press, test } from './fixtures.js';
 import { inspect } from './inspect.js';
+import { addWord, openWords } from './ownWords.js';
 import { staticServer } from './staticServer.js';
 
 async function isAt(page, title, hash) {
@@ -52,6 +53,19 @@ test('Back asks during a drill, and closes a dialog before its screen', async ({
   await go(page, -1);
   await press(page, 'Leave');
   await isAt(page, 'Ragozó', '');
+});
+
+test('a reload returns to the word being edited, and asks before losing typed text', async ({
+  page,
+}) => {
+  await openWords(page, /^My words/);
+  await addWord(page, 'körte', 'pear');
+  await press(page, 'Edit körte');
+  await control(page, 'English', 'textbox').fill('light bulb');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.accept());
+  await page.reload();
+  await asked;
+  await expect(control(page, 'English', 'textbox')).toHaveValue('pear');
 });
 
 test('a link opens over Home, can be copied, and when bad leads home', async ({

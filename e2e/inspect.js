@@ -39,22 +39,46 @@ async function checkLayout(page, name) {
   }
 }
 
-/**
- * Checks what is on screen: nothing serious from axe, and no text off the side at three sizes or
- * at 200%. With SHOTS naming a folder, it saves a picture of each.
- */
-export async function inspect(page, name) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+async function checkSize(page, name, size) {
+  const [width, height] = SIZES[size];
+  await page.setViewportSize({ width, height });
+  await checkLayout(page, `${name}-${size}`);
+}
+
+async function checkAccess(axe, name) {
+  // Without legacy mode, axe opens a second page for each run. The app has no frames that need it.
+  const { violations } = await axe.setLegacyMode().analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
   expect.soft(serious, name).toEqual([]);
+}
 
+async function setSystemTheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The page hears of it before its next frame, and has drawn it by the one after.
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+}
+
+/** Only colours differ in the dark, so only contrast is checked again. */
+async function checkDark(page, name) {
+  await setSystemTheme(page, 'dark');
+  await checkAccess(new AxeBuilder({ page }).withRules('color-contrast'), name);
+  for (const size of process.env.SHOTS ? [320, 390] : []) await checkSize(page, name, size);
+  await setSystemTheme(page, 'light');
+}
+
+/**
+ * Checks what is on screen: nothing serious from axe in either theme, and no text off the side at
+ * three sizes or at 200%. With SHOTS naming a folder, it saves a picture of each.
+ */
+export async function inspect(page, name) {
   const original = page.viewportSize();
-  for (const [size, [width, height]] of Object.entries(SIZES)) {
-    await page.setViewportSize({ width, height });
-    await checkLayout(page, `${name}-${size}`);
-  }
+  await checkAccess(new AxeBuilder({ page }), name);
+  await checkDark(page, `${name}-dark`);
+  for (const size of Object.keys(SIZES)) await checkSize(page, name, size);
   await page.setViewportSize(original);
   await expect.poll(() => page.evaluate(textOffScreen)).toEqual([]);
   await page.evaluate(doubleText);

@@ -7,7 +7,25 @@
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <title>Ragozó</title>
+    <script>
+      // Before the first paint, so that a dark choice never starts on white.
+      try {
+        const { appearance } = JSON.parse(localStorage.getItem('ragozo.settings'));
+        document.documentElement.dataset.appearance = appearance;
+      } catch {
+        // No settings can be read, so the system decides.
+      }
+    </script>
     <style>
+      html {
+        color-scheme: light dark;
+      }
+      html[data-appearance='light'] {
+        color-scheme: light;
+      }
+      html[data-appearance='dark'] {
+        color-scheme: dark;
+      }
       html,
       body,
       #root {

@@ -11,7 +11,7 @@ const ROLES = {
   wrongTile: ['#FFBCBC', '#63282B'],
   hintTile: ['#FFD966', '#5C4A10'],
   disabled: ['#E0E0E0', '#2B313C'],
-  hollow: ['#2D476933', '#9FC0EA26'],
+  hollow: ['#2D476933', '#00000059'],
 
   // Inks, for text and icons on a ground.
   text: ['#152039', '#EEF2F8'],
@@ -42,7 +42,10 @@ const ROLES = {
   control: ['#2D4769', '#9FC0EA'],
   onPrimary: ['#FFFFFF', '#111826'],
 
+  // Decoration, which carries no text.
   highlight: ['#FFD966', '#FFD966'],
+  trim: ['#FFF0E4', '#FFF0E480'],
+  paprika: ['#BD462A', '#E2583A'],
   scrim: ['#15203999', '#000000A6'],
 };
 

@@ -7,7 +7,7 @@ let shownUrl = null;
 let isTravelling = false;
 
 const urlOf = (address) =>
-  location.origin + location.pathname + location.search + (address === '/' ? '' : `#${address}`);
+  location.origin + location.pathname + (address === '/' ? '' : `#${address}`);
 const depthNow = () => history.state?.depth ?? 1;
 
 /** The current entry: its `address`, and its `trail` unless it is a link that has just been opened. */

@@ -16,16 +16,16 @@ export const TABS = {
 export const ROUTES = {
   VerbLookup: { path: 'lookup', title: 'Verb lookup' },
   Conjugation: { path: 'verb/:verbId', isShared: true },
-  TopicList: { path: 'grammar/:kind' },
-  Topic: { path: 'rule/:pageId', isShared: true },
+  TopicList: { path: 'grammar/:kind', title: 'Grammar' },
+  Topic: { path: 'rule/:pageId', title: 'Grammar', isShared: true },
 
   Lessons: { path: 'lessons' },
   Lesson: { path: 'lesson/:lessonId?', isShared: true },
   DrillSetup: { path: 'drill-setup/:topicId?', title: 'Drill setup' },
   Drill: { path: 'drill', linkOpens: 'DrillSetup', closes: true },
 
-  WordList: { path: 'list/:sectionId?' },
-  WordForm: { path: 'my-word/:wordId?' },
+  WordList: { path: 'list/:sectionId?', title: 'Words' },
+  WordForm: { path: 'my-word/:wordId?', title: 'My word' },
   Dictionary: { path: 'dictionary' },
   Flashcards: { path: 'cards', gestureEnabled: false },
   VocabSetup: { path: 'vocabulary', title: 'Vocabulary drill' },

@@ -27,6 +27,8 @@ export const PREFERENCES = {
     owl: single(boolean(), false),
     speechRate: single(size(number(), 0.5, 2), 1),
     dailyGoal: single(size(integer(), 1, 1000), 20),
+    // public/index.html reads this too.
+    appearance: single(enums(['system', 'light', 'dark']), 'system'),
     contributorId: single(nullable(text), null),
     // Agreed for this device's voice, whose provider need not be another device's.
     mayUseOnlineVoice: deviceOnly(single(boolean(), false)),

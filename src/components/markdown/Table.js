@@ -51,6 +51,6 @@ const useStyles = themedStyles((colors) => ({
   table: { marginHorizontal: INSET - (GAP + 2), borderRadius: 6, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center' },
   striped: { backgroundColor: colors.tile },
-  headings: { backgroundColor: colors.menu },
+  headings: { backgroundColor: colors.pill },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
 }));

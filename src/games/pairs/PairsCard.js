@@ -85,7 +85,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderRadius: RADIUS - 4,
-    borderColor: colors.sheet,
+    borderColor: colors.trim,
   },
   waiting: { opacity: 0.45 },
   mark: { position: 'absolute', top: 3, right: 3 },

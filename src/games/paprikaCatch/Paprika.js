@@ -16,7 +16,7 @@ const MARKS = {
 export default function Paprika({ form, mark, width }) {
   const colors = useColors();
   const styles = useStyles();
-  const { flesh = 'banner', icon } = MARKS[mark] ?? {};
+  const { flesh = 'paprika', icon } = MARKS[mark] ?? {};
   const fontSize = useBoardFontSize(form, width - 4, 18);
   return (
     <View style={[styles.paprika, { width }, mark === 'passed' && styles.passed]}>

@@ -1,20 +1,20 @@
 import { reloadAppAsync } from 'expo';
+import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Message from '../../components/Message.js';
+import { earlyAppearance } from '../../device/appearance';
 import { StorageContext, useOpenStorage } from '../../state/storage.js';
+import { Themed } from '../../state/ThemeProvider.js';
 import { causeOf } from '../../storage/failures.js';
 import { themedStyles } from '../../theme.js';
 
-/** Shows the app over its storage, or says why it cannot. */
-export default function StartUp({ children }) {
+function Obstacle({ status, error }) {
   const styles = useStyles();
-  const { status, storage, error } = useOpenStorage();
-  if (status === 'open') return <StorageContext value={storage}>{children}</StorageContext>;
-  if (status === 'opening') return null;
   return (
     <View role="main" style={styles.page}>
+      <StatusBar style="auto" />
       <View style={column}>
         {status === 'otherTab' ? (
           <Message
@@ -33,6 +33,18 @@ export default function StartUp({ children }) {
         )}
       </View>
     </View>
+  );
+}
+
+/** Shows the app over its storage, or says why it cannot. */
+export default function StartUp({ children }) {
+  const { status, storage, error } = useOpenStorage();
+  if (status === 'open') return <StorageContext value={storage}>{children}</StorageContext>;
+  if (status === 'opening') return null;
+  return (
+    <Themed appearance={earlyAppearance()}>
+      <Obstacle status={status} error={error} />
+    </Themed>
   );
 }
 

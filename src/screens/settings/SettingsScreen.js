@@ -16,6 +16,7 @@ import { useSettings } from '../../state/useSettings.js';
 import { useSave } from '../../state/useStored.js';
 import { useSync } from '../../state/SyncProvider.js';
 import { resetHistory } from '../../storage/attempts.js';
+import AppearanceSection from './AppearanceSection.js';
 import BackupSection from './BackupSection.js';
 import CuratorSection from './CuratorSection.js';
 import SyncSection from './SyncSection.js';
@@ -73,6 +74,7 @@ export default function SettingsScreen({ navigation }) {
           Answers and card ratings in a day. It never affects your streak.
         </AppText>
       </ChoiceCard>
+      <AppearanceSection />
       <BackupSection />
       <SyncSection />
       <CuratorSection />

@@ -9,12 +9,12 @@ async function readOwnWord(tx, id) {
   return word && !word.deleted ? word : null;
 }
 
-function SavedWordForm({ navigation, route }) {
+function SavedWordForm(props) {
   // Read once, so that a change from elsewhere never replaces what is being typed.
-  const word = useStored([], readOwnWord, route.params.wordId);
+  const word = useStored([], readOwnWord, props.route.params.wordId);
   if (word === undefined) return <Page />;
   if (!word) return <NotFoundScreen />;
-  return <WordFormScreen navigation={navigation} route={{ params: { word } }} />;
+  return <WordFormScreen {...props} saved={word} />;
 }
 
 /** The form for the own word that `wordId` names, or with none for a new word. */

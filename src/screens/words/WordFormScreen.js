@@ -15,9 +15,9 @@ import { useWordForm } from '../../state/useWordForm.js';
 import ProposalPanel from './ProposalPanel.js';
 import SectionField from './SectionField.js';
 
-/** Edits the own `word` in the route's params, or adds one, at first in their `sectionId`. */
-export default function WordFormScreen({ navigation, route }) {
-  const { word: saved, sectionId = null } = route.params;
+/** Edits the `saved` own word, or adds one, at first in the route's `sectionId`. */
+export default function WordFormScreen({ navigation, route, saved }) {
+  const { sectionId = null } = route.params;
   const [word] = useState(
     () => saved ?? { id: randomUUID(), hu: '', en: '', notes: '', sectionId },
   );
