@@ -10,6 +10,7 @@ import {
 } from './iCloudSummary.js';
 import { keyOf, lookAt, pathOf, placeholderOf, sealedBy, union } from './iCloudView.js';
 import { bytesIn, linesOf, pageText, splitForSealing } from './pages.js';
+import { watchRefusals } from './refusals.js';
 
 // iCloud settles a conflict by dropping one side, so nothing here is ever written twice: each page
 // and file gets a new name, and a page is removed only once its records are in another page or a
@@ -19,22 +20,17 @@ import { bytesIn, linesOf, pageText, splitForSealing } from './pages.js';
 const LIMITS = { pageBytes: 48_000, pages: 8, allPagesBytes: 200_000, summaryBytes: 750_000 };
 
 const LINES_IN_A_PULL = 8000;
+const PARTS_IN_A_PULL = 4;
 // Asking for a file that is not even listed rarely helps, and there may be a thousand.
 const UNLISTED_ASKED_FOR = 20;
-// iCloud tells of a refused upload, but never of one that it took.
-const TIME_TO_REFUSE = 60_000;
 
 /** The SyncStore on iCloud, over react-native-cloud-storage's two classes and the device database. */
 export function createICloudStore({ store, newId, limits: ownLimits, ...library }) {
   const limits = { ...LIMITS, ...ownLimits };
   const calls = createICloudCalls(library);
+  const refusals = watchRefusals(calls.subscribe);
   const newName = () => newId().replace(/-/g, '').slice(0, 16);
   const saveLog = (log) => store.write(writeMeta, 'iCloudLog', log);
-
-  let refusal = null;
-  calls.subscribe(({ reason }) => {
-    if (reason === 'quota_violation') refusal = { at: null, isRetried: false };
-  });
 
   async function lookWhileOn() {
     const view = await lookAt(calls, store);
@@ -66,15 +62,6 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
     await publish(log);
   }
 
-  /** After a refusal: `rest`, then `retry` once, and if that is not refused too, it is over. */
-  function stepAfterRefusal(now) {
-    if (!refusal) return null;
-    refusal.at ??= now;
-    if (Math.abs(now - refusal.at) < TIME_TO_REFUSE) return refusal.isRetried ? null : 'rest';
-    refusal = refusal.isRetried ? null : { at: now, isRetried: true };
-    return refusal && 'retry';
-  }
-
   /** Tells whether it wrote to iCloud. */
   async function tidy({ log, items, pages, hasPage }, mustPublish) {
     const others = [...pages].filter(([id]) => id !== log.pageId);
@@ -102,8 +89,11 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
 
   function pullValues({ log, items, pages }, since) {
     const newPages = [...pages].filter(([id]) => id !== log.pageId && !since.pages.includes(id));
-    const parts = partIdsIn(items);
-    const newParts = parts.filter((id) => !since.parts?.includes(id));
+    const applied = partIdsIn(items).filter((id) => since.parts?.includes(id));
+    const newParts = partIdsIn(items)
+      .filter((id) => !applied.includes(id))
+      .slice(0, PARTS_IN_A_PULL);
+    const parts = [...applied, ...newParts];
     if (newPages.length + newParts.length === 0) return null;
     const records = [
       ...newPages.flatMap(([, page]) => page.lines),
@@ -165,7 +155,7 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
       const log = { ...view.log, misses: view.misses };
       if (JSON.stringify(log.misses) !== JSON.stringify(view.log.misses ?? null))
         await saveLog(log);
-      const step = stepAfterRefusal(view.now);
+      const step = refusals.step(view.now);
       if (step !== 'rest' && (await tidy({ ...view, log }, step === 'retry')))
         view = await lookWhileOn();
 
@@ -181,7 +171,11 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
         cursor: since,
         hasMore: false,
         isWaiting: unread.length > 0,
-        missing: tiersMissing(view.items, unread),
+        // A file that no page names only marks that an install has joined.
+        missing: tiersMissing(
+          view.items,
+          unread.filter((id) => view.named.has(id)),
+        ),
         needsSummary: step !== 'rest' && needsSummary(view),
         needsRoom: summaryBytes(view.items) > limits.summaryBytes,
       };
@@ -201,7 +195,7 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
 
     async flush(isForced) {
       await calls.synchronise(isForced);
-      if (refusal) throw new Error(STORE_IS_FULL);
+      if (refusals.isStanding()) throw new Error(STORE_IS_FULL);
     },
 
     subscribe: calls.subscribe,

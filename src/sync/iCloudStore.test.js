@@ -76,6 +76,12 @@ describe('late files', () => {
     expect([...account.files.keys()]).toEqual(before);
   });
 
+  test("another install's empty marker, not yet downloaded, is no missing progress", async () => {
+    await freshInstall();
+    await a.sync();
+    expect(stateOf(a)).toMatchObject({ isWaiting: true, missing: [] });
+  });
+
   test('files that iOS turned into placeholders are not sent again', async () => {
     await a.write(saveRecords, 'attempt', manyAttempts(1000));
     await a.sync();

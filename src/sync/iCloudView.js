@@ -48,12 +48,13 @@ export async function lookAt(calls, store) {
   );
   const downloaded = new Set(idsIn(names, pathOf));
   const listed = new Set([...downloaded, ...idsIn(names, placeholderOf)]);
+  const named = new Set([...pages.values()].flatMap((page) => page.files));
   // A listing can miss a file, and a page can be lost, so each makes up for the other.
-  const files = union(...[...pages.values()].map((page) => page.files), [...listed]);
+  const files = union([...named], [...listed]);
   const hasPage = pages.has(log.pageId) || files.includes(log.pageId);
   // The library does not name the account, so it is known by what this device left in it.
   if (!hasPage && !log.written.some((id) => listed.has(id))) return { status: 'otherAccount' };
   const misses = missesAfter(log, listed, now);
   const status = misses?.count >= MISSES_TO_BE_LOST ? 'unjoined' : 'on';
-  return { status, now, log, misses, items, pages, files, listed, downloaded, hasPage };
+  return { status, now, log, misses, items, pages, files, named, listed, downloaded, hasPage };
 }
