@@ -22,7 +22,7 @@ ami|pron|which (relative); that (relative); what (relative)|A2|Mindent megteszek
 mond|v|to say {valakinek, valamit}; to tell {valakinek, valamit}|A1|Mit mondott az orvos?|What did the doctor say?
 már|adv|already; no longer (már nem); yet (in a question); ever (in a question)|A1|Már ettem.|I have already eaten.
 el|prefix|away; off; also marks a completed action|A1|A vonat már elment.|The train has already left.
-mi|pron|what; we|A1|Mi a foglalkozása?|What is your occupation?
+mi|pron|what|A1|Mi a foglalkozása?|What is your occupation?
 még|adv|still; yet; more; even (még … is)|A1|Még nem vagyok kész.|I am not ready yet.
 jó|adj|good; right (correct); all right; OK|A1|Ez jó kérdés.|That is a good question.
 maga|pron|himself; herself; itself; [formal] you (less polite than ön)|A2|Csak magára gondol.|He thinks only of himself.

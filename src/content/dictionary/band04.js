@@ -47,7 +47,7 @@ csoda|n|miracle; wonder|B1|Nem csoda, hogy fáradt vagy.|No wonder you are tired
 meglepetés|n|surprise|A2|Van egy meglepetésem számodra.|I have a surprise for you.
 évforduló|n|anniversary|B1|Ma van a házassági évfordulónk.|Today is our wedding anniversary.
 kísér|v|to accompany {valakit, valahova}; to escort|B1|Az állomásig kísérlek.|I'll walk you as far as the station.
-egyesület|n|association; club; society|B1
+egyesület|n|association; club; society|B1|Az egyesületnek száz tagja van.|The association has a hundred members.
 vörös|adj|deep red; red (of hair or wine)|A2|A húgomnak vörös haja van.|My younger sister has red hair.
 úszik|v|to swim; to float|A1|Nyáron sokat úszunk a Balatonban.|In summer we swim a lot in Lake Balaton.
 mire|conj|by the time that; for what; onto what|B1|Mire hazaértem, mindenki aludt.|By the time I got home, everyone was asleep.
@@ -143,7 +143,7 @@ tej|n|milk|A1|Tejjel iszod a kávét?|Do you take your coffee with milk?
 megváltozik|v|to change (completely); to become different|B1|Megváltozott a lakcímem.|My address has changed.
 ebédel|v|to have lunch|A1|Ma étteremben ebédelünk.|We're having lunch in a restaurant today.
 hitel|n|credit; loan; credibility|B1|Hitelre vettük az autót.|We bought the car on credit.
-dolláros|adj|worth … dollars; …-dollar|B2|Kaptam egy száz dolláros utalványt.|I got a hundred-dollar voucher.
+dolláros|adj|worth … dollars; …-dollar|B2|Kaptam egy ötszáz dolláros csekket.|I got a five-hundred-dollar cheque.
 nappal|adv|by day; in the daytime; during the day|A2|Nappal meleg van, éjjel hideg.|It is warm by day and cold at night.
 szolgálat|n|service; duty|B2|A rendőr ma éjjel szolgálatban van.|The police officer is on duty tonight.
 körülmény|n|circumstance; conditions (körülmények)|B2|Nehéz körülmények között éltek.|They lived in difficult circumstances.
@@ -156,7 +156,7 @@ keret|n|frame; framework; budget (money set aside); squad (in sport)|B1|Új kere
 álmodik|v|to dream {valakiről/valamiről/valakivel/valamivel}|A2|A tengerről álmodtam.|I dreamt about the sea.
 vacsorázik|v|to have dinner; to have supper|A1|A család együtt vacsorázik.|The family has dinner together.
 ettől|pron|from this; because of this|A2|Ettől a naptól kezdve itt dolgozom.|I work here from this day on.
-százalékos|adj|… per cent; percentage (before a noun)|B2|Tíz százalékos kedvezményt adunk.|We give a ten per cent discount.
+százalékos|adj|… per cent; percentage (before a noun)|B2|Huszonöt százalékos kedvezményt adunk.|We give a twenty-five per cent discount.
 megenged|v|to allow {valakinek, valamit}; to permit {valakinek, valamit}; to afford (megenged magának)|A2|Engedje meg, hogy bemutatkozzam!|Allow me to introduce myself.
 biztosítás|n|insurance|B1|Van biztosítása?|Do you have insurance?
 nemrégiben|adv|recently; not long ago|B2|Nemrégiben új könyvtár nyílt a városban.|A new library opened in the town recently.
@@ -291,7 +291,7 @@ kimegy|v|to go out {valahova/valahonnan}; to go abroad|A1|Kimegyünk a kertbe.|W
 kő|n|stone; rock|A2|A ház kőből épült.|The house is built of stone.
 kitölt|v|to fill in; to pour out; to fill out; to serve (a sentence)|A2|Kérem, töltse ki a nyomtatványt!|Please fill in the form.
 meglátogat|v|to visit {valakit/valamit}|A2|Vasárnap meglátogatjuk a nagyszüleinket.|On Sunday we're visiting our grandparents.
-intézet|n|institute; children's home|B2|A nővérem egy kutatási intézetben dolgozik.|My elder sister works at a research institute.
+intézet|n|institute; children's home|B2|Az intézetben ötven kutató dolgozik.|Fifty researchers work at the institute.
 villamos|n|tram; streetcar|A1|Szálljon fel a négyes villamosra!|Get on the number four tram.
 egészségügyi|adj|health (before a noun); medical; sanitary|B1|Egészségügyi okokból nem dolgozhat.|He cannot work for health reasons.
 szellem|n|ghost; spirit; intellect|B1|Hiszel a szellemekben?|Do you believe in ghosts?

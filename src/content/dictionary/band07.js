@@ -59,7 +59,7 @@ videó|n|video|A2|Küldtem neked egy videót.|I have sent you a video.
 hülyeség|n|[informal] nonsense; [informal] stupid thing|B1|Ne beszélj hülyeséget!|Don't talk nonsense!
 tudomás|n|knowledge (of a fact)|B2|Tudomásom szerint ma nyitva vannak.|To my knowledge they are open today.
 bázis|n|base; basis|B2|A katonák visszatértek a bázisra.|The soldiers returned to the base.
-kilencven|num|ninety|A1|A nagymamám kilencven éves.|My grandmother is ninety years old.
+kilencven|num|ninety|A1|A meccs kilencven percig tart.|The match lasts ninety minutes.
 tizenkét|num|twelve (before a noun)|A1|Egy év tizenkét hónapból áll.|A year consists of twelve months.
 mező|n|field; meadow; square (on a board)|B1|A mező tele van virággal.|The field is full of flowers.
 könyörög|v|to beg {valakinek/valakihez, valamiért}; to plead {valakinek/valakihez, valamiért}|B2|Segítségért könyörgött.|He begged for help.
@@ -185,7 +185,7 @@ gazda|n|farmer; owner; master (of an animal)|B1|A gazda korán reggel eteti az �
 nyúlik|v|to stretch; to extend|B2|Ez az anyag jól nyúlik.|This fabric stretches well.
 drámai|adj|dramatic|B2|Drámai változás történt.|There has been a dramatic change.
 ittas|adj|[formal] under the influence of alcohol; [formal] drunk|B2|Az ittas sofőrt megállította a rendőr.|The police officer stopped the drunk driver.
-keresett|adj|sought after; wanted; in demand|B2|Az ápoló keresett szakma külföldön.|Nursing is a sought-after profession abroad.
+keresett|adj|sought after; wanted; in demand|B2|Ez a legkeresettebb termékünk.|This is our most sought-after product.
 tett|n|deed; act; action|B2|Ez bátor tett volt.|That was a brave deed.
 megvan|v|to have been found; to be ready; to get along {valakivel}; to exist (still be there); to have (with -nek for who has it); to manage without {valaki nélkül/valami nélkül}|A2|Megvan a kulcs!|I've found the key!
 trükk|n|trick|B1|Mutatok egy egyszerű trükköt.|I will show you a simple trick.
@@ -259,7 +259,7 @@ unokatestvér|n|cousin|A2|Az unokatestvérem Debrecenben lakik.|My cousin lives 
 megsérül|v|to get injured; to get damaged; to get hurt|B1|Két ember megsérült a balesetben.|Two people were injured in the accident.
 emlékezik|v|to remember {valakire/valamire}; to recollect {valakire/valamire}; to commemorate {valakire/valamire}|B1|Ma az áldozatokra emlékezünk.|Today we remember the victims.
 vak|adj|blind|B1|A vak férfit kutya vezeti.|The blind man is led by a dog.
-literes|adj|…-litre; …-liter|B1|Egy literes üveget kérek.|I would like a one-litre bottle.
+literes|adj|…-litre; …-liter|B1|A tejet literes dobozban árulják.|Milk is sold in one-litre cartons.
 tartós|adj|lasting; durable; long-life (of food)|B2|Tartós békét szeretnénk.|We would like a lasting peace.
 seriff|n|sheriff|B2|A filmben a seriff elfogja a rablót.|In the film the sheriff catches the robber.
 ragyog|v|to shine; to sparkle; to beam (with joy) {valamitől}|B1|Ragyognak a csillagok.|The stars are shining.
@@ -383,7 +383,7 @@ mennyiség|n|quantity; amount|B1|A minőség fontosabb, mint a mennyiség.|Quali
 otthagy|v|to leave behind; to walk out on; to quit (a job)|B1|Otthagytam az esernyőmet a buszon.|I left my umbrella behind on the bus.
 lusta|adj|lazy|A2|Ma lusta vagyok főzni.|I am too lazy to cook today.
 kegyelem|n|mercy; pardon; grace|B2|A rab kegyelemért könyörgött.|The prisoner begged for mercy.
-órás|adj|… hours long|B1|Egy órás szünetet tartunk.|We are taking a one-hour break.
+órás|adj|… hours long|B1|Huszonnégy órás jegyet kérek.|I would like a twenty-four-hour ticket.
 só|n|salt|A1|Ideadnád a sót?|Would you pass the salt?
 úristen|interj|oh my God; good heavens|B1|Úristen, már nyolc óra van!|Oh my God, it is already eight o'clock!
 posta|n|post office; post (letters); mail|A1|Feladom a levelet a postán.|I will send the letter at the post office.
@@ -406,7 +406,7 @@ ifjúság|n|youth; young people|B2|A mai ifjúság sokat utazik.|Today's youth t
 szenvedély|n|passion; addiction|B2|A főzés a szenvedélyem.|Cooking is my passion.
 tagállam|n|member state|B2|Magyarország az Európai Unió tagállama.|Hungary is a member state of the European Union.
 lekésik|v|to miss (a train or bus) {valamit/valamiről}|A2|Lekéstük a vonatot.|We missed the train.
-ifjú|adj|[formal] young; junior (after a name in English); newly married (ifjú pár)|B2|Az ifjú költő hamar híres lett.|The young poet soon became famous.
+ifjú|adj|[formal] young; junior (before a name); newly married (ifjú pár)|B2|Az ifjú költő hamar híres lett.|The young poet soon became famous.
 tészta|n|pasta; dough; pastry; noodles|A1|Kifőztem a tésztát.|I have cooked the pasta.
 kitesz|v|to put out {valamit, valahova}; to expose {valakit, valaminek}; to amount to; to drop off (a passenger)|B1|Kitettem a virágokat az erkélyre.|I put the flowers out on the balcony.
 szomjas|adj|thirsty|A1|Igyál, ha szomjas vagy!|Have a drink if you are thirsty!
