@@ -63,7 +63,7 @@ nincs|v|to not be; to not exist (there is no); to not have (with a possessive en
 ad|v|to give {valakinek, valamit}; to broadcast; to care about (set store by) {valamire}|A1|Adok neked egy almát.|I'll give you an apple.
 vesz|v|to buy; to take; to put on (magára vesz); to regard as {valaminek}|A1|Kenyeret és tejet veszek.|I'm buying bread and milk.
 fel|prefix|up|A1|Hatkor kelek fel.|I get up at six.
-beszél|v|to speak {valakivel/valakihez}; to talk {valakiről/valamiről}|A1|Ön beszél angolul?|Do you speak English?
+beszél|v|to speak {valakivel/valakihez/valakiről/valamiről}; to talk {valakivel/valakihez/valakiről/valamiről}|A1|Ön beszél angolul?|Do you speak English?
 tart|v|to hold; to keep; to last {valameddig}; to consider {valaminek}; to be afraid {valakitől/valamitől}; to head {valahova}|A2|Az út másfél óráig tart.|The journey takes an hour and a half.
 jól|adv|well; correctly|A1|Köszönöm, jól vagyok.|I am well, thank you.
 néz|v|to look at {valakit/valamit/valakire/valamire}; to watch {valakit/valamit}; to face (of a window) {valamire}; to take for {valaminek}|A1|Este filmet nézünk.|We're watching a film this evening.
@@ -84,7 +84,7 @@ két|num|two (before a noun)|A1|Két lányom van.|I have two daughters.
 igaz|adj|true; genuine; just (righteous)|A1|Igaz, hogy elköltöztök?|Is it true that you are moving away?
 rész|n|part; share; episode|A2|A város melyik részén laksz?|Which part of town do you live in?
 azt|pron|that (as the object); it (as the object)|A1|Azt kérem, ami a kirakatban van.|I would like the one that is in the shop window.
-gondol|v|to think {valakire/valamire}; to suppose; to mean (have in mind) {valakire/valamire}|A1|Sokat gondolok rád.|I think of you a lot.
+gondol|v|to think {valakire/valamire/valamit}; to suppose; to mean (have in mind) {valakire/valamire}; to think of (have an opinion) {valakiről/valamiről, valamit}|A1|Sokat gondolok rád.|I think of you a lot.
 le|prefix|down; off|A1|Üljön le, kérem!|Sit down, please.
 áll|v|to stand {valahol}; to consist of {valamiből}; to be at a standstill; to suit (jól áll) {valakinek}|A1|A ház előtt egy autó áll.|A car is standing in front of the house.
 ilyen|pron|such; like this; this kind of; so|A1|Ilyen kabátot keresek.|I am looking for a coat like this.
@@ -312,7 +312,7 @@ sikerül|v|to turn out well; to succeed (of an attempt); to work out; to manage 
 hosszú|adj|long|A1|Hosszú volt az út.|The journey was long.
 számít|v|to count (rely) {valakire/valamire}; to matter; to expect {valakire/valamire}; to count as {valaminek}; to calculate|B1|Számíthatsz rám.|You can count on me.
 akár|conj|even; whether … or; just like|B1|Akár ma is elkezdhetjük.|We can even start today.
-fizet|v|to pay {valamiért}; to pay with {valamivel}|A1|Kártyával fizetek.|I'll pay by card.
+fizet|v|to pay {valakinek, valamit}; to pay for {valamiért/valamit}; to pay with {valamivel}|A1|Kártyával fizetek.|I'll pay by card.
 válik|v|to become {valamivé}; to be getting divorced {valakitől}|B1|Az álmom valóra vált.|My dream came true.
 mikor|adv|when|A1|Mikor nyit a bolt?|When does the shop open?
 tőle|pron|from him; from her; from it|A2|Levelet kaptam tőle.|I got a letter from her.
@@ -392,7 +392,7 @@ ellenére|postp|despite; in spite of|B1|Az eső ellenére kirándultunk.|We went
 fél|v|to be afraid {valakitől/valamitől}; to fear {valakitől/valamitől}|A1|A húgom fél a kutyáktól.|My younger sister is afraid of dogs.
 hé|interj|hey|A2|Hé, ez az én táskám!|Hey, that is my bag!
 érdekel|v|to interest {valakit}|A2|Nagyon érdekel a történelem.|I'm very interested in history.
-játszik|v|to play {valakivel/valamivel}; to play (an instrument) {valamin}; to act (in a play or film)|A1|A gyerekek a kertben játszanak.|The children are playing in the garden.
+játszik|v|to play {valakivel/valamivel/valamit}; to play (an instrument) {valamin}; to act (in a play or film)|A1|A gyerekek a kertben játszanak.|The children are playing in the garden.
 kor|n|age; era|A2|Hatéves koromban tanultam meg úszni.|I learnt to swim at the age of six.
 örül|v|to be glad {valakinek/valaminek}; to be pleased {valakinek/valaminek}; to be happy (about something) {valakinek/valaminek}|A1|Nagyon örülök az ajándéknak.|I'm very pleased with the present.
 pár|num|a few; a couple of|A2|Pár perc az egész.|The whole thing takes a few minutes.

@@ -21,7 +21,7 @@ tanulmány|n|study (a piece of research); essay; studies (tanulmányok)|B2|Olvas
 kölcsön|n|loan|B1|Kölcsönt vettünk fel a házra.|We took out a loan for the house.
 jazz|n|jazz|B1|A bátyám nagyon szereti a jazzt.|My elder brother really likes jazz.
 szavazás|n|voting; vote (the taking of one)|B1|A szavazás este hétig tart.|Voting goes on until seven in the evening.
-lő|v|to shoot {valakire/valamire}; to fire {valakire/valamire}; to score (a goal)|B1|A vadász a nyúlra lőtt.|The hunter shot at the hare.
+lő|v|to shoot {valakire/valamire/valamit}; to fire {valakire/valamire}; to score (a goal)|B1|A vadász a nyúlra lőtt.|The hunter shot at the hare.
 adó|n|tax; transmitter; station (radio or TV)|B1|Hol fizet adót?|Where do you pay tax?
 bemegy|v|to go in {valahova}; to enter {valahova}|A1|Bemegyek a boltba tejért.|I'll go into the shop for some milk.
 helyszín|n|scene; venue; location|B1|A rendőrök gyorsan a helyszínre értek.|The police got to the scene quickly.
@@ -206,7 +206,7 @@ dokumentum|n|document|A2|Kinyomtattam a dokumentumot.|I have printed the documen
 funkció|n|function; feature (of a device); office (a post)|B2|Mi ennek a gombnak a funkciója?|What is the function of this button?
 vírus|n|virus|B1|Az influenzát vírus okozza.|Flu is caused by a virus.
 kamera|n|camera (film or video)|A2|Nézz a kamerába!|Look into the camera.
-harcol|v|to fight (for) {valakiért/valamiért}; to fight against {valaki ellen/valami ellen/valakivel/valamivel}|B1|A magyarok a szabadságért harcoltak.|The Hungarians fought for freedom.
+harcol|v|to fight {valakiért/valamiért/valaki ellen/valami ellen/valakivel/valamivel}|B1|A magyarok a szabadságért harcoltak.|The Hungarians fought for freedom.
 park|n|park|A1|Reggelente a parkban futok.|I run in the park in the mornings.
 ideges|adj|nervous {valami miatt/valamitől}; irritated|A2|Vizsga előtt mindig ideges vagyok.|I am always nervous before an exam.
 büntetés|n|punishment; fine; penalty|B1|Büntetést kellett fizetnem.|I had to pay a fine.

@@ -97,7 +97,7 @@ bead|v|to hand in; to submit; to give (medicine) {valakinek, valamit}|B1|Hol kel
 csapda|n|trap|B1|Az egér csapdába esett.|The mouse fell into a trap.
 kettős|adj|double; dual|B1|A fiam kettős állampolgár.|My son is a dual citizen.
 félreértés|n|misunderstanding|B1|Ez csak félreértés volt.|It was only a misunderstanding.
-ragad|v|to stick {valamihez/valamire}; to seize; to be sticky; to get stuck {valahol}|B1|A sár a cipőmhöz ragadt.|The mud stuck to my shoes.
+ragad|v|to stick {valamihez/valamire/valamibe}; to seize; to be sticky; to get stuck {valahol}|B1|A sár a cipőmhöz ragadt.|The mud stuck to my shoes.
 leves|n|soup|A1|Az ebéd levessel kezdődik.|Lunch begins with soup.
 etet|v|to feed {valakit, valamivel}|B1|A gyerekek a kacsákat etetik.|The children are feeding the ducks.
 óceán|n|ocean|B1|Hajóval keltek át az óceánon.|They crossed the ocean by ship.
@@ -240,7 +240,7 @@ hmm|interj|hmm|A2|Hmm, ezen még gondolkodom.|Hmm, I will think about it.
 előrelépés|n|progress; step forward; promotion (at work)|B2|Ez nagy előrelépés a tavalyi évhez képest.|This is great progress compared with last year.
 kérelmez|v|to apply for (officially)|B2|A magyar állampolgárságot kérelmezem.|I am applying for Hungarian citizenship.
 bosszú|n|revenge; vengeance|B2|Bosszút állt az ellenségein.|He took revenge on his enemies.
-csal|v|to cheat {valamiben}; to lure {valakit, valahova}; to be unfaithful to {valakit}|B1|Aki csal a vizsgán, megbukik.|Anyone who cheats in the exam fails.
+csal|v|to cheat {valamiben/valamin}; to lure {valakit, valahova}; to be unfaithful to {valakit}|B1|Aki csal a vizsgán, megbukik.|Anyone who cheats in the exam fails.
 szerető|n|lover; mistress|B2|Kiderült, hogy szeretője van.|It turned out that he has a lover.
 honosít|v|to naturalise; to have (a diploma) recognised; to naturalize|B2|Az apámat tavaly honosították.|My father was naturalised last year.
 telefonszám|n|telephone number; phone number|A1|Mi a telefonszámod?|What is your phone number?
