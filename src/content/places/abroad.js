@@ -86,7 +86,7 @@ export const ABROAD = [
   ),
   towns('Norvégia', `Oslo; Stavanger; Trondheim (trondhejm)`),
   towns('Dánia', `Koppenhága = Copenhagen; Aarhus (órhusz)`),
-  towns('Finnország', `Helsinki; Turku; Oulu; Espoo- (eszpó); Lahti`),
+  towns('Finnország', `Helsinki; Turku; Oulu; Lahti`),
   towns('Izland', `Reykjavík`),
   towns('Észtország', `Tallinn`),
   towns('Lettország', `Riga`),

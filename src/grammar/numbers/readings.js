@@ -1,8 +1,8 @@
 // Numbers for the analyser. Beside what every reading has, these have `meaning`, their English,
-// and `number`: { digits, words }, the form in digits and each way of saying it. The one
+// and `number`: { kind, digits, words }, with the form in digits and each way of saying it. The one
 // that takes work is made when it is asked for.
 
-import { withLead } from '../nouns/nominal.js';
+import { nominalFrom, withLead } from '../nouns/nominal.js';
 import { beforeNoun, cardinal } from './cardinals.js';
 import { mayBeNumber, numeralEnds, readNumberWord } from './fromWords.js';
 import { readDigits } from './inDigits.js';
@@ -41,6 +41,7 @@ function fromWord(found) {
       : numberParts(parts, lead.length + numeral.stem.length, numeral, stem),
     nominal: withLead(lead, numeral.nominal, 'listed', null),
     number: {
+      kind,
       get digits() {
         return digitsOf(found);
       },
@@ -63,6 +64,7 @@ function fromDigits(text, options) {
       meaning: english,
     }),
     number: {
+      kind,
       digits: reading.text,
       get words() {
         return allSpoken(ways, { kind, cell });
@@ -80,7 +82,9 @@ function beforeNounReadings(word, options) {
       const reading = fromWord(found);
       const text = beforeNoun(reading.text);
       const parts = [{ ...reading.parts[0], text, lemma: text }];
-      return { ...reading, lemma: text, text, parts, number: { ...reading.number, words: [text] } };
+      const nominal = nominalFrom(text, { partOfSpeech: 'numeral', onlyCases: ['nominative'] });
+      const number = { ...reading.number, words: [text] };
+      return { ...reading, lemma: text, text, parts, nominal, number };
     });
 }
 

@@ -1,6 +1,7 @@
 // A place is { name, english, otherNames, kind, country, kingdom, article, sets, sound, hyphen,
-// vacillates, harmony?, isListed, isSetKnown, isSoundKnown }. `sets` are 'on' or 'in' or both, the usual one
-// first; `article` is 'a', 'az' or ''; `sound` is null where the spelling tells it.
+// vacillates, isListed, isSetKnown, isSoundKnown }. `sets` are 'on' or 'in' or both, the usual one
+// first; `article` is 'a', 'az' or ''; `sound` is null where the spelling tells it. A choice that
+// a learner has made also has its `harmony`.
 
 import { PLACE_GROUPS } from '../../content/places/index.js';
 import { normalise } from '../text.js';

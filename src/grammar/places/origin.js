@@ -62,9 +62,8 @@ function learn() {
   };
 }
 
-/** The lexicon's word for a lower-case name, which knows its harmony but not that it is a place. */
-export const nameInLexicon = (name) =>
-  listedNominals(name).find(({ partOfSpeech }) => partOfSpeech === 'name');
+const isInLexicon = (name) =>
+  listedNominals(name).some(({ partOfSpeech }) => partOfSpeech === 'name');
 
 let models;
 
@@ -75,6 +74,6 @@ export const isSpeltForeign = (name) => FOREIGN_SPELLING.test(name);
 export function looksForeign(name) {
   if (isSpeltForeign(name) || HUNGARIAN_LETTERS.test(name)) return isSpeltForeign(name);
   const { hungarian, foreign } = (models ??= learn());
-  const odds = nameInLexicon(name) ? IN_LEXICON : NOT_IN_LEXICON;
+  const odds = isInLexicon(name) ? IN_LEXICON : NOT_IN_LEXICON;
   return likelihood(foreign, name) > likelihood(hungarian, name) + odds;
 }

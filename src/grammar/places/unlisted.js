@@ -9,7 +9,7 @@ import {
 } from '../../content/places/endings.js';
 import { capitalise, normalise, tidy } from '../text.js';
 import { findPlaces, isCalled, knownPlace } from './listed.js';
-import { isSpeltForeign, looksForeign, nameInLexicon } from './origin.js';
+import { isSpeltForeign, looksForeign } from './origin.js';
 
 const LONGEST_NAME = 80;
 const NAME = /^\p{L}[\p{L} .'’–-]*\p{L}$/u;
@@ -61,7 +61,6 @@ export function placeByRule(name, country = null) {
     sound: null,
     hyphen: false,
     vacillates: false,
-    harmony: nameInLexicon(normalise(name))?.harmony,
     isListed: false,
     isSoundKnown: true,
     ...byRule(normalise(name), country),

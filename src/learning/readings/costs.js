@@ -9,6 +9,8 @@ const COMPOUND = 10.6;
 const SUFFIX = 2.4;
 const GUESS = 16;
 const NUMBER_OR_PLACE = 7.5;
+// század is a century before it is 1/100, and Szatmárnémeti a town before it is an adjective.
+const MADE_OF_ONE = 9.5;
 // A lemma comes before a form of another word, unless that is far commoner.
 const INFLECTED = 0.8;
 const DATED = 3.5;
@@ -63,6 +65,7 @@ export function membersCost(members) {
 
 function wordCost({ source, nominal, verb, parts, number, place }, entry) {
   if (entry) return rankCost(entry) + (verb?.derivation ? SUFFIX - 1 : 0);
+  if (number?.kind === 'fraction' || (place && nominal.partOfSpeech !== 'name')) return MADE_OF_ONE;
   if (number || place) return NUMBER_OR_PLACE;
   if (source === 'rule') return GUESS;
   if (source === 'listed') return UNRANKED_WORD;
