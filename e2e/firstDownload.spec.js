@@ -4,8 +4,8 @@ import { control, expect, openApp, openTab, press, test } from './fixtures.js';
 
 const MOST_BYTES = 2_800_000;
 const CONTENT = 'src/content';
-// The providers keep the sections up to date.
-const NEEDED_AT_HOME = ['sections.json'];
+// The providers keep the sections up to date, and the banner has a greeting.
+const NEEDED_AT_HOME = ['sections.json', 'cheers.json', 'owlLines.json'];
 const BIG_FILE_BYTES = 3000;
 
 /** Stretches of each big content file that minifying leaves as they are. */
