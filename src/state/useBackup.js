@@ -65,7 +65,7 @@ export function useRestore() {
       setState(IDLE);
       notify({ message: 'Backup restored' });
     } catch (error) {
-      const problem = `Restoring stopped part-way, and nothing was lost. ${causeOf(error)}`;
+      const problem = `Restoring did not finish, and nothing was lost. ${causeOf(error)}`;
       setState({ step: 'asking', backup, problem });
     }
   }

@@ -13,8 +13,8 @@ export function createStore({ openDatabase, now, newId }) {
 
   const opening = (async () => {
     const db = await openDatabase();
-    // 16 MB, so that the indexes of a long history are read from the disk only once.
-    await db.execAsync('PRAGMA cache_size = -16000');
+    // Up to 48 MB, so that the indexes of a long history are read or restored in one pass.
+    await db.execAsync('PRAGMA cache_size = -48000');
     await migrate(db);
     const queries = {
       all: (sql, ...values) => db.getAllAsync(sql, values),

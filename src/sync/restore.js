@@ -7,16 +7,13 @@ import {
 import { getRecords, readRecordsAfter, saveRecords, shareRecords } from '../storage/records.js';
 import { RECORD_TYPES } from '../storage/recordTypes.js';
 import { unitedAmong } from '../storage/twins.js';
-import { inBatches, LINES_AT_ONCE, withFewRefreshes } from './batches.js';
+import { inBatches, LINES_AT_ONCE } from './batches.js';
 import { encode } from './format.js';
 import { askForMending, mendSome } from './mend.js';
 import { mergeLines, mergeRecords } from './merge.js';
 
 // A restore merges as a pull does, but passes on what it changes, removes nothing, and brings back
 // what has been deleted or reset.
-
-// A commit costs about the same for few lines as for many, and the learner is waiting for these.
-const RESTORED_AT_ONCE = 20_000;
 
 /** Every record on the device as a line, for a backup. */
 export async function readAllLines(tx) {
@@ -81,13 +78,16 @@ function restoreRecords(tx, type, records) {
   return mergeRecords(tx, type, records, shareRecords);
 }
 
-/** Restores a backup's lines, telling `onProgress` the share done. Doing it again changes nothing. */
+/**
+ * Restores a backup's lines, telling `onProgress` the share done. Doing it again changes nothing.
+ * It is one transaction, since each commit would write most of a long history's indexes anew.
+ */
 export const restoreLines = (store, lines, onProgress = () => {}) =>
-  withFewRefreshes(store, async (write) => {
-    const batches = inBatches(lines, RESTORED_AT_ONCE);
+  store.write(async (tx) => {
+    const batches = inBatches(lines, LINES_AT_ONCE);
     for (const [index, batch] of batches.entries()) {
-      await write(mergeLines, batch, restoreRecords);
+      await mergeLines(tx, batch, restoreRecords);
       onProgress((index + 1) / batches.length);
     }
-    while (await write(mendSome));
+    while (await mendSome(tx));
   });

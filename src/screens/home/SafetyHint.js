@@ -18,7 +18,7 @@ export default function SafetyHint() {
   return (
     <Card tone="sheet" style={styles.card}>
       <View style={styles.text}>
-        <AppText variant="small">
+        <AppText variant="small" style={hint === 'install' && styles.last}>
           {hint === 'install' ? WHY_INSTALL : 'Your latest progress is on this device alone.'}
         </AppText>
         {hint === 'backUp' && (
@@ -36,5 +36,6 @@ export default function SafetyHint() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0, paddingLeft: GAP },
-  text: { flex: 1, alignItems: 'flex-start', paddingVertical: GAP },
+  text: { flex: 1, alignItems: 'flex-start', paddingTop: GAP },
+  last: { paddingBottom: GAP },
 });

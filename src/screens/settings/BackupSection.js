@@ -23,7 +23,7 @@ const listed = ({ words, cards, answers, lessons, days }) =>
     counted(days, 'active day'),
   ]
     .map((item) => item.replaceAll(' ', '\u00A0'))
-    .join(' · ');
+    .join(', ');
 
 function Overview({ onRestore }) {
   const { backedUpAt, isBusy, backUp } = useBackUp();

@@ -36,7 +36,7 @@ const countWords = () => device.db.sqlite.prepare('SELECT count(*) FROM words').
 
 test('a backup is shown before it is restored, and then brings everything to Home', async () => {
   await choose(await changePhones());
-  await screen.findByText('1 word · 1 card · 2 answers · 0 lessons passed · 2 active days');
+  await screen.findByText('1 word, 1 card, 2 answers, 0 lessons passed, 2 active days');
   expect(screen.getByText(/brings back what you have deleted or reset/)).toBeOnTheScreen();
   expect(countWords()).toBe(0);
   await press('Restore');
@@ -59,7 +59,7 @@ test('a restore that meets a full disk says so, and can be tried again', async (
   await choose(await changePhones());
   setDiskFull(true);
   await press('Restore');
-  await screen.findByText(/^Restoring stopped part-way/);
+  await screen.findByText(/^Restoring did not finish/);
   setDiskFull(false);
   await press('Restore');
   await screen.findByText('Backup restored');
