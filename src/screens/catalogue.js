@@ -66,7 +66,7 @@ const COULD_BE_VERB = /^[a-záéíóöőúüű][a-záéíóöőúüű-]{1,59}$/;
 
 /** Whether a route's parameters name something, since a link can hold any text. */
 export const EXISTS = {
-  Conjugation: ({ verbId }) => COULD_BE_VERB.test(verbId) || !verbFor(verbId).byRule,
+  Conjugation: ({ verbId }) => COULD_BE_VERB.test(verbId.split('#')[0]) || !verbFor(verbId).byRule,
   TopicList: ({ kind }) => isTopicKind(kind),
   Topic: ({ pageId }) => topicPage(pageId),
   Lesson: ({ lessonId }) => !lessonId || lessonById(lessonId),

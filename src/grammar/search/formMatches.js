@@ -88,11 +88,12 @@ function phraseReadings(words) {
   return [...joined, ...alone];
 }
 
-export function formMatches(text, withPartial) {
+export function formMatches(text, tokens, withPartial) {
   const readings = wordReadings(text);
   // A hyphen that belongs to no verb joins two: jön-megy.
-  const words = text.split(readings.length > 0 || text.includes(' ') ? ' ' : '-');
-  if (words.length > 1 && words[0] !== 'to') readings.push(...phraseReadings(words));
+  const words = readings.length > 0 || text.includes(' ') ? tokens : text.split('-');
+  if (/[ -]/.test(text) && words.length > 1 && words[0] !== 'to')
+    readings.push(...phraseReadings(words));
   if (withPartial) readings.push(...formsBegunBy(text));
   // A suffix is the last resort: kértetek is kér, hardly kértet.
   const isSettled = readings.some(({ verb, isWhole, doubt }) => isWhole && !doubt && !verb.byRule);

@@ -1,4 +1,5 @@
 import { withoutAccents } from '../text.js';
+import { rankOf } from '../verbs/entries.js';
 import { formsBehind } from '../verbs/formsBehind.js';
 import { knownVerb } from '../verbs/lexicon.js';
 import { formMatches } from './formMatches.js';
@@ -40,12 +41,14 @@ function glossMatches({ whole = [], begun = [] } = {}) {
 const guessMatches = (text) =>
   guessesFor(text).map(({ verb, ...reading }) => matchOf(verb, 'guess', 'guess', reading));
 
-const rankOf = ({ rank, match }) => rank ?? match.verb.rank;
+// An unlisted verb is as likely as its base: elétette is elé + tesz before el + étet.
+const placeOf = ({ rank, match: { verb } }) =>
+  rank ?? (verb.byRule ? rankOf(verb.inflection.lemma) : verb.rank);
 
 /** The best match of each verb, in order. */
 function ranked(found) {
   const byVerb = new Map();
-  for (const { match } of found.sort((a, b) => a.tier - b.tier || rankOf(a) - rankOf(b) || 0)) {
+  for (const { match } of found.sort((a, b) => a.tier - b.tier || placeOf(a) - placeOf(b) || 0)) {
     const hasRoom = !match.isPartial || byVerb.size < LIST_LENGTH;
     if (hasRoom && !byVerb.has(match.verb.id)) byVerb.set(match.verb.id, match);
   }
@@ -61,10 +64,10 @@ const ACCOUNTED_FOR = ['lemma', 'form', 'stem', 'byRule', 'english'];
  * mean the text, as { whole, begun }. `wholeOnly` leaves out partial matches and guesses.
  */
 export function findVerbs(query, { byMeaning, wholeOnly = false } = {}) {
-  const { text, problem } = readQuery(query);
+  const { text, tokens, problem } = readQuery(query);
   if (problem) return { problem, matches: [] };
   const meant = glossMatches(byMeaning?.(text, wholeOnly ? 0 : LIST_LENGTH));
-  const found = formMatches(text, !wholeOnly).concat(stemMatches(text), meant);
+  const found = formMatches(text, tokens, !wholeOnly).concat(stemMatches(text), meant);
   if (!wholeOnly) {
     const isAccountedFor = found.some(({ tier }) => ACCOUNTED_FOR.includes(TIERS[tier]));
     found.push(...lemmaMatches(text), ...(isAccountedFor ? [] : guessMatches(text)));

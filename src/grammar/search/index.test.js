@@ -30,6 +30,7 @@ test.each([
   ['fess', 'fest, imperative indefinite 2sg'],
   ['kéne', 'kell, conditional indefinite 3sg'],
   ['mennem', 'megy, personalInfinitive 1sg'],
+  ['elétette', 'elétesz, past definite 3sg'],
   ['fölvettem', 'fölvesz, past indefinite 1sg, past definite 1sg'],
 ])('the word %s is %s', (query, reading) => {
   expect(best(query)).toBe(reading);
@@ -38,6 +39,9 @@ test.each([
 test.each([
   ['írd meg', 'megír, imperative definite 2sg'],
   ['ne írd meg', 'megír, imperative definite 2sg'],
+  ['Kérem, írja alá!', 'aláír, imperative definite 3sg, present definite 3sg'],
+  ['Az ajtó be van zárva', 'bezár, adverbialParticiple'],
+  ['körbeírtátok volna', 'körbeír, pastConditional definite 2pl'],
   ['meg is írom', 'megír, present definite 1sg'],
   ['„Gyere be!”', 'bejön, imperative indefinite 2sg'],
   ['meg fogom írni', 'megír, future definite 1sg'],

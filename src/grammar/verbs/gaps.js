@@ -11,21 +11,18 @@ export function gapIn({ transitivity, tenses, persons }, { tense, object, person
 }
 
 // These say what is done to something: olvasandó, olvasható.
-const PASSIVE = ['futureParticiple', 'possible', 'impossible', 'undone'];
+const PASSIVE = ['futureParticiple', 'possible', 'impossible'];
 
 /** The rare object of a verb such as esküszik or lakik is never a person. A guess cannot tell. */
-const lacksYou = ({ transitivity, objectBySense, byRule, inflection }, { object }) =>
-  object === 'you' &&
-  transitivity === 'rare' &&
-  !objectBySense &&
-  !byRule &&
-  looksIntransitive(inflection.lemma);
+const lacksYou = ({ transitivity, byRule, inflection }, { object }) =>
+  object === 'you' && transitivity === 'rare' && !byRule && looksIntransitive(inflection.lemma);
 
-/** True where the rules give a form that nobody wants: menendő, esküszlek. */
-export const isMarginal = (verb, cell) =>
-  verb.transitivity !== 'normal' &&
-  (lacksYou(verb.derivation?.root ?? verb, cell) ||
-    (PASSIVE.includes(cell.tense) && !verb.objectBySense));
+/** True where the rules give a form that is seldom wanted: menendő, esküszlek, and most in -atlan. */
+export function isMarginal(verb, cell) {
+  if (cell.tense === 'undone') return true;
+  if (verb.transitivity === 'normal' || verb.objectBySense) return false;
+  return cell.object ? lacksYou(verb.derivation?.root ?? verb, cell) : PASSIVE.includes(cell.tense);
+}
 
 /** Marked text on a verb's definite forms, unless it takes an object as most do. */
 export function objectNote({ id, transitivity, objectBySense }) {
@@ -45,7 +42,7 @@ export function whyEmpty(verb, cell) {
   if (isMarginal(verb, cell)) {
     return cell.object
       ? `*${verb.id}* never has a person as its object, so it has no *-lak* form.`
-      : objectNote(verb);
+      : `Hungarians hardly ever make this word from *${verb.id}*.`;
   }
   return `The stem **${verb.inflection.stem}** ends in consonants that this ending cannot follow, so there is no settled form. Hungarians say it another way.`;
 }

@@ -70,11 +70,12 @@ function adverbialParticiple(verb) {
   ];
 }
 
-/** These endings keep a vowel that may drop, unless it must: ellenőrizetlen, vásárolandó. */
+/** These endings keep a vowel that may drop, unless it must: ellenőrizetlen, javasolandó. */
 function onFullStem(verb, cell) {
   if (verb.alternation !== 'dropping') return beforeVowel(verb, cell);
   const { full, beforeVowel: usual } = verb.parts.other;
-  const keepsVowel = cell.tense === 'undone' && verb.dropping !== 'always';
+  const keepsVowel =
+    verb.dropping !== 'always' && (cell.tense === 'undone' || verb.dropping !== 'normally');
   const short = usual.filter(({ stem }) => stem !== full[0].stem);
   return ended(keepsVowel ? [...full, ...short] : usual, WORD_ENDINGS[cell.tense]);
 }

@@ -60,9 +60,10 @@ function auxiliaryAt({ words, verbsAt, beside }, at) {
 }
 
 function readingIn({ at, prefixAt, places }, hit) {
-  const { verb, form, cell, own = cell } = hit;
+  const { verb, form, cell, own = cell, plural } = hit;
   const prefix = verb.prefix ? [prefixPart(verb.prefix)] : [];
   const core = [...(prefixAt === undefined ? prefix : []), ...coreParts(form, verb, own)];
+  if (plural) core.push({ text: plural, role: 'ending', meaning: 'plural' });
   const partsAt = (place) => (place === at ? core : place === prefixAt ? prefix : hit.auxiliary);
   const parts = places.flatMap((place) => [SPACE, ...partsAt(place)]).slice(1);
   return readingOf(hit, parts.map((part) => part.text).join(''), parts);

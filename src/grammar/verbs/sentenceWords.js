@@ -2,7 +2,7 @@
 
 import { ARTICLES, CONJUNCTIONS } from '../../content/verbs/phraseWords.js';
 import { withoutAccents } from '../text.js';
-import { formsBehind } from './formsBehind.js';
+import { formsBehind, wordsBeginning } from './formsBehind.js';
 import { prefixSpeltBy } from './prefixSpellings.js';
 
 // No prefix or auxiliary strays further from its verb, and so a long text takes linear time.
@@ -10,24 +10,26 @@ const REACH = 8;
 
 const isWord = (token) => /[a-záéíóöőúüű\d]/.test(token);
 
-export const isFinite = ({ cell }) => cell.object !== null;
-
-export const isInfinitive = ({ cell }) => /nfinitive$/.test(cell.tense);
-
-export const isAmong = (ids) => (hit) => ids.has((hit.verb.derivation?.root ?? hit.verb).id);
-
 export function sentenceOf(tokens, blind) {
   // The -e of a question is no part of the verb: meg tudod-e csinálni?
   const words = tokens.map((token) => token.replace(/-e$/, ''));
   const endsClause = (at) => !isWord(words[at] ?? '') || CONJUNCTIONS.has(words[at]);
   const known = new Map();
 
-  function read(at, loosePrefix) {
+  function formsAt(at, loosePrefix) {
     const hits = formsBehind(words[at], { blind, loosePrefix });
     const exact = hits.filter(({ text }) => text === words[at]);
     // Text with no accents may be missing them; an accent that was typed is meant.
     return exact.length > 0 && words[at] !== withoutAccents(words[at]) ? exact : hits;
   }
+
+  /** The word's forms with a loose prefix, and its adjective in -ható, which may have a `plural`. */
+  const readWith = (loosePrefix, at) => [
+    ...formsAt(at, loosePrefix),
+    ...wordsBeginning(words[at], { blind, loosePrefix })
+      .map((hit) => ({ ...hit, plural: words[at].slice(hit.text.length) }))
+      .filter(({ cell, plural }) => cell.tense === 'possible' && /^(?:[ae]?k)?$/.test(plural)),
+  ];
 
   function prefixAt(at) {
     const prefix = prefixSpeltBy(words[at] ?? '');
@@ -40,7 +42,7 @@ export function sentenceOf(tokens, blind) {
 
   function verbsAt(at) {
     if (!mayBeVerb(at)) return [];
-    if (!known.has(at)) known.set(at, read(at));
+    if (!known.has(at)) known.set(at, formsAt(at));
     return known.get(at);
   }
 
@@ -51,5 +53,8 @@ export function sentenceOf(tokens, blind) {
     return places;
   }
 
-  return { words, endsClause, prefixAt, mayBeVerb, verbsAt, beside, read };
+  /** What ends the clause. */
+  const markAfter = (at) => words[at + beside(at, 1).length + 1] ?? '';
+
+  return { words, endsClause, markAfter, prefixAt, mayBeVerb, verbsAt, readWith, beside };
 }

@@ -25,9 +25,9 @@ function plainEnding({ cell, form, word }) {
   return `${who} the ending is ${affix(ending)}, whose **j** changes here: ${word}.`;
 }
 
-/** [page, note] for a word that a verb makes, from what it says. */
+/** For a word that a verb makes, from what it says. No reference page tells of these. */
 const wordNote = (says) => [
-  'verbs-infinitive',
+  null,
   ({ form, word }) => `${affix(form.link + form.mark + form.ending)} ${says}: ${word}.`,
 ];
 
@@ -41,7 +41,7 @@ function future(context) {
 
 /** Tense → [reference page, how the cell is made]. */
 const TENSE_NOTES = {
-  present: [null, plainEnding],
+  present: ['verbs-present', plainEnding],
   past: ['verbs-past', plainEnding],
   conditional: [
     'verbs-conditional',
@@ -68,7 +68,6 @@ const TENSE_NOTES = {
   adverbialParticiple: wordNote('says in what state something is, or how something is done'),
   possible: wordNote('says that it can be done, like English "-able"'),
   impossible: wordNote('says that it cannot be done'),
-  undone: wordNote('says that it has not been done'),
   verbalNoun: wordNote('makes a noun for the action'),
 };
 
@@ -84,6 +83,6 @@ export function tenseRule(context) {
     ONE_WORD_CELLS.some(({ tense }) => tense === cell.tense);
   if (isListed || form.rules.some((rule) => ABOUT_THE_ENDING.includes(rule))) return [];
   const [page, note] = TENSE_NOTES[cell.tense];
-  const pageId = page ?? (cell.object === 'indefinite' ? 'verbs-present' : 'verbs-definite');
+  const pageId = cell.tense === 'present' && cell.object !== 'indefinite' ? 'verbs-definite' : page;
   return [{ id: cell.tense, note: note(context), pageId }];
 }

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Fragment, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Choices from '../../components/Choices.js';
@@ -10,25 +10,25 @@ import Page from '../../components/Page.js';
 import RichText from '../../components/RichText.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { announce } from '../../device/screenReader';
-import { formsOf, verbFor, whyEmpty } from '../../grammar/verbs/index.js';
+import { formsOf, objectNote, verbFor } from '../../grammar/verbs/index.js';
 import { canDrill, oneVerbDrill } from '../../learning/questions/verbTopics.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
+import { GAP } from '../../theme.js';
+import Cautions from './conjugation/Cautions.js';
 import CellSheet, { notesOn } from './conjugation/CellSheet.js';
+import FormTable from './conjugation/FormTable.js';
 import MoreForms from './conjugation/MoreForms.js';
-import { tablesAsText, tabOf, TABS, tensesUnder, tenseTitle } from './conjugation/tables.js';
-import TenseTable from './conjugation/TenseTable.js';
+import {
+  rowsOf,
+  tablesAsText,
+  tabOf,
+  TABS,
+  tensesUnder,
+  tenseTitle,
+} from './conjugation/tables.js';
+import { useRowInSight } from './conjugation/useRowInSight.js';
 import VerbSummary from './conjugation/VerbSummary.js';
-
-/** What the open tab's dashes or doubtful forms need said. */
-function remarkOn(verb, tense) {
-  if (verb.tenses && !verb.tenses.includes(tense)) return null;
-  if (verb.transitivity === 'none')
-    return whyEmpty(verb, { tense, object: 'definite', person: '3sg' });
-  if (verb.transitivity === 'rare')
-    return `*${verb.id}* rarely takes an object, so its definite and *-lak* forms are seldom needed.`;
-  return null;
-}
 
 export default function ConjugationScreen({ navigation, route }) {
   const { verbId, cell: matchedCell = null } = route.params;
@@ -36,10 +36,10 @@ export default function ConjugationScreen({ navigation, route }) {
   const [tab, setTab] = useState(tabOf(matchedCell));
   const [selected, setSelected] = useState(matchedCell);
   const scroll = useRef(null);
-  const { height } = useWindowDimensions();
-  const { speak } = useSpeech();
+  const place = useRowInSight(scroll);
+  const { speak, isVoiceMissing } = useSpeech();
   const notify = useNotify();
-  const remark = remarkOn(verb, tab);
+  const remark = (!verb.tenses || verb.tenses.includes(tab)) && objectNote(verb);
 
   function select(cell) {
     setSelected(cell);
@@ -48,11 +48,8 @@ export default function ConjugationScreen({ navigation, route }) {
     announce(spokenText(notesOn(verb, cell).join(' ')));
   }
 
-  // The header and the explanation leave the table about half of the window.
-  function showMatch(row) {
-    if (selected === matchedCell)
-      scroll.current.scrollTo({ y: row.y + row.height - height / 2, animated: false });
-  }
+  // Only the cell that a search matched moves the page; a tap never does.
+  const showMatch = (layout) => selected === matchedCell && place(layout);
 
   function openTab(next) {
     setTab(next);
@@ -68,14 +65,22 @@ export default function ConjugationScreen({ navigation, route }) {
     );
   }
 
-  const table = { verb, selected, onSelect: select, onPlace: showMatch };
-  return (
-    <Page
-      scrollRef={scroll}
-      footer={
-        selected && <CellSheet verb={verb} cell={selected} onClose={() => setSelected(null)} />
-      }
+  const table = { verb, selected, onSelect: select, onPlace: (row) => showMatch({ row }) };
+  const footer = (selected || verb.byRule || isVoiceMissing) && (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => showMatch({ footer: nativeEvent.layout })}
     >
+      <Cautions
+        isByRule={verb.byRule}
+        isVoiceMissing={isVoiceMissing}
+        onAskAboutVoice={() => scroll.current.scrollToEnd({ animated: false })}
+      />
+      {selected && <CellSheet verb={verb} cell={selected} onClose={() => setSelected(null)} />}
+    </View>
+  );
+  return (
+    <Page scrollRef={scroll} footer={footer}>
       <VerbSummary verb={verb} />
       <Choices
         tabs
@@ -88,7 +93,7 @@ export default function ConjugationScreen({ navigation, route }) {
       {tensesUnder(tab).map((tense) => (
         <Fragment key={tense}>
           {tense !== tab && <Heading>{tenseTitle(tense)}</Heading>}
-          <TenseTable tense={tense} {...table} />
+          <FormTable rows={rowsOf(tense)} {...table} />
         </Fragment>
       ))}
       <RichText variant="small" centred>
@@ -108,3 +113,7 @@ export default function ConjugationScreen({ navigation, route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: GAP / 2 },
+});

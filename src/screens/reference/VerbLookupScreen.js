@@ -48,8 +48,10 @@ export default function VerbLookupScreen({ navigation }) {
 
   function open({ verb, cells }) {
     Keyboard.dismiss();
-    setRecentIds((ids) => [verb.id, ...ids.filter((id) => id !== verb.id)].slice(0, RECENT_COUNT));
-    navigation.navigate('Conjugation', { verbId: verb.id, cell: cells[0] });
+    setRecentIds((ids) =>
+      [verb.key, ...ids.filter((id) => id !== verb.key)].slice(0, RECENT_COUNT),
+    );
+    navigation.navigate('Conjugation', { verbId: verb.key, cell: cells[0] });
   }
 
   function openBest() {
@@ -73,7 +75,7 @@ export default function VerbLookupScreen({ navigation }) {
       </View>
       <FlatList
         data={showsRecent ? recentIds.map((id) => ({ verb: verbFor(id), cells: [] })) : matches}
-        keyExtractor={({ verb }) => verb.id}
+        keyExtractor={({ verb }) => verb.key}
         renderItem={({ item }) => <VerbMatchTile match={item} onPress={() => open(item)} />}
         ListHeaderComponent={showsRecent ? <Heading>Recent</Heading> : null}
         ListEmptyComponent={<AppText centred>{message}</AppText>}

@@ -83,6 +83,21 @@ test('More forms has the personal infinitive, and opens the -hat verb', async ()
   expect(cell('present, definite, én')).toHaveTextContent('láthatom');
 });
 
+test('a participle opens under More forms, explained', async () => {
+  await lookUp('be van zárva');
+  expect(cell('participle in -va/-ve')).toHaveTextContent('bezárva');
+  expect(cell('present participle')).toHaveTextContent('bezáró');
+  expect(screen.getByText('be + zár + va')).toBeOnTheScreen();
+});
+
+test('the -hat verb of a twin has its own meaning and objects', async () => {
+  await lookUp('bánik');
+  await press('More forms');
+  await press(/bánhat/);
+  expect(screen.getByText(/^can (?!regret)/)).toBeOnTheScreen();
+  expect(cell('present, definite, én')).toHaveTextContent('–');
+});
+
 test('the Conditional tab copies with its past', async () => {
   await lookUp('olvas');
   await openTab('Conditional');

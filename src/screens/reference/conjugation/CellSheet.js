@@ -45,6 +45,7 @@ export default function CellSheet({ verb, cell, onClose }) {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const [form] = explain(verb, cell);
+  const pageId = form?.rules[0].pageId;
 
   return (
     <Card tone="sheet" style={styles.sheet}>
@@ -65,11 +66,11 @@ export default function CellSheet({ verb, cell, onClose }) {
             {note}
           </RichText>
         ))}
-        {form && (
+        {pageId && (
           <TextLink
             role="link"
             label="Read the rule"
-            onPress={() => navigation.push('Topic', { pageId: form.rules[0].pageId })}
+            onPress={() => navigation.push('Topic', { pageId })}
           />
         )}
       </ScrollView>

@@ -4,13 +4,14 @@ import Button from '../../../components/Button.js';
 import Heading from '../../../components/Heading.js';
 import MenuCard from '../../../components/MenuCard.js';
 import { potentialOf } from '../../../grammar/verbs/index.js';
-import TenseTable from './TenseTable.js';
+import FormTable from './FormTable.js';
+import { isUnderMoreForms, rowsOf, wordRowsOf } from './tables.js';
 
-/** The personal infinitive, and the -hat/-het verb that can be opened in turn. */
+/** The participles, the personal infinitive, and the -hat/-het verb that can be opened in turn. */
 export default function MoreForms(table) {
   const navigation = useNavigation();
   const { verb, selected } = table;
-  const [isOpen, setIsOpen] = useState(selected?.tense === 'personalInfinitive');
+  const [isOpen, setIsOpen] = useState(isUnderMoreForms(selected));
   const potential = potentialOf(verb);
   const open = (verbId) => navigation.push('Conjugation', { verbId });
 
@@ -36,8 +37,10 @@ export default function MoreForms(table) {
       />
       {isOpen && verb.infinitive && (
         <>
+          <Heading>Participles and other words</Heading>
+          <FormTable rows={wordRowsOf(verb)} {...table} />
           <Heading>Personal infinitive</Heading>
-          <TenseTable tense="personalInfinitive" {...table} />
+          <FormTable rows={rowsOf('personalInfinitive')} {...table} />
         </>
       )}
       {isOpen && potential && (
@@ -47,7 +50,7 @@ export default function MoreForms(table) {
             tone="feature"
             title="With -hat/-het"
             subtitle={`*${potential.id}*`}
-            onPress={() => open(potential.id)}
+            onPress={() => open(potential.key)}
           />
         </>
       )}

@@ -7,7 +7,7 @@ import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
 import RichText from '../../../components/RichText.js';
 import Row from '../../../components/Row.js';
 import ListenButton from '../../../components/ListenButton.js';
-import { badgesOf, BY_RULE_MARK } from '../../../grammar/verbs/index.js';
+import { badgesOf } from '../../../grammar/verbs/index.js';
 import { verbGloss } from '../../../learning/dictionary/glosses.js';
 
 const BESIDE_TITLE = 80;
@@ -32,7 +32,6 @@ export default function VerbSummary({ verb }) {
         <ListenButton isBundled text={verb.id} />
       </Row>
       <Row wrap>
-        {verb.byRule && <Badge tone="banner" icon="warning" label={BY_RULE_MARK} />}
         {badgesOf(verb).map((badge) => (
           <Badge key={badge} label={badge} />
         ))}

@@ -5,6 +5,7 @@ import {
   PERSONS,
   PRONOUNS,
   TENSE_NAMES,
+  WORD_CELLS,
 } from '../../../grammar/verbs/index.js';
 import { capitalise } from '../../../grammar/text.js';
 
@@ -24,8 +25,25 @@ export const isSameCell = (a, b) =>
 // The polite "you" takes the third person.
 const SUBJECTS = { ...PRONOUNS, '3sg': 'ő, Ön', '3pl': 'ők, Önök' };
 
-export const subjectOf = ({ object, person }) =>
-  object === 'you' ? 'én → téged' : SUBJECTS[person];
+const WORD_LABELS = {
+  presentParticiple: '-ing, -er',
+  pastParticiple: '-ed',
+  futureParticiple: 'to be -ed',
+  adverbialParticiple: 'while -ing, being -ed',
+  possible: '-able',
+  impossible: 'not -able',
+  verbalNoun: 'the action',
+};
+
+/** What heads a row: its pronoun, or for a word made from the verb its English counterpart. */
+export const subjectOf = ({ tense, object, person }) =>
+  object === 'you' ? 'én → téged' : (SUBJECTS[person] ?? WORD_LABELS[tense]);
+
+export const isUnderMoreForms = (cell) => cell?.object === null && cell.tense !== 'infinitive';
+
+/** The participles and other words that a verb makes, a row for each. */
+export const wordRowsOf = (verb) =>
+  WORD_CELLS.filter((cell) => formsOf(verb, cell).length > 0).map((cell) => [cell]);
 
 /** A tense's rows, each a list of cells: a person's columns, and last the -lak/-lek form. */
 export function rowsOf(tense) {

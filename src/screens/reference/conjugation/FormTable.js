@@ -5,17 +5,20 @@ import { fittedFontSize, useColumnWidth } from '../../../components/layout.js';
 import { formsOf } from '../../../grammar/verbs/index.js';
 import { typography } from '../../../theme.js';
 import FormTile, { TILE_INSET } from './FormTile.js';
-import { isSameCell, rowsOf, subjectOf } from './tables.js';
+import { isSameCell, subjectOf } from './tables.js';
 
-const SUBJECT_WIDTH = 44;
+const PRONOUN_WIDTH = 44;
+const LABEL_WIDTH = 76;
 const SPACE = 6;
 
 /** The rows are the page's own children, so `onPlace` gets a selected row's layout in the page. */
-export default function TenseTable({ verb, tense, selected, onSelect, onPlace }) {
+export default function FormTable({ verb, rows, selected, onSelect, onPlace }) {
   const { fontScale } = useWindowDimensions();
-  const subjectWidth = SUBJECT_WIDTH * fontScale;
+  const [Subject, plainWidth] = rows[0][0].person
+    ? [Hungarian, PRONOUN_WIDTH]
+    : [AppText, LABEL_WIDTH];
+  const subjectWidth = plainWidth * fontScale;
   const width = useColumnWidth() - subjectWidth;
-  const rows = rowsOf(tense);
   const roomIn = (row) => width / row.length - SPACE - 2 * TILE_INSET;
   const sizeFor = (row) => {
     const shown = row.flatMap((cell) => formsOf(verb, cell).slice(0, 1));
@@ -43,13 +46,13 @@ export default function TenseTable({ verb, tense, selected, onSelect, onPlace })
             row.some((cell) => isSameCell(cell, selected)) && onPlace(nativeEvent.layout)
           }
         >
-          <Hungarian
+          <Subject
             variant="small"
             color="heading"
             style={[styles.subject, { width: subjectWidth }]}
           >
             {subjectOf(row[0])}
-          </Hungarian>
+          </Subject>
           {row.map((cell) => (
             <FormTile
               key={cell.object}
