@@ -79,7 +79,7 @@ test('More forms has the personal infinitive, and opens the -hat verb', async ()
   await lookUp('lát');
   await press('More forms');
   expect(cell('personal infinitive, én')).toHaveTextContent('látnom');
-  await press(/With -hat.*láthat/);
+  await press(/^láthat$/);
   expect(cell('present, definite, én')).toHaveTextContent('láthatom');
 });
 
