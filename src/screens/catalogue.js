@@ -14,6 +14,7 @@ import ConjugationScreen from './reference/ConjugationScreen.js';
 import TopicListScreen from './reference/TopicListScreen.js';
 import TopicScreen from './reference/TopicScreen.js';
 import VerbLookupScreen from './reference/VerbLookupScreen.js';
+import WordScreen from './reference/WordScreen.js';
 import CreditsScreen from './settings/CreditsScreen.js';
 import ModerationGate from './settings/ModerationGate.js';
 import SettingsScreen from './settings/SettingsScreen.js';
@@ -37,6 +38,7 @@ export const SCREENS = {
 
   VerbLookup: () => VerbLookupScreen,
   Conjugation: () => ConjugationScreen,
+  Word: () => WordScreen,
   TopicList: () => TopicListScreen,
   Topic: () => TopicScreen,
 

@@ -16,6 +16,7 @@ export const TABS = {
 export const ROUTES = {
   VerbLookup: { path: 'lookup', title: 'Verb lookup' },
   Conjugation: { path: 'verb/:verbId', isShared: true },
+  Word: { path: 'word/:text/:wordId?', isShared: true },
   TopicList: { path: 'grammar/:kind', title: 'Grammar' },
   Topic: { path: 'rule/:pageId', title: 'Grammar', isShared: true },
 
