@@ -10,7 +10,8 @@ const HELP = `Usage: ragozo COMMAND [OPTION]... [WORD]...
 Commands:
   conjugate   the tables of a verb          ragozo conjugate olvas
   find        the verb behind any form      ragozo find ettem "írd meg"
-  decline     the cases of a noun           ragozo decline ház
+  analyse     each word of a text           ragozo analyse "A házunkban lakik."
+  decline     the cases of a word           ragozo decline ház
   define      look up the dictionary        ragozo define alma
   say         a number, date or time        ragozo say 1921-ben 14:30
 
@@ -23,7 +24,7 @@ Options:
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
-const COMMANDS = ['conjugate', 'find', 'decline', 'define', 'say'];
+const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say'];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {

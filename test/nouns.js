@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import lexicon from '../src/content/nouns/lexicon.json' with { type: 'json' };
+import { correctedWords } from '../src/grammar/nouns/corrections.js';
 import { knownNoun, nounCell } from '../src/grammar/nouns/index.js';
 
 // The columns of key.tsv after the lemma.
@@ -32,3 +34,11 @@ export const nounKey = () =>
   );
 
 export const keyNouns = () => readRows().map(([lemma]) => knownNoun(lemma));
+
+/** The lemma of every row of the lexicon and of its corrections. */
+export const listedLemmas = () => [
+  ...Object.values(lexicon.shelves)
+    .flatMap((shelf) => shelf.split(' '))
+    .map((row) => row.replace(/.*=|:.*/g, '')),
+  ...correctedWords().map(([id]) => id),
+];

@@ -7,7 +7,7 @@ import { InputError } from './InputError.js';
 
 // A word may hold hyphens, and a number points, commas and colons: 1921-ben, 14:30-kor, 2,5%-kal.
 const WORD =
-  /(?:\d+(?:[.,:]\d+)*[.%]?(?=-\p{L})|\d+(?:[.,:]\d+)*%?|[\p{L}\p{M}]+)(?:-?[\p{L}\p{M}\d]+)*/gu;
+  /(?:\d+(?:[.,:]\d+)*[.%]?(?=-\p{L})|\d+(?:[.,:]\d+)*%?|[\p{L}\p{M}]+)(?:-?[\p{L}\p{M}\d]+)*(?:-(?=[ ,]))?/gu;
 
 function spelt(parts) {
   let text = parts[0].text;

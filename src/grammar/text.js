@@ -1,22 +1,28 @@
 // Old code pages had no ő or ű, and text typed for them still circulates with õ and û.
 const LEGACY = { õ: 'ő', ô: 'ő', û: 'ű', ũ: 'ű' };
 const PLAIN = { á: 'a', é: 'e', í: 'i', ó: 'o', ö: 'o', ő: 'o', ú: 'u', ü: 'u', ű: 'u' };
+// Most words that are looked up need nothing done to them.
+const PLAIN_WORD = /^[a-záéíóöőúüű]*$/;
 
 /** Text as it is stored: composed accents, single spaces, none at the ends, nothing invisible. */
 export const tidy = (text) =>
-  text
-    .replace(/[\u00ad\u200b\ufeff]/g, '')
-    // No letter has more marks than this, and composing a long run of them takes quadratic time.
-    .replace(/(\p{M}{4})\p{M}+/gu, '$1')
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .trim();
+  PLAIN_WORD.test(text)
+    ? text
+    : text
+        .replace(/[\u00ad\u200b\ufeff]/g, '')
+        // No letter has more marks than this, and composing a long run of them takes quadratic time.
+        .replace(/(\p{M}{4})\p{M}+/gu, '$1')
+        .normalize('NFC')
+        .replace(/\s+/g, ' ')
+        .trim();
 
 /** Text as it is compared: letter case does not count, accents do (kor, kór, kör). */
 export const normalise = (text) =>
-  tidy(text)
-    .toLowerCase()
-    .replace(/[õôûũ]/g, (letter) => LEGACY[letter]);
+  PLAIN_WORD.test(text)
+    ? text
+    : tidy(text)
+        .toLowerCase()
+        .replace(/[õôûũ]/g, (letter) => LEGACY[letter]);
 
 /** For text that is already normalised. */
 export const withoutAccents = (text) => text.replace(/[áéíóöőúüű]/g, (letter) => PLAIN[letter]);

@@ -36,6 +36,9 @@ const WORD = /^\p{L}[\p{L}\d'’.-]*(?<!-)$/u;
 
 const isInflected = ({ tags }) => tags.some((tag) => /^is:(?!NOM|i_|bb_)/.test(tag));
 
+// előbbiek and eleget are listed as adverbs, and kintről rightly so.
+const isFormOfNoun = ({ tags }) => tags.some((tag) => /:(?:PLUR|ACC|POSS)/.test(tag));
+
 /** Some entries have no tags. Those with a noun's flags are nouns or names. */
 function kindOf(entry) {
   const kind = tagOf(entry, 'po');
@@ -76,7 +79,7 @@ function groupsOf(entries) {
   const groups = new Map();
   for (const entry of entries) {
     const kind = kindOf(entry);
-    const isOwnWord = UNCHANGING[kind] && !entry.flags.includes('u');
+    const isOwnWord = UNCHANGING[kind] && !entry.flags.includes('u') && !isFormOfNoun(entry);
     const lemma = (!isOwnWord && tagOf(entry, 'st')) || entry.word;
     const partOfSpeech = DECLINED[kind] ?? UNCHANGING[kind];
     if (!partOfSpeech || !WORD.test(lemma)) continue;
@@ -104,6 +107,9 @@ export function deriveWords(dictionary, rules) {
       const { lemma, partOfSpeech, kind, entries } = group;
       if (UNCHANGING[kind]) return [lemma, { partOfSpeech }];
       const attested = formsIn(entries, rules, forbidden);
+      // The compounds of hely have their usual accusative as an entry of its own.
+      if (lemma.endsWith('hely') && spellings.has(`${lemma}et`))
+        attested.accusative = [`${lemma}et`];
       if (partOfSpeech === 'pronoun' && attested.inessive.length === 0) {
         return [lemma, { partOfSpeech, onlyCases: ['nominative'] }];
       }

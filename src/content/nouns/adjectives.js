@@ -9,6 +9,7 @@ export const ADJECTIVES = {
   kicsi: { harmony: 'front', lowering: false, comparative: 'kis+ebb', adverb: '' },
   // It stands only before a noun.
   kis: { onlyCases: ['nominative'], comparative: '' },
+  különb: { comparative: '' },
   szép: { comparative: 'sze+bb' },
   hosszú: { plural: '~ak|~k', comparative: 'hossz+abb', adverb: 'hossz+an' },
   lassú: { plural: '~ak|~k', comparative: 'lass+abb|~bb', adverb: 'lass+an' },
@@ -28,11 +29,12 @@ export const ADJECTIVES = {
 };
 
 export const QUANTITIES = {
-  sok: { lowering: true, comparative: 'tö+bb', adverb: '~an' },
+  sok: { lowering: true, his: '~a', comparative: 'tö+bb', adverb: '~an' },
   több: { lowering: true, his: '~je|~e', adverb: '~en' },
   kevés: { stemClass: 'shortening', comparative: '=ebb', adverb: '=en' },
   elég: { stemClass: 'shortening', adverb: '=en' },
   ...each('pár egypár egynéhány', { accusative: '~at|~t', lowering: true, adverb: '~an' }),
-  ...each('számos', { lowering: true, adverb: '~an' }),
+  számos: { lowering: true, adverb: '~an' },
+  legtöbb: { lowering: true, his: '~je|~e', adverb: '~en' },
   összes: {},
 };

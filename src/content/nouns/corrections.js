@@ -25,7 +25,7 @@ const FAMILY = {
   },
   vő: { plural: '~k|vej+ek', my: 'vej+em|~m', his: 'vej+e', hisMany: 'vej+ei' },
   férfi: {
-    harmony: 'back',
+    harmony: 'back', lowering: true, my: '~m',
     vacillates: true,
     plural: '~ak|?~k',
     his: '~ja|?~a',
@@ -59,7 +59,7 @@ const OTHER_STEMS = {
     his: 'bajsz+a|~a',
   },
   bíró: { plural: '~k|bírá+k', his: '~ja|bírá+ja', hisMany: '~i|bírá+i' },
-  falu: { plural: 'falv+ak|~k', his: '~ja|falv+a', hisMany: 'falv+ai|~i' },
+  falu: { stem: 'falv', plural: '=ak|~k', accusative: '~t', superessive: '~n', my: '~m', his: '~ja|=a', hisMany: '=ai|~i' },
   hamu: { plural: '~k|hamv+ak', his: '~ja|hamv+a', hisMany: 'hamv+ai|~i' },
   lé: { stem: 'lev', superessive: '=en|~n' },
   száj: { ...LOWERING, my: 'szá+m|~am' },
@@ -134,6 +134,10 @@ const UNLISTED = {
     önéletrajz sportoló sütő születés szülőváros tanító tanuló telefonszám törölköző`,
     {},
   ),
+  // These are met mostly with an owner: a közelében, a hívei, a javára.
+  ...each('hív közel mély veszt', { his: '~e' }),
+  hátul: { his: '~ja' },
+  jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
   lakcím: { harmony: 'front' },
   honvéd: { harmony: 'front' },
 };

@@ -45,7 +45,9 @@ export const POSTPOSITION_SETS = [
 
 /** The others that take a person by rule: utánam, szerinted. */
 export const OTHER_POSTPOSITIONS =
-  'által ellen felett helyett iránt kívül közt körött miatt nélkül szerint után'.split(' ');
+  'által ellen felett helyett iránt kívül közt körött körülött miatt nélkül szerint után'.split(
+    ' ',
+  );
 
 /** These are nouns in a case, so the person stands inside them. */
 export const IRREGULAR_POSTPOSITIONS = {
@@ -91,6 +93,7 @@ export const DECLINED_PRONOUNS = {
   tiétek: owning('tie+itek|tié+itek'),
   tietek: owning('tie+itek'),
   övék: owning('övé+ik'),
+  valamennyi: { harmony: 'front', adverb: '~en' },
   Ön: { unowned: true },
   egymás: { singularOnly: true },
   más: { his: '~a' },
@@ -101,6 +104,7 @@ export const DECLINED_PRONOUNS = {
   }),
   ...each('egyik mindegyik melyik amelyik bármelyik akármelyik némelyik semelyik valamelyik', {
     harmony: 'front',
+    my: '~em|?~őm',
     his: '~e|?~ője',
   }),
   ...each(

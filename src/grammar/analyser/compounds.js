@@ -4,8 +4,10 @@
 import { COMBINING_FORMS, SHORT_MEMBERS } from '../../content/nouns/compounds.js';
 import { isShown } from '../form.js';
 import { withLead } from '../nouns/nominal.js';
+import { numeralsBeginning } from '../numbers/readings.js';
 import { withoutAccents } from '../text.js';
 import { confirm, membersOf, searchFor, spells } from './confirm.js';
+import { isMisbuilt } from './misbuilt.js';
 import { readWord } from './words.js';
 
 const MOST_MEMBERS = 4;
@@ -29,9 +31,9 @@ const isMember = ({ partOfSpeech, lemma, label }) =>
   (lemma.length > SHORTEST_MEMBER || SHORT_MEMBERS.includes(lemma));
 
 /** The ways that a compound may begin, each as its text → its parts. */
-function firstMembers(piece, numeralsBeginning) {
+function firstMembers(piece) {
   const firsts = new Map(numeralsBeginning(piece));
-  for (const part of combiningFormsFor(piece.plain[0])) {
+  for (const part of combiningFormsFor(withoutAccents(piece.word[0]))) {
     if (spells(piece, part.text, part.text.length)) firsts.set(part.text, [part]);
   }
   for (const word of piece.beginnings) {
@@ -57,24 +59,19 @@ function endsFrom(cuts, from, count) {
   if (count === 1)
     return piece.found.filter(({ nominal, form }) => isMember(nominal) && isShown(form));
   const ends = [];
-  for (const [lead, parts] of (piece.firsts ??= firstMembers(piece, cuts.numeralsBeginning))) {
-    // kertok is a misbuilt plural, and no compound of ok or tok.
-    if (lead.length <= piece.nearMiss || lead.length + SHORTEST_MEMBER > piece.word.length)
-      continue;
+  for (const [lead, parts] of (piece.firsts ??= firstMembers(piece))) {
+    if (lead.length + SHORTEST_MEMBER > piece.word.length) continue;
     for (const { nominal, cell } of endsFrom(cuts, from + lead.length, count - 1)) {
       const members = [...parts, ...membersOf(nominal)];
       ends.push({ nominal: withLead(lead, nominal, 'compound', members), cell });
     }
   }
-  return ends;
+  return ends.length > 0 && isMisbuilt(piece) ? [] : ends;
 }
 
-/**
- * Adds the readings as a compound of a word that `readWord` has been through.
- * `numeralsBeginning` gives [text, parts] for the két of kétéves.
- */
-export function readCompounds(search, numeralsBeginning) {
-  const cuts = { search, numeralsBeginning, pieces: [search] };
+/** Adds the readings as a compound of a word that `readWord` has been through. */
+export function readCompounds(search) {
+  const cuts = { search, pieces: [search] };
   const before = search.found.length;
   for (let count = 2; count <= MOST_MEMBERS && search.found.length === before; count += 1) {
     for (const { nominal, cell } of endsFrom(cuts, 0, count)) confirm(search, nominal, cell);

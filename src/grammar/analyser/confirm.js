@@ -3,20 +3,21 @@
 import { textOf } from '../form.js';
 import { allNounForms } from '../nouns/decline.js';
 import { withoutAccents } from '../text.js';
-import { withDigraphsApart } from './propose.js';
+import { tablesFor, withDigraphsApart } from './propose.js';
 
 /** One word being read, in lower case, with the readings `found` so far. */
 export function searchFor(word, options) {
-  const plain = withoutAccents(word);
+  const blind = options?.blind ?? false;
+  const spelt = blind ? withoutAccents(word) : word;
   return {
     word,
-    plain,
-    apart: withDigraphsApart(plain),
-    blind: options?.blind ?? false,
+    // The word as it is compared, and with a long digraph written out twice.
+    spelt,
+    apart: withDigraphsApart(spelt),
+    blind,
+    tables: tablesFor(blind),
     options,
     found: [],
-    // Where the last stem ends that is followed by a misbuilt ending: kert·ok.
-    nearMiss: 0,
     // The words whose stems begin it, and those of them that can begin a compound.
     beginnings: [],
     firsts: null,
@@ -24,26 +25,27 @@ export function searchFor(word, options) {
 }
 
 /** Whether the text is the search's word or, given a length, begins it. */
-export function spells({ word, plain, blind }, text, length = word.length) {
+export function spells({ word, spelt, blind }, text, length = word.length) {
   if (text.length !== length) return false;
   if (word.startsWith(text)) return true;
   const lowerCase = text.toLowerCase();
-  return blind ? plain.startsWith(withoutAccents(lowerCase)) : word.startsWith(lowerCase);
+  return spelt.startsWith(blind ? withoutAccents(lowerCase) : lowerCase);
 }
 
 /** A form's parts, its stem cut into the word's members if it has any. */
 export function partsOfForm({ lemma, partOfSpeech, members }, { before, stem, after }) {
   if (stem === '') return [...before, ...after];
-  if (!members) return [...before, { text: stem, role: 'stem', lemma, partOfSpeech }, ...after];
-  const parts = [...before];
+  const parts = before.slice();
+  if (!members) parts.push({ text: stem, role: 'stem', lemma, partOfSpeech });
   let at = 0;
-  members.forEach((member, index) => {
+  members?.forEach((member, index) => {
     const end = index === members.length - 1 ? stem.length : at + member.text.length;
     const text = stem.slice(at, end);
     if (text !== '') parts.push(text === member.text ? member : { ...member, text });
     at = end;
   });
-  return [...parts, ...after];
+  for (let index = 0; index < after.length; index += 1) parts.push(after[index]);
+  return parts;
 }
 
 /** The parts of a nominal's dictionary form: barát + ság. */
@@ -75,13 +77,25 @@ const isSameCell = (a, b) =>
   a.family === b.family &&
   a.degree === b.degree;
 
+const isSameWord = (a, b) =>
+  a.id === b.id && a.partOfSpeech === b.partOfSpeech && a.members === b.members;
+
+function isFound({ found }, nominal, cell, text) {
+  for (let at = 0; at < found.length; at += 1) {
+    const other = found[at];
+    const isIt = isSameWord(other.nominal, nominal) && other.text === text;
+    if (isIt && isSameCell(other.cell, cell)) return true;
+  }
+  return false;
+}
+
 /** Adds a reading if the nominal has the search's word in this cell. */
 export function confirm(search, nominal, cell) {
-  for (const form of allNounForms(nominal, cell)) {
-    const text = textOf(form);
-    if (!spells(search, text)) continue;
-    const isKnown = (reading) =>
-      reading.nominal === nominal && reading.text === text && isSameCell(reading.cell, cell);
-    if (!search.found.some(isKnown)) search.found.push(readingOf(nominal, cell, form, text));
+  const forms = allNounForms(nominal, cell);
+  for (let at = 0; at < forms.length; at += 1) {
+    const text = textOf(forms[at]);
+    if (spells(search, text) && !isFound(search, nominal, cell, text)) {
+      search.found.push(readingOf(nominal, cell, forms[at], text));
+    }
   }
 }

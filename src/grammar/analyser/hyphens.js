@@ -2,7 +2,7 @@
 
 import { withLead } from '../nouns/nominal.js';
 import { confirm, membersOf } from './confirm.js';
-import { cellsFor } from './propose.js';
+import { cellsAt } from './propose.js';
 
 const PARTICLES = {
   '-e': { text: '-e', role: 'particle', meaning: 'whether' },
@@ -24,7 +24,7 @@ export function readHyphenated(search, typed, read) {
   const particle = PARTICLES[search.word.slice(at)];
   if (particle) return search.found.push(...firsts.map(followedBy(particle)));
   // EU-ben is a misbuilt ending, and no compound.
-  if (firsts.length === 0 || cellsFor(search.plain.slice(at + 1)).length > 0) return;
+  if (firsts.length === 0 || cellsAt(search.tables, search.spelt, at + 1).length > 0) return;
   const first = firsts.find(({ text }) => typed.startsWith(text)) ?? firsts[0];
   const lead = `${first.text}-`;
   for (const head of read(typed.slice(at + 1))) {

@@ -1,13 +1,14 @@
 // From a word to all that it may be. docs/analyser.md describes the way.
 
 import { TOLERATED } from '../form.js';
-import { numberReadings, numeralsBeginning } from '../numbers/readings.js';
+import { numberReadings } from '../numbers/readings.js';
 import { placeReadings } from '../places/readings.js';
 import { normalise, tidy } from '../text.js';
 import { verbReadings } from '../verbs/readings.js';
 import { readCompounds } from './compounds.js';
 import { searchFor } from './confirm.js';
 import { readHyphenated } from './hyphens.js';
+import { intendedReadings } from './misbuilt.js';
 import { readSuperlatives } from './readAs.js';
 import { readWord } from './words.js';
 
@@ -15,7 +16,7 @@ import { readWord } from './words.js';
 export const LONGEST_WORD = 80;
 
 const MOST_HYPHENS = 4;
-const CLEAN = /^[a-záéíóöőúüű]*$/;
+const OTHER_HYPHENS = /[‐‑]/g;
 
 /** Whether a reading leaves no need to look for a compound. A name or a dated form may be chance. */
 const isSolid = ({ partOfSpeech, label, source, verb }) =>
@@ -25,7 +26,7 @@ function readNominals(search, others) {
   readWord(search);
   const settles = (reading) => isSolid(reading) && (!search.blind || reading.text === search.word);
   if (search.options?.takesApart || !(search.found.some(settles) || others.some(settles))) {
-    readCompounds(search, numeralsBeginning);
+    readCompounds(search);
   }
 }
 
@@ -46,13 +47,20 @@ function readingsOf(typed, word, options) {
 /**
  * Every reading of a word, in no order of likelihood. Letter case does not count. Options:
  * - `blind`: nor do accents.
- * - `extraWords(key)`: words that the lexicon lacks, by a stem in lower case without accents.
+ * - `extraWords(key)`: words that the lexicon lacks, by their key (see nouns/shelves.js).
  * - `takesApart`: listed words are also read as the derived words and compounds that they are.
  */
 export function analyse(text, options) {
   if (text.length > 2 * LONGEST_WORD) return [];
-  const isClean = CLEAN.test(text);
-  const typed = isClean ? text : tidy(text).replace(/[‐‑]/g, '-');
+  const typed = tidy(text).replace(OTHER_HYPHENS, '-');
   if (typed === '' || typed.length > LONGEST_WORD) return [];
-  return readingsOf(typed, isClean ? text : normalise(typed), options);
+  return readingsOf(typed, normalise(typed), options);
+}
+
+/** For a word with no readings: those of the right forms, each with the kind of its `mistake`. */
+export function analyseMisbuilt(text, options) {
+  if (text.length > LONGEST_WORD) return [];
+  const search = searchFor(normalise(text), options);
+  readWord(search);
+  return intendedReadings(search);
 }

@@ -38,7 +38,7 @@ export function readingsByRule(typed) {
     const short = [...'aeo']
       .map((vowel) => stem.slice(0, -1) + vowel)
       .find((each) => each !== stem && lengthen(each) === stem);
-    const cells = cellsAfter(search.plain, end).filter((cell) => !cell.degree);
+    const cells = cellsAfter(search.tables, search.spelt, end).filter((cell) => !cell.degree);
     for (const lemma of short && end < typed.length ? [short, stem] : [stem]) {
       const { facts } = nominalByRule(lemma);
       // After a hyphen the sound is unknown, so any harmony may be right.

@@ -1,20 +1,20 @@
 // The cells that an ending might be. This only has to miss nothing, as the generator confirms each.
-// All text here is lower case and without accents.
 
 import { CASES, FURTHER_CASES } from '../nouns/cases.js';
+import { DERIVATIONS } from '../nouns/derivations.js';
 import { withoutAccents } from '../text.js';
 
-const LINK = '[aeo]?';
+const LINK = '[aeoöő]?';
 const MANY = '(?:j?[ae])?i';
 const NUMBERED = [
   ['', 'sg', null],
   [`${LINK}k`, 'pl', null],
   [`${LINK}m`, 'sg', '1sg'],
   [`${LINK}d`, 'sg', '2sg'],
-  ['(?:o?j)?[ae]', 'sg', '3sg'],
-  ['u?nk', 'sg', '1pl'],
-  [`${LINK}t[oe]k`, 'sg', '2pl'],
-  ['(?:o?j)?uk', 'sg', '3pl'],
+  ['(?:ő?j)?(?:[ae](?=k[éo]|$)|[áé](?!$))', 'sg', '3sg'],
+  ['[uüő]?nk', 'sg', '1pl'],
+  [`${LINK}t[oeö]k`, 'sg', '2pl'],
+  ['(?:ő?j)?[uü]k', 'sg', '3pl'],
   [`${MANY}m`, 'pl', '1sg'],
   [`${MANY}d`, 'pl', '2sg'],
   [MANY, 'pl', '3sg'],
@@ -22,118 +22,144 @@ const NUMBERED = [
   [`${MANY}t[oe]k`, 'pl', '2pl'],
   [`${MANY}k`, 'pl', '3pl'],
 ];
+// [text, family, possessee]
 const STACKED = [
-  ['', {}],
-  ['e', { possessee: 'sg' }],
-  ['ei', { possessee: 'pl' }],
-  ['ek', { family: true }],
-  ['eke', { family: true, possessee: 'sg' }],
-  ['ekei', { family: true, possessee: 'pl' }],
+  [''],
+  ['é', undefined, 'sg'],
+  ['éi', undefined, 'pl'],
+  ['ék', true],
+  ['éké', true, 'sg'],
+  ['ékéi', true, 'pl'],
 ];
 
-const CONSONANT = '(?:dzs|cs|dz|[glnt]y|sz|zs|[^aeiou])';
+const CONSONANT = '(?:dzs|cs|dz|[glnt]y|sz|zs|[b-df-hj-np-tvz])';
 // The cases that have more shapes than their listed endings.
 const SHAPES = {
   accusative: `${LINK}t`,
-  superessive: `${LINK}n|[eo]tt`,
+  superessive: `${LINK}n|[eoö]tt`,
   instrumental: `${CONSONANT}[ae]l`,
-  translative: `${CONSONANT}[ae]`,
-  modal: 'kepp(?:en)?',
-  distributive: `${LINK}nkent`,
+  translative: `${CONSONANT}[áé]`,
+  modal: 'képp(?:en)?',
+  distributive: `${LINK}nként`,
   recurring: `${LINK}nt[ae]`,
-  sociative: `${LINK}st[uo]l`,
-  adverb: `${LINK}n|u?l|l[ae]g`,
+  sociative: `${LINK}st[uüóő]l`,
+  adverb: '[aáeo]?n|[uü]?l|l[ae]g',
 };
-const COMPARATIVE = /^[aeo]?bb(ik)?/;
+const COMPARATIVE = /[aeo]?bb(ik)?/y;
+const LONG_DIGRAPH = /(?:ccs|ddzs?|ggy|lly|nny|ssz|tty|zzs)(?=[ae]l?$|[áé]$)/;
 
 const NONE = [];
-const whole = (pattern) => new RegExp(`^(?:${pattern})$`);
+const either = (patterns) => `(?:${patterns.join('|')})`;
 
-let tables;
-
-function buildTables() {
-  const shapeOf = ({ id, endings }) => SHAPES[id] ?? withoutAccents(endings.join('|'));
+/** `spelt` leaves a pattern as it is, or takes its accents off for text that has none. */
+function buildTables(spelt) {
+  const from = (pattern) => new RegExp(spelt(pattern), 'y');
+  const shapeOf = ({ id, endings }) => SHAPES[id] ?? endings.join('|');
   const cases = [...CASES, ...FURTHER_CASES];
-  const either = (patterns) => `(?:${patterns.join('|')})`;
   const layers = [NUMBERED, STACKED].map((rows) => either(rows.map(([pattern]) => pattern)));
   return {
-    numbered: NUMBERED.map(([pattern, number, owner]) => ({
-      start: new RegExp(`^(?:${pattern})`),
-      number,
-      owner,
-    })),
-    cases: cases.map((each) => ({ id: each.id, shape: whole(shapeOf(each)) })),
-    anyEnding: whole(layers.join('') + either(cases.map(shapeOf))),
+    numbered: NUMBERED.map(([pattern, number, owner]) => ({ start: from(pattern), number, owner })),
+    stacked: STACKED.map(([text, ...features]) => [spelt(text), ...features]),
+    cases: cases.map((each) => ({ id: each.id, shape: from(`(?:${shapeOf(each)})$`) })),
+    anyEnding: from(`${layers.join('')}${either(cases.map(shapeOf))}$`),
+    suffixes: DERIVATIONS.map((derivation) => ({ derivation, start: from(derivation.begins) })),
+    anySuffix: from(either(DERIVATIONS.map(({ begins }) => begins))),
     // Only endings that pass `anyEnding` are kept, and the grammar has just so many.
-    known: new Map(),
+    cellsByEnding: new Map(),
     casesByEnding: new Map(),
   };
 }
 
-function casesSpelt(ending) {
-  const { cases, casesByEnding } = tables;
+let exactTables;
+let blindTables;
+
+export const tablesFor = (blind) =>
+  blind
+    ? (blindTables ??= buildTables(withoutAccents))
+    : (exactTables ??= buildTables((pattern) => pattern));
+
+function matchesAt(pattern, text, at) {
+  pattern.lastIndex = at;
+  return pattern.test(text);
+}
+
+function casesSpelt({ cases, casesByEnding }, ending) {
   if (!casesByEnding.has(ending)) {
-    casesByEnding.set(
-      ending,
-      cases.filter(({ shape }) => shape.test(ending)).map(({ id }) => id),
-    );
+    const ids = cases.filter(({ shape }) => matchesAt(shape, ending, 0)).map(({ id }) => id);
+    casesByEnding.set(ending, ids);
   }
   return casesByEnding.get(ending);
 }
 
-function cellsSpelt(ending) {
+/** Every cell has all its fields, as code runs much faster on objects of one shape. */
+const cellOf = (id, { number, owner, family, possessee }, degree, selective) => ({
+  case: id,
+  number,
+  owner,
+  family,
+  possessee,
+  degree,
+  selective,
+});
+
+function cellsSpelt(tables, ending) {
   const cells = [];
   for (const { start, number, owner } of tables.numbered) {
-    const marker = start.exec(ending);
-    if (!marker) continue;
-    const rest = ending.slice(marker[0].length);
-    for (const [stacked, features] of STACKED) {
-      if (!rest.startsWith(stacked)) continue;
-      for (const id of casesSpelt(rest.slice(stacked.length))) {
-        cells.push({ case: id, number, owner, ...features });
+    if (!matchesAt(start, ending, 0)) continue;
+    const rest = ending.slice(start.lastIndex);
+    for (const [text, family, possessee] of tables.stacked) {
+      if (!rest.startsWith(text)) continue;
+      for (const id of casesSpelt(tables, rest.slice(text.length))) {
+        cells.push(cellOf(id, { number, owner, family, possessee }));
       }
     }
   }
   return cells;
 }
 
-/** The cells that this may be the whole ending of. */
-export function cellsFor(ending) {
-  tables ??= buildTables();
-  let cells = tables.known.get(ending);
-  if (cells) return cells;
-  if (!tables.anyEnding.test(ending)) return NONE;
-  cells = cellsSpelt(ending);
-  tables.known.set(ending, cells);
+/** The cells that the text from this place on may be the whole ending of. */
+export function cellsAt(tables, text, at) {
+  if (!matchesAt(tables.anyEnding, text, at)) return NONE;
+  const ending = text.slice(at);
+  let cells = tables.cellsByEnding.get(ending);
+  if (!cells) tables.cellsByEnding.set(ending, (cells = cellsSpelt(tables, ending)));
   return cells;
 }
 
-/** The cells after a stem that ends at `end`. A long consonant may hide one more: toll-al. */
-function cellsFrom(plain, end) {
-  const cells = cellsFor(plain.slice(plain[end] === '-' ? end + 1 : end));
-  if (plain[end - 1] !== plain[end - 2] || end === plain.length) return cells;
-  return [...cells, ...cellsFor(plain.slice(end - 1))];
-}
+const pastHyphen = (text, at) => (text[at] === '-' ? at + 1 : at);
 
-function comparativeCells(plain, end) {
-  const marker = COMPARATIVE.exec(plain.slice(end));
-  if (!marker) return NONE;
-  const degree = { degree: 'comparative', ...(marker[1] && { selective: true }) };
-  return cellsFrom(plain, end + marker[0].length).map((cell) => ({ ...cell, ...degree }));
+/** A long consonant may hide one more, which begins the ending: toll-al, nagyobb-an. */
+function plainCellsAfter(tables, text, end) {
+  const cells = cellsAt(tables, text, pastHyphen(text, end));
+  if (end < 2 || end === text.length || text[end - 1] !== text[end - 2]) return cells;
+  return cells.concat(cellsAt(tables, text, end - 1));
 }
 
 /** The cells that a word may be in, if its stem ends at `end`. */
-export function cellsAfter(plain, end) {
-  const cells = cellsFrom(plain, end);
-  return plain[end + 1] === 'b' ? [...cells, ...comparativeCells(plain, end)] : cells;
+export function cellsAfter(tables, text, end) {
+  const cells = plainCellsAfter(tables, text, end);
+  if (end + 1 >= text.length || text[end + 1] !== 'b') return cells;
+  COMPARATIVE.lastIndex = end;
+  const marker = COMPARATIVE.exec(text);
+  if (!marker) return cells;
+  const graded = (cell) => cellOf(cell.case, cell, 'comparative', marker[1] ? true : undefined);
+  return cells.concat(plainCellsAfter(tables, text, end + marker[0].length).map(graded));
 }
 
-const LONG_DIGRAPH = /(?:ccs|ddzs?|ggy|lly|nny|ssz|tty|zzs)(?=[ae]l?$)/;
+/** The suffixes that may follow a stem that ends at `end`. */
+export function derivationsAfter(tables, text, end) {
+  if (end >= text.length) return NONE;
+  const at = pastHyphen(text, end);
+  if (!matchesAt(tables.anySuffix, text, at)) return NONE;
+  const found = [];
+  for (const { derivation, start } of tables.suffixes) {
+    if (matchesAt(start, text, at)) found.push(derivation);
+  }
+  return found;
+}
 
 /** busszal as buszszal, in which its stem can be seen; null for most words. */
-export function withDigraphsApart(plain) {
-  const match = LONG_DIGRAPH.exec(plain);
-  if (!match) return null;
-  const digraph = match[0].slice(1);
-  return plain.slice(0, match.index) + digraph + plain.slice(match.index + 1);
+export function withDigraphsApart(text) {
+  const match = LONG_DIGRAPH.exec(text);
+  return match && text.slice(0, match.index) + match[0].slice(1) + text.slice(match.index + 1);
 }

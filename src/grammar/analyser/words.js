@@ -1,14 +1,14 @@
 // Reading a word as one listed or derived word with its endings.
 
 import { formFrom, textOf } from '../form.js';
-import { DERIVATIONS, derivedForms, MAY_DERIVE } from '../nouns/derivations.js';
-import { isDeclined, isListed, shelfFor, wordOf } from '../nouns/lexicon.js';
+import { derivedForms } from '../nouns/derivations.js';
+import { isDeclined, isListed, shelfAt, wordsAt } from '../nouns/lexicon.js';
 import { nominalFrom } from '../nouns/nominal.js';
-import { SHELF_LETTERS } from '../nouns/shelves.js';
+import { keyWith, SHELF_LETTERS } from '../nouns/shelves.js';
 import { wordsFromVerbs } from '../verbs/readings.js';
 import { partsOfForm, readingOf, spells } from './confirm.js';
-import { cellsAfter } from './propose.js';
-import { readAfterStem, readWithStem } from './readAs.js';
+import { cellsAfter, derivationsAfter } from './propose.js';
+import { readAfterStem, readFrom, readTable } from './readAs.js';
 
 // Hunspell has each letter as a noun, which would explain any stray consonant.
 const SHORTEST_BASE = 2;
@@ -22,58 +22,80 @@ function readUnchanging(search, word) {
 const derivedLemma = (base, { partOfSpeech }, text) =>
   base.partOfSpeech === 'name' && partOfSpeech === 'adjective' ? text.toLowerCase() : text;
 
+/** The lexicon's own row speaks for a listed word, and its derived words are found from there. */
+const isNew = ({ options }, lemma, partOfSpeech) =>
+  options?.takesApart || !isListed(lemma, partOfSpeech);
+
 function readNewWord(search, nominal) {
-  // The lexicon's own row speaks for a listed word, and its derived words are found from there.
-  if (isListed(nominal.lemma, nominal.partOfSpeech) && !search.options?.takesApart) return;
+  const end = nominal.lemma.length;
   search.beginnings.push(nominal);
-  if (isDeclined(nominal)) readWithStem(search, nominal, nominal.lemma);
+  if (isDeclined(nominal)) readFrom(search, nominal, end);
   else readUnchanging(search, nominal);
-  readDerived(search, nominal, nominal.lemma.length);
+  readDerived(search, nominal, end, derivationsAfter(search.tables, search.spelt, end));
 }
 
 /** The words derived from a base whose stem ends at `end`, and those derived from them in turn. */
-function readDerived(search, base, end) {
-  const rest = search.plain.slice(end);
-  if (end < SHORTEST_BASE || !MAY_DERIVE.test(rest) || base.facts.onlyCases) return;
-  for (const derivation of DERIVATIONS) {
-    if (!derivation.takers.includes(base.partOfSpeech) || !derivation.begins.test(rest)) continue;
-    const made = [];
+function readDerived(search, base, end, derivations) {
+  if (derivations.length === 0 || end < SHORTEST_BASE || base.facts.onlyCases) return;
+  for (const derivation of derivations) {
+    if (!derivation.takers.includes(base.partOfSpeech)) continue;
+    const { partOfSpeech } = derivation;
+    let made = null;
     for (const form of derivedForms(base, derivation)) {
       const lemma = derivedLemma(base, derivation, textOf(form));
-      // The last letter may be lengthened or doubled: almácskát.
-      const start = lemma.slice(0, -1);
-      if (made.includes(lemma) || form.stem.length > end + 1) continue;
-      if (lemma.length <= end || !spells(search, start, start.length)) continue;
-      made.push(lemma);
-      const facts = { partOfSpeech: derivation.partOfSpeech, harmony: form.harmony, hyphen: false };
+      if (lemma === made || form.stem.length > end + 1 || lemma.length <= end) continue;
+      // The last letter may be lengthened: almácskát.
+      if (!spells(search, lemma.slice(0, -1), lemma.length - 1)) continue;
+      made = lemma;
+      if (!isNew(search, lemma, partOfSpeech)) continue;
+      const facts = { partOfSpeech, harmony: form.harmony };
       readNewWord(search, nominalFrom(lemma, facts, 'derived', partsOfForm(base, form)));
     }
   }
 }
 
-function readStem(search, word, end, cells) {
-  const count = search.found.length;
-  search.beginnings.push(word);
-  if (word.facts.table || isDeclined(word)) readAfterStem(search, word, end, cells);
-  else if (end === search.plain.length) readUnchanging(search, word);
-  const isMisbuilt = cells.length > 0 && search.found.length === count && end > SHORTEST_BASE;
-  if (isMisbuilt && word.partOfSpeech === 'noun') search.nearMiss = end;
-  if (end < search.plain.length) readDerived(search, word, end);
+/** Most words that share a key differ in their accents, and need not be declined to see it. */
+function hasOtherAccents({ word }, { lemma, stem }, end) {
+  if (stem || lemma.length !== end) return false;
+  for (let at = 0; at < end - 1; at += 1) {
+    const code = lemma.charCodeAt(at);
+    const typed = word.charCodeAt(at);
+    if (code === typed || keyWith(0, code) !== keyWith(0, typed)) continue;
+    if (lemma[at].toLowerCase() !== word[at]) return true;
+  }
+  return false;
+}
+
+function readStems(search, words, end, cells, derivations) {
+  const isWhole = end === search.word.length;
+  for (let at = 0; at < words.length; at += 1) {
+    const word = words[at];
+    if (!search.blind && hasOtherAccents(search, word, end)) continue;
+    search.beginnings.push(word);
+    if (word.facts.table) {
+      if (isWhole) readTable(search, word);
+    } else if (isDeclined(word)) readAfterStem(search, word, end, cells);
+    else if (isWhole) readUnchanging(search, word);
+    readDerived(search, word, end, derivations);
+  }
 }
 
 /** Tries each listed stem that begins the word, and each that the caller's `extraWords` knows. */
-function readListed(search, plain) {
+function readListed(search, text) {
+  const { tables } = search;
   const extraWords = search.options?.extraWords;
   let shelf;
-  for (let end = 1; end <= plain.length; end += 1) {
-    const key = plain.slice(0, end);
-    if (end <= SHELF_LETTERS) shelf = shelfFor(key);
-    const rows = shelf.get(key);
+  let key = 0;
+  for (let end = 1; end <= text.length; end += 1) {
+    key = keyWith(key, text.charCodeAt(end - 1));
+    if (end <= SHELF_LETTERS) shelf = shelfAt(key);
+    const words = wordsAt(shelf, key);
     const extras = extraWords?.(key);
-    if (!rows && !extras) continue;
-    const cells = cellsAfter(plain, end);
-    if (rows) for (const row of rows) readStem(search, wordOf(row), end, cells);
-    if (extras) for (const word of extras) readStem(search, word, end, cells);
+    if (!words && !extras) continue;
+    const cells = cellsAfter(tables, text, end);
+    const derivations = derivationsAfter(tables, text, end);
+    if (words) readStems(search, words, end, cells, derivations);
+    if (extras) readStems(search, extras, end, cells, derivations);
   }
 }
 
@@ -87,6 +109,7 @@ function withWholeVerb(parts, verb) {
 
 function readFromVerbs(search) {
   for (const { lemma, facts, parts, label, verb } of wordsFromVerbs(search.word, search.options)) {
+    if (!isNew(search, lemma, facts.partOfSpeech)) continue;
     const nominal = nominalFrom(lemma, facts, 'derived', withWholeVerb(parts, verb));
     nominal.label = label;
     readNewWord(search, nominal);
@@ -95,7 +118,7 @@ function readFromVerbs(search) {
 
 /** Adds the readings of the search's word as a listed word, or as one derived from it or a verb. */
 export function readWord(search) {
-  readListed(search, search.plain);
+  readListed(search, search.spelt);
   if (search.apart) readListed(search, search.apart);
   readFromVerbs(search);
 }

@@ -1,5 +1,5 @@
 // The suffixes that make new words of nouns and adjectives. Each says, in the notation of
-// principalParts.js, how it joins a word. `begins` is how its text can start, without accents.
+// principalParts.js, how it joins a word. `begins` is a pattern for how its text starts.
 
 import { endsInVowel, harmonise } from '../sounds.js';
 import { fromEach } from './endings.js';
@@ -43,39 +43,36 @@ const little = (nominal, harmony) => linked(nominal, harmony, harmonise(['cska',
 // [begins, the words that take it, what it makes, how it joins, meaning]
 const TABLE = [
   ['i', [...NOUNS, 'adverb', 'postposition'], 'adjective', belonging, 'of, from, to do with'],
-  ['[aeo]?s', NOMINALS, 'adjective', having, 'with, having'],
-  ['j?u', NOUNS, 'adjective', withQuality, 'with such a'],
+  ['[aeoö]?s', NOMINALS, 'adjective', having, 'with, having'],
+  ['j?[úű]', NOUNS, 'adjective', withQuality, 'with such a'],
   ['t[ae]?l[ae]n', ['noun'], 'adjective', lacking, 'without, -less'],
-  ['s[ae]g', NOMINALS, 'noun', choosing(['ság', 'ség']), 'the state of, -ness, -hood'],
+  ['s[áé]g', NOMINALS, 'noun', choosing(['ság', 'ség']), 'the state of, -ness, -hood'],
   ['beli', NOMINALS, 'adjective', plainly('beli'), 'in, from'],
   ['nyi', ['noun'], 'adjective', () => '~nyi', 'as much as a, -ful'],
-  ['ne', ['noun', 'name'], 'noun', () => '~né', 'wife of, Mrs'],
-  ['[aeo]?csk[ae]', ['noun', 'adjective'], 'noun', little, 'little'],
-  ['szeru', NOMINALS, 'adjective', plainly('szerű'), '-like'],
-  ['fele', [...NOMINALS, ...QUANTITIES], 'adjective', plainly('féle'), 'kind of'],
+  ['né', ['noun', 'name'], 'noun', () => '~né', 'wife of, Mrs'],
+  ['[aeoö]?csk', ['noun', 'adjective'], 'noun', little, 'little'],
+  ['szerű', NOMINALS, 'adjective', plainly('szerű'), '-like'],
+  ['fél[eé]', [...NOMINALS, ...QUANTITIES], 'adjective', plainly('féle'), 'kind of'],
   ['mentes', NOUNS, 'adjective', plainly('mentes'), 'free of'],
   [
-    '[aeo]?nkenti',
+    '[aeoö]?nkénti',
     ['noun'],
     'adjective',
     (nominal, harmony) => linked(nominal, harmony, 'nkénti'),
     'per',
   ],
-  ['kenti', NOMINALS, 'adjective', plainly('kénti'), 'as, in the role of'],
+  ['kénti', NOMINALS, 'adjective', plainly('kénti'), 'as, in the role of'],
   ['kori', ['noun'], 'adjective', plainly('kori'), 'of the time of'],
-  ['sz[eo]r', QUANTITIES, 'adverb', choosing(['szor', 'szer', 'ször']), 'times'],
+  ['sz[eoö]r', QUANTITIES, 'adverb', choosing(['szor', 'szer', 'ször']), 'times'],
 ];
 
 export const DERIVATIONS = TABLE.map(([begins, takers, partOfSpeech, join, meaning]) => ({
-  begins: new RegExp(`^-?${begins}`),
+  begins,
   takers,
   partOfSpeech,
   join,
   meaning,
 }));
-
-/** Whether any suffix may begin this text, which most text can be spared the table by. */
-export const MAY_DERIVE = new RegExp(`^-?(?:${TABLE.map(([begins]) => begins).join('|')})`);
 
 /** The forms of the new word that a suffix makes of a nominal. */
 export const derivedForms = (nominal, { join, meaning }) =>

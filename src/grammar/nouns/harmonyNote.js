@@ -2,7 +2,9 @@ import { textOf } from '../form.js';
 import { decidingVowel, harmonyOf, vowelsOf } from '../sounds.js';
 import { listedNominals } from './lexicon.js';
 
-const SHORTEST_MEMBER = 2;
+const SHORTEST_MEMBER = 3;
+// nyugdíj is back because díj is, not because of its u.
+const ENDS_IN_BACK_EXCEPTION = /..(díj|híd|cél)$/;
 
 const kindOf = (harmony) => (harmony === 'back' ? 'back' : 'front');
 
@@ -11,7 +13,7 @@ function lastMember({ lemma, harmony }) {
   for (let at = SHORTEST_MEMBER; at <= lemma.length - SHORTEST_MEMBER; at += 1) {
     const [head] = listedNominals(lemma.slice(at));
     const isMember = head?.partOfSpeech === 'noun' && head.harmony === harmony;
-    if (isMember && listedNominals(lemma.slice(0, at)).length > 0) return head;
+    if (isMember && listedNominals(lemma.slice(0, at)).length > 0) return head.lemma;
   }
   return null;
 }
@@ -24,15 +26,9 @@ function unusualReason(nominal, word, harmony) {
   if (nominal.vacillates && word === nominal.lemma) {
     return `*${word}* takes either set of endings, and here the ${kind} one`;
   }
-  const lowerCase = word.toLowerCase();
-  const isAgainstRule = harmony !== harmonyOf(lowerCase);
-  // nyugdíj is back because díj is, not because of its u.
-  const mayHideMember =
-    harmony === 'back' && decidingVowel(lowerCase) !== vowelsOf(lowerCase).pop();
-  const head = (isAgainstRule || mayHideMember) && lastMember(nominal);
-  if (head && (isAgainstRule || head.harmony !== harmonyOf(head.lemma))) {
-    return `*${word}* follows its last part, *${head.lemma}*, which takes ${kind} endings`;
-  }
+  const isAgainstRule = harmony !== harmonyOf(word.toLowerCase());
+  const head = isAgainstRule ? lastMember(nominal) : ENDS_IN_BACK_EXCEPTION.exec(word)?.[1];
+  if (head) return `*${word}* follows its last part, *${head}*, which takes ${kind} endings`;
   return isAgainstRule ? `*${word}* is an exception that takes ${kind} endings` : null;
 }
 

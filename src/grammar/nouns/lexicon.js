@@ -1,99 +1,113 @@
 // Every listed word that is no verb or number. lexicon.json has `classes`, the distinct sets of
 // facts, and `shelves` of rows such as "ház:12", the number being the word's class (0 if absent).
-// A shelf is indexed when a word first reaches it, and a row is parsed when a stem matches it.
+// A word is filed under any other stem too: "bokr=bokor:31". A shelf is indexed when a word first
+// reaches it, and a row is parsed when its stem is met.
 
 import lexicon from '../../content/nouns/lexicon.json' with { type: 'json' };
 import { correctedWords, factsBehind } from './corrections.js';
 import { nominalFrom, withLead, withoutTag } from './nominal.js';
-import { keyOf, otherStems, SHELF_LETTERS, shelvesOf } from './shelves.js';
+import { filedStems, keyOf, keyWith, shelfKeyOf, shelfName } from './shelves.js';
 
 const DECLINED = ['noun', 'adjective', 'pronoun', 'numeral', 'name', 'abbreviation'];
+const [SPACE, COLON, EQUALS] = [' ', ':', '='].map((sign) => sign.charCodeAt(0));
 const NONE = [];
-const EMPTY_SHELF = new Map();
 
 const shelves = new Map();
 let corrections;
 
 export const isDeclined = ({ partOfSpeech }) => DECLINED.includes(partOfSpeech);
 
-function correctionsOn(name) {
-  if (!corrections) {
-    corrections = new Map();
-    for (const [id, facts] of correctedWords()) {
-      const lemma = withoutTag(id);
-      for (const shelf of shelvesOf(lemma, factsBehind(lemma, facts))) {
-        corrections.set(shelf, [...(corrections.get(shelf) ?? NONE), [id, facts]]);
-      }
+/** shelf → [{ key, id, facts }] */
+function fileCorrections() {
+  const filed = new Map();
+  for (const [id, facts] of correctedWords()) {
+    for (const stem of filedStems(withoutTag(id), { facts, lead: '' })) {
+      const shelf = shelfKeyOf(stem);
+      if (!filed.has(shelf)) filed.set(shelf, []);
+      filed.get(shelf).push({ key: keyOf(stem), id, facts });
     }
   }
-  return corrections.get(name) ?? NONE;
+  return filed;
 }
 
-function indexShelf(packed, corrected) {
-  const shelf = new Map();
-  const file = (key, row) => {
-    const rows = shelf.get(key);
-    if (!rows) shelf.set(key, [row]);
-    else if (!rows.includes(row)) rows.push(row);
-  };
-  const add = (id, lemma, key, facts) => {
-    const row = { id, facts, word: null };
-    file(key, row);
-    for (const stem of otherStems(lemma, factsBehind(lemma, facts))) file(keyOf(stem), row);
-  };
-  for (const [id, facts] of corrected) add(id, withoutTag(id), keyOf(withoutTag(id)), facts);
-  const keys = keyOf(packed).split(' ');
-  (packed ? packed.split(' ') : NONE).forEach((row, at) => {
-    const colon = row.indexOf(':');
-    const lemma = colon < 0 ? row : row.slice(0, colon);
-    const facts = lexicon.classes[colon < 0 ? 0 : +row.slice(colon + 1)];
-    const isReplaced = ([id, own]) => id === lemma && own.partOfSpeech === facts.partOfSpeech;
-    if (!corrected.some(isReplaced)) add(lemma, lemma, keys[at].slice(0, lemma.length), facts);
-  });
+/** `stems` has each key's words or, until they are asked for, where its first row starts. */
+function openShelf(shelfKey) {
+  const packed = lexicon.shelves[shelfName(shelfKey)] ?? '';
+  const stems = new Map();
+  let [key, start, last] = [0, 0, -1];
+  for (let at = 0; at <= packed.length && packed !== ''; at += 1) {
+    const code = at < packed.length ? packed.charCodeAt(at) : SPACE;
+    if (code !== SPACE && code !== COLON && code !== EQUALS) {
+      key = keyWith(key, code);
+      continue;
+    }
+    // Rows with one key stand together.
+    if (key !== last) stems.set(key, start);
+    if (code !== SPACE) at = packed.indexOf(' ', at);
+    if (at < 0) break;
+    last = key;
+    key = 0;
+    start = at + 1;
+  }
+  const corrected = (corrections ??= fileCorrections()).get(shelfKey) ?? NONE;
+  for (const row of corrected) if (!stems.has(row.key)) stems.set(row.key, packed.length);
+  return { packed, stems, corrected };
+}
+
+export function shelfAt(shelfKey) {
+  let shelf = shelves.get(shelfKey);
+  if (!shelf) shelves.set(shelfKey, (shelf = openShelf(shelfKey)));
   return shelf;
 }
 
-/** stem → rows, for the stems that begin like this one. Stems are lower case, without accents. */
-export function shelfFor(key) {
-  const name = key.slice(0, SHELF_LETTERS);
-  let shelf = shelves.get(name);
-  if (shelf) return shelf;
-  const packed = lexicon.shelves[name] ?? '';
-  const corrected = correctionsOn(name);
-  if (!packed && corrected.length === 0) return EMPTY_SHELF;
-  shelf = indexShelf(packed, corrected);
-  shelves.set(name, shelf);
-  return shelf;
-}
-
-function wordFrom({ id, facts }) {
+function wordFrom(id, facts) {
+  if (!facts.like) return nominalFrom(id, facts);
   const { partOfSpeech, like } = facts;
-  if (!like) return nominalFrom(id, facts);
   const behind = factsBehind(id, facts);
-  return withLead(
-    behind.lead,
-    nominalFrom(like, { partOfSpeech, ...behind.facts }),
-    'listed',
-    null,
-  );
+  const head = nominalFrom(like, { partOfSpeech, ...behind.facts });
+  return withLead(behind.lead, head, 'listed', null);
 }
 
-/** A row's word. One that takes no cases has a nominal's shape too, as it may take a suffix. */
-export const wordOf = (row) => (row.word ??= wordFrom(row));
-
-export function isListed(lemma, partOfSpeech) {
-  const key = keyOf(lemma);
-  const isIt = ({ id, facts }) => id === lemma && facts.partOfSpeech === partOfSpeech;
-  return shelfFor(key).get(key)?.some(isIt) ?? false;
+function parseRows({ packed, corrected }, key, first) {
+  const words = [];
+  for (const row of corrected) if (row.key === key) words.push(nominalFrom(row.id, row.facts));
+  for (let start = first; start < packed.length;) {
+    const space = packed.indexOf(' ', start);
+    const row = packed.slice(start, space < 0 ? packed.length : space);
+    const [equals, colon] = [row.indexOf('='), row.indexOf(':')];
+    const lemma = row.slice(equals + 1, colon < 0 ? row.length : colon);
+    if (keyOf(row, 0, equals < 0 ? lemma.length : equals) !== key) break;
+    const facts = lexicon.classes[colon < 0 ? 0 : +row.slice(colon + 1)];
+    if (!isCorrected(lemma, facts.partOfSpeech)) words.push(wordFrom(lemma, facts));
+    start += row.length + 1;
+  }
+  return words;
 }
+
+const isCorrected = (lemma, partOfSpeech) =>
+  corrections
+    .get(shelfKeyOf(lemma))
+    ?.some(({ id, facts }) => id === lemma && facts.partOfSpeech === partOfSpeech);
+
+/**
+ * The words with a stem of this key, or undefined. One that takes no cases has a nominal's shape
+ * too, as it may take a suffix.
+ */
+export function wordsAt(shelf, key) {
+  let words = shelf.stems.get(key);
+  if (typeof words === 'number') shelf.stems.set(key, (words = parseRows(shelf, key, words)));
+  return words;
+}
+
+const wordsLike = (lemma) => wordsAt(shelfAt(shelfKeyOf(lemma)), keyOf(lemma)) ?? NONE;
+
+export const isListed = (lemma, partOfSpeech) =>
+  wordsLike(lemma).some((word) => word.lemma === lemma && word.partOfSpeech === partOfSpeech);
 
 /** The listed words with this spelling. Letter case does not count, accents do. */
 export function listedWords(lemma) {
   const lowerCase = lemma.toLowerCase();
-  const key = keyOf(lowerCase);
-  return (shelfFor(key).get(key) ?? NONE)
-    .map(wordOf)
-    .filter((word) => word.lemma.toLowerCase() === lowerCase);
+  return wordsLike(lemma).filter((word) => word.lemma.toLowerCase() === lowerCase);
 }
 
 /** The listed words with this spelling or id that take cases. That very spelling comes first. */
@@ -108,18 +122,3 @@ export function listedNominals(id) {
 
 /** The listed noun with this spelling or id, or else the adjective, pronoun or name. */
 export const knownNoun = (id) => listedNominals(id)[0];
-
-/** Every listed word, for tests and benchmarks: it opens all the shelves. */
-export function allListedWords() {
-  const names = [
-    ...Object.keys(lexicon.shelves),
-    ...correctedWords().map(([id]) => keyOf(withoutTag(id))),
-  ];
-  const words = new Map();
-  for (const shelf of new Set(names.map(shelfFor))) {
-    for (const word of [...shelf.values()].flat().map(wordOf)) {
-      words.set(`${word.id} ${word.partOfSpeech}`, word);
-    }
-  }
-  return [...words.values()];
-}

@@ -12,7 +12,7 @@ const YOUR = ['tok', 'tek', 'tök'];
 const ONE_THING = {
   '2sg': (link) => `${link}d`,
   // -unk takes the place of a link: kezem but kezünk.
-  '1pl': (link, harmony) => (link ? harmonise(OUR, harmony) : 'nk'),
+  '1pl': (link, harmony) => (/[aeoö]/.test(link) ? harmonise(OUR, harmony) : `${link}nk`),
   '2pl': (link, harmony) => link + harmonise(YOUR, harmony),
   // "Their" keeps whatever "his" does: házuk, kalapjuk, ajtajuk.
   '3pl': (glide, harmony) => glide + harmonise(THEIR, harmony),

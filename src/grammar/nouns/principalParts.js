@@ -95,7 +95,7 @@ const RULES = {
     const usual = `${stem ? '=' : '~'}${lowLink(harmony)}n`;
     if (LACKING.test(sound)) return `~${harmonise(['ul', 'ül'], harmony)}|?${usual}`;
     if (sound.endsWith('i')) return `~l${lowLink(harmony)}g|?${usual}`;
-    if (/[óőúű]$/.test(sound)) return `${usual}|?~n`;
+    if (/[óőúű]$/.test(sound)) return `${usual}|?~n|?~l${lowLink(harmony)}g`;
     return endsInVowel(sound) ? '~n' : usual;
   },
 };

@@ -2,10 +2,10 @@
 // met, so costs add up, and a difference of 2.3 means ten times as rare.
 
 import { TOLERATED } from '../../grammar/form.js';
-import { entryOf } from './headwords.js';
+import { entryFor } from './headwords.js';
 
-const UNRANKED_WORD = 10.3;
-const COMPOUND = 10.6;
+const UNRANKED_WORD = 11;
+const COMPOUND = 11;
 const SUFFIX = 2.4;
 const GUESS = 16;
 const NUMBER_OR_PLACE = 7.5;
@@ -42,49 +42,73 @@ const POSSESSEE = 5.5;
 const FAMILY = 6.5;
 // Adjectives, names and pronouns seldom have an owner.
 const OWNED_NON_NOUN = 4;
+const ADJECTIVE_IN_CASE = 1.2;
+const FAMILY_OF_THING = 3;
+// képviselői is "its representatives" more often than "of a representative".
+const LIKE_SEVERAL_THINGS = /[óőéúű]i$/;
+const ADJECTIVE_LIKE_PLURAL = 1.2;
 
 const TENSES = { present: 0.3, past: 0.4, infinitive: 1, imperative: 2, conditional: 2.2 };
 const OTHER_TENSE = 2.2;
 const PERSONS = { '3sg': 0, '3pl': 0.9, '1sg': 1, '1pl': 1.5, '2sg': 1.9, '2pl': 3.5 };
 const RARE_OBJECT = 3;
+const POTENTIAL = 1.4;
+const VERB_SUFFIX = 4.5;
 
 const rankCost = (entry) => (entry ? Math.log(entry.rank + 20) : UNRANKED_WORD);
 
-const stemCost = ({ lemma, partOfSpeech = 'verb' }) => rankCost(entryOf({ lemma, partOfSpeech }));
+const isStem = ({ role }) => role === 'stem';
+
+const stemCost = ({ lemma, partOfSpeech = 'verb' }) => rankCost(entryFor(lemma, partOfSpeech));
 
 /** For a word with no entry: a little rarer than its rarest member, for each step of building it. */
 export function membersCost(members) {
   let rarest = 0;
   let steps = -1;
   for (const part of members) {
-    if (part.role === 'stem') rarest = Math.max(rarest, stemCost(part));
+    if (isStem(part)) rarest = Math.max(rarest, stemCost(part));
     if (part.role !== 'hyphen') steps += 1;
   }
   return rarest + steps * SUFFIX;
 }
 
-function wordCost({ source, nominal, verb, parts, number, place }, entry) {
-  if (entry) return rankCost(entry) + (verb?.derivation ? SUFFIX - 1 : 0);
-  if (number?.kind === 'fraction' || (place && nominal.partOfSpeech !== 'name')) return MADE_OF_ONE;
-  if (number || place) return NUMBER_OR_PLACE;
+/** -hat is on any verb, but a causative or frequentative that is not listed is seldom met. */
+function suffixesCost({ derivation }) {
+  let cost = 0;
+  for (const { kind } of derivation?.suffixes ?? []) cost += kind === 'potential' ? POTENTIAL : VERB_SUFFIX;
+  return cost;
+}
+
+function unrankedCost({ source, nominal, verb, parts, lemma }) {
   if (source === 'rule') return GUESS;
+  // Of two rare verbs the shorter is the likelier: meneszt before menesztet.
+  if (verb) return Math.min(UNRANKED_WORD + (source === 'listed' ? 0 : 1), stemCost(parts.find(isStem)) + 2 * SUFFIX) + lemma.length / 100;
   if (source === 'listed') return UNRANKED_WORD;
-  if (verb) return UNRANKED_WORD + 1;
   const cost = membersCost(nominal?.members ?? parts);
   return source === 'compound' ? COMPOUND + cost / 10 : Math.min(cost, UNRANKED_WORD + cost / 10);
 }
 
+function wordCost(reading, entry) {
+  const suffixes = reading.verb ? suffixesCost(reading.verb) : 0;
+  if (entry) return rankCost(entry) + suffixes;
+  const { number, place, partOfSpeech } = reading;
+  if (number?.kind === 'fraction' || (place && partOfSpeech !== 'name')) return MADE_OF_ONE;
+  if (number || place) return NUMBER_OR_PLACE;
+  const isPlural = partOfSpeech === 'adjective' && LIKE_SEVERAL_THINGS.test(reading.lemma);
+  return unrankedCost(reading) + suffixes + (isPlural ? ADJECTIVE_LIKE_PLURAL : 0);
+}
+
 function nominalCost({ partOfSpeech, cell }) {
-  const owned = cell.owner
-    ? OWNERS[cell.owner] + (partOfSpeech === 'noun' ? 0 : OWNED_NON_NOUN)
-    : 0;
+  const isNoun = partOfSpeech === 'noun';
+  const isInCase = cell.case !== 'nominative' && cell.case !== 'adverb';
   return (
     (CASES[cell.case] ?? OTHER_CASE) +
-    owned +
+    (isInCase && partOfSpeech === 'adjective' ? ADJECTIVE_IN_CASE : 0) +
+    (cell.owner ? OWNERS[cell.owner] + (isNoun ? 0 : OWNED_NON_NOUN) : 0) +
     (cell.number === 'pl' ? PLURAL : 0) +
     (cell.degree ? DEGREE : 0) +
     (cell.possessee ? POSSESSEE : 0) +
-    (cell.family ? FAMILY : 0)
+    (cell.family ? FAMILY + (isNoun && !cell.owner ? FAMILY_OF_THING : 0) : 0)
   );
 }
 

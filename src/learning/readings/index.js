@@ -3,7 +3,7 @@
 import { analyse } from '../../grammar/analyser/index.js';
 import { normalise, withoutAccents } from '../../grammar/text.js';
 import { costOf } from './costs.js';
-import { entryOf, extraWords } from './headwords.js';
+import { entryFor, extraWords } from './headwords.js';
 import { meaningOf, partMeaning } from './meanings.js';
 
 export { membersOfReading } from './meanings.js';
@@ -31,6 +31,14 @@ function isRepeat({ reading, entry }, earlier) {
   return !isHomonym && (reading.text === reading.lemma || sameEndings(reading, other));
 }
 
+/** A listed place knows its own endings better than Hunspell's name for it does. */
+function withoutNamesakes(readings) {
+  if (readings.length < 2 || !readings.some(({ place }) => place)) return readings;
+  const isPlace = (reading) =>
+    readings.some(({ place, lemma, partOfSpeech }) => place && lemma === reading.lemma && partOfSpeech === reading.partOfSpeech);
+  return readings.filter((reading) => reading.place || !isPlace(reading));
+}
+
 /** A participle that is a word in its own right leads as that word: vezető before vezet. */
 function preferOwnLemmas(rows) {
   for (const { reading, cost } of rows) {
@@ -47,9 +55,9 @@ export function rankedRows(
   typed,
   { blind = false, readings = analyse(typed, blind ? BLIND : EXACT) } = {},
 ) {
-  const rows = readings.map((reading) => ({
+  const rows = withoutNamesakes(readings).map((reading) => ({
     reading,
-    entry: entryOf(reading.nominal ?? reading),
+    entry: entryFor(reading.lemma, reading.partOfSpeech, reading.nominal?.id),
     cost: 0,
   }));
   if (rows.length === 0) return rows;

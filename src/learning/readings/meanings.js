@@ -3,7 +3,7 @@
 import { readingsAsLemma } from '../../grammar/analyser/lemmas.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';
-import { entryOf } from './headwords.js';
+import { entryFor } from './headwords.js';
 
 // What builds a word, as against what inflects it.
 const MEMBER_ROLES = ['stem', 'prefix', 'suffix', 'derivation'];
@@ -20,8 +20,8 @@ function glossOfEntry(entry) {
 
 /** The dictionary may have as a noun what the lexicon has as an adjective, or the other way. */
 const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>
-  entryOf({ lemma, partOfSpeech }) ??
-  (TWIN_KINDS[partOfSpeech] && entryOf({ lemma, partOfSpeech: TWIN_KINDS[partOfSpeech] }));
+  entryFor(lemma, partOfSpeech) ??
+  (TWIN_KINDS[partOfSpeech] && entryFor(lemma, TWIN_KINDS[partOfSpeech]));
 
 /** A part's own meaning, or the first sense of the word that it is; '' if that is not known. */
 export const partMeaning = (part) => part.meaning ?? looseEntryOf(part)?.senses[0].meaning ?? '';
@@ -53,6 +53,6 @@ export function meaningOf(reading, entry) {
   const members = membersOfReading(reading) ?? [];
   // A stem that the dictionary lacks stands as it is, so that the other members keep their places.
   return members.length > 1
-    ? members.map((part) => partMeaning(part) || part.text).join(' + ')
+    ? members.map((part) => partMeaning(part) || (part.lemma ?? part.text)).join(' + ')
     : '';
 }

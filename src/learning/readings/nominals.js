@@ -1,37 +1,44 @@
-import { nominalByRule, looksLikeLemma } from '../../grammar/analyser/lemmas.js';
+import { looksLikeLemma, nominalByRule } from '../../grammar/analyser/lemmas.js';
 import { listedNominals } from '../../grammar/nouns/index.js';
 import { rankedRows } from './index.js';
 
-const isOwnLemma = ({ nominal, cell, text, lemma }) =>
+const OPEN_CLASSES = ['noun', 'adjective'];
+
+const isOwnLemma = ({ reading: { nominal, cell, text, lemma } }) =>
   nominal && text === lemma && cell?.case === 'nominative' && !cell.owner;
+
+/** Ház is the common noun, Sütő the surname, and sütő no name while it can be anything else. */
+function lemmaMeant(text, rows) {
+  const lemmas = rows.map(({ reading }) => reading.lemma);
+  const isCommonWord = rows[0].entry && lemmas[0] === text.toLowerCase();
+  return !isCommonWord && lemmas.includes(text) ? text : lemmas[0];
+}
+
+/** A noun and an adjective of one spelling are both given, but not the noun én beside the pronoun. */
+function withTwins(nominals) {
+  const [first] = nominals;
+  const kinds = OPEN_CLASSES.includes(first.partOfSpeech) ? OPEN_CLASSES : [first.partOfSpeech];
+  const byName = new Map();
+  for (const nominal of [...nominals, ...listedNominals(first.lemma)]) {
+    const name = `${nominal.id} ${nominal.partOfSpeech}`;
+    const belongs = nominal.lemma === first.lemma && kinds.includes(nominal.partOfSpeech);
+    if (belongs && !byName.has(name)) byName.set(name, nominal);
+  }
+  return [...byName.values()];
+}
 
 /**
  * The nominals that a dictionary form or an id names, the likeliest first. A word that is no form
- * of anything known is declined by rule, and has the source 'rule'. A form of another word, such
+ * of anything known is declined by rule, and has the source 'rule'. A form of a known word, such
  * as kezet, has none.
  */
 export function nominalsToDecline(text) {
   if (text.includes('#')) return listedNominals(text);
   const rows = rankedRows(text);
-  const own = rows.filter(({ reading }) => isOwnLemma(reading));
-  // Ház is the noun and Sütő the name, but sütő is no name while it can be anything else.
-  const asTyped = own.filter(({ reading }) => reading.lemma === text);
-  const chosen =
-    own[0]?.entry && own[0].reading.lemma === text.toLowerCase()
-      ? own.filter(({ reading }) => reading.lemma === own[0].reading.lemma)
-      : asTyped.length > 0
-        ? asTyped
-        : own;
-  if (chosen.length > 0) {
-    const nominals = chosen.map(({ reading }) => reading.nominal);
-    const twins = listedNominals(nominals[0].lemma).filter(
-      ({ lemma }) => lemma === nominals[0].lemma,
-    );
-    const isNew = (twin) =>
-      !nominals.some(
-        ({ id, partOfSpeech }) => id === twin.id && partOfSpeech === twin.partOfSpeech,
-      );
-    return [...nominals, ...twins.filter(isNew)];
+  const own = rows.filter(isOwnLemma);
+  if (own.length > 0) {
+    const lemma = lemmaMeant(text, own);
+    return withTwins(own.map(({ reading }) => reading.nominal).filter((each) => each.lemma === lemma));
   }
   const isKnownForm = rows.some(({ reading, entry }) => entry && reading.nominal && reading.cell);
   return isKnownForm || !looksLikeLemma(text) ? [] : [nominalByRule(text)];
