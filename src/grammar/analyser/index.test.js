@@ -34,7 +34,13 @@ describe.each(
       'család család+ostul',
       'hét het+ente',
     ],
-    'endings follow the sound': ['EU EU-+ban', 'DNS DNS-+sel', 'Sydney Sydney-+ben', 'Kiss Kiss-+sel', 'fax fax+szal'],
+    'endings follow the sound': [
+      'EU EU-+ban',
+      'DNS DNS-+sel',
+      'Sydney Sydney-+ben',
+      'Kiss Kiss-+sel',
+      'fax fax+szal',
+    ],
     'adjectives have degrees and adverbs': [
       'szép sze+bb',
       'kicsi leg+kis+ebb+nek',
@@ -146,11 +152,17 @@ test('every form is read back to its lemma and cell, also without its accents', 
 });
 
 test('no text throws, and the parts of any reading join up to it, each with a meaning or a lemma', () => {
-  const pieces = 'ház kert leg el ír ás ó tt i s ság bb ban ek é ja at - 1 ő EU . kor eb'.split(' ');
+  const pieces = 'ház kert leg el ír ás ó tt i s ság bb ban ek é ja at - 1 ő EU . kor eb'.split(
+    ' ',
+  );
   const words = fc.array(fc.constantFrom(...pieces), { maxLength: 6 }).map((each) => each.join(''));
   fc.assert(
     fc.property(fc.oneof(words, fc.string({ unit: 'binary' })), fc.boolean(), (word, blind) => {
-      const readings = [...analyse(word, { blind }), ...analyseMisbuilt(word), ...readingsByRule(word)];
+      const readings = [
+        ...analyse(word, { blind }),
+        ...analyseMisbuilt(word),
+        ...readingsByRule(word),
+      ];
       for (const { text, parts } of readings) {
         expect(parts.map((part) => part.text).join('')).toBe(text);
         expect(parts.filter((part) => !part.lemma && !part.meaning)).toEqual([]);

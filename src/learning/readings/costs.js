@@ -7,7 +7,8 @@ import { entryFor } from './headwords.js';
 const UNRANKED_WORD = 11;
 const COMPOUND = 11;
 const SUFFIX = 2.4;
-const GUESS = 16;
+const GUESS = 20;
+const LETTER_EXPLAINED = 1.6;
 const NUMBER_OR_PLACE = 7.5;
 // század is a century before it is 1/100, and Szatmárnémeti a town before it is an adjective.
 const MADE_OF_ONE = 9.5;
@@ -17,7 +18,7 @@ const DATED = 3.5;
 const LESS_USUAL_VARIANT = 1;
 const WRONG_LETTER_CASE = 4;
 // Text with no accents at all may well be missing them. Text with some has them where it means to.
-const ACCENTS = { untyped: 2, wrong: 5 };
+const ACCENTS = { untyped: 2, wrong: 8 };
 
 const CASES = {
   nominative: 0,
@@ -75,14 +76,29 @@ export function membersCost(members) {
 /** -hat is on any verb, but a causative or frequentative that is not listed is seldom met. */
 function suffixesCost({ derivation }) {
   let cost = 0;
-  for (const { kind } of derivation?.suffixes ?? []) cost += kind === 'potential' ? POTENTIAL : VERB_SUFFIX;
+  for (const { kind } of derivation?.suffixes ?? [])
+    cost += kind === 'potential' ? POTENTIAL : VERB_SUFFIX;
   return cost;
 }
 
+/** The more of an unknown word a case ending explains, the less likely it is to be chance. */
+function guessCost(parts) {
+  const [stem] = parts;
+  const ending = parts.find(({ role }) => role === 'case')?.text ?? '';
+  return GUESS - (ending.length + (stem.text === stem.lemma ? 0 : 1)) * LETTER_EXPLAINED;
+}
+
 function unrankedCost({ source, nominal, verb, parts, lemma }) {
-  if (source === 'rule') return GUESS;
+  if (source === 'rule') return guessCost(parts);
   // Of two rare verbs the shorter is the likelier: meneszt before menesztet.
-  if (verb) return Math.min(UNRANKED_WORD + (source === 'listed' ? 0 : 1), stemCost(parts.find(isStem)) + 2 * SUFFIX) + lemma.length / 100;
+  if (verb)
+    return (
+      Math.min(
+        UNRANKED_WORD + (source === 'listed' ? 0 : 1),
+        stemCost(parts.find(isStem)) + 2 * SUFFIX,
+      ) +
+      lemma.length / 100
+    );
   if (source === 'listed') return UNRANKED_WORD;
   const cost = membersCost(nominal?.members ?? parts);
   return source === 'compound' ? COMPOUND + cost / 10 : Math.min(cost, UNRANKED_WORD + cost / 10);

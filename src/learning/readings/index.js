@@ -35,7 +35,10 @@ function isRepeat({ reading, entry }, earlier) {
 function withoutNamesakes(readings) {
   if (readings.length < 2 || !readings.some(({ place }) => place)) return readings;
   const isPlace = (reading) =>
-    readings.some(({ place, lemma, partOfSpeech }) => place && lemma === reading.lemma && partOfSpeech === reading.partOfSpeech);
+    readings.some(
+      ({ place, lemma, partOfSpeech }) =>
+        place && lemma === reading.lemma && partOfSpeech === reading.partOfSpeech,
+    );
   return readings.filter((reading) => reading.place || !isPlace(reading));
 }
 

@@ -50,8 +50,11 @@ test('each part has its meaning', () => {
 
 test('a word with no entry has its members’ meanings, listed or not', () => {
   expect(first('kutyaiskolában').meaning).toMatch(/^dog.* \+ school/);
-  expect(first('aranyóra')).toMatchObject({ source: 'listed', meaning: expect.stringMatching(/^gold.* \+ /) });
-  expect(membersOfReading(first('aranyóra')).map(({ text }) => text)).toEqual(['arany', 'óra']);
+  expect(first('pihenőház')).toMatchObject({
+    source: 'listed',
+    meaning: expect.stringMatching(/ \+ house/),
+  });
+  expect(membersOfReading(first('pihenőház')).map(({ text }) => text)).toEqual(['pihenő', 'ház']);
 });
 
 test('a word that Hunspell lists twice is read once', () => {
@@ -59,7 +62,9 @@ test('a word that Hunspell lists twice is read once', () => {
 });
 
 const oneWordEntries = () =>
-  allEntries().filter(({ lemma, partOfSpeech }) => partOfSpeech !== 'phrase' && /^[\p{L}-]+$/u.test(lemma));
+  allEntries().filter(
+    ({ lemma, partOfSpeech }) => partOfSpeech !== 'phrase' && /^[\p{L}-]+$/u.test(lemma),
+  );
 
 test('every headword of the dictionary has a reading', () => {
   const lost = oneWordEntries().filter(({ lemma }) => rankedRows(lemma).length === 0);
@@ -70,7 +75,12 @@ test('every noun of the dictionary is found in its forms, listed in the lexicon 
   const isFound = ({ lemma }) => {
     const [nominal] = nominalsToDecline(lemma);
     const [form] = nominal ? decline(nominal, nounCell({ case: 'delative' })) : [];
-    return form && rankedRows(textOf(form)).some(({ reading }) => reading.lemma.toLowerCase() === lemma.toLowerCase());
+    return (
+      form &&
+      rankedRows(textOf(form)).some(
+        ({ reading }) => reading.lemma.toLowerCase() === lemma.toLowerCase(),
+      )
+    );
   };
   const nouns = oneWordEntries().filter(({ partOfSpeech }) => partOfSpeech === 'noun');
   expect(nouns.filter((noun) => !isFound(noun)).map(({ id }) => id)).toEqual([]);

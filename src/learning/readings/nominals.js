@@ -38,7 +38,9 @@ export function nominalsToDecline(text) {
   const own = rows.filter(isOwnLemma);
   if (own.length > 0) {
     const lemma = lemmaMeant(text, own);
-    return withTwins(own.map(({ reading }) => reading.nominal).filter((each) => each.lemma === lemma));
+    return withTwins(
+      own.map(({ reading }) => reading.nominal).filter((each) => each.lemma === lemma),
+    );
   }
   const isKnownForm = rows.some(({ reading, entry }) => entry && reading.nominal && reading.cell);
   return isKnownForm || !looksLikeLemma(text) ? [] : [nominalByRule(text)];
