@@ -8,7 +8,7 @@ const FORMAT = 1;
 const HEADING_START = '{"ragozoBackup":';
 const ENDING = /^\{"checksum":.*\}/;
 
-// About 1.4 million answers, and within the longest string that Hermes can hold.
+// About a million answers, and within the longest string that Hermes can hold.
 const MOST_MEGABYTES = 200;
 const LINES_BETWEEN_PAUSES = 10_000;
 
