@@ -50,6 +50,7 @@ test('check 9: a fifth day in a row makes all seven games free', async ({ page }
     await press(page, 'Play · free');
     await expect(control(page, 'Play · free')).toBeHidden();
     await press(page, 'Close');
+    await press(page, 'Leave');
   }
 
   // Once the streak has lapsed, the five tokens that it earned are all still there.
