@@ -4,16 +4,19 @@ import { isFreePlay, streakOf, tokenBalance } from '../learning/streak.js';
 import { saveAttempt } from './attempts.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 
+/** A query for each token earned (+1) or spent (−1), in order. Its `id` makes it slower. */
+export const tokenEvents = (
+  id = 'NULL',
+) => `SELECT ${id} AS id, endedAt AS at, 1 AS change FROM sessions WHERE passed
+  UNION ALL SELECT ${id}, spentAt, -1 FROM tokenSpends ORDER BY at, change DESC`;
+
 /** The streak and the game tokens, worked out from passes and plays on every device. */
 export async function readStreak(tx, today) {
   const { dates, changes } = await tx.first(
     `SELECT
        (SELECT json_group_array(activeDate)
         FROM (SELECT DISTINCT activeDate FROM sessions WHERE passed)) AS dates,
-       (SELECT json_group_array(change) FROM (
-          SELECT endedAt AS at, 1 AS change FROM sessions WHERE passed
-          UNION ALL SELECT spentAt, -1 FROM tokenSpends
-          ORDER BY at, change DESC)) AS changes`,
+       (SELECT json_group_array(change) FROM (${tokenEvents()})) AS changes`,
   );
   return { ...streakOf(JSON.parse(dates), today), gameTokens: tokenBalance(JSON.parse(changes)) };
 }

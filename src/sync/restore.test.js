@@ -1,13 +1,16 @@
+import { createAccount } from '../../test/iCloud.js';
 import {
   addWord,
   answer,
   contentsOf,
   createPhone,
+  manyAttempts,
   syncAll,
   twoPhones,
   wordsOf,
 } from '../../test/syncing.js';
 import { readWeights, resetHistory } from '../storage/attempts.js';
+import { saveRecords } from '../storage/records.js';
 import { deleteWord, saveWord } from '../storage/words.js';
 import { readAllLines, restoreLines } from './restore.js';
 
@@ -23,10 +26,10 @@ async function restore(phone, lines) {
   expect([contentsOf(phone), phone.rows('SELECT * FROM outbox')]).toEqual(once);
 }
 
-let a, b;
+let account, a, b;
 
 beforeEach(async () => {
-  ({ a, b } = await twoPhones());
+  ({ account, a, b } = await twoPhones());
 });
 
 test('restored records reach the other devices', async () => {
@@ -36,6 +39,22 @@ test('restored records reach the other devices', async () => {
   await restore(a, await backUp(old));
   await syncAll(a, b);
   expect(contentsOf(b)).toEqual(contentsOf(old));
+});
+
+test('a type that does not sync is restored, and reaches neither the log nor the summary', async () => {
+  const old = createPhone(null);
+  await old.write(saveRecords, 'best', [{ id: 'pairs', score: 9 }]);
+  await old.write(saveRecords, 'attempt', manyAttempts(400));
+  await restore(a, await backUp(old));
+  await a.write(saveRecords, 'best', [{ id: 'ladder', score: 3 }]);
+  a.iCloud.signIn(createAccount());
+  await a.syncer.acceptAccount();
+  a.iCloud.signIn(account);
+  a.iCloud.transfer();
+  await a.syncer.acceptAccount();
+  await syncAll(a, b);
+  expect(contentsOf(b).attempts).toHaveLength(400);
+  expect([a, b].map((phone) => phone.rows('SELECT * FROM bests').length)).toEqual([2, 0]);
 });
 
 test('what was deleted or reset since comes back everywhere, with later edits kept', async () => {

@@ -2,6 +2,7 @@ import { tokenBalance } from '../learning/streak.js';
 import { readKeptAside } from '../storage/keptAside.js';
 import { getRecords } from '../storage/records.js';
 import { RECORD_TYPES, SYNCING_TYPES } from '../storage/recordTypes.js';
+import { tokenEvents } from '../storage/sessions.js';
 import { countAnswers } from '../storage/stats.js';
 import { inBatches } from './batches.js';
 import { encode } from './format.js';
@@ -33,10 +34,7 @@ const together = async (...choices) => (await Promise.all(choices)).flat();
  * Each moves the balance by at most one, and always the same way, so some number of them must.
  */
 async function balancing(tx, chosen) {
-  const events = await tx.all(
-    `SELECT id, endedAt AS at, 1 AS change FROM sessions WHERE passed
-     UNION ALL SELECT id, spentAt, -1 FROM tokenSpends ORDER BY at, change DESC`,
-  );
+  const events = await tx.all(tokenEvents('id'));
   const balanceOf = (some) => tokenBalance(some.map((event) => event.change));
   const chosenIds = new Set(chosen.map(([, id]) => id));
   const truth = balanceOf(events);
