@@ -22,5 +22,12 @@ export function openSqlite(source = ':memory:') {
   };
 }
 
-export const storeOn = (db = openSqlite(), now = () => Date.now()) =>
-  createStore({ openDatabase: async () => db, now, newId: randomUUID });
+const openings = new WeakMap();
+
+/** Stores that share a connection open one after another, or their migrations would interleave. */
+export function storeOn(db = openSqlite(), now = () => Date.now()) {
+  const earlier = openings.get(db) ?? Promise.resolve();
+  const store = createStore({ openDatabase: () => earlier.then(() => db), now, newId: randomUUID });
+  openings.set(db, Promise.allSettled([store.opened()]));
+  return store;
+}

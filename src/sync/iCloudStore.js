@@ -8,7 +8,7 @@ import {
   tiersMissing,
   writeSummary,
 } from './iCloudSummary.js';
-import { keyOf, lookAt, pathOf, placeholderOf, sealedBy, union } from './iCloudView.js';
+import { familyOf, keyOf, lookAt, pathOf, placeholderOf, sealedBy, union } from './iCloudView.js';
 import { bytesIn, linesOf, pageText, splitForSealing } from './pages.js';
 import { watchRefusals } from './refusals.js';
 
@@ -19,6 +19,7 @@ import { watchRefusals } from './refusals.js';
 // Inside iCloud's 1,024 keys and 1 MiB, with room for one more page and the summary's head.
 const LIMITS = { pageBytes: 48_000, pages: 8, allPagesBytes: 200_000, summaryBytes: 750_000 };
 
+const ID_LENGTH = 16;
 const LINES_IN_A_PULL = 8000;
 const PARTS_IN_A_PULL = 4;
 // Asking for a file that is not even listed rarely helps, and there may be a thousand.
@@ -29,7 +30,7 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
   const limits = { ...LIMITS, ...ownLimits };
   const calls = createICloudCalls(library);
   const refusals = watchRefusals(calls.subscribe);
-  const newName = () => newId().replace(/-/g, '').slice(0, 16);
+  const newName = () => newId().replace(/-/g, '').slice(0, ID_LENGTH);
   const saveLog = (log) => store.write(writeMeta, 'iCloudLog', log);
 
   async function lookWhileOn() {
@@ -44,7 +45,7 @@ export function createICloudStore({ store, newId, limits: ownLimits, ...library 
   }
 
   async function publish(log) {
-    const pageId = newName();
+    const pageId = (familyOf(log) + newName()).slice(0, ID_LENGTH);
     await calls.setValue(keyOf(pageId), pageText(log));
     await saveLog({ ...log, pageId });
     if (log.pageId) await calls.removeValue(keyOf(log.pageId));

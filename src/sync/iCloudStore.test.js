@@ -129,6 +129,14 @@ describe('interruptions', () => {
     expect(countAttempts(b)).toBe(3000);
   });
 
+  test('a phone set up from a backup knows its account, with no file and its page replaced', async () => {
+    account.deliversFiles = false;
+    const twin = restoreFrom(a, account);
+    await addWord(a, 'alma');
+    await syncAll(a, twin);
+    expect([stateOf(twin).status, wordsOf(twin)]).toEqual(['on', ['alma']]);
+  });
+
   test('two phones from one backup overwrite nothing of each other', async () => {
     await addWord(a, 'alma');
     await a.sync();

@@ -21,6 +21,9 @@ export function sealedBy(log) {
   return log.written.filter((id) => named.has(id));
 }
 
+/** How the ids of an install's pages begin. A phone set up from its backup knows them by that too. */
+export const familyOf = (log) => log.written[0].slice(0, 6);
+
 /** `{ ids, count, at }` for own files that listing after listing has missed, or null. */
 function missesAfter(log, listed, now) {
   const unlisted = sealedBy(log).filter((id) => !listed.has(id));
@@ -53,7 +56,9 @@ export async function lookAt(calls, store) {
   const files = union([...named], [...listed]);
   const hasPage = pages.has(log.pageId) || files.includes(log.pageId);
   // The library does not name the account, so it is known by what this device left in it.
-  if (!hasPage && !log.written.some((id) => listed.has(id))) return { status: 'otherAccount' };
+  const written = new Set(log.written);
+  const isOwn = (id) => written.has(id) || id.startsWith(familyOf(log));
+  if (!hasPage && ![...pages.keys(), ...files].some(isOwn)) return { status: 'otherAccount' };
   const misses = missesAfter(log, listed, now);
   const status = misses?.count >= MISSES_TO_BE_LOST ? 'unjoined' : 'on';
   return { status, now, log, misses, items, pages, files, named, listed, downloaded, hasPage };
