@@ -185,4 +185,5 @@ végzés|n|order (of a court or authority)
 gusztustalan|adj|disgusting
 legális|adj|legal
 elvár|v|to expect (of someone)
+mindannyiunk|pron|all of us; of us all|B2|Ez mindannyiunk érdeke.|This is in the interest of all of us.
 `;
