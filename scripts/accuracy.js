@@ -1,32 +1,61 @@
 // Scores the engine and the search against an answer key; accuracy/key.js gives its format.
-import { readKey } from './accuracy/key.js';
+import { isHeldBack, readKey } from './accuracy/key.js';
+import { describeNounMiss, scoreNouns, scoreWords } from './accuracy/nouns.js';
 import { describeMiss, score } from './accuracy/score.js';
 import { InputError } from './commands/InputError.js';
 
-const USAGE = 'Usage: npm run accuracy -- FILE [--misses]';
+const USAGE = 'Usage: npm run accuracy -- FILE [--misses] [--held-back | --tuning]';
+const FLAGS = ['--misses', '--held-back', '--tuning'];
 
-function report(path, listsMisses) {
-  const { cells, apart, measures } = score(readKey(path));
-  const verbsIn = (rows) => new Set(rows.map((row) => row.lemma)).size;
-  console.log(`${cells.length} cells of ${verbsIn(cells)} verbs`);
-  console.log(
-    `Counted apart: ${apart.length} definite cells of ${verbsIn(apart)} verbs that take no object`,
-  );
-  if (cells.length === 0) return;
-  for (const { name, misses } of measures) {
-    const percent = (100 * (1 - misses.length / cells.length)).toFixed(2);
+const lemmasIn = (rows) => new Set(rows.map((row) => row.lemma)).size;
+
+// Each kind of key → { heading, measures: [{ name, misses, rows }], describe }.
+const SCORERS = {
+  verbs(key) {
+    const { cells, apart, measures } = score(key);
+    const heading = [
+      `${cells.length} cells of ${lemmasIn(cells)} verbs`,
+      `Counted apart: ${apart.length} definite cells of ${lemmasIn(apart)} verbs that take no object`,
+    ].join('\n');
+    return {
+      heading,
+      measures: measures.map((each) => ({ ...each, rows: cells })),
+      describe: describeMiss,
+    };
+  },
+  nouns: (key) => ({
+    heading: `${key.length} cells of ${lemmasIn(key)} words`,
+    measures: scoreNouns(key),
+    describe: describeNounMiss,
+  }),
+  words: (key) => ({
+    heading: `${key.length} distinct words`,
+    measures: scoreWords(key),
+    describe: ({ form }) => form,
+  }),
+};
+
+const weightOf = (rows) => rows.reduce((sum, { count = 1 }) => sum + count, 0);
+
+function report(path, flags) {
+  const { kind, rows: all } = readKey(path);
+  const isWanted = (row) => !flags.includes(isHeldBack(row) ? '--tuning' : '--held-back');
+  const { heading, measures, describe } = SCORERS[kind](all.filter(isWanted));
+  console.log(heading);
+  for (const { name, misses, rows } of measures.filter((each) => each.rows.length > 0)) {
+    const percent = (100 * (1 - weightOf(misses) / weightOf(rows))).toFixed(2);
     console.log(`${name.padEnd(40)}${percent.padStart(7)}%  ${misses.length} missed`);
-    if (listsMisses) misses.forEach((miss) => console.log(`  ${describeMiss(miss)}`));
+    if (flags.includes('--misses')) misses.forEach((miss) => console.log(`  ${describe(miss)}`));
   }
 }
 
 process.removeAllListeners('warning');
 
 const words = process.argv.slice(2);
-const paths = words.filter((word) => word !== '--misses');
+const paths = words.filter((word) => !FLAGS.includes(word));
 try {
   if (paths.length !== 1 || paths[0].startsWith('-')) throw new InputError(USAGE);
-  report(paths[0], words.includes('--misses'));
+  report(paths[0], words);
 } catch (error) {
   if (!(error instanceof InputError)) throw error;
   console.error(`accuracy: ${error.message}`);

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { normalise } from '../../src/grammar/text.js';
+import { caseNamed, nounCell, NUMBERS, OWNERS } from '../../src/grammar/nouns/index.js';
+import { normalise, tidy } from '../../src/grammar/text.js';
 import { ALL_CELLS, cellKey } from '../../src/grammar/verbs/cells.js';
 import { InputError } from '../commands/InputError.js';
 
-const COLUMNS = ['lemma', 'tense', 'object', 'person', 'accepted'];
 const CELLS = new Map(ALL_CELLS.map((cell) => [cellKey(cell).toLowerCase(), cell]));
 
 function readText(path) {
@@ -19,8 +19,7 @@ function readText(path) {
   }
 }
 
-const fieldsOf = (line) =>
-  line.split('\t').map((field) => normalise(field).replace(/^"(.*)"$/, '$1'));
+const fieldsOf = (line) => line.split('\t').map((field) => tidy(field).replace(/^"(.*)"$/, '$1'));
 
 const formsIn = (field = '') =>
   field
@@ -28,33 +27,73 @@ const formsIn = (field = '') =>
     .map(normalise)
     .filter((form) => form && form !== '-');
 
+const nameOf = (...fields) => normalise(fields.filter((field) => field && field !== '-').join(' '));
+
+function cellRow(lemma, name, cell, { accepted, tolerated }) {
+  if (!lemma || formsIn(accepted).length === 0) {
+    throw new InputError('a row needs a lemma and an accepted form');
+  }
+  if (!cell) throw new InputError(`there is no cell "${name}"`);
+  return { lemma, cell, accepted: formsIn(accepted), tolerated: formsIn(tolerated) };
+}
+
+function verbRow(row) {
+  const name = nameOf(row.tense, row.object, row.person);
+  return cellRow(normalise(row.lemma ?? ''), name, CELLS.get(name), row);
+}
+
+function nounRow(row) {
+  const name = nameOf(row.case, row.number, row.owner);
+  const [id, number, owner = null] = name.split(' ');
+  const exists = caseNamed(id) && NUMBERS.includes(number) && (!owner || OWNERS.includes(owner));
+  return cellRow(row.lemma, name, exists && nounCell({ case: id, number, owner }), row);
+}
+
+function wordRow({ form, count }) {
+  if (!form || !(Number(count) > 0)) throw new InputError('a row needs a form and its count');
+  return { form, count: Number(count) };
+}
+
+const KINDS = [
+  { kind: 'verbs', columns: ['lemma', 'tense', 'object', 'person', 'accepted'], rowOf: verbRow },
+  { kind: 'nouns', columns: ['lemma', 'case', 'number', 'owner', 'accepted'], rowOf: nounRow },
+  { kind: 'words', columns: ['form', 'count'], rowOf: wordRow },
+];
+
+const kindOf = (fields) =>
+  KINDS.find(({ columns }) => columns.every((name) => fields.map(normalise).includes(name)));
+
 /**
- * An answer key as [{ lemma, cell, accepted, tolerated }]. It is tab-separated, with a header that
- * names COLUMNS in any order; `accepted` and the optional `tolerated` list forms with | between them.
+ * An answer key as { kind, rows }. It is tab-separated, with a header that names the columns of one
+ * of KINDS in any order; `accepted` and the optional `tolerated` list forms with | between them.
  */
 export function readKey(path) {
   const lines = readText(path)
     .split(/\r\n|\r|\n/)
     .map(fieldsOf);
-  const headerAt = lines.findIndex((fields) => COLUMNS.every((name) => fields.includes(name)));
+  const headerAt = lines.findIndex(kindOf);
   if (headerAt === -1) {
-    throw new InputError(`${path} needs a tab-separated header with ${COLUMNS.join(', ')}`);
+    const headers = KINDS.map(({ columns }) => columns.join(', ')).join('; or ');
+    throw new InputError(`${path} needs a tab-separated header with ${headers}`);
   }
-  const header = lines[headerAt];
+  const header = lines[headerAt].map(normalise);
+  const { kind, rowOf } = kindOf(header);
   const rows = lines.flatMap((fields, at) => {
-    const isHeader = fields.join() === header.join();
+    const isHeader = normalise(fields.join()) === header.join();
     if (at < headerAt || isHeader || !fields.some(Boolean) || fields[0].startsWith('#')) return [];
-    const row = Object.fromEntries(header.map((name, column) => [name, fields[column]]));
-    const name = [row.tense, row.object, row.person]
-      .filter((part) => part && part !== '-')
-      .join(' ');
-    const [lemma, cell, accepted] = [row.lemma, CELLS.get(name), formsIn(row.accepted)];
-    if (!lemma || accepted.length === 0) {
-      throw new InputError(`${path}, line ${at + 1}: a row needs a lemma and an accepted form`);
+    try {
+      return [rowOf(Object.fromEntries(header.map((name, column) => [name, fields[column]])))];
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      throw new InputError(`${path}, line ${at + 1}: ${error.message}`);
     }
-    if (!cell) throw new InputError(`${path}, line ${at + 1}: there is no cell "${name}"`);
-    return [{ lemma, cell, accepted, tolerated: formsIn(row.tolerated) }];
   });
   if (rows.length === 0) throw new InputError(`${path} has no rows below its header`);
-  return rows;
+  return { kind, rows };
 }
+
+/** A fixed third of the lemmas or words, which nobody looks at while correcting the engine. */
+export const isHeldBack = ({ lemma, form }) =>
+  [...(lemma ?? form)].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 1_000_003, 7) %
+    3 ===
+  0;

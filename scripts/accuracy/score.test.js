@@ -11,7 +11,7 @@ function keyOf(lines, encoding = 'utf8') {
   const folder = mkdtempSync(join(tmpdir(), 'key-'));
   try {
     writeFileSync(join(folder, 'key.tsv'), `\ufeff${lines.join('\r\n')}`, encoding);
-    return readKey(join(folder, 'key.tsv'));
+    return readKey(join(folder, 'key.tsv')).rows;
   } finally {
     rmSync(folder, { recursive: true });
   }
