@@ -7,7 +7,7 @@ const missed = ({ misses }) => misses.map(({ lemma, form }) => lemma ?? form);
 test('a variant counts as shown but not first, and one that vacillates as not refused', () => {
   const [shown, first, , , refused] = scoreNouns([
     row('ház', { case: 'inessive' }, 'házban'),
-    row('kéz', { number: 'pl' }, 'kézek'),
+    row('kéz', { case: 'terminative' }, 'kezig'),
     row('fotel', { case: 'inessive' }, 'fotelban'),
   ]);
   expect([shown, first, refused].map(missed)).toEqual([['kéz'], ['kéz', 'fotel'], ['fotel']]);
