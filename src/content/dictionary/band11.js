@@ -361,4 +361,5 @@ terápia|n|therapy
 sajnálat|n|regret; pity
 bél|n|intestine
 áru|n|goods
+szél#edge|n|edge; margin; outskirts|B1|A falu szélén lakunk.|We live on the edge of the village.
 `;
