@@ -357,7 +357,7 @@ belga|adj|Belgian|B1|Szeretem a belga csokoládét.|I like Belgian chocolate.
 szakasz|n|section; stage (a phase); platoon|B2|Az útnak ezt a szakaszát lezárták.|This section of the road has been closed.
 tizenegy|num|eleven|A1|Tizenegy órakor találkozunk.|We are meeting at eleven o'clock.
 terjed|v|to spread; to extend {valameddig}|B2|Gyorsan terjed a hír.|The news is spreading fast.
-mester|n|master; craftsman
+mester|n|master; craftsman|B1|A mester megmutatta a tanulónak, hogyan kell.|The master showed the apprentice how it is done.
 angolul|adv|in English|A1|Beszél angolul?|Do you speak English?
 amióta|adv|ever since|B1|Amióta itt élek, sokat sétálok.|Ever since I have lived here, I have walked a lot.
 kibaszik|v|[vulgar] to screw over {valakivel}; [vulgar] to throw out
@@ -443,7 +443,7 @@ betű|n|letter (of the alphabet)|A1|Nyomtatott betűkkel írjon!|Write in block 
 farkas|n|wolf|B1|A Bükkben újra élnek farkasok.|Wolves live in the Bükk again.
 megfog|v|to take hold of; to catch; to hold; to grab|A2|Megfognád a táskámat?|Would you hold my bag?
 fogoly|n|prisoner; captive; partridge|B2|A foglyokat szabadon engedték.|The prisoners were set free.
-bátya|n|elder brother (bátyja: his or her elder brother)
+bátya|n|elder brother (bátyja: his or her elder brother); older brother|A1|Péter bátyja Győrben dolgozik.|Péter's elder brother works in Győr.
 amúgy|adv|anyway; otherwise; by the way|B1|Amúgy is arra megyek.|I am going that way anyway.
 csodál|v|to admire; to be surprised at|B1|Csodálom a bátorságodat.|I admire your courage.
 kert|n|garden; yard (with plants)|A1|Paradicsomot termesztek a kertben.|I grow tomatoes in the garden.

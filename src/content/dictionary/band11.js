@@ -363,4 +363,5 @@ bél|n|intestine
 áru|n|goods
 szél#edge|n|edge; margin; outskirts|B1|A falu szélén lakunk.|We live on the edge of the village.
 tartó|adj|lasting (for a time); heading for|B2|A Bécsbe tartó vonat késik.|The train heading for Vienna is late.
+basszus|n|bass (in music)|B2|Apám basszust énekel a kórusban.|My father sings bass in the choir.
 `;
