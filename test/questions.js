@@ -1,7 +1,12 @@
+import { MOST_TILES } from '../src/learning/kinds/build.js';
+import { canType } from '../src/learning/kinds/type.js';
 import { CHOICE_COUNT } from '../src/learning/questions/question.js';
 
 const isText = (value) =>
   typeof value === 'string' && value.trim() !== '' && !/undefined|\[object/.test(value);
+
+// Words that sound alike may be fewer, and what is only typed or built needs none.
+const isAmongFour = (q) => !q.isByEar && !['type', 'dictation', 'build'].includes(q.kind);
 
 const CHECKS = {
   'has an id and a topic': (q) => isText(q.id) && isText(q.topicId),
@@ -9,9 +14,11 @@ const CHECKS = {
   'has an instruction, a prompt and a rule note': (q) =>
     [q.instruction, q.prompt, q.ruleNote].every(isText),
   'has four distinct choices': (q) =>
-    q.choices.length === CHOICE_COUNT &&
-    new Set(q.choices).size === CHOICE_COUNT &&
+    (q.choices.length === CHOICE_COUNT || !isAmongFour(q)) &&
+    new Set(q.choices).size === q.choices.length &&
     q.choices.every(isText),
+  'can be answered in its own way': (q) =>
+    (!['type', 'dictation'].includes(q.kind) || canType(q)) && !(q.tiles?.length > MOST_TILES),
   'points at one of its choices': (q) => q.correctIndex in q.choices,
   'names its languages': (q) =>
     [q.promptLanguage, q.choiceLanguage].every((language) => ['hu', 'en'].includes(language)),

@@ -3,27 +3,25 @@ import { hasLapsed } from './streak.js';
 
 export const NEW_RUN = { questions: [], index: 0, answers: [] };
 
-/** One pass through a list of questions. An action out of turn, such as a double tap, does nothing. */
+/**
+ * One pass through a list of questions. An answer arrives graded, as `{ id, response, correct, … }`.
+ * An action out of turn, such as a double tap, does nothing.
+ */
 export function runReducer(run, action) {
   const isAnswered = run.answers.length > run.index;
   switch (action.type) {
     case 'start':
       return { ...NEW_RUN, ...action.plan };
-    case 'choose': {
+    case 'answer': {
       const question = run.questions[run.index];
       if (isAnswered || !question) return run;
-      const answer = {
-        id: action.id,
-        question,
-        questionKey: question.id,
-        chosenIndex: action.index,
-        correct: action.index === question.correctIndex,
-        mistakeKind: question.mistakeKinds?.[action.index],
-        isChoice: true,
-        missedBefore: run.weights.has(question.id),
-      };
+      const missedBefore = run.weights.has(question.id);
+      const answer = { ...action.answer, question, questionKey: question.id, missedBefore };
       return { ...run, answers: [...run.answers, answer] };
     }
+    case 'replaceRest':
+      if (isAnswered) return run;
+      return { ...run, questions: [...run.questions.slice(0, run.index), ...action.questions] };
     case 'next':
       return isAnswered ? { ...run, index: run.index + 1 } : run;
   }

@@ -1,8 +1,11 @@
 import { NEW_RUN, rewardsOf, runReducer } from './drillRun.js';
 
-const questions = ['a', 'b'].map((id) => ({ id, correctIndex: 0, mistakeKinds: [null, 'person'] }));
+const questions = ['a', 'b'].map((id) => ({ id }));
 const start = { type: 'start', plan: { questions, weights: new Map([['b', 3]]) } };
-const choose = (index) => ({ type: 'choose', index });
+const choose = (place) => ({
+  type: 'answer',
+  answer: place === 0 ? { correct: true } : { correct: false, mistakeKind: 'person' },
+});
 const next = { type: 'next' };
 const play = (...actions) => [start, ...actions].reduce(runReducer, NEW_RUN);
 

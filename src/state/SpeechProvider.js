@@ -7,6 +7,8 @@ import { useSettings } from './useSettings.js';
 // The system's list is often empty at first, so an empty answer is asked again after these waits.
 const RETRY_WAITS = [1000, 4000, 10000];
 
+const SLOWER = 0.6;
+
 const ASK_FIRST =
   'Your only Hungarian voice works online. To read out your own text, it sends that text to its provider.';
 const OUT_OF_REACH = 'The Hungarian voice could not speak. It needs a connection.';
@@ -15,7 +17,7 @@ const NOT_INSTALLED = 'The Hungarian voice could not speak. Settings says how to
 const SpeechContext = createContext(null);
 
 /**
- * `{ canSpeak, isVoiceMissing, speak(text, { isBundled }) }`. Both flags are false until the system
+ * `{ canSpeak, isVoiceMissing, speak(text, { isBundled, isSlow }) }`. Both flags are false until the system
  * answers. Text counts as the learner's own unless it `isBundled`, and goes to an online voice only
  * once they have agreed. After a voice has failed both flags are true: it may be tried again.
  */
@@ -59,9 +61,9 @@ export default function SpeechProvider({ children }) {
       if (!hasSpoken) notify({ message: voice.isOnline ? OUT_OF_REACH : NOT_INSTALLED });
     }
 
-    function speak(text, { isBundled = false } = {}) {
+    function speak(text, { isBundled = false, isSlow = false } = {}) {
       if (!voice) return;
-      const say = () => speakHungarian(text, { voice, rate, onEnd });
+      const say = () => speakHungarian(text, { voice, rate: isSlow ? rate * SLOWER : rate, onEnd });
       if (isBundled || !voice.isOnline || mayUseOnlineVoice) return say();
       function allow() {
         changeSettings({ mayUseOnlineVoice: true });

@@ -1,7 +1,7 @@
 import { entriesSpelt } from '../learning/dictionary/entries.js';
+import { prepareQuestions } from '../learning/kinds/index.js';
 import { lessonById, lessonQuestions } from '../learning/lessons.js';
 import { drillQuestions, topicOrFirst } from '../learning/questions/topics.js';
-import { shuffleChoices } from '../learning/questions/question.js';
 import {
   selectWordIds,
   VOCAB_KEY_PREFIX,
@@ -26,7 +26,7 @@ const PLANS = {
     return { title, level, topicId: lessonId, weights, questions: lessonQuestions(lessonId) };
   },
 
-  async vocab(tx, { sectionId }, { random, sections }) {
+  async vocab(tx, { sectionId, way }, { random, sections }) {
     const [section] = await withoutOwnTwins(
       tx,
       sections.filter(({ id }) => id === sectionId),
@@ -44,17 +44,20 @@ const PLANS = {
       title: section?.title ?? 'My words',
       topicId: sectionId ?? 'my-words',
       weights,
-      questions: vocabQuestions({ words, sections, entriesSpelt, random }),
+      questions: vocabQuestions({ words, sections, entriesSpelt, random, isTyped: way === 'type' }),
     };
   },
 };
 
-/** The title, session record and questions of a new run of the kind that `request` names. */
+/**
+ * The title, session record and questions of a new run. The `request` names its `kind` and its `way`
+ * of answering, and the `context` is `{ random, sections, canHear }`.
+ */
 export async function planRun(tx, request, context) {
   const { topicId, questions, ...plan } = await PLANS[request.kind](tx, request, context);
   return {
     ...plan,
     session: { id: tx.newId(), kind: request.kind, topicId, startedAt: tx.now() },
-    questions: questions.map((question) => shuffleChoices(question, context.random)),
+    questions: prepareQuestions(questions, { ...context, way: request.way }),
   };
 }

@@ -5,7 +5,7 @@ import { countAnswers, rebuildStats } from './stats.js';
 export const currentGeneration = async (tx) =>
   (await tx.first('SELECT coalesce(max(generation), 0) AS value FROM historyResets')).value;
 
-export async function saveAttempt(tx, { id, questionKey, correct, sessionId }) {
+export async function saveAttempt(tx, { id, questionKey, correct, mistakeKind, sessionId }) {
   // The order of a question's answers decides its weight, so it must survive a clock set back.
   const [before] = await countAnswers(tx, [questionKey]);
   const answeredAt = Math.max(tx.now(), (before?.answeredAt ?? 0) + 1);
@@ -13,6 +13,11 @@ export async function saveAttempt(tx, { id, questionKey, correct, sessionId }) {
   await saveRecords(tx, 'attempt', [
     { id, questionKey, correct, answeredAt, sessionId, generation },
   ]);
+  if (!correct && mistakeKind) {
+    await saveRecords(tx, 'mistake', [
+      { id, questionKey, kind: mistakeKind, answeredAt, generation },
+    ]);
+  }
   await rebuildStats(tx, [questionKey]);
 }
 
@@ -28,9 +33,11 @@ export async function readWeights(tx, prefix = '') {
 
 // A reset covers the answers given before it, on a device that had not heard of it. An answer from
 // a device that had is kept, however slow its clock. A tally goes if any of its answers may.
+const ANSWERED_BEFORE = `EXISTS (SELECT 1 FROM historyResets AS reset
+  WHERE history.generation < reset.generation AND history.answeredAt <= reset.resetAt)`;
 const COVERED = {
-  attempt: `EXISTS (SELECT 1 FROM historyResets AS reset
-    WHERE history.generation < reset.generation AND history.answeredAt <= reset.resetAt)`,
+  attempt: ANSWERED_BEFORE,
+  mistake: ANSWERED_BEFORE,
   answerTally: 'history.generation < (SELECT coalesce(max(generation), 0) FROM historyResets)',
 };
 
@@ -58,6 +65,8 @@ export async function splitByReset(tx, type, records) {
 
 /** Removes what a reset covers. */
 export async function applyResets(tx) {
+  await tx.run(`DELETE FROM ${coveredRows('mistake')}`);
+  await tx.run(`DELETE FROM outbox WHERE type = 'mistake' AND id NOT IN (SELECT id FROM mistakes)`);
   const { changes } = await tx.run(`DELETE FROM ${coveredRows('answerTally')}`);
   if (changes === 0 && !(await tx.first(`SELECT 1 FROM ${coveredRows('attempt')} LIMIT 1`))) return;
   // Few answers outlive a reset, and emptying a table is far quicker than deleting row by row.

@@ -89,6 +89,13 @@ const MIGRATIONS = [
   ) WITHOUT ROWID;
   `,
   'CREATE TABLE bests (id TEXT PRIMARY KEY, score INTEGER NOT NULL)',
+  `
+  CREATE TABLE mistakes (
+    id TEXT PRIMARY KEY, questionKey TEXT NOT NULL, kind TEXT NOT NULL, answeredAt INTEGER NOT NULL,
+    generation INTEGER NOT NULL
+  );
+  CREATE INDEX mistakesByTime ON mistakes (answeredAt);
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

@@ -17,6 +17,7 @@ import { deviceOnly, group, listOf, single, tableOf } from './preferenceKinds.js
 const text = nonempty(string());
 const count = min(integer(), 0);
 const date = pattern(string(), /^\d{4}-\d\d-\d\d$/);
+const way = enums(['choose', 'type', 'listen', 'mixed']);
 const word = type({ id: text, hu: text, en: text });
 
 /** Every preference, with its default and its shape. preferenceKinds.js explains the kinds. */
@@ -39,7 +40,10 @@ export const PREFERENCES = {
     topicId: single(text, 'verbs-present'),
     length: single(enums([10, 20, 30]), 10),
     levels: tableOf(enums([1, 2, 3])),
+    way: single(way, 'choose'),
   }),
+
+  vocabWay: single(way, 'choose'),
 
   recentLookups: listOf(text),
 

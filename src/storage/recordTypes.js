@@ -110,6 +110,19 @@ export const RECORD_TYPES = {
     rankedBy: ['generation', 'moves'],
     canWait: () => true,
   }),
+  // The kind of mistake in the attempt with this id. As a field there, 1.0 could not read the attempt.
+  mistake: defineType({
+    table: 'mistakes',
+    fields: {
+      id: 'string',
+      questionKey: 'string',
+      kind: 'string',
+      answeredAt: 'integer',
+      generation: 'integer',
+    },
+    rankedBy: ['generation'],
+    canWait: () => true,
+  }),
   // Stands in for a question's answers up to `answeredAt`, until as many have arrived.
   answerTally: defineType({
     table: 'answerTallies',

@@ -8,6 +8,6 @@ export function gapQuestion({ answer, wrong, ...fields }) {
     instruction: 'Complete the sentence',
     ...fields,
     answer: fit(answer),
-    wrong: wrong.map(({ text, kind }) => ({ text: fit(text), kind })),
+    wrong: wrong.map((choice) => ({ ...choice, text: fit(choice.text) })),
   });
 }

@@ -122,7 +122,7 @@ describe('exactly one choice is acceptable', () => {
 
   test('no misbuilt choice is by chance another form of the noun', () => {
     const isRealForm = (question, choice, at) =>
-      MISBUILT.includes(question.mistakeKinds[at]) && cellsSpelt(question, choice).length > 0;
+      MISBUILT.includes(question.wrong[at - 1]?.kind) && cellsSpelt(question, choice).length > 0;
     expect(offering(isRealForm)).toEqual([]);
   });
 

@@ -97,6 +97,7 @@ export function nounFormQuestion(noun, cell, { focus, ...fields }) {
     prompt: noun.lemma,
     gloss: nounGloss(noun),
     detail: detailOf(cell),
+    asks: { noun, cell },
     answer: nounForms(noun, cell)[0],
     wrong: wrongNounForms(noun, cell, neighboursOf(cell), { focus }),
     ruleNote: nounNote(noun, cell),

@@ -36,6 +36,7 @@ function sentenceQuestion(frame, entry, { focus, ...fields }) {
   return gapQuestion({
     prompt: hungarianFor(frame, noun),
     gloss: englishFor(frame, english),
+    asks: { noun, cell },
     answer: nounForms(noun, cell)[0],
     // A sentence is about which ending is needed, more than about how it is built.
     wrong: wrongNounForms(noun, cell, frame.rivals.map(featuresOf), { focus, leading: 2 }),

@@ -19,6 +19,7 @@ function meaningQuestion({ verb, gloss, senses }, prefix, random, fields) {
     promptLanguage: 'en',
     detail: `from *${verb}*, ${gloss}`,
     answer: prefix + verb,
+    accepted: [],
     wrong: shuffle(others, random).map((other) => wrongPrefix(other + verb)),
     ruleNote: `${meaningOf(prefix)}, and *${prefix}${verb}* is “${senses[prefix]}”.`,
     pageId: 'prefixes',
@@ -52,6 +53,7 @@ function aroundAuxiliary({ prefix, verb }, auxiliary) {
   const { infinitive } = knownVerb(verb);
   return {
     answer: `${prefix} ${auxiliary} ${infinitive}`,
+    accepted: [`${auxiliary} ${prefix}${infinitive}`],
     wrong: [
       `${prefix}${auxiliary} ${infinitive}`,
       `${auxiliary} ${infinitive} ${prefix}`,
@@ -72,15 +74,18 @@ const PATTERNS = {
 
 function sentenceQuestion(sentence, fields) {
   const [tense, object, person] = sentence.cell.split(' ');
-  const [form] = formsOf(knownVerb(sentence.auxiliary ?? sentence.verb), { tense, object, person });
+  const verb = knownVerb(sentence.auxiliary ?? sentence.verb);
+  const [form, ...otherForms] = formsOf(verb, { tense, object, person });
   const [choicesFor, reason] = PATTERNS[sentence.pattern];
   const choices = choicesFor(sentence, form);
-  const verb = `*${sentence.prefix}${sentence.verb}*`;
+  const whole = `*${sentence.prefix}${sentence.verb}*`;
   return gapQuestion({
     prompt: sentence.hu,
     gloss: sentence.en,
+    cue: [sentence.auxiliary, sentence.prefix + sentence.verb].filter(Boolean).join(' + '),
+    accepted: otherForms.map((other) => choicesFor(sentence, other).answer),
     ...choices,
-    ruleNote: `The verb is ${verb}, and ${meaningOf(sentence.prefix)}. ${reason}: *${choices.answer}*.`,
+    ruleNote: `The verb is ${whole}, and ${meaningOf(sentence.prefix)}. ${reason}: *${choices.answer}*.`,
     pageId: sentence.pattern === 'neutral' ? 'prefixes' : 'prefixes-splitting',
     ...fields,
   });

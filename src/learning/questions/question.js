@@ -1,33 +1,39 @@
-import { shuffle } from '../random.js';
-
 export const CHOICE_COUNT = 4;
 
-/** A question from its answer and the first three distinct wrong choices, each `{ text, kind }`. */
-export function makeQuestion({ answer, wrong, ...fields }) {
-  const choices = [answer];
-  const mistakeKinds = [null];
-  for (const { text, kind } of wrong) {
-    if (choices.length === CHOICE_COUNT) break;
-    if (choices.includes(text)) continue;
-    choices.push(text);
-    mistakeKinds.push(kind);
-  }
+export const GAP_MARK = '___';
+
+/**
+ * A question, however it will be asked. docs/questions.md has an example of each kind.
+ * - `id` is its key in the learner's history. It has a `topicId`, a `level` and an `instruction`.
+ * - `prompt` is in `promptLanguage`, and may have a gap, an English `gloss` and a marked `detail`.
+ * - `answer` is in `choiceLanguage`. `ruleNote` says why, and `pageId` where to read more.
+ * - `wrong` is `[{ text, kind, note?, pageId? }]`. The first three distinct ones join the `choices`.
+ * - It can be typed if it `asks` for a `{ verb, cell }` or a `{ noun, cell }`, or lists what else is
+ *   `accepted`. A `cue` then shows which word is wanted.
+ * - By ear the learner hears it solved, or with `hearsPrompt` only the prompt.
+ * - `kind` fixes how it is asked, and `isByEar` leaves only the kinds that are heard.
+ */
+export function makeQuestion({ answer, wrong = [], ...fields }) {
+  const seen = new Set([answer]);
+  const distinct = wrong.filter(({ text }) => !seen.has(text) && seen.add(text));
   return {
     promptLanguage: 'hu',
     choiceLanguage: 'hu',
     ...fields,
-    choices,
+    answer,
+    wrong: distinct,
+    choices: [...seen].slice(0, CHOICE_COUNT),
     correctIndex: 0,
-    mistakeKinds,
   };
 }
 
-export function shuffleChoices(question, random) {
-  const order = shuffle([...question.choices.keys()], random);
-  return {
-    ...question,
-    choices: order.map((index) => question.choices[index]),
-    mistakeKinds: order.map((index) => question.mistakeKinds?.[index] ?? null),
-    correctIndex: order.indexOf(question.correctIndex),
-  };
+export const hasGap = ({ prompt }) => prompt.includes(GAP_MARK);
+
+/** The Hungarian side of a question once it is solved. */
+export function solvedText(question) {
+  const { prompt, answer, choiceLanguage } = question;
+  if (choiceLanguage !== 'hu') return prompt;
+  return hasGap(question) && question.promptLanguage === 'hu'
+    ? prompt.replace(GAP_MARK, () => answer)
+    : answer;
 }

@@ -34,6 +34,7 @@ export function conjugationQuestion({ verb, cell, topic, level }, random) {
     prompt: verb.id,
     gloss: verbGloss(verb),
     detail: `*${PRONOUNS[cell.person]}* · ${TENSE_NAMES[cell.tense]} · ${OBJECT_NAMES[cell.object]}`,
+    asks: { verb, cell },
     answer: form.text,
     wrong: wrongChoices(verb, cell, topic.aboutMistake, random),
     ...noteOn(form, topic.pageId),

@@ -1,14 +1,13 @@
 import { questionFaults } from '../../../test/questions.js';
 import { acceptableForms, commonVerbs, formsOf, verbFor } from '../../grammar/verbs/index.js';
 import { seededRandom } from '../random.js';
-import { shuffleChoices } from './question.js';
 import { LEVELS } from './topics.js';
 import { canDrill, oneVerbTopic, VERB_TOPICS } from './verbTopics.js';
 
 const random = seededRandom(7);
 
 function faultsOf({ key, verb, cell, build }) {
-  const question = shuffleChoices(build(random), random);
+  const question = build(random);
   const acceptable = question.choices.filter((choice) =>
     acceptableForms(verb, cell).includes(choice),
   );

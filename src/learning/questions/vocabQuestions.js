@@ -1,5 +1,6 @@
 import { normalise } from '../../grammar/text.js';
 import { sensesText } from '../dictionary/glosses.js';
+import { translates } from '../kinds/synonyms.js';
 import { sensesOf, shareMeaning } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
@@ -50,11 +51,23 @@ function partOfSpeechOf({ hu, en, partOfSpeech }, entries) {
 // A learner's own asterisks and tildes must not be read as marks.
 const unmarked = (text) => text.replace(/\*/g, '∗').replace(/~/g, '~\u2060');
 
+const meaningOf = ({ hu, en }) => `*${unmarked(hu)}* means “${unmarked(en)}”`;
+
+/** A field may hold more than the word: "autó / kocsi", "autó, kocsi", "vár (valakire)". */
+function alternativesIn(hu) {
+  const bare = hu.replace(/ ?\(.*?\)/g, '');
+  const isList =
+    !/[.!?]$/.test(bare) && bare.split(',').every((part) => !part.trim().includes(' '));
+  return [bare, ...bare.split(isList ? /[,;/]/ : /[;/]/)]
+    .map((part) => part.trim())
+    .filter((part) => part && part !== hu);
+}
+
 /**
- * A question on each of the `words`, in a random direction. Wrong choices are curated words, and
- * `entriesSpelt` is the dictionary's, which knows what else a word means.
+ * A question on each of the `words`, in a random direction, or into Hungarian if it `isTyped`. Wrong
+ * choices are curated words, and `entriesSpelt` is the dictionary's, which knows what else a word means.
  */
-export function vocabQuestions({ words, sections, entriesSpelt, random }) {
+export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped }) {
   const curated = sections.flatMap((section) =>
     section.words.map((word) => ({ ...word, sectionId: section.id })),
   );
@@ -93,8 +106,15 @@ export function vocabQuestions({ words, sections, entriesSpelt, random }) {
     return wrong;
   }
 
+  const otherWordsFor = ({ hu, en }) => [
+    ...[...curated, ...words]
+      .filter((other) => other.hu !== hu && translates(other.en, en))
+      .map((other) => other.hu),
+    ...alternativesIn(hu),
+  ];
+
   return words.map((word) => {
-    const { from, to, instruction } = pick(DIRECTIONS, random);
+    const { from, to, instruction } = isTyped ? DIRECTIONS[1] : pick(DIRECTIONS, random);
     return makeQuestion({
       id: `${VOCAB_KEY_PREFIX}${word.id}:${from}-${to}`,
       topicId: 'vocab',
@@ -106,8 +126,13 @@ export function vocabQuestions({ words, sections, entriesSpelt, random }) {
       promptLanguage: from,
       choiceLanguage: to,
       answer: word[to],
-      wrong: wrongWordsFor(word).map((other) => ({ text: other[to], kind: 'meaning' })),
-      ruleNote: `*${unmarked(word.hu)}* means “${unmarked(word.en)}”`,
+      accepted: to === 'hu' ? otherWordsFor(word) : undefined,
+      wrong: wrongWordsFor(word).map((other) => ({
+        text: other[to],
+        kind: 'meaning',
+        note: meaningOf(other),
+      })),
+      ruleNote: meaningOf(word),
     });
   });
 }

@@ -13,7 +13,7 @@ export default function ChoiceGrid({ question, answer, onChoose }) {
   function verdictOn(index) {
     if (!answer) return null;
     if (index === correctIndex) return 'right';
-    return index === answer.chosenIndex ? 'wrong' : null;
+    return index === answer.response ? 'wrong' : null;
   }
 
   return (

@@ -32,7 +32,7 @@ export default function QuestionView({ run, presentation }) {
             <PromptCard question={question} />
           </View>
           <View style={half}>
-            <ChoiceGrid question={question} answer={answer} onChoose={run.choose} />
+            <ChoiceGrid question={question} answer={answer} onChoose={run.respond} />
           </View>
         </View>
       </TwoColumns>

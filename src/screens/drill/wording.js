@@ -6,7 +6,7 @@ export const VERDICTS = {
   wrong: { word: 'Wrong', icon: 'close-circle' },
 };
 
-export const rightChoice = (question) => question.choices[question.correctIndex];
+export const rightChoice = (question) => question.answer;
 
 /** The words on either side of the right answer. "It is" reads well only before a Hungarian form. */
 export function aroundAnswer(question) {

@@ -2,8 +2,7 @@ import { freePlayNote, hungarianOf, spokenFeedback } from './wording.js';
 
 const asking = (answer, choiceLanguage) => ({
   prompt: 'gyerek',
-  choices: ['x', answer],
-  correctIndex: 1,
+  answer,
   choiceLanguage,
   ruleNote: 'Not ~~x~~.',
 });

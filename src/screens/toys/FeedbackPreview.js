@@ -10,13 +10,12 @@ import FeedbackSheet from '../drill/FeedbackSheet.js';
 import { spokenFeedback } from '../drill/wording.js';
 
 const SAMPLE = {
-  choices: ['olvasol', 'olvassz'],
-  correctIndex: 0,
+  answer: 'olvasol',
   choiceLanguage: 'hu',
   ruleNote: 'After **s**, the *te* ending is *-ol*, not *-sz*.',
 };
-const RIGHT = { question: SAMPLE, chosenIndex: 0, correct: true };
-const WRONG = { question: SAMPLE, chosenIndex: 1, correct: false, mistakeKind: 'sibilant' };
+const RIGHT = { question: SAMPLE, correct: true };
+const WRONG = { question: SAMPLE, correct: false, mistakeKind: 'sibilant' };
 
 /**
  * A drill's own feedback on a pretend session, so right answers in a row escalate here too.

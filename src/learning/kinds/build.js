@@ -1,0 +1,52 @@
+import { capitalise } from '../../grammar/text.js';
+import { makeQuestion } from '../questions/question.js';
+import { shuffle } from '../random.js';
+import { comparable } from './typedText.js';
+
+export const MOST_TILES = 7;
+
+const SHUFFLES = 20;
+
+const sentenceOf = (order) => capitalise(order.replaceAll('_', ' '));
+
+const tilesOf = (order) =>
+  order
+    .replace(/[.,!?]/g, '')
+    .split(' ')
+    .map((tile) => tile.replaceAll('_', ' '));
+
+/**
+ * A sentence to build for an English `prompt`. `orders` has every right one, ours first, each with no
+ * opening capital but a name's, and with _ between the words of one tile: "ma nem megyek a_boltba."
+ */
+export const buildQuestion = ({ orders, wrong = [], ...fields }) =>
+  makeQuestion({
+    kind: 'build',
+    instruction: 'Build the sentence',
+    promptLanguage: 'en',
+    ...fields,
+    answer: sentenceOf(orders[0]),
+    accepted: orders.slice(1).map(sentenceOf),
+    wrong: wrong.map((order) => ({ ...order, text: sentenceOf(order.text) })),
+    tiles: tilesOf(orders[0]),
+  });
+
+const isAmong = (texts, tiles) => texts.map(comparable).includes(comparable(tiles.join(' ')));
+
+/** The response is the tiles' texts, in the order in which they were laid. */
+export const build = {
+  suits: ({ tiles }) => Boolean(tiles),
+
+  prepare(question, random) {
+    const rights = [question.answer, ...question.accepted];
+    const deals = Array.from({ length: SHUFFLES }, () => shuffle(question.tiles, random));
+    return { ...question, tiles: deals.find((tiles) => !isAmong(rights, tiles)) ?? deals[0] };
+  },
+
+  grade({ answer, accepted, wrong }, tiles) {
+    if (isAmong([answer], tiles)) return { correct: true };
+    if (isAmong(accepted, tiles)) return { correct: true, note: 'Your order is right too.' };
+    const { note, pageId } = wrong.find(({ text }) => isAmong([text], tiles)) ?? {};
+    return { correct: false, mistakeKind: 'wordOrder', note, pageId };
+  },
+};

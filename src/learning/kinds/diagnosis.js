@@ -1,0 +1,107 @@
+// What went wrong in an answer, as { mistakeKind, note }. Texts here are already comparable.
+
+import { withoutAccents } from '../../grammar/text.js';
+import { TENSE_NAMES } from '../../grammar/verbs/index.js';
+import { isVulgar } from '../dictionary/glosses.js';
+import { rankedReadings } from '../readings/index.js';
+import { misbuiltForms, otherCellOf } from './forms.js';
+import { comparable, distance } from './typedText.js';
+
+const NOTES = {
+  harmony: 'Wrong harmony: the ending’s vowel does not suit this word.',
+  sibilant: 'That ending cannot follow **s**, **sz** or **z**.',
+  assimilation: 'Look at where the ending joins: the consonants that meet there change.',
+  linkingVowel: 'Look at the linking vowel between the stem and the ending.',
+  ik: 'This is an *-ik* verb.',
+  stem: 'That is not the stem that this ending takes.',
+  wordOrder: 'The words are right, but not their order.',
+};
+
+const named = (mistakeKind) => ({ mistakeKind, note: NOTES[mistakeKind] });
+const wordsOf = (text) => text.split(' ');
+const sorted = (text) => wordsOf(text).sort().join(' ');
+const unspaced = (text) => text.replace(/[ -]/g, '');
+
+const asOtherCell = (text, found) => ({
+  mistakeKind: found[0].kind,
+  note: `*${text}* is ${found.map(({ phrase }) => phrase).join(', and ')}.`,
+});
+
+/** A form of the word that is asked for: a sound one from another cell, or one built wrongly. */
+function asFormOf(text, asks) {
+  const other = otherCellOf(text, asks);
+  if (other?.length === 1) return asOtherCell(text, other);
+  const misbuilt = misbuiltForms(asks).filter(({ kind }) => kind in NOTES);
+  const like = (fold) => misbuilt.find((each) => fold(comparable(each.text)) === fold(text));
+  const mistake = like(String) ?? (!other && like(withoutAccents));
+  return mistake ? named(mistake.kind) : other && asOtherCell(text, other);
+}
+
+/** The cells that the analyser takes a word to fill, for a question that does not say. */
+const cellsFilledBy = (word) =>
+  rankedReadings(word)
+    .slice(0, 2)
+    .filter(({ cell, verb, nominal }) => cell && (verb ? cell.tense in TENSE_NAMES : nominal))
+    .map(({ verb, nominal, cell }) => (verb ? { verb, cell } : { noun: nominal, cell }));
+
+function asOtherWord(word) {
+  const { entry, lemma } = rankedReadings(word)[0] ?? {};
+  if (!entry || isVulgar(entry)) return undefined;
+  const means = comparable(lemma) === word ? 'means' : `is a form of *${entry.lemma}*,`;
+  return { mistakeKind: 'meaning', note: `*${word}* ${means} “${entry.senses[0].meaning}”.` };
+}
+
+/** `[typed, right]` for the one word in which two texts differ, if it is only one. */
+function differingWord(text, right) {
+  const [words, rights] = [wordsOf(text), wordsOf(right)];
+  const pairs = words.map((word, at) => [word, rights[at]]).filter(([a, b]) => a !== b);
+  return words.length === rights.length && pairs.length === 1 ? pairs[0] : null;
+}
+
+/** What the text is instead, as far as the grammar and the dictionary can tell. */
+function identify(text, right, asks) {
+  const asked = asks && asFormOf(text, asks);
+  const pair = differingWord(text, right);
+  if (asked || !pair) return asked;
+  const [word, rightWord] = pair;
+  const targets = asks && word === text ? [] : cellsFilledBy(rightWord);
+  return targets.map((each) => asFormOf(word, each)).find(Boolean) ?? asOtherWord(word);
+}
+
+function accentNote(text, right) {
+  const wrong = [...text].filter((letter, at) => letter !== right[at]);
+  const how = wrong.every((letter) => letter === withoutAccents(letter)) ? 'missing' : 'wrong';
+  return wrong.length === 1 ? `Only an accent is ${how}.` : `Only the accents are ${how}.`;
+}
+
+/** Why a typed text is not the `right` one. A mistake that the question foresees has its own say. */
+export function diagnose(text, right, { asks, wrong }) {
+  const found = identify(text, right, asks);
+  if (withoutAccents(text) === withoutAccents(right)) {
+    // The accent may be all that parts two words or forms: kor and kór, várna and várná.
+    const besides = found && !(found.mistakeKind in NOTES) ? ` ${found.note}` : '';
+    return { mistakeKind: 'accent', note: accentNote(text, right) + besides };
+  }
+  const foreseen = wrong.find((each) => comparable(each.text) === text);
+  if (foreseen) {
+    const { kind, note = NOTES[kind] ?? found?.note, pageId } = foreseen;
+    return { mistakeKind: kind, note, pageId };
+  }
+  if (sorted(text) === sorted(right)) return named('wordOrder');
+  if (unspaced(text) === unspaced(right)) {
+    return {
+      mistakeKind: 'spelling',
+      note: 'The letters are right, but not where the words part.',
+    };
+  }
+  if (found) return found;
+  const isNear = distance(text, right) <= right.length / 2 + 1;
+  return isNear ? { mistakeKind: 'spelling', note: 'Compare the marked letters.' } : {};
+}
+
+/** The note for a wrong choice that brings none of its own. */
+export function noteOnChoice({ text, kind }, { asks }) {
+  if (kind in NOTES) return kind === 'wordOrder' ? undefined : NOTES[kind];
+  const other = asks && otherCellOf(comparable(text), asks);
+  return other ? asOtherCell(text, other).note : undefined;
+}

@@ -1,0 +1,56 @@
+import { hasGap } from '../questions/question.js';
+import { diagnose } from './diagnosis.js';
+import { rightForms, shownForms } from './forms.js';
+import { headwordsOf, means } from './synonyms.js';
+import { comparable, nearestTo } from './typedText.js';
+
+export const BLANK = { correct: false, mistakeKind: 'blank' };
+
+const ALSO_RIGHT = { correct: true, note: 'Yours is right too.' };
+
+export const canType = ({ asks, accepted, choiceLanguage }) =>
+  choiceLanguage === 'hu' && Boolean(asks || accepted);
+
+function instructionFor(question) {
+  if (hasGap(question)) return 'Type what is missing';
+  return question.promptLanguage === 'en' ? 'Type the Hungarian' : 'Type the right form';
+}
+
+/** The other right answers. A sentence may rule out a form of the cell: megírd where írd meg is due. */
+function variantsOf({ asks, accepted = [], wrong }, formsIn) {
+  const ruledOut = wrong.map(({ text }) => comparable(text));
+  const forms = asks ? formsIn(asks).filter((form) => !ruledOut.includes(comparable(form))) : [];
+  return [...forms, ...accepted];
+}
+
+/** A bare English prompt is answered by any word that means it. */
+function isOtherWordFor(text, question, rights) {
+  if (question.promptLanguage !== 'en' || question.asks || hasGap(question)) return false;
+  return headwordsOf(text).some((word) => rights.includes(word) || means(word, question.prompt));
+}
+
+/** The response is the text typed, which is empty if the learner does not know. */
+export const type = {
+  suits: canType,
+
+  prepare(question) {
+    const { verb, noun } = question.asks ?? {};
+    const lemma = hasGap(question) ? (verb?.id.split('#')[0] ?? noun?.lemma) : undefined;
+    return { ...question, instruction: instructionFor(question), cue: question.cue ?? lemma };
+  },
+
+  grade(question, response) {
+    const text = comparable(response);
+    if (text === '') return BLANK;
+    if (text === comparable(question.answer)) return { correct: true };
+    const rights = [question.answer, ...variantsOf(question, rightForms)].map(comparable);
+    if (rights.includes(text) || isOtherWordFor(text, question, rights)) return ALSO_RIGHT;
+    const nearest = nearestTo(text, [question.answer, ...variantsOf(question, shownForms)]);
+    const mistake = diagnose(text, comparable(nearest), question);
+    // The form to learn stays the one shown, unless the learner was plainly after another.
+    if (['accent', 'spelling'].includes(mistake.mistakeKind) || nearest === question.answer) {
+      return { correct: false, expected: nearest, ...mistake };
+    }
+    return { correct: false, ...diagnose(text, comparable(question.answer), question) };
+  },
+};
