@@ -14,7 +14,7 @@ const SIZES = { part: 500, lessonRuns: 1000, sessions: 200, answers: 1000 };
 
 const CHOSEN_BY_NAME = [
   ...['historyReset', 'wordMerge', 'word', 'flashcard'],
-  ...['rating', 'attempt', 'session', 'tokenSpend'],
+  ...['rating', 'attempt', 'mistake', 'session', 'tokenSpend'],
 ];
 
 /** `[type, key]` for the records of a type that these clauses select. */
@@ -104,6 +104,7 @@ const TIERS = {
       choose(tx, 'wordMerge'),
       choose(tx, 'flashcard', 'WHERE deleted ORDER BY updatedAt DESC'),
       choose(tx, 'attempt', 'ORDER BY answeredAt DESC LIMIT ?', sizes.answers),
+      choose(tx, 'mistake', 'ORDER BY answeredAt DESC LIMIT ?', sizes.answers),
       choose(tx, 'rating', 'ORDER BY ratedAt DESC LIMIT ?', sizes.answers),
       (await readKeptAside(tx, 0, sizes.answers)).map(({ line }) => [null, line]),
     ),
