@@ -1,4 +1,4 @@
-// `conjugate --tsv`. Verbs of one class that rhyme differ only in how they begin, so the engine
+// `conjugate --tsv`. Verbs of one class that end alike differ only in how they begin, so the engine
 // conjugates the first of them into a pattern, with gaps that the others fill.
 
 import { isShown, textOf } from '../../src/grammar/form.js';
@@ -28,22 +28,26 @@ export function rowsOf(input, verb) {
   return text;
 }
 
-const [INPUT, PREFIX, START] = ['<', '^', '~'];
-const [INPUTS, PREFIXES, STARTS] = [/</g, /\^/g, /~/g];
+const [PREFIX, START] = ['^', '~'];
 
 /** UTF-8 as a string of one character a byte, which is copied and written out with no encoding. */
-const asBytes = (text) => (/[^ -~]/.test(text) ? Buffer.from(text).toString('latin1') : text);
+const asBytes = (text) => Buffer.from(text).toString('latin1');
 
-/** Where the last vowel is: no ending depends on the letters before it, harmony aside. */
-function rhymeIn(stem) {
+function lastVowelIn(stem) {
   let at = stem.length - 1;
   while (at > 0 && !isVowel(stem[at])) at -= 1;
   return at;
 }
 
-/** The start that all of a verb's stems share. Listed forms are written out, and have none. */
-function startOf({ lemma, stem, secondStem, forms }) {
-  const start = stem.slice(0, Math.min(rhymeIn(stem), rhymeIn(secondStem ?? stem)));
+/**
+ * The start that all of a verb's stems share. Its class says all that its endings need to know of
+ * that. Listed forms are written out, and have none.
+ */
+function startOf({ inflection: { lemma, stem, secondStem, forms }, transitivity }) {
+  // The last vowel matters where it drops, and where -ul or -ad rules out -lak.
+  const vowel = Math.min(lastVowelIn(stem), lastVowelIn(secondStem ?? stem));
+  const end = secondStem || transitivity === 'rare' ? vowel : vowel + 1;
+  const start = stem.slice(0, end);
   return !forms && lemma.startsWith(start) && (secondStem ?? stem).startsWith(start) ? start : '';
 }
 
@@ -63,14 +67,15 @@ function keyOf(verb, { length }) {
   return inflection.forms ? `${key} listed` : key;
 }
 
+/** The rows of a verb that is named by its id, cut where its start goes. */
 function patternOf(verb, start) {
   const marked = (text) => text && start + START + text.slice(start.length);
   const { lemma, stem, secondStem } = verb.inflection;
   const facts = { lemma: marked(lemma), stem: marked(stem), secondStem: marked(secondStem) };
   const inflection = start ? withFacts(verb.inflection, facts) : verb.inflection;
   const prefix = verb.prefix && PREFIX;
-  const rows = rowsOf(INPUT, { ...verb, prefix, inflection });
-  return asBytes(rows.replaceAll(start + START, START));
+  const rows = rowsOf((prefix ?? '') + inflection.lemma, { ...verb, prefix, inflection });
+  return asBytes(rows).split(asBytes(start) + START);
 }
 
 const patterns = new Map();
@@ -78,15 +83,13 @@ const patterns = new Map();
 /** The verb's rows in UTF-8. */
 export function bytesOf(input, verb) {
   // Which commands an irregular verb has may depend on its prefix: gyere be, but jöjj rá.
-  if (verb.inflection.forms?.['imperative indefinite 2pl']) return Buffer.from(rowsOf(input, verb));
-  const start = startOf(verb.inflection);
+  const isParticular = verb.inflection.forms?.['imperative indefinite 2pl'];
+  if (isParticular || input !== verb.id) return Buffer.from(rowsOf(input, verb));
+  const start = startOf(verb);
   const key = keyOf(verb, start);
   if (!patterns.has(key)) patterns.set(key, patternOf(verb, start));
-  let rows = patterns.get(key);
-  if (start) rows = rows.replace(STARTS, asBytes(start));
-  if (verb.prefix) rows = rows.replace(PREFIXES, asBytes(verb.prefix));
-  // The input has passed as a query, so it holds no $ for replace() to expand.
-  return Buffer.from(rows.replace(INPUTS, asBytes(input)), 'latin1');
+  const rows = patterns.get(key).join(asBytes(start));
+  return Buffer.from(verb.prefix ? rows.replaceAll(PREFIX, asBytes(verb.prefix)) : rows, 'latin1');
 }
 
 export const tsvBytes = (input, options) => bytesOf(input, verbNamed(input, options));

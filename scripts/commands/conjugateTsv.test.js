@@ -7,6 +7,8 @@ test('a pattern gives each verb, listed or guessed, the rows that the engine giv
     .map(knownVerb)
     .filter((verb, at) => at < 200 || at % 16 === 0 || isUnusual(verb));
   const verbs = [...known, ...verbIds().slice(0, 200).map(guessVerb)];
-  const differing = verbs.filter((verb) => String(bytesOf('ő', verb)) !== rowsOf('ő', verb));
+  const differing = verbs.filter(
+    (verb) => String(bytesOf(verb.id, verb)) !== rowsOf(verb.id, verb),
+  );
   expect(differing.map(({ id }) => id)).toEqual([]);
 });

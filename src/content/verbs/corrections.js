@@ -98,6 +98,7 @@ export default [
         'past indefinite 3sg': ['…', 'tell-e-tt-'],
         'conditional indefinite 3sg': ['…', 'tell-e-ne-'],
       },
+      formsAlone: true,
     },
     'telik',
   ],
@@ -156,13 +157,11 @@ export default [
     'fürdik',
   ],
   [{ stem: 'kétl', alternation: 'hiddenVowel', secondStem: 'kétell', cluster: 'first' }, 'kétell'],
-  [{ secondStem: 'botol' }, 'botlik'],
-  [{ secondStem: 'hajol' }, 'hajlik'],
-  [{ secondStem: 'parázsol' }, 'parázslik'],
   // Hunspell lists no full stem for these, but their imperatives are in use: hanyatoljon.
   [
     { cluster: 'only' },
-    'csömörlik csuszamlik feneklik gyülemlik hámlik hanyatlik kotlik porlik sereglik vonaglik',
+    `botlik csömörlik csuszamlik feneklik gyülemlik hajlik hámlik hanyatlik kotlik parázslik porlik
+    sereglik vonaglik`,
   ],
   [{ cluster: 'second' }, 'fuldoklik haldoklik'],
   [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],

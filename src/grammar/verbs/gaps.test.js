@@ -34,11 +34,18 @@ test.each(['kerül', 'hasonlít', 'ragad', 'céloz'])('%s takes an object in som
   expect(shown(id, 'present you 1sg')).not.toEqual([]);
 });
 
+test('a form of one meaning does not pass to the prefixed verbs', () => {
+  const pasts = ['telik', 'megtelik'].map((id) => shown(id, 'past indefinite 3sg'));
+  expect(pasts).toEqual([['telt', 'tellett'], ['megtelt']]);
+});
+
 test('a -lik verb shows its imperative if that is settled, and otherwise tolerates it', () => {
   const cell = 'imperative indefinite 3sg';
-  expect(['hanyatlik', 'kotlik'].map((id) => shown(id, cell)[0])).toEqual([
+  expect(['hanyatlik', 'kotlik', 'hajlik', 'megbotlik'].map((id) => shown(id, cell)[0])).toEqual([
     'hanyatoljon',
     'kotoljon',
+    'hajoljon',
+    'botoljon meg',
   ]);
   expect(shown('csuklik', cell)).toEqual([]);
   expect(acceptableForms(knownVerb('csuklik'), cellNamed(cell))).toContain('csukoljon');

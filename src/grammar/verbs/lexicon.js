@@ -61,7 +61,10 @@ export const entryVerb = (id) => kept(id, loadEntry);
 
 /** A base that a prefix can join. With one, an -ik verb may lose its -ik: úszik, megúsz. */
 function baseVerb(lemma) {
-  if (allEntries().has(lemma)) return entryVerb(lemma);
+  const facts = allEntries().get(lemma);
+  if (facts?.formsAlone)
+    return makeVerb(classOf(lemma, { ...facts, forms: null }), entryVerb(lemma));
+  if (facts) return entryVerb(lemma);
   if (!endsInSibilant(lemma) || !allEntries().has(`${lemma}ik`)) return undefined;
   const { prefix, harmony, inflection } = entryVerb(`${lemma}ik`);
   if (prefix || inflection.secondStem || inflection.irregularStems) return undefined;
