@@ -3,7 +3,7 @@ import { cellKey } from './cells.js';
 import { acceptableForms, formsOf, mistakesFor, verbFor } from './index.js';
 
 // Hard cells, model-written. Hunspell lacks a few (utánzom, tojott). The usual form comes first.
-const traps = readKey('src/grammar/verbs/traps.tsv').map((row) => [
+const traps = readKey('src/grammar/verbs/traps.tsv').rows.map((row) => [
   `${row.lemma}, ${cellKey(row.cell)}`,
   row,
 ]);
