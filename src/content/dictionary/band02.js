@@ -14,7 +14,7 @@ velem|pron|with me|A1|Gyere velem!|Come with me!
 további|adj|further; additional|B1|Van további kérdése?|Do you have any further questions?
 társaság|n|company (people); society; group (of friends); company (a firm)|B1|Jó társaságban gyorsan telik az idő.|Time passes quickly in good company.
 hiszen|conj|since (as we know); after all|B1|Ismered őt, hiszen együtt dolgoztok.|You know him; after all, you work together.
-köt|v|to tie {valamit, valamihez}; to knit; to conclude (a contract); to bind|B1|Tíz éve kötöttünk házasságot.|We got married ten years ago.
+köt|v|to tie {valamit, valamihez/valamire}; to knit; to conclude (a contract) {valakivel, valamit}; to bind|B1|Tíz éve kötöttünk házasságot.|We got married ten years ago.
 otthon|n|home|A2|Ez a város lett az otthonom.|This town has become my home.
 mennyi|pron|how much; how many|A1|Mennyibe kerül a jegy?|How much does the ticket cost?
 második|num|second|A1|Ez a második utam ide.|This is my second trip here.
@@ -25,7 +25,7 @@ hat|num|six|A1|Hat napot töltöttünk Egerben.|We spent six days in Eger.
 ötlet|n|idea|A2|Van egy ötletem!|I have an idea!
 iroda|n|office (a room or firm)|A1|Kilencre érek be az irodába.|I get to the office by nine.
 remek|adj|splendid; great; excellent|A2|Remek szakács vagy!|You are a splendid cook!
-kíván|v|to wish {valakinek, valamit}; to desire; [formal] to wish to {-ni}; to require|A1|Jó étvágyat kívánok!|Enjoy your meal!
+kíván|v|to wish {valakinek, valamit}; to desire; [formal] to wish to {-ni}; to require {valakitől, valamit}|A1|Jó étvágyat kívánok!|Enjoy your meal!
 gyors|adj|fast; quick|A1|Köszönöm a gyors választ.|Thank you for the quick reply.
 boldog|adj|happy|A1|Boldog születésnapot!|Happy birthday!
 alá|postp|to under; under (of going there)|A2|Tedd a táskát a szék alá!|Put the bag under the chair!
@@ -37,7 +37,7 @@ drága|adj|expensive; dear; precious|A1|Ez nekem túl drága.|This is too expens
 készül|v|to get ready {valamire/valamihez/valahova}; to be made {valamiből}; to prepare {valamire/valamihez}; to be about to {-ni}|A2|A vizsgára készülök.|I'm preparing for the exam.
 film|n|film; movie|A1|Láttad már ezt a filmet?|Have you seen this film yet?
 jel|n|sign; signal; mark|B1|Ez jó jel.|That is a good sign.
-támogat|v|to support; to sponsor|B1|A családom mindenben támogat.|My family supports me in everything.
+támogat|v|to support {valakit, valamiben/valamivel}; to sponsor|B1|A családom mindenben támogat.|My family supports me in everything.
 könyv|n|book|A1|Kölcsönadod ezt a könyvet?|Will you lend me this book?
 nyilatkozik|v|to make a statement {valamiről}; to declare {valamiről}; to give an interview {valakinek}|B2|Írásban kell nyilatkoznia.|You have to make a statement in writing.
 ugyanaz|pron|the same (one)|A2|Én is ugyanazt kérem.|I would like the same too.
@@ -77,7 +77,7 @@ kedves|adj|kind {valakihez/valakivel}; dear; nice|A1|Nagyon kedvesek a szomszéd
 sincs|v|to not be either|A2|Nekem sincs autóm.|I don't have a car either.
 utazás|n|journey; travel; trip|A2|Fárasztó volt az utazás.|The journey was tiring.
 kérem|interj|please; you're welcome|A1|Kérem, várjon egy percet!|Please wait a minute.
-nevez|v|to call {valakit, valaminek}; to name; to enter (a competition) {valamire}|B1|A Balatont magyar tengernek nevezik.|Lake Balaton is called the Hungarian sea.
+nevez|v|to call {valakit, valaminek}; to name; to enter (a competition) {valamire/valamibe}|B1|A Balatont magyar tengernek nevezik.|Lake Balaton is called the Hungarian sea.
 cseh|adj|Czech|A2|Prága a cseh főváros.|Prague is the Czech capital.
 megért|v|to understand; to grasp|A2|Végre megértettem a szabályt.|At last I understood the rule.
 veled|pron|[informal] with you|A1|Beszélhetek veled?|May I speak with you?
@@ -106,7 +106,7 @@ különös|adj|strange; peculiar; particular|B1|Különös álmom volt.|I had a 
 irány|n|direction|A2|Jó irányba megyek?|Am I going in the right direction?
 vita|n|debate; argument (a dispute); discussion|B1|Hosszú vita után megegyeztünk.|After a long argument we came to an agreement.
 olvas|v|to read|A1|Egy érdekes könyvet olvasok.|I'm reading an interesting book.
-indul|v|to set off {valahova/valahonnan}; to depart {valahova/valahonnan}; to leave; to start; to run (in a race or election) {valamin}|A1|Mikor indul a vonat?|When does the train leave?
+indul|v|to set off {valahova/valahonnan}; to depart {valahova/valahonnan}; to leave; to start; to run (in a race or election) {valamin/valamiben/valamiért}|A1|Mikor indul a vonat?|When does the train leave?
 igazgató|n|director; head teacher; manager; principal|A2|Az igazgató most tárgyal.|The director is in a meeting now.
 honnan|adv|where from; how (do you know)|A1|Honnan származik a családja?|Where does your family come from?
 hadd|part|let (me, him, us)|B1|Hadd segítsek!|Let me help!
@@ -127,7 +127,7 @@ központ|n|centre; center; headquarters|A1|A szálloda a központban van.|The ho
 orvos|n|doctor; physician|A1|Orvoshoz kell mennem.|I have to go to the doctor.
 áldozat|n|victim; sacrifice|B2|Az árvíznek nem volt áldozata.|The flood claimed no victims.
 minket|pron|us (as the object)|A1|Meghívtak minket vacsorára.|They invited us to dinner.
-csökken|v|to decrease; to fall (of a number or amount); to drop|B1|Este csökken a forgalom.|Traffic decreases in the evening.
+csökken|v|to decrease {valamivel/valamire}; to fall (of a number or amount); to drop|B1|Este csökken a forgalom.|Traffic decreases in the evening.
 szinte|adv|almost; practically|B1|Szinte mindent értek.|I understand almost everything.
 arról|pron|about that; from that direction|A2|Arról beszéltünk, hogy hova utazzunk.|We talked about where we should travel.
 vizsgálat|n|examination (medical); investigation; test|B1|A vizsgálat nem fáj.|The examination does not hurt.
@@ -164,10 +164,10 @@ szeptember|n|September|A1|Szeptembertől új helyen dolgozom.|From September I a
 igazán|adv|really; truly|A2|Ez igazán kedves tőled.|That is really kind of you.
 arc|n|face; cheek|A2|Ismerős az arca.|His face is familiar.
 miniszter|n|minister (in a government)|B1|A miniszter beszédet mondott a parlamentben.|The minister gave a speech in parliament.
-fordít|v|to translate {valamiről, valamire}; to turn (something); to spend (time or money) {valamit, valamire}|A2|Angolról magyarra fordítok.|I translate from English into Hungarian.
+fordít|v|to translate {valamiről/valamiből, valamire}; to turn (something); to spend (time or money) {valamit, valamire}|A2|Angolról magyarra fordítok.|I translate from English into Hungarian.
 téged|pron|you (as the object, informal)|A1|Téged kereslek.|It is you I am looking for.
 alkalom|n|occasion; opportunity|B1|Két alkalommal jártam ott.|I have been there on two occasions.
-méh|n|bee; womb|B1|Megcsípett egy méh.|I have been stung by a bee.
+méh|n|bee|B1|Megcsípett egy méh.|I have been stung by a bee.
 víz|n|water|A1|Igyál sok vizet!|Drink plenty of water!
 kezel|v|to treat; to handle; to operate (a machine); to manage|B1|Melyik orvos kezeli Önt?|Which doctor is treating you?
 egyáltalán|adv|at all|A2|Egyáltalán nem vagyok éhes.|I am not hungry at all.
@@ -206,7 +206,7 @@ vált|v|to change (money) {valamit, valamire}; to switch {valamire}; to buy (a t
 ennek|pron|to this; of this|A2|Ennek a háznak nagy kertje van.|This house has a big garden.
 valaha|adv|ever; once|B1|Voltál valaha Egerben?|Have you ever been to Eger?
 börtön|n|prison; jail|B1|Két évet töltött börtönben.|He spent two years in prison.
-fél|num|half; half to (of the clock: fél három is 2.30)|A1|Fél kiló kenyeret kérek.|Half a kilo of bread, please.
+fél|num|half; half an hour before (on the clock: fél három is 2.30)|A1|Fél kiló kenyeret kérek.|Half a kilo of bread, please.
 száll|v|to fly {valahova}; to get (on or off) {valamire/valamibe/valamiről/valamiből}; to pass to (an heir) {valakire}|B1|A madár az ágra szállt.|The bird flew onto the branch.
 jelenlegi|adj|current; present|B1|Mi a jelenlegi lakcíme?|What is your current address?
 mögött|postp|behind|A1|A ház mögött van egy kert.|There is a garden behind the house.
@@ -218,7 +218,7 @@ helyes|adj|correct; right; [informal] nice-looking; [informal] cute|A2|Melyik a 
 ők|pron|they|A1|Ők a szüleim.|They are my parents.
 hivatal|n|office (of the state); authority|A2|A hivatal nyolckor nyit.|The office opens at eight.
 kiderül|v|to turn out; to come to light {valamiből}; to clear up (of the sky)|B1|Kiderült, hogy rokonok vagyunk.|It turned out that we're related.
-kezdődik|v|to begin; to start (of an event)|A1|A film nyolckor kezdődik.|The film begins at eight.
+kezdődik|v|to begin {valamivel}; to start (of an event)|A1|A film nyolckor kezdődik.|The film begins at eight.
 megoldás|n|solution|A2|Találtunk megoldást.|We have found a solution.
 javaslat|n|suggestion; proposal|B1|Van egy javaslatom.|I have a suggestion.
 szerelem|n|love (romantic)|A2|Ő volt az első szerelmem.|She was my first love.
@@ -242,7 +242,7 @@ furcsa|adj|strange; odd; weird|A2|Furcsa zajt hallok.|I can hear a strange noise
 hivatalos|adj|official; formal; [formal] invited {valahova}|B1|Az ország hivatalos nyelve a magyar.|The country's official language is Hungarian.
 elé|postp|to in front of; in front of (of going there)|A2|A taxi a ház elé állt.|The taxi pulled up in front of the house.
 édes|adj|sweet; dear; cute|A1|Ez a dinnye nagyon édes.|This melon is very sweet.
-bizonyít|v|to prove|B1|Ez semmit sem bizonyít.|This proves nothing.
+bizonyít|v|to prove {valamit, valamivel}|B1|Ez semmit sem bizonyít.|This proves nothing.
 kórház|n|hospital|A1|Három napig voltam kórházban.|I was in hospital for three days.
 olcsó|adj|cheap; inexpensive|A1|A piacon olcsó a zöldség.|Vegetables are cheap at the market.
 szerencse|n|luck; fortune|A2|Szerencsénk volt az idővel.|We were lucky with the weather.
@@ -254,9 +254,9 @@ megye|n|county|A2|Melyik megyében született a nagyapja?|In which county was yo
 azután|adv|after that; then|A2|Előbb tanulunk, azután játszunk.|First we study, and after that we play.
 ég|n|sky; heaven|A2|Egy felhő sincs az égen.|There is not a cloud in the sky.
 tessék|interj|here you are; go ahead; pardon?; come in; hello (answering the phone)|A1|Tessék, itt az útlevelem.|Here you are, here is my passport.
-vásárol|v|to shop; to buy|A1|Szombaton a piacon vásárolunk.|On Saturday we shop at the market.
+vásárol|v|to shop; to buy {valakitől, valamit}|A1|Szombaton a piacon vásárolunk.|On Saturday we shop at the market.
 feladat|n|task; exercise (in a book); job (duty)|A2|Megoldottam a feladatot.|I have done the exercise.
-tanul|v|to learn; to study|A1|Az egyetemen jogot tanulok.|I study law at university.
+tanul|v|to learn {valamit/-ni/valakitől/valamiből}; to study {valamit}; to train as {valaminek}|A1|Az egyetemen jogot tanulok.|I study law at university.
 közösség|n|community|B1|Városunkban nagy magyar közösség él.|A large Hungarian community lives in our town.
 test|n|body|A2|Az egész testem fáj.|My whole body aches.
 körülbelül|adv|about (roughly); approximately|A2|Körülbelül egy óra az út.|The journey takes about an hour.
@@ -298,7 +298,7 @@ múlt|adj|last (week, month or year); past|A1|Múlt héten beteg voltam.|I was i
 s|conj|and (short form of és)|B2|Leült, s olvasni kezdett.|He sat down and began to read.
 sofőr|n|driver|A2|A sofőrnél is lehet jegyet venni.|You can also buy a ticket from the driver.
 álom|n|dream; sleep|A2|Régi álmom teljesült.|An old dream of mine has come true.
-emelkedik|v|to rise; to go up; to increase|B1|Emelkednek az árak.|Prices are rising.
+emelkedik|v|to rise; to go up (by or to an amount) {valamivel/valamire}; to increase|B1|Emelkednek az árak.|Prices are rising.
 függ|v|to depend {valakitől/valamitől}; to hang {valahol}|B1|Ez az időjárástól függ.|It depends on the weather.
 testvér|n|sibling; brother or sister; brother; sister|A1|Nincs testvérem.|I have no brothers or sisters.
 hajlandó|adj|willing {-ni/valamire}|B1|Hajlandó vagyok várni.|I am willing to wait.
@@ -314,12 +314,12 @@ folyik|v|to flow {valahova/valahonnan}; to be in progress; to leak; to run (of a
 diák|n|student; pupil|A1|Húsz diák jár az osztályba.|There are twenty pupils in the class.
 gyorsan|adv|quickly; fast|A1|Túl gyorsan beszélsz.|You speak too fast.
 főváros|n|capital city; capital|A1|Magyarország fővárosa Budapest.|The capital of Hungary is Budapest.
-elhagy|v|to leave (a place or person); to abandon; to mislay|B1|A nagyszüleim fiatalon hagyták el az országot.|My grandparents left the country when they were young.
+elhagy|v|to leave (a place or person); to abandon; to mislay; to leave out|B1|A nagyszüleim fiatalon hagyták el az országot.|My grandparents left the country when they were young.
 utazik|v|to travel {valahova/valamivel}|A1|Vonattal utazunk Pécsre.|We're travelling to Pécs by train.
 részlet|n|detail; instalment; installment; excerpt|B1|A részleteket később megírom.|I will send the details later.
 augusztus|n|August|A1|Augusztus huszadikán tűzijáték van.|There are fireworks on the twentieth of August.
 nekünk|pron|to us; for us|A1|Tudna segíteni nekünk?|Could you help us?
-megtud|v|to find out {valamit, valakitől}; to learn (a piece of news)|A2|Tegnap tudtam meg a hírt.|I learnt the news yesterday.
+megtud|v|to find out {valamit, valakitől/valamiből/valakiről/valamiről}; to learn (a piece of news)|A2|Tegnap tudtam meg a hírt.|I learnt the news yesterday.
 születik|v|to be born|A1|A nagyapám Kolozsváron született.|My grandfather was born in Kolozsvár (Cluj).
 foglalkozik|v|to deal with {valakivel/valamivel}; to do for a living {valamivel}|A2|Ön mivel foglalkozik?|What do you do for a living?
 tárgyalás|n|negotiation; trial; meeting (in business); hearing|B2|A tárgyalás három óráig tartott.|The negotiation lasted three hours.
@@ -407,9 +407,9 @@ emel|v|to lift; to raise; to increase; to erect|B1|Ne emelj nehezet!|Don't lift 
 ugyan|part|admittedly; come now; although|B2|Drága ugyan, de nagyon jó.|Admittedly it is expensive, but it is very good.
 hirtelen|adv|suddenly|A2|Hirtelen megállt a busz.|The bus stopped suddenly.
 helyi|adj|local|A2|A helyi piacon vásárolok.|I shop at the local market.
-viselkedik|v|to behave|B1|A gyerekek jól viselkedtek.|The children behaved well.
+viselkedik|v|to behave {valakivel/valakivel szemben}|B1|A gyerekek jól viselkedtek.|The children behaved well.
 változás|n|change|B1|Nincs változás a menetrendben.|There is no change in the timetable.
-különböző|adj|different; various|B1|Különböző országokból jöttünk.|We come from different countries.
+különböző|adj|different {valamitől/valakitől}; various|B1|Különböző országokból jöttünk.|We come from different countries.
 szerepel|v|to appear {valahol}; to perform {valahol}; to be listed {valahol}|B1|A nevem nem szerepel a listán.|My name isn't on the list.
 kapcsolatos|adj|related {valakivel/valamivel}; connected {valakivel/valamivel}|B2|Van egy munkával kapcsolatos kérdésem.|I have a question related to work.
 külföld|n|foreign countries; abroad|A2|A fiam külföldön dolgozik.|My son works abroad.

@@ -4,7 +4,7 @@ házasodik|v|to get married|B1|A szüleim fiatalon házasodtak.|My parents marri
 elhoz|v|to bring along; to fetch {valahonnan}; to pick up|A2|Elhoztad a fényképeket?|Did you bring the photographs?
 emelet|n|floor (above the ground floor); storey (above the ground); story (of a building)|A1|Az iroda a második emeleten van.|The office is on the second floor.
 fér|v|to fit {valahova}; to have room|B1|Hány ember fér az autóba?|How many people fit in the car?
-fáradt|adj|tired|A1|Estére nagyon fáradt leszek.|I will be very tired by evening.
+fáradt|adj|tired {valamitől}|A1|Estére nagyon fáradt leszek.|I will be very tired by evening.
 foglalkozás|n|occupation; session; profession; job|A1|A foglalkozásom könyvelő.|I am an accountant by occupation.
 vidék|n|countryside; region; country (not the city)|A2|Vidéken nőttem fel.|I grew up in the countryside.
 maximális|adj|maximum|B2|Mennyi itt a maximális sebesség?|What is the maximum speed here?
@@ -23,13 +23,13 @@ szex|n|sex|B1|A filmben sok a szex és az erőszak.|There is a lot of sex and vi
 következtében|postp|as a result of|B2|A vihar következtében késnek a vonatok.|The trains are late as a result of the storm.
 biztosító|n|insurance company; insurer|B1|A biztosító kifizette a kárt.|The insurance company paid for the damage.
 mérkőzés|n|match (in sport); game (in sport)|B1|A mérkőzés hatkor kezdődik.|The match starts at six.
-levesz|v|to take off; to take down {valamit, valamiről}; to withdraw (money)|A2|Az ajtóban levesszük a cipőnket.|We take off our shoes at the door.
+levesz|v|to take off; to take down {valamit, valahonnan}; to withdraw (money)|A2|Az ajtóban levesszük a cipőnket.|We take off our shoes at the door.
 vádol|v|to accuse {valakit, valamivel}; to charge (with a crime) {valakit, valamivel}|B2|Lopással vádolják a férfit.|The man is accused of theft.
 index|n|index; [informal] indicator (on a car); [informal] turn signal; record book (at university)|B2|A tőzsdei index ma emelkedett.|The stock market index rose today.
 gyűrű|n|ring|A2|Ez a gyűrű a nagyanyámé volt.|This ring was my grandmother's.
 megtanul|v|to learn (fully) {valamit/-ni}; to master|A1|Megtanultam a verset.|I've learnt the poem.
 kolléga|n|colleague; coworker|A1|A kollégáim segítőkészek.|My colleagues are helpful.
-hazajön|v|to come home|A1|Mikor jössz haza?|When are you coming home?
+hazajön|v|to come home {valahonnan}|A1|Mikor jössz haza?|When are you coming home?
 esetleges|adj|possible; any that may arise|B2|Elnézést kérünk az esetleges hibákért.|We apologise for any possible mistakes.
 televízió|n|television|A1|A meccset a televízió is közvetíti.|The match is being shown on television too.
 körül|postp|around; about (a time)|A2|Nyolc körül érkezem.|I will arrive around eight.
@@ -50,7 +50,7 @@ seb|n|wound|B1|Szépen gyógyul a seb.|The wound is healing nicely.
 műtét|n|operation (medical); surgery|B1|Jól sikerült a műtét.|The operation went well.
 pohár|n|glass (for drinking)|A1|Kaphatok egy pohár vizet?|May I have a glass of water?
 megnyer|v|to win (a prize or match); to win over|A2|Megnyertük a meccset.|We won the match.
-kizár|v|to exclude {valakit, valamiből}; to lock out; to rule out; to disqualify|B2|Kizárták a versenyből.|He was excluded from the competition.
+kizár|v|to exclude {valakit, valahonnan}; to lock out; to rule out; to disqualify|B2|Kizárták a versenyből.|He was excluded from the competition.
 leül|v|to sit down {valahova}; to serve (a prison term)|A1|Üljön le, kérem!|Sit down, please.
 lent|adv|down; downstairs; below|A1|Lent várlak a kapunál.|I will wait for you down at the gate.
 odaad|v|to hand over {valakinek, valamit}; to give {valakinek, valamit}|A2|Odaadtam a kulcsot a szomszédnak.|I gave the key to the neighbour.
@@ -137,7 +137,7 @@ becsuk|v|to close; to shut|A1|Csukd be az ajtót!|Close the door.
 utal|v|to refer {valakire/valamire}; to transfer (money) {valakinek, valamit}; to hint at {valamire}; to indicate {valamire}|B2|Mire utal ez a szó?|What does this word refer to?
 bevétel|n|revenue; income; takings|B2|Idén nőtt a cég bevétele.|The company's revenue has grown this year.
 elindul|v|to set off {valahova/valahonnan}; to start out; to start (of an engine)|A2|Reggeli után elindulunk.|We'll set off after breakfast.
-tisztel|v|to respect|B1|Nagyon tisztelem a tanáromat.|I respect my teacher very much.
+tisztel|v|to respect {valakit, valamiért/valami miatt}|B1|Nagyon tisztelem a tanáromat.|I respect my teacher very much.
 hepatitis|n|hepatitis|B2|Beoltottak hepatitis ellen.|I have been vaccinated against hepatitis.
 képesség|n|ability; skill|B1|Bízom a képességeidben.|I trust your abilities.
 déli|adj|southern; midday; south|A2|Szerbia Magyarország déli szomszédja.|Serbia is Hungary's southern neighbour.
@@ -175,7 +175,7 @@ szokásos|adj|usual; customary|B1|Találkozzunk a szokásos helyen!|Let's meet a
 liberális|adj|liberal|B2|A szüleim elég liberálisak.|My parents are fairly liberal.
 gyökér|n|root; parsley root|B1|Fontosak nekem a magyar gyökereim.|My Hungarian roots are important to me.
 éjfél|n|midnight|A2|Éjfélkor elénekeljük a Himnuszt.|At midnight we sing the national anthem.
-felnő|v|to grow up|A2|Egy kis faluban nőttem fel.|I grew up in a small village.
+felnő|v|to grow up; to rise to (a task) {valamihez}|A2|Egy kis faluban nőttem fel.|I grew up in a small village.
 kamat|n|interest (on money)|B2|Magas a hitel kamata.|The interest on the loan is high.
 unalmas|adj|boring; dull|A2|Unalmas volt a film.|The film was boring.
 segg|n|[vulgar] arse; [vulgar] ass
@@ -245,7 +245,7 @@ emberrabló|n|kidnapper|B2|A rendőrök elfogták az emberrablót.|The police ca
 bocsánat|n|forgiveness; pardon; sorry (said as an apology)|A1|Bocsánatot kérek a késésért.|I apologise for being late.
 tapasztal|v|to experience; to find (by experience)|B2|Azt tapasztalom, hogy az emberek kedvesek.|I find that people are kind.
 pap|n|priest; clergyman|B1|A pap vasárnap misét tart.|The priest says mass on Sunday.
-igényel|v|to apply for; to require; to claim|B1|Új útlevelet szeretnék igényelni.|I'd like to apply for a new passport.
+igényel|v|to apply for {valamit, valakitől/valahol}; to require; to claim|B1|Új útlevelet szeretnék igényelni.|I'd like to apply for a new passport.
 barna|adj|brown|A1|Barna szemem van.|I have brown eyes.
 jobbra|adv|to the right; on the right|A1|Jobbra van a lift.|The lift is to the right.
 látogat|v|to visit {valahova/valakit/valamit}; to attend (regularly) {valamit}|B1|Sok turista látogat Egerbe.|Many tourists visit Eger.
@@ -274,7 +274,7 @@ elkerül|v|to avoid; to bypass; to miss (each other)|B1|Szeretném elkerülni a 
 maraton|n|marathon|B2|Tavaly lefutottam a maratont.|I ran the marathon last year.
 panaszkodik|v|to complain {valakire/valamire/valamiről/valami miatt/valakinek}|B1|Mindig az időjárásra panaszkodik.|He's always complaining about the weather.
 fotó|n|photo; picture|A1|Csinálnál rólunk egy fotót?|Would you take a photo of us?
-hold|n|moon; [dated] acre (an old measure of land)|A2|Feljött a hold.|The moon has risen.
+hold|n|moon|A2|Feljött a hold.|The moon has risen.
 kereskedés|n|trading; shop (a dealer's); dealership|B2|A tőzsdén kilenckor indul a kereskedés.|Trading starts at nine on the stock exchange.
 vádlott|n|defendant; accused|B2|A vádlott mindent tagadott.|The defendant denied everything.
 tervezet|n|draft; plan|B2|Elkészült a szerződés tervezete.|The draft of the contract is ready.
@@ -288,7 +288,7 @@ határidő|n|deadline|B1|Pénteken jár le a határidő.|The deadline is on Frid
 ezáltal|adv|by this means; thereby|B2|Otthon dolgozom, ezáltal időt spórolok.|I work at home, and thereby save time.
 távolság|n|distance|B1|Mekkora a távolság a két város között?|What is the distance between the two towns?
 tartalom|n|content; contents; summary (of a plot)|B1|Nem ismerem a levél tartalmát.|I do not know the content of the letter.
-ment|v|to save; to rescue|B1|Az orvosok életeket mentenek.|Doctors save lives.
+ment|v|to save; to rescue; to save (a file) {valamit, valahova}|B1|Az orvosok életeket mentenek.|Doctors save lives.
 készpénz|n|cash|A2|Csak készpénzt fogadunk el.|We accept only cash.
 rekord|n|record (best result)|B1|Az úszó megdöntötte a rekordot.|The swimmer broke the record.
 rúg|v|to kick {valamibe/valakibe/valamit}; to score (a goal); to amount to {valamire}|B1|A kisfiú a labdába rúgott.|The little boy kicked the ball.
@@ -324,7 +324,7 @@ nyitva|adv|open|A1|A múzeum hatig van nyitva.|The museum is open until six.
 megkezdődik|v|to commence; to get started|B1|Megkezdődött a tanév.|The school year has started.
 termel|v|to produce; to grow (crops)|B1|Ezen a vidéken bort termelnek.|Wine is produced in this region.
 másrészt|adv|on the other hand|B1|Szeretnék menni, másrészt viszont nincs pénzem.|I would like to go, but on the other hand I have no money.
-szerinti|adj|according to|B2|Tegyen bele ízlés szerinti mennyiséget!|Add an amount according to taste.
+szerinti|adj|according to|B2|Kövesse a recept szerinti sorrendet!|Follow the order according to the recipe.
 mosdó|n|toilet; washbasin; restroom; bathroom (in a public place)|A1|A mosdó a folyosó végén van.|The toilet is at the end of the corridor.
 minimális|adj|minimal; minimum|B2|A különbség minimális.|The difference is minimal.
 velük|pron|with them|A1|Holnap találkozom velük.|I am meeting them tomorrow.
@@ -342,7 +342,7 @@ közvélemény|n|public opinion|B2|A döntés megosztja a közvéleményt.|The d
 réteg|n|layer; stratum (of society)|B2|Vékony réteg hó fedi az utat.|A thin layer of snow covers the road.
 román|adj|Romanian; Romanesque|A2|Román állampolgár vagyok.|I am a Romanian citizen.
 megbízható|adj|reliable; trustworthy|B1|Megbízható szerelőt ajánlottak.|They recommended a reliable mechanic.
-összehasonlít|v|to compare {valamit, valamivel}|B1|Összehasonlítjuk az árakat.|We compare the prices.
+összehasonlít|v|to compare {valamit, valamivel/valakivel}|B1|Összehasonlítjuk az árakat.|We compare the prices.
 árnyék|n|shade; shadow|B1|Maradjunk az árnyékban!|Let's stay in the shade!
 rendkívüli|adj|extraordinary; exceptional; emergency (unscheduled)|B2|Rendkívüli hőség van.|The heat is extraordinary.
 felhasznál|v|to use up; to make use of {valamit, valamire}|B1|Felhasználtam az összes lisztet.|I have used up all the flour.
@@ -394,7 +394,7 @@ tető|n|roof; top; lid|A2|Meg kell javítani a tetőt.|The roof needs repairing.
 mögé|postp|to behind; behind (of going there)|A2|A fiú a fa mögé bújt.|The boy hid behind the tree.
 szervezett|adj|organised; organized|B2|Szervezett úton voltunk Erdélyben.|We went on an organised trip to Transylvania.
 látogatás|n|visit|B1|Köszönjük a látogatást!|Thank you for your visit!
-ellop|v|to steal {valakitől, valamit}; to make off with|A2|Ellopták a táskámat a vonaton.|My bag was stolen on the train.
+ellop|v|to steal {valakitől/valahonnan, valamit}; to make off with|A2|Ellopták a táskámat a vonaton.|My bag was stolen on the train.
 eltör|v|to break (something); to snap|A2|Eltörtem egy tányért.|I broke a plate.
 jég|n|ice; hail|A2|Jég nélkül kérem.|Without ice, please.
 padló|n|floor (of a room)|A2|Felmostam a padlót.|I have mopped the floor.
@@ -435,16 +435,16 @@ kilátás|n|view; prospect|A2|A várból szép a kilátás.|There is a fine view
 maguk|pron|themselves; you (several people, formal)|B1|A gyerekek jól érezték magukat.|The children enjoyed themselves.
 családi|adj|family|A2|Családi ünnepre készülünk.|We are getting ready for a family celebration.
 parancsnok|n|commander|B2|A katonák a parancsnokra vártak.|The soldiers were waiting for the commander.
-alakít|v|to shape; to form; to play (a role); to convert {valamit, valamivé}|B2|Mindenki maga alakítja a sorsát.|Everyone shapes their own fate.
+alakít|v|to shape; to form; to play (a role); to convert {valamit, valamivé/valamire}|B2|Mindenki maga alakítja a sorsát.|Everyone shapes their own fate.
 szülőváros|n|home town; hometown|A2|Meséljen a szülővárosáról!|Tell me about your home town.
 kifelé|adv|outwards; out; on the way out|B1|Az ajtó kifelé nyílik.|The door opens outwards.
-lop|v|to steal {valakitől, valamit}|B1|Pénzt lopott a főnökétől.|He stole money from his boss.
+lop|v|to steal {valakitől/valahonnan, valamit}|B1|Pénzt lopott a főnökétől.|He stole money from his boss.
 betű|n|letter (of the alphabet)|A1|Nyomtatott betűkkel írjon!|Write in block letters.
 farkas|n|wolf|B1|A Bükkben újra élnek farkasok.|Wolves live in the Bükk again.
 megfog|v|to take hold of; to catch; to hold; to grab|A2|Megfognád a táskámat?|Would you hold my bag?
-fogoly|n|prisoner; captive; partridge|B2|A foglyokat szabadon engedték.|The prisoners were set free.
+fogoly|n|prisoner; captive|B2|A foglyokat szabadon engedték.|The prisoners were set free.
 bátya|n|elder brother (bátyja: his or her elder brother); older brother|A1|Péter bátyja Győrben dolgozik.|Péter's elder brother works in Győr.
 amúgy|adv|anyway; otherwise; by the way|B1|Amúgy is arra megyek.|I am going that way anyway.
-csodál|v|to admire; to be surprised at|B1|Csodálom a bátorságodat.|I admire your courage.
+csodál|v|to admire {valakit, valamiért/valami miatt}; to be surprised at|B1|Csodálom a bátorságodat.|I admire your courage.
 kert|n|garden; yard (with plants)|A1|Paradicsomot termesztek a kertben.|I grow tomatoes in the garden.
 `;

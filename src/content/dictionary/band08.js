@@ -165,7 +165,7 @@ lovas|n|rider; horseman|B2|A lovas leszállt a lóról.|The rider got off the ho
 érzék|n|sense; flair|B2|Jó érzéke van a nyelvekhez.|She has a flair for languages.
 kifejt|v|to explain (in detail); to set out (a view); to exert|B2|Kifejtené bővebben a véleményét?|Would you explain your opinion in more detail?
 tanácsol|v|to advise {valakinek, valamit}|B1|Mit tanácsol nekem?|What do you advise me to do?
-gyógyít|v|to heal; to cure; to treat|B1|Az állatorvos állatokat gyógyít.|A vet treats animals.
+gyógyít|v|to heal; to cure; to treat {valakit, valamivel}|B1|Az állatorvos állatokat gyógyít.|A vet treats animals.
 mostanra|adv|by now|B1|Mostanra biztosan hazaért.|She must have got home by now.
 kevesen|num|few people|A2|Kevesen jöttek el az órára.|Few people came to the lesson.
 nemes|adj|noble; nobleman|B2|Nemes célra gyűjtünk.|We are collecting for a noble cause.
@@ -218,7 +218,7 @@ vállalkozó|n|entrepreneur; self-employed person; contractor|B1|Egyéni vállal
 nahát|interj|well I never; wow|B1|Nahát, te is itt vagy!|Well I never, you are here too!
 aréna|n|arena|B2|A koncert az arénában lesz.|The concert will be in the arena.
 hű|adj|faithful {valakihez/valamihez}; loyal {valakihez/valamihez}|B2|Hű maradt a hazájához.|He remained faithful to his homeland.
-megállapodik|v|to agree (on terms) {valakivel, valamiben}; to settle down|B2|Megállapodtunk az eladóval az árban.|We agreed on the price with the seller.
+megállapodik|v|to agree (on terms) {valakivel, valamiben/valamiről}; to settle down|B2|Megállapodtunk az eladóval az árban.|We agreed on the price with the seller.
 anomália|n|anomaly|B2|A mérés anomáliát mutatott.|The measurement showed an anomaly.
 hm|interj|hmm|B1|Hm, ezen még gondolkodnom kell.|Hmm, I need to think about that.
 feltölt|v|to upload {valamit, valahova}; to charge (a battery); to top up; to fill up {valamit, valamivel}|B1|Töltse fel a fényképét!|Upload your photograph.
@@ -260,7 +260,7 @@ tartozó|adj|belonging {valakihez/valamihez}|B2|A házhoz tartozó kert elég na
 logika|n|logic|B2|Ebben nincs semmi logika.|There is no logic in this.
 befejezés|n|ending; completion|B1|Nem tetszett a film befejezése.|I did not like the ending of the film.
 féltékeny|adj|jealous {valakire/valamire}|B1|A kisfiú féltékeny a húgára.|The little boy is jealous of his younger sister.
-gomba|n|mushroom
+gomba|n|mushroom; fungus|A2|Gombát is teszek a pizzára.|I am putting mushrooms on the pizza too.
 hulla|n|corpse; dead body; [informal] dead tired|B2|A krimi elején találnak egy hullát.|At the start of the crime story they find a corpse.
 szamár|n|donkey; [informal] fool|B1|A szamár makacs állat.|The donkey is a stubborn animal.
 terep|n|terrain; field (as opposed to the office)|B2|Nehéz terepen túráztunk.|We hiked over difficult terrain.
@@ -272,7 +272,7 @@ festő|n|painter; decorator|A2|Munkácsy Mihály híres festő volt.|Mihály Mun
 kihoz|v|to bring out {valamit, valahonnan}; to deliver|B1|Hozz ki egy széket a konyhából!|Bring a chair out of the kitchen.
 emlékezet|n|memory (the ability)|B2|Emlékezetből mondta el a verset.|She recited the poem from memory.
 olló|n|scissors|A2|Vágd el ollóval!|Cut it with scissors.
-odafigyel|v|to pay close attention {valakire/valamire}|B1|Odafigyelek az ékezetekre.|I pay close attention to the accents.
+odafigyel|v|to pay close attention {valakire/valamire}; to listen carefully|B1|Odafigyelek az ékezetekre.|I pay close attention to the accents.
 tévedés|n|error; mistake (a wrong belief); wrong number|B1|Itt valami tévedés lesz.|There must be some error here.
 felír|v|to note down; to prescribe {valakinek, valamit}; to write down|A2|Felírom a címet.|I'll note down the address.
 tükröz|v|to reflect; to mirror|B2|Az ár tükrözi a minőséget.|The price reflects the quality.
@@ -281,7 +281,7 @@ blog|n|blog|B1|Blogot írok az utazásaimról.|I write a blog about my travels.
 rejlik|v|to lie hidden {valamiben/valami mögött}|B2|Miben rejlik a siker titka?|Where does the secret of success lie?
 szelet|n|slice; cutlet; bar (of chocolate)|A2|Kérsz egy szelet tortát?|Would you like a slice of cake?
 cser|n|Turkey oak|B2|Ebben az erdőben cser és bükk nő.|Turkey oak and beech grow in this forest.
-előkészít|v|to prepare (in advance)|B1|Készítse elő az iratait!|Have your documents ready.
+előkészít|v|to prepare (in advance) {valamit, valamire/valamihez}|B1|Készítse elő az iratait!|Have your documents ready.
 hozzánk|pron|to us; to our place|A2|Gyertek el hozzánk vasárnap!|Come to our place on Sunday!
 kétségkívül|adv|undoubtedly|B2|Kétségkívül ez a legjobb megoldás.|This is undoubtedly the best solution.
 egyenes|adj|straight; direct; straightforward|A2|Húzz egy egyenes vonalat!|Draw a straight line.
@@ -301,7 +301,7 @@ feletti|adj|above; over|B2|A bolt feletti lakásban lakunk.|We live in the flat 
 elnöki|adj|presidential|B2|Az elnöki palota a Várban van.|The presidential palace is in the Castle District.
 muzulmán|adj|Muslim|B2|A szomszédunk muzulmán.|Our neighbour is Muslim.
 tempó|n|pace; tempo|B2|Túl gyors nekem ez a tempó.|This pace is too fast for me.
-hibáztat|v|to blame {valakit, valamiért}|B2|Ne engem hibáztass a késésért!|Don't blame me for the delay.
+hibáztat|v|to blame {valakit, valamiért/valami miatt}|B2|Ne engem hibáztass a késésért!|Don't blame me for the delay.
 felnevel|v|to bring up (to adulthood); to raise (children)|B1|A nagyszüleim öt gyereket neveltek fel.|My grandparents brought up five children.
 önkéntes|adj|voluntary; volunteer|B1|Önkéntes munkát végzek egy kórházban.|I do voluntary work in a hospital.
 nyitás|n|opening|B1|Már nyitás előtt sor állt a boltnál.|There was a queue at the shop even before opening.
@@ -324,7 +324,7 @@ illető|n|the person in question|B2|Ismeri az illetőt?|Do you know the person i
 követelés|n|demand; claim|B2|A cég elfogadta a dolgozók követeléseit.|The company accepted the workers' demands.
 márka|n|brand; make (of a car); mark (the former German money)|B1|Melyik a kedvenc márkád?|Which is your favourite brand?
 élelmiszer|n|food (as goods); groceries|A2|Sokat költünk élelmiszerre.|We spend a lot on food.
-mell|n|breast; chest|B1|A csirkének a mellét szeretem.|The part of a chicken I like is the breast.
+mell|n|breast; chest|B1|Az anya a melléhez szorította a babát.|The mother held the baby close to her breast.
 felgyorsít|v|to speed up; to accelerate|B2|Fel lehet gyorsítani az eljárást?|Can the procedure be speeded up?
 reform|n|reform|B2|Az oktatásban reformra van szükség.|Reform is needed in education.
 eláll|v|to stop (of rain); to withdraw {valamitől}; to block {valamit}; to keep (of food); to stick out|B1|Végre elállt az eső.|The rain has stopped at last.
@@ -333,7 +333,7 @@ korszak|n|era; period; age|B2|Új korszak kezdődött az életemben.|A new era h
 szándékosan|adv|deliberately; on purpose|B1|Nem szándékosan csináltam.|I did not do it deliberately.
 középpont|n|centre (the middle point); focus; center|B2|Szeret a figyelem középpontjában lenni.|He likes to be the centre of attention.
 banán|n|banana|A1|Kérek egy kiló banánt.|A kilo of bananas, please.
-megnyugszik|v|to calm down|B1|Nyugodjon meg, minden rendben van!|Calm down, everything is all right.
+megnyugszik|v|to calm down {valamitől}; to be reassured|B1|Nyugodjon meg, minden rendben van!|Calm down, everything is all right.
 totál|adv|[informal] totally|B2|Totál elfelejtettem.|I totally forgot.
 érv|n|argument (a reason)|B2|Ez jó érv.|That is a good argument.
 gitár|n|guitar|A2|Kaptam egy gitárt karácsonyra.|I got a guitar for Christmas.
@@ -441,5 +441,5 @@ megvalósít|v|to realise (a plan or dream); to put into practice; to realize (a
 korsó|n|beer mug; jug; pint (half a litre of beer)|A2|Két korsó sört kérünk.|Two mugs of beer, please.
 magazin|n|magazine|A2|Vettem egy magazint az útra.|I bought a magazine for the journey.
 riporter|n|reporter|B1|A riporter a helyszínről jelentkezik.|The reporter is speaking from the scene.
-tágas|adj|spacious
+tágas|adj|spacious; roomy|B1|Tágas konyhát szeretnénk.|We would like a spacious kitchen.
 `;

@@ -164,7 +164,7 @@ mérgező|adj|poisonous; toxic|B1|Ez a gomba mérgező.|This mushroom is poisono
 következtet|v|to conclude {valamiből, valamire}; to infer {valamiből, valamire}|B2|Mire következtetsz ebből?|What do you conclude from this?
 csepp|n|drop|B1|Egy csepp eső sem esett.|Not a drop of rain fell.
 pulzus|n|pulse|B2|Az orvos megmérte a pulzusomat.|The doctor took my pulse.
-átalakít|v|to transform {valamit, valamivé}; to convert {valamit, valamivé}; to alter|B2|A padlást szobává alakítottuk át.|We converted the loft into a room.
+átalakít|v|to transform {valamit, valamivé/valamire}; to convert {valamit, valamivé/valamire}; to alter|B2|A padlást szobává alakítottuk át.|We converted the loft into a room.
 szolga|n|servant|B2|A király hívatta a szolgáját.|The king sent for his servant.
 megver|v|to beat (up); to defeat|B1|Megverték az utcán.|He was beaten up in the street.
 nagylelkű|adj|generous {valakivel/valakihez}|B2|Köszönjük a nagylelkű ajándékot.|Thank you for the generous gift.
@@ -186,7 +186,7 @@ felrobban|v|to blow up; to explode|B2|Felrobbant egy gázpalack.|A gas cylinder 
 megszeg|v|to break (a promise or law)|B2|Megszegte az ígéretét.|He broke his promise.
 ellenáll|v|to resist {valakinek/valaminek}|B2|Nem tudok ellenállni a csokinak.|I cannot resist chocolate.
 ősi|adj|ancient; ancestral|B2|Ez ősi magyar szokás.|This is an ancient Hungarian custom.
-kihúz|v|to pull out {valamit, valamiből}; to cross out; to unplug|B1|Húzd ki a dugót a konnektorból!|Pull the plug out of the socket.
+kihúz|v|to pull out {valamit, valahonnan}; to cross out; to unplug|B1|Húzd ki a dugót a konnektorból!|Pull the plug out of the socket.
 következtetés|n|conclusion; inference|B2|Milyen következtetésre jutottál?|What conclusion have you come to?
 semmiféle|pron|no … whatsoever; no kind of|B1|Semmiféle húst nem eszem.|I eat no meat whatsoever.
 eredményez|v|to result in {valamit}|B2|A tárgyalás nem eredményezett megállapodást.|The negotiation did not result in an agreement.
@@ -279,7 +279,7 @@ elbűvöl|v|to charm; to enchant|B2|A város teljesen elbűvölt.|The city compl
 kiszámít|v|to calculate; to work out|B1|Számítsuk ki a költségeket!|Let's calculate the costs.
 büszkélkedik|v|to take pride in {valamivel/valakivel}; to boast {valamivel/valakivel}|B2|A nagymama az unokáival büszkélkedik.|Grandma takes pride in her grandchildren.
 megnevez|v|to name; to identify|B2|Nevezzen meg három magyar várost!|Name three Hungarian towns.
-főtér|n|main square
+főtér|n|main square|A2|Szombaton vásár lesz a főtéren.|There will be a fair in the main square on Saturday.
 körút|n|boulevard; tour; ring road|A2|A négyes villamos a körúton jár.|The number four tram runs along the boulevard.
 labdarúgás|n|football; soccer|B1|A labdarúgás a legnépszerűbb sport.|Football is the most popular sport.
 műemlék|n|historic building; monument (a protected building)|B1|Ez a templom műemlék.|This church is a historic building.
@@ -288,7 +288,7 @@ panzió|n|guest house; bed and breakfast|A2|Szobát foglaltam egy panzióban.|I 
 szocializmus|n|socialism|B2|A szüleim a szocializmusban nőttek fel.|My parents grew up under socialism.
 budapesti|adj|of Budapest; from Budapest|A1|A feleségem budapesti.|My wife is from Budapest.
 magyarországi|adj|of Hungary; in Hungary|A2|Van magyarországi lakcíme?|Do you have an address in Hungary?
-keresztel|v|to christen {valakit, valaminek}; to baptise; to baptize|B1|A kislányt Annának keresztelték.|The little girl was christened Anna.
+keresztel|v|to christen {valakit, valaminek/valamire}; to baptise; to baptize|B1|A kislányt Annának keresztelték.|The little girl was christened Anna.
 megszavaz|v|to vote through; to pass (a law)|B2|Az Országgyűlés megszavazta a törvényt.|The National Assembly voted the law through.
 szalag|n|ribbon; tape|B1|Piros szalagot kötött a hajába.|She tied a red ribbon in her hair.
 elnézés|n|pardon; forgiveness|A2|Elnézését kérem a zavarásért.|I beg your pardon for disturbing you.
@@ -326,7 +326,7 @@ számítás|n|calculation; reckoning|B2|Hiba van a számításban.|There is a mi
 egyén|n|individual|B2|A törvény védi az egyén jogait.|The law protects the rights of the individual.
 fizikai|adj|physical|B1|Nehéz fizikai munkát végez.|He does heavy physical work.
 kedvelt|adj|popular; well-liked|B1|Eger kedvelt úti cél.|Eger is a popular destination.
-kiesik|v|to fall out {valamiből}; to be knocked out (of a competition) {valamiből}|B1|Kiesett a kulcs a zsebemből.|The key fell out of my pocket.
+kiesik|v|to fall out {valahonnan/valamin}; to be knocked out (of a competition) {valamiből}|B1|Kiesett a kulcs a zsebemből.|The key fell out of my pocket.
 barlang|n|cave|B1|Az aggteleki barlang nagyon híres.|The cave at Aggtelek is very famous.
 passz|n|pass (in a game); [informal] no idea|B2|Szép passzt adott a csatárnak.|He gave the striker a fine pass.
 nyerő|adj|winning|B2|Ez nyerő ötlet!|That is a winning idea!
@@ -361,7 +361,7 @@ maszk|n|mask|B1|Az orvos maszkot visel.|The doctor is wearing a mask.
 beválik|v|to prove good {valakinek}; to work well {valakinek}; to come true (of a prediction)|B2|Ez a recept mindig beválik.|This recipe always works well.
 bukás|n|fall (from power); failure; downfall|B2|A kormány bukása után választást tartottak.|After the fall of the government an election was held.
 ellenkező|adj|opposite; contrary|B1|Az ellenkező irányba kell mennie.|You have to go in the opposite direction.
-felül|postp|above; over (with -n)
+felül|postp|above (with -n); over (with -n); on top of (in addition to)|B2|Tízezer forinton felül ingyenes a szállítás.|Delivery is free above ten thousand forints.
 megérint|v|to touch; to move (emotionally)|B1|Megérintette a vállamat.|She touched my shoulder.
 elvégre|adv|after all|B2|Segítek, elvégre barátok vagyunk.|I will help; after all, we are friends.
 irodalmi|adj|literary|B2|Kertész Imre irodalmi Nobel-díjat kapott.|Imre Kertész won the Nobel Prize for literature.
@@ -370,7 +370,7 @@ fertőzés|n|infection|B1|A kézmosás véd a fertőzéstől.|Washing your hands
 bulizik|v|[informal] to party|B1|Hajnalig buliztunk.|We partied until dawn.
 duma|n|[informal] chat; [informal] patter; [informal] empty talk|B2|Elég a dumából, dolgozzunk!|Enough chat, let's work!
 temet|v|to bury|B1|Pénteken temetik a szomszédunkat.|Our neighbour is being buried on Friday.
-büntet|v|to punish {valakit, valamiért}; to fine {valakit, valamire}|B1|A törvény szigorúan bünteti a lopást.|The law punishes theft severely.
+büntet|v|to punish {valakit, valamiért/valami miatt}; to fine {valakit, valamire/valamivel}|B1|A törvény szigorúan bünteti a lopást.|The law punishes theft severely.
 becsül|v|to respect {valakit/valamit}; to estimate {valamit, valamire}; to value|B2|Nagyon becsülöm az őszinteségedet.|I really respect your honesty.
 kóma|n|coma|B2|A beteg felébredt a kómából.|The patient woke from the coma.
 ébresztő|n|alarm; wake-up call|B1|Hatra állítottam az ébresztőt.|I have set the alarm for six.
@@ -400,7 +400,7 @@ isteni|adj|divine; [informal] heavenly (delicious)|B1|Isteni ez a torta!|This ca
 hoppá|interj|oops; whoops|A2|Hoppá, kiöntöttem a kávét!|Oops, I have spilt the coffee!
 eltalál|v|to hit (a target) {valamit/valakit}; to guess right; to find one's way {valahova}|B1|A labda eltalálta az ablakot.|The ball hit the window.
 szomorúság|n|sadness; sorrow|B1|Szomorúságot láttam a szemében.|I saw sadness in her eyes.
-sérül|v|to be injured; to be damaged|B2|A csomag nem sérült.|The parcel was not damaged.
+sérül|v|to be injured; to be damaged; to be violated (of a right)|B2|A csomag nem sérült.|The parcel was not damaged.
 láttán|postp|at the sight of; on seeing|B2|Az ajándék láttán elmosolyodott.|She smiled at the sight of the present.
 négyszemközt|adv|in private; one to one|B2|Beszélhetnénk négyszemközt?|Could we talk in private?
 erősítés|n|reinforcement; strengthening; backup (more people)|B2|A rendőrök erősítést kértek.|The police asked for reinforcements.
@@ -433,7 +433,7 @@ kényelmetlen|adj|uncomfortable; awkward; inconvenient|A2|Kényelmetlen ez a sz�
 nukleáris|adj|nuclear|B2|Az országnak nincs nukleáris fegyvere.|The country has no nuclear weapons.
 fizetett|adj|paid|B1|Húsz nap fizetett szabadságom van.|I have twenty days of paid leave.
 meggyőző|adj|convincing|B2|Meggyőző érveket mondott.|She gave convincing arguments.
-okol|v|to blame {valakit, valamiért}|B2|Magát okolja a balesetért.|He blames himself for the accident.
+okol|v|to blame {valakit, valamiért/valami miatt}|B2|Magát okolja a balesetért.|He blames himself for the accident.
 bűnügyi|adj|criminal; crime|B2|Szeretem a bűnügyi regényeket.|I like crime novels.
 terápia|n|therapy|B2|A terápia sokat segített.|The therapy helped a lot.
 sajnálat|n|regret; pity|B2|Sajnálattal közöljük, hogy az előadás elmarad.|We announce with regret that the performance is cancelled.
@@ -446,4 +446,24 @@ tartó|adj|lasting (for a time); heading for|B2|A Bécsbe tartó vonat késik.|T
 basszus|n|bass (in music)|B2|Apám basszust énekel a kórusban.|My father sings bass in the choir.
 régebben|adv|formerly; in the past; longer (for a longer time)|A2|Régebben Szegeden laktam.|I formerly lived in Szeged.
 közülünk|pron|of us; from among us|B1|Közülünk csak én tudok vezetni.|I am the only one of us who can drive.
+méh#womb|n|womb; uterus|B2|A baba az anya méhében fejlődik.|The baby develops in its mother's womb.
+fogoly#partridge|n|partridge|B2|A fogoly a mezőn fészkel.|The partridge nests in the fields.
+hold#acre|n|[dated] acre (an old measure of land, about 0.57 hectares)|B2|A dédapámnak tíz hold földje volt.|My great-grandfather had ten acres of land.
+mikró|n|[informal] microwave|A2|Melegítsd meg a levest a mikróban!|Heat the soup up in the microwave.
+vízforraló|n|kettle|A2|Kapcsold be a vízforralót!|Switch the kettle on.
+jegyautomata|n|ticket machine|A2|Nem működik a jegyautomata.|The ticket machine is not working.
+parkolóhely|n|parking space|A2|Nem találtam parkolóhelyet.|I could not find a parking space.
+stoppol|v|to hitchhike; to darn|B2|Diákként sokat stoppoltam.|I hitchhiked a lot as a student.
+leárazás|n|sale (at reduced prices); price cut|B1|Januárban nagy leárazás lesz.|There will be a big sale in January.
+bevásárlókocsi|n|shopping trolley; shopping cart|B1|Tele van a bevásárlókocsi.|The shopping trolley is full.
+vágyakozik|v|to long {valamire/valakire/valami után/valaki után/valahova}; to yearn|B2|Egész életében a szülőföldje után vágyakozott.|All his life he longed for his native land.
+bővelkedik|v|[formal] to abound {valamiben}; [formal] to be rich in {valamiben}|B2|Az ország bővelkedik gyógyvizekben.|The country abounds in medicinal waters.
+összebarátkozik|v|to become friends {valakivel}|B1|Hamar összebarátkoztunk a szomszédokkal.|We soon became friends with the neighbours.
+leiratkozik|v|to unsubscribe {valamiről}|B2|Leiratkoztam a hírlevélről.|I have unsubscribed from the newsletter.
+rákattint|v|to click on {valamire}|B1|Kattints rá a képre!|Click on the picture.
+kiporszívózik|v|to vacuum (a room); to hoover|B1|Kiporszívóztam a nappalit.|I have vacuumed the living room.
+kitereget|v|to hang out (washing)|B1|Kiteregettem a ruhákat az erkélyen.|I have hung out the clothes on the balcony.
+vonalzó|n|ruler (for drawing lines)|B1|Húzd alá vonalzóval!|Underline it with a ruler.
+naptej|n|sun cream; sunscreen|B1|Kend be magad naptejjel!|Put some sun cream on.
+kapucsengő|n|doorbell (at a gate or street door)|B2|Nem szól a kapucsengő.|The doorbell is not ringing.
 `;
