@@ -87,7 +87,7 @@ seggfej|n|[vulgar] arsehole; [vulgar] asshole
 hiába|adv|in vain; it is no use|B1|Hiába vártam rá.|I waited for him in vain.
 elment|v|to save (a file)|B1|Elmentetted a fájlt?|Did you save the file?
 mosoly|n|smile|A2|Kedves mosollyal fogadott.|She welcomed me with a kind smile.
-fokos|adj|of … degrees|A2|Harminc fokos meleg van.|It is thirty degrees and hot.
+fokos|adj|of … degrees|A2|Harmincöt fokos meleg van.|It is a hot thirty-five degrees.
 focizik|v|to play football; to play soccer|A1|A fiúk az udvaron fociznak.|The boys are playing football in the yard.
 végleg|adv|for good; permanently|B1|A család végleg Kanadában maradt.|The family stayed in Canada for good.
 elalszik|v|to fall asleep; to oversleep; to go out (of a fire)|A2|Elaludtam a vonaton.|I fell asleep on the train.
@@ -134,7 +134,7 @@ fogva|postp|from (a time) {valamitől}; by virtue of {valaminél}|B2|Attól a na
 szuper|adj|[informal] super; [informal] great|A1|Szuper volt a koncert.|The concert was super.
 odaér|v|to get there|A2|Tíz perc alatt odaérünk.|We'll get there in ten minutes.
 fedélzet|n|deck|B2|Az utasok felmentek a fedélzetre.|The passengers went up on deck.
-rég|adv|long ago; for a long time
+rég|adv|long ago; for a long time|A2|Ez már rég volt.|That was long ago.
 suli|n|[informal] school|A2|Mi volt ma a suliban?|What happened at school today?
 báty|n|elder brother; older brother|A1|A bátyám két évvel idősebb nálam.|My brother is two years older than me.
 külváros|n|suburb|B1|A külvárosban lakunk.|We live in the suburbs.
@@ -149,7 +149,7 @@ alvás|n|sleep|A2|Nyolc óra alvásra van szükségem.|I need eight hours of sle
 hiány|n|lack; shortage; deficit|B1|Idő hiányában nem mentünk el.|We did not go, for lack of time.
 hadnagy|n|lieutenant|B2|A dédapám hadnagy volt a háborúban.|My great-grandfather was a lieutenant in the war.
 pilóta|n|pilot|A2|A fiam pilóta szeretne lenni.|My son would like to be a pilot.
-honlap|n|website
+honlap|n|website; home page|A2|A címet megtalálja a honlapon.|You will find the address on the website.
 megőrül|v|to go mad; to go crazy; to be crazy about {valakiért/valamiért}|B1|Megőrülök ettől a zajtól.|I am going mad with this noise.
 szendvics|n|sandwich|A1|Csináltam szendvicset az útra.|I made sandwiches for the journey.
 gyárt|v|to manufacture; to produce|B1|Győrben autókat gyártanak.|Cars are made in Győr.
@@ -390,14 +390,14 @@ amiatt|adv|because of that|B1|Amiatt ne aggódj!|Do not worry because of that.
 vizsga|n|exam|A1|Átmentem a vizsgán!|I passed the exam!
 kit|pron|whom; who (as the object)|A1|Kit keres?|Whom are you looking for?
 minek|pron|what for; to what|A2|Minek ez a sok papír?|What is all this paper for?
-hatvan|num|sixty|A1|Az apám hatvan éves.|My father is sixty years old.
+hatvan|num|sixty|A1|Egy óra hatvan perc.|An hour is sixty minutes.
 lecke|n|homework; lesson|A1|Kész a leckéd?|Is your homework done?
 tájékoztatás|n|information; briefing|B1|Köszönöm a tájékoztatást.|Thank you for the information.
 erősödik|v|to grow stronger|B2|Estére erősödik a szél.|The wind will grow stronger by evening.
 futás|n|running|A2|A futás a kedvenc sportom.|Running is my favourite sport.
 könnyebb|adj|easier; lighter|A2|Olvasni könnyebb, mint beszélni.|Reading is easier than speaking.
 ezredes|n|colonel|B2|Ezredesként ment nyugdíjba.|He retired as a colonel.
-fős|adj|of … people|B1|Húsz fős csoporttal utaztunk.|We travelled with a group of twenty people.
+fős|adj|of … people|B1|Huszonöt fős csoporttal utaztunk.|We travelled with a group of twenty-five people.
 őszintén|adv|honestly; sincerely|B1|Mondd meg őszintén, mit gondolsz!|Tell me honestly what you think.
 pince|n|cellar; basement|A2|A bort a pincében tartjuk.|We keep the wine in the cellar.
 menetrend|n|timetable; schedule|A2|Megnézem a menetrendet.|I will check the timetable.
@@ -419,7 +419,7 @@ bevezet|v|to introduce (a rule); to lead in|B2|Új szabályt vezettek be.|They i
 ügynökség|n|agency|B1|Egy ügynökségen keresztül találtam munkát.|I found work through an agency.
 regionális|adj|regional|B2|Egy regionális lapnál dolgozik.|She works at a regional paper.
 fogyaszt|v|to consume|B1|Itt fogyasztja, vagy elviszi?|Are you eating it here or taking it away?
-repülőút|n|flight (a journey by air)|B1|A repülőút kilenc órás volt.|The flight was nine hours long.
+repülőút|n|flight (a journey by air)|B1|A repülőút kilenc óráig tartott.|The flight took nine hours.
 torony|n|tower|A2|Felmásztunk a toronyba.|We climbed up the tower.
 valós|adj|real; actual|B2|A film valós eseményeken alapul.|The film is based on real events.
 vár|n|castle; fortress|A1|Felsétáltunk a budai várba.|We walked up to Buda Castle.
