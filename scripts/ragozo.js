@@ -52,7 +52,7 @@ function readArguments() {
   return { name, words, options: { tsv: !!values.tsv, byRule: !!values['by-rule'] } };
 }
 
-/** Text from a command's `describe` or its `rows` of columns, or else its `tsvBytes` as they are. */
+/** Text from a command's `describe` or its `rows` of columns, or its `tsvBytes`, one a character. */
 function answer(command, input, options) {
   if (!options.tsv) return `${command.describe(input, options)}\n\n`;
   if (input.includes('\t')) throw new InputError('Give one input per line, with no tabs.');
@@ -74,14 +74,13 @@ const WRITE_LENGTH = 2 ** 16;
 async function run({ name, words, options }) {
   const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
   const isPiped = words.length === 0;
-  let answers = [];
-  let length = 0;
+  let output = '';
   let number = 0;
 
   async function flush() {
-    const output = command.tsvBytes ? Buffer.concat(answers, length) : answers.join('');
-    [answers, length] = [[], 0];
-    if (!process.stdout.write(output)) await once(process.stdout, 'drain');
+    const hasRoom = process.stdout.write(output, command.tsvBytes ? 'latin1' : 'utf8');
+    output = '';
+    if (!hasRoom) await once(process.stdout, 'drain');
   }
 
   for await (const lines of isPiped ? inputLines(process.stdin) : [words]) {
@@ -91,8 +90,7 @@ async function run({ name, words, options }) {
         const input = isPiped ? inputIn(line, number) : line.trim();
         if (isPiped && input === '') continue;
         try {
-          answers.push(answer(command, input, options));
-          length += answers.at(-1).length;
+          output += answer(command, input, options);
         } catch (error) {
           if (!(error instanceof InputError)) throw error;
           await flush();
@@ -101,7 +99,7 @@ async function run({ name, words, options }) {
           );
           process.exitCode = 1;
         }
-        if (length >= WRITE_LENGTH) await flush();
+        if (output.length >= WRITE_LENGTH) await flush();
       }
     } finally {
       await flush();

@@ -80,16 +80,17 @@ function patternOf(verb, start) {
 
 const patterns = new Map();
 
-/** The verb's rows in UTF-8. */
+/** The verb's rows, as bytes. */
 export function bytesOf(input, verb) {
   // Which commands an irregular verb has may depend on its prefix: gyere be, but jöjj rá.
   const isParticular = verb.inflection.forms?.['imperative indefinite 2pl'];
-  if (isParticular || input !== verb.id) return Buffer.from(rowsOf(input, verb));
+  if (isParticular || input !== verb.id) return asBytes(rowsOf(input, verb));
   const start = startOf(verb);
   const key = keyOf(verb, start);
-  if (!patterns.has(key)) patterns.set(key, patternOf(verb, start));
-  const rows = patterns.get(key).join(asBytes(start));
-  return Buffer.from(verb.prefix ? rows.replaceAll(PREFIX, asBytes(verb.prefix)) : rows, 'latin1');
+  let pattern = patterns.get(key);
+  if (!pattern) patterns.set(key, (pattern = patternOf(verb, start)));
+  const rows = pattern.join(asBytes(start));
+  return verb.prefix ? rows.split(PREFIX).join(asBytes(verb.prefix)) : rows;
 }
 
 export const tsvBytes = (input, options) => bytesOf(input, verbNamed(input, options));

@@ -1,6 +1,8 @@
 import { guessVerb, knownVerb, verbIds } from '../../src/grammar/verbs/index.js';
 import { bytesOf, rowsOf } from './conjugateTsv.js';
 
+const textOf = (bytes) => Buffer.from(bytes, 'latin1').toString();
+
 test('a pattern gives each verb, listed or guessed, the rows that the engine gives it', () => {
   const isUnusual = ({ inflection }) => inflection.secondStem || inflection.forms;
   const known = verbIds()
@@ -8,7 +10,7 @@ test('a pattern gives each verb, listed or guessed, the rows that the engine giv
     .filter((verb, at) => at < 200 || at % 16 === 0 || isUnusual(verb));
   const verbs = [...known, ...verbIds().slice(0, 200).map(guessVerb)];
   const differing = verbs.filter(
-    (verb) => String(bytesOf(verb.id, verb)) !== rowsOf(verb.id, verb),
+    (verb) => textOf(bytesOf(verb.id, verb)) !== rowsOf(verb.id, verb),
   );
   expect(differing.map(({ id }) => id)).toEqual([]);
 });
