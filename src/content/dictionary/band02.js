@@ -19,7 +19,7 @@ otthon|n|home|A2|Ez a város lett az otthonom.|This town has become my home.
 mennyi|pron|how much; how many|A1|Mennyibe kerül a jegy?|How much does the ticket cost?
 második|num|second|A1|Ez a második utam ide.|This is my second trip here.
 információ|n|information; information desk|A1|Hol kaphatok több információt?|Where can I get more information?
-nő|v|to grow; to increase|A2|Gyorsan nőnek a gyerekek.|Children grow fast.
+nő|v|to grow; to increase (by or to an amount) {valamivel/valamire}|A2|Gyorsan nőnek a gyerekek.|Children grow fast.
 baleset|n|accident|A2|Baleset történt az autópályán.|There has been an accident on the motorway.
 hat|num|six|A1|Hat napot töltöttünk Egerben.|We spent six days in Eger.
 ötlet|n|idea|A2|Van egy ötletem!|I have an idea!
@@ -27,7 +27,7 @@ iroda|n|office (a room or firm)|A1|Kilencre érek be az irodába.|I get to the o
 remek|adj|splendid; great; excellent|A2|Remek szakács vagy!|You are a splendid cook!
 kíván|v|to wish {valakinek, valamit}; to desire; [formal] to wish to {-ni}; to require {valakitől, valamit}|A1|Jó étvágyat kívánok!|Enjoy your meal!
 gyors|adj|fast; quick|A1|Köszönöm a gyors választ.|Thank you for the quick reply.
-boldog|adj|happy|A1|Boldog születésnapot!|Happy birthday!
+boldog|adj|happy {valakivel/valamitől/valami miatt}|A1|Boldog születésnapot!|Happy birthday!
 alá|postp|to under; under (of going there)|A2|Tedd a táskát a szék alá!|Put the bag under the chair!
 szív|n|heart|A2|Gyorsan ver a szívem.|My heart is beating fast.
 fog|n|tooth|A1|Lefekvés előtt fogat mosok.|I brush my teeth before bed.
@@ -62,7 +62,7 @@ egyre|adv|more and more; increasingly|B1|Egyre jobban beszélsz.|You speak bette
 nyújt|v|to stretch; to provide {valakinek, valamit}; to hold out {valakinek, valamit}; to roll out (dough)|B1|Kezet nyújtott nekem.|He held out his hand to me.
 alig|adv|hardly; barely|A2|Alig hallak.|I can hardly hear you.
 jobban|adv|better; more|A1|Ma már jobban vagyok.|I am better today.
-készít|v|to make; to prepare; to take (a photo)|A2|Salátát készítek vacsorára.|I'm making a salad for dinner.
+készít|v|to make {valamiből, valamit}; to prepare; to take (a photo) {valakiről/valamiről, valamit}|A2|Salátát készítek vacsorára.|I'm making a salad for dinner.
 válság|n|crisis|B2|A válság alatt sokan elvesztették a munkájukat.|Many people lost their jobs during the crisis.
 tökéletes|adj|perfect|A2|Senki sem tökéletes.|Nobody is perfect.
 pár|n|pair; couple; partner (in love or dancing)|A2|Vettem egy pár cipőt.|I bought a pair of shoes.
@@ -94,7 +94,7 @@ játék|n|game; toy; play|A1|Rakd el a játékaidat!|Put your toys away!
 régi|adj|old (of things); former|A1|Ez egy régi fénykép.|This is an old photograph.
 utána|adv|afterwards; after him, her or it|A1|Mit csináltatok utána?|What did you do afterwards?
 nemzetközi|adj|international|A2|Nemzetközi cégnél dolgozik.|She works for an international company.
-közös|adj|common; shared; joint; mutual|B1|Sok közös barátunk van.|We have many friends in common.
+közös|adj|common; shared {valakivel}; joint; mutual|B1|Sok közös barátunk van.|We have many friends in common.
 különleges|adj|special|B1|Ez különleges nap számomra.|This is a special day for me.
 legjobb|adj|best|A1|Ő a legjobb barátom.|He is my best friend.
 később|adv|later|A1|Később visszahívom.|I will call you back later.
@@ -121,7 +121,7 @@ hang|n|voice; sound; note (in music)|A2|Szép hangod van.|You have a lovely voic
 foglal|v|to book; to reserve; to occupy|A2|Asztalt foglaltam két főre.|I've booked a table for two.
 pénzügyi|adj|financial|B2|A cégnek pénzügyi gondjai vannak.|The company has financial problems.
 betegség|n|illness; disease; sickness|A2|Betegség miatt hiányzott.|He was absent because of illness.
-elér|v|to reach; to achieve; to catch (a train)|A2|Elértem az utolsó buszt.|I caught the last bus.
+elér|v|to reach {valamit/valakit/valahova/valameddig}; to achieve {valamit}; to catch (a train) {valamit}|A2|Elértem az utolsó buszt.|I caught the last bus.
 bele|pron|into him, her or it|A2|Tegyél bele egy kis sót!|Put a little salt into it!
 központ|n|centre; center; headquarters|A1|A szálloda a központban van.|The hotel is in the centre.
 orvos|n|doctor; physician|A1|Orvoshoz kell mennem.|I have to go to the doctor.
@@ -150,7 +150,7 @@ létezik|v|to exist|B1|Ez az utca már nem létezik.|This street no longer exist
 mai|adj|today's; present-day|A2|Hol van a mai újság?|Where is today's paper?
 megint|adv|again|A1|Megint esik az eső.|It is raining again.
 veszély|n|danger; risk|B1|Elmúlt a veszély.|The danger has passed.
-megerősít|v|to confirm; to strengthen; to reinforce|B1|Kérem, erősítse meg az időpontot!|Please confirm the appointment.
+megerősít|v|to confirm {valamit}; to strengthen; to reinforce (a belief) {valakit, valamiben}|B1|Kérem, erősítse meg az időpontot!|Please confirm the appointment.
 vélemény|n|opinion; view|A2|Mi a véleményed erről?|What is your opinion of this?
 önkormányzat|n|local government; council|B1|Az önkormányzat új óvodát épít.|The council is building a new nursery school.
 tenger|n|sea|A1|Magyarországnak nincs tengere.|Hungary has no sea.
@@ -169,7 +169,7 @@ téged|pron|you (as the object, informal)|A1|Téged kereslek.|It is you I am loo
 alkalom|n|occasion; opportunity|B1|Két alkalommal jártam ott.|I have been there on two occasions.
 méh|n|bee|B1|Megcsípett egy méh.|I have been stung by a bee.
 víz|n|water|A1|Igyál sok vizet!|Drink plenty of water!
-kezel|v|to treat; to handle; to operate (a machine); to manage|B1|Melyik orvos kezeli Önt?|Which doctor is treating you?
+kezel|v|to treat (for an illness) {valakit, valamivel/valami miatt}; to handle; to operate (a machine); to manage|B1|Melyik orvos kezeli Önt?|Which doctor is treating you?
 egyáltalán|adv|at all|A2|Egyáltalán nem vagyok éhes.|I am not hungry at all.
 általában|adv|usually; in general|A1|Általában tízkor fekszem le.|I usually go to bed at ten.
 telefon|n|telephone; phone|A1|Csörög a telefonod.|Your phone is ringing.
@@ -305,7 +305,7 @@ hajlandó|adj|willing {-ni/valamire}|B1|Hajlandó vagyok várni.|I am willing to
 rájön|v|to realise {valamire}; to figure out {valamire}; to realize {valamire}|B1|Rájöttem a megoldásra.|I've figured out the solution.
 megmond|v|to tell {valakinek, valamit}; to say|A2|Meg tudná mondani, hány óra van?|Could you tell me what time it is?
 béke|n|peace|A2|Békében szeretnénk élni.|We would like to live in peace.
-közvetlen|adj|direct; informal in manner; immediate|B1|Van közvetlen járat Debrecenbe?|Is there a direct service to Debrecen?
+közvetlen|adj|direct; informal in manner {valakivel}; immediate|B1|Van közvetlen járat Debrecenbe?|Is there a direct service to Debrecen?
 osztály|n|class; year (at school); department; grade (at school); ward (in a hospital)|A2|A fiam harmadik osztályba jár.|My son is in his third year at school.
 megnéz|v|to have a look at; to watch; to go and see|A1|Megnéztük a budai várat.|We went to see Buda Castle.
 bír|v|to bear {valamit}; to be able to {-ni}; [informal] to like {valakit/valamit}; [formal] to possess {valamivel}|B1|Nem bírom a meleget.|I can't stand the heat.
@@ -334,7 +334,7 @@ találkozó|n|meeting; appointment; reunion|A2|Elmarad a mai találkozó.|Today'
 bejelent|v|to announce; to register (an address); to report|B1|Be kell jelentenem az új lakcímemet.|I have to register my new address.
 újságíró|n|journalist|A2|Az újságíró sok kérdést tett fel.|The journalist asked a lot of questions.
 hatóság|n|authority (official body)|B2|A hatóság megvizsgálja a kérelmet.|The authority examines the application.
-kemény|adj|hard (not soft); tough; harsh|A2|Kemény ez az ágy.|This bed is hard.
+kemény|adj|hard (not soft); tough {valakivel/valakihez/valakivel szemben}; harsh|A2|Kemény ez az ágy.|This bed is hard.
 megmutat|v|to show {valakinek, valamit}; to point out|A2|Megmutatom neked a várost.|I'll show you the town.
 turista|n|tourist; hiker|A1|Nyáron sok a turista Budapesten.|There are many tourists in Budapest in summer.
 üzenet|n|message|A2|Hagyhatok üzenetet?|May I leave a message?
@@ -359,7 +359,7 @@ szolgál|v|to serve; to be used for {valamire}; to serve as {valamiként}; [form
 megkap|v|to receive {valamit, valakitől}; to get (what is due); to catch (an illness)|A2|Megkaptam az állampolgárságot.|I've been granted citizenship.
 ja|interj|[informal] yeah; [informal] oh, I see|A2|Ja, most már értem!|Oh, now I understand!
 hova|adv|where to; where (of going there)|A1|Hova mész a hétvégén?|Where are you going at the weekend?
-elfogad|v|to accept; to pass (a law)|A2|Elfogadták a kérelmemet.|They accepted my application.
+elfogad|v|to accept {valakitől, valamit}; to pass (a law)|A2|Elfogadták a kérelmemet.|They accepted my application.
 nemzet|n|nation|B1|Ezen a napon az egész nemzet ünnepel.|On this day the whole nation celebrates.
 érdekes|adj|interesting|A1|Érdekes könyvet olvasok.|I am reading an interesting book.
 gondolat|n|thought; idea|B1|Érdekes gondolat.|That is an interesting thought.
@@ -403,7 +403,7 @@ sokáig|adv|for a long time|A2|Vasárnap sokáig alszom.|I sleep late on Sundays
 másodperc|n|second (of time)|A2|Várjon néhány másodpercet!|Wait a few seconds.
 meglát|v|to catch sight of; to see; to spot|A2|Majd meglátjuk.|We'll see.
 iránt|postp|towards; for (of feelings, interest)|B1|Érdeklődöm a történelem iránt.|I am interested in history.
-emel|v|to lift; to raise; to increase; to erect|B1|Ne emelj nehezet!|Don't lift anything heavy.
+emel|v|to lift; to raise; to increase {valamit, valamivel/valamire}; to erect|B1|Ne emelj nehezet!|Don't lift anything heavy.
 ugyan|part|admittedly; come now; although|B2|Drága ugyan, de nagyon jó.|Admittedly it is expensive, but it is very good.
 hirtelen|adv|suddenly|A2|Hirtelen megállt a busz.|The bus stopped suddenly.
 helyi|adj|local|A2|A helyi piacon vásárolok.|I shop at the local market.
@@ -419,7 +419,7 @@ gondolkodik|v|to think (use one's mind) {valamin/valamiről}; to ponder {valamin
 engedély|n|permit; permission; licence; license|B1|Ehhez engedély kell.|You need a permit for this.
 szervez|v|to organise; to organize; to arrange|B1|Kirándulást szervezünk.|We're organising a trip.
 képvisel|v|to represent|B2|A nagykövet képviseli az országot.|The ambassador represents the country.
-gyenge|adj|weak; poor (of quality); gentle|A2|Még gyenge vagyok az influenza után.|I am still weak after the flu.
+gyenge|adj|weak; poor (at something) {valamiben/valamiből}; gentle|A2|Még gyenge vagyok az influenza után.|I am still weak after the flu.
 sors|n|fate; destiny|B1|Nehéz sorsa volt a családnak.|The family had a hard fate.
 elfelejt|v|to forget {valakit/valamit/-ni}|A2|Elfelejtettem a nevét.|I've forgotten her name.
 természetesen|adv|naturally; of course|A1|Természetesen hozhatod a kutyát is.|Of course you can bring the dog too.

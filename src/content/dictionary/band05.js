@@ -1,6 +1,6 @@
 export default `
 ítél|v|to judge; to sentence {valakit, valamire}; to award {valakinek, valamit}|B2|Ne ítélj túl gyorsan!|Don't judge too quickly.
-házasodik|v|to get married|B1|A szüleim fiatalon házasodtak.|My parents married young.
+házasodik|v|to get married; to marry into (a family) {valahova}|B1|A szüleim fiatalon házasodtak.|My parents married young.
 elhoz|v|to bring along; to fetch {valahonnan}; to pick up|A2|Elhoztad a fényképeket?|Did you bring the photographs?
 emelet|n|floor (above the ground floor); storey (above the ground); story (of a building)|A1|Az iroda a második emeleten van.|The office is on the second floor.
 fér|v|to fit {valahova}; to have room|B1|Hány ember fér az autóba?|How many people fit in the car?
@@ -49,7 +49,7 @@ nyugodtan|adv|calmly; feel free to|A2|Kérdezz nyugodtan!|Feel free to ask!
 seb|n|wound|B1|Szépen gyógyul a seb.|The wound is healing nicely.
 műtét|n|operation (medical); surgery|B1|Jól sikerült a műtét.|The operation went well.
 pohár|n|glass (for drinking)|A1|Kaphatok egy pohár vizet?|May I have a glass of water?
-megnyer|v|to win (a prize or match); to win over|A2|Megnyertük a meccset.|We won the match.
+megnyer|v|to win (a prize or match) {valamit}; to win over {valakit, valaminek/valamire/valamihez}|A2|Megnyertük a meccset.|We won the match.
 kizár|v|to exclude {valakit, valahonnan}; to lock out; to rule out; to disqualify|B2|Kizárták a versenyből.|He was excluded from the competition.
 leül|v|to sit down {valahova}; to serve (a prison term)|A1|Üljön le, kérem!|Sit down, please.
 lent|adv|down; downstairs; below|A1|Lent várlak a kapunál.|I will wait for you down at the gate.
@@ -60,7 +60,7 @@ pályázat|n|application (for a job or grant); tender; competition (with entries
 tartó|n|holder; case (container)|B2|Tedd vissza a szemüveget a tartójába!|Put the glasses back in their case.
 végződik|v|to end (in a certain way) {valamivel/valamire/valamiben}|B1|A mese jól végződik.|The story ends well.
 foglalás|n|booking; reservation|A2|Van foglalásom Nagy névre.|I have a booking in the name of Nagy.
-benyújt|v|to submit; to file; to hand in|B1|A konzulátuson nyújtottam be a kérelmet.|I submitted the application at the consulate.
+benyújt|v|to submit {valamit, valahova/valahol/valakinek}; to file; to hand in|B1|A konzulátuson nyújtottam be a kérelmet.|I submitted the application at the consulate.
 vihar|n|storm|A2|Vihar közeledik.|A storm is coming.
 ápol|v|to nurse; to keep up (a tradition); to care for|B1|Otthon ápoljuk a magyar hagyományokat.|We keep up Hungarian traditions at home.
 csúnya|adj|ugly; nasty|A1|Csúnya idő van.|The weather is nasty.
@@ -197,7 +197,7 @@ elkésik|v|to arrive late {valahonnan}; to be late {valahonnan/valamivel}|A2|Elk
 kihasznál|v|to make the most of; to exploit; to take advantage of|B1|Használjuk ki a jó időt!|Let's make the most of the good weather!
 továbbra|adv|for the future (továbbra is: still)|B2|Továbbra is Győrben lakom.|I still live in Győr.
 veszt|v|to lose; to be defeated|B1|Senki sem szeret veszteni.|Nobody likes to lose.
-fertőzött|adj|infected; contaminated|B2|A fertőzött sebet ki kell tisztítani.|An infected wound must be cleaned.
+fertőzött|adj|infected {valamivel}; contaminated {valamivel}|B2|A fertőzött sebet ki kell tisztítani.|An infected wound must be cleaned.
 elérhető|adj|available; reachable; affordable|B1|Délután telefonon elérhető vagyok.|I am available by phone in the afternoon.
 tévé|n|TV; television|A1|Mi megy a tévében?|What is on TV?
 jellemez|v|to describe (a character); to characterise; to characterize|B2|Hogyan jellemezné magát?|How would you describe yourself?
@@ -315,7 +315,7 @@ megszületik|v|to be born; to come into the world|A2|Megszületett az unokánk.|
 befektetés|n|investment|B2|A lakás jó befektetés.|A flat is a good investment.
 minőség|n|quality; [formal] capacity (role)|B1|A minőség fontosabb, mint az ár.|Quality is more important than price.
 egyéb|pron|other; else|B1|Van egyéb kérdése?|Do you have any other questions?
-elnyer|v|to win; to be awarded|B2|A film elnyerte a fődíjat.|The film won the top prize.
+elnyer|v|to win; to be awarded; to win (off someone) {valakitől, valamit}|B2|A film elnyerte a fődíjat.|The film won the top prize.
 létesítmény|n|facility; establishment|B2|Az új létesítmény tavasszal nyílik meg.|The new facility opens in spring.
 gőz|n|steam; vapour; vapor|B2|A fürdőszoba tele van gőzzel.|The bathroom is full of steam.
 öltöny|n|suit (a man's)|A2|Öltönyben megyek az eskütételre.|I am going to the oath ceremony in a suit.
@@ -369,12 +369,12 @@ visszautasít|v|to refuse; to turn down; to reject|B2|Visszautasította az aján
 gonosz|adj|evil; wicked; mean {valakivel/valakihez}|B1|A mesében van egy gonosz boszorkány.|There is an evil witch in the tale.
 megvásárol|v|to purchase; to buy|B1|Megvásároltuk a szomszéd telket.|We purchased the plot next door.
 láz|n|fever; temperature (when ill)|A2|Magas lázam van.|I have a high fever.
-fázik|v|to feel cold; to be cold (of a person)|A2|Fázom kabát nélkül.|I'm cold without a coat.
+fázik|v|to feel cold; to be cold (of a person); [informal] to shrink from {valamitől}|A2|Fázom kabát nélkül.|I'm cold without a coat.
 gondolkozik|v|to think (use one's mind) {valamin/valamiről}; to reflect {valamin}|A2|Még gondolkozom a válaszon.|I am still thinking about the answer.
 felügyelet|n|supervision; supervisory authority|B2|Ne hagyja a csomagját felügyelet nélkül!|Do not leave your luggage without supervision.
 keresés|n|search; searching|B1|Hosszú keresés után meglett a kulcs.|After a long search the key turned up.
 por|n|dust; powder|B1|Letöröltem a port a polcról.|I wiped the dust off the shelf.
-hibázik|v|to make a mistake|B1|Mindenki hibázik néha.|Everyone makes mistakes sometimes.
+hibázik|v|to make a mistake {valamiben}|B1|Mindenki hibázik néha.|Everyone makes mistakes sometimes.
 kijárat|n|exit; way out|A1|Nem találom a kijáratot.|I cannot find the exit.
 sár|n|mud|B1|Csupa sár a cipőd.|Your shoes are covered in mud.
 római|adj|Roman|B1|Óbudán római romok vannak.|There are Roman ruins in Óbuda.
@@ -424,7 +424,7 @@ néni|n|auntie; Mrs (for an older woman); old lady; aunt|A2|Mari néni virágot 
 mellette|pron|next to him, her or it; in favour of it|A2|Ott a posta, mellette van a bank.|There is the post office; the bank is next to it.
 manőver|n|manoeuvre; maneuver|B2|Ez veszélyes manőver volt.|That was a dangerous manoeuvre.
 erősít|v|to strengthen; to fasten {valamit, valamire}; to amplify|B2|Az úszás erősíti a hátat.|Swimming strengthens the back.
-rögzít|v|to fix (in place); to record; to fasten|B2|Csavarral rögzítettem a polcot.|I fixed the shelf with a screw.
+rögzít|v|to fix (in place) {valamit, valamihez/valamire}; to record; to fasten|B2|Csavarral rögzítettem a polcot.|I fixed the shelf with a screw.
 mentőakció|n|rescue operation|B2|A mentőakció egész éjjel tartott.|The rescue operation went on all night.
 portré|n|portrait|B2|A falon a nagyapám portréja lóg.|My grandfather's portrait hangs on the wall.
 úgynevezett|adj|so-called|B2|Ez az úgynevezett tiszta szoba.|This is the so-called best room.

@@ -70,7 +70,7 @@ méltóság|n|dignity; dignitary|B2|Méltósággal viselte a betegségét.|She b
 heves|adj|fierce; violent; heated|B2|Heves vita alakult ki.|A fierce argument broke out.
 odabent|adv|in there; inside|B1|Odabent jó meleg van.|It is nice and warm in there.
 oly|adv|so (literary for olyan)|B2|Oly régen láttalak!|It is so long since I saw you!
-vizes|adj|wet|A2|Még vizes a hajam.|My hair is still wet.
+vizes|adj|wet {valamitől}|A2|Még vizes a hajam.|My hair is still wet.
 harcos|n|warrior; fighter|B2|Bátor harcosok védték a várat.|Brave warriors defended the castle.
 köszönt|v|to greet; to toast; to welcome|B1|Szeretettel köszöntöm a vendégeket.|I warmly welcome the guests.
 kormányzat|n|government; administration|B2|A kormányzat új programot indított.|The government has launched a new programme.
@@ -90,12 +90,12 @@ kicserél|v|to replace {valamit, valamire}; to exchange {valamit, valamire}; to 
 tartalék|n|reserve; spare|B2|Van egy kis tartalékunk a bankban.|We have a small reserve in the bank.
 észrevesz|v|to notice|B1|Nem vettem észre a táblát.|I didn't notice the sign.
 csakúgy|adv|just as; just like (csakúgy, mint)|B2|Orvos lett, csakúgy, mint az apja.|He became a doctor, just like his father.
-rabol|v|to rob; to steal (by force); to take up (someone's time)|B2|Két férfi bankot rabolt.|Two men robbed a bank.
+rabol|v|to rob {valamit}; to steal (by force) {valakitől, valamit}; to take up (someone's time)|B2|Két férfi bankot rabolt.|Two men robbed a bank.
 emleget|v|to keep mentioning; to talk often of|B2|Nagyapám sokat emlegette a faluját.|My grandfather often talked of his village.
 javul|v|to improve; to get better|B1|Sokat javult a kiejtésed.|Your pronunciation has improved a lot.
 mégpedig|conj|namely; and what is more|B2|Egy gond van, mégpedig az ár.|There is one problem, namely the price.
 légi|adj|air; aerial|B2|A vihar miatt leállt a légi közlekedés.|Air traffic has stopped because of the storm.
-kiderít|v|to find out; to uncover|B1|Kiderítem, mikor indul a vonat.|I will find out when the train leaves.
+kiderít|v|to find out {valakiről/valamiről, valamit}; to uncover|B1|Kiderítem, mikor indul a vonat.|I will find out when the train leaves.
 húzódik|v|to drag on; to stretch {valahol}; to withdraw {valahova}|B2|Hónapok óta húzódik az ügy.|The matter has been dragging on for months.
 holt|adj|dead (literary, or in set phrases)|B2|A latin holt nyelv.|Latin is a dead language.
 tányér|n|plate|A1|Kérek egy tányér levest.|I would like a plate of soup.
@@ -171,12 +171,12 @@ kevesen|num|few people|A2|Kevesen jöttek el az órára.|Few people came to the 
 nemes|adj|noble; nobleman|B2|Nemes célra gyűjtünk.|We are collecting for a noble cause.
 reggeli|n|breakfast|A1|A reggeli benne van az árban.|Breakfast is included in the price.
 habár|conj|although|B2|Elmegyek, habár nincs sok kedvem.|I will go, although I do not much feel like it.
-profi|adj|[informal] professional; [informal] pro|B1|Az öccse profi focista.|His younger brother is a professional footballer.
+profi|adj|[informal] professional; [informal] very good at {valamiben}; [informal] pro|B1|Az öccse profi focista.|His younger brother is a professional footballer.
 jogosítvány|n|driving licence; driver's license|A2|Tavaly szereztem jogosítványt.|I got my driving licence last year.
 megnősül|v|to get married (of a man)|A2|Harmincévesen nősültem meg.|I got married at thirty.
 kábítószer|n|drug (narcotic)|B2|A rendőrök kábítószert találtak az autóban.|The police found drugs in the car.
 kosár|n|basket|A2|Tedd az almát a kosárba!|Put the apples in the basket.
-tisztáz|v|to clarify; to clear up|B2|Ezt a kérdést még tisztázni kell.|This question still needs to be clarified.
+tisztáz|v|to clarify {valakivel, valamit}; to clear up|B2|Ezt a kérdést még tisztázni kell.|This question still needs to be clarified.
 univerzum|n|universe|B2|Az univerzum folyamatosan tágul.|The universe is constantly expanding.
 köröm|n|nail (of a finger or toe); fingernail|A2|Levágtam a körmömet.|I have cut my nails.
 másodszor|adv|for the second time; secondly|A2|Másodszor vagyok Magyarországon.|I am in Hungary for the second time.
@@ -296,7 +296,7 @@ táncosnő|n|dancer (a woman)|B2|A nagynéném táncosnő volt.|My aunt was a da
 fogorvos|n|dentist|A1|Félek a fogorvostól.|I am afraid of the dentist.
 ekkora|pron|this big; this size|B1|Még sosem láttam ekkora halat.|I have never seen a fish this big.
 futó|n|runner; bishop (in chess)|B1|A futók célba értek.|The runners have reached the finish.
-átöltözik|v|to change one's clothes; to get changed|A2|Gyorsan átöltözöm.|I'll quickly get changed.
+átöltözik|v|to change one's clothes; to get changed {valamibe}|A2|Gyorsan átöltözöm.|I'll quickly get changed.
 feletti|adj|above; over|B2|A bolt feletti lakásban lakunk.|We live in the flat above the shop.
 elnöki|adj|presidential|B2|Az elnöki palota a Várban van.|The presidential palace is in the Castle District.
 muzulmán|adj|Muslim|B2|A szomszédunk muzulmán.|Our neighbour is Muslim.

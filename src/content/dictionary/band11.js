@@ -131,7 +131,7 @@ ide|prefix|here; over here (idejön, idead)|A1|Add ide a tollat!|Give the pen he
 ellenőrző|n|school report book|B2|Aláírtad a gyerek ellenőrzőjét?|Have you signed the child's school report book?
 nélküled|pron|[informal] without you|A2|Nem megyek el nélküled.|I will not go without you.
 sikátor|n|alley|B2|Eltévedtünk a szűk sikátorokban.|We got lost in the narrow alleys.
-beszerez|v|to procure; to obtain; to get hold of|B2|Minden iratot beszereztem.|I have obtained all the documents.
+beszerez|v|to procure {valamit, valahonnan/valakitől}; to obtain; to get hold of|B2|Minden iratot beszereztem.|I have obtained all the documents.
 úrnő|n|[dated] mistress (of a house); [dated] lady|B2|A kastély úrnője fogadta a vendégeket.|The mistress of the mansion received the guests.
 beszerelés|n|installation; fitting|B2|A beszerelés benne van az árban.|Installation is included in the price.
 véradó|n|blood donor|B2|A kórház véradókat keres.|The hospital is looking for blood donors.
@@ -158,8 +158,8 @@ mindnyájan|pron|all of us, you or them|B1|Mindnyájan ott leszünk.|We will all
 harag|n|anger|B1|A harag rossz tanácsadó.|Anger is a bad counsellor.
 elszúr|v|[informal] to mess up|B2|Elszúrtam az utolsó feladatot.|I messed up the last exercise.
 környezetvédelem|n|environmental protection|B1|Fontos nekem a környezetvédelem.|Environmental protection is important to me.
-lassít|v|to slow down|B1|Lassíts a kanyar előtt!|Slow down before the bend.
-értelmez|v|to interpret (understand in a certain way); to make sense of|B2|Hogyan értelmezed ezt a mondatot?|How do you interpret this sentence?
+lassít|v|to slow down {valamit/valamin}|B1|Lassíts a kanyar előtt!|Slow down before the bend.
+értelmez|v|to interpret (understand in a certain way) {valamit, valamiként/valaminek}; to make sense of|B2|Hogyan értelmezed ezt a mondatot?|How do you interpret this sentence?
 mérgező|adj|poisonous; toxic|B1|Ez a gomba mérgező.|This mushroom is poisonous.
 következtet|v|to conclude {valamiből, valamire}; to infer {valamiből, valamire}|B2|Mire következtetsz ebből?|What do you conclude from this?
 csepp|n|drop|B1|Egy csepp eső sem esett.|Not a drop of rain fell.
@@ -210,7 +210,7 @@ könnyedén|adv|with ease; easily|B2|Könnyedén átment a vizsgán.|She passed 
 forgatás|n|filming; shoot (of a film); turning|B2|A forgatás miatt lezárták az utcát.|The street was closed because of filming.
 megbánt|v|to hurt (someone's feelings) {valakit, valamivel}; to offend|B1|Nem akartalak megbántani.|I did not mean to hurt you.
 zsák|n|sack; bag (a big one)|B1|Vettünk egy zsák krumplit.|We bought a sack of potatoes.
-bizalmas|adj|confidential; intimate|B2|Ez bizalmas információ.|This is confidential information.
+bizalmas|adj|confidential; intimate {valakivel}|B2|Ez bizalmas információ.|This is confidential information.
 bejár|v|to travel all over {valamit}; to commute {valahova}|B1|Bejártuk az egész országot.|We travelled all over the country.
 helytelen|adj|incorrect; improper; wrong|B1|A megadott jelszó helytelen.|The password entered is incorrect.
 egyeztet|v|to coordinate {valakivel}; to agree (a time) {valakivel, valamit}; to check (details)|B2|Előbb egyeztetek a kollégámmal.|I will coordinate with my colleague first.
@@ -275,7 +275,7 @@ elvtárs|n|[dated] comrade (in communist use)|B2|Akkoriban mindenkit elvtársnak
 csalódik|v|to be disappointed {valakiben/valamiben}|B1|Nagyot csalódtam benne.|I was very disappointed in him.
 halk|adj|quiet (not loud); soft (of a sound)|A2|Halk zene szólt.|Quiet music was playing.
 megalapít|v|to found; to establish|B1|Tíz éve alapítottuk meg a céget.|We founded the company ten years ago.
-elbűvöl|v|to charm; to enchant|B2|A város teljesen elbűvölt.|The city completely charmed me.
+elbűvöl|v|to charm {valakit, valamivel}; to enchant|B2|A város teljesen elbűvölt.|The city completely charmed me.
 kiszámít|v|to calculate; to work out|B1|Számítsuk ki a költségeket!|Let's calculate the costs.
 büszkélkedik|v|to take pride in {valamivel/valakivel}; to boast {valamivel/valakivel}|B2|A nagymama az unokáival büszkélkedik.|Grandma takes pride in her grandchildren.
 megnevez|v|to name; to identify|B2|Nevezzen meg három magyar várost!|Name three Hungarian towns.
@@ -318,7 +318,7 @@ nagykövet|n|ambassador|B1|A nagykövet köszöntötte az új állampolgárokat.
 részleg|n|department; section|B2|Melyik részlegen dolgozol?|Which department do you work in?
 átgondol|v|to think through; to think over|B1|Ezt még át kell gondolnom.|I still have to think this through.
 rólunk|pron|about us; of us|A2|Mit mondtak rólunk?|What did they say about us?
-beismer|v|to admit (a fault); to own up to; to confess|B2|Beismerte, hogy hibázott.|He admitted that he had made a mistake.
+beismer|v|to admit (a fault) {valakinek, valamit}; to own up to; to confess|B2|Beismerte, hogy hibázott.|He admitted that he had made a mistake.
 értelmetlen|adj|pointless; meaningless; senseless|B2|Értelmetlen ezen vitatkozni.|It is pointless to argue about this.
 rabszolga|n|slave|B2|Az ókori Rómában sok rabszolga élt.|Many slaves lived in ancient Rome.
 keresztény|adj|Christian|B1|A húsvét keresztény ünnep.|Easter is a Christian holiday.
@@ -375,7 +375,7 @@ becsül|v|to respect {valakit/valamit}; to estimate {valamit, valamire}; to valu
 kóma|n|coma|B2|A beteg felébredt a kómából.|The patient woke from the coma.
 ébresztő|n|alarm; wake-up call|B1|Hatra állítottam az ébresztőt.|I have set the alarm for six.
 róluk|pron|about them; of them|A2|Sokat hallottam róluk.|I have heard a lot about them.
-kínoz|v|to torture; to torment|B2|Ne kínozd az állatokat!|Don't torment animals.
+kínoz|v|to torture; to torment {valakit, valamivel}|B2|Ne kínozd az állatokat!|Don't torment animals.
 pont|adv|exactly; just|A2|Pont ezt kerestem.|This is exactly what I was looking for.
 teljesség|n|completeness; entirety|B2|A lista nem törekszik teljességre.|The list does not aim at completeness.
 kirabol|v|to rob (a person or place)|B1|Kirabolták a postát.|The post office has been robbed.
