@@ -247,7 +247,7 @@ ital|n|drink|A1|Milyen italt hozhatok?|What drink can I bring you?
 szerda|n|Wednesday|A1|Szerdáig várok.|I will wait until Wednesday.
 megígér|v|to promise (a particular thing) {valakinek, valamit}|A2|Megígérte, hogy felhív.|She promised to phone me.
 valódi|adj|real; genuine|B1|Ez valódi bőr?|Is this real leather?
-közlekedés|n|transport; transportation; traffic|A2
+közlekedés|n|transport; transportation; traffic|A2|Budapesten jó a közlekedés.|Transport is good in Budapest.
 érte|pron|for him; for her; for it|A2|Mennyit fizettél érte?|How much did you pay for it?
 ajándék|n|present; gift|A1|Ajándékot keresek anyámnak.|I am looking for a present for my mother.
 cikk|n|article (in a newspaper); item (of goods)|B1|Olvastam erről egy cikket.|I read an article about this.

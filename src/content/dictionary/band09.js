@@ -31,7 +31,7 @@ havazik|v|to snow|A1|Reggel óta havazik.|It's been snowing since the morning.
 akkumulátor|n|rechargeable battery; car battery|B1|Lemerült a telefon akkumulátora.|The phone's battery has run down.
 mutogat|v|to point {valakire/valamire}; to gesture; to show off|B2|Nem illik ujjal mutogatni.|It's rude to point.
 hogyha|conj|if|A2|Hogyha ráérsz, gyere át!|If you have time, come over.
-citrom|n|lemon
+citrom|n|lemon|A1|Ez a citrom nagyon savanyú.|This lemon is very sour.
 álmos|adj|sleepy|A1|Ebéd után álmos vagyok.|I am sleepy after lunch.
 mindenképpen|adv|by all means; definitely; in any case|B1|Mindenképpen hívj fel!|Call me by all means.
 festmény|n|painting|A2|Ez a festmény a nagyapámé volt.|This painting was my grandfather's.
@@ -65,7 +65,7 @@ mentőcsomag|n|rescue package; bailout|B2|A bank mentőcsomagot kapott.|The bank
 értéktőzsde|n|stock exchange|B2|Az értéktőzsde kilenckor nyit.|The stock exchange opens at nine.
 értékpapír|n|security (a share or bond)|B2|Értékpapírba fektette a pénzét.|He invested his money in securities.
 erkély|n|balcony|A2|Az erkélyen kávézunk.|We have coffee on the balcony.
-tűzijáték|n|fireworks
+tűzijáték|n|fireworks|A2|A Duna partjáról néztük a tűzijátékot.|We watched the fireworks from the bank of the Danube.
 elpusztít|v|to destroy|B2|A tűz elpusztította a fél falut.|The fire destroyed half the village.
 fodrász|n|hairdresser|A1|Holnap fodrászhoz megyek.|I am going to the hairdresser tomorrow.
 folytatódik|v|to continue; to go on|B1|Az előadás a szünet után folytatódik.|The performance continues after the interval.
@@ -399,7 +399,7 @@ zseni|n|genius|B1|Te egy zseni vagy!|You are a genius!
 porszívózik|v|to vacuum|A2|Hetente egyszer porszívózom.|I vacuum once a week.
 átver|v|[informal] to trick; [informal] to con|B2|Az eladó átvert minket.|The seller tricked us.
 tolmács|n|interpreter|B1|Nincs szükségem tolmácsra.|I do not need an interpreter.
-tizenkettő|num|twelve (standing alone)
+tizenkettő|num|twelve (standing alone)|A1|Hat meg hat egyenlő tizenkettő.|Six plus six equals twelve.
 másrészről|adv|on the other hand|B2|Másrészről igaza is van.|On the other hand, he is right too.
 szeles|adj|windy|A2|Ma szeles idő van.|The weather is windy today.
 legutóbb|adv|last time; most recently|B1|Legutóbb tavaly jártam ott.|The last time I was there was last year.
