@@ -3,24 +3,37 @@ villanykörte|n|light bulb
 összetéveszt|v|to mistake (one for another)
 megszárad|v|to dry out
 dolgozószoba|n|study (the room)
+kellemetlenség|n|inconvenience; unpleasantness
+mutáns|n|mutant
 osztálytárs|n|classmate
 kiönt|v|to pour out; to spill
+butáskodik|v|to be silly
+gong|n|gong
+gyógyulás|n|recovery; healing
 ortodox|adj|Orthodox
 beér|v|to arrive (in time); to catch up with
+töltés|n|charging; filling; embankment
 postaláda|n|letterbox
 kiszámol|v|to work out; to calculate
 megpillant|v|to catch a glimpse of
+enyhít|v|to ease; to relieve
 diktatúra|n|dictatorship
 őz|n|roe deer
+átküld|v|to send over {valamit, valakinek}
 rajt|n|start (of a race)
 elősegít|v|to promote; to facilitate
 letagad|v|to deny (falsely)
 náthás|adj|having a cold
 röplabda|n|volleyball
+nyílás|n|opening; gap
+intelligencia|n|intelligence
+bekap|v|to gobble up; to have a bite of
 simogat|v|to stroke
 szomjazik|v|to thirst
 elhanyagol|v|to neglect
 zápor|n|shower (of rain)
+haldokló|adj|dying
+cici|n|[informal] boob
 hajnalodik|v|to dawn
 levon|v|to deduct; to draw (a conclusion)
 cukrász|n|pastry cook
@@ -29,9 +42,13 @@ megsül|v|to get baked; to get roasted
 rágyújt|v|to light up (a cigarette)
 termeszt|v|to grow (plants)
 kilincs|n|door handle
+kommandós|n|commando
 végigmegy|v|to go all the way along
+kicsinál|v|[informal] to do in; [informal] to wear out
+üldöző|n|pursuer
 sóz|v|to salt
 rokonság|n|relatives; kinship
+leszúr|v|to stab to death; [informal] to tell off
 tolat|v|to reverse (a vehicle)
 odatesz|v|to put there
 apró|n|small change
@@ -41,48 +58,292 @@ nézelődik|v|to look around; to browse
 milliméter|n|millimetre
 szalámi|n|salami
 tizenkilenc|num|nineteen
+kubai|adj|Cuban
 fej|v|to milk
+rendetlenség|n|mess; disorder
+beüt|v|to bang (a part of the body); to key in; [informal] to be a hit
 átugrik|v|to jump over; to skip; to pop over
 magyar|n|Hungarian (the person or the language)
+kilós|adj|weighing … kilos
+mozgó|adj|moving; mobile
 jegyző|n|town clerk; chief administrator
 informatika|n|information technology
+hidegvér|n|composure; coolness
+extrém|adj|extreme
+fonál|n|yarn; thread
+hopp|interj|oops; hop
+éltet|v|to keep alive; to cheer
+tengerészgyalogos|n|marine
+aprócska|adj|tiny
+túltesz|v|to outdo {valakin}
+mészárlás|n|massacre
 negyed|n|quarter; district
+idehallgat|v|to listen here
+szépfiú|n|pretty boy
+tengeralattjáró|n|submarine
+túlvilág|n|the next world; afterlife
+skála|n|scale; range
+radar|n|radar
+könyvelés|n|bookkeeping; accounts
+felszed|v|to pick up; [informal] to put on (weight)
+szakítás|n|break-up
+megölet|v|to have killed
+spirituális|adj|spiritual
+morális|adj|moral
+megállás|n|stopping; stop
+beszorul|v|to get stuck {valahova}
+fősuli|n|[informal] college
+tisztességtelen|adj|dishonest; unfair
+diszkrét|adj|discreet
+hippi|n|hippie
+homár|n|lobster
+nagydarab|adj|burly; hefty
+tervező|n|designer; planner
 fájdalomcsillapító|n|painkiller
+kapitányság|n|police headquarters
 körül|prefix|round (körülnéz)
+összekötő|adj|connecting
+szitu|n|[informal] situation
+fegyvertelen|adj|unarmed
+adrenalin|n|adrenaline
+figyelmeztető|adj|warning
+kén|n|sulphur; sulfur
+marihuána|n|marijuana
+megtörik|v|to break (under strain); to be refracted
+nevelés|n|upbringing; education
+kikészít|v|to lay out ready; [informal] to wear out
+mérhetetlen|adj|immense; immeasurable
+bántalmaz|v|to abuse; to assault
+törvényszéki|adj|forensic; court
+nindzsa|n|ninja
+felderítés|n|reconnaissance; detection
 karóra|n|wristwatch
+ocsmány|adj|hideous; foul
+elektromágneses|adj|electromagnetic
+forgó|adj|rotating; revolving
+zsarolás|n|blackmail
+kimerült|adj|exhausted
+odafönt|adv|up there
+kutyus|n|doggy
+szégyenlős|adj|shy; bashful
+lankad|v|to flag; to droop
+ráta|n|rate
+zsugorodik|v|to shrink
+bíboros|n|cardinal
+erősség|n|strength; strong point
+öten|num|five (people)
+járulékos|adj|additional; collateral
+összehangol|v|to coordinate {valamit, valamivel}
+meneszt|v|to dismiss; to dispatch
+bűnbak|n|scapegoat
 ősz|adj|grey-haired
+bónusz|n|bonus
+kilét|n|identity (who someone is)
+lézer|n|laser
+bábu|n|puppet; dummy; piece (in a board game)
 harmad|num|third (the fraction)
+emögött|adv|behind this
 veszik|v|to be lost; to perish
+természetfeletti|adj|supernatural
 szurkoló|n|supporter; fan
+vakmerő|adj|daring; reckless
+morfium|n|morphine
+gála|n|gala
+zavarodott|adj|confused; deranged
+büntető|adj|penal; criminal (of law)
+lakótárs|n|flatmate; roommate
+buddhista|adj|Buddhist
 tizenkettedik|num|twelfth
 huszonhárom|num|twenty-three
+megbocsátás|n|forgiveness
+dékán|n|dean
+mindenhova|adv|to everywhere
+balek|n|[informal] sucker
+beleszólás|n|say (in a matter)
+szívat|v|[informal] to wind up; [informal] to give a hard time
+letép|v|to tear off {valamit, valamiről}; to pick (a flower)
+látnok|n|seer; visionary
+beszari|adj|[vulgar] cowardly
+botrányos|adj|scandalous
+bunker|n|bunker
+lotyó|n|[vulgar] slut
+gyilkolás|n|killing
+hasztalan|adj|useless; futile
+mázlista|n|[informal] lucky devil
+sík|adj|flat; level
+esélyes|adj|likely to win; having a good chance {valamire}
+eszmélet|n|consciousness
+primitív|adj|primitive
+paróka|n|wig
 mered|v|to stare; to jut
+kérdezget|v|to keep asking
+kliens|n|client
+drón|n|drone
+hapsi|n|[informal] bloke; [informal] guy
 reggeli|adj|morning
+ebédidő|n|lunchtime
+tetkó|n|[informal] tattoo
+alakulat|n|unit (military); formation
+átjut|v|to get across {valamin}; to get through {valamin}
+honnét|adv|from where
+legyőzhetetlen|adj|invincible
+hindu|adj|Hindu
+eltervez|v|to plan out
 zuhanyzik|v|to have a shower
+here|n|testicle; drone (bee)
+hotelszoba|n|hotel room
 öregedik|v|to grow old
+lesújt|v|to strike down {valakire/valamire}; to dismay
 fagyi|n|[informal] ice cream
+puccos|adj|[informal] posh; [informal] fancy
+működőképes|adj|in working order; workable
+fulladás|n|suffocation; drowning
+undok|adj|nasty
+nőszemély|n|female (disparaging)
+végtére|adv|after all
+bepánikol|v|[informal] to panic
+dinamit|n|dynamite
+horror|n|horror (the genre)
+embertelen|adj|inhuman
 kockázik|v|to play dice
+megparancsol|v|to order {valakinek, valamit}; to command {valakinek, valamit}
+vakcina|n|vaccine
+gondoskodó|adj|caring
+bokszoló|n|boxer
+zavargás|n|riot; unrest
+kitép|v|to tear out {valamit, valamiből}
+melegség|n|warmth
+luk|n|hole
 kiment|v|to rescue (from somewhere); to excuse
+vérminta|n|blood sample
+világhírű|adj|world-famous
 külföldi|n|foreigner
+detektív|n|detective
+jófiú|n|good guy
+drágaság|n|high prices; [informal] darling
+eljár|v|to go regularly {valahova}; to act (in a matter); to pass (of time)
 lak|n|dwelling (literary)
+csapos|n|bartender
+korcs|n|mongrel
+brigád|n|work team; brigade
+védő|n|defender; defence counsel
+kézikönyv|n|handbook; manual
+érintő|adj|affecting; concerning
+lehangoló|adj|depressing
+elszigetelt|adj|isolated
+mélység|n|depth
+huligán|n|hooligan
+ennyien|adv|this many (people)
+lefuttat|v|to run (a program or test)
+abortusz|n|abortion
+olvasó|n|reader
+stresszes|adj|stressful; stressed
+drasztikus|adj|drastic
+terapeuta|n|therapist
+mulatás|n|merrymaking
+kirendel|v|to appoint (officially); to send out
+megértő|adj|understanding {valakivel}; sympathetic
+komornyik|n|butler
+önfejű|adj|headstrong
+kielégít|v|to satisfy
+röhejes|adj|[informal] ridiculous
+jószívű|adj|kind-hearted; generous
+induló|n|march (music); entrant
+megrémít|v|to terrify
+ártatlanság|n|innocence
+érzékelő|n|sensor
+tévés|adj|television
+vonás|n|feature; trait; stroke (of a pen)
+ringyó|n|[vulgar] whore
+utód|n|successor; offspring
 ukrán|n|Ukrainian (the language, or a person)
+irtó|adv|[informal] awfully
 román|n|Romanian (the language, or a person)
+ajjaj|interj|oh dear
+életjel|n|sign of life
+póker|n|poker (the game)
+egzotikus|adj|exotic
+aggódó|adj|worried; anxious
+radioaktív|adj|radioactive
+feltűnés|n|stir; sensation; appearance
+kapzsi|adj|greedy
+feldühít|v|to enrage
 hisz|conj|since; after all (short for hiszen)
+beleegyezés|n|consent
 bevándorló|n|immigrant
+megértés|n|understanding; comprehension
 küldött|n|delegate
+nyerés|n|winning
+titoktartás|n|confidentiality; secrecy
+egyenruhás|adj|uniformed
+poros|adj|dusty
+magzat|n|foetus; fetus
+tószt|n|toast (a speech)
+pestis|n|plague
+aszpirin|n|aspirin
+fasiszta|adj|fascist
+átesik|v|to undergo {valamin}; to fall over {valamin}
+távirat|n|telegram
+emlős|n|mammal
+erkölcstelen|adj|immoral
+arcátlan|adj|impudent
+trükkös|adj|tricky
+némileg|adv|somewhat
+zsűri|n|jury (of a contest)
+zéró|num|zero
+butus|adj|[informal] silly (fondly)
+misztikus|adj|mystical
+folytán|postp|[formal] owing to; [formal] as a result of
+köztudottan|adv|as is well known
 félre|prefix|aside; wrongly (félretesz, félreért)
+fater|n|[informal] dad; [informal] old man
+magánnyomozó|n|private detective
+agyal|v|[informal] to rack one's brains {valamin}
+buzgó|adj|zealous; eager
+golyóálló|adj|bulletproof
+hordágy|n|stretcher
+találka|n|rendezvous
+poloska|n|bedbug; bug (for listening)
+beperel|v|to sue {valakit, valamiért}
+megváltás|n|redemption; salvation
+érzelgős|adj|sentimental
 mész|n|lime (the mineral)
 korom|n|soot
+hemzseg|v|to swarm {valamitől}; to teem {valamitől}
+mulatságos|adj|amusing
+sperma|n|sperm
+házkutatás|n|house search
+szituáció|n|situation
 végig|prefix|through to the end (végigolvas)
+dadus|n|nanny
+hamisítvány|n|forgery; fake
+exkluzív|adj|exclusive
+strici|n|[vulgar] pimp
+egyvalami|pron|one thing
+félmillió|num|half a million
 told|v|to lengthen; to add on
 szerb|n|Serbian (the language, or a person)
+gonoszság|n|wickedness; evil
+hányás|n|vomiting; vomit
 vadul|v|to go wild
+őslakos|n|native; indigenous inhabitant
 felvételi|n|entrance exam
+kiiktat|v|to eliminate; to disable
+hosszas|adj|lengthy
+szentély|n|sanctuary; shrine
+darabka|n|little piece
 felszív|v|to absorb; to suck up
 fehérje|n|protein; egg white
 ing|v|to sway; to wobble
+robbantás|n|bombing; blasting
+visszataszító|adj|repulsive
+pusztulás|n|destruction; decay
+telefonos|adj|telephone; by phone
+dicső|adj|glorious
+viking|n|Viking
 lázad|v|to rebel
 árad|v|to flood; to stream
+nyugis|adj|[informal] calm; [informal] laid-back
 meglesz|v|to be done; to turn up
 tízórai|n|mid-morning snack
 nemz|v|to beget
