@@ -388,4 +388,22 @@ antidemokratikus|adj|undemocratic
 törvénytervezet|n|bill (a draft law)
 botor|adj|foolish
 lefut|v|to run (a distance); to run down {valahova}
+szemezget|v|to pick and choose {valamiből}
+köztulajdon|n|public property
+enyhülés|n|easing; relief; détente
+súlytalan|adj|weightless
+érdemrend|n|order of merit
+taglal|v|to discuss in detail
+zárható|adj|lockable
+keresztülvisz|v|to carry through
+megpecsétel|v|to seal
+időzóna|n|time zone
+hajlandóság|n|willingness; inclination
+főszervező|n|chief organiser
+bámulat|n|amazement; admiration
+nyelvterület|n|language area
+felvállal|v|to take on; to own up to
+variál|v|to vary
+semmitmondó|adj|meaningless; bland
+kivéd|v|to ward off; to save (a shot)
 `;
