@@ -42,12 +42,16 @@ function written(nominal, name, form) {
   return stem ? `${stem}+${ending}` : null;
 }
 
+// Of two harmonies, the front one is usual after two neutral vowels, and in -gén: cukkini, nitrogén.
+const LEANS_FRONT = /[eéií][^aáeéiíoóöőuúüű]*[éií][^aáeéiíoóöőuúüű]*$|gén$/;
+
 function harmonyFacts({ harmony: byRule, sound }, { allative }) {
   const found = allative.map((form) => HARMONY_IN[form.slice(-3)]);
   if (found.length === 0) return {};
-  const harmony = found.includes(byRule) ? byRule : found[0];
-  const isMixed = found.some((other) => (other === 'back') !== (harmony === 'back'));
+  const isMixed = found.includes('back') && found.some((other) => other !== 'back');
   const vacillates = isMixed && /[eéií]/.test(vowelsOf(sound).pop());
+  const usual = vacillates && LEANS_FRONT.test(sound) ? 'front' : byRule;
+  const harmony = found.includes(usual) ? usual : found[0];
   return { ...(harmony !== byRule && { harmony }), ...(vacillates && { vacillates }) };
 }
 
@@ -66,6 +70,7 @@ function soundFacts(lemma, facts, { inessive, instrumental }) {
 }
 
 function stemChoices(lemma, facts, { plural, accusative }) {
+  if (plural.length === 0) return [{}];
   const byRule = nominalFrom(lemma, facts);
   const stems = [...plural, ...accusative]
     .filter((form) => !form.startsWith(fullStemOf(byRule)) || form[lemma.length] === 'v')

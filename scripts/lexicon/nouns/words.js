@@ -1,11 +1,13 @@
 // Magyar Ispell's words other than verbs and numbers, each with its facts.
 
-import { isShown, textOf } from '../../../src/grammar/form.js';
-import { correctedWords } from '../../../src/grammar/nouns/corrections.js';
-import { nominalFrom, withLead } from '../../../src/grammar/nouns/nominal.js';
+import { textOf } from '../../../src/grammar/form.js';
+import { nominalFrom } from '../../../src/grammar/nouns/nominal.js';
+import { numberReadings } from '../../../src/grammar/numbers/readings.js';
+import { tabledWords } from '../../../src/grammar/pronouns/tables.js';
 import { tagOf } from '../hunspell.js';
 import { formsIn } from './affixes.js';
-import { fitFacts, formsOfPart, PART_NAMES } from './fit.js';
+import { fitFacts } from './fit.js';
+import { correctedHead, correctedHeads, sureHead } from './heads.js';
 
 const DECLINED = {
   noun: 'noun',
@@ -15,6 +17,7 @@ const DECLINED = {
   noun_pron: 'pronoun',
   adj_wh: 'pronoun',
   adj_num_wh: 'pronoun',
+  adj_num: 'numeral',
 };
 const UNCHANGING = {
   adv: 'adverb',
@@ -29,15 +32,20 @@ const UNCHANGING = {
 };
 // Hunspell gives many such words front endings by mistake: külországi, Trócsányi.
 const BACK_BEFORE_I = /[aáoóuú][^aáeéiíoóöőuúüű]*i$/;
+const NO_STEM_FORMS = { plural: [], accusative: [], superessive: [], my: [] };
 const TAKES_LEG = 'D';
 const FORBIDDEN = 'w';
 const TAKES_CASES = /[UVW]/;
-const WORD = /^\p{L}[\p{L}\d'’.-]*(?<!-)$/u;
+// The Turkish İ is left out, as it grows longer in lower case.
+const WORD = /^(?!İ)\p{L}[\p{L}\d'’.-]*(?<!-)$/u;
 
 const isInflected = ({ tags }) => tags.some((tag) => /^is:(?!NOM|i_|bb_)/.test(tag));
 
 // előbbiek and eleget are listed as adverbs, and kintről rightly so.
 const isFormOfNoun = ({ tags }) => tags.some((tag) => /:(?:PLUR|ACC|POSS)/.test(tag));
+
+// The rules read these; trillions are not wanted. Words such as mindkettő and félmillió are left.
+const isNumber = (lemma) => /\.|[^m]illi|^leg/.test(lemma) || numberReadings(lemma).length > 0;
 
 /** Some entries have no tags. Those with a noun's flags are nouns or names. */
 function kindOf(entry) {
@@ -47,23 +55,6 @@ function kindOf(entry) {
   if (kind || !TAKES_CASES.test(entry.flags) || !/[ABCKLM]/.test(entry.flags)) return kind;
   if (/[FGH]/.test(entry.flags)) return 'adj';
   return /^\p{Lu}/u.test(entry.word) ? 'noun_prs' : 'noun';
-}
-
-/** A compound of a word that we have corrected follows it, if Hunspell has the same forms. */
-function correctedHead(lemma, partOfSpeech, attested, heads) {
-  for (let at = 2; at < lemma.length - 1; at += 1) {
-    const head = heads.get(`${lemma.slice(at)} ${partOfSpeech}`);
-    const compound = head && withLead(lemma.slice(0, at), head);
-    const agrees = (name) => {
-      const forms = formsOfPart(compound, name);
-      const [first] = forms.filter(isShown).map(textOf);
-      if (attested[name].length === 0) return true;
-      const all = forms.map(textOf);
-      return attested[name].includes(first) && attested[name].every((form) => all.includes(form));
-    };
-    if (compound && attested.plural.length > 0 && PART_NAMES.every(agrees)) return head.id;
-  }
-  return null;
 }
 
 /** Some words take leg- with no comparative ending to go with it: legalsó, leginkább. */
@@ -82,7 +73,7 @@ function groupsOf(entries) {
     const isOwnWord = UNCHANGING[kind] && !entry.flags.includes('u') && !isFormOfNoun(entry);
     const lemma = (!isOwnWord && tagOf(entry, 'st')) || entry.word;
     const partOfSpeech = DECLINED[kind] ?? UNCHANGING[kind];
-    if (!partOfSpeech || !WORD.test(lemma)) continue;
+    if (!partOfSpeech || !WORD.test(lemma) || (kind === 'adj_num' && isNumber(lemma))) continue;
     const key = `${lemma} ${partOfSpeech}`;
     if (!groups.has(key)) groups.set(key, { lemma, partOfSpeech, kind, entries: [] });
     groups.get(key).entries.push(entry);
@@ -92,44 +83,57 @@ function groupsOf(entries) {
   );
 }
 
+/** Each people has an entry such as kazahnyelv-. Its adjective has kazahok and kazahul. */
+function peopleFacts(lemma, attested) {
+  const facts = fitFacts(
+    lemma,
+    { partOfSpeech: 'adjective' },
+    { ...attested, ...NO_STEM_FORMS, adverb: [] },
+  );
+  const adverb = nominalFrom(lemma, facts).harmony === 'back' ? '~ul' : '~ül';
+  return { ...facts, lowering: false, adverb };
+}
+
+/** An adjective such as utolsó has no degrees, and no adverb. */
+const withoutUnattested = (facts, { comparative, adverb }) =>
+  facts.partOfSpeech === 'adjective' && comparative.length === 0
+    ? { ...facts, comparative: '', ...(adverb.length === 0 && { adverb: '' }) }
+    : facts;
+
+function declinedFacts({ lemma, partOfSpeech }, attested, { spellings, heads }) {
+  if (/pronoun|numeral|abbreviation/.test(partOfSpeech) && attested.inessive.length === 0) {
+    return { partOfSpeech, onlyCases: ['nominative'] };
+  }
+  const isFrontByMistake = BACK_BEFORE_I.test(lemma) && attested.allative[0]?.endsWith('hez');
+  if (isFrontByMistake && /name|adjective/.test(partOfSpeech)) return { partOfSpeech };
+  if (partOfSpeech === 'adjective' && spellings.has(`${lemma}nyelv-`)) {
+    return peopleFacts(lemma, attested);
+  }
+  const like = correctedHead(lemma, partOfSpeech, attested, heads);
+  if (like) return { partOfSpeech, like };
+  const head = partOfSpeech === 'noun' && sureHead(lemma, spellings);
+  if (!head) return withoutUnattested(fitFacts(lemma, { partOfSpeech }, attested), attested);
+  const his = head.stemClass ? { his: [], hisMany: [], myMany: [] } : {};
+  return fitFacts(lemma, { partOfSpeech, ...head }, { ...attested, ...NO_STEM_FORMS, ...his });
+}
+
 /** [[lemma, facts]] */
 export function deriveWords(dictionary, rules) {
   const isForbidden = ({ flags }) => flags.includes(FORBIDDEN);
   const forbidden = new Set(dictionary.filter(isForbidden).map(({ word }) => word));
-  const spellings = new Set(dictionary.map(({ word }) => word));
-  const heads = new Map(
-    correctedWords()
-      .filter(([, { partOfSpeech }]) => partOfSpeech === 'noun' || partOfSpeech === 'adjective')
-      .map(([id, facts]) => [`${id} ${facts.partOfSpeech}`, nominalFrom(id, facts)]),
+  const known = { spellings: new Set(dictionary.map(({ word }) => word)), heads: correctedHeads() };
+  const entries = dictionary.filter((entry) => !isForbidden(entry)).flatMap(withSuperlative);
+  const tabled = new Set(
+    tabledWords().flatMap(([, { table }]) => table.map(({ form }) => textOf(form))),
   );
-  return groupsOf(dictionary.filter((entry) => !isForbidden(entry)).flatMap(withSuperlative)).map(
-    (group) => {
-      const { lemma, partOfSpeech, kind, entries } = group;
-      if (UNCHANGING[kind]) return [lemma, { partOfSpeech }];
-      const attested = formsIn(entries, rules, forbidden);
-      // The compounds of hely have their usual accusative as an entry of its own.
-      if (lemma.endsWith('hely') && spellings.has(`${lemma}et`))
-        attested.accusative = [`${lemma}et`];
-      if (partOfSpeech === 'pronoun' && attested.inessive.length === 0) {
-        return [lemma, { partOfSpeech, onlyCases: ['nominative'] }];
-      }
-      if (partOfSpeech !== 'noun' && partOfSpeech !== 'pronoun' && BACK_BEFORE_I.test(lemma)) {
-        if (attested.allative[0]?.endsWith('hez')) return [lemma, { partOfSpeech }];
-      }
-      // Each people has an entry such as kazahnyelv-. Its adjective has kazahok and kazahul.
-      if (partOfSpeech === 'adjective' && spellings.has(`${lemma}nyelv-`)) {
-        const facts = fitFacts(
-          lemma,
-          { partOfSpeech, lowering: false },
-          { ...attested, adverb: [] },
-        );
-        return [
-          lemma,
-          { ...facts, adverb: nominalFrom(lemma, facts).harmony === 'back' ? '~ul' : '~ül' },
-        ];
-      }
-      const like = correctedHead(lemma, partOfSpeech, attested, heads);
-      return [lemma, like ? { partOfSpeech, like } : fitFacts(lemma, { partOfSpeech }, attested)];
-    },
-  );
+  const isOurs = ({ lemma, partOfSpeech }) =>
+    partOfSpeech === 'pronoun' && lemma !== 'mi' && tabled.has(lemma);
+  return groupsOf(entries)
+    .filter((group) => !isOurs(group))
+    .map((group) => [
+      group.lemma,
+      UNCHANGING[group.kind]
+        ? { partOfSpeech: group.partOfSpeech }
+        : declinedFacts(group, formsIn(group.entries, rules, forbidden), known),
+    ]);
 }

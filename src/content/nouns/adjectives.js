@@ -2,6 +2,8 @@
 
 import { each } from './corrections.js';
 
+const UNGRADED = { lowering: false, comparative: '', adverb: '' };
+
 export const ADJECTIVES = {
   jó: { plural: '~k', comparative: 'jo+bb', adverb: '~l' },
   rossz: { adverb: '~ul' },
@@ -9,7 +11,7 @@ export const ADJECTIVES = {
   kicsi: { harmony: 'front', lowering: false, comparative: 'kis+ebb', adverb: '' },
   // It stands only before a noun.
   kis: { onlyCases: ['nominative'], comparative: '' },
-  különb: { comparative: '' },
+  ...each('különb milliárdnyi milliónyi', { comparative: '' }),
   szép: { comparative: 'sze+bb' },
   hosszú: { plural: '~ak|~k', comparative: 'hossz+abb', adverb: 'hossz+an' },
   lassú: { plural: '~ak|~k', comparative: 'lass+abb|~bb', adverb: 'lass+an' },
@@ -18,14 +20,40 @@ export const ADJECTIVES = {
   szörnyű: { plural: '~ek|~k', comparative: '~bb|?szörny+ebb', adverb: 'szörny+en|~en' },
   bő: { plural: 'bőv+ek|~k', comparative: 'bőv+ebb', adverb: 'bőv+en' },
   hű: { plural: '~ek|~k', comparative: '~bb|hív+ebb', adverb: '~en|hív+en' },
-  régi: { adverb: 'rég+en', comparative: '~bb|rég+ebbi' },
+  régi: { adverb: 'rég+en', comparative: 'rég+ebbi|~bb' },
   igaz: { my: '~am', adverb: '~án|?~ul' },
+  profi: { lowering: false },
+  ...each('drámai kíváncsi pokoli', { adverb: '~an|?~lag' }),
+  ...each('forró olcsó', { adverb: '~n|?~an' }),
+  késő: { adverb: '~n' },
+  isteni: { adverb: '~en' },
+  ...each(
+    `anyagi biológiai fizikai formai földrajzi gazdasági gyakorlati jogi kémiai logikai matematikai
+    nyelvtani orvosi politikai statisztikai szakmai tartalmi társadalmi technikai`,
+    { adverb: '~lag' },
+  ),
+  ...each(
+    'egyéni elméleti elvi eredeti erkölcsi érzelmi lelki pénzügyi szellemi testi történelmi',
+    {
+      adverb: '~leg',
+    },
+  ),
+  sűrű: { adverb: '~n|~en' },
+  fő: { adverb: '~leg' },
+  valószínű: { adverb: '~leg|~en' },
+  ...each('ausztrál bajor brazil brit ezüst iszlám ortodox szovjet', UNGRADED),
+  ...each('argentin palesztin', { harmony: 'back', ...UNGRADED }),
+  rózsaszín: { harmony: 'front', ...UNGRADED },
+  észt: { ...UNGRADED, adverb: '~ül' },
   fiatal: { lowering: false, adverb: '~on' },
   gazdag: { lowering: false, adverb: '~on' },
   szabad: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vastag: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vak: { lowering: false, adverb: '~on' },
-  ...each('agg álnok amatőr boldog pimasz pogány rivális vagány vitéz', { lowering: false }),
+  ...each(
+    'agg álnok amatőr avantgárd bolond hazug saját boldog pimasz pogány rivális vagány vitéz',
+    { lowering: false },
+  ),
 };
 
 export const QUANTITIES = {
@@ -36,5 +64,7 @@ export const QUANTITIES = {
   ...each('pár egypár egynéhány', { accusative: '~at|~t', lowering: true, adverb: '~an' }),
   számos: { lowering: true, adverb: '~an' },
   legtöbb: { lowering: true, his: '~je|~e', adverb: '~en' },
+  mindhárom: { stem: 'mindhárm', lowering: true, plural: '', adverb: '=an' },
+  mindkettő: { his: 'mindkettej+e|~je', adverb: 'mindkett+en' },
   összes: {},
 };

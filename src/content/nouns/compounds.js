@@ -7,6 +7,7 @@ export const COMBINING_FORMS = {
   audio: 'audio',
   bel: 'inner, domestic',
   bio: 'bio-, organic',
+  déd: 'great-',
   elektro: 'electro-',
   ellen: 'counter-',
   elő: 'pre-, fore-',
@@ -20,6 +21,7 @@ export const COMBINING_FORMS = {
   inter: 'inter-',
   köz: 'public',
   kül: 'outer, foreign',
+  leg: 'the very',
   magán: 'private',
   makro: 'macro-',
   mega: 'mega-',
@@ -42,12 +44,13 @@ export const COMBINING_FORMS = {
   ultra: 'ultra-',
   újra: 're-',
   utó: 'after-, post-',
+  ük: 'great-great-',
   video: 'video',
   vissza: 'back',
 };
 
-/** The two-letter words that make compounds. The others are letters, notes and cries. */
+/** The two-letter words that make compounds. The others are letters, cries, or too like an ending. */
 export const SHORT_MEMBERS =
-  'ág ár ég ék él ér év fa fő fű hó íj ín ív íz jó kő lé ló mű nő ok ól öv őr ős só tó tő tű új úr út űr'.split(
+  'ág ár ég él ér év fa fő fű hó íj ín ív íz jó kő lé ló mű nő öv őr ős sí só tó tő tű új úr út űr'.split(
     ' ',
   );

@@ -15,6 +15,7 @@ const FAMILY = {
   szülő: { hisMany: 'szül+ei|?~i' },
   fiú: { my: 'fi+am|~m', his: 'fi+a|~ja', hisMany: 'fi+ai|~i' },
   báty: { plural: 'bátyá+k', my: 'bátyá+m', his: '~ja', myMany: 'bátyá+i' },
+  bátya: { his: 'báty+ja', hisMany: 'báty+jai', myMany: '~i' },
   öcs: { my: 'öcsé+m', his: 'öccs+e|?~e', myMany: 'öcsé+i' },
   nagybácsi: { my: 'nagybátyá+m|~m', his: 'nagybáty+ja|~ja', myMany: 'nagybátyá+i|~jai' },
   nagynéni: {
@@ -84,12 +85,24 @@ const OTHER_STEMS = {
   },
   éjfél: { ...SHORTENING, accusative: '~t|=et', his: '=e|?~je' },
   keresztnév: SHORTENING,
+  lánchíd: { ...SHORTENING, his: '~ja' },
+  ...each('benzinár devizaár eszközár ezüstár gabonaár', { ...LOWERING, his: '~a' }),
+  hazafi: { plural: '~ak|~k' },
+  mag: {
+    plural: '~ok|magv+ak',
+    accusative: '~ot|?magv+at',
+    his: '~ja|magv+a',
+    hisMany: '~jai|magv+ai',
+  },
   műhely: { accusative: '~t|~et' },
   oldal: { ...LOWERING, accusative: '~t|~at', his: '~a' },
   öröm: { accusative: '~et|~öt', his: '~e|?~je' },
   hold: { ...LOWERING, hisMany: '~jai|?~ai' },
-  ...each('fej hely jel munkahely munkatárs olaj kőolaj kötőjel vízjel', LOWERING),
-  ...each('cipzár kaptár közelmúlt', { ...LOWERING, plural: '~ak|~ok' }),
+  ...each(
+    'fej hely jel munkahely munkatárs szülött újszülött koraszülött bennszülött olaj kőolaj',
+    LOWERING,
+  ),
+  ...each('cipzár kaptár', { ...LOWERING, plural: '~ak|~ok', accusative: '~at|~t', his: '~ja|~a' }),
 };
 
 // Homonyms that decline apart. The commoner has no tag, and the tags are the dictionary's.
@@ -124,7 +137,8 @@ const WITH_OR_WITHOUT_J = {
   számítógép: { harmony: 'front', his: '~e|?~je' },
   tál: { ...LOWERING, his: '~a|?~ja' },
   ügyvéd: { hisMany: '~jei|?~ei' },
-  zsilip: { his: '~je|~e' },
+  zár: { ...LOWERING, his: '~ja|~a' },
+  ...each('karrier műtét segéd zsilip', { his: '~je|~e' }),
 };
 
 // "Every day", "every week".
@@ -149,6 +163,8 @@ const UNLISTED = {
   hátul: { his: '~ja' },
   jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
   lakcím: { harmony: 'front' },
+  projekt: {},
+  pár: { his: '~ja' },
   honvéd: { harmony: 'front' },
 };
 
@@ -163,5 +179,6 @@ export const NOUNS = {
 };
 
 export const NAMES = {
+  ...each('Alpok Kárpátok', LOWERING),
   Győr: { superessive: '~ön|?~ött' },
 };

@@ -45,12 +45,12 @@ export const POSTPOSITION_SETS = [
 
 /** The others that take a person by rule: utánam, szerinted. */
 export const OTHER_POSTPOSITIONS =
-  'által ellen felett helyett iránt kívül közt körött körülött miatt nélkül szerint után'.split(
-    ' ',
-  );
+  'által ellen felett helyett iránt kívül közt körött miatt nélkül szerint után'.split(' ');
 
-/** These are nouns in a case, so the person stands inside them. */
+/** These take the person on another stem, or inside them. */
 export const IRREGULAR_POSTPOSITIONS = {
+  körül:
+    'körülött-em|?körül-em körülött-ed|?körül-ed körülött-e körülött-ünk körülött-etek körülött-ük',
   számára: 'szám-omra szám-odra szám-ára szám-unkra szám-otokra szám-ukra',
   részére: 'rész-emre rész-edre rész-ére rész-ünkre rész-etekre rész-ükre',
 };
@@ -94,18 +94,19 @@ export const DECLINED_PRONOUNS = {
   tietek: owning('tie+itek'),
   övék: owning('övé+ik'),
   valamennyi: { harmony: 'front', adverb: '~en' },
-  Ön: { unowned: true },
+  ön: { unowned: true },
   egymás: { singularOnly: true },
   más: { his: '~a' },
   minden: { his: '~e' },
   mindenki: { harmony: 'front' },
-  ...each('mind csupa eme ama ezen azon e oly ily egyazon ugyanezen ugyanazon', {
+  ...each('mind csupa eme ama ezen azon e oly ily éppoly egyazon ugyanezen ugyanazon', {
     onlyCases: ['nominative'],
   }),
   ...each('egyik mindegyik melyik amelyik bármelyik akármelyik némelyik semelyik valamelyik', {
     harmony: 'front',
     my: '~em|?~őm',
     his: '~e|?~ője',
+    hisMany: '',
   }),
   ...each(
     `mindannyiunk mindannyiuk mindannyiótok mindnyájunk mindnyájuk mindnyájatok valamennyiünk

@@ -25,20 +25,22 @@ function combiningFormsFor(letter) {
   return combiningForms[letter] ?? [];
 }
 
-const isMember = ({ partOfSpeech, lemma, label }) =>
+const isMember = ({ partOfSpeech, lemma, label, members }) =>
   (partOfSpeech === 'noun' || partOfSpeech === 'adjective') &&
   !label &&
+  members?.[0].partOfSpeech !== 'name' &&
   (lemma.length > SHORTEST_MEMBER || SHORT_MEMBERS.includes(lemma));
 
 /** The ways that a compound may begin, each as its text → its parts. */
-function firstMembers(piece) {
-  const firsts = new Map(numeralsBeginning(piece));
+function firstMembers(piece, isStart) {
+  const firsts = new Map(isStart ? numeralsBeginning(piece) : []);
   for (const part of combiningFormsFor(withoutAccents(piece.word[0]))) {
     if (spells(piece, part.text, part.text.length)) firsts.set(part.text, [part]);
   }
   for (const word of piece.beginnings) {
     const { lemma } = word;
-    if (firsts.has(lemma) || !(isMember(word) || word.partOfSpeech === 'numeral')) continue;
+    const isKnownBetter = firsts.has(lemma) && (word.members || firsts.get(lemma).length === 1);
+    if (isKnownBetter || !(isMember(word) || word.partOfSpeech === 'numeral')) continue;
     if (spells(piece, lemma, lemma.length)) firsts.set(lemma, membersOf(word));
   }
   return firsts;
@@ -59,7 +61,7 @@ function endsFrom(cuts, from, count) {
   if (count === 1)
     return piece.found.filter(({ nominal, form }) => isMember(nominal) && isShown(form));
   const ends = [];
-  for (const [lead, parts] of (piece.firsts ??= firstMembers(piece))) {
+  for (const [lead, parts] of (piece.firsts ??= firstMembers(piece, from === 0))) {
     if (lead.length + SHORTEST_MEMBER > piece.word.length) continue;
     for (const { nominal, cell } of endsFrom(cuts, from + lead.length, count - 1)) {
       const members = [...parts, ...membersOf(nominal)];

@@ -18,9 +18,15 @@ export const LONGEST_WORD = 80;
 const MOST_HYPHENS = 4;
 const OTHER_HYPHENS = /[‐‑]/g;
 
+/** gyerekkor is childhood, not "at child time". */
+const hasRareEnding = (cell) => cell?.case === 'temporal' || cell?.family;
+
 /** Whether a reading leaves no need to look for a compound. A name or a dated form may be chance. */
-const isSolid = ({ partOfSpeech, label, source, verb }) =>
-  partOfSpeech !== 'name' && label !== TOLERATED && !(verb && source === 'derived');
+const isSolid = ({ partOfSpeech, label, source, verb, cell }) =>
+  partOfSpeech !== 'name' &&
+  label !== TOLERATED &&
+  !(verb && source === 'derived') &&
+  !hasRareEnding(cell);
 
 function readNominals(search, others) {
   readWord(search);
@@ -36,8 +42,8 @@ function readingsOf(typed, word, options) {
     numberReadings(typed, options),
     placeReadings(word, options),
   );
-  readNominals(search, others);
   readSuperlatives(search, (rest) => readNominals(rest, []));
+  readNominals(search, others);
   if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
     readHyphenated(search, typed, (side) => analyse(side, options));
   }

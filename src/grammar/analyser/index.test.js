@@ -26,6 +26,7 @@ describe.each(
       'teher terh+ek',
       'busz bussz+al',
       'toll toll+al',
+      'meggy meggy+el',
       'orr orr+a',
       'öcs öccs+e',
       'óra óra+kor',

@@ -19,6 +19,9 @@ export const readingsAsLemma = (lemma, options) =>
     .filter(isDictionaryForm)
     .sort((a, b) => a.parts.length - b.parts.length);
 
+/** sütőtök is "your oven" to the analyser, which then has no need to see the pumpkin in it. */
+export const compoundBehind = (lemma) => readingsAsLemma(lemma, { takesApart: true })[0]?.nominal;
+
 export const looksLikeLemma = (text) => text.length <= LONGEST_WORD && ONE_WORD.test(text);
 
 const isCapitalised = (word) => word[0] !== word[0].toLowerCase();

@@ -42,7 +42,7 @@ function* proposals({ beginnings, tables, spelt, apart }) {
 export function isMisbuilt(search) {
   if (search.found.length > 0) return false;
   for (const [nominal, cell] of proposals(search)) {
-    if (nominal.partOfSpeech === 'noun' && hasOthersEnding(search, nominal, cell)) return true;
+    if (nominal.partOfSpeech !== 'name' && hasOthersEnding(search, nominal, cell)) return true;
   }
   return false;
 }

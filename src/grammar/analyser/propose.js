@@ -45,7 +45,8 @@ const SHAPES = {
   sociative: `${LINK}st[uüóő]l`,
   adverb: '[aáeo]?n|[uü]?l|l[ae]g',
 };
-const COMPARATIVE = /[aeo]?bb(ik)?/y;
+// The second shape is that of régebbi.
+const COMPARATIVES = [/[aeo]?bb(ik)?/y, /ebbi/y];
 const LONG_DIGRAPH = /(?:ccs|ddzs?|ggy|lly|nny|ssz|tty|zzs)(?=[ae]l?$|[áé]$)/;
 
 const NONE = [];
@@ -128,22 +129,26 @@ export function cellsAt(tables, text, at) {
 
 const pastHyphen = (text, at) => (text[at] === '-' ? at + 1 : at);
 
-/** A long consonant may hide one more, which begins the ending: toll-al, nagyobb-an. */
+/** A long consonant may hide one more, which begins the ending: toll-al, meggy-el, nagyobb-an. */
 function plainCellsAfter(tables, text, end) {
   const cells = cellsAt(tables, text, pastHyphen(text, end));
-  if (end < 2 || end === text.length || text[end - 1] !== text[end - 2]) return cells;
-  return cells.concat(cellsAt(tables, text, end - 1));
+  if (end < 2 || end === text.length) return cells;
+  if (text[end - 1] === text[end - 2]) return cells.concat(cellsAt(tables, text, end - 1));
+  const isLongDigraph = end > 2 && text[end - 2] === text[end - 3];
+  return isLongDigraph ? cells.concat(cellsAt(tables, text, end - 2)) : cells;
 }
 
 /** The cells that a word may be in, if its stem ends at `end`. */
 export function cellsAfter(tables, text, end) {
   const cells = plainCellsAfter(tables, text, end);
   if (end + 1 >= text.length || text[end + 1] !== 'b') return cells;
-  COMPARATIVE.lastIndex = end;
-  const marker = COMPARATIVE.exec(text);
-  if (!marker) return cells;
-  const graded = (cell) => cellOf(cell.case, cell, 'comparative', marker[1] ? true : undefined);
-  return cells.concat(plainCellsAfter(tables, text, end + marker[0].length).map(graded));
+  const graded = COMPARATIVES.flatMap((pattern) => {
+    pattern.lastIndex = end;
+    const [marker, ik] = pattern.exec(text) ?? NONE;
+    const after = marker ? plainCellsAfter(tables, text, end + marker.length) : NONE;
+    return after.map((cell) => cellOf(cell.case, cell, 'comparative', ik ? true : undefined));
+  });
+  return cells.concat(graded);
 }
 
 /** The suffixes that may follow a stem that ends at `end`. */

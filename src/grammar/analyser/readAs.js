@@ -7,7 +7,7 @@ import { withoutAccents } from '../text.js';
 import { confirm, readingOf, searchFor, spells } from './confirm.js';
 import { cellsAfter } from './propose.js';
 
-const OWNING_PLURAL = /^i(?:[mdk]|nk|tek)?/;
+const OWNING_PLURAL = /^i(?:[md]|k(?![eé]nt|or|[eé]pp)|nk|tek)?/;
 const NONE = [];
 
 export function readTable(search, word) {

@@ -55,13 +55,15 @@ function readDerived(search, base, end, derivations) {
 }
 
 /** Most words that share a key differ in their accents, and need not be declined to see it. */
-function hasOtherAccents({ word }, { lemma, stem }, end) {
+function hasOtherAccents({ word }, { lemma, stem, facts }, end) {
   if (stem || lemma.length !== end) return false;
   for (let at = 0; at < end - 1; at += 1) {
     const code = lemma.charCodeAt(at);
     const typed = word.charCodeAt(at);
     if (code === typed || keyWith(0, code) !== keyWith(0, typed)) continue;
-    if (lemma[at].toLowerCase() !== word[at]) return true;
+    // The last vowel may be short in an irregular form: derék, derekabb.
+    const mayBeShortened = at >= end - 3 && (facts.comparative ?? facts.accusative)?.includes('+');
+    if (lemma[at].toLowerCase() !== word[at] && !mayBeShortened) return true;
   }
   return false;
 }

@@ -6,7 +6,7 @@ import { gradedForms } from './degrees.js';
 import { append, fromEach } from './endings.js';
 import { harmoniesOf } from './nominal.js';
 import { possessedForms } from './possessives.js';
-import { isPrincipalPart, principalPart } from './principalParts.js';
+import { isPrincipalPart, principalPart, writtenPart } from './principalParts.js';
 
 const NONE = [];
 
@@ -18,8 +18,9 @@ const POSSESSEES = {
 // These go on the stem or nowhere: there is no ~~házaimanként~~.
 const ON_STEM_ONLY = ['distributive', 'recurring', 'sociative', 'adverb'];
 
-export const isGradable = ({ partOfSpeech, facts }) =>
-  facts.comparative === undefined ? partOfSpeech === 'adjective' : facts.comparative !== '';
+export const isGradable = (nominal) =>
+  (nominal.partOfSpeech === 'adjective' || nominal.facts.comparative !== undefined) &&
+  writtenPart(nominal, 'comparative', nominal.harmony) !== '';
 
 const hasAdverb = ({ partOfSpeech, facts }) => partOfSpeech === 'adjective' || !!facts.adverb;
 
@@ -59,7 +60,11 @@ function plainForms(nominal, cell) {
 const tabledForms = (table, cell) =>
   table
     .filter(
-      (row) => isBare(cell) && row.cell?.case === cell.case && row.cell?.person === cell.person,
+      (row) =>
+        isBare(cell) &&
+        !cell.degree &&
+        row.cell?.case === cell.case &&
+        row.cell?.person === cell.person,
     )
     .map(({ form }) => form);
 

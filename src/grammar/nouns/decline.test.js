@@ -2,7 +2,15 @@ import fc from 'fast-check';
 
 import { misspelt } from '../../../test/spelling.js';
 import { keyNouns } from '../../../test/nouns.js';
-import { allNounCells, knownNoun, nounCell, nounForms, OWNERS } from './index.js';
+import {
+  allNounCells,
+  knownNoun,
+  listedNominals,
+  nominalFrom,
+  nounCell,
+  nounForms,
+  OWNERS,
+} from './index.js';
 
 const forms = (lemma, part) => nounForms(knownNoun(lemma), nounCell(part));
 const form = (lemma, part) => forms(lemma, part)[0];
@@ -142,6 +150,57 @@ test('Hunspell accepts the form to learn in every plain and possessed cell', asy
   const all = checked.flatMap((noun) => cells.flatMap((cell) => nounForms(noun, cell).slice(0, 1)));
   // These two are regular, but Hunspell bars them: they look like misbuilt forms of other words.
   expect(await misspelt(all)).toEqual(['hátért', 'görögünk']);
+});
+
+test.each([
+  ['egyház', { case: 'accusative' }, 'egyházat'],
+  ['jelszó', { case: 'accusative' }, 'jelszót'],
+  ['csomag', { number: 'pl' }, 'csomagok'],
+  ['agrárforradalom', { number: 'pl' }, 'agrárforradalmak'],
+  ['külországi', { case: 'dative' }, 'külországinak'],
+  ['nagybácsi', { owner: '1sg' }, 'nagybátyám|nagybácsim'],
+])('Hunspell is mended: %s %j is %s', (lemma, part, expected) => {
+  expect(forms(lemma, part).join('|')).toBe(expected);
+});
+
+test.each([
+  ['magas', { number: 'pl' }, 'magasak'],
+  ['magas', { case: 'accusative' }, 'magasat'],
+  ['nagy', { number: 'pl' }, 'nagyok'],
+  ['gazdag', { number: 'pl' }, 'gazdagok'],
+  ['régi', { number: 'pl' }, 'régiek'],
+  ['hosszú', { number: 'pl' }, 'hosszúak'],
+  ['hosszú', { degree: 'comparative' }, 'hosszabb'],
+  ['nehéz', { degree: 'superlative', number: 'pl' }, 'legnehezebbek'],
+  ['jó', { degree: 'comparative', case: 'inessive' }, 'jobban'],
+  ['nagy', { degree: 'comparative', selective: true }, 'nagyobbik'],
+  ['jó', { case: 'adverb' }, 'jól'],
+  ['rossz', { case: 'adverb' }, 'rosszul'],
+  ['váratlan', { case: 'adverb' }, 'váratlanul'],
+  ['jogi', { case: 'adverb' }, 'jogilag'],
+  ['amerikai', { case: 'adverb' }, undefined],
+  ['utolsó', { degree: 'comparative' }, undefined],
+])('the adjective %s %j is %s', (lemma, part, expected) => {
+  const adjective = listedNominals(lemma).find(({ partOfSpeech }) => partOfSpeech === 'adjective');
+  expect(nounForms(adjective, nounCell(part))[0]).toBe(expected);
+});
+
+test.each([
+  [
+    'Seattle',
+    { sound: 'sziatl', hyphen: true, harmony: 'front' },
+    'Seattle-t Seattle-lel Seattle-ben',
+  ],
+  ['Anne', { sound: 'en', hyphen: true }, 'Anne-t Anne-nel Anne-ben'],
+  ['Chicago', {}, 'Chicagót Chicagóval Chicagóban'],
+  ['Balzac', { sound: 'balzak' }, 'Balzacot Balzackal Balzacban'],
+  ['Tóth', {}, 'Tóthot Tóthtal Tóthban'],
+  ['Mariann', {}, 'Mariannt Mariann-nal Mariannban'],
+  ['OTP', {}, 'OTP-t OTP-vel OTP-ben'],
+])('the endings of %s follow its sound', (lemma, facts, expected) => {
+  const name = nominalFrom(lemma, { partOfSpeech: 'name', ...facts });
+  const cases = ['accusative', 'instrumental', 'inessive'];
+  expect(cases.map((id) => nounForms(name, nounCell({ case: id }))).join(' ')).toBe(expected);
 });
 
 test('of two accusatives, the usual one comes first', () => {

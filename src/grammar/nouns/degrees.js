@@ -28,11 +28,14 @@ const selectiveFacts = (harmony) => ({
 function gradedStems(adjective, { degree, selective }) {
   const prefix = DEGREE_PREFIXES[degree];
   const meaning = prefix ? 'goes with leg-' : 'more, -er';
-  return principalPart(adjective, 'comparative', 'degree', meaning).map((form) => {
-    const graded = selective ? append(form, 'ik', 'degree', 'the one that is') : form;
-    if (prefix) graded.before = [prefix];
-    return graded;
-  });
+  const forms = principalPart(adjective, 'comparative', 'degree', meaning);
+  return forms
+    .filter((form) => !selective || textOf(form).endsWith('bb'))
+    .map((form) => {
+      const graded = selective ? append(form, 'ik', 'degree', 'the one that is') : form;
+      if (prefix) graded.before = [prefix];
+      return graded;
+    });
 }
 
 /**

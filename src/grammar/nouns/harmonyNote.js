@@ -1,5 +1,6 @@
 import { textOf } from '../form.js';
 import { decidingVowel, harmonyOf, vowelsOf } from '../sounds.js';
+import { stemAndEnding } from './endings.js';
 import { listedNominals } from './lexicon.js';
 
 const SHORTEST_MEMBER = 3;
@@ -19,11 +20,16 @@ function lastMember({ lemma, harmony }) {
 }
 
 /** The reason where the word's own vowels do not give it; otherwise null. */
-function unusualReason(nominal, word, harmony) {
+function unusualReason(nominal, form) {
+  const { harmony } = form;
+  const word = textOf(form);
   const kind = kindOf(harmony);
-  const isSpeltAsSaid = !nominal.hyphen && !nominal.facts.sound;
-  if (!isSpeltAsSaid && word === nominal.lemma) return `*${word}* is said with a ${kind} vowel`;
-  if (nominal.vacillates && word === nominal.lemma) {
+  const isStemDeciding = !decidingVowel(stemAndEnding(form).ending);
+  const isSpeltAsSaid = !nominal.hyphen && nominal.lemma.toLowerCase().endsWith(nominal.sound);
+  if (isStemDeciding && !isSpeltAsSaid) {
+    return `Endings follow the sound, and *${word}* takes ${kind} ones`;
+  }
+  if (isStemDeciding && nominal.vacillates) {
     return `*${word}* takes either set of endings, and here the ${kind} one`;
   }
   const isAgainstRule = harmony !== harmonyOf(word.toLowerCase());
@@ -35,7 +41,7 @@ function unusualReason(nominal, word, harmony) {
 /** Why a form takes the variant that it does, of an ending that has `choices` of them. */
 export function harmonyReason(nominal, form, choices) {
   const word = textOf(form);
-  const unusual = unusualReason(nominal, word, form.harmony);
+  const unusual = unusualReason(nominal, form);
   if (unusual) return unusual;
   const vowels = vowelsOf(word.toLowerCase());
   const last = vowels[vowels.length - 1];

@@ -114,11 +114,12 @@ export function listedWords(lemma) {
 export function listedNominals(id) {
   const lemma = withoutTag(id);
   const order = (word) =>
-    (word.lemma === lemma ? 0 : DECLINED.length) + DECLINED.indexOf(word.partOfSpeech);
+    (word.lemma === lemma ? 0 : DECLINED.length) +
+    (word.facts.table ? -1 : DECLINED.indexOf(word.partOfSpeech));
   return listedWords(lemma)
     .filter((word) => isDeclined(word) && (id === lemma || word.id === id))
     .sort((a, b) => order(a) - order(b));
 }
 
-/** The listed noun with this spelling or id, or else the adjective, pronoun or name. */
+/** The first of them: a personal pronoun, or else the noun, or else a word of another class. */
 export const knownNoun = (id) => listedNominals(id)[0];

@@ -6,6 +6,8 @@ import { BOUND_STEMS, classOfStem, lengthen } from './stems.js';
 const DROPS_AND_LOWERS = /..(?:alom|elem)$/;
 // Adjectives link with a or e, except those in -tlan and those in a vowel other than i, ú and ű.
 const ADJECTIVE_THAT_DOES_NOT_LOWER = /(?:t[ae]?l[ae]n|[aáeéíoóöőuü])$/;
+// vádlottak, helyiek
+const LOWERS_AS_NOUN = /(?:[eoö]tt|i|[úű])$/;
 
 function boundStemOf(lemma, { stem, stemClass }, partOfSpeech) {
   if (stem) return stem;
@@ -73,13 +75,14 @@ export const withLead = (lead, head, source, members) => ({
   stem: head.stem && lead + head.stem,
 });
 
-/** An adjective as a noun, or the other way round. It keeps its sound, and links as its new class. */
+/** A word used in another class. An adjective that becomes a noun links as nouns do. */
 export function asPartOfSpeech(nominal, partOfSpeech) {
-  const { lemma, source, members, harmony, vacillates, stem } = nominal;
-  // A participle lowers even as a noun: vádlottak.
-  const lowering = nominal.lowering && /(?:[eoö]tt|i|[úű])$/.test(lemma) ? { lowering: true } : {};
-  const facts = { partOfSpeech, harmony, vacillates, ...(stem && { stem }), ...lowering };
-  return nominalFrom(lemma, facts, source, members);
+  const facts = { ...nominal.facts, partOfSpeech, comparative: '', adverb: '' };
+  if (partOfSpeech !== 'noun' || !nominal.lowering || LOWERS_AS_NOUN.test(nominal.lemma)) {
+    return { ...nominal, partOfSpeech, facts };
+  }
+  const stemClass = nominal.stem ? nominal.stemClass : 'regular';
+  return { ...nominal, partOfSpeech, facts, lowering: nominal.stem !== null, stemClass };
 }
 
 /** A vacillating word takes either set of endings, the usual one first: fotelben, fotelban. */

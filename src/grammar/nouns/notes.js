@@ -33,10 +33,10 @@ function stemNote({ lemma, hyphen, stem, stemClass }, form) {
     return `*${lemma}* has an irregular stem here: **${form.stem}-**.`;
   }
   if (form.stem === stem) return `*${lemma}* ${STEM_CHANGES[stemClass]}: **${stem}-**.`;
-  if (form.rules.includes('lowering')) {
+  if (form.rules.includes('lowering') && /^[ae]/.test(form.after[0].text)) {
     return `*${lemma}* is a lowering stem, which links with **${form.after[0].text[0]}**.`;
   }
-  return stem ? keptStemNote(lemma) : lengtheningNote(lemma, form);
+  return stem && form.stem === lemma ? keptStemNote(lemma) : lengtheningNote(lemma, form);
 }
 
 function assimilationNote(sound, form) {
@@ -58,7 +58,8 @@ const nameOf = (caseId) => `the ${caseId} (${caseNamed(caseId).meaning})`;
 function caseNote(nominal, base, caseId, form) {
   const sound = soundAtEnd(nominal, base);
   const endings = endingsAfter(sound, caseId);
-  const ending = `*-${harmonise(endings, base.harmony)}*`;
+  const isShort = caseId === 'modal' && !textOf(form).endsWith('en');
+  const ending = `*-${isShort ? 'képp' : harmonise(endings, base.harmony)}*`;
   const when = ['accusative', 'superessive'].includes(caseId) ? 'After a vowel' : 'On any word';
   const rule =
     endings.length === 1

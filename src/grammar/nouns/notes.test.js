@@ -1,5 +1,19 @@
-import { keyNouns } from '../../../test/nouns.js';
-import { allNounCells, knownNoun, nounCell, nounForms, nounNote } from './index.js';
+import fc from 'fast-check';
+
+import { keyNouns, listedLemmas } from '../../../test/nouns.js';
+import { textOf } from '../form.js';
+import { vowelsOf } from '../sounds.js';
+import {
+  allNounCells,
+  decline,
+  DEGREES,
+  FURTHER_CASES,
+  knownNoun,
+  listedNominals,
+  nounCell,
+  nounForms,
+  nounNote,
+} from './index.js';
 
 test.each([
   ['alma', { case: 'inessive' }, 'The final **a** of *alma* lengthens to **á**.'],
@@ -33,4 +47,55 @@ test('every note ends on the very form that it explains', () => {
     }),
   );
   expect(faulty).toEqual([]);
+});
+
+// Each claim that a note can make, with what must then be so.
+const CLAIMS = [
+  [
+    /The last vowel of \*(.+?)\* is the [a-z, ]+ \*\*(.)\*\*/g,
+    (_, word, vowel) => vowelsOf(word.toLowerCase()).pop() === vowel,
+  ],
+  [/\*([^*]+)\* has only front vowels/g, (_, word) => !/[aáoóuú]/i.test(word)],
+  [/is the back \*\*(.)\*\*/g, (_, vowel) => /[aáoóuú]/.test(vowel)],
+  [/: \*\*(.+?)-\*\*/g, (form, stem) => form.stem === stem],
+  [
+    /of \*([^*]+).\* lengthens to \*\*(.)\*\*/g,
+    (form, start, vowel) => textOf(form).startsWith(start + vowel),
+  ],
+  [
+    /\*([^*]+)\* (?:stays short|keeps its full stem)/g,
+    (form, word) => textOf(form).startsWith(word),
+  ],
+  [
+    /links with \*\*(.)\*\*|linked by \*\*(.)\*\*/g,
+    (form, low, any) => /[aeoö]/.test(low ?? any) && form.after[0].text.startsWith(low ?? any),
+  ],
+  [/(?:is|adds) \*-([^*]+)\*: \*([^*]+)\*/g, (_, ending, word) => word.endsWith(ending)],
+  [
+    /copies the final \*\*(.+?)\*\*/g,
+    (form, sound) => new RegExp(`${sound}(?:[ae]l|[áé])$`).test(textOf(form)),
+  ],
+];
+
+test('whatever a note claims is true of its form, for any listed word', () => {
+  const lemmas = listedLemmas();
+  const anyCell = fc.constantFrom(
+    ...allNounCells().filter(({ owner }) => !owner || owner === '3sg' || owner === '1pl'),
+    ...FURTHER_CASES.map(({ id }) => nounCell({ case: id })),
+    ...DEGREES.map((degree) => nounCell({ degree })),
+  );
+  fc.assert(
+    fc.property(fc.nat(lemmas.length - 1), anyCell, (at, cell) => {
+      for (const nominal of listedNominals(lemmas[at])) {
+        for (const form of decline(nominal, cell)) {
+          const note = nounNote(nominal, cell, form);
+          const isFalse = ([pattern, holds]) =>
+            [...note.matchAll(pattern)].some(([, ...said]) => !holds(form, ...said));
+          const isSound = note.endsWith(`*${textOf(form)}*.`) && !note.includes('undefined');
+          expect(isSound && !CLAIMS.some(isFalse) ? '' : note).toBe('');
+        }
+      }
+    }),
+    { numRuns: 3000 },
+  );
 });

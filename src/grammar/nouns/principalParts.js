@@ -45,7 +45,8 @@ const RULES = {
       return nominal.lowering ? either.replace('?', '*') : either;
     }
     // Adjectives link even after a vowel: régiek. One in -ó may: olcsók, olcsóak.
-    if (nominal.lowering) return `~${lowLink(harmony)}k|?~k`;
+    if (nominal.lowering)
+      return `~${lowLink(harmony)}k|${nominal.sound.endsWith('i') ? '?' : '*'}~k`;
     return isAdjective(nominal) && /[óő]$/.test(nominal.sound) ? `~k|~${lowLink(harmony)}k` : '~k';
   },
   accusative(nominal, harmony) {
@@ -57,7 +58,9 @@ const RULES = {
     }
     const lowered = `~${lowLink(harmony)}t`;
     if (!isLax) return nominal.lowering ? lowered : '~t';
-    return nominal.lowering ? `${lowered}|?~t` : `~t|?${lowered}`;
+    return nominal.lowering
+      ? `${lowered}|${nominal.sound.endsWith('s') ? '*' : '?'}~t`
+      : `~t|?${lowered}`;
   },
   superessive({ sound, stem, stemClass }, harmony) {
     const ending = `${harmonise(LINK, harmony)}n`;
@@ -89,12 +92,16 @@ const RULES = {
   },
   // Only a few words have it: naponta.
   recurring: () => '',
-  comparative: (nominal, harmony) =>
-    hasPlainVowelEnd(nominal) ? '~bb' : `${nominal.stem ? '=' : '~'}${lowLink(harmony)}bb`,
+  comparative(nominal, harmony) {
+    // korábbi has its -bb already.
+    if (nominal.sound.endsWith('bbi')) return '';
+    return hasPlainVowelEnd(nominal) ? '~bb' : `${nominal.stem ? '=' : '~'}${lowLink(harmony)}bb`;
+  },
   adverb({ sound, stem }, harmony) {
     const usual = `${stem ? '=' : '~'}${lowLink(harmony)}n`;
     if (LACKING.test(sound)) return `~${harmonise(['ul', 'ül'], harmony)}|?${usual}`;
-    if (sound.endsWith('i')) return `~l${lowLink(harmony)}g|?${usual}`;
+    // Few adjectives in -i have an adverb in use, and the corrections name those: jogilag.
+    if (sound.endsWith('i')) return `?~l${lowLink(harmony)}g|?${usual}`;
     if (/[óőúű]$/.test(sound)) return `${usual}|?~n|?~l${lowLink(harmony)}g`;
     return endsInVowel(sound) ? '~n' : usual;
   },

@@ -10,6 +10,7 @@ const LETTER_NAMES = Object.fromEntries(
 // Old and foreign spellings: bórax, Tóth, Móricz, Babits, Kölcsey, Kiew.
 const OLD_ENDS = { x: 'ksz', th: 't', cz: 'c', tz: 'c', ts: 'cs', y: 'i', w: 'v', sch: 's' };
 const OLD_END = /(?:x|th|[ct]z|ts|w|sch)$|y$/;
+const FOREIGN_END = /[^ -~áéíóöőúüű]$/;
 const DIGRAPH_IN_Y = /[glnt]y$/;
 
 /** Whether the word ends in a capital, and so is read out as letters. */
@@ -21,6 +22,11 @@ export function soundOf(word) {
   if (lowerCase !== word && isSpeltOut(word)) {
     return LETTER_NAMES[word[word.length - 1]] ?? lowerCase.slice(-1);
   }
+  if (FOREIGN_END.test(lowerCase))
+    return lowerCase
+      .normalize('NFD')
+      .replace(/\p{M}$/u, '')
+      .normalize('NFC');
   if (!OLD_END.test(lowerCase) || DIGRAPH_IN_Y.test(lowerCase)) return lowerCase;
   return lowerCase.replace(OLD_END, (end) => OLD_ENDS[end]);
 }

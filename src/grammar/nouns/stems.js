@@ -16,7 +16,8 @@ const SHORT = { á: 'a', é: 'e', í: 'i', ú: 'u', ű: 'ü' };
 /** alma → almá-, háza → házá-, Chicago → Chicagó-. Other words are left as they are. */
 export function lengthen(word) {
   const long = LONG[word[word.length - 1]];
-  return long ? word.slice(0, -1) + long : word;
+  // Two letters for one vowel stay as they are: Waterloo, vitae.
+  return long && !/(?:[ae]e|oo)$/.test(word) ? word.slice(0, -1) + long : word;
 }
 
 /** The stem before a linking vowel, for each class that makes it by rule. */

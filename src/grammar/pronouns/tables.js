@@ -81,7 +81,7 @@ export function tabledWords() {
       id,
       { partOfSpeech: 'pronoun', table: personalTable(withoutTag(id), at) },
     ]),
-    ...postpositions.map((word) => [
+    ...[...new Set(postpositions)].map((word) => [
       word,
       { partOfSpeech: 'postposition', table: postpositionTable(word) },
     ]),

@@ -6,6 +6,8 @@ import { entryFor } from './headwords.js';
 
 const UNRANKED_WORD = 11;
 const COMPOUND = 11;
+// Any commoner derived word would have an entry.
+const DERIVED_AT_LEAST = 9;
 const SUFFIX = 2.4;
 const GUESS = 20;
 const LETTER_EXPLAINED = 1.6;
@@ -42,12 +44,12 @@ const DEGREE = 2;
 const POSSESSEE = 5.5;
 const FAMILY = 6.5;
 // Adjectives, names and pronouns seldom have an owner.
-const OWNED_NON_NOUN = 4;
+const OWNED = { pronoun: 1.5, other: 4 };
 const ADJECTIVE_IN_CASE = 1.2;
 const FAMILY_OF_THING = 3;
 // képviselői is "its representatives" more often than "of a representative".
 const LIKE_SEVERAL_THINGS = /[óőéúű]i$/;
-const ADJECTIVE_LIKE_PLURAL = 1.2;
+const ADJECTIVE_LIKE_PLURAL = { listed: 1.2, derived: 2.4, compound: 2.4 };
 
 const TENSES = { present: 0.3, past: 0.4, infinitive: 1, imperative: 2, conditional: 2.2 };
 const OTHER_TENSE = 2.2;
@@ -101,7 +103,9 @@ function unrankedCost({ source, nominal, verb, parts, lemma }) {
     );
   if (source === 'listed') return UNRANKED_WORD;
   const cost = membersCost(nominal?.members ?? parts);
-  return source === 'compound' ? COMPOUND + cost / 10 : Math.min(cost, UNRANKED_WORD + cost / 10);
+  return source === 'compound'
+    ? COMPOUND + cost / 10
+    : Math.min(Math.max(cost, DERIVED_AT_LEAST), UNRANKED_WORD + cost / 10);
 }
 
 function wordCost(reading, entry) {
@@ -111,7 +115,9 @@ function wordCost(reading, entry) {
   if (number?.kind === 'fraction' || (place && partOfSpeech !== 'name')) return MADE_OF_ONE;
   if (number || place) return NUMBER_OR_PLACE;
   const isPlural = partOfSpeech === 'adjective' && LIKE_SEVERAL_THINGS.test(reading.lemma);
-  return unrankedCost(reading) + suffixes + (isPlural ? ADJECTIVE_LIKE_PLURAL : 0);
+  return (
+    unrankedCost(reading) + suffixes + (isPlural ? (ADJECTIVE_LIKE_PLURAL[reading.source] ?? 0) : 0)
+  );
 }
 
 function nominalCost({ partOfSpeech, cell }) {
@@ -120,7 +126,7 @@ function nominalCost({ partOfSpeech, cell }) {
   return (
     (CASES[cell.case] ?? OTHER_CASE) +
     (isInCase && partOfSpeech === 'adjective' ? ADJECTIVE_IN_CASE : 0) +
-    (cell.owner ? OWNERS[cell.owner] + (isNoun ? 0 : OWNED_NON_NOUN) : 0) +
+    (cell.owner ? OWNERS[cell.owner] + (isNoun ? 0 : (OWNED[partOfSpeech] ?? OWNED.other)) : 0) +
     (cell.number === 'pl' ? PLURAL : 0) +
     (cell.degree ? DEGREE : 0) +
     (cell.possessee ? POSSESSEE : 0) +

@@ -1,9 +1,9 @@
 // The dictionary's side of a reading: its entry, and the headwords that the lexicon lacks.
 
 import { analyse } from '../../grammar/analyser/index.js';
-import { nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
+import { compoundBehind, nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
 import { isDeclined, listedWords } from '../../grammar/nouns/lexicon.js';
-import { asPartOfSpeech } from '../../grammar/nouns/nominal.js';
+import { asPartOfSpeech, nominalFrom } from '../../grammar/nouns/nominal.js';
 import { keyOf } from '../../grammar/nouns/shelves.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
 
@@ -43,7 +43,10 @@ export function entryFor(lemma, partOfSpeech, id = lemma) {
   const headword = headwordAt(keyOf(lemma));
   if (!headword) return undefined;
   const kind = kindOf(partOfSpeech);
-  const isIts = (entry) => entry.partOfSpeech === kind && entry.lemma === lemma;
+  // Ön is written with and without its capital.
+  const isIts = (entry) =>
+    entry.partOfSpeech === kind &&
+    (entry.lemma === lemma || (kind === 'pronoun' && entry.lemma.toLowerCase() === lemma));
   const entries = entriesOf(headword);
   const first = entries.find(isIts);
   return first && (first.tag || id !== lemma)
@@ -53,20 +56,32 @@ export function entryFor(lemma, partOfSpeech, id = lemma) {
 
 export const entryOf = ({ lemma, partOfSpeech, id }) => entryFor(lemma, partOfSpeech, id);
 
+const isFormOfAnother = ({ source, nominal, cell, partOfSpeech }) =>
+  source === 'listed' &&
+  cell &&
+  (cell.degree || nominal?.facts.table || partOfSpeech === 'pronoun');
+
+/** An entry that the analyser takes for no word of its own. Some are forms: nekem, nagyobb. */
+function unknownWord({ lemma, partOfSpeech }) {
+  if (partOfSpeech === 'noun') return compoundBehind(lemma) ?? nominalByRule(lemma, partOfSpeech);
+  const readings = analyse(lemma);
+  if (readings.some((reading) => reading.number || isFormOfAnother(reading))) return NONE;
+  // mindnyájan already has its ending.
+  const facts = /[ae]n$/.test(lemma) ? { onlyCases: ['nominative'] } : {};
+  return nominalFrom(lemma, { partOfSpeech, ...facts }, 'rule');
+}
+
 /** The nominal that declines an entry, if the analyser would not come upon it by itself. */
 function extraWordFor(entry) {
   const { lemma, partOfSpeech } = entry;
   if (partOfSpeech === 'verb' || partOfSpeech === 'phrase' || /[\s!?]/.test(lemma)) return NONE;
   const listed = listedWords(lemma).filter((word) => word.lemma === lemma);
   if (listed.some((word) => kindOf(word.partOfSpeech) === partOfSpeech)) return NONE;
-  if (!isDeclined(entry)) return { ...nominalByRule(lemma, partOfSpeech), source: 'listed' };
-  const readings = readingsAsLemma(lemma);
+  if (!isDeclined(entry)) return nominalFrom(lemma, { partOfSpeech });
+  const readings = readingsAsLemma(lemma).filter((reading) => reading.lemma === lemma);
   const twin =
     readings.find((reading) => kindOf(reading.partOfSpeech) === partOfSpeech) ?? readings[0];
-  if (!twin)
-    return analyse(lemma).length > 0 && partOfSpeech !== 'noun'
-      ? NONE
-      : nominalByRule(lemma, partOfSpeech);
+  if (!twin) return unknownWord(entry);
   if (twin.number || twin.place) return NONE;
   if (kindOf(twin.partOfSpeech) !== partOfSpeech) return asPartOfSpeech(twin.nominal, partOfSpeech);
   return twin.source === 'compound' ? twin.nominal : NONE;

@@ -57,6 +57,11 @@ test('a word with no entry has its members’ meanings, listed or not', () => {
   expect(membersOfReading(first('pihenőház')).map(({ text }) => text)).toEqual(['pihenő', 'ház']);
 });
 
+test('a noun that the lexicon has only as a participle is not chopped into a compound', () => {
+  const [wizard] = nominalsToDecline('varázsló');
+  expect(decline(wizard, nounCell({ case: 'accusative' })).map(textOf)).toEqual(['varázslót']);
+});
+
 test('a word that Hunspell lists twice is read once', () => {
   expect(rankedReadings('semmit').filter(({ lemma }) => lemma === 'semmi')).toHaveLength(1);
 });

@@ -45,6 +45,12 @@ export function membersOfReading({ nominal, parts, source }) {
 }
 
 export function meaningOf(reading, entry) {
+  // The dictionary has the commonest forms of pronouns: nekem is "to me", which "I" is not.
+  const ofForm =
+    reading.partOfSpeech === 'pronoun' &&
+    reading.parts?.length > 1 &&
+    entryFor(reading.text, 'pronoun');
+  if (ofForm) return glossOfEntry(ofForm);
   if (entry && !reading.verb?.derivation) return glossOfEntry(entry);
   const own = reading.meaning ?? (reading.verb && verbGloss(reading.verb));
   if (own) return own;

@@ -1,8 +1,8 @@
-import { looksLikeLemma, nominalByRule } from '../../grammar/analyser/lemmas.js';
+import { looksLikeLemma, nominalByRule, compoundBehind } from '../../grammar/analyser/lemmas.js';
 import { listedNominals } from '../../grammar/nouns/index.js';
 import { rankedRows } from './index.js';
 
-const OPEN_CLASSES = ['noun', 'adjective'];
+const OPEN_CLASSES = ['noun', 'adjective', 'numeral'];
 
 const isOwnLemma = ({ reading: { nominal, cell, text, lemma } }) =>
   nominal && text === lemma && cell?.case === 'nominative' && !cell.owner;
@@ -10,7 +10,8 @@ const isOwnLemma = ({ reading: { nominal, cell, text, lemma } }) =>
 /** Ház is the common noun, Sütő the surname, and sütő no name while it can be anything else. */
 function lemmaMeant(text, rows) {
   const lemmas = rows.map(({ reading }) => reading.lemma);
-  const isCommonWord = rows[0].entry && lemmas[0] === text.toLowerCase();
+  const isCommonWord =
+    rows[0].entry && text !== text.toUpperCase() && lemmas[0] === text.toLowerCase();
   return !isCommonWord && lemmas.includes(text) ? text : lemmas[0];
 }
 
@@ -42,6 +43,8 @@ export function nominalsToDecline(text) {
       own.map(({ reading }) => reading.nominal).filter((each) => each.lemma === lemma),
     );
   }
+  const compound = compoundBehind(text);
+  if (compound) return [compound];
   const isKnownForm = rows.some(({ reading, entry }) => entry && reading.nominal && reading.cell);
   return isKnownForm || !looksLikeLemma(text) ? [] : [nominalByRule(text)];
 }
