@@ -335,4 +335,964 @@ ideértve|adv|including
 faképnél hagy|vphr|to walk out on {valakit}
 torkig van|vphr|to be fed up {valakivel/valamivel}
 szomjan hal|vphr|to die of thirst
+mellék|n|extension (of a phone); surroundings
+ezred|n|regiment; thousandth
+váladék|n|secretion; discharge
+kéreg|n|bark; crust
+áradat|n|torrent; flood
+hinta|n|swing
+szigor|n|strictness
+szója|n|soya; soy
+kapa|n|hoe
+gyarmat|n|colony
+pszichiátria|n|psychiatry
+gége|n|larynx
+biológus|n|biologist
+sort|n|shorts
+fóbia|n|phobia
+ormány|n|trunk (of an elephant)
+ókor|n|antiquity
+uzsora|n|usury
+tópart|n|lakeshore
+nyálka|n|slime; mucus
+járulék|n|contribution (social security)
+giccs|n|kitsch
+tövis|n|thorn
+pázsit|n|lawn
+ünnepély|n|ceremony; celebration
+középfok|n|intermediate level; comparative (in grammar)
+felsőfok|n|advanced level; superlative (in grammar)
+takarmány|n|fodder
+kozmetika|n|cosmetics; beauty salon
+mozdony|n|locomotive
+szabadalom|n|patent
+hon|n|[formal] homeland
+elektron|n|electron
+polgárság|n|middle class; citizenry
+kombi|n|estate car; station wagon
+rém|n|monster; ghost
+párkapcsolat|n|relationship (of a couple)
+lepény|n|flatbread; pie
+barázda|n|furrow
+táp|n|feed (for animals)
+zsilip|n|sluice; lock (on a canal)
+patkó|n|horseshoe
+juhász|n|shepherd
+bodza|n|elder (the plant); elderflower
+sablon|n|template; cliché
+madzag|n|string; twine
+habarcs|n|mortar
+enzim|n|enzyme
+barka|n|catkin; pussy willow
+processzor|n|processor
+geometria|n|geometry
+saru|n|sandal
+moha|n|moss
+végtag|n|limb
+többlet|n|surplus
+rege|n|legend; saga
+kémikus|n|chemist (a scientist)
+huzal|n|wire
+fortély|n|trick; knack
+fekély|n|ulcer
+bírálat|n|criticism; review
+antilop|n|antelope
+prém|n|fur
+gőg|n|arrogance
+egyed|n|individual; specimen
+esztendő|n|[formal] year
+buzogány|n|mace
+sarkantyú|n|spur
+karika|n|ring; hoop
+boltozat|n|vault
+tus|n|shower; Indian ink
+útpadka|n|verge; shoulder (of a road)
+írógép|n|typewriter
+évkönyv|n|yearbook; annals
+élettan|n|physiology
+égtáj|n|point of the compass
+állag|n|consistency; condition
+zörej|n|noise; rustle
+zsebóra|n|pocket watch
+zsandár|n|gendarme
+zimankó|n|bitter cold weather
+vízkő|n|limescale
+vánkos|n|[dated] pillow
+vákuum|n|vacuum
+vádli|n|calf (of the leg)
+vesekő|n|kidney stone
+vakolat|n|plaster (on a wall)
+undor|n|disgust
+tímár|n|tanner
+tárkony|n|tarragon
+torma|n|horseradish
+tombola|n|raffle
+tisztás|n|clearing (in a wood)
+süllő|n|zander; pike-perch
+sóska|n|sorrel
+sétabot|n|walking stick
+sámli|n|footstool
+szócikk|n|entry (in a dictionary)
+szurdok|n|gorge; ravine
+szemcse|n|grain; particle
+szeder|n|blackberry
+szablya|n|sabre
+skanzen|n|open-air folk museum
+satu|n|vice (the tool); vise
+ribizli|n|currant; redcurrant
+repce|n|rapeseed
+pálcika|n|small stick
+popzene|n|pop music
+pocok|n|vole
+pedikűr|n|pedicure
+paraj|n|spinach
+paletta|n|palette; range
+oszmán|adj|Ottoman
+orkán|n|hurricane; gale
+oltalom|n|[formal] protection
+olajfa|n|olive tree
+oboa|n|oboe
+nyest|n|stone marten
+nudli|n|potato noodles
+nagyujj|n|big toe
+mázsa|n|quintal (100 kilos)
+mecénás|n|patron (of the arts)
+mamut|n|mammoth
+lurkó|n|little rascal
+lovász|n|groom (for horses)
+lelenc|n|[dated] foundling
+lakóház|n|residential building
+kócsag|n|egret
+kátrány|n|tar
+kizárás|n|exclusion; disqualification
+kohász|n|metalworker (at a smelter)
+kebel|n|bosom
+karfa|n|armrest; handrail
+jobbágy|n|serf
+izomzat|n|muscles
+igenév|n|non-finite verb form
+hőmérő|n|thermometer
+hógolyó|n|snowball
+házsor|n|row of houses
+hordár|n|porter
+harkály|n|woodpecker
+gümőkór|n|[dated] tuberculosis
+gőzhajó|n|steamship
+gyáros|n|factory owner
+gulya|n|herd of cattle
+gerely|n|javelin
+galuska|n|small dumplings
+fütty|n|whistle (the sound)
+futótűz|n|wildfire
+frigy|n|[formal] wedlock
+fogadós|n|innkeeper
+felelet|n|answer
+fazekas|n|potter
+ezredév|n|millennium
+esővíz|n|rainwater
+eperfa|n|mulberry tree
+délibáb|n|mirage
+dzsúdó|n|judo
+dzsessz|n|jazz
+diófa|n|walnut tree
+dezodor|n|deodorant
+cégér|n|shop sign
+csücsök|n|corner; tip
+csúszda|n|slide (for children)
+csillár|n|chandelier
+cipó|n|round loaf
+cenzúra|n|censorship
+bölcső|n|cradle
+bocskor|n|peasant's leather sandal
+bicaj|n|[informal] bike
+avokádó|n|avocado
+arckép|n|portrait
+alkar|n|forearm
+aerobik|n|aerobics
+abrosz|n|tablecloth
+önuralom|n|self-control
+árnyalat|n|shade; nuance
+állattan|n|zoology
+vegyipar|n|chemical industry
+udvarlás|n|courtship
+töpörtyű|n|pork crackling
+súrlódás|n|friction
+szélvész|n|gale
+radiátor|n|radiator
+pástétom|n|pâté
+porcukor|n|icing sugar; powdered sugar
+plébánia|n|parish (Catholic); presbytery
+nyelőcső|n|gullet
+napijegy|n|day ticket
+nagybőgő|n|double bass
+muzsikus|n|musician
+melegház|n|greenhouse
+marcipán|n|marzipan
+lódarázs|n|hornet
+kálvária|n|calvary; ordeal
+kopoltyú|n|gill
+klarinét|n|clarinet
+kiscsibe|n|chick
+karalábé|n|kohlrabi
+jubileum|n|jubilee; anniversary
+hálózsák|n|sleeping bag
+homokóra|n|hourglass
+gémeskút|n|sweep well (of the Great Plain)
+gyertyán|n|hornbeam
+függelék|n|appendix (of a book)
+fogamzás|n|conception
+emelvény|n|platform; podium
+egérfogó|n|mousetrap
+drámaíró|n|playwright
+dialógus|n|dialogue
+cukornád|n|sugar cane
+családfő|n|head of the family
+cilinder|n|top hat
+becsvágy|n|ambition
+animáció|n|animation
+alufólia|n|aluminium foil
+akvarell|n|watercolour
+bádog|n|tin (sheet metal)
+újságcikk|n|newspaper article
+éléskamra|n|pantry
+víztorony|n|water tower
+versenyló|n|racehorse
+télikabát|n|winter coat
+tudnivaló|n|information; things to know
+szélvihar|n|windstorm
+széllökés|n|gust
+szájkosár|n|muzzle
+szimfónia|n|symphony
+szempilla|n|eyelash
+recesszió|n|recession
+püspökség|n|bishopric; diocese
+olimpikon|n|Olympian
+nemzetség|n|clan; genus
+műszerfal|n|dashboard
+mauzóleum|n|mausoleum
+macskajaj|n|[informal] hangover
+lágytojás|n|soft-boiled egg
+körömlakk|n|nail polish
+kézitáska|n|handbag; purse
+komponens|n|component
+horoszkóp|n|horoscope
+hitvallás|n|creed
+hangvétel|n|tone
+gyászmise|n|requiem mass
+gemkapocs|n|paper clip
+felmondás|n|notice (to quit); resignation
+emlékirat|n|memoirs
+domborzat|n|relief (of land)
+disznóság|n|[informal] dirty trick
+diabétesz|n|diabetes
+csalogány|n|nightingale
+bosszúság|n|annoyance
+bizonyság|n|proof; testimony
+beiktatás|n|inauguration
+arborétum|n|arboretum
+antológia|n|anthology
+altatódal|n|lullaby
+alapszint|n|basic level
+tájék|n|region; vicinity
+zsebtolvaj|n|pickpocket
+távolugrás|n|long jump
+számológép|n|calculator
+szecesszió|n|Art Nouveau
+párnahuzat|n|pillowcase
+nyelvészet|n|linguistics
+nagyközség|n|large village
+módszertan|n|methodology
+mandzsetta|n|cuff
+levéltáros|n|archivist
+kulcscsont|n|collarbone
+kompozíció|n|composition
+kettőspont|n|colon (the mark)
+honorárium|n|fee
+gáztűzhely|n|gas cooker; gas stove
+gumicsizma|n|rubber boot
+forráspont|n|boiling point
+evőpálcika|n|chopstick
+etimológia|n|etymology
+erődítmény|n|fortification
+előállítás|n|production
+elhelyezés|n|placement; accommodation
+dobostorta|n|Dobos cake (layered, with a caramel top)
+császárság|n|empire
+csillagkép|n|constellation
+csempészet|n|smuggling
+beszédhiba|n|speech impediment
+alkotóelem|n|component
+zöldpaprika|n|green pepper
+versenyautó|n|racing car
+tantestület|n|teaching staff
+székrekedés|n|constipation
+szociológia|n|sociology
+szakértelem|n|expertise
+programozás|n|programming
+pajzsmirigy|n|thyroid
+mellékfolyó|n|tributary
+kártyajáték|n|card game
+kincstárnok|n|treasurer
+katonatiszt|n|army officer
+jogorvoslat|n|legal remedy
+fekvőtámasz|n|press-up; push-up
+előfeltétel|n|precondition
+elmulasztás|n|failure to do; omission
+bűnelkövető|n|offender
+alapszabály|n|basic rule; statutes
+összeállítás|n|compilation; line-up
+telefonfülke|n|phone box; phone booth
+szépirodalom|n|literature; fiction
+szolidaritás|n|solidarity
+szerecsendió|n|nutmeg
+spanyolnátha|n|Spanish flu
+olajfestmény|n|oil painting
+nyugtatószer|n|sedative
+munkacsoport|n|working group
+metélőhagyma|n|chives
+globalizáció|n|globalisation; globalization
+enciklopédia|n|encyclopedia
+asztalterítő|n|tablecloth
+antropológia|n|anthropology
+agglomeráció|n|metropolitan area
+ízület|n|joint (of the body)
+eresz|n|eaves; gutter
+rekonstrukció|n|reconstruction
+levélszekrény|n|letter box; mailbox
+képzőművészet|n|fine arts
+gyászjelentés|n|death notice
+foglalatosság|n|occupation; pastime
+felhőszakadás|n|cloudburst
+arisztokrácia|n|aristocracy
+szerviz|n|service (repair); repair shop
+tízparancsolat|n|Ten Commandments
+nagykereskedés|n|wholesale business
+közegészségügy|n|public health
+idegösszeomlás|n|nervous breakdown
+vakbélgyulladás|n|appendicitis
+tartalomjegyzék|n|table of contents
+zug|n|nook
+mályva|n|mallow
+galopp|n|gallop
+pillanatfelvétel|n|snapshot
+gyom|n|weed
+foszlány|n|shred; snatch
+nedv|n|sap; juice
+gém|n|heron
+telefonbeszélgetés|n|phone call
+önkény|n|tyranny; arbitrariness
+parkett|n|parquet; dance floor
+lízing|n|leasing
+hóbort|n|whim; fad
+befőtt|n|bottled fruit; compote
+süveg|n|tall cap
+szeszély|n|whim; caprice
+kemence|n|oven (of brick or clay); furnace
+portfólió|n|portfolio
+eltolódás|n|shift
+héja|n|goshawk
+pólus|n|pole
+őskor|n|prehistory
+átmérő|n|diameter
+optika|n|optics; optician's
+grafika|n|graphics; print
+faipar|n|timber industry
+belföld|n|home country (as against abroad)
+alcím|n|subtitle (of a book); subheading
+adózás|n|taxation
+bakter|n|[dated] railway watchman
+ecset|n|paintbrush
+útépítés|n|road building
+válaszút|n|crossroads
+régészet|n|archaeology
+legvégső|adj|very last; ultimate
+kardigán|n|cardigan
+felesleg|n|surplus; excess
+turizmus|n|tourism
+pecsenye|n|roast meat
+testalkat|n|build; physique
+rosszkedv|n|bad mood
+kétharmad|num|two thirds
+beosztott|n|subordinate
+feltét|n|topping
+gondnokság|n|guardianship; caretaker's office
+karaj|n|pork loin; chop
+zab|n|oats
+váz|n|frame; skeleton
+másodosztály|n|second class
+tömlő|n|hose
+próza|n|prose
+csonk|n|stump
+tarisznya|n|haversack
+cserbenhagyás|n|hit-and-run; letting down
+foglalat|n|socket; setting (of a gem)
+páholy|n|box (in a theatre); lodge
+kárpit|n|upholstery; tapestry
+gyalu|n|plane (the tool)
+csat|n|buckle; hair clip
+botanika|n|botany
+szélsőjobboldal|n|far right
+homlokzat|n|façade
+védnök|n|patron
+szeplő|n|freckle
+pólya|n|swaddling clothes; bandage
+patron|n|cartridge
+orgona|n|organ (the instrument); lilac
+korbács|n|whip; lash
+aszpik|n|aspic
+rozs|n|rye
+atlétika|n|athletics; track and field
+rigó|n|blackbird; thrush
+pihe|n|fluff; down
+pedagógia|n|pedagogy
+prés|n|press (a machine)
+fürt|n|bunch; lock (of hair)
+zárka|n|prison cell
+vérsejt|n|blood cell
+vajda|n|voivode (a governor, as of Transylvania)
+rosta|n|sieve
+parlag|n|fallow land
+meteorológus|n|meteorologist
+kőkor|n|Stone Age
+kivágás|n|neckline; cutting out
+idomár|n|animal trainer
+pereg|v|to spin; to roll (of drums or film)
+mészárol|v|to slaughter
+ízlel|v|to taste
+villant|v|to flash (something)
+sóvárog|v|to yearn {valami után/valamire}
+legyint|v|to wave a hand dismissively {valamire}
+összegez|v|to sum up
+vakar|v|to scratch
+telepedik|v|to settle {valahova}
+privatizál|v|to privatise; to privatize
+rozsdásodik|v|to rust
+érzéstelenít|v|to anaesthetise; to numb
+tát|v|to open wide (the mouth)
+szít|v|to stir up; to fan (a fire)
+gyűr|v|to crumple
+kúszik|v|to crawl; to creep
+firkál|v|to scribble
+zsíroz|v|to grease
+vonít|v|to howl
+vegyít|v|to mix {valamit, valamivel}
+uszít|v|to incite {valakit, valaki ellen}
+ujjong|v|to rejoice; to cheer
+társít|v|to associate {valamit, valamivel/valamihez}
+radíroz|v|to rub out; to erase
+motyog|v|to mumble
+maraszt|v|to ask to stay
+kesereg|v|to lament {valamin}
+huhog|v|to hoot
+hebeg|v|to stammer
+gurít|v|to roll (something)
+ecsetel|v|to describe in detail
+dagaszt|v|to knead
+csapkod|v|to flap; to slam about
+bókol|v|to pay compliments {valakinek}
+amputál|v|to amputate
+adoptál|v|to adopt
+ülepedik|v|to settle (of sediment)
+szédeleg|v|to reel
+spriccel|v|to squirt; to splash
+raktároz|v|to store
+könyököl|v|to lean on one's elbows {valamire}
+kalauzol|v|to guide
+definiál|v|to define
+csikorog|v|to creak; to screech
+üvöltözik|v|to keep yelling {valakivel}
+szundikál|v|to doze
+szemerkél|v|to drizzle
+memorizál|v|to memorise; to memorize
+koordinál|v|to coordinate
+civakodik|v|to squabble {valakivel}
+hangol|v|to tune
+zsákmányol|v|to capture (as booty)
+vetélkedik|v|to compete {valakivel}
+terrorizál|v|to terrorise
+keményedik|v|to harden
+alábbszáll|v|to subside
+zökken|v|to jolt
+rehabilitál|v|to rehabilitate
+szoktat|v|to accustom {valakit, valamihez/valamire}
+vízilabdázik|v|to play water polo
+szabványosít|v|to standardise
+feszül|v|to be taut; to be tight (of clothes)
+kábít|v|to daze; to drug
+újrafelhasznál|v|to reuse
+pecsétel|v|to stamp
+csen|v|to pilfer
+váj|v|to hollow out
+lapul|v|to lie low
+bénít|v|to paralyse; to paralyze
+tisztul|v|to clear up
+kukkol|v|[informal] to peep
+ácsol|v|to build of timber
+zarándokol|v|to go on a pilgrimage {valahova}
+öregbít|v|to enhance (a reputation)
+élénkül|v|to pick up; to brighten
+vibrál|v|to vibrate; to flicker
+sürög|v|to bustle
+sápad|v|to turn pale
+mormog|v|to mutter
+lanyhul|v|to slacken
+irritál|v|to irritate
+fuvaroz|v|to haul; to drive (someone)
+frissül|v|to be refreshed; to be updated
+eszmél|v|to come to; to realise {valamire}
+durran|v|to go bang
+csapong|v|to flit; to ramble
+buzog|v|to gush
+erjed|v|to ferment
+szélesít|v|to widen
+rágalmaz|v|to slander
+ostromol|v|to besiege
+magaslik|v|to tower
+hanyagol|v|to neglect
+füstölög|v|to smoulder; to fume
+porlik|v|to crumble
+ténykedik|v|to be busy
+stresszel|v|[informal] to stress
+lopakodik|v|to sneak
+józanodik|v|to sober up
+fürkész|v|to scan; to pry into
+dulakodik|v|to scuffle {valakivel}
+ügyeskedik|v|to scheme; to be deft
+törülközik|v|to dry oneself
+mennydörög|v|to thunder
+gyógykezel|v|to treat (medically)
+csavarodik|v|to twist; to wind {valamire}
+számoz|v|to number
+fertőtlenít|v|to disinfect
+csendesedik|v|to quieten down
+üget|v|to trot
+szoptat|v|to breastfeed
+kéreget|v|to beg
+valószínűsít|v|to consider likely
+fegyverkezik|v|to arm (of a country)
+taníttat|v|to have educated
+kerülget|v|to keep avoiding; to skirt
+készíttet|v|to have made
+omladozik|v|to be crumbling
+vetül|v|to be cast (of light or shadow) {valamire}
+rezzen|v|to quiver; to start
+szennyeződik|v|to become polluted
+forraszt|v|to solder
+szabadalmaztat|v|to patent
+lett|adj|Latvian
+fogas|n|coat hook; coat rack; zander
+kun|adj|Cuman
+kölcsönző|n|hire shop; rental shop
+gondozott|adj|well-kept
+telivér|n|thoroughbred
+nádas|n|reed bed
+halánték|n|temple (of the head)
+látássérült|adj|visually impaired
+koraszülött|adj|premature (of a baby)
+tőkés|n|capitalist
+támogatott|adj|subsidised; supported
+míves|adj|finely crafted
+szentelt|adj|consecrated; holy (of water)
+papi|adj|priestly
+érzéki|adj|sensual
+kihalt|adj|extinct; deserted
+dőlt|adj|slanted; italic
+bevett|adj|established; customary
+birodalmi|adj|imperial
+megfontolt|adj|prudent; deliberate
+matematikai|adj|mathematical
+technológiai|adj|technological
+máltai|adj|Maltese
+cirmos|adj|tabby
+humanista|adj|humanist
+kétballábas|adj|[informal] clumsy
+autodidakta|adj|self-taught
+hadi|adj|military; of war
+elvi|adj|of principle; theoretical
+képzelt|adj|imaginary
+gépies|adj|mechanical
+sárgás|adj|yellowish
+kékes|adj|bluish
+gépi|adj|machine-made; mechanical
+életlen|adj|blunt; out of focus
+népi|adj|folk
+éktelen|adj|hideous; deafening
+félévi|adj|half-yearly; mid-year
+üdvös|adj|beneficial
+átvitt|adj|figurative
+tömött|adj|crammed
+műtéti|adj|surgical
+légköri|adj|atmospheric
+logikai|adj|logical
+konyhai|adj|kitchen
+igazolt|adj|certified; excused (of absence)
+gyári|adj|factory
+együgyű|adj|simple-minded
+csukott|adj|closed
+angyali|adj|angelic
+vöröses|adj|reddish
+ünnepelt|n|person being celebrated
+utólagos|adj|subsequent
+manuális|adj|manual
+ismételt|adj|repeated
+félszemű|adj|one-eyed
+felszíni|adj|surface
+fegyelmi|adj|disciplinary
+szakértői|adj|expert
+megviselt|adj|worn; careworn
+lehangolt|adj|dejected
+külvárosi|adj|suburban
+kétoldalú|adj|bilateral; two-sided
+egyoldalú|adj|one-sided; unilateral
+délkeleti|adj|south-eastern
+akadémiai|adj|academic
+környezeti|adj|environmental
+hamisított|adj|forged; counterfeit
+filozófiai|adj|philosophical
+harmonikus|adj|harmonious
+árnyas|adj|shady
+végérvényes|adj|definitive
+fizetőképes|adj|solvent
+visszavonult|adj|secluded; retired
+meghatározott|adj|specified; definite
+feltételezett|adj|presumed; alleged
+vétlen|adj|blameless
+tatár|adj|Tatar; Mongol (of the 1241 invasion)
+házias|adj|home-style; domesticated
+szakszervezeti|adj|trade union
+veszélyeztetett|adj|endangered; at risk
+tematikus|adj|thematic
+havasi|adj|alpine
+csomós|adj|lumpy; knotty
+összeférhetetlen|adj|incompatible; quarrelsome
+menetel|v|to march
+roppant|adv|extremely
+gránit|n|granite
+eleség|n|food; feed
+bankett|n|banquet
+üllő|n|anvil
+klór|n|chlorine
+urológus|n|urologist
+skatulya|n|small box
+diszkont|n|discount store
+özön|n|flood; abundance
+püré|n|purée; mash
+aszú|n|aszú (sweet Tokaj wine)
+átültetés|n|transplant; repotting
+rügy|n|bud
+kohó|n|smelter; blast furnace
+bükk|n|beech
+támaszpont|n|base (military)
+rönk|n|log
+hárs|n|lime tree; linden
+konstrukció|n|construction; scheme
+üsző|n|heifer
+úttest|n|roadway
+útirány|n|direction; route
+útdíj|n|road toll
+öttusa|n|pentathlon
+összkép|n|overall picture
+öregapó|n|old man
+önérdek|n|self-interest
+öntöde|n|foundry
+önrész|n|own contribution; excess (in insurance)
+önhiba|n|one's own fault
+órarend|n|timetable (at school); class schedule
+írószer|n|stationery
+évnyitó|n|opening ceremony of the school year
+évelő|adj|perennial
+átrium|n|atrium
+átirat|n|transcript; official letter
+átalány|n|flat rate
+árusító|n|vendor
+ártér|n|floodplain
+árkád|n|arcade
+áresés|n|fall in prices
+ánizs|n|aniseed
+álhír|n|fake news; false rumour
+zsoltár|n|psalm
+zsibaj|n|hubbub
+zsepi|n|[informal] hanky
+zsellér|n|landless peasant; cottar
+zacc|n|coffee grounds
+zabla|n|bit (of a bridle)
+vízpart|n|waterside
+vízcsap|n|tap; faucet
+vívmány|n|achievement
+véső|n|chisel
+védőnő|n|health visitor
+várúr|n|lord of a castle
+vádpont|n|count (of an indictment)
+visszér|n|varicose vein
+viadukt|n|viaduct
+verssor|n|line of a poem
+versike|n|little rhyme
+vegytan|n|[dated] chemistry
+vatta|n|cotton wool
+varga|n|[dated] cobbler
+vaku|n|flash (of a camera)
+vakbél|n|appendix (of the body)
+utóíz|n|aftertaste
+utótag|n|second member (of a compound)
+utópia|n|utopia
+uszkár|n|poodle
+tükrös|adj|mirrored
+túlpart|n|far bank
+tífusz|n|typhoid; typhus
+téesz|n|collective farm
+tánckar|n|dance troupe
+támla|n|back (of a chair)
+tályog|n|abscess
+tájkép|n|landscape (a picture)
+tuba|n|tuba
+tranzit|n|transit
+totó|n|football pools
+tolltartó|n|pencil case
+teázó|n|tea room
+tetőzet|n|roofing
+termény|n|crop; produce
+teremőr|n|museum attendant
+tepsi|n|baking tray; roasting pan
+tenor|n|tenor
+tejút|n|Milky Way
+sütőpor|n|baking powder
+sürgető|adj|urgent; pressing
+süni|n|[informal] hedgehog
+sörfőző|n|brewer
+sótartó|n|salt cellar; salt shaker
+sírhely|n|burial plot
+sípálya|n|ski slope
+síléc|n|ski
+sétaút|n|footpath; promenade
+szűcs|n|furrier
+szőrzet|n|body hair; coat (of an animal)
+szőlőlé|n|grape juice
+szószék|n|pulpit
+színmű|n|play; drama
+szájvíz|n|mouthwash
+szotyi|n|[informal] sunflower seeds
+szabász|n|cutter (in tailoring)
+sufni|n|[informal] shed
+sublód|n|[dated] chest of drawers
+stég|n|jetty
+strucc|n|ostrich
+stoppos|n|hitchhiker
+spániel|n|spaniel
+spejz|n|[informal] pantry
+sodrófa|n|rolling pin
+sirám|n|lament
+salak|n|slag; clay (of a court)
+rükverc|n|[informal] reverse gear
+röpirat|n|pamphlet
+rézkarc|n|etching
+rája|n|ray (the fish)
+rukkola|n|rocket; arugula
+rombusz|n|rhombus
+rokokó|n|rococo
+robaj|n|crash; rumble
+rizling|n|Riesling
+reálbér|n|real wages
+retúr|n|return ticket; round trip
+retina|n|retina
+rendész|n|security officer; warden
+rekviem|n|requiem
+rakasz|n|crate
+pózna|n|pole
+póttag|n|substitute member
+pótlap|n|extra sheet
+pékáru|n|baked goods
+pávián|n|baboon
+pápaság|n|papacy
+puttony|n|grape-picker's basket
+pumi|n|pumi (a Hungarian herding dog)
+puli|n|puli (a Hungarian sheepdog with a corded coat)
+próbakő|n|touchstone
+prépost|n|provost
+praliné|n|praline
+porszem|n|speck of dust
+poronty|n|[informal] brat
+porció|n|portion
+polka|n|polka
+pogrom|n|pogrom
+pocak|n|[informal] paunch; [informal] tummy
+plató|n|flatbed; plateau
+pixel|n|pixel
+pitvar|n|porch; atrium (of the heart)
+pigment|n|pigment
+persely|n|money box; collection box
+pertu|n|first-name terms
+penzió|n|guest house
+pedigré|n|pedigree
+patina|n|patina
+paszuly|n|[dated] bean
+paródia|n|parody
+parafa|n|cork (the material)
+papság|n|clergy
+pandúr|n|[dated] constable
+pamlag|n|[dated] couch
+palóc|adj|Palóc (of northern Hungary)
+palánk|n|plank fence; backboard
+pajszer|n|crowbar
+pacal|n|tripe
+ottlét|n|stay (there)
+ostya|n|wafer
+orgazda|n|receiver of stolen goods
+omladék|n|rubble
+olajág|n|olive branch
+okosóra|n|smartwatch
+odaadás|n|devotion
+nyírfa|n|birch
+nyakék|n|necklace
+nugát|n|nougat
+nektár|n|nectar
+napközi|n|after-school care
+műremek|n|masterpiece
+műfű|n|artificial turf
+métely|n|blight; corruption
+mécses|n|oil lamp; tealight
+mákszem|n|poppy seed
+murva|n|gravel
+mumpsz|n|mumps
+moslék|n|swill
+mormota|n|marmot
+moraj|n|murmur; rumble
+monológ|n|monologue
+moll|n|minor (in music)
+migráns|n|migrant
+mezsgye|n|boundary strip (between fields)
+menház|n|[dated] almshouse
+memoár|n|memoirs
+megvető|adj|contemptuous
+makréla|n|mackerel
+léghajó|n|airship
+légcső|n|windpipe
+látcső|n|binoculars
+lánchíd|n|chain bridge
+lábos|n|saucepan
+lumbágó|n|lumbago
+limit|n|limit
+leányka|n|little girl
+lestyán|n|lovage
+lenmag|n|linseed; flaxseed
+leander|n|oleander
+lasszó|n|lasso
+lapály|n|lowland
+lapocka|n|shoulder blade; shoulder (of meat)
+laktóz|n|lactose
+küllem|n|outward appearance
+közöny|n|indifference
+közmű|n|public utility
+kövület|n|fossil
+kötbér|n|contractual penalty
+körtánc|n|circle dance
+köptető|n|expectorant
+ködmön|n|short sheepskin coat
+kőfejtő|n|quarry; quarryman
+kórista|n|chorister
+kímélet|n|consideration; mercy
+kézifék|n|handbrake
+kémnő|n|female spy
+kátyú|n|pothole
+kánon|n|canon; round (a song)
+kuruc|n|Kuruc (an anti-Habsburg rebel)
+kuplung|n|clutch
+kulák|n|kulak
+kukta|n|pressure cooker; kitchen boy
+kuckó|n|nook
+kubikos|n|navvy
+krajcár|n|kreuzer (an old small coin)
+kovász|n|sourdough; leaven
+korzó|n|promenade
+kordé|n|two-wheeled cart
+kontár|n|bungler
+konda|n|herd of pigs
+kompót|n|compote
+kocsiút|n|carriageway
+kisujj|n|little finger
+kiságy|n|cot; crib
+kisbusz|n|minibus
+kikelet|n|[formal] springtime
+keszeg|n|bream
+katica|n|ladybird; ladybug
+kasznár|n|[dated] estate steward
+karzat|n|gallery (in a church or theatre)
+karizom|n|arm muscle
+karakán|adj|plucky
+kapualj|n|doorway; gateway
+kaloda|n|stocks; pillory
+jómadár|n|[informal] rascal
+jéghoki|n|ice hockey
+jogcím|n|legal title; grounds
+jakuzzi|n|hot tub
+ittlét|n|stay (here)
+isiász|n|sciatica
+irtózat|n|horror
+intelem|n|admonition
+indonéz|adj|Indonesian
+imázs|n|image (public)
+ijedség|n|fright
+igásló|n|draught horse
+hóvirág|n|snowdrop
+hófúvás|n|snowdrift; blizzard
+hódolat|n|homage
+hídfő|n|bridgehead
+háznép|n|household
+hátszín|n|sirloin
+hozadék|n|yield; benefit
+honatya|n|member of parliament
+hokedli|n|kitchen stool
+hevület|n|fervour
+helynév|n|place name
+havidíj|n|monthly fee
+haramia|n|brigand
+hajkefe|n|hairbrush
+hajcihő|n|[informal] fuss
+habitus|n|disposition
+gúnykép|n|caricature
+göröngy|n|clod
+gönc|n|[informal] old clothes
+gótika|n|Gothic style
+gyújtós|n|kindling
+gyógyfű|n|medicinal herb
+gyámság|n|guardianship
+gyerkőc|n|[informal] kid
+grófság|n|county (in Britain or Ireland); earldom
+grafit|n|graphite
+gokart|n|go-kart
+genom|n|genome
+garbó|n|polo neck; turtleneck
+füldugó|n|earplug
+fúrógép|n|drill (the machine)
+föveny|n|sand; beach
+földút|n|dirt road
+főállás|n|main job; full-time job
+főpróba|n|dress rehearsal
+főkönyv|n|ledger
+besenyő|adj|Pecheneg
+bunyevác|adj|Bunjevac
+átmenő|adj|through (of traffic)
+slampos|adj|[informal] sloppy
+görgő|n|roller; castor
+rugózik|v|to spring; [informal] to harp on {valamin}
+pirkad|v|to dawn
+korhad|v|to rot (of wood)
+kohol|v|to fabricate
+dalol|v|to sing
+battyog|v|to trudge
+engesztel|v|to appease
+ível|v|to arch
+okul|v|to learn a lesson {valamiből}
+vetődik|v|to dive; to end up {valahova}
+íratlan|adj|unwritten
+mázas|adj|glazed
+koros|adj|elderly
+gótikus|adj|Gothic
+cifra|adj|ornate; gaudy
+bohó|adj|playful; foolish
+suta|adj|awkward
+mord|adj|grim; sullen
+százszoros|adj|hundredfold
+sokévi|adj|of many years
+mellső|adj|front (of a leg)
+kvitt|adj|[informal] quits
 `;
