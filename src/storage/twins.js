@@ -2,11 +2,13 @@ import { recordFrom, shareRecords } from './records.js';
 
 // Twins are one word added twice. One is `gone`, and the `kept` one has its notes, card and answers.
 
-// A merge holds until its word changes again, as when another device had edited it.
+// A merge holds until its word changes again, as when another device had edited it. It leads to a
+// later word, and waits for that version to arrive, or two merges could lead round in a circle.
 export const MERGES = `wordMerges AS merged
   CROSS JOIN words AS gone ON gone.id = merged.id AND gone.updatedAt = merged.updatedAt
     AND gone.deleted
-  CROSS JOIN words AS kept ON kept.id = merged.intoId`;
+  CROSS JOIN words AS kept ON kept.id = merged.intoId
+    AND (kept.updatedAt, kept.id) > (gone.updatedAt, gone.id)`;
 
 /** Which of these words are gone because they became another word, which is still there. */
 export async function unitedAmong(tx, wordIds) {
