@@ -63,3 +63,20 @@ test('check 10: under an English prompt each choice is spoken by a real Hungaria
   await choices[0].click();
   await inspect(page, 'vocab-answered');
 });
+
+test('a heard question is said by a real voice, and written only once it is answered', async ({
+  page,
+}) => {
+  await page.addInitScript(noteSpeech);
+  await page.goto('/#/drill-setup/hear-dates');
+  await press(page, 'Start drill');
+  await expect.poll(() => page.evaluate(() => window.said.length)).toBe(1);
+  const [{ text, voice }] = await page.evaluate(() => window.said);
+  expect(voice).toBe('hu');
+  expect(await page.content()).not.toContain(text);
+  await expect(control(page, 'Replay')).toBeFocused();
+  await inspect(page, 'listen-asking');
+  await page.getByTestId('choice').first().click();
+  await expect(page.getByTestId('prompt')).toHaveText(text);
+  await inspect(page, 'listen-answered');
+});

@@ -1,16 +1,42 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import ChoiceGrid from '../src/screens/drill/ChoiceGrid.js';
-import { press, settle } from './app.js';
+import QuestionView from '../src/screens/drill/QuestionView.js';
+import { press, settle, type } from './app.js';
 
 /** The question on the Drill screen, with its `correctIndex`. */
-export const shownQuestion = () => screen.UNSAFE_getByType(ChoiceGrid).props.question;
+export const shownQuestion = () => screen.UNSAFE_getByType(QuestionView).props.run.question;
 
-/** Taps the right tile, or a wrong one, and gives the question. */
-export async function answer(correct) {
-  const tiles = await screen.findAllByTestId('choice');
-  const question = shownQuestion();
-  fireEvent.press(tiles[(question.correctIndex + (correct ? 0 : 1)) % tiles.length]);
+async function choose({ correctIndex }, correct) {
+  const tiles = screen.getAllByTestId('choice');
+  fireEvent.press(tiles[(correctIndex + (correct ? 0 : 1)) % tiles.length]);
   await settle();
+}
+
+export async function typeAnswer(text) {
+  await type('Your answer', text);
+  await press('Check');
+}
+
+/** Lays these tiles in turn, and checks the sentence. */
+export async function layTiles(texts) {
+  for (const name of texts) {
+    const free = screen.getAllByRole('button', { name, disabled: false });
+    fireEvent.press(free.find(({ props }) => props.testID === 'tile'));
+  }
+  await press('Check');
+}
+
+const write = (question, correct) => typeAnswer(correct ? question.answer : 'xxx');
+
+// As they are dealt, the tiles are never in a right order.
+const build = ({ tiles, written }, correct) => layTiles(correct ? written.tiles : tiles);
+
+const ANSWERERS = { choose, listen: choose, type: write, dictation: write, build };
+
+/** Answers the question rightly or wrongly, whatever its kind, and gives it. */
+export async function answer(correct) {
+  await screen.findByRole('progressbar', { name: 'Questions answered' });
+  const question = shownQuestion();
+  await ANSWERERS[question.kind](question, correct);
   return question;
 }
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { TextInput, View } from 'react-native';
 import { fieldBox, themedStyles, typography, useColors } from '../theme.js';
 import AccentKeys from './AccentKeys.js';
@@ -8,7 +9,9 @@ import { useCaret } from './useCaret.js';
 
 /**
  * A labelled input with its error beside it. `search` swaps the printed label for a lens and a
- * clear button; `accents` adds the keys for á to ű.
+ * clear button; `accents` adds the keys for á to ű. One that `isCompact` has no printed label and one
+ * row of keys, an `action` is a button at its end, and with `takesFocus` it has the last word on the
+ * focus as it appears.
  */
 export default function TextField({
   label,
@@ -17,14 +20,22 @@ export default function TextField({
   error,
   search,
   accents,
+  isCompact,
+  action,
+  takesFocus,
   ...props
 }) {
   const colors = useColors();
   const styles = useStyles();
   const { insert, inputProps } = useCaret(value, onChangeText);
+  const input = inputProps.ref;
+  useEffect(() => {
+    if (takesFocus) input.current.focus();
+  }, [takesFocus, input]);
+
   return (
     <View style={styles.field}>
-      {!search && (
+      {!search && !isCompact && (
         <AppText aria-hidden variant="label" color="heading">
           {label}
         </AppText>
@@ -38,7 +49,12 @@ export default function TextField({
           autoCorrect={false}
           enterKeyHint={search ? 'search' : undefined}
           placeholderTextColor={colors.mutedText}
-          style={[styles.input, search && styles.searchInput, error && styles.invalid]}
+          style={[
+            styles.input,
+            search && styles.searchInput,
+            action && styles.clearOfAction,
+            error && styles.invalid,
+          ]}
           {...inputProps}
           {...props}
         />
@@ -55,13 +71,14 @@ export default function TextField({
             style={[styles.overlay, styles.clear]}
           />
         )}
+        {action && <View style={[styles.overlay, styles.clear]}>{action}</View>}
       </View>
       {Boolean(error) && (
         <AppText role="alert" variant="small" color="wrong" style={styles.error}>
           {error}
         </AppText>
       )}
-      {accents && <AccentKeys onKey={insert} />}
+      {accents && <AccentKeys onKey={insert} isOneRow={isCompact} />}
     </View>
   );
 }
@@ -70,6 +87,7 @@ const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   input: { ...fieldBox(colors), ...typography.body, color: colors.text },
   searchInput: { paddingLeft: 40, paddingRight: 44 },
+  clearOfAction: { paddingRight: 44 },
   invalid: { borderColor: colors.wrong },
   overlay: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   lens: { left: 12, pointerEvents: 'none' },

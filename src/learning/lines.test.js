@@ -7,7 +7,9 @@ import { answerEvents, presentationOf } from './presentation.js';
 import { seededRandom } from './random.js';
 
 const MISTAKE_KINDS = `harmony person definiteness sibilant assimilation linkingVowel ik stem tense
-  case owner number prefix wordOrder meaning spelling accent hearing forgotten gaveUp`.split(/\s+/);
+  case owner number prefix wordOrder meaning spelling accent hearing blank forgotten gaveUp`.split(
+  /\s+/,
+);
 const VOICES = [{ owl: true }, { enthusiastic: true }];
 const LONGEST_SESSION = 30;
 

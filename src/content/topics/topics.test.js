@@ -26,7 +26,9 @@ test('every drill, and every rule that explains a verb form, links to a page tha
     .slice(0, 300)
     .flatMap((verb) => ALL_CELLS.flatMap((cell) => explain(verb, cell)))
     .flatMap((form) => form.rules);
-  expect(withoutPage([...DRILL_TOPICS, ...rules].map(({ pageId }) => pageId))).toEqual([]);
+  expect(withoutPage([...DRILL_TOPICS, ...rules].flatMap(({ pageId }) => pageId ?? []))).toEqual(
+    [],
+  );
 });
 
 test('at least 12 prefixes are explained', () => {

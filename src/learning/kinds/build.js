@@ -1,6 +1,7 @@
 import { capitalise } from '../../grammar/text.js';
 import { makeQuestion } from '../questions/question.js';
 import { shuffle } from '../random.js';
+import { ordersOf } from './orders.js';
 import { comparable } from './typedText.js';
 
 export const MOST_TILES = 7;
@@ -16,20 +17,22 @@ const tilesOf = (order) =>
     .map((tile) => tile.replaceAll('_', ' '));
 
 /**
- * A sentence to build for an English `prompt`. `orders` has every right one, ours first, each with no
- * opening capital but a name's, and with _ between the words of one tile: "ma nem megyek a_boltba."
+ * A sentence to build for an English `prompt`. `orders` has the patterns of every right one, ours first,
+ * each with no opening capital but a name's, and with _ between the words of one tile.
  */
-export const buildQuestion = ({ orders, wrong = [], ...fields }) =>
-  makeQuestion({
+export function buildQuestion({ orders, wrong = [], ...fields }) {
+  const [ours, ...others] = new Set(orders.flatMap(ordersOf));
+  return makeQuestion({
     kind: 'build',
     instruction: 'Build the sentence',
     promptLanguage: 'en',
     ...fields,
-    answer: sentenceOf(orders[0]),
-    accepted: orders.slice(1).map(sentenceOf),
+    answer: sentenceOf(ours),
+    accepted: others.map(sentenceOf),
     wrong: wrong.map((order) => ({ ...order, text: sentenceOf(order.text) })),
-    tiles: tilesOf(orders[0]),
+    tiles: tilesOf(ours),
   });
+}
 
 const isAmong = (texts, tiles) => texts.map(comparable).includes(comparable(tiles.join(' ')));
 

@@ -43,16 +43,18 @@ export const listen = {
 
 const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
-function monthNumber(word) {
+/** A month in either language, by its first letters. Any other word is nothing. */
+function monthIn(word) {
   const starts = (name) => fold(name).startsWith(word.slice(0, 3));
-  return ENGLISH_MONTHS.findIndex(starts) + 1 || MONTHS.findIndex(starts) + 1;
+  return ENGLISH_MONTHS.find(starts) ?? ENGLISH_MONTHS[MONTHS.findIndex(starts)] ?? [];
 }
 
-/** "15 March 1848" is "15 3 1848", "02:30" is "2 30", and "12 500" or "12,500" is "12500". */
-function numbersIn(text) {
-  const joined = /^\d{1,3}(?:[ ,.]\d{3})+$/.test(text.trim()) ? text.replace(/\D/g, '') : text;
-  return (fold(joined).match(/\d+|[a-z]{3,}/g) ?? [])
-    .flatMap((part) => (/\d/.test(part) ? Number(part) : monthNumber(part) || []))
+/** "15th of March" is "15 mar", "02:30" is "2 30", and "12 500" or "12,500" is "12500". */
+function numbersIn(typed) {
+  const text = fold(typed);
+  const joined = /^\d{1,3}(?:[ ,.]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+  return (joined.match(/\d+|[a-z]{3,}/g) ?? [])
+    .flatMap((part) => (/\d/.test(part) ? Number(part) : monthIn(part)))
     .join(' ');
 }
 
@@ -74,21 +76,22 @@ const soundOf = (text) =>
 const isHomophone = (text, right) =>
   !text.includes(' ') && soundOf(text) === soundOf(right) && analyse(text).length > 0;
 
-/** Hear it, and type all of it. With `isInDigits` the answer is a number, a date or a time. */
+/** Hear it, and type all of it. `digitsLike` shows how to write a number, a date or a time. */
 export const dictation = {
   suits: (question) =>
-    question.isInDigits || (canType(question) && !question.hearsPrompt && canSay(question)),
+    Boolean(question.digitsLike) ||
+    (canType(question) && !question.hearsPrompt && canSay(question)),
 
   prepare(question) {
     const heard = withSound(question);
-    if (question.isInDigits) return { ...heard, instruction: 'Type it in digits' };
+    if (question.digitsLike) return { ...heard, instruction: 'Type it in digits' };
     return { ...heard, answer: solvedText(question), instruction: 'Type what you hear' };
   },
 
   grade(question, response) {
     const text = comparable(response);
     if (text === '') return BLANK;
-    if (question.isInDigits) return gradeDigits(question, response);
+    if (question.digitsLike) return gradeDigits(question, response);
     const right = comparable(question.answer);
     if (text === right || text === comparable(question.heard)) return { correct: true };
     if (isHomophone(text, right)) return { correct: true, note: 'Yours sounds the same.' };

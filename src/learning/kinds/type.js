@@ -26,6 +26,7 @@ function variantsOf({ asks, accepted = [], wrong }, formsIn) {
 /** A bare English prompt is answered by any word that means it. */
 function isOtherWordFor(text, question, rights) {
   if (question.promptLanguage !== 'en' || question.asks || hasGap(question)) return false;
+  if (question.wrong.some((each) => comparable(each.text) === text)) return false;
   return headwordsOf(text).some((word) => rights.includes(word) || means(word, question.prompt));
 }
 

@@ -1,5 +1,5 @@
 import diff from 'fast-diff';
-import { normalise, tidy } from '../../grammar/text.js';
+import { fold, normalise, tidy } from '../../grammar/text.js';
 
 /** No answer is longer, and the field takes no more. */
 export const LONGEST_ANSWER = 160;
@@ -19,8 +19,11 @@ const changes = (text, other) => diff(normalise(text), normalise(other));
 export const distance = (text, other) =>
   changes(text, other).reduce((sum, [change, part]) => sum + Math.abs(change) * part.length, 0);
 
-export const nearestTo = (text, others) =>
-  others.reduce((best, other) => (distance(text, other) < distance(text, best) ? other : best));
+/** An accent counts for less than a letter: kérjel is nearer kérjél than kérj. */
+export function nearestTo(text, others) {
+  const cost = (other) => distance(text, other) + distance(fold(text), fold(other));
+  return others.reduce((best, other) => (cost(other) < cost(best) ? other : best));
+}
 
 /** A text as `[{ text, differs }]`, marking the letters that the other one lacks. */
 export function lettersAgainst(text, other) {

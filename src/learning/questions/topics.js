@@ -1,11 +1,13 @@
 import { selectQuestions } from '../selection.js';
 import { GRAMMAR_TOPICS } from './grammarTopics.js';
+import { HEARING_TOPICS } from '../kinds/hearingTopics.js';
+import { WORD_ORDER } from '../kinds/wordOrderTopic.js';
 import { ONE_VERB, oneVerbTopic, VERB_TOPICS } from './verbTopics.js';
 
 export const LEVELS = [1, 2, 3];
 export const LENGTHS = [10, 20, 30];
 
-export const DRILL_TOPICS = [...VERB_TOPICS, ...GRAMMAR_TOPICS];
+export const DRILL_TOPICS = [...VERB_TOPICS, ...GRAMMAR_TOPICS, WORD_ORDER, ...HEARING_TOPICS];
 
 export const TOPIC_GROUPS = [...new Set(DRILL_TOPICS.map((topic) => topic.group))].map((title) => ({
   title,

@@ -4,9 +4,11 @@ import { GAP } from '../../theme.js';
 import { choiceLayout } from './choiceLayout.js';
 import ChoiceTile from './ChoiceTile.js';
 
-export default function ChoiceGrid({ question, answer, onChoose }) {
-  const { choices, correctIndex, promptLanguage, choiceLanguage } = question;
-  const hasSpeakers = promptLanguage === 'en' && choiceLanguage === 'hu';
+export default function ChoiceGrid({ question, answer, onRespond }) {
+  const { choices, correctIndex, promptLanguage, choiceLanguage, heard, isByEar } = question;
+  // Words that sound alike can be compared, but only once the question is answered.
+  const isVoiced = heard ? Boolean(isByEar && answer) : promptLanguage === 'en';
+  const hasSpeakers = isVoiced && choiceLanguage === 'hu';
   const { fontScale } = useWindowDimensions();
   const layout = choiceLayout(choices, { width: useColumnWidth(), fontScale, hasSpeakers });
 
@@ -28,7 +30,7 @@ export default function ChoiceGrid({ question, answer, onChoose }) {
           isBundled={!question.hasOwnText}
           verdict={verdictOn(index)}
           disabled={Boolean(answer)}
-          onPress={() => onChoose(index)}
+          onPress={() => onRespond(index)}
         />
       ))}
     </View>

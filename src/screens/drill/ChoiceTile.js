@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import AppText from '../../components/AppText.js';
 import { IN_HUNGARIAN } from '../../components/Hungarian.js';
-import Icon from '../../components/Icon.js';
-import Row from '../../components/Row.js';
 import ListenButton from '../../components/ListenButton.js';
 import Tap from '../../components/Tap.js';
+import { spellOut } from '../../grammar/numbers/index.js';
 import { RADIUS, shadow, themedStyles } from '../../theme.js';
 import { SPEAKER_ROOM, TILE_PADDING } from './choiceLayout.js';
 import InLanguage from './InLanguage.js';
-import { VERDICTS } from './wording.js';
+import Verdict from './Verdict.js';
 
 /** The speaker lies on the tile but is its sibling, so listening never answers. */
 export default function ChoiceTile({
@@ -33,16 +31,11 @@ export default function ChoiceTile({
         <InLanguage language={language} variant="heading" centred style={{ fontSize }}>
           {text}
         </InLanguage>
-        {verdict && (
-          <Row style={styles.mark}>
-            <Icon name={VERDICTS[verdict].icon} size={16} color={verdict} />
-            <AppText lang="en" variant="label" color={verdict}>
-              {VERDICTS[verdict].word}
-            </AppText>
-          </Row>
-        )}
+        {verdict && <Verdict verdict={verdict} />}
       </Tap>
-      {hasSpeaker && <ListenButton isBundled={isBundled} text={text} style={styles.speaker} />}
+      {hasSpeaker && (
+        <ListenButton isBundled={isBundled} text={spellOut(text)} style={styles.speaker} />
+      )}
     </View>
   );
 }
@@ -60,7 +53,6 @@ const useStyles = themedStyles((colors) => ({
   },
   right: { backgroundColor: colors.rightTile },
   wrong: { backgroundColor: colors.wrongTile },
-  mark: { justifyContent: 'center', gap: 2 },
   clearOfSpeaker: { paddingRight: TILE_PADDING + SPEAKER_ROOM },
   speaker: { position: 'absolute', right: TILE_PADDING },
 }));

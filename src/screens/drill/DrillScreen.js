@@ -1,6 +1,8 @@
 import { useLayoutEffect } from 'react';
+import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import Stars from '../../components/Stars.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
 import { useDrillRun } from '../../state/useDrillRun.js';
 import { useLeaveGuard } from '../../state/useLeaveGuard.js';
 import ExitDialog from './ExitDialog.js';
@@ -21,6 +23,16 @@ export default function DrillScreen({ navigation, route }) {
   return (
     <>
       {status === 'loading' && <Page />}
+      {status === 'empty' && (
+        <Page>
+          <Message
+            icon="volume-mute"
+            title="Nothing to ask without a voice"
+            text="All of these questions are heard. Install a Hungarian voice, or choose another topic."
+          />
+          <VoiceNotice />
+        </Page>
+      )}
       {status === 'asking' && <QuestionsPage run={run} />}
       {status === 'finished' && <SummaryPage run={run} request={route.params} />}
       <ExitDialog guard={guard} saveFailed={run.saveFailed} />

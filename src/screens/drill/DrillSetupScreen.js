@@ -7,7 +7,9 @@ import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Choices from '../../components/Choices.js';
 import { LENGTHS, LEVELS, TOPIC_GROUPS, topicOrFirst } from '../../learning/questions/topics.js';
+import { useSpeech } from '../../state/SpeechProvider.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
+import WayCard from './WayCard.js';
 
 const LEVEL_CAPTIONS = {
   1: 'The commonest words, in their simplest forms.',
@@ -38,18 +40,16 @@ function TopicDialog({ topicId, onChoose, ...dialog }) {
 
 export default function DrillSetupScreen({ navigation, route }) {
   const { lastSetup, levelOf, remember } = useDrillSetup();
-  const onTopic = (topicId) => ({ topicId, level: levelOf(topicId) });
-  const [setup, setSetup] = useState({
-    ...lastSetup,
-    ...onTopic(topicOrFirst(route.params?.topicId ?? lastSetup.topicId).id),
-  });
+  const { canSpeak } = useSpeech();
+  const { id: firstId } = topicOrFirst(route.params?.topicId ?? lastSetup.topicId);
+  const [setup, setSetup] = useState({ ...lastSetup, topicId: firstId, level: levelOf(firstId) });
   const [isChoosing, setIsChoosing] = useState(false);
   const change = (changes) => setSetup({ ...setup, ...changes });
   const topic = topicOrFirst(setup.topicId);
   const available = topic.pool(setup.level).length;
 
   function chooseTopic(topicId) {
-    change(onTopic(topicId));
+    change({ topicId });
     setIsChoosing(false);
   }
 
@@ -59,13 +59,22 @@ export default function DrillSetupScreen({ navigation, route }) {
   }
 
   return (
-    <Page footer={<Button label="Start drill" onPress={start} />}>
+    <Page
+      footer={
+        <Button
+          label="Start drill"
+          disabled={Boolean(topic.isByEar) && !canSpeak}
+          onPress={start}
+        />
+      }
+    >
       <MenuCard
         icon="list"
         title={topic.title}
         subtitle="Change topic"
         onPress={() => setIsChoosing(true)}
       />
+      <WayCard topic={topic} value={setup.way} onChange={(way) => change({ way })} />
       <ChoiceCard
         label="Questions"
         options={numbered(LENGTHS)}
@@ -82,7 +91,7 @@ export default function DrillSetupScreen({ navigation, route }) {
         value={setup.level}
         onChange={(level) => change({ level })}
       >
-        <AppText variant="small">{LEVEL_CAPTIONS[setup.level]}</AppText>
+        <AppText variant="small">{(topic.captions ?? LEVEL_CAPTIONS)[setup.level]}</AppText>
       </ChoiceCard>
       <TopicDialog
         visible={isChoosing}

@@ -5,7 +5,8 @@ import Card from '../../components/Card.js';
 import Reaction from '../../components/Reaction.js';
 import { useColors } from '../../theme.js';
 import InLanguage from './InLanguage.js';
-import { aroundAnswer, rightChoice, VERDICTS } from './wording.js';
+import MarkedLetters from './MarkedLetters.js';
+import { aroundAnswer, hasLettersToMark, rightAnswer, verdictOf } from './wording.js';
 
 /** The verdict and the right answer, which no mode changes, and what the modes add to them. */
 export default function FeedbackSheet({ answer, presentation, style, onLayout, children }) {
@@ -18,10 +19,14 @@ export default function FeedbackSheet({ answer, presentation, style, onLayout, c
       <Card tone="sheet" style={[styles.sheet, style]}>
         <Reaction presentation={presentation}>
           <AppText testID="verdict">
-            <Text style={[styles.bold, { color: colors[verdict] }]}>{VERDICTS[verdict].word}.</Text>
+            <Text style={[styles.bold, { color: colors[verdict] }]}>{verdictOf(answer)}</Text>
             {before}
             <InLanguage language={question.choiceLanguage} style={styles.bold}>
-              {rightChoice(question)}
+              {hasLettersToMark(answer) ? (
+                <MarkedLetters text={rightAnswer(answer)} against={answer.response} />
+              ) : (
+                rightAnswer(answer)
+              )}
             </InLanguage>
             {after}
           </AppText>

@@ -7,5 +7,9 @@ import { keepSuffixesWhole } from '../../components/markedText.js';
 export default function InLanguage({ language, children, ...props }) {
   const English = props.variant ? AppText : Text;
   const Words = language === 'hu' ? Hungarian : English;
-  return <Words {...props}>{keepSuffixesWhole(children)}</Words>;
+  return (
+    <Words {...props}>
+      {typeof children === 'string' ? keepSuffixesWhole(children) : children}
+    </Words>
+  );
 }

@@ -6,6 +6,8 @@ import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/
 import RichText from '../../components/RichText.js';
 import ListenButton from '../../components/ListenButton.js';
 import { startReadingAt } from '../../device/focus';
+import { spellOut } from '../../grammar/numbers/index.js';
+import { GAP_MARK } from '../../learning/questions/question.js';
 import { GAP, TARGET, typography } from '../../theme.js';
 import InLanguage from './InLanguage.js';
 
@@ -14,8 +16,11 @@ const SENTENCE_SIZE = 22;
 // Below this the card gives up its spare room, so that four stacked choices stay in sight.
 const SHORT_WINDOW = 700;
 
-export default function PromptCard({ question }) {
+export const PROMPT_ID = 'question-prompt';
+
+export default function PromptCard({ question, isCramped }) {
   const { prompt, promptLanguage, gloss, detail } = question;
+  const cue = question.kind === 'type' && question.cue;
   const { fontScale, height } = useWindowDimensions();
   const width = useColumnWidth() - 2 * GAP;
   const start = useRef(null);
@@ -23,15 +28,19 @@ export default function PromptCard({ question }) {
     startReadingAt(start.current);
   }, []);
 
-  const largest = prompt.length > SENTENCE_LENGTH ? SENTENCE_SIZE : typography.prompt.fontSize;
-  const hasSpeaker = promptLanguage === 'hu';
-  const hasNotes = Boolean(gloss || detail);
+  const isSmall = isCramped || prompt.length > SENTENCE_LENGTH;
+  const largest = isSmall ? SENTENCE_SIZE : typography.prompt.fontSize;
+  const hasSpeaker = promptLanguage === 'hu' && !isCramped;
+  const hasNotes = Boolean(gloss || detail || cue);
   // The speaker sits in the corner: beside the notes if there are any, or else beside the prompt.
   const isBesidePrompt = hasSpeaker && !hasNotes;
   const room = isBesidePrompt ? width - 2 * TARGET : width;
 
   return (
-    <Card style={[styles.card, height < SHORT_WINDOW && styles.tight]}>
+    <Card
+      id={PROMPT_ID}
+      style={[styles.card, (isCramped || height < SHORT_WINDOW) && styles.tight]}
+    >
       <InLanguage
         ref={start}
         tabIndex={-1}
@@ -48,7 +57,12 @@ export default function PromptCard({ question }) {
         {prompt}
       </InLanguage>
       {hasNotes && (
-        <View style={[styles.notes, hasSpeaker && styles.clearOfSpeaker]}>
+        <View style={[!isCramped && styles.notes, hasSpeaker && styles.clearOfSpeaker]}>
+          {Boolean(cue) && (
+            <InLanguage testID="cue" language="hu" variant="heading" centred>
+              {cue}
+            </InLanguage>
+          )}
           {Boolean(gloss) && (
             <AppText variant="strong" color="ending" centred>
               {gloss}
@@ -64,7 +78,7 @@ export default function PromptCard({ question }) {
       {hasSpeaker && (
         <ListenButton
           isBundled={!question.hasOwnText}
-          text={prompt.replaceAll('___', '…')}
+          text={spellOut(prompt.replaceAll(GAP_MARK, '…'))}
           style={styles.speaker}
         />
       )}

@@ -6,13 +6,13 @@ import ListenButton from '../../components/ListenButton.js';
 import TextLink from '../../components/TextLink.js';
 import { hungarianOf } from './wording.js';
 
-/** Why the answer is what it is, with its sound and the way to its reference page. */
-export default function RuleNote({ question }) {
+/** What the learner did and why the answer is what it is, with its sound and the way to its reference page. */
+export default function RuleNote({ answer }) {
   const navigation = useNavigation();
-  const { ruleNote, pageId } = question;
+  const { question, pageId = question.pageId } = answer;
   const note = (
     <RichText testID="rule-note" style={styles.note}>
-      {ruleNote}
+      {question.ruleNote}
     </RichText>
   );
   const link = pageId && (
@@ -24,6 +24,11 @@ export default function RuleNote({ question }) {
   );
   return (
     <View>
+      {Boolean(answer.note) && (
+        <RichText testID="mistake-note" style={[styles.note, styles.own]}>
+          {answer.note}
+        </RichText>
+      )}
       {link && note}
       <Row style={styles.lastRow}>
         {link || note}
@@ -35,5 +40,6 @@ export default function RuleNote({ question }) {
 
 const styles = StyleSheet.create({
   note: { flexShrink: 1, fontSize: 15 },
+  own: { marginBottom: 6 },
   lastRow: { justifyContent: 'space-between' },
 });

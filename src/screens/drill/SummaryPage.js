@@ -24,7 +24,7 @@ export default function SummaryPage({ run, request }) {
   // What there is to say depends on the streak, so it waits for the save.
   const presentation = usePresentation(rewards ? [{ type: 'finish', passed, score, rewards }] : []);
   const offer = presentation?.offer;
-  const missed = answers.filter(({ correct }) => !correct).map(({ question }) => question);
+  const missed = answers.filter(({ correct }) => !correct).map(({ question }) => question.written);
   const title = useRef(null);
   useEffect(() => {
     startReadingAt(title.current);

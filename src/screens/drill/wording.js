@@ -1,4 +1,6 @@
 import { spokenLine, spokenText } from '../../components/markedText.js';
+import { spellOut } from '../../grammar/numbers/index.js';
+import { solvedText } from '../../learning/questions/question.js';
 import { daysToFreePlay } from '../../learning/streak.js';
 
 export const VERDICTS = {
@@ -6,25 +8,44 @@ export const VERDICTS = {
   wrong: { word: 'Wrong', icon: 'close-circle' },
 };
 
-export const rightChoice = (question) => question.answer;
+/** The right answer, or the right one nearest to what was typed. */
+export const rightAnswer = ({ question, expected }) => expected ?? question.answer;
 
-/** The words on either side of the right answer. "It is" reads well only before a Hungarian form. */
-export function aroundAnswer(question) {
-  const isSentence = /[.!?…]$/.test(rightChoice(question));
-  const isForm = question.choiceLanguage === 'hu' && !isSentence;
-  return { before: isForm ? ' It is ' : ' Answer: ', after: isSentence ? '' : '.' };
+/** Marks help with a near miss, and are noise in another word or in digits. */
+export const hasLettersToMark = ({ question, response, correct, mistakeKind }) =>
+  !correct &&
+  typeof response === 'string' &&
+  !question.digitsLike &&
+  ![undefined, 'meaning', 'blank'].includes(mistakeKind);
+
+/** An order that we did not foresee may still be Hungarian, so it is not called wrong. */
+export function verdictOf({ question, correct, mistakeKind }) {
+  if (!correct && question.kind === 'build') return 'Not the order we expected.';
+  if (mistakeKind === 'blank') return 'Not known yet.';
+  return `${VERDICTS[correct ? 'right' : 'wrong'].word}.`;
 }
 
-/** The Hungarian side of a question once it is solved. */
-export const hungarianOf = (question) =>
-  question.choiceLanguage === 'hu' ? rightChoice(question) : question.prompt;
+/** The words on either side of the right answer. "It is" reads well only before a Hungarian form. */
+export function aroundAnswer({ answer, choiceLanguage, kind }) {
+  const isSentence = /[.!?…]$/.test(answer);
+  const isForm = choiceLanguage === 'hu' && !isSentence;
+  const before = kind === 'build' ? ' Ours: ' : ' Answer: ';
+  return { before: isForm ? ' It is ' : before, after: isSentence ? '' : '.' };
+}
+
+/** The Hungarian side of a question once it is solved, for the voice. */
+export const hungarianOf = (question) => spellOut(solvedText(question.written ?? question));
+
+export const englishOf = ({ prompt, promptLanguage, gloss }) =>
+  promptLanguage === 'en' ? prompt : gloss;
 
 /** All the feedback in one announcement, with what matters first. An English voice reads it. */
-export function spokenFeedback({ question, correct }, line) {
-  const { before, after } = aroundAnswer(question);
+export function spokenFeedback(answer, line) {
+  const { before, after } = aroundAnswer(answer.question);
   return [
-    `${VERDICTS[correct ? 'right' : 'wrong'].word}.${before}${rightChoice(question)}${after}`,
-    spokenText(question.ruleNote),
+    `${verdictOf(answer)}${before}${rightAnswer(answer)}${after}`,
+    spokenText(answer.note ?? ''),
+    spokenText(answer.question.ruleNote),
     spokenLine(line),
   ]
     .filter(Boolean)

@@ -6,7 +6,6 @@ import { passOnDaysAgo } from '../../../test/history.js';
 import { spokenText } from '../../components/markedText.js';
 import owlLines from '../../content/owlLines.json' with { type: 'json' };
 import { vibrate } from '../../device/haptics.js';
-import { rightChoice } from '../drill/wording.js';
 
 jest.mock('../../device/haptics.js');
 beforeEach(() => vibrate.mockClear());
@@ -119,7 +118,7 @@ describe('in a drill', () => {
     await startDrill(settings);
     const question = await answer(false);
     expect(extras()).toBe(expected.wrong);
-    expect(shownText('verdict')).toBe(`Wrong. It is ${rightChoice(question)}.`);
+    expect(shownText('verdict')).toBe(`Wrong. It is ${question.answer}.`);
     expect(shownText('rule-note')).toBe(question.ruleNote.replace(/\*|~~/g, ''));
 
     await press('Next');

@@ -4,11 +4,14 @@ import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
 import { useListSizes } from '../../state/useListSizes.js';
+import { usePreference } from '../../state/usePreference.js';
 import { useSections } from '../../state/useSections.js';
+import WayCard from '../drill/WayCard.js';
 import SectionMenu from './SectionMenu.js';
 
 export default function VocabSetupScreen({ navigation }) {
   const sizes = useListSizes(useSections());
+  const [way, setWay] = usePreference('vocabWay');
   if (!sizes) return <Page />;
 
   function drillCard(sectionId) {
@@ -17,12 +20,13 @@ export default function VocabSetupScreen({ navigation }) {
     return {
       disabled,
       subtitle: disabled ? `Needs at least ${FEWEST_DRILL_WORDS} words` : counted(size, 'word'),
-      onPress: () => navigation.replace('Drill', { kind: 'vocab', sectionId }),
+      onPress: () => navigation.replace('Drill', { kind: 'vocab', sectionId, way }),
     };
   }
 
   return (
     <Page>
+      <WayCard value={way} onChange={setWay} />
       <AppText centred>Choose the words to be quizzed on.</AppText>
       <MenuCard title="My words" icon="bookmark" tone="feature" {...drillCard(null)} />
       <SectionMenu cardFor={drillCard} />
