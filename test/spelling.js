@@ -14,7 +14,7 @@ const read = (name) => readFileSync(`node_modules/dictionary-hu/${name}`, 'utf8'
 let speller;
 
 async function loadSpeller() {
-  const hunspell = await loadModule();
+  const hunspell = await loadModule({ timeout: 60_000 });
   const mount = (name, text) => hunspell.mountBuffer(Buffer.from(text), name);
   return hunspell.create(
     mount('hu.aff', mend(read('index.aff'))),
