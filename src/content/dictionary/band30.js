@@ -1295,4 +1295,429 @@ százszoros|adj|hundredfold
 sokévi|adj|of many years
 mellső|adj|front (of a leg)
 kvitt|adj|[informal] quits
+ükunoka|n|great-great-grandchild
+szépapa|n|great-great-great-grandfather
+szépanya|n|great-great-great-grandmother
+dédi|n|[informal] great-grandparent
+mostohatestvér|n|stepbrother; stepsister
+mostohagyerek|n|stepchild
+mostohaszülő|n|step-parent
+nevelőszülő|n|foster parent
+nevelőapa|n|foster father; stepfather
+nevelőanya|n|foster mother; stepmother
+unokabáty|n|older male cousin
+unokanővér|n|older female cousin
+keresztgyerek|n|godchild
+keresztfiú|n|godson
+keresztlány|n|goddaughter
+bérmálás|n|confirmation (Catholic)
+konfirmáció|n|confirmation (Protestant)
+elsőáldozás|n|first communion
+nászasszony|n|mother of one's child's spouse
+násznagy|n|chief witness at a wedding
+násznép|n|wedding party
+lakodalom|n|wedding feast
+hozomány|n|dowry
+aranylakodalom|n|golden wedding
+ezüstlakodalom|n|silver wedding
+házasságkötő|adj|for weddings (of a hall)
+házasuló|n|person getting married
+válóper|n|divorce suit
+gyermektartás|n|child support
+örökbefogadó|adj|adoptive
+félárva|adj|having lost one parent
+özvegyasszony|n|widow
+özvegyember|n|widower
+elárvul|v|to be orphaned
+újraházasodik|v|to remarry
+vérrokon|n|blood relative
+családfakutatás|n|genealogy
+családkutatás|n|family history research
+családtörténet|n|family history
+leszármazás|n|descent; lineage
+oldalág|n|collateral line
+névviselés|n|use of a name
+névmagyarosítás|n|making a surname Hungarian
+magyarosít|v|to make Hungarian (a name)
+névrokon|n|namesake
+előnév|n|title of nobility (before a name)
+ragadványnév|n|nickname (inherited in a village)
+asszonynév|n|married name
+szülőház|n|house where one was born
+óhaza|n|the old country
+emigráció|n|emigration; exile
+emigráns|n|émigré
+disszidens|n|defector
+lakosságcsere|n|population exchange
+hazatelepül|v|to move back to one's homeland
+deportálás|n|deportation
+menekülttábor|n|refugee camp
+munkaszolgálat|n|forced labour service
+kényszermunka|n|forced labour
+hadifogoly|n|prisoner of war
+hadifogság|n|captivity (as a prisoner of war)
+hadiárva|n|war orphan
+sorkatona|n|conscript
+katonakönyv|n|military service book
+besoroz|v|to conscript
+honvéd|n|Hungarian soldier
+csendőr|n|gendarme
+szórvány|n|scattered minority community
+magyarságtudat|n|sense of being Hungarian
+identitás|n|identity
+hovatartozás|n|affiliation; belonging
+honosított|adj|naturalised; naturalized
+fogadalomtétel|n|taking of a pledge
+esküszöveg|n|wording of an oath
+folyószám|n|serial number (in a register)
+népszámlálás|n|census
+összeírás|n|register; census list
+utaslista|n|passenger list
+hajójegy|n|ship ticket
+cselédkönyv|n|servant's record book
+munkakönyv|n|employment record book
+telekkönyv|n|land register
+hagyaték|n|estate (of a dead person)
+örökösödés|n|succession; inheritance
+sírkő|n|gravestone
+sírfelirat|n|epitaph
+fejfa|n|wooden grave marker
+hamvasztás|n|cremation
+gyászhír|n|news of a death
+felekezet|n|denomination
+unitárius|adj|Unitarian
+izraelita|adj|[formal] Jewish
+baptista|adj|Baptist
+hitközség|n|congregation (Jewish)
+egyházközség|n|parish
+egyházmegye|n|diocese
+parókia|n|parsonage
+kántor|n|cantor; church organist
+harangozó|n|bell-ringer
+sekrestyés|n|sacristan
+uradalom|n|estate; manor
+porta|n|reception desk; homestead
+kúria|n|country house; supreme court (of Hungary)
+mezőváros|n|market town
+földbirtok|n|landed estate
+földbirtokos|n|landowner
+földesúr|n|landlord (feudal)
+kisbirtokos|n|smallholder
+kisgazda|n|smallholder
+gazdálkodó|n|farmer
+napszámos|n|day labourer
+béres|n|farmhand
+szolgálólány|n|maidservant
+csikós|n|horseherd
+kondás|n|swineherd
+kanász|n|swineherd
+csősz|n|field guard
+erdész|n|forester
+vadőr|n|gamekeeper
+méhész|n|beekeeper
+szőlész|n|vine grower
+molnár|n|miller
+kádár|n|cooper
+bognár|n|cartwright
+kerékgyártó|n|wheelwright
+lakatos|n|locksmith; metalworker
+géplakatos|n|machine fitter
+bádogos|n|tinsmith
+esztergályos|n|lathe operator
+hegesztő|n|welder
+csizmadia|n|bootmaker
+suszter|n|[informal] cobbler
+szíjgyártó|n|harness maker
+takács|n|weaver
+szövőnő|n|weaver (a woman)
+mosónő|n|washerwoman
+kalapos|n|hatter
+kötélverő|n|rope maker
+kosárfonó|n|basket weaver
+kőfaragó|n|stonemason
+kéményseprő|n|chimney sweep
+tetőfedő|n|roofer
+burkoló|n|tiler
+szobafestő|n|house painter
+kárpitos|n|upholsterer
+gázszerelő|n|gas fitter
+műszerész|n|technician (of instruments)
+aranyműves|n|goldsmith
+ötvös|n|goldsmith; silversmith
+nyomdász|n|printer (a person)
+könyvkötő|n|bookbinder
+kocsmáros|n|innkeeper
+vendéglős|n|restaurant owner
+szatócs|n|[dated] grocer
+fűszeres|n|[dated] grocer
+vasutas|n|railway worker
+mozdonyvezető|n|train driver
+fuvaros|n|carter; haulier
+révész|n|ferryman
+szülésznő|n|midwife
+patikus|n|pharmacist
+nevelőnő|n|governess
+írnok|n|[dated] clerk
+kisiparos|n|self-employed craftsman
+segédmunkás|n|unskilled worker
+művezető|n|foreman
+raktáros|n|warehouse worker
+targoncás|n|forklift driver
+kamionsofőr|n|lorry driver; truck driver
+buszsofőr|n|bus driver
+felszolgáló|n|waiter; server
+gyógytornász|n|physiotherapist; physical therapist
+kozmetikus|n|beautician
+fogtechnikus|n|dental technician
+gyermekorvos|n|paediatrician; pediatrician
+szemorvos|n|eye doctor
+bőrgyógyász|n|dermatologist
+belgyógyász|n|internist
+kardiológus|n|cardiologist
+dietetikus|n|dietitian
+logopédus|n|speech therapist
+gyógypedagógus|n|special needs teacher
+magántanár|n|private tutor
+rendszergazda|n|system administrator
+gépészmérnök|n|mechanical engineer
+villamosmérnök|n|electrical engineer
+építőmérnök|n|civil engineer
+vegyészmérnök|n|chemical engineer
+agrármérnök|n|agricultural engineer
+földmérő|n|land surveyor
+lakberendező|n|interior designer
+könyvvizsgáló|n|auditor
+adótanácsadó|n|tax adviser
+üzletkötő|n|sales representative
+köztisztviselő|n|civil servant
+álláskereső|n|job seeker
+pályakezdő|n|person starting a career
+ügyfélkapu|n|government online account (in Hungary)
+iktatószám|n|reference number
+formanyomtatvány|n|standard form
+rubrika|n|box (on a form)
+lábjegyzet|n|footnote
+alulírott|n|the undersigned
+aláírásminta|n|specimen signature
+kézjegy|n|initials; signature
+körbélyegző|n|round official stamp
+felülhitelesítés|n|legalisation (of a document)
+beszkennel|v|to scan
+ujjnyomat|n|fingerprint
+okmányszám|n|document number
+adóazonosító|n|tax identification number
+postafiók|n|post office box
+tértivevény|n|return receipt
+kézbesítés|n|delivery (of post)
+címzett|n|addressee
+feladó|n|sender
+meghatalmazott|n|authorised representative
+meghatalmaz|v|to authorise {valakit, valamire}
+illetékmentes|adj|free of duty
+térítésmentes|adj|[formal] free of charge
+elbírálás|n|assessment (of an application)
+indokolás|n|statement of reasons
+jogerő|n|legal force
+jogosultság|n|entitlement
+cselekvőképes|adj|legally competent
+adatvédelem|n|data protection
+adatkezelés|n|data processing
+adatváltozás|n|change of details
+lakcímbejelentés|n|registration of an address
+névjegyzék|n|register of names; electoral roll
+levélszavazás|n|postal voting
+nyelvtanulás|n|language learning
+nyelvkönyv|n|language textbook
+nyelvjárás|n|dialect
+tájszólás|n|regional accent
+kiskanál|n|teaspoon
+merőkanál|n|ladle
+fakanál|n|wooden spoon
+vágódeszka|n|chopping board
+reszelő|n|grater; file
+tölcsér|n|funnel; cone
+habverő|n|whisk
+dugóhúzó|n|corkscrew
+sörnyitó|n|bottle opener
+konzervnyitó|n|tin opener; can opener
+termosz|n|thermos
+konyharuha|n|tea towel; dish towel
+mosogatószer|n|washing-up liquid; dish soap
+kávéfőző|n|coffee maker
+fagyasztó|n|freezer
+páraelszívó|n|extractor hood
+szemeteszsák|n|bin bag; trash bag
+felmosó|n|mop
+partvis|n|push broom
+öblítő|n|fabric softener
+vasalódeszka|n|ironing board
+vállfa|n|coat hanger
+ágytakaró|n|bedspread
+éjjeliszekrény|n|bedside table
+dohányzóasztal|n|coffee table
+hintaszék|n|rocking chair
+ablakpárkány|n|window sill
+kaputelefon|n|entry phone; intercom
+tetőtér|n|attic; loft
+hosszabbító|n|extension lead
+villanyóra|n|electricity meter
+panelház|n|prefab block of flats
+sorház|n|terraced house; row house
+ikerház|n|semi-detached house; duplex
+parasztház|n|peasant house
+kertváros|n|garden suburb
+albérlő|n|subtenant; lodger
+lakáshitel|n|mortgage loan
+veteményes|n|vegetable patch
+virágágyás|n|flower bed
+fűnyíró|n|lawnmower
+gereblye|n|rake
+talicska|n|wheelbarrow
+locsolókanna|n|watering can
+sarló|n|sickle
+eke|n|plough; plow
+vasvilla|n|pitchfork
+csűr|n|barn
+kazal|n|haystack
+tarló|n|stubble field
+szántóföld|n|arable land
+disznóvágás|n|pig killing
+disznótor|n|feast after a pig killing
+tusfürdő|n|shower gel
+körömvágó|n|nail clippers
+lázcsillapító|n|medicine for fever
+orrcsepp|n|nose drops
+szemcsepp|n|eye drops
+védőoltás|n|vaccination
+zárójelentés|n|discharge summary; final report
+hasfájás|n|stomach ache
+ficam|n|dislocation; sprain
+bárányhimlő|n|chickenpox
+kanyaró|n|measles
+tüdőbaj|n|[dated] tuberculosis
+szamárköhögés|n|whooping cough
+végelgyengülés|n|[dated] death from old age
+hallókészülék|n|hearing aid
+kontaktlencse|n|contact lens
+műfogsor|n|dentures
+kerekesszék|n|wheelchair
+mankó|n|crutch
+mutatóujj|n|index finger
+gyűrűsujj|n|ring finger
+lábszár|n|shin; lower leg
+hónalj|n|armpit
+köldök|n|navel
+szemhéj|n|eyelid
+íny|n|gum (in the mouth); palate
+bableves|n|bean soup
+gyümölcsleves|n|fruit soup
+krémleves|n|cream soup
+marhapörkölt|n|beef stew
+csirkepaprikás|n|chicken paprikash
+tarhonya|n|egg barley (a pasta)
+szilvás|adj|with plums
+mákos|adj|with poppy seed
+diós|adj|with walnuts
+túrós|adj|with curd cheese
+meggyes|adj|with sour cherries
+tejfölös|adj|with sour cream
+sajtos|adj|with cheese
+pácolt|adj|marinated
+párolt|adj|steamed; braised
+füstölt|adj|smoked
+darált|adj|minced; ground
+reszelt|adj|grated
+pirított|adj|toasted; sautéed
+hurka|n|liver or blood sausage
+tepertő|n|pork crackling
+kocsonya|n|jellied pork
+libamáj|n|goose liver
+csirkecomb|n|chicken leg
+csülök|n|pork knuckle
+tarja|n|pork neck
+kovászos|adj|leavened; brine-pickled
+öntet|n|dressing; sauce
+rántás|n|roux
+habarás|n|thickening (of flour and sour cream)
+zsemlemorzsa|n|breadcrumbs
+búzadara|n|semolina
+élesztő|n|yeast
+köménymag|n|caraway seed
+babérlevél|n|bay leaf
+majoránna|n|marjoram
+zeller|n|celery; celeriac
+kelkáposzta|n|savoy cabbage
+kelbimbó|n|Brussels sprout
+sütőtök|n|pumpkin; winter squash
+póréhagyma|n|leek
+vöröshagyma|n|onion
+újhagyma|n|spring onion
+zöldbab|n|green bean
+zöldborsó|n|green pea
+birsalma|n|quince
+egres|n|gooseberry
+csipkebogyó|n|rose hip
+bukta|n|filled sweet bun; [informal] flop
+mézeskalács|n|gingerbread
+krémes|n|custard slice
+tejbegríz|n|semolina pudding
+kefir|n|kefir
+körözött|n|spiced curd cheese spread
+szódavíz|n|soda water
+bikavér|n|Bull's Blood (a red wine)
+borospince|n|wine cellar
+borkóstoló|n|wine tasting
+kifőzde|n|cheap eating house
+menza|n|canteen; cafeteria
+cukormentes|adj|sugar-free
+dekagramm|n|ten grams
+deciliter|n|decilitre
+vásárcsarnok|n|market hall
+bolhapiac|n|flea market
+papírbolt|n|stationer's
+virágbolt|n|flower shop
+dohánybolt|n|tobacconist's
+jótállás|n|warranty
+szavatosság|n|warranty; shelf life
+részletfizetés|n|payment in instalments
+számlaszám|n|account number
+bankszámlakivonat|n|bank statement
+pengő|n|pengő (Hungary's currency, 1927–46)
+végvár|n|border fortress
+szabadságharcos|n|freedom fighter
+palást|n|mantle; robe
+turul|n|turul (a mythical bird)
+rovásírás|n|Old Hungarian script
+csángó|adj|Csángó (of the Hungarians of Moldavia)
+sváb|adj|Swabian (of Hungary's Germans)
+ruszin|adj|Rusyn
+verbunk|n|recruiting dance
+cimbalom|n|cimbalom
+citera|n|zither
+furulya|n|recorder; shepherd's pipe
+hímzés|n|embroidery
+hímes|adj|painted (of an Easter egg)
+busójárás|n|Busó carnival (at Mohács)
+májusfa|n|maypole
+nagyböjt|n|Lent
+ballagás|n|school leavers' procession
+termálfürdő|n|thermal bath
+cseppkőbarlang|n|dripstone cave
+apátság|n|abbey
+kilátó|n|lookout tower
+rakpart|n|embankment; quay
+sétálóutca|n|pedestrian street
+felüljáró|n|overpass; flyover
+mozgólépcső|n|escalator
+pótjegy|n|supplementary ticket
+pótdíj|n|surcharge; penalty fare
+hálókocsi|n|sleeping car
+étkezőkocsi|n|dining car
+csomagmegőrző|n|left-luggage office
+kézipoggyász|n|hand luggage; carry-on
+beszállókártya|n|boarding pass
+útlevél-ellenőrzés|n|passport control
+félpanzió|n|half board
+számontart|v|to keep track of
+számonkér|v|to call to account for {valamit, valakin/valakitől}
 `;
