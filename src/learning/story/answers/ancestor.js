@@ -1,0 +1,193 @@
+import { BASES } from '../../../content/story/family.js';
+import { ancestorOf, descentOf, forebear, partnerOf } from '../kin.js';
+import { event, fact, inClauses, is, joined, listed, t } from '../phrases.js';
+import { at, inCountry, isCountry, isInHungary, placeName, to, whereItIs } from '../places.js';
+import { fullName, on, spelt } from '../words.js';
+import { answer, instead, sharing } from './answer.js';
+import { weMarried } from './partner.js';
+import * as person from './person.js';
+
+const { again, of } = person;
+
+const AS_CHILD = { father: t`fia | son`, mother: t`lánya | daughter` };
+const MY_ROLE = { man: 'father', woman: 'mother' };
+
+const byMarriage = ({ ancestor }) => is(ancestor.basis, 'spouse');
+const byDescent = (facts) => !byMarriage(facts);
+
+/** It has no tense, so it suits the living and the dead. */
+function whoItIs({ line }) {
+  const who = line && forebear(line, { withSide: true }).my;
+  return t`a magyar felmenőm ${who} | my Hungarian ancestor is ${who}`;
+}
+
+/** Only the learner knows what country a town was in at the time. */
+export function thenAndNow({ birthplace: site, wasInHungary }) {
+  if (!site || isCountry(site.place)) return null;
+  const [name, now] = [placeName(site.place), inCountry(site)];
+  if (!wasInHungary || isInHungary(site)) return whereItIs(site);
+  const then = t`${name} akkor Magyarországhoz tartozott | ${name} belonged to Hungary then`;
+  return t`${then}, ma ${now} van | ${then}, and today it is ${now}` ?? then;
+}
+
+function todaysName({ birthplace }) {
+  const { kingdom, kind, name, english } = birthplace?.place ?? {};
+  const isRenamed = kingdom && ['town', 'village'].includes(kind) && english !== name;
+  const now = isRenamed && fact('name', english);
+  return t`a mai hivatalos neve ${now} | its official name today is ${now}`;
+}
+
+/** A dédanyám fia a nagyapám. A nagyapám lánya az édesanyám. Én az ő fia vagyok. */
+export function lineDown(facts, ancestor) {
+  const below = descentOf(facts, ancestor.line);
+  const links = below.map((child, position) => {
+    const [above, role] = [below[position - 1] ?? ancestor, AS_CHILD[child.role]];
+    const link = t`${above.my} ${role} ${child.my} | ${above.my}'s ${role} is ${child.my}`;
+    const named = t`${link}, ${fullName(child)} | ${link}, ${fullName(child)}` ?? link;
+    const year = child.born && on({ year: child.born.year });
+    return t`${named}, aki ${year} született | ${named}, who was born ${year}` ?? named;
+  });
+  const role = AS_CHILD[MY_ROLE[facts.me.sex?.value]] ?? t`gyermeke | child`;
+  const whose = ancestor.line[0] === 'father' ? 'his' : 'her';
+  return [...links, t`én az ő ${role} vagyok | I am ${whose} ${role}`];
+}
+
+function howRelated({ line, my }) {
+  const child = forebear(line.slice(0, -1), { withSide: true }).my;
+  const role = line.at(-1) === 'father' ? t`apja | father` : t`anyja | mother`;
+  return t`${my} ${child} ${role} | ${my} is ${child}'s ${role}`;
+}
+
+export const emigration = (who, { left, leftFor }) =>
+  of(who, event(t`vándorolt ki | emigrated`, on(left), to(leftFor)));
+
+function language({ my, life, spokeHungarian }) {
+  if (spokeHungarian === undefined) return null;
+  const [yes, no] = is(life, 'alive')
+    ? [t`beszél | speaks`, t`nem beszél | does not speak`]
+    : [t`beszélt | spoke`, t`nem beszélt | did not speak`];
+  const verb = spokeHungarian ? yes : no;
+  return t`${my} ${verb} magyarul | ${my} ${verb} Hungarian`;
+}
+
+function acquaintance({ my, myObject, known }) {
+  if (known === undefined) return null;
+  return known
+    ? t`személyesen is ismertem ${myObject} | I knew ${my} in person`
+    : t`sajnos nem ismertem ${myObject} | sadly I did not know ${my}`;
+}
+
+const CERTIFICATE = ' anyakönyvi kivonata';
+
+/** Certificates come last and share their noun: születési és házassági anyakönyvi kivonata. */
+function papers(documents = []) {
+  const certificates = documents.filter(({ hu }) => hu.endsWith(CERTIFICATE));
+  const shortened = certificates.map(({ hu, en }, at) => ({
+    hu: at < certificates.length - 1 ? hu.replace(CERTIFICATE, '') : hu,
+    en,
+  }));
+  const others = listed(documents.filter((each) => !certificates.includes(each)));
+  return joined([others, listed(shortened)], t`, valamint  | , as well as `);
+}
+
+const spouseIsHungarian = (spouse) =>
+  of(spouse.my, t`magyar állampolgár | is a Hungarian citizen`);
+
+const descending = (test) => (facts) => byDescent(facts) && test(ancestorOf(facts));
+const hasLeft = { when: descending(({ emigrated }) => emigrated !== false) };
+
+export const ANCESTOR = [
+  answer('basis', 'Your ground for applying', (facts) => {
+    const { basis, line } = facts.ancestor;
+    const ground = basis ?? (line && BASES[0]);
+    return [
+      t`${ground} kérem az állampolgárságot | I am applying for citizenship through ${ground}`,
+      byMarriage(facts) ? spouseIsHungarian(partnerOf(facts)) : whoItIs(ancestorOf(facts)),
+    ];
+  }),
+  answer(
+    'ancestorWho',
+    'Who was Hungarian',
+    (facts) => {
+      const them = ancestorOf(facts);
+      return [whoItIs(them), person.born(again(them), on(them.born), at(them.birthplace))];
+    },
+    { when: byDescent },
+  ),
+  answer(
+    'ancestorTownNow',
+    'Where that place is today',
+    (facts) => [thenAndNow(ancestorOf(facts)), todaysName(ancestorOf(facts))],
+    {
+      when: descending(
+        ({ birthplace: site }) => !site || !(isInHungary(site) || isCountry(site.place)),
+      ),
+    },
+  ),
+  ...sharing({ about: ancestorOf, when: byDescent }, [
+    answer('ancestorName', 'Their name', (_, them) => [
+      person.isCalled(them.my, them),
+      t`a vezetéknevét így írják: ${spelt(them.familyName)} | the family name is written: ${spelt(them.familyName)}`,
+    ]),
+    answer('ancestorBorn', 'When they were born', person.whenBorn),
+    answer('ancestorBirthplace', 'Where they were born', (_, them) => [
+      person.born(them.my, at(them.birthplace)),
+      thenAndNow(them),
+    ]),
+    answer(
+      'ancestorLine',
+      'The line down to you',
+      (facts, them) => (them.line ? [howRelated(them), ...lineDown(facts, them).map(instead)] : []),
+      { when: descending(({ line }) => line?.length !== 1) },
+    ),
+    answer('ancestorJob', 'Their work', (_, them) =>
+      is(them.life, 'alive') && them.line.length === 1
+        ? person.occupation(them)
+        : [person.workedAs(them.my, them)],
+    ),
+    ...sharing(hasLeft, [
+      answer('ancestorLeft', 'When they left', (_, them) => [
+        emigration(them.my, them),
+        of(again(them), them.why),
+      ]),
+      answer('ancestorWhyLeft', 'Why they left', (_, them) => [
+        of(them.my, them.why),
+        emigration(again(them), them),
+      ]),
+    ]),
+    answer('ancestorDied', 'When they died', (_, them) => person.whenDied(them), {
+      when: descending(({ life, line }) => !line || is(life, 'dead')),
+    }),
+    answer('ancestorKnew', 'Whether you knew them', (_, them) => [acquaintance(them), person.died(again(them), on(them.died))], {
+      when: descending(({ life, line }) => !line || (is(life, 'dead') && line.length > 1)),
+    }),
+    answer('ancestorLanguage', 'Their Hungarian', (_, them) => [
+      language(them),
+      person.born(again(them), at(them.birthplace)),
+    ]),
+  ]),
+  answer(
+    'ancestorDocuments',
+    'The papers that prove it',
+    (facts) => {
+      const { my, documents } = ancestorOf(facts);
+      return [t`megvan ${my} ${papers(documents)} | I have ${my}'s ${papers(documents)}`];
+    },
+    { when: byDescent },
+  ),
+  ...sharing({ about: partnerOf, when: byMarriage }, [
+    answer('spouseCitizenship', 'How your spouse is Hungarian', ({ ancestor }, spouse) => [
+      of(spouse.my, ancestor.spouseCitizen),
+      person.born(again(spouse), at(spouse.birthplace)),
+      weMarried(spouse),
+    ]),
+    answer('spouseFamily', "Your spouse's family", ({ ancestor: { spouseFamily } }, { my }) => [
+      person.lives(t`${my} családja | ${my}'s family`, spouseFamily),
+      whereItIs(spouseFamily),
+    ]),
+  ]),
+  answer('traditions', 'Traditions at home', ({ ancestor: { traditions = [] } }) => [
+    traditions[0],
+    t`ezenkívül ${inClauses(traditions.slice(1))} | besides, ${inClauses(traditions.slice(1))}`,
+  ]),
+];

@@ -1,0 +1,115 @@
+import { CHILD_KINDS } from '../../../content/story/family.js';
+import { childrenOf } from '../kin.js';
+import { listed, t, withCommas } from '../phrases.js';
+import { count, inflected, job, named, on, plural } from '../words.js';
+import { answer, sharing } from './answer.js';
+import * as person from './person.js';
+
+const { again, of } = person;
+
+const GRANDPARENTS_FROM = 45;
+
+const living = (facts) => childrenOf(facts).filter(({ died }) => !died);
+
+/** [option, how many] for each kind that the people have, or nothing if one's kind is not known. */
+export const tally = (people, kinds) =>
+  people.every(({ kind }) => kind)
+    ? kinds
+        .map((kind) => [kind, people.filter((each) => each.kind === kind).length])
+        .filter(([, number]) => number > 0)
+    : [];
+
+/** két fiam, egy húgom */
+export const soManyOfMine = ([{ hu, en }, number]) =>
+  t`${count(number)} ${inflected(hu, { owner: '1sg' })} | ${count(number)} ${plural(number, en)}`;
+
+export function childCount({ children: { any, list } }, noun = 'gyerekem') {
+  if (any === false) return t`nincs ${noun} | I have no children`;
+  if (list.length === 0) return any && t`van ${noun} | I have children`;
+  const have = list.some(({ died }) => died) ? t`született | I have had` : t`van | I have`;
+  const kinds = tally(list, CHILD_KINDS);
+  if (kinds.length === 1) {
+    return t`${soManyOfMine(kinds[0])} ${have} | ${have} ${soManyOfMine(kinds[0])}`;
+  }
+  const number = count(list.length);
+  const all = t`${number} ${noun} ${have} | ${have} ${number} ${plural(list.length, 'child', 'children')}`;
+  const each = listed(
+    kinds.map(([{ hu, en }, n]) => t`${count(n)} ${hu} | ${count(n)} ${plural(n, en)}`),
+  );
+  return t`${all}: ${each} | ${all}: ${each}` ?? all;
+}
+
+function childNames(facts) {
+  const children = childrenOf(facts);
+  if (children.length === 1) {
+    return person.isCalled(children[0].my, children[0]);
+  }
+  const names = children.every(({ name }) => name) && listed(children.map((c) => named(c.name)));
+  return t`a gyerekeim neve ${names} | my children's names are ${names}`;
+}
+
+function ages(facts) {
+  const clauses = living(facts).map((child) =>
+    person.aged(named(child.name) ?? child.my, child, facts.today),
+  );
+  return withCommas(clauses);
+}
+
+function grandchildren({ grandchildren: number }) {
+  if (number === 0) return t`nincs unokám | I have no grandchildren`;
+  return t`${count(number)} unokám van | I have ${count(number)} ${plural(number, 'grandchild', 'grandchildren')}`;
+}
+
+const mayBeGrandparent = ({ me, children, today }) =>
+  children.grandchildren > 0 ||
+  (children.list.length > 0 &&
+    (children.grandchildren === 0 || today.year - me.born?.year >= GRANDPARENTS_FROM));
+
+export const CHILDREN = [
+  answer('children', 'Whether you have children', (facts) => [
+    childCount(facts),
+    childNames(facts),
+    ...childrenOf(facts).map((child) => person.died(child.my, on(child.died))),
+  ]),
+  answer('childNames', 'Their names', (facts) => [childNames(facts), ages(facts)], {
+    when: ({ children }) => children.list.length > 1,
+  }),
+  answer(
+    'childName',
+    'Their name',
+    (facts, child) => [
+      childNames(facts),
+      !child.died && person.aged(again(child), child, facts.today),
+    ],
+    { about: (facts) => childrenOf(facts)[0], when: ({ children }) => children.list.length === 1 },
+  ),
+  ...sharing({ each: living }, [
+    answer('childAge', 'Age', ({ today }, child) => person.howOld(child, today)),
+    answer('childBirthplace', 'Birthplace', person.whereBorn),
+    answer('childDoes', 'School or work', ({ today }, child) => [
+      of(child.my, child.stage),
+      t`a foglalkozása ${job(child.job)} | ${child.they} is ${job(child.job)}`,
+      person.aged(again(child), child, today),
+    ]),
+  ]),
+  answer(
+    'childrenHungarian',
+    'Their Hungarian',
+    ({ children: { hungarian: level } }) => [
+      t`a gyerekeim ${level?.huPlural} magyarul | my children ${level?.enPlural}`,
+    ],
+    { when: (facts) => living(facts).length > 1 },
+  ),
+  answer(
+    'childHungarian',
+    'Their Hungarian',
+    ({ children }, child) => [person.speaks(child.my, children.hungarian)],
+    { about: (facts) => living(facts)[0], when: (facts) => living(facts).length === 1 },
+  ),
+  answer(
+    'grandchildren',
+    'Your grandchildren',
+    (facts) => [grandchildren(facts.children), childCount(facts)],
+    { when: mayBeGrandparent },
+  ),
+];

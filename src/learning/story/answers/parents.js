@@ -1,0 +1,134 @@
+import { SIBLING_KINDS } from '../../../content/story/family.js';
+import { kin, parentsOf } from '../kin.js';
+import { is, listed, t, withCommas } from '../phrases.js';
+import { at, whereItIs } from '../places.js';
+import { count, fullName, inflected, named, on, plural, spelt, withArticle } from '../words.js';
+import { answer, sharing } from './answer.js';
+import { soManyOfMine, tally } from './children.js';
+import * as person from './person.js';
+
+const { again, of } = person;
+
+const parentsWho =
+  (...lives) =>
+  (facts) =>
+    parentsOf(facts).filter(({ life }) => lives.includes(life?.value));
+
+function lifeOf(parent) {
+  if (is(parent.life, 'alive')) return of(parent.my, t`él | is alive`);
+  if (is(parent.life, 'dead')) return of(parent.my, t`már nem él | has died`);
+  return parent.life && t`${parent.myObject} nem ismerem | I do not know ${parent.my}`;
+}
+
+function parentsAlive(facts) {
+  const parents = parentsOf(facts);
+  const both = (life) => parents.every((parent) => is(parent.life, life));
+  if (both('alive')) return t`mindkét szülőm él | both my parents are alive`;
+  if (both('dead')) return t`a szüleim már nem élnek | my parents have both died`;
+  if (both('unknown')) return t`a szüleimet nem ismerem | I do not know my parents`;
+  return withCommas(parents.map(lifeOf));
+}
+
+function whereParentsAre(facts) {
+  const { mother, father } = facts;
+  if (mother.home && mother.home.place.name === father.home?.place.name) {
+    return t`mindketten ${at(mother.home)} élnek | they both live ${at(mother.home)}`;
+  }
+  const news = ({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died));
+  return withCommas(parentsOf(facts).map(news));
+}
+
+const orUnknown = (parent, phrase) => phrase ?? (is(parent.life, 'unknown') && lifeOf(parent));
+
+function motherBirthName(facts) {
+  const [mother] = parentsOf(facts);
+  const [name, letters] = [mother.familyName && fullName(mother), spelt(mother.familyName)];
+  return [
+    orUnknown(mother, t`${mother.my} születési neve ${name} | my mother's birth name is ${name}`),
+    t`a vezetéknevét így írják: ${letters} | her family name is written: ${letters}`,
+  ];
+}
+
+function fatherName(facts) {
+  const [, father] = parentsOf(facts);
+  return [
+    orUnknown(father, person.isCalled(father.my, father)),
+    person.born(again(father), on(father.born), at(father.birthplace)),
+  ];
+}
+
+export function siblingCount({ any, list }) {
+  if (any === false) return t`nincs testvérem | I have no brothers or sisters`;
+  if (list.length === 0) return any && t`van testvérem | I have siblings`;
+  const kinds = tally(list, SIBLING_KINDS).map(soManyOfMine);
+  if (kinds.length === 1) return t`${kinds[0]} van | I have ${kinds[0]}`;
+  const number = count(list.length);
+  const all = t`${number} testvérem van | I have ${number} ${plural(list.length, 'sibling')}`;
+  return t`${all}: ${listed(kinds)} | ${all}: ${listed(kinds)}` ?? all;
+}
+
+const SIBLING = { hu: 'testvér', en: 'sibling' };
+
+/** The siblings by what they are called: [{ hu, en }, those so called]. */
+function groupsOf({ list }) {
+  const kinds = tally(list, SIBLING_KINDS);
+  if (kinds.length === 0) return list.length > 0 ? [[SIBLING, list]] : [];
+  return kinds.map(([kind]) => [kind, list.filter((each) => each.kind === kind)]);
+}
+
+function namesOf([{ hu, en }, group]) {
+  const names = group.every(({ name }) => name) && listed(group.map(({ name }) => named(name)));
+  if (group.length === 1) return person.isCalled(kin(hu, en).my, {}, names);
+  const mine = withArticle(inflected(hu, { owner: '1sg', number: 'pl' }));
+  return t`${mine} neve ${names} | my ${en}s' names are ${names}`;
+}
+
+const homesOf = ([{ hu, en }, group]) =>
+  group.map(({ name, home }, position) => {
+    const one = position === 0 ? ['egyik', 'one'] : ['másik', 'other'];
+    const isTold = group.length === 1 || (group.length === 2 && !name);
+    const who = isTold ? kin(hu, en, null, group.length > 1 ? one : []).my : named(name);
+    return person.lives(who ?? t`az egyik ${kin(hu, en).bare} | one of my ${en}s`, home);
+  });
+
+const siblingNames = (siblings) => withCommas(groupsOf(siblings).map(namesOf));
+const siblingHomes = (siblings) => withCommas(groupsOf(siblings).flatMap(homesOf));
+
+export const PARENTS = [
+  answer('parentsAlive', 'Whether your parents are living', (facts) => [
+    parentsAlive(facts),
+    whereParentsAre(facts),
+  ]),
+  answer('motherBirthName', "Your mother's birth name", motherBirthName),
+  answer('fatherName', "Your father's name", fatherName),
+  ...sharing({ each: parentsWho('alive', 'dead', undefined) }, [
+    answer('parentBorn', 'Date of birth', person.whenBorn),
+    answer('parentBirthplace', 'Birthplace', person.whereBorn),
+  ]),
+  ...sharing({ each: parentsWho('alive') }, [
+    answer('parentAge', 'Age', ({ today }, parent) => person.howOld(parent, today)),
+    answer('parentHome', 'Home', (_, parent) => [
+      person.lives(parent.my, parent.home),
+      whereItIs(parent.home),
+    ]),
+    answer('parentJob', 'Work', (_, parent) => person.occupation(parent)),
+  ]),
+  ...sharing({ each: parentsWho('dead') }, [
+    answer('parentPastJob', 'Work', (_, parent) => [
+      person.workedAs(parent.my, parent),
+      person.died(again(parent), on(parent.died)),
+    ]),
+    answer('parentDied', 'Death', (_, parent) => person.whenDied(parent)),
+  ]),
+  answer('siblings', 'Whether you have siblings', ({ siblings }) => [
+    siblingCount(siblings),
+    siblingNames(siblings),
+  ]),
+  ...sharing({ when: ({ siblings }) => siblings.list.length > 0 }, [
+    answer('siblingNames', 'Their names', ({ siblings }) => [
+      siblingNames(siblings),
+      siblingHomes(siblings),
+    ]),
+    answer('siblingsHome', 'Where they live', ({ siblings }) => [siblingHomes(siblings)]),
+  ]),
+];

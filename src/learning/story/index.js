@@ -1,0 +1,1 @@
+export { ANSWER_IDS, storyAnswers } from './answers/index.js';

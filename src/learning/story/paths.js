@@ -1,0 +1,25 @@
+// A story is stored one field at a time, by path: me.born, children.list.2.name. So a backup merges
+// field by field, and a child's number outlasts the removal of an elder one.
+
+export const FACT_PATH = /^[a-z]+\.[a-z]+(?:\.\d{1,6}\.[a-z]+)?$/i;
+
+export const LONGEST_REWRITE = 500;
+
+/** The story that a table of values by path makes. */
+export function storyFrom(values) {
+  const sections = new Map();
+  for (const [path, value] of Object.entries(values)) {
+    if (value === undefined) continue;
+    const [id, name, key, part] = path.split('.');
+    if (!sections.has(id)) sections.set(id, {});
+    const section = sections.get(id);
+    section[name] = key ? withPart(section[name], Number(key), part, value) : value;
+  }
+  return Object.fromEntries(sections);
+}
+
+function withPart(list, key, part, value) {
+  const items = Array.isArray(list) ? list : [];
+  const item = { ...items.find((each) => each?.key === key), [part]: value, key };
+  return [...items.filter((each) => each?.key !== key), item].sort((a, b) => a.key - b.key);
+}

@@ -1,0 +1,21 @@
+import { analyse } from '../../grammar/analyser/index.js';
+import { normalise, tidy } from '../../grammar/text.js';
+
+const WORD = /[\p{L}\d]+(?:[-'’][\p{L}\d]+)*/gu;
+
+/** What a rewrite was written against. A model answer has no facts, and so no basis. */
+export const basisOf = (answer) => answer.basis ?? (answer.isExample ? '' : answer.full.hu);
+
+/** The answer with the learner's wording, which `isStale` once the facts behind it have changed. */
+export function withRewrite(answer, rewrites) {
+  const own = rewrites[answer.key];
+  const rewrite = own ? { text: own.text, isStale: own.basis !== basisOf(answer) } : null;
+  return { ...answer, rewrite };
+}
+
+/** The words of a text that the analyser cannot read, but for those in the `given` text. */
+export function unknownWords(text, given = '') {
+  const known = new Set(normalise(given).match(WORD));
+  const words = new Set(tidy(text).match(WORD));
+  return [...words].filter((word) => !known.has(normalise(word)) && analyse(word).length === 0);
+}
