@@ -1,13 +1,13 @@
 import { BASES } from '../../../content/story/family.js';
 import { ancestorOf, descentOf, forebear, partnerOf } from '../kin.js';
-import { event, fact, inClauses, is, joined, listed, t } from '../phrases.js';
-import { at, inCountry, isCountry, isInHungary, placeName, to, whereItIs } from '../places.js';
+import { fact, inClauses, is, joined, listed, t } from '../phrases.js';
+import { at, inCountry, isCountry, isInHungary, placeName, whereItIs } from '../places.js';
 import { fullName, on, spelt } from '../words.js';
 import { answer, instead, sharing } from './answer.js';
 import { weMarried } from './partner.js';
 import * as person from './person.js';
 
-const { again, of } = person;
+const { again, emigration, of } = person;
 
 const AS_CHILD = { father: t`fia | son`, mother: t`lánya | daughter` };
 const MY_ROLE = { man: 'father', woman: 'mother' };
@@ -38,7 +38,7 @@ function todaysName({ birthplace }) {
 }
 
 /** A dédanyám fia a nagyapám. A nagyapám lánya az édesanyám. Én az ő fia vagyok. */
-export function lineDown(facts, ancestor) {
+function lineDown(facts, ancestor) {
   const below = descentOf(facts, ancestor.line);
   const links = below.map((child, position) => {
     const [above, role] = [below[position - 1] ?? ancestor, AS_CHILD[child.role]];
@@ -57,9 +57,6 @@ function howRelated({ line, my }) {
   const role = line.at(-1) === 'father' ? t`apja | father` : t`anyja | mother`;
   return t`${my} ${child} ${role} | ${my} is ${child}'s ${role}`;
 }
-
-export const emigration = (who, { left, leftFor }) =>
-  of(who, event(t`vándorolt ki | emigrated`, on(left), to(leftFor)));
 
 function language({ my, life, spokeHungarian }) {
   if (spokeHungarian === undefined) return null;

@@ -62,7 +62,7 @@ export const HUNGARIAN = [
   ]),
 ];
 
-export const myHobbies = ({ hobbies }) =>
+const myHobbies = ({ hobbies }) =>
   t`a szabadidőmben szeretek ${listed(hobbies)} | in my free time I like ${listed(hobbies)}`;
 
 const myWeekend = ({ weekend }) =>

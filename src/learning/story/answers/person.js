@@ -1,7 +1,7 @@
 // What is said alike of any relative. Each takes who to name: `person.my` first, then nobody.
 
 import { event, is, t } from '../phrases.js';
-import { at, whereItIs } from '../places.js';
+import { at, to, whereItIs } from '../places.js';
 import { age, fullName, job, named, on } from '../words.js';
 import { instead } from './answer.js';
 
@@ -15,6 +15,9 @@ export const of = (who, clause) =>
 export const born = (who, ...details) => of(who, event(t`született | was born`, ...details));
 
 export const died = (who, ...details) => of(who, event(t`halt meg | died`, ...details));
+
+export const emigration = (who, { left, leftFor }) =>
+  of(who, event(t`vándorolt ki | emigrated`, on(left), to(leftFor)));
 
 export const aged = (who, person, today) =>
   of(who, t`${age(person.born, today)} | is ${age(person.born, today)}`);

@@ -20,9 +20,9 @@ function whereIStudied({ level, place }) {
 
 const iWork = ({ workplace }) => t`${workplace} dolgozom | I work ${workplace}`;
 
-export const iStudy = ({ subject, place }) => event(t`tanulok | I study`, subject, at(place));
+const iStudy = ({ subject, place }) => event(t`tanulok | I study`, subject, at(place));
 
-export const iRetired = ({ retired }) => event(t`mentem nyugdíjba | I retired`, on(retired));
+const iRetired = ({ retired }) => event(t`mentem nyugdíjba | I retired`, on(retired));
 
 export function iWorked(work) {
   const clause = event(t`dolgoztam | I worked`, asJob(work.job), work.workplace);

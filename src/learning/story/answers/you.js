@@ -12,13 +12,18 @@ const iWasBorn = (detail) => t`${detail} születtem | I was born ${detail}`;
 
 const myAge = ({ me, today }) => t`${age(me.born, today)} vagyok | I am ${age(me.born, today)}`;
 
-export const myName = (me) => t`a nevem ${fullName(me)} | my name is ${fullName(me)}`;
+const myName = (me) => t`a nevem ${fullName(me)} | my name is ${fullName(me)}`;
 
 export const myCitizenship = ({ citizenships }) =>
   t`${citizen(citizenships)} vagyok | I am ${citizen(citizenships)}`;
 
 export const motherTongue = ({ language }) =>
   language && { hu: say.withArticle(language.hu), en: language.en };
+
+export function otherLanguages({ me, hungarian: { languages } }) {
+  const others = say.inLanguages(languages?.filter((each) => each.hu && each !== me.language));
+  return t`${others} is beszélek | I also speak ${others}`;
+}
 
 const birthday = (born) => born?.month && on({ month: born.month, day: born.day });
 
@@ -83,13 +88,10 @@ export const YOU = [
     myCitizenship(me),
     iWasBorn(at(me.birthplace)),
   ]),
-  answer('nativeLanguage', 'Your mother tongue', ({ me, hungarian }) => {
-    const others = hungarian.languages?.filter((each) => each.hu && each.hu !== me.language?.hu);
-    return [
-      t`az anyanyelvem ${motherTongue(me)} | my mother tongue is ${motherTongue(me)}`,
-      t`${say.inLanguages(others)} is beszélek | I also speak ${say.inLanguages(others)}`,
-    ];
-  }),
+  answer('nativeLanguage', 'Your mother tongue', (facts) => [
+    t`az anyanyelvem ${motherTongue(facts.me)} | my mother tongue is ${motherTongue(facts.me)}`,
+    otherLanguages(facts),
+  ]),
   answer('introduction', 'Introducing yourself', (facts) => [
     t`${fullName(facts.me)} vagyok | I am ${fullName(facts.me)}`,
     myAge(facts),

@@ -1,0 +1,43 @@
+import { readFileSync, statSync } from 'node:fs';
+import { localDate } from '../../src/learning/calendar.js';
+import { readStoryFile } from '../../src/learning/story/file.js';
+import { handoutText } from '../../src/learning/story/handout.js';
+import { storyAnswers, storyCv } from '../../src/learning/story/index.js';
+import { withRewrite } from '../../src/learning/story/rewrites.js';
+import { InputError } from './InputError.js';
+
+const LARGEST_FILE = 200_000;
+const PROBLEMS_SHOWN = 20;
+const CAUSES = {
+  ENOENT: 'There is no such file.',
+  EISDIR: 'That is a folder.',
+  EACCES: 'The file may not be read.',
+  ERR_ENCODING_INVALID_ENCODED_DATA: 'It is not UTF-8 text. Save it as UTF-8.',
+};
+
+function textIn(file) {
+  try {
+    if (statSync(file).size > LARGEST_FILE) throw new Error('A story is under 200 kB.');
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
+  } catch (error) {
+    throw new InputError(CAUSES[error.code] ?? error.message);
+  }
+}
+
+function jsonIn(text) {
+  if (text.trim() === '') throw new InputError('The file is empty.');
+  if (text.includes('\0')) throw new InputError(CAUSES.ERR_ENCODING_INVALID_ENCODED_DATA);
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new InputError(`It is not JSON: ${error.message}`);
+  }
+}
+
+export function describe(file) {
+  const today = localDate(Date.now());
+  const { story, rewrites, problems } = readStoryFile(jsonIn(textIn(file)), today);
+  if (problems.length > 0) throw new InputError(problems.slice(0, PROBLEMS_SHOWN).join('\n  '));
+  const answers = storyAnswers(story, today).map((answer) => withRewrite(answer, rewrites));
+  return handoutText(storyCv(story, today), answers).trimEnd();
+}
