@@ -14,8 +14,9 @@ Commands:
   decline     the cases of a word           ragozo decline ház
   define      look up the dictionary        ragozo define alma
   say         a number, date or time        ragozo say 1921-ben 14:30
+  questions   a topic's drill questions     ragozo questions verbs-past
 
-With no words, one input per line is read from standard input.
+With no words, one input per line is read from standard input; questions prints every topic.
 
 Options:
   --tsv       print tab-separated rows with no header, the input first
@@ -24,7 +25,7 @@ Options:
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
-const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say'];
+const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say', 'questions'];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {
@@ -48,7 +49,6 @@ function readArguments() {
   if (values['by-rule'] && name !== 'conjugate') {
     throw new InputError('--by-rule belongs to the conjugate command');
   }
-  if (words.length === 0 && process.stdin.isTTY) throw new InputError(`give ${name} a word`);
   return { name, words, options: { tsv: !!values.tsv, byRule: !!values['by-rule'] } };
 }
 
@@ -71,9 +71,11 @@ const quoted = (input) => `"${input.length > 90 ? `${input.slice(0, 80)}…` : i
 // One write for each answer would cost more than the answer.
 const WRITE_LENGTH = 2 ** 16;
 
-async function run({ name, words, options }) {
+async function run({ name, words: given, options }) {
   const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
+  const words = given.length > 0 ? given : (command.allInputs?.() ?? []);
   const isPiped = words.length === 0;
+  if (isPiped && process.stdin.isTTY) throw new InputError(`give ${name} a word`);
   let output = '';
   let number = 0;
 

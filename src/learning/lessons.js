@@ -1,25 +1,8 @@
 import { LESSONS } from '../content/lessons/index.js';
-import { buildQuestion } from './kinds/build.js';
-import { makeQuestion } from './questions/question.js';
-
-const QUESTION_TYPES = {
-  gap: { instruction: 'Fill the gap', promptLanguage: 'hu', choiceLanguage: 'hu' },
-  reply: { instruction: 'Choose the reply', hearsPrompt: true },
-  translate: { instruction: 'Choose the Hungarian', promptLanguage: 'en', choiceLanguage: 'hu' },
-  meaning: { instruction: 'Choose the meaning', promptLanguage: 'hu', choiceLanguage: 'en' },
-  // Each of these brings its own instruction, which says what to listen for.
-  sound: { promptLanguage: 'hu', choiceLanguage: 'en' },
-  heard: { kind: 'listen', instruction: 'Choose what you hear' },
-};
+import { writtenQuestion } from './questions/written.js';
 
 const questionId = (lesson, question) =>
   `lesson:${lesson.id}:${question.answer ?? question.orders[0]}`;
-
-/** A file gives a wrong choice its kind, or `[kind, note]`. */
-function wrongChoice([text, mistake]) {
-  const [kind, note] = [mistake].flat();
-  return { text, kind, note };
-}
 
 function withOrder(lesson, index) {
   const { questions, ...fields } = lesson;
@@ -55,17 +38,12 @@ export function nextLesson(bestScores) {
 
 export function lessonQuestions(id) {
   const lesson = LESSONS.find((candidate) => candidate.id === id);
-  return lesson.questions.map((question) => {
-    const { type, wrong = {}, note, ...fields } = question;
-    return (type === 'build' ? buildQuestion : makeQuestion)({
+  return lesson.questions.map((question) =>
+    writtenQuestion(question, {
       id: questionId(lesson, question),
       topicId: `lesson-${lesson.id}`,
       level: lesson.level,
       pageId: lesson.topicIds[0],
-      ruleNote: note,
-      wrong: Object.entries(wrong).map(wrongChoice),
-      ...QUESTION_TYPES[type],
-      ...fields,
-    });
-  });
+    }),
+  );
 }

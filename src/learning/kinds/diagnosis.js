@@ -84,8 +84,9 @@ export function diagnose(text, right, { asks, wrong }) {
   }
   const foreseen = wrong.find((each) => comparable(each.text) === text);
   if (foreseen) {
-    const { kind, note = NOTES[kind] ?? found?.note, pageId } = foreseen;
-    return { mistakeKind: kind, note, pageId };
+    const { kind, rival, pageId } = foreseen;
+    const note = rival ? noteOnChoice(foreseen, { asks }) : (NOTES[kind] ?? found?.note);
+    return { mistakeKind: kind, note: foreseen.note ?? note, pageId };
   }
   if (sorted(text) === sorted(right)) return named('wordOrder');
   if (unspaced(text) === unspaced(right)) {
@@ -99,8 +100,12 @@ export function diagnose(text, right, { asks, wrong }) {
   return isNear ? { mistakeKind: 'spelling', note: 'Compare the marked letters.' } : {};
 }
 
-/** The note for a wrong choice that brings none of its own. */
-export function noteOnChoice({ text, kind }, { asks }) {
+/** The note for a wrong choice that brings none of its own. It may be a misbuilt `rival`. */
+export function noteOnChoice({ text, kind, rival }, { asks }) {
+  if (rival) {
+    const other = rival.note ?? noteOnChoice(rival, { asks });
+    return [NOTES[kind], other && `Mended, it is still not the one: ${other}`].join(' ').trim();
+  }
   if (kind in NOTES) return kind === 'wordOrder' ? undefined : NOTES[kind];
   const other = asks && otherCellOf(comparable(text), asks);
   return other ? asOtherCell(text, other).note : undefined;

@@ -4,11 +4,14 @@ import { translates } from '../kinds/synonyms.js';
 import { sensesOf, shareMeaning } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
+import { fairestOf, threesOf } from './fairness.js';
 import { CHOICE_COUNT, makeQuestion } from './question.js';
 
 export const VOCAB_KEY_PREFIX = 'vocab:';
 
 const DRILL_LENGTH = 10;
+// The wrong choices are the fairest three of this many.
+const RIVALS = 6;
 const SHORTEST_CONTAINED_SENSE = 3;
 
 const DIRECTIONS = [
@@ -16,11 +19,17 @@ const DIRECTIONS = [
   { from: 'en', to: 'hu', instruction: 'Choose the Hungarian' },
 ];
 
+/** The word that a key asks about, and the language that it is asked `to`. */
+export const vocabKeyParts = (key) => ({
+  wordId: key.slice(VOCAB_KEY_PREFIX.length, key.lastIndexOf(':')),
+  to: key.slice(-2),
+});
+
 /** The words of a drill, each once. What a word's two directions weigh over 1 adds up. */
 export function selectWordIds({ wordIds, weights, random }) {
   const byWord = new Map();
   for (const [key, weight] of weights) {
-    const wordId = key.slice(VOCAB_KEY_PREFIX.length, key.lastIndexOf(':'));
+    const { wordId } = vocabKeyParts(key);
     byWord.set(wordId, (byWord.get(wordId) ?? 1) + weight - 1);
   }
   const pool = wordIds.map((key) => ({ key }));
@@ -64,8 +73,9 @@ function alternativesIn(hu) {
 }
 
 /**
- * A question on each of the `words`, in a random direction, or into Hungarian if it `isTyped`. Wrong
- * choices are curated words, and `entriesSpelt` is the dictionary's, which knows what else a word means.
+ * A question on each of the `words`, into Hungarian if it `isTyped`, or else into the word's `to` or
+ * either language. Wrong choices are curated words, and `entriesSpelt` is the dictionary's, which knows
+ * what else a word means.
  */
 export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped }) {
   const curated = sections.flatMap((section) =>
@@ -100,8 +110,9 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
         const senses = allSensesOf(other);
         if (normalise(other.hu) === normalise(word.hu) || overlap(senses, taken)) continue;
         taken.push(...senses);
-        if (wrong.push(other) === CHOICE_COUNT - 1) return wrong;
+        if (wrong.push(other) === RIVALS) return wrong;
       }
+      if (wrong.length >= CHOICE_COUNT - 1) return wrong;
     }
     return wrong;
   }
@@ -114,7 +125,14 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
   ];
 
   return words.map((word) => {
-    const { from, to, instruction } = isTyped ? DIRECTIONS[1] : pick(DIRECTIONS, random);
+    const { from, to, instruction } =
+      DIRECTIONS.find((each) => each.to === (isTyped ? 'hu' : word.to)) ?? pick(DIRECTIONS, random);
+    const rivals = wrongWordsFor(word).map((other) => ({
+      text: other[to],
+      kind: 'meaning',
+      note: meaningOf(other),
+    }));
+    const shown = { prompt: word[from], answer: word[to] };
     return makeQuestion({
       id: `${VOCAB_KEY_PREFIX}${word.id}:${from}-${to}`,
       topicId: 'vocab',
@@ -122,16 +140,11 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
       // Curated words have no source.
       hasOwnText: Boolean(word.source),
       instruction,
-      prompt: word[from],
+      ...shown,
       promptLanguage: from,
       choiceLanguage: to,
-      answer: word[to],
       accepted: to === 'hu' ? otherWordsFor(word) : undefined,
-      wrong: wrongWordsFor(word).map((other) => ({
-        text: other[to],
-        kind: 'meaning',
-        note: meaningOf(other),
-      })),
+      wrong: rivals.length < CHOICE_COUNT ? rivals : fairestOf(threesOf(rivals), shown, random),
       ruleNote: meaningOf(word),
     });
   });
