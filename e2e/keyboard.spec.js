@@ -15,7 +15,7 @@ test('Enter follows a link; the keyboard goes to the new title, and back to wher
   page,
 }) => {
   await openApp(page);
-  await control(page, 'Look up a verb').press('Enter');
+  await control(page, 'Verb lookup').press('Enter');
   await expect(control(page, 'Verb', 'textbox')).toBeFocused();
   await page.keyboard.type('olvasol\n');
   await expect(control(page, 'Conjugation', 'heading')).toBeFocused();

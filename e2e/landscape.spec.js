@@ -16,7 +16,7 @@ test('on a phone held sideways, a question shows all four choices', async ({ pag
 
 test('a form that was looked up stays in sight above its explanation', async ({ page }) => {
   await openApp(page);
-  await press(page, 'Look up a verb');
+  await press(page, 'Verb lookup');
   await control(page, 'Verb', 'textbox').fill('olvastunk');
   await page.keyboard.press('Enter');
   await expectAllInSight(page.getByRole('button', { name: /^olvastunk/ }));

@@ -5,7 +5,7 @@ const field = (page) => page.getByRole('textbox', { name: 'Verb' });
 
 async function lookUp(page, text) {
   await openApp(page);
-  await press(page, 'Look up a verb');
+  await press(page, 'Verb lookup');
   await field(page).fill(text);
   await field(page).press('Enter');
 }
@@ -54,7 +54,7 @@ test('a long form opens on its cell, and the table can be copied', async ({ page
 
 test('accent keys type at the caret, and lookups are remembered', async ({ page }) => {
   await openApp(page);
-  await press(page, 'Look up a verb');
+  await press(page, 'Verb lookup');
   await field(page).pressSequentially('fz');
   await field(page).press('ArrowLeft');
   await press(page, 'ő');
@@ -68,7 +68,7 @@ test('accent keys type at the caret, and lookups are remembered', async ({ page 
   await inspect(page, 'conjugation-no-object');
 
   await openApp(page);
-  await press(page, 'Look up a verb');
+  await press(page, 'Verb lookup');
   await expect(page.getByRole('button', { name: /^megy/ })).toBeVisible();
 });
 

@@ -41,9 +41,9 @@ test('find --tsv reads a Windows file, and leaves out guesses', () => {
 });
 
 test('a refused line is named, and the others are still answered', () => {
-  expect(ragozo(['find', '--tsv'], '123\ngyere\n')).toEqual({
+  expect(ragozo(['find', '--tsv'], '<b>\ngyere\n')).toEqual({
     lines: ['gyere\tjön\timperative\tindefinite\t2sg'],
-    stderr: 'ragozo: line 1: "123": Use letters only, Hungarian or English.\n',
+    stderr: 'ragozo: line 1: "<b>": Use letters or digits, Hungarian or English.\n',
     status: 1,
   });
 });

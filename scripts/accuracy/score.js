@@ -1,8 +1,8 @@
-import { findVerbs } from '../../src/grammar/search/index.js';
 import { withoutAccents } from '../../src/grammar/text.js';
 import { cellKey } from '../../src/grammar/verbs/cells.js';
 import { gapIn } from '../../src/grammar/verbs/gaps.js';
 import { formsOf, guessVerb, verbFor } from '../../src/grammar/verbs/index.js';
+import { search } from '../../src/learning/search/index.js';
 
 /** A key gives a prefixed command as one word. */
 function shownFor(verb, { cell, accepted }) {
@@ -12,7 +12,7 @@ function shownFor(verb, { cell, accepted }) {
 }
 
 const finds = (form, lemma) =>
-  findVerbs(form, { wholeOnly: true }).matches.some(({ verb }) => verb.id === lemma);
+  search(form, { verbs: 'only', wholeOnly: true }).matches.some((match) => match.lemma === lemma);
 
 /** Measure → (row) → whether the engine gets it right. */
 const MEASURES = {

@@ -1,32 +1,40 @@
 import { sensesText } from '../../src/learning/dictionary/glosses.js';
-import { searchDictionary } from '../../src/learning/dictionary/search.js';
-import { InputError } from './InputError.js';
+import { didYouMean } from '../../src/learning/search/didYouMean.js';
+import { formsIn, kindOf, meaningOf, wordsOf } from '../../src/learning/search/wording.js';
+import { matchesFor } from './matchesFor.js';
 
-/** Whole matches, or failing those the entries that begin with the input or contain it. */
-function matchesFor(input) {
-  const { problem, matches } = searchDictionary(input);
-  if (problem) throw new InputError(problem);
-  const whole = matches.filter(({ isPartial }) => !isPartial);
-  return whole.length > 0 ? whole : matches;
+const glossOf = (match) => (match.entry ? sensesText(match.entry) : meaningOf(match));
+
+/** Whole matches with a meaning, or failing those the words that begin with the input or contain it. */
+function definedBy(input) {
+  const whole = matchesFor(input, { wholeOnly: true }).filter(glossOf);
+  return whole.length > 0 ? whole : matchesFor(input).filter(glossOf);
 }
 
 /** headword, part of speech, gloss, example, translation */
 export const rows = (input) =>
-  matchesFor(input).map(({ entry }) => [
-    entry.lemma,
-    entry.partOfSpeech,
-    sensesText(entry),
-    entry.example?.hu ?? '',
-    entry.example?.en ?? '',
+  definedBy(input).map((match) => [
+    match.lemma,
+    match.entry?.partOfSpeech ?? kindOf(match),
+    glossOf(match),
+    match.entry?.example?.hu ?? '',
+    match.entry?.example?.en ?? '',
   ]);
 
-const linesFor = ({ entry, form, readings }) => [
-  `  ${entry.lemma} (${entry.partOfSpeech}): ${sensesText(entry)}`,
-  ...(readings?.length ? [`    ${form}: ${readings.join(' | ')}`] : []),
-  ...(entry.example ? [`    ${entry.example.hu}  ·  ${entry.example.en}`] : []),
-];
+function linesFor(match) {
+  const example = match.entry?.example;
+  return [
+    `  ${match.lemma} (${kindOf(match)}): ${glossOf(match)}`,
+    ...formsIn(match).map(({ text, description }) => `    ${text}: ${description}`),
+    ...wordsOf(match).map((words) => `    ${words}`),
+    ...(example ? [`    ${example.hu}  ·  ${example.en}`] : []),
+  ];
+}
+
+const correctionLine = ({ text, note = '' }) =>
+  `  Did you mean ${text}? ${note.replaceAll('*', '')}`.trimEnd();
 
 export function describe(input) {
-  const lines = matchesFor(input).flatMap(linesFor);
+  const lines = [...didYouMean(input).map(correctionLine), ...definedBy(input).flatMap(linesFor)];
   return [input, ...(lines.length > 0 ? lines : ['  No entry found.'])].join('\n');
 }

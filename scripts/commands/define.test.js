@@ -22,10 +22,11 @@ test('partial matches are given only when there is no whole one', () => {
 });
 
 test('the readable form names the reading of an inflected word, or says that there is no entry', () => {
-  expect(describeEntry('házban')).toContain('házban: inessive, singular');
+  expect(describeEntry('házban')).toContain('házban: in (inessive)');
+  expect(describeEntry('házben')).toContain('Did you mean házban? The last vowel of ház');
   expect(describeEntry('xqzw')).toContain('No entry found.');
 });
 
 test('input that is not a word is refused', () => {
-  expect(() => rows('12%')).toThrow(InputError);
+  expect(() => rows('<b>')).toThrow(InputError);
 });

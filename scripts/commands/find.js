@@ -1,43 +1,33 @@
-import { BY_RULE_MARK, describeCell } from '../../src/grammar/verbs/index.js';
-import { verbGloss } from '../../src/learning/dictionary/glosses.js';
-import { searchVerbs } from '../../src/learning/dictionary/verbSearch.js';
+import { BY_RULE_MARK } from '../../src/grammar/verbs/index.js';
+import { isByRule, isExact } from '../../src/learning/search/matches.js';
+import { formsIn, meaningOf } from '../../src/learning/search/wording.js';
 import { cellColumns } from './cellColumns.js';
-import { InputError } from './InputError.js';
+import { matchesFor } from './matchesFor.js';
 
 /** Neither a guess from the word's shape nor a verb that it merely begins. */
-const WHOLE_ONLY = { wholeOnly: true };
+const WHOLE_ONLY = { verbs: 'only', wholeOnly: true };
 
-function matchesFor(input, options) {
-  const { problem, matches } = searchVerbs(input, options);
-  if (problem) throw new InputError(problem);
-  return matches;
-}
-
-const formsIn = (match) => [match, ...match.otherForms];
-
-/** lemma, tense, object, person */
+/** lemma, tense, object, person. A verb's exact spelling hides its others. */
 export function rows(input) {
   const table = [];
   for (const match of matchesFor(input, WHOLE_ONLY)) {
-    if (match.cells.length === 0) table.push([match.verb.id, ...cellColumns({})]);
-    for (const { cells } of formsIn(match)) {
-      for (const cell of cells) table.push([match.verb.id, ...cellColumns(cell)]);
+    const { lemma, readings } = match;
+    if (readings.length === 0) table.push([lemma, ...cellColumns({})]);
+    for (const reading of readings) {
+      if (reading.isExact || !isExact(match)) table.push([lemma, ...cellColumns(reading.cell)]);
     }
   }
   return table;
 }
 
 function lineFor(match) {
-  const { verb } = match;
-  const readings = formsIn(match).map(
-    ({ form, cells }) => cells.length > 0 && `${form}: ${cells.map(describeCell).join(' | ')}`,
-  );
-  const facts = [verbGloss(verb), ...readings, verb.byRule && BY_RULE_MARK];
-  return `  ${[verb.id, ...facts.filter(Boolean)].join('  ·  ')}`;
+  const forms = formsIn(match).map(({ text, description }) => `${text}: ${description}`);
+  const facts = [meaningOf(match), ...forms, isByRule(match) && BY_RULE_MARK];
+  return `  ${[match.lemma, ...facts.filter(Boolean)].join('  ·  ')}`;
 }
 
 export function describe(input) {
   const whole = matchesFor(input, WHOLE_ONLY);
-  const shown = whole.length > 0 ? whole : matchesFor(input);
+  const shown = whole.length > 0 ? whole : matchesFor(input, { verbs: 'only' });
   return [input, ...(shown.length > 0 ? shown.map(lineFor) : ['  No verb found.'])].join('\n');
 }

@@ -1,7 +1,8 @@
-import { findVerbs } from '../../src/grammar/search/index.js';
-import { readQuery } from '../../src/grammar/search/query.js';
 import { derivedVerb } from '../../src/grammar/verbs/derived.js';
+import { formsBehind } from '../../src/grammar/verbs/formsBehind.js';
 import { guessVerb, looksLikeWord } from '../../src/grammar/verbs/guess.js';
+import { verbPhrases } from '../../src/grammar/verbs/phrases.js';
+import { readQuery } from '../../src/learning/search/query.js';
 import { InputError } from './InputError.js';
 
 /**
@@ -17,7 +18,14 @@ export function verbNamed(input, { byRule } = {}) {
   return guessVerb(text);
 }
 
+/** The search would rank these better, but it loads the dictionary, which a table does without. */
 function verbBehind(text) {
-  const spells = ({ verb, form }) => form === text || verb.stem === text || text.includes(' ');
-  return findVerbs(text, { wholeOnly: true }).matches.find(spells)?.verb;
+  const words = text.split(' ');
+  const [phrase] = verbPhrases(words);
+  const hits = phrase?.readings ?? words.flatMap((word) => formsBehind(word));
+  const verbs = [
+    ...hits.map(({ verb }) => verb),
+    ...formsBehind(`${text}ik`).flatMap(({ verb }) => (verb.stem === text ? verb : [])),
+  ];
+  return verbs.sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
 }

@@ -10,9 +10,11 @@ import Title from './Title.js';
 export default function Message({ icon, title, text, children }) {
   return (
     <Card style={styles.card}>
-      <Row style={styles.icon}>
-        <Icon name={icon} size={40} color="emblem" />
-      </Row>
+      {icon && (
+        <Row style={styles.icon}>
+          <Icon name={icon} size={40} color="emblem" />
+        </Row>
+      )}
       <Title centred>{title}</Title>
       {Boolean(text) && <AppText centred>{text}</AppText>}
       {children}

@@ -14,6 +14,14 @@ function caseFields(pageId) {
   };
 }
 
+/** The page that explains a noun's cell, if one does. */
+export function nounPageId(cell) {
+  if (cell.case === 'nominative' && cell.owner)
+    return cell.number === 'pl' ? 'possessives-plural' : 'possessives';
+  const isExplained = CASES.some(({ id }) => id === cell.case) && !cell.degree;
+  return isExplained ? `case-${cell.case}` : undefined;
+}
+
 export const isTopicKind = (kind) => Object.keys(TOPIC_KINDS).includes(kind);
 export const kindTitle = (kind) => TOPIC_KINDS[kind].title;
 

@@ -1,6 +1,8 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { fold } from '../grammar/text.js';
-import { glossOf } from './dictionary/glosses.js';
+import { entriesSpelt } from './dictionary/entries.js';
+import { glossOf, sensesText } from './dictionary/glosses.js';
+import { shareMeaning } from './meanings.js';
 import { pairKey } from './wordRules.js';
 
 const inHungarianOrder = (words) =>
@@ -31,3 +33,14 @@ export const wordFromEntry = (entry) => ({
   notes: entry.example ? `${entry.example.hu}\n${entry.example.en}` : '',
   source: 'dictionary',
 });
+
+/** The entry that an own word stands for, however it is glossed. Its English parts only homonyms. */
+export function entryOfWord({ hu, en }) {
+  const entries = entriesSpelt(hu);
+  if (entries.length < 2) return entries[0];
+  const fit = (entry) =>
+    4 * shareMeaning(sensesText(entry), en) +
+    2 * ((entry.partOfSpeech === 'verb') === /^to /i.test(en)) +
+    (entry.lemma === hu);
+  return entries.reduce((best, entry) => (fit(entry) > fit(best) ? entry : best));
+}

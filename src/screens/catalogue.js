@@ -11,6 +11,7 @@ import LessonGate from './practice/LessonGate.js';
 import LessonsScreen from './practice/LessonsScreen.js';
 import PracticeScreen from './practice/PracticeScreen.js';
 import ConjugationScreen from './reference/ConjugationScreen.js';
+import NumbersScreen from './reference/NumbersScreen.js';
 import TopicListScreen from './reference/TopicListScreen.js';
 import TopicScreen from './reference/TopicScreen.js';
 import VerbLookupScreen from './reference/VerbLookupScreen.js';
@@ -39,6 +40,7 @@ export const SCREENS = {
   VerbLookup: () => VerbLookupScreen,
   Conjugation: () => ConjugationScreen,
   Word: () => WordScreen,
+  Numbers: () => NumbersScreen,
   TopicList: () => TopicListScreen,
   Topic: () => TopicScreen,
 

@@ -17,6 +17,7 @@ export const ROUTES = {
   VerbLookup: { path: 'lookup', title: 'Verb lookup' },
   Conjugation: { path: 'verb/:verbId', isShared: true },
   Word: { path: 'word/:text/:wordId?', isShared: true },
+  Numbers: { path: 'numbers', title: 'Numbers and dates' },
   TopicList: { path: 'grammar/:kind', title: 'Grammar' },
   Topic: { path: 'rule/:pageId', title: 'Grammar', isShared: true },
 

@@ -47,6 +47,8 @@ export const PREFERENCES = {
 
   recentLookups: listOf(text),
 
+  wordLevel: single(enums(['A1', 'A2', 'B1', 'B2']), 'A1'),
+
   backedUpAt: deviceOnly(single(nullable(count), null)),
 
   safetyHints: deviceOnly(

@@ -1,6 +1,6 @@
 import { fold } from '../grammar/text.js';
 import { localDate } from '../learning/calendar.js';
-import { isAmong, pairKey } from '../learning/wordRules.js';
+import { comparable, isAmong, pairKey } from '../learning/wordRules.js';
 import { ensureCards, removeCard } from './flashcards.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { releaseTwinNotes } from './twins.js';
@@ -49,13 +49,21 @@ export async function countWords(tx) {
 }
 
 /** Which of these pair keys some word has, in whatever section. */
-export async function readKeptPairs(tx, keys) {
+async function readKeptPairs(tx, keys) {
   const rows = await tx.all(
     'SELECT pairKey FROM words WHERE NOT deleted AND pairKey IN (SELECT value FROM json_each(?))',
     JSON.stringify(keys),
   );
   return new Set(rows.map((row) => row.pairKey));
 }
+
+/** The words whose Hungarian is one of these, whatever their English. */
+export const readWordsSpelt = (tx, spellings) =>
+  tx.all(
+    `SELECT words.id, hu, en FROM json_each(?) AS spelling CROSS JOIN words INDEXED BY wordsByPair
+     WHERE NOT deleted AND pairKey > spelling.value || char(10) AND pairKey < spelling.value || char(11)`,
+    JSON.stringify([...new Set(spellings.map(comparable))]),
+  );
 
 /** The sections, less each word that the learner has filed there too, as after an approved proposal. */
 export async function withoutOwnTwins(tx, sections) {

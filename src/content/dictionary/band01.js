@@ -129,6 +129,7 @@ amikor|adv|when (relative)|A2|Amikor kicsi voltam, falun éltünk.|When I was li
 elnök|n|president; chair (of a body); chairman|B1|Az elnök beszédet mondott.|The president gave a speech.
 miatt|postp|because of; due to|A2|A hó miatt késik a vonat.|The train is late because of the snow.
 elég|adv|enough; quite; fairly|A1|Elég hideg van ma.|It is quite cold today.
+elég|num|enough (of something); sufficient|A1|Van elég pénzünk.|We have enough money.
 hoz|v|to bring {valakinek, valamit}; to yield; to make (a decision or law)|A1|Hozok még egy széket.|I'll bring another chair.
 segít|v|to help {valakinek, valamiben}; to support {valakit}; to remedy {valamin}|A1|Segítek anyámnak a konyhában.|I help my mother in the kitchen.
 apa|n|father; dad|A1|Apám mérnök volt.|My father was an engineer.
@@ -262,7 +263,7 @@ reggel|n|morning; in the morning|A1|Reggel teát iszom.|I drink tea in the morni
 választás|n|election; choice|B1|Tavasszal választás lesz.|There will be an election in spring.
 kettő|num|two (standing alone)|A1|Kettőt kérek.|I would like two.
 kéz|n|hand|A1|Fogd meg a kezem!|Hold my hand!
-szia|interj|hi (to one person, informal); bye (to one person, informal); hello (to one person, informal)|A1|Szia, hogy vagy?|Hi, how are you?
+szia|interj|hello (to one person, informal); hi (informal); bye (informal)|A1|Szia, hogy vagy?|Hi, how are you?
 tehát|conj|so; therefore|A2|Tehát holnap találkozunk.|So we are meeting tomorrow.
 köszönöm|interj|thank you; thanks|A1|Köszönöm az ajándékot!|Thank you for the present!
 hát|part|well; so|A2|Hát, nem is tudom.|Well, I don't really know.

@@ -3,7 +3,6 @@ import { questionFaults } from '../../../test/questions.js';
 import { hungarianIn, misspelt } from '../../../test/spelling.js';
 import { analyse } from '../../grammar/analyser/index.js';
 import { nounForms } from '../../grammar/nouns/index.js';
-import { findVerbs } from '../../grammar/search/index.js';
 import { acceptableForms } from '../../grammar/verbs/index.js';
 import { lessonQuestions } from '../../learning/lessons.js';
 import { expandTables } from '../../learning/paradigmTables.js';
@@ -32,8 +31,7 @@ const hungarianAsked = (lesson) =>
 
 const nounMatches = (word) =>
   analyse(word).filter(({ lemma, cell }) => cell?.case && drillNoun(lemma));
-const verbMatches = (word) =>
-  findVerbs(word).matches.filter(({ form, via }) => form === word && via !== 'guess');
+const verbMatches = (word) => analyse(word).filter(({ verb }) => verb);
 
 /** What each reading of a word asks a learner to know: házamban needs ház, an owner and a case. */
 const readingsOf = (word) => [
@@ -44,21 +42,17 @@ const readingsOf = (word) => [
     cell.number,
     Boolean(cell.owner),
   ]),
-  ...verbMatches(word).flatMap(({ verb, cells }) =>
-    cells.map(({ tense, object }) => [
-      verb.prefix,
-      verb.id.slice(verb.prefix?.length),
-      `${tense} ${object}`,
-    ]),
-  ),
+  ...verbMatches(word).map(({ verb, cell: { tense, object } }) => [
+    verb.prefix,
+    verb.id.slice(verb.prefix?.length),
+    `${tense} ${object}`,
+  ]),
 ];
 
 /** Every form that the engines accept in a cell where this word stands. */
 const variantsOf = (word) => [
   ...nounMatches(word).flatMap(({ nominal, cell }) => nounForms(nominal, cell)),
-  ...verbMatches(word).flatMap(({ verb, cells }) =>
-    cells.flatMap((cell) => acceptableForms(verb, cell)),
-  ),
+  ...verbMatches(word).flatMap(({ verb, cell }) => acceptableForms(verb, cell)),
 ];
 
 test('there are at least 20 lessons, with distinct ids', () => {

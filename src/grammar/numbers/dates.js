@@ -11,7 +11,7 @@ export const MONTHS =
   'január február március április május június július augusztus szeptember október november december'.split(
     ' ',
   );
-const ENGLISH_MONTHS =
+export const ENGLISH_MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

@@ -11,6 +11,9 @@ export const PRONOUNS = {
   '3pl': 'ők',
 };
 
+// The polite "you" takes the third person.
+export const POLITE_PRONOUNS = { ...PRONOUNS, '3sg': 'ő, Ön', '3pl': 'ők, Önök' };
+
 export const TENSE_NAMES = {
   present: 'present',
   past: 'past',

@@ -33,7 +33,7 @@ function tryTail(search, end, { text, lost, cells }) {
     if (start > cut) continue;
     const verbs = verbsByStem(prefixes[each], word, start, cut, lost);
     for (let at = 0; at < verbs.length; at += 1) {
-      for (const cell of cells) confirm(search, end, verbs[at], cell);
+      for (const cell of cells) search.propose(search, end, verbs[at], cell);
     }
   }
 }
@@ -49,7 +49,7 @@ function tryTails(search, end, tree) {
 
 function searchFor(word, { blind = false, loosePrefix = null } = {}) {
   const prefixes = loosePrefix ? [loosePrefix] : prefixesStarting(word);
-  return { word, blind, loosePrefix, prefixes, found: [] };
+  return { word, blind, loosePrefix, prefixes, propose: confirm, found: [] };
 }
 
 /**
@@ -62,7 +62,16 @@ export function formsBehind(word, options) {
   return search.found.length > 1 ? search.found.sort(inTableOrder) : search.found;
 }
 
-/** The same for the nouns and adjectives made from verbs that begin the word: írás·aiban. */
+/** [{ verb, cell }]: all that a word's stem and tail suggest, unconfirmed. */
+export function proposalsFor(word) {
+  const propose = ({ found }, _, verb, cell) =>
+    found.some((each) => each.verb === verb && each.cell === cell) || found.push({ verb, cell });
+  const search = { ...searchFor(word, { blind: true }), propose };
+  tryTails(search, word.length, tailTrees().forms);
+  return search.found;
+}
+
+/** As `formsBehind`, for the nouns and adjectives made from verbs that begin the word: írás·aiban. */
 export function wordsBeginning(word, options) {
   const search = searchFor(word, options);
   const { words } = tailTrees();

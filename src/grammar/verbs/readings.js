@@ -24,9 +24,10 @@ export const readingOf = ({ verb, cell, form }, text, parts) => ({
   form,
 });
 
+export const readingOfHit = (hit) => readingOf(hit, hit.text, partsOf(hit));
+
 /** Every reading of a normalised word as a verb's form or participle. With `blind`, accents do not count. */
-export const verbReadings = (word, options) =>
-  formsBehind(word, options).map((hit) => readingOf(hit, hit.text, partsOf(hit)));
+export const verbReadings = (word, options) => formsBehind(word, options).map(readingOfHit);
 
 function wordOf(hit) {
   const { verb, cell, form, text } = hit;

@@ -1,5 +1,7 @@
 // What a sense takes, as Hungarian dictionaries write it: vár valakire, fél valamitől.
 
+import { caseNamed } from '../../grammar/nouns/cases.js';
+
 const CASES = {
   nominative: 'valaki valami',
   accusative: 'valakit valamit',
@@ -60,3 +62,24 @@ export function parseTakes(text) {
   vocabulary ??= buildVocabulary();
   return text.split(', ').map((slot) => slot.split('/').map((choice) => vocabulary.get(choice)));
 }
+
+const QUESTIONS = {
+  where: 'where',
+  to: 'where to',
+  from: 'where from',
+  infinitive: 'an infinitive',
+};
+
+function slotText(choices) {
+  const byEnding = new Map();
+  for (const { text, case: id, postposition } of choices) {
+    const ending = QUESTIONS[id] ?? (postposition ? '' : `*${caseNamed(id).suffixes}*`);
+    byEnding.set(ending, [...(byEnding.get(ending) ?? []), `*${text}*`]);
+  }
+  return [...byEnding]
+    .map(([ending, texts]) => (ending ? `${ending} (${texts.join(', ')})` : texts.join(' or ')))
+    .join(' or ');
+}
+
+/** Marked text: "*-ra/-re* (*valakire*, *valamire*)". */
+export const takesText = (takes) => takes.map(slotText).join(' + ');

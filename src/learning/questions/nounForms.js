@@ -9,6 +9,7 @@ import {
 } from '../../grammar/nouns/index.js';
 import { nounGloss } from './drillNouns.js';
 import { PRONOUNS } from '../../grammar/verbs/index.js';
+import { nounPageId } from '../topicPages.js';
 import { makeQuestion } from './question.js';
 
 // Cases outside the place grid that sound alike or share an English preposition.
@@ -74,11 +75,6 @@ export function wrongNounForms(noun, cell, rivals, { focus = [], leading = 1 }) 
 
 export const nounFormKey = (noun, cell) =>
   `decl:${noun.lemma}:${cell.case}:${cell.number}${cell.owner ? `:${cell.owner}` : ''}`;
-
-export function nounPageId(cell) {
-  if (cell.case !== 'nominative' || !cell.owner) return `case-${cell.case}`;
-  return cell.number === 'pl' ? 'possessives-plural' : 'possessives';
-}
 
 function detailOf({ case: caseId, number, owner }) {
   const parts = [

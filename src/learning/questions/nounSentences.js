@@ -1,9 +1,10 @@
 import frames from '../../content/exercises/nounSentences.json' with { type: 'json' };
 import { nounCell, nounForms, nounNote, NUMBERS, OWNERS } from '../../grammar/nouns/index.js';
 import { isVowel } from '../../grammar/sounds.js';
+import { nounPageId } from '../topicPages.js';
 import { drillNoun } from './drillNouns.js';
 import { gapQuestion } from './gaps.js';
-import { nounPageId, wrongNounForms } from './nounForms.js';
+import { wrongNounForms } from './nounForms.js';
 
 function featureOf(word) {
   if (NUMBERS.includes(word)) return { number: word };

@@ -58,7 +58,7 @@ const RARE_OBJECT = 3;
 const POTENTIAL = 1.4;
 const VERB_SUFFIX = 4.5;
 
-const rankCost = (entry) => (entry ? Math.log(entry.rank + 20) : UNRANKED_WORD);
+export const rankCost = (entry) => (entry ? Math.log(entry.rank + 20) : UNRANKED_WORD);
 
 const isStem = ({ role }) => role === 'stem';
 

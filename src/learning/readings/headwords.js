@@ -24,6 +24,9 @@ function indexHeadwords() {
 
 const headwordAt = (key) => (headwords ??= indexHeadwords()).get(key);
 
+/** Whether a headword may be spelt so, accents aside. */
+export const isHeadword = (text) => headwordAt(keyOf(text)) !== undefined;
+
 const entriesOf = (headword) => (headword.entries ??= headword.ranks.map(entryAt));
 
 // The dictionary has no names or abbreviations apart from its nouns.

@@ -24,7 +24,8 @@ const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>
   (TWIN_KINDS[partOfSpeech] && entryFor(lemma, TWIN_KINDS[partOfSpeech]));
 
 /** A part's own meaning, or the first sense of the word that it is; '' if that is not known. */
-export const partMeaning = (part) => part.meaning ?? looseEntryOf(part)?.senses[0].meaning ?? '';
+export const partMeaning = (part) =>
+  part.meaning ?? (part.lemma && looseEntryOf(part)?.senses[0].meaning) ?? '';
 
 /** The members of a listed word that has no entry, if the dictionary knows them all. */
 function knownMembers(nominal) {

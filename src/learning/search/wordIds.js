@@ -10,3 +10,12 @@ export const wordParams = (reading) => ({
   wordId: wordIdOf(reading),
   cell: reading.cell,
 });
+
+/** The same for a search's match. */
+export const matchParams = ({ id, lemma, readings: [first] }) => ({
+  text: first?.text ?? lemma,
+  wordId: id,
+  cell: first?.cell,
+});
+
+export const lemmaIn = (wordId) => wordId.replace(/^\w+:|#.*/g, '');

@@ -47,7 +47,7 @@ test('a database that will not open is reported and kept', async () => {
 test('an error in one screen shows a way back', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   await openApp();
-  await press('Look up a verb');
+  await press('Verb lookup');
   expect(await screen.findByText('This screen ran into a problem')).toBeOnTheScreen();
   await press('Go back');
   expect(await screen.findByRole('button', { name: 'Quick drill' })).toBeOnTheScreen();

@@ -1,4 +1,6 @@
 import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
 import Heading from '../../components/Heading.js';
 import Icon from '../../components/Icon.js';
 import MenuCard from '../../components/MenuCard.js';
@@ -9,6 +11,11 @@ import HomeBanner from '../home/HomeBanner.js';
 import SafetyHint from '../home/SafetyHint.js';
 
 const list = (kind) => ['TopicList', { kind }];
+
+const TOOLS = [
+  ['Verb lookup', 'VerbLookup'],
+  ['Numbers and dates', 'Numbers'],
+];
 
 const TOPICS = [
   [
@@ -29,17 +36,27 @@ export default function ReferenceScreen({ navigation }) {
   return (
     <Page>
       <HomeBanner />
-      <Heading>Look up a verb</Heading>
+      <Heading>Look up any word</Heading>
       <Tap
-        aria-label="Look up a verb"
-        onPress={() => navigation.navigate('VerbLookup')}
+        aria-label="Look up any word"
+        onPress={() => navigation.navigate('Dictionary', { isTyping: true })}
         style={styles.search}
       >
         <Icon name="search" size={20} />
         <AppText color="mutedText" style={styles.examples}>
-          olvas, ettem, írd meg, to read
+          házban, írd meg, 1921-ben, went
         </AppText>
       </Tap>
+      <ButtonRow>
+        {TOOLS.map(([label, route]) => (
+          <Button
+            key={label}
+            kind="secondary"
+            label={label}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </ButtonRow>
       <SafetyHint />
       <Heading>Grammar</Heading>
       {TOPICS.map(([title, subtitle, icon, route]) => (

@@ -4,7 +4,7 @@ import { device, setAppState } from '../../../test/device.js';
 
 async function search(text) {
   await openApp();
-  await press('Look up a verb');
+  await press('Verb lookup');
   await type('Verb', text);
 }
 
@@ -71,7 +71,7 @@ test.each([
 test('recent lookups survive a restart', async () => {
   await lookUp('foz');
   await restartApp();
-  await press('Look up a verb');
+  await press('Verb lookup');
   expect(screen.getByRole('button', { name: /^főz/ })).toBeOnTheScreen();
 });
 

@@ -1,22 +1,43 @@
-import AppText from '../../components/AppText.js';
+import { useMemo } from 'react';
 import Card from '../../components/Card.js';
 import Page from '../../components/Page.js';
 import ReadingParts from '../../components/ReadingParts.js';
-import { rankedReadings } from '../../learning/readings/index.js';
-import { wordIdOf } from '../../learning/search/wordIds.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { verbOf } from '../../learning/search/matches.js';
+import { wordPage } from '../../learning/search/wordPage.js';
+import { tablesOf } from '../../learning/wordTables/index.js';
 import NotFoundScreen from '../navigation/NotFoundScreen.js';
+import VerbPage from './conjugation/VerbPage.js';
+import EntryCard from './word/EntryCard.js';
+import NominalPage from './word/NominalPage.js';
+import OtherWords from './word/OtherWords.js';
 
 export default function WordScreen({ route }) {
-  const { text, wordId } = route.params;
-  const readings = rankedReadings(text);
-  const reading = readings.find((each) => wordIdOf(each) === wordId) ?? readings[0];
-  if (!reading) return <NotFoundScreen />;
+  const page = useMemo(() => wordPage(route.params), [route.params]);
+  const tables = useMemo(() => page && tablesOf(page.match), [page]);
+  if (!page) return <NotFoundScreen />;
+
+  const { match, parts, cell, others } = page;
+  const verb = verbOf(match);
+  const above = (
+    <>
+      {parts && (
+        <Card tone="sheet">
+          <ReadingParts parts={parts} />
+        </Card>
+      )}
+      <EntryCard match={match} />
+    </>
+  );
+  const below = <OtherWords matches={others} isPhrase={match.lemma.includes(' ')} />;
+
+  if (verb) return <VerbPage verb={verb} matched={cell} above={above} below={below} />;
+  if (tables) return <NominalPage {...tables} matched={cell} above={above} below={below} />;
   return (
     <Page>
-      <Card tone="sheet">
-        <ReadingParts parts={reading.parts} />
-        <AppText centred>{reading.meaning}</AppText>
-      </Card>
+      {above}
+      {below}
+      <VoiceNotice />
     </Page>
   );
 }

@@ -15,12 +15,10 @@ import { useWordForm } from '../../state/useWordForm.js';
 import ProposalPanel from './ProposalPanel.js';
 import SectionField from './SectionField.js';
 
-/** Edits the `saved` own word, or adds one, at first in the route's `sectionId`. */
+/** Edits the `saved` own word, or adds one, at first with the route's `hu`, `en` and `sectionId`. */
 export default function WordFormScreen({ navigation, route, saved }) {
-  const { sectionId = null } = route.params;
-  const [word] = useState(
-    () => saved ?? { id: randomUUID(), hu: '', en: '', notes: '', sectionId },
-  );
+  const { sectionId = null, hu = '', en = '' } = route.params;
+  const [word] = useState(() => saved ?? { id: randomUUID(), hu, en, notes: '', sectionId });
   const form = useWordForm(word, !saved);
   const { draft, errors, notesLimit, isChanged, isNew, isDone, change } = form;
   const guard = useLeaveGuard(isChanged && !isDone);

@@ -4,14 +4,13 @@ import Button from '../../../components/Button.js';
 import Heading from '../../../components/Heading.js';
 import MenuCard from '../../../components/MenuCard.js';
 import { potentialOf } from '../../../grammar/verbs/index.js';
-import FormTable from './FormTable.js';
-import { isUnderMoreForms, rowsOf, wordRowsOf } from './tables.js';
+import FormTable from '../tables/FormTable.js';
+import { isUnderMoreForms, tableOf, wordTableOf } from './tables.js';
 
 /** The participles, the personal infinitive, and the -hat/-het verb that can be opened in turn. */
-export default function MoreForms(table) {
+export default function MoreForms({ verb, table }) {
   const navigation = useNavigation();
-  const { verb, selected } = table;
-  const [isOpen, setIsOpen] = useState(isUnderMoreForms(selected));
+  const [isOpen, setIsOpen] = useState(isUnderMoreForms(table.marked));
   const potential = potentialOf(verb);
   const open = (verbId) => navigation.push('Conjugation', { verbId });
 
@@ -37,10 +36,8 @@ export default function MoreForms(table) {
       />
       {isOpen && verb.infinitive && (
         <>
-          <Heading>Participles and other words</Heading>
-          <FormTable rows={wordRowsOf(verb)} {...table} />
-          <Heading>Personal infinitive</Heading>
-          <FormTable rows={rowsOf('personalInfinitive')} {...table} />
+          <FormTable table={wordTableOf(verb)} {...table} />
+          <FormTable table={tableOf('personalInfinitive', 'Personal infinitive')} {...table} />
         </>
       )}
       {isOpen && potential && (

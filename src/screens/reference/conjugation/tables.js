@@ -3,10 +3,10 @@ import {
   cellsOf,
   formsOf,
   PERSONS,
-  PRONOUNS,
   TENSE_NAMES,
   WORD_CELLS,
 } from '../../../grammar/verbs/index.js';
+import { POLITE_PRONOUNS } from '../../../grammar/verbs/cells.js';
 import { capitalise } from '../../../grammar/text.js';
 
 export const TABS = ['present', 'past', 'conditional', 'future', 'imperative'];
@@ -19,12 +19,6 @@ export const tensesUnder = (tab) => (tab === 'conditional' ? [tab, 'pastConditio
 export const tabOf = (cell) =>
   TABS.find((tab) => tensesUnder(tab).includes(cell?.tense)) ?? TABS[0];
 
-export const isSameCell = (a, b) =>
-  a.tense === b?.tense && a.object === b.object && a.person === b.person;
-
-// The polite "you" takes the third person.
-const SUBJECTS = { ...PRONOUNS, '3sg': 'ő, Ön', '3pl': 'ők, Önök' };
-
 const WORD_LABELS = {
   presentParticiple: '-ing, -er',
   pastParticiple: '-ed',
@@ -36,23 +30,33 @@ const WORD_LABELS = {
 };
 
 /** What heads a row: its pronoun, or for a word made from the verb its English counterpart. */
-export const subjectOf = ({ tense, object, person }) =>
-  object === 'you' ? 'én → téged' : (SUBJECTS[person] ?? WORD_LABELS[tense]);
+const subjectOf = ({ tense, object, person }) =>
+  object === 'you' ? 'én → téged' : (POLITE_PRONOUNS[person] ?? WORD_LABELS[tense]);
+
+const headed = (cells) => ({ subject: subjectOf(cells[0]), cells });
 
 export const isUnderMoreForms = (cell) => cell?.object === null && cell.tense !== 'infinitive';
 
 /** The participles and other words that a verb makes, a row for each. */
-export const wordRowsOf = (verb) =>
-  WORD_CELLS.filter((cell) => formsOf(verb, cell).length > 0).map((cell) => [cell]);
+export const wordTableOf = (verb) => ({
+  title: 'Participles and other words',
+  rows: WORD_CELLS.filter((cell) => formsOf(verb, cell).length > 0).map((cell) => headed([cell])),
+});
 
 /** A tense's rows, each a list of cells: a person's columns, and last the -lak/-lek form. */
-export function rowsOf(tense) {
+function rowsOf(tense) {
   const cells = cellsOf(tense);
   const toYou = cells.filter((cell) => cell.object === 'you');
   const persons = PERSONS.map((person) =>
     cells.filter((cell) => cell.person === person && !toYou.includes(cell)),
   );
   return [...persons, toYou].filter((row) => row.length > 0);
+}
+
+export function tableOf(tense, title) {
+  const rows = rowsOf(tense);
+  const headings = rows[0].length > 1 ? rows[0].map(({ object }) => object) : undefined;
+  return { title, headings, rows: rows.map(headed), hasPronouns: true };
 }
 
 /** A tab's tables with tabs between the columns, which notes and spreadsheets both take. */

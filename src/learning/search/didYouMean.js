@@ -1,0 +1,70 @@
+// Corrections for a query. They cost more than a keystroke may, so a screen asks once typing stops.
+
+import { normalise, withoutAccents } from '../../grammar/text.js';
+import { englishMatches } from './english.js';
+import { isLeadIn } from './englishForms.js';
+import { headwordMatches, readingsOf, renamedPlaceMatches } from './hungarian.js';
+import { spellingsNear } from './misspellings.js';
+import { readQuery } from './query.js';
+import { diagnoseForm } from './wrongForms.js';
+
+const MOST_SHOWN = 2;
+const MOST_WORDS_EXAMINED = 3;
+// A real word is questioned only if it is this rare, and its correction some 50 times commoner.
+const RARE = 12.5;
+const FAR_COMMONER = 4;
+const RIVAL = 2;
+
+/** The cost of the word as it stands. A compound of no known meaning may be mere chance. */
+function costAsTyped(word) {
+  const text = normalise(word);
+  const query = { typed: word, words: [word], text };
+  if (isLeadIn(text) || englishMatches(text).length > 0) return 0;
+  if (renamedPlaceMatches(query).length > 0) return 0;
+  const counts = ({ isExact }) => isExact || text === withoutAccents(text);
+  const best = readingsOf(word).find(counts);
+  if (!best) return headwordMatches(query).some(({ lemma }) => lemma.endsWith('.')) ? 0 : Infinity;
+  const isChance = !best.entry && !best.place && !best.number && best.source !== 'listed';
+  return best.cost + (isChance ? FAR_COMMONER : 0);
+}
+
+function correctionsOf(word, cost, mayBeMisspelt) {
+  const text = normalise(word);
+  const isBetter = (other) => other.cost + FAR_COMMONER < cost || other.kind === 'place';
+  // Without any accents, a word is found anyway.
+  const isNews = (other) => withoutAccents(normalise(other.text)) !== text;
+  const forms = diagnoseForm(word).filter(isBetter).filter(isNews);
+  if (forms.length > 0 || !mayBeMisspelt || readingsOf(word).some(({ entry }) => entry))
+    return forms;
+  return spellingsNear(text).filter(isBetter).filter(isNews);
+}
+
+/** [{ wrong, text, query, note?, pageId?, isEnglish? }]: `query` has `text` in place of `wrong`. */
+export function didYouMean(input) {
+  const { problem, typed, words } = readQuery(input);
+  if (problem) return [];
+  const isPlace = (word) =>
+    readingsOf(word).some(({ place, text, lemma }) => place && text !== lemma);
+  const doubtful = words
+    .map((word) => ({ word, cost: costAsTyped(word) }))
+    .filter(({ word, cost }) => cost > RARE || isPlace(word))
+    .sort((a, b) => (a.cost === b.cost ? 0 : b.cost - a.cost))
+    .slice(0, MOST_WORDS_EXAMINED);
+  for (const [at, { word, cost }] of doubtful.entries()) {
+    const found = correctionsOf(word, cost, at === 0);
+    const texts = found.map(({ text }) => text);
+    const shown = found.filter(
+      (each, i) => each.cost < found[0].cost + RIVAL && texts.indexOf(each.text) === i,
+    );
+    const [start] = [...typed.matchAll(/[\p{L}\d]+/gu)].filter(
+      ({ index, 0: first }) => typed.startsWith(word, index) && word.startsWith(first),
+    );
+    if (shown.length === 0 || !start) continue;
+    const around = (text) =>
+      typed.slice(0, start.index) + text + typed.slice(start.index + word.length);
+    return shown
+      .slice(0, MOST_SHOWN)
+      .map((each) => ({ ...each, wrong: word, query: around(each.text) }));
+  }
+  return [];
+}

@@ -1,0 +1,111 @@
+// A sentence as the things that can be looked up in it.
+
+import { placeReadings } from '../../grammar/places/index.js';
+import { isVowel } from '../../grammar/sounds.js';
+import { normalise, withoutAccents } from '../../grammar/text.js';
+import { verbPhrases } from '../../grammar/verbs/index.js';
+import { rankedReadings } from '../readings/index.js';
+import { numberIn, readingsOf } from './hungarian.js';
+import { byCost, likelyReadings } from './matches.js';
+import { isWord } from './query.js';
+import { setPhrasesAmong } from './setPhrases.js';
+
+const LONGEST_RUN = 4;
+const UNLIKELY_HERE = 4;
+const ARTICLES = ['a', 'az', 'egy'];
+
+const isCommand = ({ cell }) => cell?.tense === 'imperative';
+
+/** What a word's neighbours say of a reading: a vár is a castle, and az ajtó has an article. */
+function contextCost(reading, words, at) {
+  if (reading.partOfSpeech === 'article') {
+    const next = words[at + 1] ?? '.';
+    const suits =
+      isWord(next) && !ARTICLES.includes(next) && (words[at] !== 'az' || isVowel(next[0]));
+    return suits ? -UNLIKELY_HERE : 0;
+  }
+  if (!reading.verb || !reading.cell.person) return 0;
+  if (words[at - 1] === 'a') return UNLIKELY_HERE;
+  const isUrged =
+    words[at - 1] === 'ne' || words.find((word, i) => i > at && /^[.!?]$/.test(word)) === '!';
+  return isUrged && isCommand(reading) ? -UNLIKELY_HERE / 2 : 0;
+}
+
+function inContext(readings, { words, blind }, at) {
+  const exact = readings.filter(({ isExact }) => isExact);
+  return likelyReadings(
+    (blind || exact.length === 0 ? readings : exact)
+      .map((reading) => ({ ...reading, cost: reading.cost + contextCost(reading, words, at) }))
+      .sort(byCost),
+  );
+}
+
+/** Words that stood apart are not shown as one form: el … menni. */
+const withGaps = (text, places) =>
+  text
+    .split(' ')
+    .map((word, at) => (places[at] > places[at - 1] + 1 ? `… ${word}` : word))
+    .join(' ');
+
+/** A verb with its prefix, fog or volna. Its cells come likeliest first, as its clause tells. */
+function joinedUnits({ words, blind }) {
+  return verbPhrases(words, { blind: true }).map(({ at, places, readings, isDoubtful }) => {
+    const typed = places.map((place) => words[place].replace(/-e$/, '')).join(' ');
+    const ranked = rankedReadings(typed, { blind: true, readings }).map((reading) => ({
+      ...reading,
+      text: withGaps(reading.text, places),
+      cost: reading.cost - (isCommand(reading) && isCommand(readings[0]) ? UNLIKELY_HERE / 2 : 0),
+    }));
+    return { at, places, typed, readings: inContext(ranked, { words, blind }, at), isDoubtful };
+  });
+}
+
+/** A place, date or time of several words that starts at `at`: Egyesült Államokban, fél három. */
+function runAt({ tokens, words, read }, at) {
+  const isNumber = (token) => /\d/.test(token) || read(token).some(({ number }) => number);
+  for (let end = Math.min(at + LONGEST_RUN, tokens.length); end > at + 1; end -= 1) {
+    const run = tokens.slice(at, end);
+    if (!run.every(isWord) || ARTICLES.includes(words[at])) continue;
+    const [typed, places] = [run.join(' '), run.map((_, step) => at + step)];
+    if (placeReadings(words.slice(at, end).join(' '), { blind: true }).length > 0)
+      return { places, typed, readings: likelyReadings(readingsOf(typed)) };
+    const said = isNumber(run[run.length - 1]) && numberIn(typed);
+    if (said?.type === 'date' || said?.type === 'time')
+      return { places, typed, readings: [], said };
+  }
+  return null;
+}
+
+/**
+ * `{ units, phrases }` for words and punctuation as `tokensOf` gives them.
+ * - A unit is `{ places, typed, readings, clause }`: a word, a verb with what stands apart from it,
+ *   a place of several words, or a date or time, which has `said` in place of readings. A joined
+ *   verb is `at` one place, and if it `isDoubtful` it leaves its words their own units too.
+ * - A phrase is `{ entry, places }`: a set phrase of the dictionary.
+ * `read` gives a word's ranked readings.
+ */
+export function readSentence(tokens, read = readingsOf) {
+  const words = tokens.map(normalise);
+  const text = words.join(' ');
+  const sentence = { tokens, words, read, blind: text === withoutAccents(text) };
+  const joined = joinedUnits(sentence);
+  const taken = new Set(joined.flatMap(({ places, isDoubtful }) => (isDoubtful ? [] : places)));
+  const units = [];
+  let clause = 0;
+  tokens.forEach((typed, at) => {
+    units.push(
+      ...joined.filter(({ places }) => places[0] === at).map((unit) => ({ ...unit, clause })),
+    );
+    if (!isWord(typed)) clause += 1;
+    else if (!taken.has(at)) {
+      const unit = runAt(sentence, at) ?? {
+        places: [at],
+        typed,
+        readings: inContext(read(typed), sentence, at),
+      };
+      unit.places.forEach((place) => taken.add(place));
+      units.push({ ...unit, clause });
+    }
+  });
+  return { units, phrases: setPhrasesAmong(units) };
+}

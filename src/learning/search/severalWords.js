@@ -1,0 +1,71 @@
+// A phrase or a short sentence, word by word, in whichever language it is.
+
+import { normalise } from '../../grammar/text.js';
+import { AUXILIARIES } from '../../content/verbs/phraseWords.js';
+import { englishMatches, mayBeEnglish } from './english.js';
+import { isLeadIn } from './englishForms.js';
+import { entryMatch, formMatches, numberMatch } from './matches.js';
+import { readSentence } from './sentences.js';
+
+const SMALL_WORDS = ['article', 'particle', 'conjunction'];
+// A second reading of a sentence's word is shown if it is no more than some 20 times as rare.
+const RIVAL = 3;
+const ENGLISH_CHOICES = 2;
+
+/** Set phrases lead, then the verb, then the other words in their order, and last the small ones. */
+function weightOf({ places, readings: [first], isDoubtful }) {
+  if (isDoubtful) return 6;
+  if (!first?.verb || (first.lemma === 'van' && places.length === 1))
+    return SMALL_WORDS.includes(first?.partOfSpeech) ? 5 : 4;
+  if (places.length > 1) return first.verb.prefix ? 0 : 1;
+  return first.cell.person && !AUXILIARIES.has(first.lemma) ? 2 : 3;
+}
+
+function hungarianMatches({ tokens }, read) {
+  const { units, phrases } = readSentence(tokens, read);
+  const choices = [...units]
+    .sort((a, b) => weightOf(a) - weightOf(b))
+    .map(({ said, typed, readings }) =>
+      said ? [numberMatch(said, typed)] : formMatches(readings),
+    );
+  const joined = units.filter(({ at }) => at !== undefined);
+  return [
+    ...phrases.map(({ entry }) => entryMatch(entry, 'headword', 0)),
+    ...choices.flatMap((matches) => matches.slice(0, 1)),
+    ...choices.flatMap(([first, ...others]) =>
+      others.filter(({ cost }) => cost < first.cost + RIVAL),
+    ),
+    // The verb without its prefix, in case the two only met by chance.
+    ...joined.flatMap(({ at }) =>
+      formMatches(read(tokens[at]).filter(({ verb }) => verb)).slice(0, 1),
+    ),
+  ];
+}
+
+function englishWordMatches(words) {
+  const choices = words
+    .map((word, at) => {
+      const lead = at > 0 && isLeadIn(words[at - 1]) && !isLeadIn(word) ? `${words[at - 1]} ` : '';
+      const matches = englishMatches(lead + word);
+      return { word, matches: matches.length > 0 ? matches : englishMatches(word) };
+    })
+    .sort((a, b) => isLeadIn(a.word) - isLeadIn(b.word))
+    .map(({ matches }) => matches);
+  return [
+    ...choices.flatMap((matches) => matches.slice(0, 1)),
+    ...choices.flatMap((matches) => matches.slice(1, ENGLISH_CHOICES)),
+  ];
+}
+
+/** Whether more of the words are known as English than as Hungarian. */
+export function looksEnglish({ text, words }, read) {
+  if (!mayBeEnglish(text.replace(/\d/g, ''))) return false;
+  const isEnglish = (word) => isLeadIn(word) || englishMatches(word).length > 0;
+  const isHungarian = (word) => read(word).some(({ entry, place }) => entry || place);
+  return words.map(normalise).filter(isEnglish).length > words.filter(isHungarian).length;
+}
+
+export const wordByWord = (query, read) =>
+  looksEnglish(query, read)
+    ? englishWordMatches(query.text.split(' '))
+    : hungarianMatches(query, read);
