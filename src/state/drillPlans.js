@@ -1,6 +1,4 @@
 import { entriesSpelt } from '../learning/dictionary/entries.js';
-import { isVulgar } from '../learning/dictionary/glosses.js';
-import { vulgarEntries } from '../learning/dictionary/subsets.js';
 import { prepareQuestions } from '../learning/kinds/index.js';
 import { lessonById, lessonQuestions } from '../learning/lessons.js';
 import { drillQuestions, topicOrFirst } from '../learning/questions/topics.js';
@@ -9,20 +7,11 @@ import {
   VOCAB_KEY_PREFIX,
   vocabQuestions,
 } from '../learning/questions/vocabQuestions.js';
-import { entryOfWord, FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
+import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
 import { getRecords } from '../storage/records.js';
-import { readWordIds, readWordsSpelt, withoutOwnTwins } from '../storage/words.js';
-
-/** A vulgar word may be kept, but is never drilled. */
-async function readDecentWordIds(tx, sectionId) {
-  const suspects = await readWordsSpelt(
-    tx,
-    vulgarEntries().map(({ lemma }) => lemma),
-  );
-  const vulgar = suspects.filter((word) => isVulgar(entryOfWord(word))).map(({ id }) => id);
-  return (await readWordIds(tx, sectionId)).filter((id) => !vulgar.includes(id));
-}
+import { withoutOwnTwins } from '../storage/words.js';
+import { readDecentWordIds } from './vulgarWords.js';
 
 const PLANS = {
   async drill(tx, { topicId, level, length }, { random }) {

@@ -60,7 +60,7 @@ async function readKeptPairs(tx, keys) {
 /** The words whose Hungarian is one of these, whatever their English. */
 export const readWordsSpelt = (tx, spellings) =>
   tx.all(
-    `SELECT words.id, hu, en FROM json_each(?) AS spelling CROSS JOIN words INDEXED BY wordsByPair
+    `SELECT words.id, hu, en, sectionId FROM json_each(?) AS spelling CROSS JOIN words INDEXED BY wordsByPair
      WHERE NOT deleted AND pairKey > spelling.value || char(10) AND pairKey < spelling.value || char(11)`,
     JSON.stringify([...new Set(spellings.map(comparable))]),
   );

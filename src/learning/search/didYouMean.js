@@ -42,7 +42,7 @@ function correctionsOf(word, cost, mayBeMisspelt) {
 /** [{ wrong, text, query, note?, pageId?, isEnglish? }]: `query` has `text` in place of `wrong`. */
 export function didYouMean(input) {
   const { problem, typed, words } = readQuery(input);
-  if (problem) return [];
+  if (problem || (words.length > 1 && costAsTyped(words.join(' ')) < RARE)) return [];
   const isPlace = (word) =>
     readingsOf(word).some(({ place, text, lemma }) => place && text !== lemma);
   const doubtful = words

@@ -42,11 +42,24 @@ test.each([
   expect(didYouMean(typed)[0].query).toBe(query);
 });
 
-test.each(['ház', 'hazban', 'írek', 'Pécsett', 'Győrben', 'apples', 'I went home', 'Satu Mare', 'Az Egyesült Államokban élek.', 'zubrikol'])(
-  '%s is left alone',
-  (typed) => expect(didYouMean(typed)).toEqual([]),
-);
+test.each([
+  'ház',
+  'hazban',
+  'írek',
+  'Pécsett',
+  'Győrben',
+  'apples',
+  'I went home',
+  'Satu Mare',
+  'Az Egyesült Államokban élek.',
+  'zubrikol',
+])('%s is left alone', (typed) => expect(didYouMean(typed)).toEqual([]));
 
 test('no input throws, and no correction is what was typed', () => {
-  fc.assert(fc.property(anyInput(), (typed) => didYouMean(typed).every(({ text, wrong }) => text !== wrong)), { numRuns: 300 });
+  fc.assert(
+    fc.property(anyInput(), (typed) =>
+      didYouMean(typed).every(({ text, wrong }) => text !== wrong),
+    ),
+    { numRuns: 300 },
+  );
 });

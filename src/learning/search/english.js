@@ -13,7 +13,11 @@ const NOT_ENGLISH = /[áíóöőúüű\d]/;
 const AFTER_SENSE = ';(.!?…';
 const MOST_ENTRIES = 24;
 
+// Most phrases stand at the dictionary's end, however common they are.
+const ANY_PHRASE = 8.5;
 const LATER_SENSE = 1.2;
+// Between equals, the word that means nothing else.
+const EACH_SENSE = 0.02;
 const LABELS = { formal: 1, informal: 1, dated: 3, vulgar: 6 };
 const LEVELS = { A1: -1.2, A2: -0.6 };
 // Helló is found as Hungarian anyway, and whoever types English wants the other word.
@@ -61,10 +65,11 @@ function matchesOf({ sense, kinds, cost }) {
     // "Apples" is no verb's form, but "a few" and "to the left" need not be what their first word says.
     if (!fits && cost > 0) return [];
     const score =
-      rankCost(entry) +
+      (entry.partOfSpeech === 'phrase' ? ANY_PHRASE : rankCost(entry)) +
       cost +
       (entry.partOfSpeech === 'phrase' ? 2 : 1) * LATER_SENSE * Math.log2(1 + place) +
       (kind === 'interjection' ? SAID_ALONE : 0) +
+      EACH_SENSE * entry.senses.length +
       (LABELS[label] ?? 0) +
       (LEVELS[entry.level] ?? 0) +
       (fold(entry.lemma) === sense ? SAME_WORD : 0) +

@@ -19,6 +19,10 @@ const WRONG_LETTER_CASE = 1;
 // A search field does not capitalise, so a place in small letters is nearly as likely.
 const PLACE_IN_SMALL_LETTERS = -3;
 const LONE_ROMAN_NUMERAL = 2;
+// A learner means the word of their level: volt is "was" long before it is "former".
+const LEAST_COST = { A1: 0, A2: 6, B1: 8, B2: 8.5 };
+// Only a verb that learners meet has a note: szokott.
+const VERB_WITH_NOTE = -5;
 const STEM_ALONE = 2;
 const OTHER_NAME = { country: 8, other: 9.5, capitalised: -2 };
 
@@ -27,14 +31,26 @@ const recent = recentCache(200);
 
 const isSmall = (text) => text[0] === text[0].toLowerCase();
 
-function surcharge({ place, number, text }, typed) {
+function surcharge({ entry, place, number, verb, text }, typed) {
+  if (!entry && verb?.note) return VERB_WITH_NOTE;
   if (place && isSmall(typed) && !isSmall(text)) return PLACE_IN_SMALL_LETTERS;
-  return number && /^[A-Z]$/.test(typed) ? LONE_ROMAN_NUMERAL : 0;
+  if (number && /^[A-Z]$/.test(typed)) return LONE_ROMAN_NUMERAL;
+  return entry?.level ? Math.max(0, LEAST_COST[entry.level] - rankCost(entry)) : 0;
 }
 
-function rankedFor(typed) {
-  const readings = rankedReadings(typed, BLIND);
+function rankedFor(typed, options = BLIND) {
+  // A typed accent is doubted only for the sake of a word that is known.
+  const hasAccents = withoutAccents(typed.toLowerCase()) !== typed.toLowerCase();
+  const readings = rankedReadings(typed, options).filter(
+    ({ isExact, entry, place, number }) => isExact || !hasAccents || entry || place || number,
+  );
   for (const reading of readings) reading.cost += surcharge(reading, typed);
+  // A known word with an ending beats a compound that no dictionary has: nyolckor is no "eight age".
+  const known = readings.find(({ entry, isExact }) => entry && isExact);
+  for (const reading of readings) {
+    if (known && reading.source === 'compound' && !reading.entry)
+      reading.cost = Math.max(reading.cost, known.cost + 1);
+  }
   return readings.sort(byCost);
 }
 
@@ -44,7 +60,7 @@ export const readingsOf = (typed) => recent(typed, rankedFor);
 /** The same for verbs alone, which is far quicker. The -e of a question is no part of one. */
 export function verbReadingsOf(typed) {
   const word = normalise(typed).replace(/-e$/, '');
-  return rankedReadings(word, { blind: true, readings: verbReadings(word, BLIND) });
+  return rankedFor(word, { blind: true, readings: verbReadings(word, BLIND) });
 }
 
 /** Lower-case text as headwords are searched. Punctuation only parts words: e-mail, stb. */

@@ -11,7 +11,11 @@ const whole = (query) => search(query, { wholeOnly: true }).matches;
 const lemmas = (query) => search(query).matches.map(({ lemma }) => lemma);
 
 const shownOn = (match) =>
-  [meaningOf(match), ...formsIn(match).map(({ text, description }) => `${text}: ${description}`), ...wordsOf(match)].join(' | ');
+  [
+    meaningOf(match),
+    ...formsIn(match).map(({ text, description }) => `${text}: ${description}`),
+    ...wordsOf(match),
+  ].join(' | ');
 
 const LOOKUPS = readFileSync('src/learning/search/lookups.tsv', 'utf8')
   .trim()
@@ -44,21 +48,29 @@ test.each([
 });
 
 test('text with no accents shows each spelling, and a sentence spells its number out', () => {
-  expect(formsIn(whole('szeretnek egy kavet')[0]).map(({ text }) => text)).toEqual(['szeretnek', 'szeretnék']);
+  expect(formsIn(whole('szeretnek egy kavet')[0]).map(({ text }) => text)).toEqual([
+    'szeretnek',
+    'szeretnék',
+  ]);
   expect(wordsOf(whole('1990-ben születtem')[1])).toEqual(['ezerkilencszázkilencvenben']);
 });
 
 test('the sense that English matched comes first, with the note that tells it from its neighbours', () => {
   expect(meaningOf(whole('can')[0])).toMatch(/^can \(/);
-  expect(whole('know').slice(0, 2).map(meaningOf)).toEqual([expect.stringMatching(/fact/), expect.stringMatching(/person/)]);
+  expect(whole('know').slice(0, 2).map(meaningOf)).toEqual([
+    expect.stringMatching(/fact/),
+    expect.stringMatching(/person/),
+  ]);
 });
 
 test('an entry is found with or without its accents, and by its first sense', () => {
   const english = ({ senses }) => senses[0].meaning.replace(/ \(.*/, '');
   const isFound = (entry) =>
-    [entry.lemma, fold(entry.lemma), ...(/^[a-z ]+$/.test(english(entry)) ? [english(entry)] : [])].every((query) =>
-      whole(query).some(({ id }) => id === entry.id),
-    );
+    [
+      entry.lemma,
+      fold(entry.lemma),
+      ...(/^[a-z ]+$/.test(english(entry)) ? [english(entry)] : []),
+    ].every((query) => whole(query).some(({ id }) => id === entry.id));
   fc.assert(fc.property(fc.constantFrom(...allEntries()), isFound), { numRuns: 600 });
 });
 
@@ -73,7 +85,7 @@ test('every drilled noun is found from its accusative', () => {
 test.each([
   ['honosítá', 'honosítás'],
   ['házb', 'ház'],
-  ['Szatmárném', 'Szatmárnémeti'],
+  ['Marosvás', 'Marosvásárhely'],
   ['citizensh', 'állampolgárság'],
 ])('the unfinished %s leads to %s', (typed, lemma) => {
   expect(search(typed).matches[0]).toMatchObject({ lemma, via: 'partial' });
@@ -96,7 +108,9 @@ test.each([
 });
 
 test('any input gives a message or a short list with no word twice', () => {
-  const pieces = "a|e|o|ő|s|t|k|n| |-|'|.|1|0|:|meg|fog|ban|to|the|I|Kassa|március|fél|!".split('|');
+  const pieces = "a|e|o|ő|s|t|k|n| |-|'|.|1|0|:|meg|fog|ban|to|the|I|Kassa|március|fél|!".split(
+    '|',
+  );
   const typed = fc.string({ unit: fc.constantFrom(...pieces) });
   fc.assert(
     fc.property(fc.oneof(typed, fc.string({ unit: 'binary' })), (query) => {

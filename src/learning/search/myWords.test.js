@@ -20,5 +20,9 @@ test('a place is kept with its English, and a word with no entry is left for the
 });
 
 test('what was typed goes on the side of its language', () => {
-  expect([' csülök ', 'kupak', 'whippersnapper'].map(draftFrom)).toEqual([{ hu: 'csülök' }, { hu: 'kupak' }, { en: 'whippersnapper' }]);
+  expect([' csülök ', 'kupak', 'whippersnapper'].map(draftFrom)).toEqual([
+    { hu: 'csülök' },
+    { hu: 'kupak' },
+    { en: 'whippersnapper' },
+  ]);
 });

@@ -23,7 +23,7 @@ test.each([
   ['dolgoz', 'dolgozik'],
   ['aludni', 'alszik, infinitive'],
   ['ettem', 'eszik, past indefinite 1sg, past definite 1sg'],
-  ['kértek', 'kér, present indefinite 2pl, past indefinite 3pl'],
+  ['kértek', 'kér, past indefinite 3pl, present indefinite 2pl'],
   ['olvassa', 'olvas, present definite 3sg, imperative definite 3sg'],
   ['gyere', 'jön, imperative indefinite 2sg'],
   ['volt', 'van, past indefinite 3sg, pastParticiple'],
@@ -125,7 +125,9 @@ test('the beginning of a word lists common verbs first, and only so many', () =>
 });
 
 test('a dated form finds its verb, and is called dated', () => {
-  expect(formsIn(found('állani')[0])).toEqual([{ text: 'állani', description: 'infinitive, dated or rare' }]);
+  expect(formsIn(found('állani')[0])).toEqual([
+    { text: 'állani', description: 'infinitive, dated or rare' },
+  ]);
 });
 
 test('an unlisted verb comes by rule: from a known verb if it can, or else from its shape', () => {
@@ -137,11 +139,14 @@ test('an unlisted verb comes by rule: from a known verb if it can, or else from 
   expect(best('csillámporoztál')).toBe('csillámporoz, past indefinite 2sg');
 });
 
-test.each(['házban', 'apples', 'olvasol'])('a table for %s from its shape is at most a last resort', (query) => {
-  const { matches, lastResorts } = search(query, { verbs: 'first' });
-  expect(matches.map(({ via }) => via)).not.toContain('guess');
-  expect(lastResorts.map(({ lemma }) => lemma)).toEqual(query === 'olvasol' ? [] : [query]);
-});
+test.each(['házban', 'apples', 'olvasol'])(
+  'a table for %s from its shape is at most a last resort',
+  (query) => {
+    const { matches, lastResorts } = search(query, { verbs: 'first' });
+    expect(matches.map(({ via }) => via)).not.toContain('guess');
+    expect(lastResorts.map(({ lemma }) => lemma)).toEqual(query === 'olvasol' ? [] : [query]);
+  },
+);
 
 test('every form finds its verb and its cell again, with or without accents', () => {
   fc.assert(

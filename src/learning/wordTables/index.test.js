@@ -14,7 +14,9 @@ function opened(text, wordId) {
     return isSameCell(cell, matched) ? `[${form}]` : form;
   };
   const tables = view.tables(baseOf(matched), matched?.case);
-  const rows = tables.flatMap((table) => table.rows.map(({ subject, cells }) => `${subject}: ${cells.map(show).join(' ')}`));
+  const rows = tables.flatMap((table) =>
+    table.rows.map(({ subject, cells }) => `${subject}: ${cells.map(show).join(' ')}`),
+  );
   return { view: view.id, rows, paradigm, matched };
 }
 
@@ -68,8 +70,12 @@ test('every entry has its page, on which every cell explains itself', () => {
       const { match } = wordPage({ text: entry.lemma, wordId: entry.id });
       expect(match.entry).toBe(entry);
       const { paradigm, views = [] } = (!match.readings[0]?.verb && tablesOf(match)) || {};
-      const cells = views.flatMap((view) => view.tables({})).flatMap(({ rows }) => rows.flatMap((row) => row.cells));
-      expect(cells.flatMap((cell) => paradigm.explain(cell).notes).join()).not.toMatch(/undefined|null/);
+      const cells = views
+        .flatMap((view) => view.tables({}))
+        .flatMap(({ rows }) => rows.flatMap((row) => row.cells));
+      expect(cells.flatMap((cell) => paradigm.explain(cell).notes).join()).not.toMatch(
+        /undefined|null/,
+      );
     }),
     { numRuns: 300 },
   );

@@ -6,16 +6,20 @@ import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
 import { useListSizes } from '../../state/useListSizes.js';
 import { usePreference } from '../../state/usePreference.js';
 import { useSections } from '../../state/useSections.js';
+import { useStored } from '../../state/useStored.js';
+import { readVulgarWords } from '../../state/vulgarWords.js';
 import WayCard from '../drill/WayCard.js';
 import SectionMenu from './SectionMenu.js';
 
 export default function VocabSetupScreen({ navigation }) {
   const sizes = useListSizes(useSections());
   const [way, setWay] = usePreference('vocabWay');
-  if (!sizes) return <Page />;
+  const vulgar = useStored(['word'], readVulgarWords);
+  if (!sizes || !vulgar) return <Page />;
 
   function drillCard(sectionId) {
-    const size = sizes.get(sectionId) ?? 0;
+    const undrilled = vulgar.filter((word) => sectionId === null || word.sectionId === sectionId);
+    const size = (sizes.get(sectionId) ?? 0) - undrilled.length;
     const disabled = size < FEWEST_DRILL_WORDS;
     return {
       disabled,

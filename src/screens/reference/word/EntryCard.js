@@ -25,12 +25,7 @@ export default function EntryCard({ match }) {
 
   return (
     <Card style={styles.card}>
-      <Headword
-        text={lemma}
-        kind={kindOf(match)}
-        spoken={match.said?.words[0] ?? spellOut(lemma)}
-        isBundled={isBundled}
-      />
+      <Headword text={lemma} kind={kindOf(match)} spoken={spellOut(lemma)} isBundled={isBundled} />
       {entry ? (
         <Senses senses={entry.senses} />
       ) : (
