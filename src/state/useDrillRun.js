@@ -1,13 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useReducer, useState } from 'react';
 import { NEW_RUN, rewardsOf, runReducer, tallyOf } from '../learning/drillRun.js';
-import { canAsk, grade, prepareQuestions } from '../learning/kinds/index.js';
+import { canAsk, grade, prepareQuestions, warmUp } from '../learning/kinds/index.js';
 import { finishSession, saveAnswers } from '../storage/sessions.js';
 import { planRun } from './drillPlans.js';
 import { useSpeech } from './SpeechProvider.js';
 import { useStore } from './storage.js';
 import { useSections } from './useSections.js';
 import { useSave } from './useStored.js';
+
+const WARM_UP_DELAY = 100;
 
 /** Saves each answer as it is given, along with any that an earlier write failed to save. */
 function useSavedRun({ session, questions, answers }) {
@@ -56,6 +58,13 @@ export function useDrillRun(request) {
       .read(planRun, request, { random: Math.random, sections, canHear })
       .then((plan) => dispatch({ type: 'start', plan }), setError);
   }, [store, request, sections, canHear]);
+
+  const asked = run.questions[run.index];
+  useEffect(() => {
+    // Once the question is drawn, while the learner reads it.
+    const timer = asked && setTimeout(warmUp, WARM_UP_DELAY, asked);
+    return () => clearTimeout(timer);
+  }, [asked]);
 
   if (error) throw error;
 

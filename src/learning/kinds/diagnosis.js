@@ -4,8 +4,8 @@ import { withoutAccents } from '../../grammar/text.js';
 import { TENSE_NAMES } from '../../grammar/verbs/index.js';
 import { isVulgar } from '../dictionary/glosses.js';
 import { rankedReadings } from '../readings/index.js';
-import { misbuiltForms, otherCellOf } from './forms.js';
-import { comparable, distance } from './typedText.js';
+import { misbuiltForms, otherCellOf, rightForms } from './forms.js';
+import { comparable, distance, lettersAgainst } from './typedText.js';
 
 const NOTES = {
   harmony: 'Wrong harmony: the ending’s vowel does not suit this word.',
@@ -32,8 +32,11 @@ function asFormOf(text, asks) {
   const other = otherCellOf(text, asks);
   if (other?.length === 1) return asOtherCell(text, other);
   const misbuilt = misbuiltForms(asks).filter(({ kind }) => kind in NOTES);
-  const like = (fold) => misbuilt.find((each) => fold(comparable(each.text)) === fold(text));
-  const mistake = like(String) ?? (!other && like(withoutAccents));
+  const like = (fold) => (form) => fold(comparable(form)) === fold(text);
+  const spelt = (fold) => misbuilt.find((each) => like(fold)(each.text));
+  // Megirtem has the wrong harmony besides its missing accent, but fozol only lacks accents.
+  const hasMoreThanAccents = !other && !rightForms(asks).some(like(withoutAccents));
+  const mistake = spelt(String) ?? (hasMoreThanAccents && spelt(withoutAccents));
   return mistake ? named(mistake.kind) : other && asOtherCell(text, other);
 }
 
@@ -68,26 +71,33 @@ function identify(text, right, asks) {
   return targets.map((each) => asFormOf(word, each)).find(Boolean) ?? asOtherWord(word);
 }
 
-function accentNote(text, right) {
+function asAccentSlip(text, right, found) {
   const wrong = [...text].filter((letter, at) => letter !== right[at]);
-  const how = wrong.every((letter) => letter === withoutAccents(letter)) ? 'missing' : 'wrong';
-  return wrong.length === 1 ? `Only an accent is ${how}.` : `Only the accents are ${how}.`;
+  const isMissing = wrong.every((letter) => letter === withoutAccents(letter));
+  // Whoever writes háztől has chosen the other ending.
+  if (!isMissing && found?.mistakeKind === 'harmony') return found;
+  const which = wrong.length === 1 ? 'an accent is' : 'the accents are';
+  // The accent may be all that parts two words or forms: kor and kór, várna and várná.
+  const besides = found && !(found.mistakeKind in NOTES) ? ` ${found.note}` : '';
+  return {
+    mistakeKind: 'accent',
+    note: `Only ${which} ${isMissing ? 'missing' : 'wrong'}.${besides}`,
+  };
 }
 
-/** Why a typed text is not the `right` one. A mistake that the question foresees has its own say. */
-export function diagnose(text, right, { asks, wrong }) {
+/** One slip is put in words, for a learner who cannot see the marks. */
+function spellingNote(text, right) {
+  const marked = (one, other) => lettersAgainst(one, other).filter(({ differs }) => differs);
+  const [extra, missing] = [marked(text, right), marked(right, text)];
+  const [written, due] = [extra, missing].map(([part]) => part && `“${part.text.trim()}”`);
+  if (Math.max(extra.length, missing.length) !== 1) return 'Compare the marked letters.';
+  if (written && due) return `You wrote ${written}, and it needs ${due}.`;
+  return written ? `There is an extra ${written}.` : `The ${due} is missing.`;
+}
+
+function compare(text, right, asks) {
   const found = identify(text, right, asks);
-  if (withoutAccents(text) === withoutAccents(right)) {
-    // The accent may be all that parts two words or forms: kor and kór, várna and várná.
-    const besides = found && !(found.mistakeKind in NOTES) ? ` ${found.note}` : '';
-    return { mistakeKind: 'accent', note: accentNote(text, right) + besides };
-  }
-  const foreseen = wrong.find((each) => comparable(each.text) === text);
-  if (foreseen) {
-    const { kind, rival, pageId } = foreseen;
-    const note = rival ? noteOnChoice(foreseen, { asks }) : (NOTES[kind] ?? found?.note);
-    return { mistakeKind: kind, note: foreseen.note ?? note, pageId };
-  }
+  if (withoutAccents(text) === withoutAccents(right)) return asAccentSlip(text, right, found);
   if (sorted(text) === sorted(right)) return named('wordOrder');
   if (unspaced(text) === unspaced(right)) {
     return {
@@ -97,7 +107,16 @@ export function diagnose(text, right, { asks, wrong }) {
   }
   if (found) return found;
   const isNear = distance(text, right) <= right.length / 2 + 1;
-  return isNear ? { mistakeKind: 'spelling', note: 'Compare the marked letters.' } : {};
+  return isNear ? { mistakeKind: 'spelling', note: spellingNote(text, right) } : {};
+}
+
+/** Why a typed text is not the `right` one. A mistake that the question foresees has its own say. */
+export function diagnose(text, right, { asks, wrong }) {
+  const seen = compare(text, right, asks);
+  const foreseen = wrong.find((each) => comparable(each.text) === text);
+  if (!foreseen || seen.mistakeKind === 'accent') return seen;
+  const { kind, note = noteOnChoice(foreseen, { asks }) ?? seen.note, pageId } = foreseen;
+  return { mistakeKind: kind, note, pageId };
 }
 
 /** The note for a wrong choice that brings none of its own. It may be a misbuilt `rival`. */

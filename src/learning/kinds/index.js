@@ -46,3 +46,9 @@ export const prepareQuestions = (questions, options) =>
     });
 
 export const grade = (question, response) => KINDS[question.kind].grade(question, response);
+
+/** Loads what a diagnosis will need, so that a typed answer is marked at once. */
+export function warmUp(question) {
+  if (!['type', 'dictation'].includes(question.kind)) return;
+  for (const slip of [`${question.answer}x`, 'kertben']) grade(question, slip);
+}

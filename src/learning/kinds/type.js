@@ -1,12 +1,10 @@
 import { hasGap } from '../questions/question.js';
 import { diagnose } from './diagnosis.js';
 import { rightForms, shownForms } from './forms.js';
-import { headwordsOf, means } from './synonyms.js';
+import { headwordsOf, isSynonym } from './synonyms.js';
 import { comparable, nearestTo } from './typedText.js';
 
 export const BLANK = { correct: false, mistakeKind: 'blank' };
-
-const ALSO_RIGHT = { correct: true, note: 'Yours is right too.' };
 
 export const canType = ({ asks, accepted, choiceLanguage }) =>
   choiceLanguage === 'hu' && Boolean(asks || accepted);
@@ -27,7 +25,7 @@ function variantsOf({ asks, accepted = [], wrong }, formsIn) {
 function isOtherWordFor(text, question, rights) {
   if (question.promptLanguage !== 'en' || question.asks || hasGap(question)) return false;
   if (question.wrong.some((each) => comparable(each.text) === text)) return false;
-  return headwordsOf(text).some((word) => rights.includes(word) || means(word, question.prompt));
+  return headwordsOf(text).some((word) => rights.includes(word) || isSynonym(word, question));
 }
 
 /** The response is the text typed, which is empty if the learner does not know. */
@@ -45,7 +43,9 @@ export const type = {
     if (text === '') return BLANK;
     if (text === comparable(question.answer)) return { correct: true };
     const rights = [question.answer, ...variantsOf(question, rightForms)].map(comparable);
-    if (rights.includes(text) || isOtherWordFor(text, question, rights)) return ALSO_RIGHT;
+    if (rights.includes(text)) return { correct: true, note: 'Yours is right too.' };
+    if (isOtherWordFor(text, question, rights))
+      return { correct: true, note: 'Yours can mean that too.' };
     const nearest = nearestTo(text, [question.answer, ...variantsOf(question, shownForms)]);
     const mistake = diagnose(text, comparable(nearest), question);
     // The form to learn stays the one shown, unless the learner was plainly after another.

@@ -9,7 +9,7 @@ export const comparable = (text) =>
   normalise(
     text
       .replace(/[‐‑–]/g, '-')
-      .replace(/[.,;:!?…]/g, ' ')
+      .replace(/[.,;:!?…/()]/g, ' ')
       .replace(/['"‘’‚“”„«»]/g, ''),
   );
 

@@ -1,6 +1,6 @@
 import { normalise } from '../../grammar/text.js';
 import { sensesText } from '../dictionary/glosses.js';
-import { translates } from '../kinds/synonyms.js';
+import { translating } from '../kinds/synonyms.js';
 import { sensesOf, shareMeaning } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
@@ -117,12 +117,15 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
     return wrong;
   }
 
-  const otherWordsFor = ({ hu, en }) => [
-    ...[...curated, ...words]
-      .filter((other) => other.hu !== hu && translates(other.en, en))
-      .map((other) => other.hu),
-    ...alternativesIn(hu),
-  ];
+  function otherWordsFor({ hu, en, partOfSpeech }) {
+    const translates = translating(en);
+    const isAlike = (other) =>
+      !partOfSpeech || (other.partOfSpeech ?? partOfSpeech) === partOfSpeech;
+    const synonyms = [...curated, ...words].filter(
+      (other) => other.hu !== hu && isAlike(other) && translates(other.en),
+    );
+    return [...new Set([...synonyms.map((other) => other.hu), ...alternativesIn(hu)])];
+  }
 
   return words.map((word) => {
     const { from, to, instruction } =

@@ -108,3 +108,20 @@ describe('choosing the words', () => {
     }
   });
 });
+
+test.each([
+  ['autó', 'car', ['kocsi']],
+  ['bicaj / bringa', 'pushbike', ['bicaj', 'bringa']],
+  ['vár (valakire)', 'to await', ['vár']],
+  ['Nem, köszi.', 'Nah, ta.', []],
+])('typed, %s for “%s” may also be %j', (hu, en, accepted) => {
+  const words = [{ id: 'own', hu, en }];
+  const [question] = vocabQuestions({
+    words,
+    sections,
+    entriesSpelt,
+    random: seededRandom(1),
+    isTyped: true,
+  });
+  expect(question).toMatchObject({ id: 'vocab:own:en-hu', accepted });
+});

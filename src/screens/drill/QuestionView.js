@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShield } from '../../components/DoubleTapShield.js';
 import Heading from '../../components/Heading.js';
 import { column, TwoColumns, useIsSideways } from '../../components/layout.js';
 import Meter from '../../components/Meter.js';
@@ -17,9 +18,17 @@ import { useRevealed } from './useRevealed.js';
 export default function QuestionView({ run, presentation, isCramped, ...answering }) {
   const { question, answer, answers, total, right, wrong, score } = run;
   const { View: Answer } = ANSWER_VIEWS[question.kind];
-  const { scroller, onLayout } = useRevealed();
+  const { scroller, onLayout } = useRevealed(isCramped);
   const isSideways = useIsSideways();
   const half = [styles.part, isSideways && styles.half];
+  const raiseShield = useShield();
+
+  function stopListening() {
+    // A choice may appear under the finger.
+    raiseShield();
+    run.stopListening();
+  }
+
   return (
     <ScrollView
       {...scroller}
@@ -57,11 +66,7 @@ export default function QuestionView({ run, presentation, isCramped, ...answerin
               onRespond={run.respond}
             />
             {Boolean(question.heard) && !answer && run.stopListening && (
-              <TextLink
-                label="I can’t listen now"
-                style={styles.link}
-                onPress={run.stopListening}
-              />
+              <TextLink label="I can’t listen now" style={styles.link} onPress={stopListening} />
             )}
           </View>
         </View>

@@ -26,9 +26,7 @@ test('a typed answer is checked, diagnosed, marked by the Owl and stored with it
   await type('Your answer', `${shownQuestion().answer}x`);
   await press('ű');
   fireEvent(screen.getByLabelText('Your answer'), 'submitEditing');
-  expect(await screen.findByTestId('mistake-note')).toHaveTextContent(
-    'Compare the marked letters.',
-  );
+  expect(await screen.findByTestId('mistake-note')).toHaveTextContent('There is an extra “xű”.');
   expect(screen.getByTestId('differs')).toHaveTextContent('xű');
   expect(owlLines.spelling.some((line) => device.announced.at(-1).endsWith(line))).toBe(true);
 
