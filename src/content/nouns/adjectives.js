@@ -7,11 +7,11 @@ const UNGRADED = { lowering: false, comparative: '', adverb: '' };
 export const ADJECTIVES = {
   jó: { plural: '~k', comparative: 'jo+bb', adverb: '~l' },
   rossz: { adverb: '~ul' },
-  nagy: { lowering: false, plural: '~ok', comparative: '~obb', adverb: '~on' },
+  nagy: { lowering: false, plural: '~ok', his: '~ja', comparative: '~obb', adverb: '~on' },
   kicsi: { harmony: 'front', lowering: false, comparative: 'kis+ebb', adverb: '' },
   // It stands only before a noun.
   kis: { onlyCases: ['nominative'], comparative: '' },
-  ...each('különb milliárdnyi milliónyi', { comparative: '' }),
+  ...each('különb ezernyi milliárdnyi milliónyi', { comparative: '' }),
   szép: { comparative: 'sze+bb' },
   hosszú: { plural: '~ak|~k', comparative: 'hossz+abb', adverb: 'hossz+an' },
   lassú: { plural: '~ak|~k', comparative: 'lass+abb|~bb', adverb: 'lass+an' },

@@ -36,6 +36,7 @@ export const COMBINING_FORMS = {
   poszt: 'post-',
   pót: 'spare, extra',
   szak: 'specialist',
+  szociál: 'social',
   szuper: 'super-',
   tan: 'teaching',
   táv: 'distance, tele-',

@@ -85,6 +85,9 @@ const OTHER_STEMS = {
   },
   éjfél: { ...SHORTENING, accusative: '~t|=et', his: '=e|?~je' },
   keresztnév: SHORTENING,
+  jel: { ...LOWERING, accusative: '~et|?~t' },
+  szülött: { ...LOWERING, his: '~e|~je' },
+  dióhéj: { harmony: 'back', ...LOWERING },
   lánchíd: { ...SHORTENING, his: '~ja' },
   ...each('benzinár devizaár eszközár ezüstár gabonaár', { ...LOWERING, his: '~a' }),
   hazafi: { plural: '~ak|~k' },
@@ -98,16 +101,13 @@ const OTHER_STEMS = {
   oldal: { ...LOWERING, accusative: '~t|~at', his: '~a' },
   öröm: { accusative: '~et|~öt', his: '~e|?~je' },
   hold: { ...LOWERING, hisMany: '~jai|?~ai' },
-  ...each(
-    'fej hely jel munkahely munkatárs szülött újszülött koraszülött bennszülött olaj kőolaj',
-    LOWERING,
-  ),
+  ...each('fej hely munkahely munkatárs újszülött koraszülött bennszülött olaj kőolaj', LOWERING),
   ...each('cipzár kaptár', { ...LOWERING, plural: '~ak|~ok', accusative: '~at|~t', his: '~ja|~a' }),
 };
 
 // Homonyms that decline apart. The commoner has no tag, and the tags are the dictionary's.
 const HOMONYMS = {
-  ár: { ...LOWERING, his: '~a' },
+  ár: { ...LOWERING, accusative: '~at|?~t', his: '~a' },
   'ár#flood': { ...LOWERING, accusative: '~t|~at', his: '~ja' },
   daru: {},
   'daru#bird': { stem: 'darv', accusative: '~t|=at', superessive: '~n' },
@@ -160,6 +160,7 @@ const UNLISTED = {
   ),
   // These are met mostly with an owner: a közelében, a hívei, a javára.
   ...each('hív közel mély veszt', { his: '~e' }),
+  mivolt: { his: '~a' },
   hátul: { his: '~ja' },
   jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
   lakcím: { harmony: 'front' },

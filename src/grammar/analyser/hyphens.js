@@ -16,10 +16,7 @@ const followedBy = (part) => (reading) => ({
   parts: [...reading.parts, part],
 });
 
-/** Adds the readings of a word around its last hyphen. `read` gives those of either side. */
-export function readHyphenated(search, typed, read) {
-  const at = typed.lastIndexOf('-');
-  if (at < 1) return;
+function readAround(search, typed, at, read) {
   const firsts = read(typed.slice(0, at));
   const particle = PARTICLES[search.word.slice(at)];
   if (particle) return search.found.push(...firsts.map(followedBy(particle)));
@@ -37,5 +34,14 @@ export function readHyphenated(search, typed, read) {
       const lemma = `${first.lemma}-${head.lemma}`;
       search.found.push({ ...head, lemma, text: lead + head.text, parts, source: 'compound' });
     }
+  }
+}
+
+/** Adds the readings of a word around a hyphen. `read` gives those of either side. */
+export function readHyphenated(search, typed, read) {
+  const last = typed.lastIndexOf('-');
+  // The last hyphen may belong to an ending: 10-15-ször.
+  for (const at of [last, typed.lastIndexOf('-', last - 1)]) {
+    if (at > 0 && search.found.length === 0) readAround(search, typed, at, read);
   }
 }

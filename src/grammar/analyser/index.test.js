@@ -80,7 +80,12 @@ describe.each(
       'ökofalu öko+falv+ak',
       'kétkerekes két+kerekes',
     ],
-    'a hyphen may join words': ['EU-tagság EU+-+tagság+ot', 'tud tud+ja+-e', 'adó adó+-'],
+    'a hyphen may join words': [
+      'EU-tagság EU+-+tagság+ot',
+      'tud tud+ja+-e',
+      'adó adó+-',
+      '1998-99 1998+-+99-+ben',
+    ],
   }),
 )('%s', (_, rows) => {
   test.each(rows)('%s', (row) => {

@@ -85,6 +85,10 @@ export function addCase(nominal, form, caseId) {
 export function caseForms(nominal, form, caseId) {
   const usual = addCase(nominal, form, caseId);
   if (caseId === 'modal') return [usual, rewriteEnd(usual, (text) => text.slice(0, -2), null)];
+  if (caseId === 'essive' && nominal.stemClass === 'dropping' && form.after.length === 0) {
+    // jutalomul, jutalmul
+    return [usual, because('dropping', { ...usual, stem: nominal.stem })];
+  }
   const isSilent = nominal.facts.silentH && form.after.length === 0;
   if (!isSilent || !assimilates(nominal.sound, caseId)) return [usual];
   // The h may be said or not: méhhel, méhvel.

@@ -17,6 +17,7 @@ export const correctedWords = () => [
     Object.entries(table).map(([id, facts]) => [id, { partOfSpeech, ...facts }]),
   ),
   ...tabledWords(),
+  ['-e', { partOfSpeech: 'particle' }],
 ];
 
 /** A word's facts may say only that it is `like` its last member: nagyapa is nagy + apa. */

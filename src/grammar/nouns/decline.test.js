@@ -158,6 +158,8 @@ test.each([
   ['csomag', { number: 'pl' }, 'csomagok'],
   ['agrárforradalom', { number: 'pl' }, 'agrárforradalmak'],
   ['külországi', { case: 'dative' }, 'külországinak'],
+  ['sok', { degree: 'comparative', case: 'allative' }, 'többhöz'],
+  ['jutalom', { case: 'essive' }, 'jutalomul|jutalmul'],
   ['nagybácsi', { owner: '1sg' }, 'nagybátyám|nagybácsim'],
 ])('Hunspell is mended: %s %j is %s', (lemma, part, expected) => {
   expect(forms(lemma, part).join('|')).toBe(expected);

@@ -63,6 +63,7 @@ const TABLE = [
   ],
   ['kénti', NOMINALS, 'adjective', plainly('kénti'), 'as, in the role of'],
   ['kori', ['noun'], 'adjective', plainly('kori'), 'of the time of'],
+  ['szerte', NOUNS, 'adverb', plainly('szerte'), 'all over'],
   ['sz[eoö]r', QUANTITIES, 'adverb', choosing(['szor', 'szer', 'ször']), 'times'],
 ];
 

@@ -74,9 +74,14 @@ const RULES = {
       harmony,
       'm',
     ),
-  his({ sound, stem }, harmony) {
-    if (stem) return `=${lowLink(harmony)}`;
-    return `~${!endsInVowel(sound) && TAKES_NO_J.test(sound) ? '' : 'j'}${lowLink(harmony)}`;
+  his(nominal, harmony) {
+    const { sound, stem } = nominal;
+    const vowel = lowLink(harmony);
+    if (stem) return `=${vowel}`;
+    if (endsInVowel(sound)) return `~j${vowel}`;
+    if (TAKES_NO_J.test(sound)) return `~${vowel}`;
+    // A participle that has become a noun often has no j: küldöttei.
+    return isAdjective(nominal) ? `~j${vowel}|?~${vowel}` : `~j${vowel}`;
   },
   // -i follows a final vowel other than i (almái, ajtói), or else "his" (házai, kocsijai).
   hisMany(nominal, harmony) {
@@ -132,8 +137,8 @@ function stemForm(nominal, harmony, stem, ending) {
     return formFrom(fullStemOf(nominal), harmony, rule);
   }
   if (stem === '=') return formFrom(nominal.stem, harmony, nominal.stemClass);
-  // The stem's own last vowel may end the rounding: öcsémhez.
-  const own = harmony === 'rounded' ? harmonyOf(stem) : harmony;
+  // The stem's own last vowel may end the rounding or bring it: öcsémhez, többhöz.
+  const own = harmony === 'rounded' || harmonyOf(stem) === 'rounded' ? harmonyOf(stem) : harmony;
   return formFrom(nominal.lead + stem, own, 'irregular');
 }
 

@@ -7,7 +7,7 @@ import { entryFor } from './headwords.js';
 const UNRANKED_WORD = 11;
 const COMPOUND = 11;
 // Any commoner derived word would have an entry.
-const DERIVED_AT_LEAST = 9;
+const DERIVED_AT_LEAST = 10;
 const SUFFIX = 2.4;
 const GUESS = 20;
 const LETTER_EXPLAINED = 1.6;
@@ -48,7 +48,7 @@ const OWNED = { pronoun: 1.5, other: 4 };
 const ADJECTIVE_IN_CASE = 1.2;
 const FAMILY_OF_THING = 3;
 // képviselői is "its representatives" more often than "of a representative".
-const LIKE_SEVERAL_THINGS = /[óőéúű]i$/;
+const LIKE_SEVERAL_THINGS = /[óőéuúüű]i$/;
 const ADJECTIVE_LIKE_PLURAL = { listed: 1.2, derived: 2.4, compound: 2.4 };
 
 const TENSES = { present: 0.3, past: 0.4, infinitive: 1, imperative: 2, conditional: 2.2 };
@@ -90,7 +90,7 @@ function guessCost(parts) {
   return GUESS - (ending.length + (stem.text === stem.lemma ? 0 : 1)) * LETTER_EXPLAINED;
 }
 
-function unrankedCost({ source, nominal, verb, parts, lemma }) {
+function unrankedCost({ source, nominal, verb, parts, lemma, partOfSpeech }) {
   if (source === 'rule') return guessCost(parts);
   // Of two rare verbs the shorter is the likelier: meneszt before menesztet.
   if (verb)
@@ -102,6 +102,9 @@ function unrankedCost({ source, nominal, verb, parts, lemma }) {
       lemma.length / 100
     );
   if (source === 'listed') return UNRANKED_WORD;
+  // alvászavart is the object of a noun, and no compound of the participle zavart.
+  if (source === 'compound' && partOfSpeech === 'adjective' && lemma.endsWith('t'))
+    return COMPOUND + 2 * SUFFIX;
   const cost = membersCost(nominal?.members ?? parts);
   return source === 'compound'
     ? COMPOUND + cost / 10
@@ -120,12 +123,14 @@ function wordCost(reading, entry) {
   );
 }
 
-function nominalCost({ partOfSpeech, cell }) {
+function nominalCost({ partOfSpeech, cell, lemma }) {
   const isNoun = partOfSpeech === 'noun';
   const isInCase = cell.case !== 'nominative' && cell.case !== 'adverb';
   return (
     (CASES[cell.case] ?? OTHER_CASE) +
-    (isInCase && partOfSpeech === 'adjective' ? ADJECTIVE_IN_CASE : 0) +
+    (isInCase && partOfSpeech === 'adjective'
+      ? ADJECTIVE_IN_CASE * (LIKE_SEVERAL_THINGS.test(lemma) ? 3 : 1)
+      : 0) +
     (cell.owner ? OWNERS[cell.owner] + (isNoun ? 0 : (OWNED[partOfSpeech] ?? OWNED.other)) : 0) +
     (cell.number === 'pl' ? PLURAL : 0) +
     (cell.degree ? DEGREE : 0) +

@@ -42,13 +42,20 @@ function withoutNamesakes(readings) {
   return readings.filter((reading) => reading.place || !isPlace(reading));
 }
 
-/** A participle that is a word in its own right leads as that word: vezető before vezet. */
+/** The word that a verb's participle or suffix makes: vezető of vezet, lehet of van. */
+function wordMadeBy({ verb, cell, text }) {
+  if (!verb) return null;
+  if (!cell.person && cell.tense !== 'infinitive') return text;
+  return verb.derivation ? verb.id : null;
+}
+
+/** Where that word is a lemma in its own right, it leads, as a treebank would have it. */
 function preferOwnLemmas(rows) {
   for (const { reading, cost } of rows) {
-    if (!reading.verb || reading.cell.person || reading.cell.tense === 'infinitive') continue;
+    const made = wordMadeBy(reading);
+    if (!made || made === reading.lemma) continue;
     for (const own of rows) {
-      if (own.reading.lemma === reading.text && !own.reading.verb)
-        own.cost = Math.min(own.cost, cost - 0.1);
+      if (own.reading.lemma === made) own.cost = Math.min(own.cost, cost - 0.1);
     }
   }
 }

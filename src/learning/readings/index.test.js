@@ -12,6 +12,7 @@ test.each([
   ['a listed derived word is its own lemma', 'barátságot', 'barátság'],
   ['so is an unlisted one', 'elfogadásával', 'elfogadás'],
   ['and a participle in -ó', 'ugráló', 'ugráló'],
+  ['a suffixed verb that is a headword', 'lehetett', 'lehet'],
   ['a participle in -va is its verb’s', 'írva', 'ír'],
   ['an owner beats an adjective in -i', 'olvasóit', 'olvasó'],
   ['a common word beats a name', 'levelek', 'levél'],

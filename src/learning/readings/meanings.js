@@ -1,6 +1,7 @@
 // What a reading means: its entry's gloss or, for a word with no entry, its members' meanings.
 
-import { readingsAsLemma } from '../../grammar/analyser/lemmas.js';
+import { analyse } from '../../grammar/analyser/index.js';
+import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';
 import { entryFor } from './headwords.js';
@@ -11,7 +12,7 @@ const TAKING_APART = { takesApart: true };
 const TWIN_KINDS = { noun: 'adjective', adjective: 'noun' };
 
 const glosses = new Map();
-const takenApart = new WeakMap();
+const takenApart = recentCache(4000);
 
 function glossOfEntry(entry) {
   if (!glosses.has(entry)) glosses.set(entry, glossOf(entry));
@@ -27,22 +28,30 @@ const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>
 export const partMeaning = (part) =>
   part.meaning ?? (part.lemma && looseEntryOf(part)?.senses[0].meaning) ?? '';
 
-/** The members of a listed word that has no entry, if the dictionary knows them all. */
-function knownMembers(nominal) {
-  if (!takenApart.has(nominal)) {
-    const ways = readingsAsLemma(nominal.lemma, TAKING_APART)
+/** The members of a word that has no entry, if the dictionary knows them all; or else null. */
+const knownMembers = (lemma) =>
+  takenApart(lemma, () => {
+    const ways = analyse(lemma, TAKING_APART)
+      .filter(
+        (reading) => reading.text === lemma && reading.lemma === lemma && !reading.cell?.owner,
+      )
       .map(({ parts }) => parts)
       .filter((parts) => parts.length > 1 && parts.every(partMeaning));
-    takenApart.set(nominal, ways.sort((a, b) => membersCost(a) - membersCost(b))[0] ?? null);
-  }
-  return takenApart.get(nominal);
-}
+    return ways.sort((a, b) => membersCost(a) - membersCost(b))[0] ?? null;
+  });
+
+/** A stem that the dictionary lacks is taken apart in its turn, or else stands as it is. */
+const memberMeaning = (part) =>
+  partMeaning(part) ||
+  (part.lemma && knownMembers(part.lemma)?.map(partMeaning).join(' + ')) ||
+  part.lemma ||
+  part.text;
 
 /** The parts that make a reading's lemma: barát + ság. null for a word of one piece. */
 export function membersOfReading({ nominal, parts, source }) {
   if (!nominal) return parts.filter(({ role }) => MEMBER_ROLES.includes(role));
   if (source !== 'listed') return nominal.members;
-  return nominal.partOfSpeech in TWIN_KINDS ? knownMembers(nominal) : null;
+  return nominal.partOfSpeech in TWIN_KINDS ? knownMembers(nominal.lemma) : null;
 }
 
 export function meaningOf(reading, entry) {
@@ -57,9 +66,6 @@ export function meaningOf(reading, entry) {
   if (own) return own;
   const twin = entry ?? looseEntryOf(reading);
   if (twin) return glossOfEntry(twin);
-  const members = membersOfReading(reading) ?? [];
-  // A stem that the dictionary lacks stands as it is, so that the other members keep their places.
-  return members.length > 1
-    ? members.map((part) => partMeaning(part) || (part.lemma ?? part.text)).join(' + ')
-    : '';
+  const members = membersOfReading(reading)?.filter(({ role }) => role !== 'hyphen') ?? [];
+  return members.length > 1 ? members.map(memberMeaning).join(' + ') : '';
 }
