@@ -1,9 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import { localDate } from '../../src/learning/calendar.js';
 import { readStoryFile } from '../../src/learning/story/file.js';
-import { handoutText } from '../../src/learning/story/handout.js';
-import { storyAnswers, storyCv } from '../../src/learning/story/index.js';
-import { withRewrite } from '../../src/learning/story/rewrites.js';
+import { handoutText, tutorAnswers } from '../../src/learning/story/handout.js';
+import { storyCv } from '../../src/learning/story/index.js';
 import { InputError } from './InputError.js';
 
 const LARGEST_FILE = 200_000;
@@ -38,6 +37,6 @@ export function describe(file) {
   const today = localDate(Date.now());
   const { story, rewrites, problems } = readStoryFile(jsonIn(textIn(file)), today);
   if (problems.length > 0) throw new InputError(problems.slice(0, PROBLEMS_SHOWN).join('\n  '));
-  const answers = storyAnswers(story, today).map((answer) => withRewrite(answer, rewrites));
+  const answers = tutorAnswers(story, rewrites, today);
   return handoutText(storyCv(story, today), answers).trimEnd();
 }

@@ -22,23 +22,24 @@ export function useStoryForm() {
   const [edits, setEdits] = useState({});
   const unsaved = useRef({});
 
-  async function change(values) {
-    setEdits((earlier) => ({ ...earlier, ...values }));
-    const batch = { ...unsaved.current, ...values };
-    unsaved.current = batch;
-    const { ok } = await save(saveFacts, batch);
-    if (ok && unsaved.current === batch) unsaved.current = {};
-  }
-
-  async function erase() {
-    const { ok } = await save(eraseStory);
-    if (ok) {
-      unsaved.current = {};
-      setEdits({});
+  return useMemo(() => {
+    async function change(values) {
+      setEdits((earlier) => ({ ...earlier, ...values }));
+      const batch = { ...unsaved.current, ...values };
+      unsaved.current = batch;
+      const { ok } = await save(saveFacts, batch);
+      if (ok && unsaved.current === batch) unsaved.current = {};
     }
-    return ok;
-  }
 
-  if (!stored) return undefined;
-  return { values: { ...stored.values, ...edits }, rewrites: stored.rewrites, change, erase };
+    async function erase() {
+      const { ok } = await save(eraseStory);
+      if (ok) {
+        unsaved.current = {};
+        setEdits({});
+      }
+      return ok;
+    }
+
+    return stored && { values: { ...stored.values, ...edits }, rewrites: stored.rewrites, change, erase };
+  }, [stored, edits, save]);
 }

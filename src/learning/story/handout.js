@@ -2,6 +2,8 @@
 // An answer here is from withRewrite, with its `question`: { hu, en }.
 
 import { spellOut } from '../../grammar/numbers/index.js';
+import { storyAnswers } from './answers/index.js';
+import { withRewrite } from './rewrites.js';
 
 export const CV_TITLE = 'Önéletrajz';
 
@@ -18,6 +20,9 @@ const STYLE = `@page { margin: 18mm } body { font: 11.5pt/1.45 Georgia, serif }
 
 const hu = (text, tag = 'p') => ({ tag, lang: 'hu', text });
 const en = (text) => ({ tag: 'p', lang: 'en', text });
+
+export const tutorAnswers = (story, rewrites, today) =>
+  storyAnswers(story, today).map((answer) => withRewrite(answer, rewrites));
 
 function answerLines({ question, title, short, full, rewrite, isExample }) {
   const heading = question ? [hu(question.hu, 'h2'), en(question.en)] : [{ ...en(title), tag: 'h2' }];

@@ -1,4 +1,5 @@
 import { passage } from './phrases.js';
+import { isOwn } from './rewrites.js';
 
 const EXAMPLES_SHOWN = 3;
 
@@ -9,7 +10,7 @@ const factsIn = ({ parts }) => parts.filter(({ kind }) => kind).map(({ text }) =
  * fuller answer's sentences that tell something new, or is null. An unanswered step shows examples.
  */
 export function previewOf(answers) {
-  const own = answers.filter(({ isExample, rewrite }) => !isExample || rewrite);
+  const own = answers.filter(isOwn);
   if (own.length === 0) {
     return answers.slice(0, EXAMPLES_SHOWN).map((answer) => ({ answer, more: null }));
   }

@@ -13,6 +13,9 @@ export function withRewrite(answer, rewrites) {
   return { ...answer, rewrite };
 }
 
+/** Whether an answer from withRewrite tells of the learner, by their facts or in their words. */
+export const isOwn = ({ isExample, rewrite }) => !isExample || rewrite !== null;
+
 /** The words of a text that the analyser cannot read, but for those in the `given` text. */
 export function unknownWords(text, given = '') {
   const known = new Set(normalise(given).match(WORD));

@@ -122,43 +122,43 @@ export const ANCESTOR = [
     },
   ),
   ...sharing({ about: ancestorOf, when: byDescent }, [
-    answer('ancestorName', 'Their name', (_, them) => [
+    answer('ancestorName', 'name', (_, them) => [
       person.isCalled(them.my, them),
       t`a vezetéknevét így írják: ${spelt(them.familyName)} | the family name is written: ${spelt(them.familyName)}`,
     ]),
-    answer('ancestorBorn', 'When they were born', person.whenBorn),
-    answer('ancestorBirthplace', 'Where they were born', (_, them) => [
+    answer('ancestorBorn', 'date of birth', person.whenBorn),
+    answer('ancestorBirthplace', 'birthplace', (_, them) => [
       person.born(them.my, at(them.birthplace)),
       thenAndNow(them),
     ]),
     answer(
       'ancestorLine',
-      'The line down to you',
+      'the line down to you',
       (facts, them) => (them.line ? [howRelated(them), ...lineDown(facts, them).map(instead)] : []),
       { when: descending(({ line }) => line?.length !== 1) },
     ),
-    answer('ancestorJob', 'Their work', (_, them) =>
+    answer('ancestorJob', 'work', (_, them) =>
       is(them.life, 'alive') && them.line.length === 1
         ? person.occupation(them)
         : [person.workedAs(them.my, them)],
     ),
     ...sharing(hasLeft, [
-      answer('ancestorLeft', 'When they left', (_, them) => [
+      answer('ancestorLeft', 'emigration', (_, them) => [
         emigration(them.my, them),
         of(again(them), them.why),
       ]),
-      answer('ancestorWhyLeft', 'Why they left', (_, them) => [
+      answer('ancestorWhyLeft', 'the reason to leave', (_, them) => [
         of(them.my, them.why),
         emigration(again(them), them),
       ]),
     ]),
-    answer('ancestorDied', 'When they died', (_, them) => person.whenDied(them), {
+    answer('ancestorDied', 'death', (_, them) => person.whenDied(them), {
       when: descending(({ life, line }) => !line || is(life, 'dead')),
     }),
-    answer('ancestorKnew', 'Whether you knew them', (_, them) => [acquaintance(them), person.died(again(them), on(them.died))], {
+    answer('ancestorKnew', 'whether you met', (_, them) => [acquaintance(them), person.died(again(them), on(them.died))], {
       when: descending(({ life, line }) => !line || (is(life, 'dead') && line.length > 1)),
     }),
-    answer('ancestorLanguage', 'Their Hungarian', (_, them) => [
+    answer('ancestorLanguage', 'Hungarian', (_, them) => [
       language(them),
       person.born(again(them), at(them.birthplace)),
     ]),
@@ -173,12 +173,12 @@ export const ANCESTOR = [
     { when: byDescent },
   ),
   ...sharing({ about: partnerOf, when: byMarriage }, [
-    answer('spouseCitizenship', 'How your spouse is Hungarian', ({ ancestor }, spouse) => [
+    answer('spouseCitizenship', 'Hungarian citizenship', ({ ancestor }, spouse) => [
       of(spouse.my, ancestor.spouseCitizen),
       person.born(again(spouse), at(spouse.birthplace)),
       weMarried(spouse),
     ]),
-    answer('spouseFamily', "Your spouse's family", ({ ancestor: { spouseFamily } }, { my }) => [
+    answer('spouseFamily', 'family', ({ ancestor: { spouseFamily } }, { my }) => [
       person.lives(t`${my} családja | ${my}'s family`, spouseFamily),
       whereItIs(spouseFamily),
     ]),

@@ -71,12 +71,12 @@ export const CHILDREN = [
     childNames(facts),
     ...childrenOf(facts).map((child) => person.died(child.my, on(child.died))),
   ]),
-  answer('childNames', 'Their names', (facts) => [childNames(facts), ages(facts)], {
+  answer('childNames', "Your children's names", (facts) => [childNames(facts), ages(facts)], {
     when: ({ children }) => children.list.length > 1,
   }),
   answer(
     'childName',
-    'Their name',
+    'name',
     (facts, child) => [
       childNames(facts),
       !child.died && person.aged(again(child), child, facts.today),
@@ -84,9 +84,9 @@ export const CHILDREN = [
     { about: (facts) => childrenOf(facts)[0], when: ({ children }) => children.list.length === 1 },
   ),
   ...sharing({ each: living }, [
-    answer('childAge', 'Age', ({ today }, child) => person.howOld(child, today)),
-    answer('childBirthplace', 'Birthplace', person.whereBorn),
-    answer('childDoes', 'School or work', ({ today }, child) => [
+    answer('childAge', 'age', ({ today }, child) => person.howOld(child, today)),
+    answer('childBirthplace', 'birthplace', person.whereBorn),
+    answer('childDoes', 'school or work', ({ today }, child) => [
       of(child.my, child.stage),
       t`a foglalkozása ${job(child.job)} | ${child.they} is ${job(child.job)}`,
       person.aged(again(child), child, today),
@@ -94,7 +94,7 @@ export const CHILDREN = [
   ]),
   answer(
     'childrenHungarian',
-    'Their Hungarian',
+    "Your children's Hungarian",
     ({ children: { hungarian: level } }) => [
       t`a gyerekeim ${level?.huPlural} magyarul | my children ${level?.enPlural}`,
     ],
@@ -102,7 +102,7 @@ export const CHILDREN = [
   ),
   answer(
     'childHungarian',
-    'Their Hungarian',
+    'Hungarian',
     ({ children }, child) => [person.speaks(child.my, children.hungarian)],
     { about: (facts) => living(facts)[0], when: (facts) => living(facts).length === 1 },
   ),

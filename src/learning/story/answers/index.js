@@ -1,3 +1,4 @@
+import { capitalise } from "../../../grammar/text.js";
 import { checkStory } from '../check.js';
 import { exampleFacts } from '../example.js';
 import { passage, sentence } from '../phrases.js';
@@ -48,7 +49,7 @@ function answerFor(definition, person, facts, model) {
   return {
     id,
     key: each ? `${id}:${person.key}` : id,
-    title: each ? `${title} of ${subject.en}` : title,
+    title: subject ? `${capitalise(subject.en)}: ${title}` : title,
     subject,
     isExample,
     short: passage([sentence(first)]),

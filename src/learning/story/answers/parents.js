@@ -102,33 +102,33 @@ export const PARENTS = [
   answer('motherBirthName', "Your mother's birth name", motherBirthName),
   answer('fatherName', "Your father's name", fatherName),
   ...sharing({ each: parentsWho('alive', 'dead', undefined) }, [
-    answer('parentBorn', 'Date of birth', person.whenBorn),
-    answer('parentBirthplace', 'Birthplace', person.whereBorn),
+    answer('parentBorn', 'date of birth', person.whenBorn),
+    answer('parentBirthplace', 'birthplace', person.whereBorn),
   ]),
   ...sharing({ each: parentsWho('alive') }, [
-    answer('parentAge', 'Age', ({ today }, parent) => person.howOld(parent, today)),
-    answer('parentHome', 'Home', (_, parent) => [
+    answer('parentAge', 'age', ({ today }, parent) => person.howOld(parent, today)),
+    answer('parentHome', 'home', (_, parent) => [
       person.lives(parent.my, parent.home),
       whereItIs(parent.home),
     ]),
-    answer('parentJob', 'Work', (_, parent) => person.occupation(parent)),
+    answer('parentJob', 'work', (_, parent) => person.occupation(parent)),
   ]),
   ...sharing({ each: parentsWho('dead') }, [
-    answer('parentPastJob', 'Work', (_, parent) => [
+    answer('parentPastJob', 'work', (_, parent) => [
       person.workedAs(parent.my, parent),
       person.died(again(parent), on(parent.died)),
     ]),
-    answer('parentDied', 'Death', (_, parent) => person.whenDied(parent)),
+    answer('parentDied', 'death', (_, parent) => person.whenDied(parent)),
   ]),
   answer('siblings', 'Whether you have siblings', ({ siblings }) => [
     siblingCount(siblings),
     siblingNames(siblings),
   ]),
   ...sharing({ when: ({ siblings }) => siblings.list.length > 0 }, [
-    answer('siblingNames', 'Their names', ({ siblings }) => [
+    answer('siblingNames', "Your siblings' names", ({ siblings }) => [
       siblingNames(siblings),
       siblingHomes(siblings),
     ]),
-    answer('siblingsHome', 'Where they live', ({ siblings }) => [siblingHomes(siblings)]),
+    answer('siblingsHome', 'Where your siblings live', ({ siblings }) => [siblingHomes(siblings)]),
   ]),
 ];

@@ -58,22 +58,22 @@ export const PARTNER = [
     moreOnStatus(facts),
   ]),
   ...sharing({ about: partnerOf, when: hasStatus(...TOGETHER) }, [
-    answer('partnerName', 'Their name', ({ today }, them) => [
+    answer('partnerName', 'name', ({ today }, them) => [
       person.isCalled(them.my, them),
       person.aged(again(them), them, today),
     ]),
-    answer('partnerBorn', 'When they were born', person.whenBorn),
-    answer('partnerBirthplace', 'Where they were born', person.whereBorn),
-    answer('partnerJob', 'Their work', (_, them) => person.occupation(them)),
-    answer('partnerCitizenship', 'Their citizenship', (facts, them) => {
+    answer('partnerBorn', 'date of birth', person.whenBorn),
+    answer('partnerBirthplace', 'birthplace', person.whereBorn),
+    answer('partnerJob', 'work', (_, them) => person.occupation(them)),
+    answer('partnerCitizenship', 'citizenship', (facts, them) => {
       const nationality = citizen(citizenshipsOf(facts));
       return [
         of(them.my, t`${nationality} | is ${nationality}`),
         person.born(again(them), at(them.birthplace)),
       ];
     }),
-    answer('partnerMet', 'How you met', (_, them) => [weMet(them), weMarried(them)]),
-    answer('partnerHungarian', 'Their Hungarian', (_, them) => [
+    answer('partnerMet', 'how you met', (_, them) => [weMet(them), weMarried(them)]),
+    answer('partnerHungarian', 'Hungarian', (_, them) => [
       person.speaks(them.my, them.hungarian),
       togetherWeSpeak(them),
     ]),
@@ -96,7 +96,7 @@ export const PARTNER = [
   ]),
   answer(
     'latePartner',
-    'Your late spouse',
+    'death',
     (_, them) => [
       person.died(them.my, on(them.died)),
       person.isCalled(them.my, them),

@@ -1,0 +1,99 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Choices from '../../components/Choices.js';
+import Hungarian from '../../components/Hungarian.js';
+import ListenButton from '../../components/ListenButton.js';
+import Page from '../../components/Page.js';
+import Row from '../../components/Row.js';
+import TextLink from '../../components/TextLink.js';
+import Title from '../../components/Title.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { spellOut } from '../../grammar/numbers/index.js';
+import { CV_TITLE } from '../../learning/story/handout.js';
+import { HIDING, withWordsHidden } from '../../learning/story/hiding.js';
+import { storyCv } from '../../learning/story/index.js';
+import { useStory } from '../../state/useStory.js';
+import { useToday } from '../../state/useToday.js';
+import Handout from './Handout.js';
+import Labelled from './Labelled.js';
+
+function Paragraph({ paragraph: { hu, en }, share, hasEnglish }) {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <Row style={styles.paragraph}>
+      <View style={styles.words}>
+        <Hungarian variant="body">{isShown ? hu : withWordsHidden(hu, share)}</Hungarian>
+        {hasEnglish && (
+          <AppText variant="small" color="mutedText">
+            {en}
+          </AppText>
+        )}
+        {share > 0 && (
+          <TextLink label={isShown ? 'Hide again' : 'Check'} onPress={() => setIsShown(!isShown)} />
+        )}
+      </View>
+      <ListenButton text={spellOut(hu)} />
+    </Row>
+  );
+}
+
+export default function CvScreen({ navigation }) {
+  const own = useStory();
+  const today = useToday();
+  const [share, setShare] = useState(0);
+  const [hasEnglish, setHasEnglish] = useState(false);
+  const cv = useMemo(() => own && storyCv(own.story, today), [own, today]);
+  if (!cv) return <Page />;
+
+  const whole = cv.paragraphs.map(({ hu }) => spellOut(hu)).join('\n');
+  const openStory = () => navigation.navigate('Story');
+  return (
+    <Page>
+      {cv.isExample && (
+        <Card tone="sheet">
+          <Row wrap>
+            <Badge label="Example, not your own facts" />
+          </Row>
+          <AppText>Your own CV is written from your story.</AppText>
+          <Button label="Start my story" onPress={openStory} />
+        </Card>
+      )}
+      <Card>
+        <Labelled label="Learn it by heart: words to hide">
+          <Choices label="Words to hide" options={HIDING} value={share} onChange={setShare} />
+        </Labelled>
+      </Card>
+      <Card>
+        <Row>
+          <Title style={styles.words}>
+            <Hungarian>{CV_TITLE}</Hungarian>
+          </Title>
+          <ListenButton text={whole} aria-label="Audio: the whole CV" />
+        </Row>
+        {cv.paragraphs.map((paragraph, at) => (
+          <Paragraph key={`${share} ${at}`} {...{ paragraph, share, hasEnglish }} />
+        ))}
+        <Hungarian variant="body">{cv.closing.map(({ hu }) => hu).join('\n')}</Hungarian>
+        <Row wrap style={styles.links}>
+          <TextLink
+            label={hasEnglish ? 'Hide the English' : 'Show the English'}
+            onPress={() => setHasEnglish(!hasEnglish)}
+          />
+          {!cv.isExample && <TextLink label="Change my story" onPress={openStory} />}
+        </Row>
+      </Card>
+      <VoiceNotice />
+      <Handout cv={cv} today={today} {...own} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraph: { alignItems: 'flex-start' },
+  words: { flex: 1, gap: 2 },
+  links: { justifyContent: 'space-between' },
+});
