@@ -14,6 +14,7 @@ Commands:
   decline     the cases of a word           ragozo decline ház
   define      look up the dictionary        ragozo define alma
   say         a number, date or time        ragozo say 1921-ben 14:30
+  interview   a story's answers and CV      ragozo interview story.json
   questions   a topic's drill questions     ragozo questions verbs-past
 
 With no words, one input per line is read from standard input; questions prints every topic.
@@ -25,7 +26,7 @@ Options:
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
-const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say', 'questions'];
+const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say', 'interview', 'questions'];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {

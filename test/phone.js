@@ -27,6 +27,9 @@ jest.mock('expo-speech', () => ({
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockDevice.timeZone }] }));
 jest.mock('expo-file-system', () => require('./files.js').fileSystem);
 jest.mock('expo-sharing', () => require('./files.js').sharing);
+jest.mock('expo-print', () => ({
+  printAsync: async ({ html }) => void (mockDevice.printed = html),
+}));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));

@@ -27,8 +27,8 @@ export const CHILD_STAGES = options(`
   university | egyetemre jár | goes to university
   working | már dolgozik | is working`);
 
-export const SIBLING_KINDS = options(`older brother | báty; younger brother | öcs
-  older sister | nővér; younger sister | húg; twin | ikertestvér`);
+export const SIBLING_KINDS = options(`older brother | báty; older sister | nővér
+  younger brother | öcs; younger sister | húg; twin | ikertestvér`);
 
 export const LIVES = options('alive (Living); dead (Has died)');
 export const PARENT_LIVES = [...LIVES, ...options('unknown (Never knew them)')];

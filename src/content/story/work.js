@@ -29,7 +29,7 @@ export const SUBJECTS = options(`
 
 export const WORK_STATUSES = options(`
   employed | Alkalmazottként dolgozom. | I am an employee.
-  self-employed | Önálló vállalkozóként dolgozom. | I am self-employed.
+  self-employed | Önálló vállalkozó vagyok. | I am self-employed.
   student | Jelenleg tanulok. | I am studying at present.
   retired | Nyugdíjas vagyok. | I am retired.
   looking for work | Jelenleg munkát keresek. | I am looking for work at present.
@@ -53,7 +53,7 @@ export const WORKPLACES = options(`
   restaurant | egy étteremben | in a restaurant; salon | egy szalonban | in a salon
   school | egy iskolában | in a school; shop | egy üzletben | in a shop
   small company | egy kis cégnél | for a small company; surgery | egy rendelőben | in a surgery
-  theatre | egy színházban | in a theatre; university | egy egyetemen | at a university
+  theatre | egy színházban | in a theatre; university | az egyetemen | at the university
   warehouse | egy raktárban | in a warehouse; workshop | egy műhelyben | in a workshop`);
 
 export const WORK_LIKES = options(`

@@ -6,6 +6,8 @@ import { isBlank, readValue } from './values.js';
 const EVENTS = {
   'me.born': 'you were born',
   'ancestor.born': 'your ancestor was born',
+  'greatGreatGrandparent.born': 'their parent was born',
+  'greatGrandparent.born': 'their parent was born',
   born: 'they were born',
   died: 'they died',
   met: 'you met',
@@ -55,7 +57,7 @@ function checkFields(fields, raw, base, result) {
     } else if (!isBlank(typed)) {
       const { value, problem } = readValue(typed, field, facts.today);
       const refusal =
-        problem || (value && (outOfOrder(value, field, find) || field.conflict?.(value, facts)));
+        problem || (value && (outOfOrder(value, field, find) || field.conflict?.(value, facts, own)));
       if (refusal) problems[path] = refusal;
       else if (value !== undefined) own[name] = value;
     }

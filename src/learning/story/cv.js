@@ -1,9 +1,10 @@
 // The CV is written language: it says hunyt el and gyermekem, and drops the article before a relative.
 
+import { JOBS } from '../../content/story/jobs.js';
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { dateInDigits } from '../../grammar/numbers/index.js';
-import { thenAndNow } from './answers/ancestor.js';
-import { childCount } from './answers/children.js';
+import { thenAndNow } from './answers/descent.js';
+import { childCount, eachWith } from './answers/children.js';
 import { learningSince, myVisits } from './answers/leisure.js';
 import { siblingCount } from './answers/parents.js';
 import { again, born, emigration, of } from './answers/person.js';
@@ -14,7 +15,7 @@ import { exampleFacts } from './example.js';
 import { ancestorOf, childrenOf, forebear, parentsOf, partnerOf } from './kin.js';
 import * as say from './phrases.js';
 import { at, isCountry, isInHungary, placeName } from './places.js';
-import { asJob, fullName, job, named, on, since } from './words.js';
+import { asJob, fullName, job, named, on, personalName, since } from './words.js';
 
 const { event, inClauses, is, listed, passage, sentence, t, withCommas } = say;
 
@@ -46,16 +47,17 @@ function lot(relative) {
   const trade = job(relative.job);
   const was = t`${trade} volt | was ${trade}`;
   if (is(relative.life, 'dead')) {
-    return inClauses([was, passedAway(relative) ?? t`már nem él | has died`]);
+    return withCommas([was, passedAway(relative) ?? t`már nem él | has died`]);
   }
   if (relative.retired) return withCommas([was, t`ma már nyugdíjas | is now retired`]);
-  return t`jelenleg ${trade} | is ${trade}`;
+  const as = JOBS.includes(relative.job) && asJob(relative.job);
+  return t`${as} dolgozik | works ${as}` ?? t`jelenleg ${trade} | is ${trade}`;
 }
 
 function parent(each) {
   const name = fullName(each);
   const isMaidenName = each.key === 'mother' && each.familyName;
-  const called = isMaidenName ? t`születési nevén ${name} | born ${name}` : name;
+  const called = each.givenNames && (isMaidenName ? t`születési nevén ${name} | born ${name}` : name);
   const who = t`${each.bare}, ${called}, | ${each.bare}, ${called},` ?? each.bare;
   const first =
     born(who, inYear(each.born), at(each.birthplace)) ??
@@ -87,7 +89,7 @@ function career(work) {
   const isOwnBoss = is(work.status, 'self-employed');
   return [
     t`${when} ${clause} | ${clause} ${when}` ?? myWork(work),
-    clause && isOwnBoss && t`önálló vállalkozó vagyok | I am self-employed`,
+    clause && isOwnBoss && work.status,
   ];
 }
 
@@ -95,7 +97,7 @@ function marriage(facts) {
   const them = partnerOf(facts);
   const name = fullName(them);
   const wedding = event(t`kötöttem házasságot | I married`, on(them.wedding), at(them.weddingPlace));
-  const who = t`${them.bare}, ${name}, | ${them.bare}, ${name},` ?? them.bare;
+  const who = t`${them.bare}, ${personalName(them)}, | ${them.bare}, ${name},` ?? them.bare;
   const calling = of(who, lot(them) ?? passedAway(them));
   const verb = is(them.status, 'widowed') ? t`${name} volt | was ${name}` : t`${name} | is ${name}`;
   return [
@@ -108,8 +110,7 @@ function marriage(facts) {
 function offspring(facts) {
   const children = childrenOf(facts);
   const whoIs = (child) => named(child.name) ?? child.bare;
-  const years = children.map((child) => of(whoIs(child), inYear(child.born)));
-  const births = years.every(Boolean) && withCommas(years);
+  const births = eachWith(children, whoIs, (child) => inYear(child.born));
   const names = children.every(({ name }) => name) && listed(children.map(whoIs));
   return [
     childCount(facts, 'gyermekem'),
@@ -126,9 +127,9 @@ function roots(facts) {
   }
   const them = ancestorOf(facts);
   if (!them.line) return [];
-  const who = withCommas([forebear(them.line, { withSide: true }).my, fullName(them)]);
+  const who = withCommas([forebear(them.line, { withSide: true }).my, personalName(them)]);
   const birth = born(t`aki | who`, inYear(them.born), at(them.birthplace));
-  const relative = withCommas([who, them.line.length > 1 && birth]);
+  const relative = withCommas([who, (them.line.length > 1 || them.wasInHungary) && birth]);
   return [
     t`magyar felmenőm ${relative} | my Hungarian ancestor is ${relative}`,
     them.wasInHungary && thenAndNow(them),

@@ -26,6 +26,9 @@ export function fullName({ familyName, givenNames }) {
   return names.length > 0 && fact('name', names.join(' '), names.reverse().join(' '));
 }
 
+/** A name to stand beside "my mother", which a family name cannot do alone. */
+export const personalName = (person) => person.givenNames && fullName(person);
+
 function letterName(letter) {
   if (LETTER_NAMES[letter]) return LETTER_NAMES[letter];
   const [base, ...marks] = letter.normalize('NFD');

@@ -1,16 +1,14 @@
 import { BASES } from '../../../content/story/family.js';
-import { ancestorOf, descentOf, forebear, partnerOf } from '../kin.js';
-import { fact, inClauses, is, joined, listed, t } from '../phrases.js';
-import { at, inCountry, isCountry, isInHungary, placeName, whereItIs } from '../places.js';
-import { fullName, on, spelt } from '../words.js';
+import { ancestorOf, forebear, partnerOf } from '../kin.js';
+import { inClauses, is, joined, listed, t } from '../phrases.js';
+import { at, isCountry, isInHungary, whereItIs } from '../places.js';
+import { on, spelt } from '../words.js';
 import { answer, instead, sharing } from './answer.js';
+import { howRelated, lineDown, thenAndNow, todaysName } from './descent.js';
 import { weMarried } from './partner.js';
 import * as person from './person.js';
 
 const { again, emigration, of } = person;
-
-const AS_CHILD = { father: t`fia | son`, mother: t`lánya | daughter` };
-const MY_ROLE = { man: 'father', woman: 'mother' };
 
 const byMarriage = ({ ancestor }) => is(ancestor.basis, 'spouse');
 const byDescent = (facts) => !byMarriage(facts);
@@ -19,43 +17,6 @@ const byDescent = (facts) => !byMarriage(facts);
 function whoItIs({ line }) {
   const who = line && forebear(line, { withSide: true }).my;
   return t`a magyar felmenőm ${who} | my Hungarian ancestor is ${who}`;
-}
-
-/** Only the learner knows what country a town was in at the time. */
-export function thenAndNow({ birthplace: site, wasInHungary }) {
-  if (!site || isCountry(site.place)) return null;
-  const [name, now] = [placeName(site.place), inCountry(site)];
-  if (!wasInHungary || isInHungary(site)) return whereItIs(site);
-  const then = t`${name} akkor Magyarországhoz tartozott | ${name} belonged to Hungary then`;
-  return t`${then}, ma ${now} van | ${then}, and today it is ${now}` ?? then;
-}
-
-function todaysName({ birthplace }) {
-  const { kingdom, kind, name, english } = birthplace?.place ?? {};
-  const isRenamed = kingdom && ['town', 'village'].includes(kind) && english !== name;
-  const now = isRenamed && fact('name', english);
-  return t`a mai hivatalos neve ${now} | its official name today is ${now}`;
-}
-
-/** A dédanyám fia a nagyapám. A nagyapám lánya az édesanyám. Én az ő fia vagyok. */
-function lineDown(facts, ancestor) {
-  const below = descentOf(facts, ancestor.line);
-  const links = below.map((child, position) => {
-    const [above, role] = [below[position - 1] ?? ancestor, AS_CHILD[child.role]];
-    const link = t`${above.my} ${role} ${child.my} | ${above.my}'s ${role} is ${child.my}`;
-    const named = t`${link}, ${fullName(child)} | ${link}, ${fullName(child)}` ?? link;
-    const year = child.born && on({ year: child.born.year });
-    return t`${named}, aki ${year} született | ${named}, who was born ${year}` ?? named;
-  });
-  const role = AS_CHILD[MY_ROLE[facts.me.sex?.value]] ?? t`gyermeke | child`;
-  const whose = ancestor.line[0] === 'father' ? 'his' : 'her';
-  return [...links, t`én az ő ${role} vagyok | I am ${whose} ${role}`];
-}
-
-function howRelated({ line, my }) {
-  const child = forebear(line.slice(0, -1), { withSide: true }).my;
-  const role = line.at(-1) === 'father' ? t`apja | father` : t`anyja | mother`;
-  return t`${my} ${child} ${role} | ${my} is ${child}'s ${role}`;
 }
 
 function language({ my, life, spokeHungarian }) {
@@ -140,7 +101,7 @@ export const ANCESTOR = [
     answer('ancestorJob', 'work', (_, them) =>
       is(them.life, 'alive') && them.line.length === 1
         ? person.occupation(them)
-        : [person.workedAs(them.my, them)],
+        : [person.workedAs(them.my, them), emigration(again(them), them)],
     ),
     ...sharing(hasLeft, [
       answer('ancestorLeft', 'emigration', (_, them) => [
@@ -167,8 +128,12 @@ export const ANCESTOR = [
     'ancestorDocuments',
     'The papers that prove it',
     (facts) => {
-      const { my, documents } = ancestorOf(facts);
-      return [t`megvan ${my} ${papers(documents)} | I have ${my}'s ${papers(documents)}`];
+      const them = ancestorOf(facts);
+      const held = papers(them.documents);
+      return [
+        t`megvan ${them.my} ${held} | I have ${them.my}'s ${held}`,
+        person.born(again(them), on(them.born), at(them.birthplace)),
+      ];
     },
     { when: byDescent },
   ),

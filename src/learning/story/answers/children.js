@@ -1,8 +1,9 @@
 import { CHILD_KINDS } from '../../../content/story/family.js';
 import { childrenOf } from '../kin.js';
 import { listed, t, withCommas } from '../phrases.js';
-import { count, inflected, job, named, on, plural } from '../words.js';
+import { age, count, inflected, job, named, on, plural } from '../words.js';
 import { answer, sharing } from './answer.js';
+import { learningSince } from './leisure.js';
 import * as person from './person.js';
 
 const { again, of } = person;
@@ -48,17 +49,29 @@ function childNames(facts) {
   return t`a gyerekeim neve ${names} | my children's names are ${names}`;
 }
 
-function ages(facts) {
-  const clauses = living(facts).map((child) =>
-    person.aged(named(child.name) ?? child.my, child, facts.today),
+/** Ben és Sam 3 éves, Anna 7 éves: each child with their `detail`, or null unless all have one. */
+export function eachWith(children, whoIs, detail) {
+  const details = children.map(detail);
+  if (!details.every(Boolean)) return null;
+  const groups = new Map();
+  details.forEach((each, at) => groups.set(each.en, [...(groups.get(each.en) ?? []), at]));
+  return withCommas(
+    [...groups.values()].map((group) =>
+      of(listed(group.map((at) => named(children[at].name) ?? whoIs(children[at]))), details[group[0]]),
+    ),
   );
-  return withCommas(clauses);
 }
+
+const ages = (facts) =>
+  eachWith(living(facts), ({ my }) => my, ({ born }) => age(born, facts.today));
 
 function grandchildren({ grandchildren: number }) {
   if (number === 0) return t`nincs unokám | I have no grandchildren`;
   return t`${count(number)} unokám van | I have ${count(number)} ${plural(number, 'grandchild', 'grandchildren')}`;
 }
+
+const myOwnStart = (hungarian) =>
+  t`én ${learningSince(hungarian)} | ${learningSince(hungarian)}`;
 
 const mayBeGrandparent = ({ me, children, today }) =>
   children.grandchildren > 0 ||
@@ -95,15 +108,16 @@ export const CHILDREN = [
   answer(
     'childrenHungarian',
     "Your children's Hungarian",
-    ({ children: { hungarian: level } }) => [
+    ({ children: { hungarian: level }, hungarian }) => [
       t`a gyerekeim ${level?.huPlural} magyarul | my children ${level?.enPlural}`,
+      myOwnStart(hungarian),
     ],
     { when: (facts) => living(facts).length > 1 },
   ),
   answer(
     'childHungarian',
     'Hungarian',
-    ({ children }, child) => [person.speaks(child.my, children.hungarian)],
+    ({ children, hungarian }, child) => [person.speaks(child.my, children.hungarian), myOwnStart(hungarian)],
     { about: (facts) => living(facts)[0], when: (facts) => living(facts).length === 1 },
   ),
   answer(

@@ -1,7 +1,7 @@
 import { numberInWords } from '../../../grammar/numbers/index.js';
 import { event, fact, is, listed, ofPicked, t } from '../phrases.js';
 import { at, isInHungary, placeName } from '../places.js';
-import { count, inLanguages, on, since } from '../words.js';
+import { count, inLanguages, named, on, since } from '../words.js';
 import { answer, sharing } from './answer.js';
 
 const isNative = (me) => is(me.language, 'Hungarian');
@@ -78,14 +78,22 @@ function routine({ freeTime, work }) {
   return rising ? [rising, by, resting] : [resting];
 }
 
+function petName({ pets, petName: name }) {
+  return pets?.length === 1 && pets[0].hu?.startsWith('egy ')
+    ? t`${named(name)} a neve | its name is ${named(name)}`
+    : t`az egyiknek ${named(name)} a neve | one is called ${named(name)}`;
+}
+
 export const FREE_TIME = [
   answer('hobbies', 'Your hobbies', ({ freeTime }) => [myHobbies(freeTime), myWeekend(freeTime)]),
   answer('weekend', 'Your weekends', ({ freeTime }) => [myWeekend(freeTime), myHobbies(freeTime)]),
   answer('sport', 'Sport', ({ freeTime }) => [
     ofPicked(freeTime.sports, (sports) => t`rendszeresen ${sports} | I regularly ${sports}`),
+    myHobbies(freeTime),
   ]),
   answer('pets', 'Pets', ({ freeTime }) => [
     ofPicked(freeTime.pets, (pets) => t`van ${pets} | I have ${pets}`),
+    petName(freeTime),
   ]),
   answer('favouriteFood', 'Your favourite dish', ({ freeTime: { dish, cooksIt } }) => [
     t`a kedvenc magyar ételem ${dish} | my favourite Hungarian dish is ${dish}`,
@@ -135,7 +143,7 @@ export const MOTIVES = [
   answer('visited', 'Your visits', (facts) => [
     myVisits(facts),
     livesAbroad(facts) &&
-      t`először ${on(facts.visits.first)} voltam ott | I was first there ${on(facts.visits.first)}`,
+      t`az első utam ${on(facts.visits.first)} volt | my first trip was ${on(facts.visits.first)}`,
     hasVisited(facts) ? placesSeen(facts.visits) : nextVisit(facts.visits),
   ]),
   answer('lastVisit', 'Your latest visit', ({ visits }) => [lastVisit(visits), favourite(visits)], {

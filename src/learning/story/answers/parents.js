@@ -3,7 +3,7 @@ import { kin, parentsOf } from '../kin.js';
 import { is, listed, t, withCommas } from '../phrases.js';
 import { at, whereItIs } from '../places.js';
 import { count, fullName, inflected, named, on, plural, spelt, withArticle } from '../words.js';
-import { answer, sharing } from './answer.js';
+import { answer, instead, sharing } from './answer.js';
 import { soManyOfMine, tally } from './children.js';
 import * as person from './person.js';
 
@@ -34,8 +34,10 @@ function whereParentsAre(facts) {
   if (mother.home && mother.home.place.name === father.home?.place.name) {
     return t`mindketten ${at(mother.home)} élnek | they both live ${at(mother.home)}`;
   }
-  const news = ({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died));
-  return withCommas(parentsOf(facts).map(news));
+  const parents = parentsOf(facts);
+  const news = parents.map(({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died)));
+  if (mother.life === father.life || !news.some(Boolean)) return withCommas(news);
+  return instead(withCommas(parents.map((parent, at) => news[at] ?? lifeOf(parent))));
 }
 
 const orUnknown = (parent, phrase) => phrase ?? (is(parent.life, 'unknown') && lifeOf(parent));
@@ -129,6 +131,6 @@ export const PARENTS = [
       siblingNames(siblings),
       siblingHomes(siblings),
     ]),
-    answer('siblingsHome', 'Where your siblings live', ({ siblings }) => [siblingHomes(siblings)]),
+    answer('siblingsHome', 'Where your siblings live', ({ siblings }) => [siblingHomes(siblings), siblingNames(siblings)]),
   ]),
 ];

@@ -80,6 +80,7 @@ export const WORK = [
     ]),
     answer('workLikes', 'Whether you like it', ({ work }) => [
       ofPicked(work.likes, (why) => t`szeretem a munkámat, mert ${why} | I like my job because ${why}`, inClauses),
+      workingSince(work),
     ]),
     answer(
       'commute',
@@ -91,7 +92,7 @@ export const WORK = [
       { when: ({ work }) => isWorking(work) && !is(work.workplace, 'home') },
     ),
   ]),
-  answer('studies', 'What you study', ({ work }) => [iStudy(work)], { when: hasStatus('student') }),
+  answer('studies', 'What you study', ({ work, school }) => [iStudy(work), t`előtte ${school.level} | before that ${school.level}`], { when: hasStatus('student') }),
   answer('retiredSince', 'When you retired', ({ work }) => [iRetired(work), iWorked(work)], {
     when: hasStatus('retired'),
   }),

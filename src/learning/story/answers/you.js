@@ -2,7 +2,7 @@ import { elapsed } from '../dates.js';
 import { inClauses, ofPicked, t } from '../phrases.js';
 import { at, isCountry, whereItIs } from '../places.js';
 import * as say from '../words.js';
-import { answer } from './answer.js';
+import { answer, instead } from './answer.js';
 import { childCount } from './children.js';
 import { myWork } from './work.js';
 
@@ -56,6 +56,9 @@ function birthName(me) {
 const iLive = (site) =>
   site && t`${at(site)} ${isCountry(site.place) ? 'élek' : 'lakom'} | I live ${at(site)}`;
 
+const livingSince = (home, where) =>
+  t`${since(home.since)} élek ${where} | I have lived ${where} ${since(home.since)}`;
+
 const myDwelling = ({ dwelling }) => t`${dwelling} lakom | I live ${dwelling}`;
 
 const myHousehold = ({ household }) =>
@@ -105,26 +108,23 @@ export const YOU = [
 export const HOME = [
   answer('home', 'Where you live', ({ home }) => [
     iLive(home.place),
+    instead(livingSince(home, at(home.place))),
     whereItIs(home.place),
-    t`${since(home.since)} élek ott | I have lived there ${since(home.since)}`,
   ]),
   answer('address', 'Your address', ({ home }) => [
     t`a lakcímem ${named(home.address)} | my address is ${named(home.address)}`,
     myDwelling(home),
   ]),
-  answer('homeSince', 'How long you have lived there', ({ home }) => {
-    const where = at(home.place) ?? t`a mostani lakóhelyemen | where I do now`;
-    return [
-      t`${since(home.since)} élek ${where} | I have lived ${where} ${since(home.since)}`,
-      t`előtte ${at(home.before)} éltem | before that I lived ${at(home.before)}`,
-    ];
-  }),
+  answer('homeSince', 'How long you have lived there', ({ home }) => [
+    livingSince(home, at(home.place) ?? t`a mostani lakóhelyemen | where I do now`),
+    t`előtte ${at(home.before)} éltem | before that I lived ${at(home.before)}`,
+  ]),
   answer('homeTown', 'What the place is like', ({ home }) => [
     t`${home.setting} lakom | I live ${home.setting}`,
     inClauses(home.likes),
   ]),
   answer('homeLikes', 'What you like about it', ({ home: { likes = [] } }) => [
-    t`azért szeretek ott élni, mert ${likes[0]} | I like living there because ${likes[0]}`,
+    t`azért szeretem a lakóhelyemet, mert ${likes[0]} | I like where I live because ${likes[0]}`,
     t`ráadásul ${inClauses(likes.slice(1))} | besides, ${inClauses(likes.slice(1))}`,
   ]),
   answer('dwelling', 'Your house or flat', ({ home }) => [

@@ -1,7 +1,7 @@
 // A field is { type, label } and perhaps:
 //   when       [path, test]: it is asked only if that earlier fact passes the test
 //   notBefore, notAfter   paths of earlier dates that bound it
-//   conflict   (value, facts) => why the value cannot be, or nothing
+//   conflict   (value, facts, the section's facts) => why the value cannot be, or nothing
 //   frames     model answers follow it, since it decides their words: a husband, a dead father
 // A path with no dot names a fact of the same section or list item.
 
@@ -34,7 +34,14 @@ export const only = (path, ...values) => ({ when: [path, (fact) => is(fact, ...v
 export const unless = (path, ...values) => ({ when: [path, (fact) => !is(fact, ...values)] });
 export const unlessNo = (path) => ({ when: [path, (fact) => fact !== false && fact !== 0] });
 
+const LONGEST_LIFE = 120;
+
+/** For the birth of someone who is living. */
+export const tooOld = (born, { today }) =>
+  today.year - born?.year > LONGEST_LIFE && `Nobody living was born in ${born.year}.`;
+
 export const FRAMES = { frames: true };
+export const BEFORE_ME = { notAfter: ['me.born'] };
 export const IN_MY_LIFE = { notBefore: ['me.born'] };
 
 /** The fields, each asked only on this condition unless it has one of its own. */

@@ -1,6 +1,7 @@
 // The one description of a story. The form, the checks and the story file all follow it.
 
-import { ancestor, between, children, parent, partner, siblings } from './family.js';
+import { ancestor, between } from './ancestor.js';
+import { children, parent, partner, siblings } from './family.js';
 import { freeTime, home, hungarian, me, motives, school, visits, work } from './life.js';
 
 const section = (id, fields, title) => ({ id, fields, title });

@@ -9,8 +9,6 @@ import * as ask from './fields.js';
 
 const { all, FRAMES, IN_MY_LIFE, only, unless, unlessNo } = ask;
 
-const LONGEST_LIFE = 120;
-
 export const NOT_WORKING = [
   'retired',
   'looking for work',
@@ -19,15 +17,12 @@ export const NOT_WORKING = [
   'not working',
 ];
 
-const tooOld = ({ year }, { today }) =>
-  today.year - year > LONGEST_LIFE && `That would make you over ${LONGEST_LIFE}.`;
-
 export const me = {
   familyName: ask.name('Family name'),
   givenNames: ask.name('Given names'),
   birthName: ask.name('Family name at birth, even if the same'),
   sex: ask.one('You are a', SEXES, FRAMES),
-  born: ask.date('Born on', { conflict: tooOld }),
+  born: ask.date('Born on', { conflict: ask.tooOld }),
   birthplace: ask.place('Born in'),
   citizenships: ask.citizenships(),
   language: ask.one('Mother tongue', languages.LANGUAGES),
@@ -89,6 +84,7 @@ export const freeTime = {
   weekend: ask.several('At weekends', leisure.WEEKENDS, { most: 3 }),
   sports: ask.several('Sport', leisure.SPORTS, { most: 3 }),
   pets: ask.several('Pets', leisure.PETS, { most: 3 }),
+  petName: ask.name('The name of one', { when: ['pets', (pets) => pets && !pets[0].isSole] }),
   dish: ask.one('Favourite Hungarian dish', leisure.DISHES),
   cooksIt: ask.yesNo('Do you make it yourself?', { when: ['dish', Boolean] }),
   getsUp: ask.number('Hour you get up, 1 to 12', 1, 12),
