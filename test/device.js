@@ -26,6 +26,7 @@ export async function resetDevice() {
     timeZone: 'UTC',
     announced: [],
     clipboard: '',
+    printed: null,
     isDiskFull: false,
     files: new Map(),
     fileToPick: null,

@@ -103,6 +103,7 @@ export const HUNGARY = [
     ...IN_HUNGARY,
     kind: 'region',
     on: `az Alföld = Great Hungarian Plain; a Kisalföld = Little Hungarian Plain; a Hortobágy
+      a Balaton = Lake Balaton
       a Dunántúl = Transdanubia; a Tiszántúl; a Mezőföld; a Balaton-felvidék = Balaton Uplands
       Észak-Magyarország = Northern Hungary; Nyugat-Magyarország = Western Hungary
       Kelet-Magyarország = Eastern Hungary; Dél-Magyarország = Southern Hungary

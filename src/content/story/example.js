@@ -121,3 +121,6 @@ export const EXAMPLE_STORY = {
 };
 
 export const EXAMPLE_CHILD = { born: '2014-09-01', birthplace: TORONTO, stage: 'primary school' };
+
+/** An ancestor who is a parent, or is living, was born later. */
+export const EXAMPLE_ELDER = { born: '1940-04-12', birthplace: 'Kassa', left: 1957 };

@@ -10,7 +10,7 @@ export const LANGUAGES = options(
   Lithuanian | litván; Macedonian | macedón; Malay | maláj; Mongolian | mongol; Norwegian | norvég
   Persian | perzsa; Polish | lengyel; Portuguese | portugál; Romani | cigány; Romanian | román
   Russian | orosz; Rusyn | ruszin; Serbian | szerb; Slovak | szlovák; Slovene | szlovén
-  Spanish | spanyol; Swahili | szuahéli; Swedish | svéd; Tagalog | tagalog; Tamil | tamil
+  Spanish | spanyol; Swahili | szuahéli; Swedish | svéd; Tagalog | filippínó; Tamil | tamil
   Thai | thai; Turkish | török; Ukrainian | ukrán; Urdu | urdu; Vietnamese | vietnámi
   Welsh | walesi; Yiddish | jiddis`,
 );

@@ -1,4 +1,4 @@
-import { EXAMPLE_CHILD, EXAMPLE_NAMES, EXAMPLE_STORY } from '../../content/story/example.js';
+import { EXAMPLE_CHILD, EXAMPLE_ELDER, EXAMPLE_NAMES, EXAMPLE_STORY } from '../../content/story/example.js';
 import { checkStory } from './check.js';
 import { childrenOf } from './kin.js';
 import { SECTIONS } from './steps/index.js';
@@ -21,6 +21,12 @@ export function exampleFacts(facts) {
   me.givenNames = EXAMPLE_NAMES[me.sex];
   partner.givenNames = EXAMPLE_NAMES[partner.sex];
   ancestor.givenNames = EXAMPLE_NAMES[ancestor.line.endsWith('father') ? 'man' : 'woman'];
+  const parent = story[ancestor.line];
+  if (parent || ancestor.life === 'alive') {
+    Object.assign(ancestor, EXAMPLE_ELDER);
+    // The parent's own facts stand for the ancestor's, so they must be there and fit.
+    if (parent) Object.assign(parent, EXAMPLE_ELDER, parent.life === 'unknown' && { life: 'dead' });
+  }
   const own = childrenOf(facts);
   children.list = (own.length > 0 ? own : children.list).map(({ key, kind }, at) => ({
     ...EXAMPLE_CHILD,

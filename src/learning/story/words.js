@@ -2,6 +2,7 @@
 
 import { NATIONALITIES } from '../../content/story/languages.js';
 import { LETTER_NAMES, MARK_NAMES } from '../../content/story/letters.js';
+import { analyse } from '../../grammar/analyser/index.js';
 import { knownNoun, nominalFrom, nounCell, nounForms } from '../../grammar/nouns/index.js';
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { articleFor, counting, dateInDigits } from '../../grammar/numbers/index.js';
@@ -9,10 +10,16 @@ import { elapsed } from './dates.js';
 import { fact, listed, t } from './phrases.js';
 import { placeName } from './places.js';
 
+/** A compound that the lexicon lacks declines as its last member: ikertestvéreim. */
+const nominalFor = (word) =>
+  knownNoun(word) ??
+  analyse(word).find(({ nominal, lemma }) => nominal && lemma === word)?.nominal ??
+  nominalFrom(word);
+
 /** The word in one cell. Of a phrase, only the last word takes the ending: egyetemi tanárként. */
 export function inflected(words, cell) {
   const word = words.split(' ').pop();
-  const [form] = nounForms(knownNoun(word) ?? nominalFrom(word), nounCell(cell));
+  const [form] = nounForms(nominalFor(word), nounCell(cell));
   return words.slice(0, -word.length) + form;
 }
 
@@ -29,6 +36,8 @@ export function fullName({ familyName, givenNames }) {
 /** A name to stand beside "my mother", which a family name cannot do alone. */
 export const personalName = (person) => person.givenNames && fullName(person);
 
+const ENGLISH_SIGNS = { ' ': 'space', '.': 'full stop', '-': 'hyphen' };
+
 function letterName(letter) {
   if (LETTER_NAMES[letter]) return LETTER_NAMES[letter];
   const [base, ...marks] = letter.normalize('NFD');
@@ -42,7 +51,7 @@ export const spelt = (name) =>
   fact(
     'name',
     [...name.toLowerCase()].map(letterName).join(', '),
-    [...name.toUpperCase()].map((letter) => (letter === ' ' ? 'space' : letter)).join(', '),
+    [...name.toUpperCase()].map((letter) => ENGLISH_SIGNS[letter] ?? letter).join(', '),
   );
 
 /** 1985. március 15-én, 1985 márciusában, 1985-ben */
