@@ -21,15 +21,28 @@ export async function findHungarianVoice() {
   return hungarian.find((voice) => !voice.isOnline) ?? hungarian[0] ?? null;
 }
 
-let latest;
+let latest = null;
 
-/** `onEnd` learns whether the voice could speak, unless another text has cut this one short. */
-export async function speakHungarian(text, { voice, rate, onEnd }) {
-  const utterance = (latest = {});
-  // A browser reports being cut short as an error too.
-  const end = (hasSpoken) => utterance === latest && onEnd(hasSpoken);
+export function stopSpeaking() {
+  const cut = latest;
+  latest = null;
+  cut?.onCut();
+  return Speech.stop();
+}
+
+/** `onEnd` learns whether the voice could speak. If the text is cut short, `onCut` is called instead. */
+export async function speakHungarian(text, { voice, rate, onEnd, onCut }) {
   // Utterances queue, and a learner wants the last one tapped.
-  await Speech.stop();
+  const silence = stopSpeaking();
+  const utterance = (latest = { onCut });
+  function end(hasSpoken) {
+    // A browser reports being cut short as an error too.
+    if (utterance !== latest) return;
+    latest = null;
+    onEnd(hasSpoken);
+  }
+  await silence;
+  if (utterance !== latest) return;
   Speech.speak(text, {
     voice: voice.id,
     rate,

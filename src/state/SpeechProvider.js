@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { onForeground } from '../device/foreground.js';
-import { findHungarianVoice, speakHungarian } from '../device/speech.js';
+import { findHungarianVoice, speakHungarian, stopSpeaking } from '../device/speech.js';
 import { useNotify } from './NoticeProvider.js';
 import { useSettings } from './useSettings.js';
 
@@ -17,8 +17,9 @@ const NOT_INSTALLED = 'The Hungarian voice could not speak. Settings says how to
 const SpeechContext = createContext(null);
 
 /**
- * `{ canSpeak, isVoiceMissing, speak(text, { isBundled, isSlow }) }`. Both flags are false until the system
- * answers. Text counts as the learner's own unless it `isBundled`, and goes to an online voice only
+ * `{ canSpeak, isVoiceMissing, speak(text, { isBundled, isSlow, onStart, onEnd }), stop }`, where
+ * `onEnd` learns whether the text was said to its end. Both flags are false until the system answers.
+ * Text counts as the learner's own unless it `isBundled`, and goes to an online voice only
  * once they have agreed. After a voice has failed both flags are true: it may be tried again.
  */
 export const useSpeech = () => useContext(SpeechContext);
@@ -56,14 +57,25 @@ export default function SpeechProvider({ children }) {
   const [hasFailed, setHasFailed] = useState(false);
 
   const speech = useMemo(() => {
-    function onEnd(hasSpoken) {
+    function report(hasSpoken) {
       setHasFailed(!hasSpoken);
       if (!hasSpoken) notify({ message: voice.isOnline ? OUT_OF_REACH : NOT_INSTALLED });
     }
 
-    function speak(text, { isBundled = false, isSlow = false } = {}) {
+    function speak(text, { isBundled = false, isSlow = false, onStart, onEnd } = {}) {
       if (!voice) return;
-      const say = () => speakHungarian(text, { voice, rate: isSlow ? rate * SLOWER : rate, onEnd });
+      function say() {
+        speakHungarian(text, {
+          voice,
+          rate: isSlow ? rate * SLOWER : rate,
+          onCut: () => onEnd?.(false),
+          onEnd(hasSpoken) {
+            report(hasSpoken);
+            onEnd?.(hasSpoken);
+          },
+        });
+        onStart?.();
+      }
       if (isBundled || !voice.isOnline || mayUseOnlineVoice) return say();
       function allow() {
         changeSettings({ mayUseOnlineVoice: true });
@@ -72,7 +84,12 @@ export default function SpeechProvider({ children }) {
       notify({ message: ASK_FIRST, action: { label: 'Allow', onPress: allow } });
     }
 
-    return { canSpeak: Boolean(voice), isVoiceMissing: voice === null || hasFailed, speak };
+    return {
+      canSpeak: Boolean(voice),
+      isVoiceMissing: voice === null || hasFailed,
+      speak,
+      stop: stopSpeaking,
+    };
   }, [voice, rate, mayUseOnlineVoice, hasFailed, changeSettings, notify]);
 
   return <SpeechContext value={speech}>{children}</SpeechContext>;

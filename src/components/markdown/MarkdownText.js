@@ -2,9 +2,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 import { GAP } from '../../theme.js';
 import AppText from '../AppText.js';
-import Hungarian from '../Hungarian.js';
 import { keepSuffixesWhole } from '../markedText.js';
 import WrongForm from '../WrongForm.js';
+import HungarianSpan from './HungarianSpan.js';
 import Table from './Table.js';
 
 const textOf = (node) => (node.type === 'text' ? node.content : node.children.map(textOf).join(''));
@@ -49,9 +49,9 @@ const RULES = {
   textgroup: passOn,
   text: (node) => keepSuffixesWhole(node.content),
   em: (node, words) => (
-    <Hungarian key={node.key} style={styles.bold}>
+    <HungarianSpan key={node.key} text={textOf(node)} style={styles.bold}>
       {words}
-    </Hungarian>
+    </HungarianSpan>
   ),
   strong: (node, words) => (
     <Text key={node.key} style={styles.bold}>
@@ -64,7 +64,7 @@ const RULES = {
 const parser = MarkdownIt({ typographer: false });
 const renderer = new AstRenderer(RULES, {});
 
-/** Our own Markdown, for use inside a card. */
+/** Our own Markdown, for use inside a card. Inside WordTaps too, its Hungarian can be tapped. */
 export default function MarkdownText({ children }) {
   return (
     <Markdown markdownit={parser} renderer={renderer}>

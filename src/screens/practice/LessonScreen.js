@@ -8,6 +8,7 @@ import ExampleList from '../../components/ExampleList.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
 import Meter from '../../components/Meter.js';
+import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
@@ -57,7 +58,11 @@ export default function LessonScreen({ navigation, route }) {
       <Meter label="Cards read" done={shown + 1} total={cards.length} />
       {/* Focusable, so that a keyboard can scroll a card that has no speaker to land on. */}
       <Card tabIndex={0}>
-        <MarkdownText>{expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}</MarkdownText>
+        <WordTaps>
+          <MarkdownText>
+            {expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}
+          </MarkdownText>
+        </WordTaps>
         {card.examples.length > 0 && <ExampleList examples={card.examples} />}
       </Card>
       {card.examples.length > 0 && <VoiceNotice />}

@@ -6,6 +6,7 @@ import Heading from '../../components/Heading.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
 import RichText from '../../components/RichText.js';
+import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { topicPage } from '../../learning/topicPages.js';
 
@@ -29,7 +30,9 @@ export default function TopicScreen({ navigation, route }) {
         <RichText variant="heading" color="ending" centred>
           {page.summary}
         </RichText>
-        <MarkdownText>{page.bodyMarkdown}</MarkdownText>
+        <WordTaps>
+          <MarkdownText>{page.bodyMarkdown}</MarkdownText>
+        </WordTaps>
       </Card>
       <Heading>Examples</Heading>
       <Card>
