@@ -5,16 +5,17 @@ import IconButton from './IconButton.js';
 
 /**
  * Says Hungarian text aloud. Without a Hungarian voice it stays in sight, disabled. Unless the text
- * `isBundled` with the app, the learner is asked before it goes to an online voice.
+ * `isBundled` with the app, the learner is asked before it goes to an online voice. A `label` keeps
+ * the text from a screen reader.
  */
-export default function ListenButton({ text, isBundled, style }) {
+export default function ListenButton({ text, isBundled, label, style }) {
   const styles = useStyles();
   const { canSpeak, speak } = useSpeech();
   return (
     <IconButton
-      {...IN_HUNGARIAN}
+      {...(!label && IN_HUNGARIAN)}
       icon={canSpeak ? 'volume-high' : 'volume-mute'}
-      label={`Audio: ${text}`}
+      label={label ?? `Audio: ${text}`}
       color={canSpeak ? 'onPrimary' : 'mutedText'}
       disabled={!canSpeak}
       onPress={() => speak(text, { isBundled })}

@@ -1,5 +1,8 @@
 import { normalise } from '../grammar/text.js';
 
+/** Jó napot! is listed as jó napot. */
+export const withoutClosingMarks = (text) => text.replace(/[\s.!?…]+$/, '');
+
 /** A gloss's senses, without what only narrows or introduces one: "to know (a fact)" is "know". */
 export const sensesOf = (gloss) =>
   normalise(gloss)
@@ -7,6 +10,23 @@ export const sensesOf = (gloss) =>
     .split(/[;,/]/)
     .map((sense) => sense.trim().replace(/^(to|an?|the) |[.!?…]+$/g, ''))
     .filter(Boolean);
+
+/** Words of one spelling, grouped in their order by the senses that their `en` share. */
+export function groupsOfOneMeaning(words) {
+  const parents = words.map((_, index) => index);
+  const rootOf = (index) => (parents[index] === index ? index : rootOf(parents[index]));
+  const firstWith = new Map();
+  words.forEach(({ en }, index) => {
+    for (const sense of [normalise(en), ...sensesOf(en)]) {
+      if (!firstWith.has(sense)) firstWith.set(sense, index);
+      const roots = [rootOf(index), rootOf(firstWith.get(sense))];
+      parents[Math.max(...roots)] = Math.min(...roots);
+    }
+  });
+  const groups = words.map(() => []);
+  words.forEach((word, index) => groups[rootOf(index)].push(word));
+  return groups.filter((group) => group.length > 0);
+}
 
 export function shareMeaning(gloss, other) {
   const senses = sensesOf(gloss);

@@ -1,6 +1,7 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
 //   { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess }, see answerEvents
 //   { type: 'finish', passed, score, rewards }, once the session is saved
+//   { type: 'cardsDone', ratings }, when a sitting with the flashcards has no card left
 //   { type: 'leave' }
 //   { type: 'gameStart' }, { type: 'gameLeave' } and { type: 'gameOver', score, isBest }
 //   { type: 'return', streak }, on Home
@@ -93,12 +94,23 @@ function onGameOver({ score, isBest }) {
     : { ...ON_FAIL, moments: ['noScore'] };
 }
 
+const onCardsDone = ({ ratings }) =>
+  ratings.includes('again')
+    ? {
+        moments: ['cardsRelearnt', 'cardsDone'],
+        mood: 'weary',
+        celebration: 'tulips',
+        haptic: 'success',
+      }
+    : { moments: ['cardsDone'], mood: 'grudging', celebration: 'finale', haptic: 'fanfare' };
+
 const onReturn = ({ streak }) =>
   hasLapsed(streak) && { moments: ['lapsed'], mood: 'weary', celebration: 'hearts', haptic: null };
 
 const REACTIONS = {
   answer: (event) => (event.correct ? onRightAnswer(event) : onWrongAnswer(event)),
   finish: (event, miniGames) => (event.passed ? onPass(event, miniGames) : ON_FAIL),
+  cardsDone: onCardsDone,
   leave: () => ON_LEAVE,
   gameStart: () => ({ moments: ['gameStart'], mood: 'stern', celebration: 'star', haptic: null }),
   gameLeave: () => ({ ...ON_LEAVE, moments: ['gameLeave'] }),

@@ -1,43 +1,46 @@
-import { useMemo, useState } from 'react';
-import { countDue, rateCard, readAhead, readReview, undoRating } from '../storage/flashcards.js';
+import { useState } from 'react';
+import { DECK_TYPES } from '../storage/deck.js';
+import { rateCard, undoRating } from '../storage/flashcards.js';
+import { countDue, countStarted, readAhead, readDueIds, readReview } from '../storage/review.js';
 import { useStore } from './storage.js';
-import { useSections } from './useSections.js';
+import { useSettings } from './useSettings.js';
 import { useSave, useStored } from './useStored.js';
 import { useToday } from './useToday.js';
 
-const WATCHED = ['flashcard', 'word'];
 const AHEAD_AT_A_TIME = 20;
+export const MORE_AT_A_TIME = 10;
 
-function useCuratedWords() {
-  const sections = useSections();
-  return useMemo(
-    () => new Map(sections.flatMap(({ words }) => words.map((word) => [word.id, word]))),
-    [sections],
-  );
+/** The `day` that storage/review.js takes. */
+export function useCardDay() {
+  const [{ newCardsPerDay }] = useSettings();
+  return { today: useToday(), newPerDay: newCardsPerDay };
 }
 
 /** The number of cards due today, undefined until it is read. */
-export function useDueCount() {
-  return useStored(WATCHED, countDue, useToday(), [...useCuratedWords().keys()]);
-}
+export const useDueCount = () => useStored(DECK_TYPES, countDue, useCardDay());
+
+const readBatch = (tx, day, limit) => (limit ? readDueIds(tx, day, limit) : null);
+const readSitting = (tx, day, chosen) =>
+  day.wordIds === undefined ? undefined : readReview(tx, day, chosen);
 
 /**
- * A sitting with the flashcards. `card` and `word` are the ones to show, and `left` counts that card
- * too. Without a card, `nextDueDate` says when there is one, if ever. `firstCards` go ahead of the rest.
+ * A sitting with the cards of one `sectionId`, the first `limit` that are due, or all. It gives what
+ * `readReview` does, and the `ratings` made so far.
  */
-export function useReview(firstCards = []) {
+export function useReview({ sectionId, limit }) {
   const store = useStore();
   const save = useSave();
-  const today = useToday();
-  const curatedWords = useCuratedWords();
-  const curatedIds = [...curatedWords.keys()];
-  const [chosen, setChosen] = useState(firstCards);
+  const usual = { ...useCardDay(), sectionId };
+  const [opening] = useState(usual);
+  const wordIds = useStored([], readBatch, opening, limit);
+  const [raised, setRaised] = useState(null);
+  const day = { ...usual, wordIds, ...(raised?.today === usual.today && raised) };
+  const [chosen, setChosen] = useState([]);
   const [ratings, setRatings] = useState([]);
-  const review = useStored(WATCHED, readReview, today, curatedIds, chosen);
-  const { card, ownWord, left, nextDueDate } = review ?? {};
+  const review = useStored(DECK_TYPES, readSitting, day, chosen);
 
   async function rate(rating) {
-    const { value } = await save(rateCard, card, rating);
+    const { value } = await save(rateCard, review.card, rating);
     if (value) setRatings((earlier) => [...earlier, value]);
   }
 
@@ -49,16 +52,18 @@ export function useReview(firstCards = []) {
     setChosen((others) => [restored, ...others]);
   }
 
+  async function startMore() {
+    const started = await store.read(countStarted, day.today);
+    setRaised({ today: day.today, newPerDay: started + MORE_AT_A_TIME });
+  }
+
   return {
+    ...review,
     isLoading: !review,
-    card,
-    word: card && (ownWord ?? curatedWords.get(card.wordId)),
-    left,
-    nextDueDate,
-    done: ratings.length,
+    ratings: ratings.map(({ record }) => record.rating),
     rate,
     undo,
-    reviewAhead: async () =>
-      setChosen(await store.read(readAhead, today, curatedIds, AHEAD_AT_A_TIME)),
+    startMore,
+    reviewAhead: async () => setChosen(await store.read(readAhead, day, AHEAD_AT_A_TIME)),
   };
 }

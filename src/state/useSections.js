@@ -1,8 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { downloadSections, readSections } from '../api/sectionUpdates.js';
 import bundledSections from '../content/sections.json' with { type: 'json' };
 import { isAmong } from '../learning/wordRules.js';
-import { useStored } from './useStored.js';
+import { copyStudiedWords } from '../storage/study.js';
+import { useStore } from './storage.js';
+import { useSave, useStored } from './useStored.js';
 
 const SectionsContext = createContext(null);
 
@@ -21,5 +23,16 @@ export function useIsInSection() {
 }
 
 export function SectionsProvider({ children }) {
-  return <SectionsContext value={useStored(['download'], readCurated)}>{children}</SectionsContext>;
+  const store = useStore();
+  const save = useSave();
+  const sections = useStored(['download'], readCurated);
+
+  useEffect(() => {
+    if (!sections) return;
+    const copy = () => save(copyStudiedWords, sections);
+    copy();
+    return store.subscribe((changed) => changed.has('merge') && copy());
+  }, [store, save, sections]);
+
+  return <SectionsContext value={sections}>{children}</SectionsContext>;
 }

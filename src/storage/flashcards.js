@@ -1,80 +1,7 @@
 import { localDate } from '../learning/calendar.js';
 import { newCard, rated } from '../learning/scheduling.js';
-import { DAYS_AHEAD } from '../learning/streak.js';
-import { getRecord, getRecords, recordFrom, saveRecords } from './records.js';
-
-// A card can outlive its word: deleted on another device, or dropped from its section by an update.
-// Such a card is kept but never counted or shown. ?1 lists the ids of the curated words.
-// Left to itself SQLite would fetch each word's row, which takes several times as long.
-const CARDS = `flashcards WHERE NOT deleted AND (
-  EXISTS (SELECT 1 FROM words INDEXED BY liveWords WHERE id = wordId AND NOT words.deleted)
-  OR wordId IN (SELECT value FROM json_each(?1)))`;
-
-// On the day ?2. A card due further off than its interval was dated by a clock that ran ahead.
-// The + keeps a count off the date index: reading rows in their stored order is the faster way.
-const IS_DUE = `(+dueDate <= ?2 OR julianday(dueDate) - julianday(?2) > intervalDays + ${DAYS_AHEAD})`;
-
-// New cards come in the order added. One rated Again is today's latest changed, and so the last.
-const IN_TURN = 'ORDER BY dueDate, updatedAt, rowid';
-
-/** The number of cards that are due, or are among those `chosen` to go ahead of their day. */
-export async function countDue(tx, today, curatedIds = [], chosen = []) {
-  const { due } = await tx.first(
-    `SELECT count(*) AS due FROM ${CARDS} AND (${IS_DUE} OR wordId IN (SELECT value FROM json_each(?3)))`,
-    JSON.stringify(curatedIds),
-    today,
-    JSON.stringify(chosen.map((card) => card.wordId)),
-  );
-  return due;
-}
-
-async function readCards(tx, curatedIds, clauses, ...values) {
-  const rows = await tx.all(
-    `SELECT * FROM ${CARDS} AND ${clauses}`,
-    JSON.stringify(curatedIds),
-    ...values,
-  );
-  return rows.map((row) => recordFrom('flashcard', row));
-}
-
-/** The words of the cards that are due, in their turn. */
-export const readDueIds = async (tx, today, curatedIds, limit) =>
-  (await readCards(tx, curatedIds, `${IS_DUE} ${IN_TURN} LIMIT ?3`, today, limit)).map(
-    (card) => card.wordId,
-  );
-
-/** The cards that are not due yet, the soonest first. */
-export const readAhead = (tx, today, curatedIds, limit) =>
-  readCards(tx, curatedIds, `dueDate > ?2 AND NOT ${IS_DUE} ${IN_TURN} LIMIT ?3`, today, limit);
-
-/** Those of the cards that have not changed since they were read. */
-async function stillUnrated(tx, curatedIds, cards) {
-  const stored = await readCards(
-    tx,
-    curatedIds,
-    'wordId IN (SELECT value FROM json_each(?2))',
-    JSON.stringify(cards.map((card) => card.wordId)),
-  );
-  return cards.filter((card) =>
-    stored.some(({ wordId, updatedAt }) => wordId === card.wordId && updatedAt === card.updatedAt),
-  );
-}
-
-/**
- * `{ card, ownWord, left }` for the card to show, or `{ nextDueDate }` when there is none.
- * The `chosen` cards go ahead of the due ones, each until it is rated.
- */
-export async function readReview(tx, today, curatedIds, chosen) {
-  const first = await stillUnrated(tx, curatedIds, chosen);
-  const [due] = await readCards(tx, curatedIds, `${IS_DUE} ${IN_TURN} LIMIT 1`, today);
-  const card = first[0] ?? due;
-  if (!card) return { nextDueDate: (await readAhead(tx, today, curatedIds, 1))[0]?.dueDate };
-  return {
-    card,
-    ownWord: await getRecord(tx, 'word', card.wordId),
-    left: await countDue(tx, today, curatedIds, first),
-  };
-}
+import { readSharers } from './deck.js';
+import { getRecord, getRecords, saveRecords } from './records.js';
 
 /** Gives each word a card, due today. One that had a card before keeps its schedule. */
 export async function ensureCards(tx, wordIds) {
@@ -87,9 +14,30 @@ export async function ensureCards(tx, wordIds) {
   if (cards.length > 0) await saveRecords(tx, 'flashcard', cards);
 }
 
-export async function removeCard(tx, wordId) {
-  const card = await getRecord(tx, 'flashcard', wordId);
-  if (card) await saveRecords(tx, 'flashcard', [{ ...card, deleted: true }]);
+/** Removes these words' cards. Another word that shared one keeps its schedule. */
+export async function removeCards(tx, wordIds) {
+  const cards = await getRecords(tx, 'flashcard', wordIds);
+  const inherited = (await readSharers(tx, wordIds))
+    .filter(({ wordId, leadId }) => !cards.has(wordId) && cards.get(leadId)?.lastRating)
+    .map(({ wordId, leadId }) => ({ ...cards.get(leadId), wordId }));
+  const removed = [...cards.values()].map((card) => ({ ...card, deleted: true }));
+  await saveRecords(tx, 'flashcard', [...inherited, ...removed]);
+}
+
+/** Says how cards take part: `queued` (in this order), `stopped`, set `aside`, or `free`. */
+export function holdCards(tx, wordIds, reason) {
+  const heldAt = tx.now();
+  return saveRecords(
+    tx,
+    'cardHold',
+    wordIds.map((wordId, position) => ({ wordId, reason, heldAt, position })),
+  );
+}
+
+/** Takes a word's card out of review, or with `isAside` false puts it back. */
+export async function setAside(tx, wordId, isAside) {
+  const wordIds = (await readSharers(tx, [wordId])).map((row) => row.wordId);
+  await holdCards(tx, wordIds, isAside ? 'aside' : 'free');
 }
 
 /**

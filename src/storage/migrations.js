@@ -96,6 +96,46 @@ const MIGRATIONS = [
   );
   CREATE INDEX mistakesByTime ON mistakes (answeredAt);
   `,
+  `
+  CREATE TABLE wordLists (
+    id TEXT PRIMARY KEY, title TEXT NOT NULL, deleted INTEGER NOT NULL, updatedAt INTEGER NOT NULL,
+    deviceId TEXT NOT NULL
+  );
+
+  CREATE TABLE studiedWords (
+    id TEXT PRIMARY KEY, hu TEXT NOT NULL, en TEXT NOT NULL, sectionId TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL, pairKey TEXT NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE cardHolds (
+    wordId TEXT PRIMARY KEY, reason TEXT NOT NULL, heldAt INTEGER NOT NULL,
+    position INTEGER NOT NULL, updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE INDEX ratingsByWord ON ratings (wordId, ratedAt) WHERE NOT deleted;
+
+  CREATE TABLE deck (
+    wordId TEXT PRIMARY KEY, leadId TEXT NOT NULL, sectionId TEXT, spelling TEXT NOT NULL,
+    ownPace INTEGER NOT NULL, pace INTEGER NOT NULL, lastRating TEXT, dueDate TEXT NOT NULL,
+    intervalDays INTEGER NOT NULL, updatedAt INTEGER NOT NULL, heldAt INTEGER NOT NULL,
+    position INTEGER NOT NULL
+  ) WITHOUT ROWID;
+  CREATE INDEX deckBySpelling ON deck (spelling);
+  CREATE INDEX deckFollowers ON deck (sectionId, leadId) WHERE leadId != wordId;
+
+  CREATE TABLE staleCards (wordId TEXT PRIMARY KEY) WITHOUT ROWID;
+  INSERT INTO staleCards SELECT wordId FROM flashcards;
+  CREATE TRIGGER wordsChanged AFTER INSERT ON words
+    BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.id); END;
+  CREATE TRIGGER studiedWordsChanged AFTER INSERT ON studiedWords
+    BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.id); END;
+  CREATE TRIGGER flashcardsChanged AFTER INSERT ON flashcards
+    BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.wordId); END;
+  CREATE TRIGGER cardHoldsChanged AFTER INSERT ON cardHolds
+    BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.wordId); END;
+  CREATE TRIGGER ratingsChanged AFTER INSERT ON ratings
+    BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.wordId); END;
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

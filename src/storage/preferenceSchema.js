@@ -28,6 +28,9 @@ export const PREFERENCES = {
     owl: single(boolean(), false),
     speechRate: single(size(number(), 0.5, 2), 1),
     dailyGoal: single(size(integer(), 1, 1000), 20),
+    newCardsPerDay: single(size(integer(), 1, 1000), 20),
+    cardFront: single(enums(['hu', 'en', 'ear', 'mixed']), 'hu'),
+    speaksCards: single(boolean(), false),
     // public/index.html reads this too.
     appearance: single(enums(['system', 'light', 'dark']), 'system'),
     contributorId: single(nullable(text), null),

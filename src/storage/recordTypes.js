@@ -45,6 +45,11 @@ export const RECORD_TYPES = {
     fields: { id: 'string', intoId: 'string', ...STAMP },
     isValid: (merge) => merge.id !== merge.intoId,
   }),
+  // A learner's own section. Its words name it as their `sectionId`.
+  wordList: defineType({
+    table: 'wordLists',
+    fields: { id: 'string', title: 'string', deleted: 'boolean', ...STAMP },
+  }),
   word: defineType({
     table: 'words',
     fields: {
@@ -80,6 +85,25 @@ export const RECORD_TYPES = {
       card.intervalDays <= MAX_INTERVAL &&
       (card.lastRating === null || RATINGS.includes(card.lastRating)),
     canWait: () => true,
+  }),
+  // No field of the card, so that a rating never undoes it and release 1.0 still reads the card.
+  cardHold: defineType({
+    table: 'cardHolds',
+    fields: {
+      wordId: 'string',
+      reason: 'string',
+      heldAt: 'integer',
+      position: 'integer',
+      ...STAMP,
+    },
+    isValid: ({ reason }) => ['queued', 'stopped', 'aside', 'free'].includes(reason),
+  }),
+  // A copy of a curated word that has a card. Each device makes its own.
+  studiedWord: defineType({
+    table: 'studiedWords',
+    fields: { id: 'string', hu: 'string', en: 'string', sectionId: 'string', ...STAMP },
+    derived: { pairKey },
+    syncs: false,
   }),
   rating: defineType({
     table: 'ratings',

@@ -15,7 +15,11 @@ test('due cards, missed words and the lemmas of missed forms are up for revision
   ];
   await playSession(db, { answers });
   await keepWords(storeOn(db), [['híd', 'bridge']]);
-  const { words, lemmas } = await storeOn(db).read(readRevision, localDate(Date.now()), SECTIONS);
+  const { words, lemmas } = await storeOn(db).read(
+    readRevision,
+    { today: localDate(Date.now()), newPerDay: 20 },
+    SECTIONS,
+  );
   expect(words.map(({ hu }) => hu)).toEqual(['híd', 'kutya']);
   expect(lemmas).toEqual(['olvas']);
 });

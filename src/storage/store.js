@@ -1,3 +1,4 @@
+import { DECK_TYPES, refreshDeck } from './deck.js';
 import { createListeners } from './listeners.js';
 import { readMeta, writeMeta } from './meta.js';
 import { migrate } from './migrations.js';
@@ -23,6 +24,7 @@ export function createStore({ openDatabase, now, newId }) {
     };
     let deviceId = await readMeta(queries, 'deviceId');
     if (!deviceId) await writeMeta(queries, 'deviceId', (deviceId = newId()));
+    await inTransaction(db, () => refreshDeck(queries));
     return { db, tx: { ...queries, deviceId, now, newId } };
   })();
 
@@ -41,7 +43,11 @@ export function createStore({ openDatabase, now, newId }) {
     async write(change, ...values) {
       const changed = new Set();
       const result = await onceOpen(({ db, tx }) =>
-        inTransaction(db, () => change({ ...tx, changed }, ...values)),
+        inTransaction(db, async () => {
+          const value = await change({ ...tx, changed }, ...values);
+          if (DECK_TYPES.some((type) => changed.has(type))) await refreshDeck(tx);
+          return value;
+        }),
       );
       if (changed.size > 0) notify(changed);
       return result;

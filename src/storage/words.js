@@ -1,7 +1,6 @@
 import { fold } from '../grammar/text.js';
-import { localDate } from '../learning/calendar.js';
 import { comparable, isAmong, pairKey } from '../learning/wordRules.js';
-import { ensureCards, removeCard } from './flashcards.js';
+import { ensureCards, removeCards } from './flashcards.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { releaseTwinNotes } from './twins.js';
 
@@ -49,7 +48,7 @@ export async function countWords(tx) {
 }
 
 /** Which of these pair keys some word has, in whatever section. */
-async function readKeptPairs(tx, keys) {
+export async function readKeptPairs(tx, keys) {
   const rows = await tx.all(
     'SELECT pairKey FROM words WHERE NOT deleted AND pairKey IN (SELECT value FROM json_each(?))',
     JSON.stringify(keys),
@@ -68,26 +67,14 @@ export const readWordsSpelt = (tx, spellings) =>
 /** The sections, less each word that the learner has filed there too, as after an approved proposal. */
 export async function withoutOwnTwins(tx, sections) {
   const rows = await tx.all(
-    `SELECT sectionId, pairKey FROM words INDEXED BY wordsByPair
-     WHERE NOT deleted AND pairKey IN (SELECT value FROM json_each(?))`,
-    JSON.stringify(sections.flatMap(({ words }) => words.map(pairKey))),
+    'SELECT sectionId, hu, en FROM words WHERE NOT deleted AND sectionId IN (SELECT value FROM json_each(?))',
+    JSON.stringify(sections.map(({ id }) => id)),
   );
   return sections.map((section) => {
-    const filed = rows.filter((row) => row.sectionId === section.id).map((row) => row.pairKey);
-    if (filed.length === 0) return section;
-    return { ...section, words: section.words.filter((word) => !filed.includes(pairKey(word))) };
+    const twins = rows.filter((row) => row.sectionId === section.id && isAmong(section.words, row));
+    if (twins.length === 0) return section;
+    return { ...section, words: section.words.filter((word) => !isAmong(twins, word)) };
   });
-}
-
-/** Gives a card to each curated word that has none as an own word, and gives the section's due cards. */
-export async function studySection(tx, { id, words }) {
-  const kept = await readKeptPairs(tx, words.map(pairKey));
-  const curatedIds = words.filter((word) => !kept.has(pairKey(word))).map((word) => word.id);
-  await ensureCards(tx, curatedIds);
-  const wordIds = [...curatedIds, ...(await readWordIds(tx, id))];
-  const cards = await getRecords(tx, 'flashcard', wordIds);
-  const today = localDate(tx.now());
-  return wordIds.map((wordId) => cards.get(wordId)).filter((card) => card?.dueDate <= today);
 }
 
 async function isDuplicate(tx, word, curatedWords) {
@@ -128,9 +115,16 @@ export async function saveWord(tx, { id = tx.newId(), ...fields }, curatedWords 
 }
 
 /** The records stay as tombstones, for sync and so that `restoreWord` can bring both back. */
-export async function deleteWord(tx, id) {
-  await saveRecords(tx, 'word', [{ ...(await getRecord(tx, 'word', id)), deleted: true }]);
-  await removeCard(tx, id);
+export async function deleteWords(tx, ids) {
+  const words = [...(await getRecords(tx, 'word', ids)).values()];
+  await saveRecords(
+    tx,
+    'word',
+    words.map((word) => ({ ...word, deleted: true })),
+  );
+  await removeCards(tx, ids);
 }
+
+export const deleteWord = (tx, id) => deleteWords(tx, [id]);
 
 export const restoreWord = (tx, id) => saveWord(tx, { id });

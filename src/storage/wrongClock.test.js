@@ -1,14 +1,18 @@
 import { playSession } from '../../test/history.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { readWeights, resetHistory } from './attempts.js';
-import { countDue, ensureCards, rateCard, readAhead, readReview } from './flashcards.js';
+import { rateCard } from './flashcards.js';
 import { getRecord } from './records.js';
+import { countDue, readAhead, readReview } from './review.js';
 import { countDoneOn, readDrillScores, readStreak } from './sessions.js';
+import { studySection } from './study.js';
 
 const TODAY = '2027-01-10';
 const DAY = 24 * 60 * 60 * 1000;
 const NOW = new Date(`${TODAY}T12:00:00`).getTime();
 const WORDS = ['alma', 'híd'];
+const ON_TODAY = { today: TODAY, newPerDay: 20 };
+const sectionOf = (ids) => ({ id: 'food', words: ids.map((id) => ({ id, hu: id, en: id })) });
 
 let db;
 beforeEach(() => {
@@ -27,12 +31,15 @@ describe.each([
   ['a week', NOW + 7 * DAY],
 ])('once a clock that was %s ahead is corrected', (_, ahead) => {
   test('cards added or rated under it are due, and a rating puts them right', async () => {
-    await at(ahead).write(ensureCards, WORDS);
+    await at(ahead).write(studySection, sectionOf(WORDS));
     await rateAt(ahead, 'alma', 'easy');
-    expect(await at(NOW).read(readReview, TODAY, WORDS, [])).toMatchObject({ left: 2 });
-    expect(await at(NOW).read(readAhead, TODAY, WORDS, 10)).toEqual([]);
+    expect(await at(NOW).read(readReview, ON_TODAY)).toMatchObject({ left: 2 });
+    expect(await at(NOW).read(readAhead, ON_TODAY, 10)).toEqual([]);
     for (const wordId of WORDS) await rateAt(NOW, wordId, 'good');
-    expect(await at(NOW).read(readReview, TODAY, WORDS, [])).toEqual({ nextDueDate: '2027-01-11' });
+    expect(await at(NOW).read(readReview, ON_TODAY)).toEqual({
+      nextDueDate: '2027-01-11',
+      waiting: 0,
+    });
   });
 
   test('later answers count for the daily goal, and put a mistake right', async () => {
@@ -66,7 +73,7 @@ test('a pass under a clock one day ahead leaves a streak of 3 as it was', async 
 });
 
 test('a card rated before a flight westward is not taken for a wrong date', async () => {
-  await at(NOW + DAY).write(ensureCards, ['alma']);
+  await at(NOW + DAY).write(studySection, sectionOf(['alma']));
   await rateAt(NOW + DAY, 'alma', 'good');
-  expect(await at(NOW).read(countDue, TODAY, WORDS)).toBe(0);
+  expect(await at(NOW).read(countDue, ON_TODAY)).toBe(0);
 });

@@ -170,5 +170,7 @@ export async function mendSome(tx) {
     if ((await step(tx)) > 0) return true;
   }
   await writeMeta(tx, 'syncNeedsMending', false);
+  // Listeners hear of a finished merge as of the type `merge`.
+  tx.changed.add('merge');
   return false;
 }

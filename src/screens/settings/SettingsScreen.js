@@ -16,6 +16,7 @@ import { useSettings } from '../../state/useSettings.js';
 import { useSave } from '../../state/useStored.js';
 import { useSync } from '../../state/SyncProvider.js';
 import { resetHistory } from '../../storage/attempts.js';
+import CardSettings from '../words/CardSettings.js';
 import AppearanceSection from './AppearanceSection.js';
 import BackupSection from './BackupSection.js';
 import CuratorSection from './CuratorSection.js';
@@ -74,6 +75,7 @@ export default function SettingsScreen({ navigation }) {
           Answers and card ratings in a day. It never affects your streak.
         </AppText>
       </ChoiceCard>
+      <CardSettings />
       <AppearanceSection />
       <BackupSection />
       <SyncSection />

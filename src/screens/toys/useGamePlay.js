@@ -5,15 +5,15 @@ import { useBests } from '../../games/useBests.js';
 import { wordPool } from '../../games/wordPool.js';
 import { isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
+import { useCardDay } from '../../state/useFlashcards.js';
 import { useSections } from '../../state/useSections.js';
 import { useSave } from '../../state/useStored.js';
-import { useToday } from '../../state/useToday.js';
 import { readRevision } from '../../storage/revision.js';
 import { payForPlay } from '../../storage/sessions.js';
 
-async function payAndDeal(tx, playId, today, sections) {
+async function payAndDeal(tx, playId, day, sections) {
   const mayPlay = await payForPlay(tx, playId);
-  return mayPlay && wordPool(await readRevision(tx, today, sections));
+  return mayPlay && wordPool(await readRevision(tx, day, sections));
 }
 
 /**
@@ -22,7 +22,7 @@ async function payAndDeal(tx, playId, today, sections) {
  */
 export function useGamePlay(game) {
   const save = useSave();
-  const today = useToday();
+  const day = useCardDay();
   const sections = useSections();
   const isFree = isFreePlay(useStreak());
   const [bests, saveBest] = useBests();
@@ -37,7 +37,7 @@ export function useGamePlay(game) {
     result,
     bestOf,
     async start(isTimed) {
-      const { value: pool } = await save(payAndDeal, playId, today, sections);
+      const { value: pool } = await save(payAndDeal, playId, day, sections);
       if (!pool) return;
       setPlay({ pool, isTimed, isPaid: !isFree });
       setResult(null);

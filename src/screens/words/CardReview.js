@@ -1,15 +1,24 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
+import { faceOf, frontOf } from '../../learning/cardFaces.js';
+import { useSpeech } from '../../state/SpeechProvider.js';
+import { useSettings } from '../../state/useSettings.js';
+import CardLinks from './CardLinks.js';
 import Flashcard from './Flashcard.js';
 import RatingButtons, { RATING_HEIGHT } from './RatingButtons.js';
 import SwipeToRate from './SwipeToRate.js';
 
 /** The card in turn, under the children. It can be rated once it has been turned over. */
-export default function CardReview({ card, word, onRate, children }) {
+export default function CardReview({ review, children }) {
+  const { card, words, rate: onRate } = review;
+  const [{ cardFront }] = useSettings();
+  const { canSpeak, isVoiceMissing } = useSpeech();
+  const face = useMemo(() => faceOf(words), [words]);
+  const front = frontOf(cardFront, card, canSpeak && !isVoiceMissing);
   const [flipped, setFlipped] = useState(null);
   const [room, setRoom] = useState(0);
   const [height, setHeight] = useState(0);
@@ -38,9 +47,12 @@ export default function CardReview({ card, word, onRate, children }) {
       >
         {children}
         <SwipeToRate key={showing} enabled={isFlipped} sidewaysOnly={overflows} onRate={onRate}>
-          <Flashcard word={word} isFlipped={isFlipped} onFlip={flip} />
+          <Flashcard face={face} front={front} isFlipped={isFlipped} onFlip={flip}>
+            <CardLinks face={face} />
+          </Flashcard>
         </SwipeToRate>
-        <VoiceNotice />
+        {/* On the back it would make a small screen scroll, which takes the swipes up and down. */}
+        {!isFlipped && <VoiceNotice />}
       </ScrollView>
     </Page>
   );

@@ -1,65 +1,72 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
-import { counted, grouped } from '../../components/counted.js';
-import Message from '../../components/Message.js';
+import { grouped } from '../../components/counted.js';
+import Dialog from '../../components/Dialog.js';
+import IconButton from '../../components/IconButton.js';
 import Page from '../../components/Page.js';
 import TextLink from '../../components/TextLink.js';
-import { daysBetween } from '../../learning/calendar.js';
 import { useReview } from '../../state/useFlashcards.js';
-import { useToday } from '../../state/useToday.js';
 import { TARGET } from '../../theme.js';
 import CardReview from './CardReview.js';
+import CardSettings from './CardSettings.js';
+import SittingEnd from './SittingEnd.js';
 
-function whatIsNext(today, nextDueDate) {
-  if (!nextDueDate) return 'Add a word, or open a section and choose Study this section.';
-  const days = daysBetween(today, nextDueDate);
-  return `Your next card is due ${days === 1 ? 'tomorrow' : `in ${counted(days, 'day')}`}.`;
-}
-
-export default function FlashcardsScreen({ navigation, route }) {
-  const today = useToday();
-  const { isLoading, card, word, left, nextDueDate, done, rate, undo, reviewAhead } = useReview(
-    route.params?.firstCards,
-  );
-  if (isLoading) return <Page />;
+/** Reviews all that is due, or one `sectionId`, or a batch of the first `limit` cards. */
+export default function FlashcardsScreen({ route }) {
+  const { sectionId, limit } = route.params ?? {};
+  const review = useReview({ sectionId, limit });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const done = review.ratings.length;
+  if (review.isLoading) return <Page />;
 
   const strip = (
     <Card tone="header" style={styles.strip}>
       <AppText variant="strong" color="onFill" style={styles.tally}>
-        {grouped(left ?? 0)} left · {done} rated
+        {grouped(review.left ?? 0)} left · {done} rated
       </AppText>
       {done > 0 && (
-        <TextLink label="Undo" aria-label="Undo last rating" color="onFill" onPress={undo} />
+        <TextLink label="Undo" aria-label="Undo last rating" color="onFill" onPress={review.undo} />
       )}
+      <IconButton
+        icon="options"
+        label="Card options"
+        color="onFill"
+        onPress={() => setIsChoosing(true)}
+      />
     </Card>
   );
 
-  if (card) {
-    return (
-      <CardReview card={card} word={word} onRate={rate}>
-        {strip}
-      </CardReview>
-    );
-  }
-
   return (
-    <Page>
-      {done > 0 && strip}
-      <Message icon="checkmark-done" title="Nothing due" text={whatIsNext(today, nextDueDate)}>
-        {nextDueDate && <Button label="Review ahead" onPress={reviewAhead} />}
-        <Button
-          label="Find new words"
-          kind="secondary"
-          onPress={() => navigation.navigate('Dictionary')}
-        />
-      </Message>
-    </Page>
+    <>
+      {review.card ? (
+        <CardReview review={review}>{strip}</CardReview>
+      ) : (
+        <Page>
+          {done > 0 && strip}
+          <SittingEnd review={review} isBatch={Boolean(limit)} />
+        </Page>
+      )}
+      <Dialog
+        hasCross
+        visible={isChoosing}
+        title="Card options"
+        onCancel={() => setIsChoosing(false)}
+      >
+        <CardSettings />
+      </Dialog>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+  strip: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    paddingRight: 0,
+  },
   tally: { flex: 1 },
 });

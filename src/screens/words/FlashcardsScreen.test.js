@@ -122,18 +122,18 @@ test('a rating that cannot be saved says so, and the card stays', async () => {
   expect(screen.getByText('1 left · 0 rated')).toBeOnTheScreen();
 });
 
-test('Study this section makes its cards due, and a card without a word is left out', async () => {
-  const { title, words } = sections[0];
+test('Study this section starts 20 of its cards, and a card without a word is left out', async () => {
+  const { title } = sections[0];
   await deviceStore().write(ensureCards, ['dropped-from-its-section']);
   await openApp();
   await openTab('Words');
   await press(new RegExp(`^${title}`));
   await press('Study this section');
-  expect(screen.getByText(`${words.length} left · 0 rated`)).toBeOnTheScreen();
+  expect(screen.getByText(`20 left · 0 rated`)).toBeOnTheScreen();
   await press('Back');
   await press('Back');
   await openTab('Reference');
-  expect(screen.getByLabelText(`Due today: ${words.length}`)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Due today: 20')).toBeOnTheScreen();
 });
 
 test("Home's due count moves on at local midnight while the app is open", async () => {

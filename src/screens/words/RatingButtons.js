@@ -6,6 +6,7 @@ import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import { nextInterval, RATINGS } from '../../learning/scheduling.js';
+import { useToday } from '../../state/useToday.js';
 import { RADIUS, shadow, useColors } from '../../theme.js';
 import { RATING_LOOKS } from './ratingLooks.js';
 
@@ -16,6 +17,7 @@ const PAIRS = [RATINGS.slice(0, 2), RATINGS.slice(2)];
 
 export default function RatingButtons({ card, onRate }) {
   const colors = useColors();
+  const today = useToday();
   const raiseShield = useShield();
 
   function rate(rating) {
@@ -26,7 +28,7 @@ export default function RatingButtons({ card, onRate }) {
 
   function buttonFor(rating) {
     const { label, tone, arrow } = RATING_LOOKS[rating];
-    const days = nextInterval(card, rating);
+    const days = nextInterval(card, rating, today);
     const interval = days === 0 ? 'today' : counted(days, 'day');
     return (
       <Tap

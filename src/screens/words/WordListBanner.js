@@ -6,7 +6,7 @@ import Card from '../../components/Card.js';
 import { counted } from '../../components/counted.js';
 import { FEWEST_DRILL_WORDS } from '../../learning/wordLists.js';
 import { useSave } from '../../state/useStored.js';
-import { studySection } from '../../storage/words.js';
+import { studySection } from '../../storage/study.js';
 
 /** A list's count, and the ways to learn it. */
 export default function WordListBanner({ section, size }) {
@@ -16,8 +16,8 @@ export default function WordListBanner({ section, size }) {
 
   async function study() {
     if (!section) return navigation.navigate('Flashcards');
-    const { ok, value: firstCards } = await save(studySection, section);
-    if (ok) navigation.navigate('Flashcards', { firstCards });
+    const { ok } = await save(studySection, section);
+    if (ok) navigation.navigate('Flashcards', { sectionId: section.id });
   }
 
   const drill = () =>

@@ -15,14 +15,14 @@ async function openAnimals() {
   await press('Animals');
 }
 
-test('Study this section begins with the section, ahead of cards that were due before', async () => {
+test('Study this section shows that section’s cards, and not others that are due', async () => {
   await keepWords(
     deviceStore(() => Date.UTC(2020, 0)),
     [['híd', 'bridge']],
   );
   await openAnimals();
   await press('Study this section');
-  expect(await screen.findByText(`${words.length + 1} left · 0 rated`)).toBeOnTheScreen();
+  expect(await screen.findByText('20 left · 0 rated')).toBeOnTheScreen();
   expect(screen.getByText(first.hu)).toBeOnTheScreen();
 });
 
@@ -42,7 +42,7 @@ describe('an own word that has become a curated one too', () => {
     await keepTwin(sectionId);
     await openAnimals();
     await press('Study this section');
-    expect(await screen.findByText(`${words.length} left · 0 rated`)).toBeOnTheScreen();
+    expect(await screen.findByText('21 left · 0 rated')).toBeOnTheScreen();
   });
 
   test('is asked once in a drill, even when both were missed before', async () => {

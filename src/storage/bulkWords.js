@@ -1,0 +1,28 @@
+import { pairKey, validateWord } from '../learning/wordRules.js';
+import { ensureCards, holdCards } from './flashcards.js';
+import { saveRecords } from './records.js';
+import { readKeptPairs } from './words.js';
+
+/**
+ * Adds those of the `{ hu, en, notes, source }` that are valid and not yet among the learner's own,
+ * and gives their ids. Their cards come in at the daily rate, in this order.
+ */
+export async function studyWords(tx, offered, sectionId = null) {
+  const valid = offered.flatMap(({ source = 'custom', ...fields }) => {
+    const { word, errors } = validateWord(fields, Infinity);
+    return Object.keys(errors).length === 0 ? [{ ...word, source, key: pairKey(word) }] : [];
+  });
+  const taken = await readKeptPairs(
+    tx,
+    valid.map(({ key }) => key),
+  );
+  const createdAt = tx.now();
+  const words = valid
+    .filter(({ key }) => !taken.has(key) && taken.add(key))
+    .map((word) => ({ ...word, id: tx.newId(), sectionId, createdAt, deleted: false }));
+  const ids = words.map(({ id }) => id);
+  await saveRecords(tx, 'word', words);
+  await ensureCards(tx, ids);
+  await holdCards(tx, ids, 'queued');
+  return ids;
+}
