@@ -159,9 +159,10 @@ const UNLISTED = {
     {},
   ),
   // These are met mostly with an owner: a közelében, a hívei, a javára.
-  ...each('hív közel mély veszt', { his: '~e' }),
-  mivolt: { his: '~a' },
-  hátul: { his: '~ja' },
+  ...each('hív mély', { his: '~e' }),
+  ...each('közel veszt', { ownedOnly: true, his: '~e', hisMany: '' }),
+  mivolt: { ownedOnly: true, his: '~a', hisMany: '' },
+  hátul: { ownedOnly: true, his: '~ja' },
   jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
   lakcím: { harmony: 'front' },
   projekt: {},

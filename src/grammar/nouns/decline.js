@@ -73,6 +73,7 @@ export function allNounForms(nominal, cell) {
   const { facts } = nominal;
   if (facts.table) return tabledForms(facts.table, cell);
   if (facts.onlyCases && (!isBare(cell) || !facts.onlyCases.includes(cell.case))) return NONE;
+  if (facts.ownedOnly && !cell.owner) return NONE;
   if (cell.degree) return isGradable(nominal) ? gradedForms(nominal, cell, plainForms) : NONE;
   if (cell.number !== 'pl' && !cell.owner) return plainForms(nominal, cell);
   if (facts.singularOnly || (facts.unowned && cell.owner)) return NONE;

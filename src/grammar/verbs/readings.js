@@ -32,9 +32,9 @@ export const verbReadings = (word, options) => formsBehind(word, options).map(re
 function wordOf(hit) {
   const { verb, cell, form, text } = hit;
   const partOfSpeech = cell.tense === 'verbalNoun' ? 'noun' : 'adjective';
-  // Írt is back, as ír is; after a front stem the last vowel decides: ülő, but ülés.
+  // The last vowel decides rounding: ülő and lévő, but ülés. Írt is back, as ír is.
   const isRounded = harmonyOf(text) === 'rounded';
-  const harmony = form.harmony === 'back' ? 'back' : isRounded ? 'rounded' : 'front';
+  const harmony = isRounded ? 'rounded' : form.harmony === 'back' ? 'back' : 'front';
   return {
     lemma: text,
     partOfSpeech,

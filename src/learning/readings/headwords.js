@@ -57,6 +57,13 @@ export function entryFor(lemma, partOfSpeech, id = lemma) {
     : first;
 }
 
+/** The commonest entry with this lemma that is no verb, whatever its part of speech. */
+export function namesakeEntry(lemma) {
+  const headword = headwordAt(keyOf(lemma));
+  const isIts = (entry) => entry.lemma === lemma && entry.partOfSpeech !== 'verb';
+  return headword && entriesOf(headword).find(isIts);
+}
+
 export const entryOf = ({ lemma, partOfSpeech, id }) => entryFor(lemma, partOfSpeech, id);
 
 const isFormOfAnother = ({ source, nominal, cell, partOfSpeech }) =>

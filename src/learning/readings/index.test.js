@@ -63,6 +63,11 @@ test('a noun that the lexicon has only as a participle is not chopped into a com
   expect(decline(wizard, nounCell({ case: 'accusative' })).map(textOf)).toEqual(['varázslót']);
 });
 
+test('a word whose only entry is of another class has that entry’s meaning', () => {
+  expect(first('hátulját').meaning).toBe(first('hátul').meaning);
+  expect(first('hátulját').meaning).not.toBe('');
+});
+
 test('a word that Hunspell lists twice is read once', () => {
   expect(rankedReadings('semmit').filter(({ lemma }) => lemma === 'semmi')).toHaveLength(1);
 });

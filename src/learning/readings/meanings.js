@@ -4,12 +4,12 @@ import { analyse } from '../../grammar/analyser/index.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';
-import { entryFor } from './headwords.js';
+import { entryFor, namesakeEntry } from './headwords.js';
 
 // What builds a word, as against what inflects it.
 const MEMBER_ROLES = ['stem', 'prefix', 'suffix', 'derivation'];
 const TAKING_APART = { takesApart: true };
-const TWIN_KINDS = { noun: 'adjective', adjective: 'noun' };
+const MAY_HAVE_MEMBERS = ['noun', 'adjective'];
 
 const glosses = new Map();
 const takenApart = recentCache(4000);
@@ -19,10 +19,9 @@ function glossOfEntry(entry) {
   return glosses.get(entry);
 }
 
-/** The dictionary may have as a noun what the lexicon has as an adjective, or the other way. */
+/** The dictionary may have as an adverb or adjective what is here a noun: közelében. */
 const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>
-  entryFor(lemma, partOfSpeech) ??
-  (TWIN_KINDS[partOfSpeech] && entryFor(lemma, TWIN_KINDS[partOfSpeech]));
+  entryFor(lemma, partOfSpeech) ?? (partOfSpeech === 'verb' ? undefined : namesakeEntry(lemma));
 
 /** A part's own meaning, or the first sense of the word that it is; '' if that is not known. */
 export const partMeaning = (part) =>
@@ -51,7 +50,7 @@ const memberMeaning = (part) =>
 export function membersOfReading({ nominal, parts, source }) {
   if (!nominal) return parts.filter(({ role }) => MEMBER_ROLES.includes(role));
   if (source !== 'listed') return nominal.members;
-  return nominal.partOfSpeech in TWIN_KINDS ? knownMembers(nominal.lemma) : null;
+  return MAY_HAVE_MEMBERS.includes(nominal.partOfSpeech) ? knownMembers(nominal.lemma) : null;
 }
 
 export function meaningOf(reading, entry) {
