@@ -30,6 +30,7 @@ import band29 from './band29.js';
 import band30 from './band30.js';
 import phrases from './phrases.js';
 import places from './places.js';
+import reading from './reading.js';
 
 /** The dictionary's text, an entry a line, the commonest first. docs/dictionary.md has the format. */
 export default [
@@ -65,4 +66,5 @@ export default [
   band30,
   phrases,
   places,
+  reading,
 ];

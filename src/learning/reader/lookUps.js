@@ -84,6 +84,13 @@ function ofReadings(readings, places) {
 const ofUnit = ({ said, typed, readings, places }) =>
   said ? [ofSaid(said, typed, places)] : ofReadings(readings, places);
 
+/** The word with its full stop: dr. But at a sentence's end, szül. is the verb. */
+function ofShortened(tokens, place) {
+  const isWordAtEnd = place === tokens.length - 2 && exactReadings(tokens[place])[0]?.entry;
+  if (tokens[place + 1] !== '.' || isWordAtEnd) return [];
+  return entriesSpelt(`${tokens[place]}.`).map((entry) => ofEntry(entry, [place]));
+}
+
 /** A word that nothing explains: its digits said aloud, or the ending that it seems to have. */
 function ofUnknown(word, places) {
   const unknown = {
@@ -97,6 +104,7 @@ function ofUnknown(word, places) {
   if (word.length > LONGEST_WORD) return [unknown];
   const said = numberIn(word);
   if (said) return [ofSaid(said, word, places)];
+  if (/^\d/.test(word)) return [{ ...unknown, meaning: 'a number' }];
   const [guess] = rankedReadings(word, { readings: readingsByRule(word) });
   const hasEnding = guess?.parts.some(({ role, text }) => role === 'case' && text.length > 2);
   return [
@@ -124,10 +132,8 @@ export function lookUpsAt(sentence, place) {
   const isHere = ({ places }) => places.includes(place);
   const word = tokens[place];
   const here = units.filter(isHere).sort((a, b) => Boolean(a.isDoubtful) - Boolean(b.isDoubtful));
-  const shortened =
-    tokens[place + 1] === '.' && sentence.hu.includes(`${word}. `) ? entriesSpelt(`${word}.`) : [];
   const known = [
-    ...shortened.map((entry) => ofEntry(entry, [place])),
+    ...ofShortened(tokens, place),
     ...here.flatMap(ofUnit),
     ...ofReadings(read(word), [place]),
   ];

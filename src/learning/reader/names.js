@@ -1,5 +1,7 @@
 // People's names, whose words are not to be translated: Kovács János is no smith.
 
+import { capitalise } from '../../grammar/text.js';
+
 // Common surnames that are ordinary words as well.
 const SURNAMES =
   `Nagy Kis Kovács Szabó Varga Molnár Farkas Takács Juhász Mészáros Fekete Fehér Vörös
@@ -12,30 +14,36 @@ const isCapitalised = ({ typed }) =>
   /^\p{Lu}\p{Ll}/u.test(typed) && !GREETINGS.includes(typed) && !TITLE.test(typed);
 const isOpening = ({ places }) => places[0] === 0;
 const follows = (unit, before) => before?.places.at(-1) + 1 === unit?.places[0];
-const isWife = ({ typed }) => typed.endsWith('né');
+const isWife = ({ readings: [first] }) =>
+  Boolean(first && !first.verb) && /^\p{Lu}.+né$/u.test(first.lemma);
+const isSurname = ({ typed, readings: [first] }) =>
+  SURNAMES.includes(typed) || (first?.nominal && SURNAMES.includes(capitalise(first.lemma)));
 
 const asName = ({ readings }) =>
   readings.find(({ partOfSpeech, place }) => partOfSpeech === 'name' && !place);
 const mayBeName = (unit) =>
-  Boolean(asName(unit)) || SURNAMES.includes(unit.typed) || unit.readings.length === 0;
+  Boolean(asName(unit)) || isSurname(unit) || isWife(unit) || unit.readings.length === 0;
 
 /** Any word may open a sentence with a capital, and only the last word of a name takes an ending. */
 function mayLead(unit) {
   const [first] = unit.readings;
   const isInflectedPlace = first?.place && first.cell.case !== 'nominative';
-  return !isInflectedPlace && (!isOpening(unit) || mayBeName(unit) || isWife(unit));
+  return !isInflectedPlace && (!isOpening(unit) || mayBeName(unit));
 }
 
 function nameOf(run) {
-  const reading = asName(run.at(-1));
+  const last = run.at(-1);
+  const reading = asName(last) ?? last.readings.find(({ nominal }) => nominal);
   const words = run.map(({ typed }) => typed);
-  const lemma = [...words.slice(0, -1), reading?.lemma ?? words.at(-1)].join(' ');
+  const lemma = [...words.slice(0, -1), capitalise(reading?.lemma ?? last.typed)].join(' ');
   return {
     id: `name:${lemma}`,
     lemma,
     partOfSpeech: 'name',
     meaning: run.some(isWife) ? 'a married woman’s name: -né is “Mrs”' : 'a name',
-    parts: reading?.parts ?? [],
+    parts: (reading?.parts ?? []).map((part) =>
+      part.role === 'stem' ? { ...part, text: capitalise(part.text), meaning: '' } : part,
+    ),
     places: run.flatMap(({ places }) => places),
   };
 }
@@ -47,7 +55,7 @@ function isName(run, before, next) {
   if (run.length > 1) return mayBeName(last) && (!last.readings[0]?.place || run.some(mayBeName));
   // Alone, Fekete is a name only inside a sentence, and not in Fekete Ház.
   const isAddressed = !next || ['úr', 'asszony'].includes(next.readings[0]?.lemma);
-  return SURNAMES.includes(last.typed) && !isOpening(last) && isAddressed;
+  return isSurname(last) && !isOpening(last) && isAddressed;
 }
 
 /** The look-ups of the names among a sentence's units. */

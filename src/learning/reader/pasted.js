@@ -9,6 +9,7 @@ const TOO_LONG = 'That is more than 50,000 characters. Paste it a part at a time
 // Loose accents and line ends make a text longer than it reads.
 const MOST_SHRINKING = 2;
 const NARROWEST_PAGE = 40;
+const WIDEST_PAGE = 130;
 const FULL_LINE = 0.75;
 
 // TeX sets an accent before its letter, as a character of its own.
@@ -72,14 +73,18 @@ function runsOn(line, next, width) {
   if (LIST_ITEM.test(next)) return false;
   if (isSmall(next))
     return !/^[^ ]*(?: [^ ]+){0,2}:/.test(next) || line.length >= width * FULL_LINE;
-  const isFull = width >= NARROWEST_PAGE && line.length >= width * FULL_LINE;
+  const isFull =
+    width >= NARROWEST_PAGE && line.length >= width * FULL_LINE && line.length <= width;
   return (
     / az?$/.test(line) || (isFull && (!/[.!?:”]$/.test(line) || /\b(?:dr|\d+)\.$/i.test(line)))
   );
 }
 
 function unwrapped(lines) {
-  const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
+  const width = lines.reduce(
+    (widest, { length }) => (length > WIDEST_PAGE ? widest : Math.max(widest, length)),
+    0,
+  );
   const paragraphs = [];
   lines.forEach((line, at) => {
     const before = lines[at - 1];

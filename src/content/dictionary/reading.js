@@ -1,0 +1,54 @@
+export default `
+szakácskönyv|n|cookery book; cookbook
+varrógép|n|sewing machine
+belülről|adv|from inside
+elszaval|v|to recite (a poem)
+nyomda|n|printing house; printer's
+röplap|n|leaflet; flyer
+túlra|adv|to beyond
+kettévág|v|to cut in two
+asztalosműhely|n|joiner's workshop
+daru#bird|n|crane (the bird)
+továbbrepül|v|to fly on
+halastó|n|fishpond
+letétel|n|taking (of an oath or exam); putting down
+nagyterem|n|great hall; main hall
+nevű|adj|named; called
+keresztelés|n|baptism; christening
+átvehető|adj|ready to be collected
+fényképezés|n|taking photographs; photography
+érvénytelenítés|n|cancellation (of a document); invalidation
+zenetanár|n|music teacher
+hazaérkezik|v|to arrive home
+nyomtatott|adj|printed; block (of letters)
+kelt|adj|[formal] dated (of a letter or document)
+húszéves|adj|twenty years old
+főosztály|n|department (of a ministry or office)
+megküld|v|[formal] to send
+szíveskedik|v|[formal] to be so kind as to {-ni}
+megkeresés|n|[formal] enquiry; request
+egyszerűsített|adj|simplified
+tisztelettel|adv|yours faithfully; respectfully
+üdvözlettel|adv|with kind regards
+szeretettel|adv|with love; warmly
+db|n|pc. (short for darab); piece
+szül.|adj|born (short for született)
+sz.|adj|No. (short for számú)
+u.|n|St (short for utca)
+vajas|adj|buttered; made with butter
+kölni|n|eau de cologne
+megfogad|v|to vow; to take (advice)
+daru|n|crane (the machine)
+kivonat|n|extract (from a register); certificate; summary
+átvétel|n|collection (of something ready); receipt; takeover
+írásbeli|adj|written; in writing
+beadvány|n|[formal] submission; petition
+vendégszoba|n|guest room; spare room
+id.|adj|senior (short for idősebb)
+ifj.|adj|junior (short for ifjabb)
+özv.|adj|widow of (short for özvegy); widowed
+tel.|n|tel. (short for telefon)
+ill.|conj|or (short for illetve); respectively
+ún.|adj|so-called (short for úgynevezett)
+kétharmad|n|two thirds
+`;
