@@ -6,9 +6,13 @@ import { analyse } from '../../grammar/analyser/index.js';
 import { knownNoun, nominalFrom, nounCell, nounForms } from '../../grammar/nouns/index.js';
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { articleFor, counting, dateInDigits } from '../../grammar/numbers/index.js';
+import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { elapsed } from './dates.js';
 import { fact, listed, t } from './phrases.js';
 import { placeName } from './places.js';
+
+// The same few relatives are declined again for every letter typed.
+const forms = recentCache(1000);
 
 /** A compound that the lexicon lacks declines as its last member: ikertestvéreim. */
 const nominalFor = (word) =>
@@ -17,11 +21,11 @@ const nominalFor = (word) =>
   nominalFrom(word);
 
 /** The word in one cell. Of a phrase, only the last word takes the ending: egyetemi tanárként. */
-export function inflected(words, cell) {
-  const word = words.split(' ').pop();
-  const [form] = nounForms(nominalFor(word), nounCell(cell));
-  return words.slice(0, -word.length) + form;
-}
+export const inflected = (words, cell) =>
+  forms(`${words} ${cell.number} ${cell.owner} ${cell.case}`, () => {
+    const word = words.split(' ').pop();
+    return words.slice(0, -word.length) + nounForms(nominalFor(word), nounCell(cell))[0];
+  });
 
 export const withArticle = (words) => `${articleFor(words)} ${words}`;
 
