@@ -3,6 +3,8 @@
 
 import { capitalise } from '../../grammar/text.js';
 
+const BAR = ' | ';
+
 export const textOf = ({ parts }) => parts.map(({ text }) => text).join('');
 
 export const fact = (kind, text, en = text) => ({ parts: [{ text, kind }], en });
@@ -18,19 +20,23 @@ function asPhrase(value) {
  */
 export function t(strings, ...values) {
   if (values.some((value) => !value && value !== '')) return null;
-  const parts = [];
-  let en = null;
+  const phrase = { parts: [], en: '' };
+  let isEnglish = false;
+  const add = (text) => text && phrase.parts.push({ text });
   strings.forEach((string, at) => {
-    const value = asPhrase(values[at] ?? '');
-    const [before, after] = string.split(' | ');
-    if (en !== null) en += string + value.en;
-    else if (after === undefined) parts.push({ text: string }, ...value.parts);
+    const bar = isEnglish ? -1 : string.indexOf(BAR);
+    if (isEnglish) phrase.en += string;
+    else if (bar < 0) add(string);
     else {
-      parts.push({ text: before });
-      en = after + value.en;
+      add(string.slice(0, bar));
+      phrase.en = string.slice(bar + BAR.length);
+      isEnglish = true;
     }
+    const value = values[at] && asPhrase(values[at]);
+    if (value && isEnglish) phrase.en += value.en;
+    else if (value) phrase.parts.push(...value.parts);
   });
-  return { parts: parts.filter(({ text }) => text !== ''), en };
+  return phrase;
 }
 
 /** Those of the phrases that are there, with `between` them and `last` before the last one. */

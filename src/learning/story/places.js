@@ -11,6 +11,7 @@ import {
   placePhrase,
 } from '../../grammar/places/index.js';
 import { normalise, tidy } from '../../grammar/text.js';
+import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { fact, t } from './phrases.js';
 
 const HUNGARY = 'Magyarország';
@@ -44,6 +45,10 @@ export const hungarianPlaceOptions = () =>
 
 export const countryNamed = (name) => findPlaces(name).find(isCountry);
 
+// The whole story is read again for every letter typed.
+const sites = recentCache(500);
+const phrases = new WeakMap();
+
 const whereOf = (place) => placeForms(place).where[0];
 
 /**
@@ -55,6 +60,10 @@ export function readPlace(raw) {
   const [name, countryName, where] = ['name', 'country', 'where'].map((key) =>
     tidy(String(typed[key] ?? '')),
   );
+  return sites(JSON.stringify([name, countryName, where]), () => siteOf(name, countryName, where));
+}
+
+function siteOf(name, countryName, where) {
   const given = countryName ? countryNamed(countryName) : null;
   if (given === undefined) return { problem: `"${countryName}" is no country that we list.` };
   if (!name && !given) return { value: undefined };
@@ -76,11 +85,16 @@ const englishOf = ({ english }) => (WITH_THE.test(english) ? `the ${english}` : 
 /** Kassa, az Egyesült Államok */
 export const placeName = (place) => place && fact('place', placePhrase(place), englishOf(place));
 
-function directed(place, direction) {
-  if (!place) return null;
+function phraseFor(place, direction) {
   const en = `${PREPOSITIONS[direction]} ${englishOf(place)}`;
   if (isCertain(place)) return fact('place', placePhrase(place, direction), en);
   return t`egy ${placeName(place)} nevű ${UNNAMED[direction]} | ${en}`;
+}
+
+function directed(place, direction) {
+  if (!place) return null;
+  if (!phrases.has(place)) phrases.set(place, {});
+  return (phrases.get(place)[direction] ??= phraseFor(place, direction));
 }
 
 /** Kassán. These take a story's place, or an option that has one. */

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { DateTime, Info } from 'luxon';
 import { misspelt } from '../../../test/spelling.js';
 import { randomStory, TODAY } from '../../../test/stories.js';
-import { analyse } from '../../grammar/analyser/index.js';
 import { sayNumber, spellOut } from '../../grammar/numbers/index.js';
 import { seededRandom } from '../random.js';
+import { rankedReadings } from '../readings/index.js';
 import { answersTo } from './answers/index.js';
 import { checkStory } from './check.js';
 import { ANSWER_IDS, storyCv } from './index.js';
@@ -16,16 +16,20 @@ let lives;
 let sentences;
 
 beforeAll(() => {
+  const distinct = new Map();
+  // Most sentences come again and again, and keeping each once spares the memory.
+  function share(passage) {
+    for (const each of passage.sentences) if (!distinct.has(each.hu)) distinct.set(each.hu, each);
+    passage.sentences = passage.sentences.map(({ hu }) => distinct.get(hu));
+  }
   lives = fc.sample(fc.integer(), STORIES).map((seed) => {
     const story = randomStory(seededRandom(seed));
     const { facts } = checkStory(story, TODAY);
-    return { facts, answers: answersTo(facts), cv: storyCv(story, TODAY) };
+    const [answers, cv] = [answersTo(facts), storyCv(story, TODAY)];
+    [...answers.flatMap(({ short, full }) => [short, full]), ...cv.paragraphs].forEach(share);
+    return { facts, answers, cv };
   });
-  const passages = lives.flatMap(({ answers, cv }) => [
-    ...answers.flatMap(({ short, full }) => [short, full]),
-    ...cv.paragraphs,
-  ]);
-  sentences = [...new Map(passages.flatMap((p) => p.sentences).map((s) => [s.hu, s])).values()];
+  sentences = [...distinct.values()];
 });
 
 /** The sentence with a word standing in for each name, which is the learner's own text. */
@@ -63,7 +67,7 @@ test('every word that is no name is read by the analyser and by Hunspell, with i
   const texts = new Set(sentences.map((each) => withoutNames(each, 'ő', ['name', 'place'])));
   const words = wordsIn(wordsIn([...texts]).map(spellOut));
   expect(words.length).toBeGreaterThan(1500);
-  expect(words.filter((word) => /\d/.test(word) || analyse(word).length === 0)).toEqual([]);
+  expect(words.filter((word) => /\d/.test(word) || rankedReadings(word).length === 0)).toEqual([]);
   expect(await misspelt(words)).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
-import { analyse } from '../../grammar/analyser/index.js';
 import { normalise, tidy } from '../../grammar/text.js';
+import { rankedReadings } from '../readings/index.js';
 
 const WORD = /[\p{L}\d]+(?:[-'’][\p{L}\d]+)*/gu;
 
@@ -20,5 +20,5 @@ export const isOwn = ({ isExample, rewrite }) => !isExample || rewrite !== null;
 export function unknownWords(text, given = '') {
   const known = new Set(normalise(given).match(WORD));
   const words = new Set(tidy(text).match(WORD));
-  return [...words].filter((word) => !known.has(normalise(word)) && analyse(word).length === 0);
+  return [...words].filter((word) => !known.has(normalise(word)) && rankedReadings(word).length === 0);
 }

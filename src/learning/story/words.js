@@ -27,7 +27,7 @@ export const inflected = (words, cell) =>
     return words.slice(0, -word.length) + nounForms(nominalFor(word), nounCell(cell))[0];
   });
 
-export const withArticle = (words) => `${articleFor(words)} ${words}`;
+export const withArticle = (words) => forms(words, () => `${articleFor(words)} ${words}`);
 
 export const named = (text) => text && fact('name', text);
 
