@@ -16,7 +16,16 @@ export function writtenStory(start) {
 export const writtenStories = () =>
   readdirSync('test/stories').map((name) => [name, writtenStory(name)]);
 
-const NAMES = ["O'Neil", 'Szűcs', 'van der Berg', 'Đorđević', 'ANNA MÁRIA', 'Éva', 'Lee Jr.', 'Åsa'];
+const NAMES = [
+  "O'Neil",
+  'Szűcs',
+  'van der Berg',
+  'Đorđević',
+  'ANNA MÁRIA',
+  'Éva',
+  'Lee Jr.',
+  'Åsa',
+];
 const UNLISTED = ['Kisbodzás', 'Obermühle', 'Felsőgörbény', 'Moose Creek', 'Pusztafalva', 'Loué'];
 // The years in which the dates of a section mostly make sense.
 const YEARS = {
@@ -41,7 +50,8 @@ export function randomStory(random) {
     yesNo: () => random() < 0.7,
     number: ({ least, most }) => between(least, random() < 0.5 ? least + 2 : most),
     year: (_, path) => year(path),
-    date: (_, path) => [year(path), between(1, 12), between(1, 31)].slice(0, between(1, 4)).join('-'),
+    date: (_, path) =>
+      [year(path), between(1, 12), between(1, 31)].slice(0, between(1, 4)).join('-'),
     one: ({ options }) => pick(options(), random).value,
     several: ({ options, most }) => sample(options(), between(1, most), random).map((o) => o.value),
     place: () => ({

@@ -40,6 +40,8 @@ export function useStoryForm() {
       return ok;
     }
 
-    return stored && { values: { ...stored.values, ...edits }, rewrites: stored.rewrites, change, erase };
+    return (
+      stored && { values: { ...stored.values, ...edits }, rewrites: stored.rewrites, change, erase }
+    );
   }, [stored, edits, save]);
 }

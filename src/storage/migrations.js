@@ -136,6 +136,16 @@ const MIGRATIONS = [
   CREATE TRIGGER ratingsChanged AFTER INSERT ON ratings
     BEGIN INSERT OR IGNORE INTO staleCards VALUES (new.wordId); END;
   `,
+  `
+  CREATE TABLE storyFacts (
+    id TEXT PRIMARY KEY, json TEXT NOT NULL, updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  );
+
+  CREATE TABLE storyRewrites (
+    id TEXT PRIMARY KEY, text TEXT NOT NULL, basis TEXT NOT NULL, updatedAt INTEGER NOT NULL,
+    deviceId TEXT NOT NULL
+  );
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

@@ -1,5 +1,6 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { MAX_INTERVAL, MIN_EASE, RATINGS } from '../learning/scheduling.js';
+import { isStoredFact, LONGEST_REWRITE } from '../learning/story/paths.js';
 import { pairKey, validateWord } from '../learning/wordRules.js';
 
 // Records that can change say when and where they last did.
@@ -207,6 +208,20 @@ export const RECORD_TYPES = {
       ...STAMP,
     },
     isValid: ({ status }) => ['queued', 'pending', 'approved', 'rejected'].includes(status),
+    syncs: false,
+  }),
+  // One field of My story, by its path. The story never enters the sync log, which cannot be erased.
+  storyFact: defineType({
+    table: 'storyFacts',
+    fields: { id: 'string', json: 'string', ...STAMP },
+    isValid: ({ id, json }) => isStoredFact(id, json),
+    syncs: false,
+  }),
+  // An interview answer in the learner's own words, and what the app would have said at the time.
+  storyRewrite: defineType({
+    table: 'storyRewrites',
+    fields: { id: 'string', text: 'string', basis: 'string', ...STAMP },
+    isValid: ({ text }) => text !== '' && text.length <= LONGEST_REWRITE,
     syncs: false,
   }),
 };

@@ -31,7 +31,8 @@ function outOfOrder(date, { notBefore = [], notAfter = [] }, find) {
   const later = notBefore.find((path) => order(path) < 0);
   const earlier = notAfter.find((path) => order(path) > 0);
   return (
-    (later && `That is before ${EVENTS[later]}.`) || (earlier && `That is after ${EVENTS[earlier]}.`)
+    (later && `That is before ${EVENTS[later]}.`) ||
+    (earlier && `That is after ${EVENTS[earlier]}.`)
   );
 }
 
@@ -57,7 +58,8 @@ function checkFields(fields, raw, base, result) {
     } else if (!isBlank(typed)) {
       const { value, problem } = readValue(typed, field, facts.today);
       const refusal =
-        problem || (value && (outOfOrder(value, field, find) || field.conflict?.(value, facts, own)));
+        problem ||
+        (value && (outOfOrder(value, field, find) || field.conflict?.(value, facts, own)));
       if (refusal) problems[path] = refusal;
       else if (value !== undefined) own[name] = value;
     }

@@ -17,9 +17,23 @@ test.each([
   [{ ...BORN, 'mother.born': 1990 }, 'That is after you were born.'],
   [{ ...BORN, 'mother.life': 'dead', 'mother.died': 1984 }, 'That is before you were born.'],
   [{ ...BORN, 'children.list.1.born': 1980 }, 'That is before you were born.'],
-  [{ ...GRANDFATHER, 'father.born': 1950, 'ancestor.born': 1960 }, 'That is after your father was born.'],
-  [{ 'ancestor.line': 'mother', 'mother.born': 1950, 'ancestor.emigrated': true, 'ancestor.left': 1921 }, 'That is before they were born.'],
-  [{ 'partner.status': 'single', 'ancestor.basis': 'spouse' }, 'The step about your spouse does not say married.'],
+  [
+    { ...GRANDFATHER, 'father.born': 1950, 'ancestor.born': 1960 },
+    'That is after your father was born.',
+  ],
+  [
+    {
+      'ancestor.line': 'mother',
+      'mother.born': 1950,
+      'ancestor.emigrated': true,
+      'ancestor.left': 1921,
+    },
+    'That is before they were born.',
+  ],
+  [
+    { 'partner.status': 'single', 'ancestor.basis': 'spouse' },
+    'The step about your spouse does not say married.',
+  ],
   [{ 'me.familyName': 'Иванов' }, 'Use Latin letters, as your passport does.'],
   [{ 'me.birthplace': 'Paris, Texas' }, 'Give the name of one place, with no digits or commas.'],
   [{ 'home.rooms': '2.5' }, 'Give a whole number from 1 to 20.'],
@@ -50,6 +64,7 @@ test('what an earlier answer rules out is no fact', () => {
 });
 
 test('a child keeps their key when an elder one is removed', () => {
-  const { list } = check({ 'children.list.3.name': 'Ida', 'children.list.1.name': undefined }).facts.children;
+  const { list } = check({ 'children.list.3.name': 'Ida', 'children.list.1.name': undefined }).facts
+    .children;
   expect(list).toEqual([{ key: 3, name: 'Ida' }]);
 });

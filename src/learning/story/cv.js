@@ -57,7 +57,8 @@ function lot(relative) {
 function parent(each) {
   const name = fullName(each);
   const isMaidenName = each.key === 'mother' && each.familyName;
-  const called = each.givenNames && (isMaidenName ? t`születési nevén ${name} | born ${name}` : name);
+  const called =
+    each.givenNames && (isMaidenName ? t`születési nevén ${name} | born ${name}` : name);
   const who = t`${each.bare}, ${called}, | ${each.bare}, ${called},` ?? each.bare;
   const first =
     born(who, inYear(each.born), at(each.birthplace)) ??
@@ -71,7 +72,8 @@ function studies({ level, subject, place, finished }) {
   const lead = level ? `${level.adjective} ` : '';
   const clause = event(t`fejeztem be | I finished my studies`, on(finished), at(place));
   const ending = t`${lead}tanulmányaimat ${clause} | ${clause}`;
-  const where = place && t`${ending}, ahol ${subject} tanultam | ${ending}, where I read ${subject}`;
+  const where =
+    place && t`${ending}, ahol ${subject} tanultam | ${ending}, where I read ${subject}`;
   return where ? [where] : [ending ?? level, t`${subject} tanultam | I studied ${subject}`];
 }
 
@@ -96,7 +98,11 @@ function career(work) {
 function marriage(facts) {
   const them = partnerOf(facts);
   const name = fullName(them);
-  const wedding = event(t`kötöttem házasságot | I married`, on(them.wedding), at(them.weddingPlace));
+  const wedding = event(
+    t`kötöttem házasságot | I married`,
+    on(them.wedding),
+    at(them.weddingPlace),
+  );
   const who = t`${them.bare}, ${personalName(them)}, | ${them.bare}, ${name},` ?? them.bare;
   const calling = of(who, lot(them) ?? passedAway(them));
   const verb = is(them.status, 'widowed') ? t`${name} volt | was ${name}` : t`${name} | is ${name}`;

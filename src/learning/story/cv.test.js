@@ -8,8 +8,12 @@ const paragraphsOf = (story) => storyCv(story, TODAY).paragraphs.map(({ hu }) =>
 test('the CV is formal prose, from birth to motives', () => {
   const [first, parents, career, family] = paragraphsOf(writtenStory('03'));
   expect(first).toMatch(/^Alulírott Katz Miriam 1944\. október 23-án születtem Nagyváradon\. /);
-  expect(parents).toContain('Édesapám, Weisz Jenő, 1912-ben született. Órás volt, 1944-ben hunyt el.');
-  expect(career).toMatch(/vegyészként dolgoztam egy laboratóriumban\. 2006-ban vonultam nyugdíjba\.$/);
+  expect(parents).toContain(
+    'Édesapám, Weisz Jenő, 1912-ben született. Órás volt, 1944-ben hunyt el.',
+  );
+  expect(career).toMatch(
+    /vegyészként dolgoztam egy laboratóriumban\. 2006-ban vonultam nyugdíjba\.$/,
+  );
   expect(family).toContain('Három gyermekem született: két fiú és egy lány.');
   expect(storyCv(writtenStory('03'), TODAY).closing.map(({ hu }) => hu)).toEqual([
     'Haifa, 2027. január 6.',

@@ -25,10 +25,7 @@ export function compareDates(a, b) {
 function monthsBetween(from, to) {
   const bound = (date, month, day) => ({ month, day, ...date });
   const count = (a, b) => (b.year - a.year) * 12 + b.month - a.month - Number(b.day < a.day);
-  return [
-    count(bound(from, 12, 31), bound(to, 1, 1)),
-    count(bound(from, 1, 1), bound(to, 12, 31)),
-  ];
+  return [count(bound(from, 12, 31), bound(to, 1, 1)), count(bound(from, 1, 1), bound(to, 12, 31))];
 }
 
 /** Whole units of `months` from one date to another, or null where the dates leave it open. */

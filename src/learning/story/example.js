@@ -1,4 +1,9 @@
-import { EXAMPLE_CHILD, EXAMPLE_ELDER, EXAMPLE_NAMES, EXAMPLE_STORY } from '../../content/story/example.js';
+import {
+  EXAMPLE_CHILD,
+  EXAMPLE_ELDER,
+  EXAMPLE_NAMES,
+  EXAMPLE_STORY,
+} from '../../content/story/example.js';
 import { checkStory } from './check.js';
 import { childrenOf } from './kin.js';
 import { SECTIONS } from './steps/index.js';

@@ -13,20 +13,33 @@ test.each([
   [{ me: { surname: 'Kiss' } }, /^me\.surname: There is no such field\. There are: familyName,/],
   [{ me: 'Kiss Anna' }, /^me: Give its fields/],
   [{ me: { givenNames: ['A', 'B'] } }, /^me\.givenNames: Give one value\.$/],
-  [{ me: { birthplace: { town: 'Eger' } } }, /^me\.birthplace: Give one value, or its name, country, where\.$/],
-  [{ work: { job: 'software' } }, /^work\.job: "software" is not listed\. Try "software developer"\.$/],
+  [
+    { me: { birthplace: { town: 'Eger' } } },
+    /^me\.birthplace: Give one value, or its name, country, where\.$/,
+  ],
+  [
+    { work: { job: 'software' } },
+    /^work\.job: "software" is not listed\. Try "software developer"\.$/,
+  ],
   [{ father: { died: 2001 } }, /^father\.died: It does not apply with "life" as it is\.$/],
   [{ children: { list: { name: 'Ida' } } }, /^children\.list: Give a list/],
-  [{ children: { list: [{}, { born: '2010-06-31' }] } }, /^children\.list\.2\.born: June has 30 days\.$/],
+  [
+    { children: { list: [{}, { born: '2010-06-31' }] } },
+    /^children\.list\.2\.born: June has 30 days\.$/,
+  ],
   [{ rewrites: { wedding: 'Nincs.' } }, /^rewrites\.wedding: This story has no such answer\.$/],
-  [{ rewrites: { job: 'a'.repeat(501) } }, /^rewrites\.job: Give a text of up to 500 characters\.$/],
+  [
+    { rewrites: { job: 'a'.repeat(501) } },
+    /^rewrites\.job: Give a text of up to 500 characters\.$/,
+  ],
 ])('%j is refused with its cause', (json, cause) => {
   expect(readStoryFile(json, TODAY).problems).toEqual([expect.stringMatching(cause)]);
 });
 
 test('there are over 150 jobs, and no list has a value or a label twice', () => {
   expect(JOBS.length).toBeGreaterThan(150);
-  const fieldsIn = (fields) => Object.values(fields).flatMap((f) => (f.fields ? fieldsIn(f.fields) : f));
+  const fieldsIn = (fields) =>
+    Object.values(fields).flatMap((f) => (f.fields ? fieldsIn(f.fields) : f));
   const lists = SECTIONS.flatMap(({ fields }) => fieldsIn(fields)).map((f) => f.options?.() ?? []);
   const repeated = (texts) => texts.filter((text, at) => texts.indexOf(text) < at);
   for (const column of ['value', 'label']) {

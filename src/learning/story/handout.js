@@ -25,7 +25,9 @@ export const tutorAnswers = (story, rewrites, today) =>
   storyAnswers(story, today).map((answer) => withRewrite(answer, rewrites));
 
 function answerLines({ question, title, short, full, rewrite, isExample }) {
-  const heading = question ? [hu(question.hu, 'h2'), en(question.en)] : [{ ...en(title), tag: 'h2' }];
+  const heading = question
+    ? [hu(question.hu, 'h2'), en(question.en)]
+    : [{ ...en(title), tag: 'h2' }];
   if (rewrite) return [...heading, hu(rewrite.text), en("In the learner's own words.")];
   const passages = full.hu === short.hu ? [short] : [short, full];
   return [
@@ -57,6 +59,8 @@ export function handoutText(cv, answers = []) {
 export function handoutHtml(cv, answers = []) {
   const escaped = (text) => text.replace(/[&<>"]/g, (sign) => ENTITIES[sign]);
   const element = ({ tag, lang, text }) => `<${tag} lang="${lang}">${escaped(text)}</${tag}>`;
-  const body = sectionsOf(cv, answers).map((lines) => `<section>${lines.map(element).join('')}</section>`);
+  const body = sectionsOf(cv, answers).map(
+    (lines) => `<section>${lines.map(element).join('')}</section>`,
+  );
   return `<!doctype html><html lang="hu"><meta charset="utf-8"><title>${CV_TITLE}</title><style>${STYLE}</style>${body.join('')}</html>`;
 }

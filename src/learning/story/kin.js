@@ -50,7 +50,8 @@ function rankAmong(group, child) {
   const isTwin = (other) =>
     other !== child && other.born && child.born && compareDates(other.born, child.born) === 0;
   if (group.length === 1) return [];
-  if (group.some(isTwin)) return [numberInWords(at + 1, { kind: 'ordinal' }), englishOrdinal(at + 1)];
+  if (group.some(isTwin))
+    return [numberInWords(at + 1, { kind: 'ordinal' }), englishOrdinal(at + 1)];
   if (group.length === 2) return at === 0 ? ['idősebb', 'elder'] : ['fiatalabb', 'younger'];
   if (at === 0) return ['legidősebb', 'eldest'];
   if (at === group.length - 1) return ['legfiatalabb', 'youngest'];
@@ -85,7 +86,10 @@ export function forebear(line, { withSide } = {}) {
 const linesFrom = (lines) =>
   lines[0].length > FOREBEARS.length
     ? []
-    : [...lines, ...linesFrom(lines.flatMap((line) => Object.keys(SIDES).map((up) => [...line, up])))];
+    : [
+        ...lines,
+        ...linesFrom(lines.flatMap((line) => Object.keys(SIDES).map((up) => [...line, up]))),
+      ];
 
 /** Every ancestor that can be picked. */
 export const LINES = linesFrom([['father'], ['mother']]).map((line) => {
@@ -100,7 +104,8 @@ export const parentsOf = (facts) =>
 /** An ancestor who is a parent has that parent's facts. */
 export function ancestorOf(facts) {
   const line = facts.ancestor.line?.line;
-  if (!line) return { ...facts.ancestor, ...kin('felmenő', 'ancestor', null, ['magyar', 'Hungarian']) };
+  if (!line)
+    return { ...facts.ancestor, ...kin('felmenő', 'ancestor', null, ['magyar', 'Hungarian']) };
   return { ...(line.length === 1 && facts[line[0]]), ...facts.ancestor, line, ...forebear(line) };
 }
 

@@ -1,9 +1,21 @@
 // A story is stored one field at a time, by path: me.born, children.list.2.name. So a backup merges
 // field by field, and a child's number outlasts the removal of an elder one.
 
-export const FACT_PATH = /^[a-z]+\.[a-z]+(?:\.\d{1,6}\.[a-z]+)?$/i;
+const FACT_PATH = /^[a-z]+\.[a-z]+(?:\.\d{1,6}\.[a-z]+)?$/i;
 
 export const LONGEST_REWRITE = 500;
+
+const LONGEST_VALUE = 1000;
+
+/** Whether a path and a value's JSON, as from a backup, can be stored. checkStory judges the rest. */
+export function isStoredFact(path, json) {
+  if (!FACT_PATH.test(path) || json.length > LONGEST_VALUE) return false;
+  try {
+    return JSON.parse(json) !== null;
+  } catch {
+    return false;
+  }
+}
 
 /** The story that a table of values by path makes. */
 export function storyFrom(values) {

@@ -75,7 +75,8 @@ export const passage = (sentences) => ({
 });
 
 /** What `say` makes of the picked options as a list, or the sentence of one that stands alone. */
-export const ofPicked = (picked, say, join = listed) => (picked?.[0].isSole ? picked[0] : say(join(picked)));
+export const ofPicked = (picked, say, join = listed) =>
+  picked?.[0].isSole ? picked[0] : say(join(picked));
 
 /**
  * A clause that tells when or where. The first detail that is known stands before the verb, as its

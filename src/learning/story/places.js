@@ -101,7 +101,8 @@ function directed(place, direction) {
 export const at = (site) => directed(site?.place, 'where');
 export const to = (site) => directed(site?.place, 'to');
 
-export const inCountry = (site) => site && !isCountry(site.place) && directed(site.country, 'where');
+export const inCountry = (site) =>
+  site && !isCountry(site.place) && directed(site.country, 'where');
 
 /** Kassa ma Szlovákiában van. It says nothing of where the place lay before. */
 export function whereItIs(site) {

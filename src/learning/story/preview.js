@@ -3,7 +3,8 @@ import { isOwn } from './rewrites.js';
 
 const EXAMPLES_SHOWN = 3;
 
-const factsIn = ({ parts }) => parts.filter(({ kind }) => kind).map(({ text }) => text.toLowerCase());
+const factsIn = ({ parts }) =>
+  parts.filter(({ kind }) => kind).map(({ text }) => text.toLowerCase());
 
 /**
  * What a step of the form shows of its answers: `{ answer, more }`, where `more` has those of the

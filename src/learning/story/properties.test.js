@@ -58,7 +58,8 @@ test('every sentence is complete, in both languages', () => {
   const HOLE = /undefined|null|false|NaN|object|\s\s|\s[,.:]|[,:][,.:]|\.\./;
   const isWhole = (text) => /^[\p{Lu}\d].*\S\.$/u.test(text) && !HOLE.test(text);
   const broken = sentences.filter(
-    (sentence) => !isWhole(withoutNames(sentence, 'X').replace(/X$/, 'X.')) || !isWhole(sentence.en),
+    (sentence) =>
+      !isWhole(withoutNames(sentence, 'X').replace(/X$/, 'X.')) || !isWhole(sentence.en),
   );
   expect(broken.slice(0, 10).map(({ hu, en }) => [hu, en])).toEqual([]);
 });
@@ -98,7 +99,12 @@ function heard({ text }) {
 const numbersIn = ({ parts }) => parts.filter(({ kind }) => kind === 'number');
 
 const yearsSince = (date) =>
-  Math.floor(DateTime.fromISO(TODAY, { zone: 'utc' }).diff(DateTime.fromObject(date, { zone: 'utc' }), 'years').years);
+  Math.floor(
+    DateTime.fromISO(TODAY, { zone: 'utc' }).diff(
+      DateTime.fromObject(date, { zone: 'utc' }),
+      'years',
+    ).years,
+  );
 
 const FACT_OF = {
   birthDate: ({ me }) => me.born,

@@ -20,5 +20,7 @@ export const isOwn = ({ isExample, rewrite }) => !isExample || rewrite !== null;
 export function unknownWords(text, given = '') {
   const known = new Set(normalise(given).match(WORD));
   const words = new Set(tidy(text).match(WORD));
-  return [...words].filter((word) => !known.has(normalise(word)) && rankedReadings(word).length === 0);
+  return [...words].filter(
+    (word) => !known.has(normalise(word)) && rankedReadings(word).length === 0,
+  );
 }

@@ -17,14 +17,17 @@ export const isBlank = (raw) =>
 
 function readText(raw) {
   const value = tidy(String(raw));
-  return value.length > LONGEST_TEXT ? { problem: `Use up to ${LONGEST_TEXT} characters.` } : { value };
+  return value.length > LONGEST_TEXT
+    ? { problem: `Use up to ${LONGEST_TEXT} characters.` }
+    : { value };
 }
 
 /** A name typed all in one case, as a passport has it, gets its capitals. */
 function readName(raw) {
   const { value, problem } = readText(raw);
   if (problem) return { problem };
-  if (!NAME.test(value)) return { problem: 'A name has only letters, spaces, hyphens and apostrophes.' };
+  if (!NAME.test(value))
+    return { problem: 'A name has only letters, spaces, hyphens and apostrophes.' };
   if (!LATIN.test(value)) return { problem: 'Use Latin letters, as your passport does.' };
   const isOneCase = value === value.toLowerCase() || value === value.toUpperCase();
   return { value: isOneCase ? value.toLowerCase().replace(/[\p{L}\p{M}]+/gu, capitalise) : value };

@@ -47,7 +47,8 @@ export default function Field({ field, path, owner, fact, form }) {
     onFocus: () => form.setFocused(path),
   };
 
-  if (type === 'place') return <PlaceField {...typing} {...{ name, value, onChange }} site={fact} />;
+  if (type === 'place')
+    return <PlaceField {...typing} {...{ name, value, onChange }} site={fact} />;
   if (type === 'date' || type === 'year') {
     return <DateField {...{ label, name, value, error, onChange }} isYear={type === 'year'} />;
   }

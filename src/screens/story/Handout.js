@@ -36,7 +36,8 @@ export default function Handout({ cv, story, rewrites, today }) {
     notify({ message: 'Copied.' });
   }
 
-  const share = (text) => saveFile({ name: 'oneletrajz.txt', mimeType: 'text/plain', pieces: [text] });
+  const share = (text) =>
+    saveFile({ name: 'oneletrajz.txt', mimeType: 'text/plain', pieces: [text] });
 
   return (
     <Card>
@@ -44,7 +45,12 @@ export default function Handout({ cv, story, rewrites, today }) {
       <AppText variant="small">
         No native speaker has checked these sentences. If you know one, ask them to.
       </AppText>
-      <Choices label="What to include" options={CONTENTS} value={hasAnswers} onChange={setHasAnswers} />
+      <Choices
+        label="What to include"
+        options={CONTENTS}
+        value={hasAnswers}
+        onChange={setHasAnswers}
+      />
       <ButtonRow>
         <Button label="Copy" kind="secondary" onPress={action('copy', handoutText, copy)} />
         <Button label="Share" kind="secondary" onPress={action('share', handoutText, share)} />

@@ -23,7 +23,10 @@ function Option({ option, isPicked, role, disabled, onPress }) {
       onPress={onPress}
       style={[styles.line, styles.option, isPicked && styles.picked, disabled && styles.disabled]}
     >
-      <AppText color={isPicked ? 'onPrimary' : disabled ? 'mutedText' : 'text'} style={styles.words}>
+      <AppText
+        color={isPicked ? 'onPrimary' : disabled ? 'mutedText' : 'text'}
+        style={styles.words}
+      >
         {option.label}
       </AppText>
       {isPicked && <Icon name="checkmark" size={20} color="onPrimary" />}
@@ -84,9 +87,15 @@ function Picker({ label, options, picked, most, onChange, onClose }) {
       )}
       <ButtonRow>
         {shown.length < found.length && (
-          <Button label={`Show all ${found.length}`} kind="secondary" onPress={() => setLimit(Infinity)} />
+          <Button
+            label={`Show all ${found.length}`}
+            kind="secondary"
+            onPress={() => setLimit(Infinity)}
+          />
         )}
-        {picked.length > 0 && <Button label="Clear" kind="secondary" onPress={() => onChange([])} />}
+        {picked.length > 0 && (
+          <Button label="Clear" kind="secondary" onPress={() => onChange([])} />
+        )}
         {most > 1 && <Button label="Done" onPress={onClose} />}
       </ButtonRow>
     </Dialog>

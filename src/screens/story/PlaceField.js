@@ -22,7 +22,8 @@ function Endings({ site: { place, choices }, where, onChoose }) {
   return (
     <>
       <AppText variant="small">
-        {question} Its spelling does not tell. Until you choose, your sentences do without the ending.
+        {question} Its spelling does not tell. Until you choose, your sentences do without the
+        ending.
       </AppText>
       <Choices
         label={question}
@@ -58,7 +59,11 @@ export default function PlaceField({ name, value = {}, site, onChange, ...text }
       />
       {site?.place.isListed && !isCountry(site.place) && <Recognised place={site.place} />}
       {site?.choices.length > 0 && (
-        <Endings site={site} where={value.where} onChoose={(where) => onChange({ ...value, where })} />
+        <Endings
+          site={site}
+          where={value.where}
+          onChoose={(where) => onChange({ ...value, where })}
+        />
       )}
     </View>
   );

@@ -65,7 +65,9 @@ export default function RewriteDialog({ answer, onClose }) {
         label="Your answer, in Hungarian"
         value={text}
         onChangeText={setText}
-        error={excess > 0 ? `Use up to ${LONGEST_REWRITE} characters: ${excess} too many.` : failure}
+        error={
+          excess > 0 ? `Use up to ${LONGEST_REWRITE} characters: ${excess} too many.` : failure
+        }
         autoCapitalize="sentences"
         multiline
         rows={5}

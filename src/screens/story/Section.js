@@ -13,7 +13,8 @@ function Fields({ fields, base, facts, owner, form }) {
   return Object.entries(fields).map(([name, field]) => {
     const path = `${base}.${name}`;
     if (form.idle.has(path)) return null;
-    if (field.type === 'list') return <List key={path} {...{ field, path, form }} items={facts[name]} />;
+    if (field.type === 'list')
+      return <List key={path} {...{ field, path, form }} items={facts[name]} />;
     return <Field key={path} {...{ field, path, owner, form }} fact={facts[name]} />;
   });
 }

@@ -50,8 +50,8 @@ const Contents = memo(function Contents({ form, navigation }) {
     <Page>
       <Card>
         <AppText>
-          Give your facts in English, and get them back in Hungarian. Every question is optional, and
-          all is saved as you type.
+          Give your facts in English, and get them back in Hungarian. Every question is optional,
+          and all is saved as you type.
         </AppText>
         <AppText variant="small" color="mutedText">
           {KEPT_HERE}

@@ -48,8 +48,7 @@ function papers(documents = []) {
   return joined([others, listed(shortened)], t`, valamint  | , as well as `);
 }
 
-const spouseIsHungarian = (spouse) =>
-  of(spouse.my, t`magyar állampolgár | is a Hungarian citizen`);
+const spouseIsHungarian = (spouse) => of(spouse.my, t`magyar állampolgár | is a Hungarian citizen`);
 
 const descending = (test) => (facts) => byDescent(facts) && test(ancestorOf(facts));
 const hasLeft = { when: descending(({ emigrated }) => emigrated !== false) };
@@ -116,9 +115,14 @@ export const ANCESTOR = [
     answer('ancestorDied', 'death', (_, them) => person.whenDied(them), {
       when: descending(({ life, line }) => !line || is(life, 'dead')),
     }),
-    answer('ancestorKnew', 'whether you met', (_, them) => [acquaintance(them), person.died(again(them), on(them.died))], {
-      when: descending(({ life, line }) => !line || (is(life, 'dead') && line.length > 1)),
-    }),
+    answer(
+      'ancestorKnew',
+      'whether you met',
+      (_, them) => [acquaintance(them), person.died(again(them), on(them.died))],
+      {
+        when: descending(({ life, line }) => !line || (is(life, 'dead') && line.length > 1)),
+      },
+    ),
     answer('ancestorLanguage', 'Hungarian', (_, them) => [
       language(them),
       person.born(again(them), at(them.birthplace)),

@@ -57,21 +57,27 @@ export function eachWith(children, whoIs, detail) {
   details.forEach((each, at) => groups.set(each.en, [...(groups.get(each.en) ?? []), at]));
   return withCommas(
     [...groups.values()].map((group) =>
-      of(listed(group.map((at) => named(children[at].name) ?? whoIs(children[at]))), details[group[0]]),
+      of(
+        listed(group.map((at) => named(children[at].name) ?? whoIs(children[at]))),
+        details[group[0]],
+      ),
     ),
   );
 }
 
 const ages = (facts) =>
-  eachWith(living(facts), ({ my }) => my, ({ born }) => age(born, facts.today));
+  eachWith(
+    living(facts),
+    ({ my }) => my,
+    ({ born }) => age(born, facts.today),
+  );
 
 function grandchildren({ grandchildren: number }) {
   if (number === 0) return t`nincs unokám | I have no grandchildren`;
   return t`${count(number)} unokám van | I have ${count(number)} ${plural(number, 'grandchild', 'grandchildren')}`;
 }
 
-const myOwnStart = (hungarian) =>
-  t`én ${learningSince(hungarian)} | ${learningSince(hungarian)}`;
+const myOwnStart = (hungarian) => t`én ${learningSince(hungarian)} | ${learningSince(hungarian)}`;
 
 const mayBeGrandparent = ({ me, children, today }) =>
   children.grandchildren > 0 ||
@@ -117,7 +123,10 @@ export const CHILDREN = [
   answer(
     'childHungarian',
     'Hungarian',
-    ({ children, hungarian }, child) => [person.speaks(child.my, children.hungarian), myOwnStart(hungarian)],
+    ({ children, hungarian }, child) => [
+      person.speaks(child.my, children.hungarian),
+      myOwnStart(hungarian),
+    ],
     { about: (facts) => living(facts)[0], when: (facts) => living(facts).length === 1 },
   ),
   answer(

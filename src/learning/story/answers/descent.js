@@ -42,4 +42,3 @@ export function howRelated({ line, my }) {
   const role = line.at(-1) === 'father' ? t`apja | father` : t`anyja | mother`;
   return t`${my} ${child} ${role} | ${my} is ${child}'s ${role}`;
 }
-

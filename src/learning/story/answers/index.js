@@ -1,4 +1,4 @@
-import { capitalise } from "../../../grammar/text.js";
+import { capitalise } from '../../../grammar/text.js';
 import { checkStory } from '../check.js';
 import { exampleFacts } from '../example.js';
 import { passage, sentence } from '../phrases.js';

@@ -10,7 +10,11 @@ test.each([
   ['01', 'children', 'Két gyerekem van: egy fiú és egy lány. A gyerekeim neve Emily és Noah.'],
   ['01', 'parentDied:father', 'Az édesapám 2015. október 9-én halt meg. 66 éves volt.'],
   ['01', 'parentJob:mother', 'Az édesanyám nyugdíjas. Korábban könyvtáros volt.'],
-  ['01', 'ancestorTownNow', 'Kassa akkor Magyarországhoz tartozott, ma Szlovákiában van. A mai hivatalos neve Košice.'],
+  [
+    '01',
+    'ancestorTownNow',
+    'Kassa akkor Magyarországhoz tartozott, ma Szlovákiában van. A mai hivatalos neve Košice.',
+  ],
   ['01', 'placesSeen', 'Jártam már Budapesten, Egerben és a Balatonon. Eger tetszett a legjobban.'],
   ['02', 'maritalStatus', 'Egyedülálló vagyok. A családi állapotom nőtlen.'],
   ['02', 'job', 'Jelenleg tanulok. Informatikát tanulok Újvidéken.'],
@@ -19,18 +23,31 @@ test.each([
   ['04', 'partnerCitizenship', 'A feleségem magyar és brit állampolgár. Debrecenben született.'],
   ['05', 'childAge:2', 'A második fiam 30 éves. 1996. május 5-én született.'],
   ['05', 'siblingNames', 'A nővéreim neve Maria és Rita, az öcséim neve José és Luís.'],
-  ['05', 'ancestorLine', 'Az ükanyám fia a dédapám, Kovács István, aki 1886-ban született. A dédapám fia a nagyapám, Kovács Antônio, aki 1915-ben született. A nagyapám fia az édesapám. Én az ő fia vagyok.'],
+  [
+    '05',
+    'ancestorLine',
+    'Az ükanyám fia a dédapám, Kovács István, aki 1886-ban született. A dédapám fia a nagyapám, Kovács Antônio, aki 1915-ben született. A nagyapám fia az édesapám. Én az ő fia vagyok.',
+  ],
   ['08', 'childNames', 'A gyerekeim neve Ben és Sam. Ben és Sam újszülött.'],
   ['11', 'fatherName', 'Az édesapámat nem ismerem.'],
   ['14', 'citizenship', 'A Fülöp-szigetek és Málta állampolgára vagyok. Manilában születtem.'],
-  ['20', 'spellName', 'Betűzöm a vezetéknevemet: gé, er, o, német esz. A keresztnevemet így írják: há, a, en, es, kötőjel, jé, ü, er, gé, e, en.'],
+  [
+    '20',
+    'spellName',
+    'Betűzöm a vezetéknevemet: gé, er, o, német esz. A keresztnevemet így írják: há, a, en, es, kötőjel, jé, ü, er, gé, e, en.',
+  ],
 ])('story %s answers %s', (name, key, sentences) => {
-  expect(answersOf(writtenStory(name))[key]).toMatchObject({ isExample: false, full: { hu: sentences } });
+  expect(answersOf(writtenStory(name))[key]).toMatchObject({
+    isExample: false,
+    full: { hu: sentences },
+  });
 });
 
 test('twins take the ending of testvér', () => {
   const list = ['Ada', 'Ida'].map((name) => ({ kind: 'twin', name }));
-  expect(answersOf({ siblings: { list } }).siblingNames.short.hu).toBe('Az ikertestvéreim neve Ada és Ida.');
+  expect(answersOf({ siblings: { list } }).siblingNames.short.hu).toBe(
+    'Az ikertestvéreim neve Ada és Ida.',
+  );
 });
 
 test('age follows the calendar, and is not guessed from a year', () => {

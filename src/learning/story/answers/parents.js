@@ -35,7 +35,9 @@ function whereParentsAre(facts) {
     return t`mindketten ${at(mother.home)} élnek | they both live ${at(mother.home)}`;
   }
   const parents = parentsOf(facts);
-  const news = parents.map(({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died)));
+  const news = parents.map(
+    ({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died)),
+  );
   if (mother.life === father.life || !news.some(Boolean)) return withCommas(news);
   return instead(withCommas(parents.map((parent, at) => news[at] ?? lifeOf(parent))));
 }
@@ -131,6 +133,9 @@ export const PARENTS = [
       siblingNames(siblings),
       siblingHomes(siblings),
     ]),
-    answer('siblingsHome', 'Where your siblings live', ({ siblings }) => [siblingHomes(siblings), siblingNames(siblings)]),
+    answer('siblingsHome', 'Where your siblings live', ({ siblings }) => [
+      siblingHomes(siblings),
+      siblingNames(siblings),
+    ]),
   ]),
 ];

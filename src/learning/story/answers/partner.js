@@ -88,7 +88,10 @@ export const PARTNER = [
     { when: hasStatus(...TOGETHER) },
   ),
   ...sharing({ when: hasStatus('married') }, [
-    answer('wedding', 'Your wedding', (facts) => [weMarried(facts.partner), facts.partner.wedding?.month && marriedFor(facts)]),
+    answer('wedding', 'Your wedding', (facts) => [
+      weMarried(facts.partner),
+      facts.partner.wedding?.month && marriedFor(facts),
+    ]),
     answer('marriedSince', 'How long you have been married', (facts) => [
       marriedFor(facts),
       t`az esküvőnk ${at(facts.partner.weddingPlace)} volt | our wedding was ${at(facts.partner.weddingPlace)}`,

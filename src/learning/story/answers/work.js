@@ -10,7 +10,8 @@ export const myWork = (work) =>
   (isWorking(work) && t`${job(work.job)} vagyok | I am ${job(work.job)}`) || work.status;
 
 const iStudied = ({ subject }) => t`${subject} tanultam | I studied ${subject}`;
-const iFinished = ({ finished }) => event(t`fejeztem be a tanulmányaimat | I finished my studies`, on(finished));
+const iFinished = ({ finished }) =>
+  event(t`fejeztem be a tanulmányaimat | I finished my studies`, on(finished));
 
 function whereIStudied({ level, place }) {
   return level
@@ -61,7 +62,8 @@ export const WORK = [
     'What you studied',
     ({ school }) => [iStudied(school), whereIStudied(school)],
     {
-      when: ({ school }) => school.subject || !is(school.level, 'primary school', 'secondary school'),
+      when: ({ school }) =>
+        school.subject || !is(school.level, 'primary school', 'secondary school'),
     },
   ),
   answer('graduated', 'When you finished', ({ school }) => [
@@ -79,7 +81,11 @@ export const WORK = [
       work.job && myWork(work),
     ]),
     answer('workLikes', 'Whether you like it', ({ work }) => [
-      ofPicked(work.likes, (why) => t`szeretem a munkámat, mert ${why} | I like my job because ${why}`, inClauses),
+      ofPicked(
+        work.likes,
+        (why) => t`szeretem a munkámat, mert ${why} | I like my job because ${why}`,
+        inClauses,
+      ),
       workingSince(work),
     ]),
     answer(
@@ -92,7 +98,12 @@ export const WORK = [
       { when: ({ work }) => isWorking(work) && !is(work.workplace, 'home') },
     ),
   ]),
-  answer('studies', 'What you study', ({ work, school }) => [iStudy(work), t`előtte ${school.level} | before that ${school.level}`], { when: hasStatus('student') }),
+  answer(
+    'studies',
+    'What you study',
+    ({ work, school }) => [iStudy(work), t`előtte ${school.level} | before that ${school.level}`],
+    { when: hasStatus('student') },
+  ),
   answer('retiredSince', 'When you retired', ({ work }) => [iRetired(work), iWorked(work)], {
     when: hasStatus('retired'),
   }),

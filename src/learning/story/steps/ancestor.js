@@ -1,4 +1,11 @@
-import { BASES, CITIZEN_BY, DOCUMENTS, LIVES, REASONS_TO_LEAVE, TRADITIONS } from '../../../content/story/family.js';
+import {
+  BASES,
+  CITIZEN_BY,
+  DOCUMENTS,
+  LIVES,
+  REASONS_TO_LEAVE,
+  TRADITIONS,
+} from '../../../content/story/family.js';
 import { compareDates } from '../dates.js';
 import { ancestorOf, BETWEEN, LINES } from '../kin.js';
 import { is } from '../phrases.js';
@@ -42,9 +49,9 @@ export const ancestor = {
     birthplace: ask.place('Born in'),
     job: ask.occupation('Job'),
     life: ask.one('Living?', LIVES, {
-...FRAMES,
-conflict: (life, facts, { born }) => is(life, 'alive') && ask.tooOld(born, facts),
-}),
+      ...FRAMES,
+      conflict: (life, facts, { born }) => is(life, 'alive') && ask.tooOld(born, facts),
+    }),
   }),
   ...all(only('life', 'dead'), {
     died: ask.date('Died on', { notBefore: ['born'] }),
@@ -82,6 +89,8 @@ export const between = BETWEEN.map((id, at) => ({
     familyName: ask.name('Family name at birth'),
     givenNames: ask.name('Given names'),
     born: ask.year('Year of birth', {
-notBefore: ['ancestor', ...BETWEEN.slice(at + 1)].map((elder) => `${elder}.born`), ...BEFORE_MY_PARENT }),
+      notBefore: ['ancestor', ...BETWEEN.slice(at + 1)].map((elder) => `${elder}.born`),
+      ...BEFORE_MY_PARENT,
+    }),
   }),
 })).reverse();

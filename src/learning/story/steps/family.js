@@ -90,4 +90,3 @@ export const siblings = {
   any: ask.yesNo('Do you have living brothers or sisters?', FRAMES),
   list: ask.list('sibling', sibling, unlessNo('any')),
 };
-

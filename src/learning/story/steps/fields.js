@@ -18,7 +18,8 @@ export const year = field('year');
 export const place = field('place');
 export const yesNo = field('yesNo');
 
-export const number = (label, least, most, rest) => field('number')(label, { least, most, ...rest });
+export const number = (label, least, most, rest) =>
+  field('number')(label, { least, most, ...rest });
 
 const picking = (type) => (label, options, rest) =>
   field(type)(label, { options: typeof options === 'function' ? options : () => options, ...rest });
