@@ -43,6 +43,7 @@ test('an unlisted noun is declined by rule, and marked so', () => {
 
 test('a form of another word is refused, with a hint', () => {
   expect(() => rows('kezet')).toThrow('Did you mean "kéz" (kezet: accusative, singular)?');
+  expect(() => rows('alatt')).toThrow(InputError);
   expect(() => rows('?!')).toThrow(InputError);
 });
 

@@ -3,6 +3,7 @@ import { listedNominals } from '../../grammar/nouns/index.js';
 import { rankedRows } from './index.js';
 
 const OPEN_CLASSES = ['noun', 'adjective', 'numeral'];
+const NEVER_DECLINED = ['postposition', 'conjunction', 'article', 'particle', 'prefix'];
 
 const isOwnLemma = ({ reading: { nominal, cell, text, lemma } }) =>
   nominal && text === lemma && cell?.case === 'nominative' && !cell.owner;
@@ -43,6 +44,7 @@ export function nominalsToDecline(text) {
       own.map(({ reading }) => reading.nominal).filter((each) => each.lemma === lemma),
     );
   }
+  if (rows[0]?.entry && NEVER_DECLINED.includes(rows[0].reading.partOfSpeech)) return [];
   const compound = compoundBehind(text);
   if (compound) return [compound];
   const isKnownForm = rows.some(({ reading, entry }) => entry && reading.nominal && reading.cell);
