@@ -438,4 +438,160 @@ székely|adj|Székely (of the Hungarians of eastern Transylvania)
 vajdasági|adj|of Vojvodina
 szlovák|n|Slovak (the language, or a person)
 horvát|n|Croatian (the language, or a person)
+másfelől|adv|on the other hand; from elsewhere
+zöldfülű|n|[informal] greenhorn
+szentlélek|n|Holy Spirit
+szívtelen|adj|heartless
+vesztés|n|losing; loss
+elbír|v|to be able to carry; to cope {valakivel/valamivel}
+alátámaszt|v|to support {valamit, valamivel}; to prop up
+netes|adj|[informal] online
+gyógyszeres|adj|with medication
+puccs|n|coup
+afgán|adj|Afghan
+vitás|adj|disputed
+üldözés|n|chase; persecution
+páncél|n|armour; armor; shell
+mostoha|adj|step-; harsh
+előcsarnok|n|entrance hall; lobby
+homokos|adj|sandy; [vulgar] gay (as a slur)
+rajtaütés|n|raid; ambush
+halálbüntetés|n|death penalty
+külvilág|n|outside world
+szteroid|n|steroid
+unokatesó|n|[informal] cousin
+fejvadász|n|headhunter; bounty hunter
+pénzes|adj|[informal] moneyed
+felkerül|v|to get onto {valamire}
+faszkalap|n|[vulgar] dickhead
+rum|n|rum
+harapás|n|bite
+hüllő|n|reptile
+hátrafelé|adv|backwards
+telep|n|site; settlement; battery
+szike|n|scalpel
+filozófus|n|philosopher
+csöpp|adj|tiny
+öltönyös|adj|in a suit
+romantika|n|romance; Romanticism
+felmutat|v|to show (a document); to point up
+bántódás|n|harm
+szárnyal|v|to soar
+tüdőgyulladás|n|pneumonia
+azonosítás|n|identification
+részeges|adj|given to drink
+terhelő|adj|incriminating; burdening
+kifizetődő|adj|profitable; worthwhile
+előkészítő|adj|preparatory
+görbület|n|curve
+mozgalmas|adj|eventful
+készülődik|v|to get ready {valamire/valahova}
+szentséges|adj|holy
+rakomány|n|cargo; load
+beismerő|adj|admitting (of a confession)
+többféle|adj|of several kinds
+elmegyógyintézet|n|psychiatric hospital
+klón|n|clone
+díszes|adj|ornate
+médium|n|medium
+alkotó|n|creator; artist
+sötétedés|n|nightfall
+kín|n|agony; torment
+kiterjesztés|n|extension
+távlat|n|perspective; prospect
+hosszúság|n|length; longitude
+lélektan|n|psychology
+árfekvés|n|price range
+bombázó|n|bomber; [informal] bombshell
+elnyel|v|to swallow up; to absorb
+kapcsolódó|adj|related {valamihez}
+önkényes|adj|arbitrary
+zárás|n|closing
+kartell|n|cartel
+jóbarát|n|good friend
+öszvér|n|mule
+felzaklat|v|to upset
+bánásmód|n|treatment (of someone)
+oldalsó|adj|side; lateral
+méltányos|adj|fair; reasonable
+megkínoz|v|to torture
+partizán|n|partisan
+átváltozik|v|to turn into {valamivé}
+lufi|n|[informal] balloon
+mentor|n|mentor
+elérés|n|reaching; access
+reaktor|n|reactor
+instabil|adj|unstable
+főhadiszállás|n|headquarters
+domináns|adj|dominant
+ceremónia|n|ceremony
+fáradság|n|trouble; effort
+osztogat|v|to hand out
+eszme|n|idea; ideal
+megközelítés|n|approach
+képzelődik|v|to imagine things
+kerékvágás|n|rut; routine
+mártír|n|martyr
+eredményes|adj|successful; effective
+felkap|v|to snatch up; to make popular
+behatoló|n|intruder
+expedíció|n|expedition
+mérföldes|adj|of … miles
+plasztikai|adj|plastic (of surgery)
+kiképez|v|to train {valakit, valamire}
+nyirkos|adj|damp; clammy
+leüt|v|to knock down; to strike (a key)
+magnó|n|tape recorder
+csirkefogó|n|[informal] rascal
+kisember|n|ordinary person
+hej|interj|hey; oh
+faszszopó|n|[vulgar] cocksucker
+öltözködik|v|to dress
+szevasztok|interj|[informal] hi (to several people); [informal] bye (to several people)
+túlreagál|v|to overreact to
+sodródik|v|to drift
+pop|n|pop (music)
+fiatalúr|n|[dated] young gentleman
+házkutatási|adj|search (of a warrant)
+pacsi|n|[informal] paw; [informal] high five
+parazita|n|parasite
+lélegzetelállító|adj|breathtaking
+kozmikus|adj|cosmic
+kiegyensúlyoz|v|to balance
+általánosság|n|generality
+feljelentés|n|report (to the police); denunciation
+pazar|adj|lavish; splendid
+figyelő|n|observer; lookout
+sípszó|n|whistle (the sound)
+felér|v|to reach the top {valahova}; to be worth as much {valamivel}
+együttműködő|adj|cooperative
+főképpen|adv|mainly
+felszívódik|v|to be absorbed; [informal] to vanish
+túlértékel|v|to overrate
+alázatos|adj|humble
+cicus|n|kitty
+ügyeletes|adj|on duty
+szóda|n|soda water; soda
+gépház|n|engine room
+beletelik|v|to take (time) {valamibe}
+filmes|n|film-maker
+nemsoká|adv|soon
+hallgatóság|n|audience (of listeners)
+ultrahang|n|ultrasound
+megoldatlan|adj|unsolved
+kisöreg|n|[informal] little old man
+előrehalad|v|to progress
+fenevad|n|wild beast
+jövet|adv|on the way here
+aktivista|n|activist
+közömbös|adj|indifferent {valaki iránt/valami iránt}
+karó|n|stake; [informal] fail mark
+felséges|adj|majestic; superb
+autogram|n|autograph
+lenyom|v|to press down
+bizonyosság|n|certainty
+futam|n|race; heat; run (of notes)
+anno|adv|[informal] back in the day
+rabszolgaság|n|slavery
+feltörekvő|adj|emerging; up-and-coming
 `;
