@@ -1,17 +1,9 @@
-import { useMemo } from 'react';
 import { indexOfCards } from '../learning/reader/cards.js';
 import { readCardWords } from '../storage/cardWords.js';
-import { useSections } from './useSections.js';
+import { DECK_TYPES } from '../storage/deck.js';
 import { useStored } from './useStored.js';
 
-/** Every word that has a card, own or curated, as `hasCard` takes them. Undefined until read. */
-export function useCardIndex() {
-  const sections = useSections();
-  const stored = useStored(['word', 'flashcard'], readCardWords);
-  return useMemo(() => {
-    if (!stored) return undefined;
-    const ids = new Set(stored.ids);
-    const curated = sections.flatMap(({ words }) => words.filter(({ id }) => ids.has(id)));
-    return indexOfCards([...stored.own, ...curated]);
-  }, [sections, stored]);
-}
+const readIndex = async (tx) => indexOfCards(await readCardWords(tx));
+
+/** Every word that has a card, as `hasCard` takes them. Undefined until read. */
+export const useCardIndex = () => useStored(DECK_TYPES, readIndex);

@@ -1,9 +1,13 @@
-/** `{ own, ids }`: the learner's words as `{ hu, en }`, and the ids of all other cards. */
+import { PACE } from './deck.js';
+
+/** `{ hu, en }` of every word with a card, own or curated, but for a section that was stopped. */
 export async function readCardWords(tx) {
-  const { own, ids } = await tx.first(
-    `SELECT (SELECT json_group_array(json_object('hu', hu, 'en', en)) FROM words WHERE NOT deleted) AS own,
-       (SELECT json_group_array(wordId) FROM flashcards
-        WHERE NOT deleted AND wordId NOT IN (SELECT id FROM words)) AS ids`,
+  const { words } = await tx.first(
+    `SELECT json_group_array(json_object('hu', spelling, 'en', coalesce(own.en, copy.en))) AS words
+     FROM deck
+     LEFT JOIN words AS own ON own.id = deck.wordId
+     LEFT JOIN studiedWords AS copy ON copy.id = deck.wordId
+     WHERE pace > ${PACE.stopped}`,
   );
-  return { own: JSON.parse(own), ids: JSON.parse(ids) };
+  return JSON.parse(words);
 }

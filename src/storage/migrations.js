@@ -146,6 +146,7 @@ const MIGRATIONS = [
     deviceId TEXT NOT NULL
   );
   `,
+  'CREATE TABLE pastedTexts (id TEXT PRIMARY KEY, text TEXT NOT NULL, createdAt INTEGER NOT NULL)',
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

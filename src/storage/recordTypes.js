@@ -189,6 +189,13 @@ export const RECORD_TYPES = {
     rankedBy: ['score'],
     syncs: false,
   }),
+  pastedText: defineType({
+    table: 'pastedTexts',
+    fields: { id: 'string', text: 'string', createdAt: 'integer' },
+    isValid: ({ text }) => text !== '',
+    rankedBy: ['createdAt'],
+    syncs: false,
+  }),
   // storage/proposals.js explains the fields.
   proposal: defineType({
     table: 'proposals',
