@@ -1,14 +1,17 @@
-import { LESSONS } from '../content/lessons/index.js';
+import { LESSONS, UNITS } from '../content/lessons/index.js';
 import { writtenQuestion } from './questions/written.js';
 
-const questionId = (lesson, question) =>
-  `lesson:${lesson.id}:${question.answer ?? question.orders[0]}`;
+const LEVELS = { A1: 1, A2: 2, B1: 3 };
+
+const questionId = (lesson, question) => `lesson:${lesson.id}:${question.id}`;
+const levelOf = (lesson) => LEVELS[UNITS.find(({ lessons }) => lessons.includes(lesson)).stage];
 
 function withOrder(lesson, index) {
   const { questions, ...fields } = lesson;
   return {
     ...fields,
     order: index + 1,
+    level: levelOf(lesson),
     questionIds: questions.map((question) => questionId(lesson, question)),
   };
 }
@@ -39,11 +42,13 @@ export function nextLesson(bestScores) {
 export function lessonQuestions(id) {
   const lesson = LESSONS.find((candidate) => candidate.id === id);
   return lesson.questions.map((question) =>
-    writtenQuestion(question, {
-      id: questionId(lesson, question),
-      topicId: `lesson-${lesson.id}`,
-      level: lesson.level,
-      pageId: lesson.topicIds[0],
-    }),
+    writtenQuestion(
+      { ...question, id: questionId(lesson, question) },
+      {
+        topicId: `lesson-${lesson.id}`,
+        level: levelOf(lesson),
+        pageId: lesson.topicIds[0],
+      },
+    ),
   );
 }
