@@ -3,6 +3,7 @@ import { gameById } from '../games/catalogue.js';
 import { verbFor } from '../grammar/verbs/index.js';
 import { lessonById } from '../learning/lessons.js';
 import { DRILL_TOPICS } from '../learning/questions/topics.js';
+import { STEPS } from '../learning/story/steps/index.js';
 import { isTopicKind, topicPage } from '../learning/topicPages.js';
 import DrillScreen from './drill/DrillScreen.js';
 import DrillSetupScreen from './drill/DrillSetupScreen.js';
@@ -19,6 +20,8 @@ import WordScreen from './reference/WordScreen.js';
 import CreditsScreen from './settings/CreditsScreen.js';
 import ModerationGate from './settings/ModerationGate.js';
 import SettingsScreen from './settings/SettingsScreen.js';
+import CvScreen from './story/CvScreen.js';
+import StoryScreen from './story/StoryScreen.js';
 import GameScreen from './toys/GameScreen.js';
 import GamesScreen from './toys/GamesScreen.js';
 import ToysScreen from './toys/ToysScreen.js';
@@ -49,6 +52,9 @@ export const SCREENS = {
   DrillSetup: () => DrillSetupScreen,
   Drill: () => DrillScreen,
 
+  Story: () => StoryScreen,
+  Cv: () => CvScreen,
+
   WordList: () => WordListScreen,
   WordForm: () => WordFormGate,
   Dictionary: () => DictionaryScreen,
@@ -75,5 +81,6 @@ export const EXISTS = {
   Topic: ({ pageId }) => topicPage(pageId),
   Lesson: ({ lessonId }) => !lessonId || lessonById(lessonId),
   DrillSetup: ({ topicId }) => !topicId || DRILL_TOPICS.some(({ id }) => id === topicId),
+  Story: ({ stepId }) => !stepId || STEPS.some(({ id }) => id === stepId),
   Game: ({ gameId }) => gameById(gameId),
 };

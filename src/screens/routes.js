@@ -26,6 +26,9 @@ export const ROUTES = {
   DrillSetup: { path: 'drill-setup/:topicId?', title: 'Drill setup' },
   Drill: { path: 'drill', linkOpens: 'DrillSetup', closes: true },
 
+  Story: { path: 'story/:stepId?', title: 'My story' },
+  Cv: { path: 'cv', title: 'My CV' },
+
   WordList: { path: 'list/:sectionId?', title: 'Words' },
   WordForm: { path: 'my-word/:wordId?', title: 'My word' },
   Dictionary: { path: 'dictionary' },

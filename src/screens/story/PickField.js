@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -108,11 +108,17 @@ export default function PickField({ label, name, options, values, most = 1, onCh
   const [isOpen, setIsOpen] = useState(false);
   const picked = values.flatMap((value) => options.find((option) => option.value === value) ?? []);
   const summary = picked.map((option) => option.label).join(', ');
+
+  function open() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <Tap
         aria-label={`${name}: ${summary || 'not answered'}`}
-        onPress={() => setIsOpen(true)}
+        onPress={open}
         style={[styles.line, styles.box]}
       >
         <AppText color={summary ? 'text' : 'mutedText'} style={styles.words}>
