@@ -7,6 +7,7 @@ import {
   nonempty,
   nullable,
   number,
+  optional,
   pattern,
   size,
   string,
@@ -38,6 +39,32 @@ export const PREFERENCES = {
     mayUseOnlineVoice: deviceOnly(single(boolean(), false)),
     isCurator: deviceOnly(single(boolean(), false)),
   }),
+
+  // The first launch's question. `start` is null until it is answered or skipped.
+  aim: group({
+    start: single(nullable(enums(['nothing', 'some', 'interview', 'skipped'])), null),
+    interviewDate: single(nullable(date), null),
+  }),
+
+  // The day's plan from when it is started: see learning/plan/today.js.
+  today: deviceOnly(
+    single(
+      nullable(
+        type({
+          date,
+          startedAt: count,
+          streak: count,
+          parts: array(type({ kind: text, count, isSkipped: optional(boolean()) })),
+        }),
+      ),
+      null,
+    ),
+  ),
+
+  // Each phone gives its own permission.
+  reminder: deviceOnly(
+    group({ isOn: single(boolean(), false), hour: single(size(integer(), 0, 23), 19) }),
+  ),
 
   drillSetup: group({
     topicId: single(text, 'verbs-present'),
