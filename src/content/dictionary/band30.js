@@ -1720,4 +1720,292 @@ beszállókártya|n|boarding pass
 félpanzió|n|half board
 számontart|v|to keep track of
 számonkér|v|to call to account for {valamit, valakin/valakitől}
+közt|postp|between; among
+önmaga|pron|himself; herself; itself; oneself
+biztonsági|adj|security; safety
+című|adj|entitled (of a book or film)
+néhányan|pron|some (people)
+tied|pron|yours (informal)
+akkoriban|adv|in those days
+szövetségi|adj|federal
+bocsi|interj|[informal] sorry
+közelben|adv|nearby
+semmiképp|adv|by no means
+semmiképpen|adv|by no means
+közlekedési|adj|traffic; transport
+legkevésbé|adv|least
+utazási|adj|travel
+hátulról|adv|from behind
+számú|adj|number; numbered
+mindenképp|adv|by all means; definitely
+választási|adj|electoral; election
+tartományi|adj|provincial
+kevéssé|adv|little; not very
+bírósági|adj|court; judicial
+közigazgatási|adj|administrative
+oktatási|adj|educational
+távú|adj|-term; -distance
+legtöbbször|adv|most often
+legutóbbi|adj|most recent
+elölről|adv|from the front; from the beginning
+közelebbről|adv|more closely
+rendelkező|adj|having {valamivel}
+stratégiai|adj|strategic
+mértékű|adj|of … extent
+mienk|pron|ours
+innentől|adv|from here on
+típusú|adj|of … type
+kongresszusi|adj|congressional
+befektetési|adj|investment
+biztosítási|adj|insurance
+közelről|adv|from close up
+szintű|adj|of … level
+közösségi|adj|community; social (of media)
+múltkor|adv|the other day
+rendőrségi|adj|police
+egymaga|pron|all by himself; all by herself
+köztársasági|adj|of the republic
+összegű|adj|amounting to
+előbbre|adv|further forward; earlier
+banki|adj|bank; banking
+ifjúsági|adj|youth
+mindnyájunk|pron|all of us
+mindannyiuk|pron|all of them
+távolsági|adj|long-distance
+leghamarabb|adv|at the earliest
+távolról|adv|from afar
+eladási|adj|sales; selling
+legfőképpen|adv|above all
+legbelül|adv|deep inside
+védelmi|adj|defence; protective
+irodai|adj|office
+jelentőségű|adj|of … significance
+mennyiségű|adj|… amount of
+ajkú|adj|-speaking
+maratoni|adj|marathon
+beruházási|adj|investment
+genetikai|adj|genetic
+bérleti|adj|rental
+sokára|adv|after a long time
+jótékonysági|adj|charity
+terjedő|adj|spreading; extending {valameddig}
+évnyi|adj|… years of
+körű|adj|of … scope
+szállodai|adj|hotel
+egészségi|adj|health
+fejlesztési|adj|development
+fontosságú|adj|of … importance
+fentről|adv|from above
+lentről|adv|from below
+kintről|adv|from outside
+bentről|adv|from inside
+alulról|adv|from underneath
+felülről|adv|from above
+itthonról|adv|from home (here)
+odavan|v|to be away; to be crazy about {valakiért/valamiért}
+századi|adj|of the … century
+művészi|adj|artistic
+rendőri|adj|police
+osztályú|adj|-class
+tőzsdei|adj|stock market
+minőségű|adj|of … quality
+onnantól|adv|from then on; from there on
+sivatagi|adj|desert
+legutolsó|adj|very last
+legelső|adj|very first
+legfelső|adj|topmost
+legalsó|adj|lowest
+természeti|adj|natural (of nature)
+vallási|adj|religious
+gyanakszik|v|to be suspicious {valakire}
+kulcsfontosságú|adj|of key importance
+reptéri|adj|airport
+fedélzeti|adj|on-board
+ezernyi|num|thousands of
+kórházi|adj|hospital
+hatású|adj|with … effect
+kisvárosi|adj|small-town
+baleseti|adj|accident
+felment|v|to acquit; to exempt {valakit, valami alól}
+gyermekkori|adj|childhood
+gyerekkori|adj|childhood
+legutoljára|adv|last of all
+kutatási|adj|research
+hajú|adj|-haired
+szemű|adj|-eyed
+vállalati|adj|corporate
+tanítási|adj|school; teaching
+szavazati|adj|voting
+halálozási|adj|of death
+alapszik|v|to be based {valamin}
+mihamarabb|adv|as soon as possible
+tucatnyi|num|a dozen or so
+közzétesz|v|to publish; to make public
+szolgáltatási|adj|service
+belügyi|adj|of home affairs
+meginog|v|to waver; to wobble
+pályázati|adj|application; tender
+törvényi|adj|statutory
+látótér|n|field of vision
+fogyasztási|adj|consumer
+beutazási|adj|entry (to a country)
+érdemi|adj|substantive
+forgókapu|n|turnstile
+törlesztőrészlet|n|repayment instalment
+különb|adj|better; superior
+tartózkodási|adj|residence
+művészeti|adj|art; of the arts
+bevándorlási|adj|immigration
+belvárosi|adj|city-centre; downtown
+szórólap|n|leaflet; flyer
+sí|n|ski
+eredetű|adj|of … origin
+ügyvédi|adj|lawyer's
+természetű|adj|of … nature
+pillanatnyi|adj|momentary; current
+mezőgazdasági|adj|agricultural
+környezetvédelmi|adj|environmental
+helyszíni|adj|on-the-spot
+bejárati|adj|entrance; front (of a door)
+kinézetű|adj|-looking
+szülői|adj|parental
+hegyi|adj|mountain
+szállítási|adj|delivery; transport
+stílusú|adj|in … style
+íj|n|bow (the weapon)
+születésnapi|adj|birthday
+időjárási|adj|weather
+elvan|v|[informal] to get by; [informal] to be fine
+nagyvárosi|adj|metropolitan
+hatósági|adj|official
+kellő|adj|due; proper
+kártérítési|adj|for damages
+kerti|adj|garden
+fess|adj|dashing
+távolban|adv|in the distance
+harmadjára|adv|for the third time
+hétvégenként|adv|at weekends
+hétvégente|adv|at weekends
+ív|n|arch; arc; sheet (of paper)
+vasúti|adj|railway
+templomi|adj|church
+középiskolai|adj|secondary school
+ízű|adj|-flavoured
+hosszasan|adv|at length
+törekszik|v|to strive {valamire}
+fizetési|adj|payment
+akárhogyan|adv|however; anyhow
+legkorábbi|adj|earliest
+bú|n|[dated] sorrow
+anyakönyvi|adj|of the civil register
+középkorú|adj|middle-aged
+klinikai|adj|clinical
+odalesz|v|to be lost; to be upset
+voltaképp|adv|actually
+tanári|adj|teacher's; teaching
+statisztikai|adj|statistical
+terhességi|adj|pregnancy
+bajnoki|adj|championship
+alapú|adj|-based
+jelentkezési|adj|application
+ék|n|wedge
+éjféli|adj|midnight
+belépési|adj|entry
+cirkuszi|adj|circus
+készítésű|adj|-made
+kenőpénz|n|bribe
+korú|adj|of … age
+udvari|adj|court; courtyard
+szívű|adj|-hearted
+költségvetési|adj|budgetary
+használati|adj|for use
+polgármesteri|adj|mayor's
+hősi|adj|heroic
+házastársi|adj|marital
+fokú|adj|of … degree
+maroknyi|adj|a handful of
+csipetnyi|adj|a pinch of
+illatú|adj|-scented
+jobbulás|n|recovery
+kezelési|adj|handling; treatment
+úri|adj|genteel
+jóvátesz|v|to make amends for
+elvész|v|to get lost
+elemi|adj|elementary
+parkolási|adj|parking
+étkezési|adj|meal; edible
+kisebbségi|adj|minority
+függetlenségi|adj|of independence
+lenyugszik|v|to calm down; to set (of the sun)
+földrajzi|adj|geographical
+éttermi|adj|restaurant
+tolószék|n|wheelchair
+újévi|adj|New Year's
+hálózati|adj|network; mains
+többségi|adj|majority
+tanulási|adj|learning
+kollégiumi|adj|of a hall of residence
+hazafele|adv|[informal] on the way home
+ülőhely|n|seat
+töltőállomás|n|filling station; charging station
+lakónegyed|n|residential area
+azonosítószám|n|identification number
+vizsgálóbizottság|n|commission of inquiry
+alvászavar|n|sleep disorder
+végzettségű|adj|with … qualifications
+foglalkozású|adj|by occupation
+születésű|adj|born (in a place or year)
+tagú|adj|of … members
+útitárs|n|travelling companion
+zárójel|n|bracket; parenthesis
+zsanér|n|hinge
+városka|n|small town
+várfal|n|castle wall
+vámőr|n|customs guard
+vízmű|n|waterworks
+vízdíj|n|water charge
+vetőmag|n|seed (for sowing)
+varroda|n|sewing workshop
+vadorzó|n|poacher
+vadliba|n|wild goose
+utószó|n|afterword
+uszály|n|barge; train (of a dress)
+ugrórúd|n|vaulting pole
+tűzifa|n|firewood
+tömlöc|n|dungeon
+tölgyes|n|oak wood
+tőkehal|n|cod
+tápszer|n|baby formula
+táltos|n|shaman; magic steed
+tetőfok|n|peak; climax
+tanrend|n|timetable (at a university)
+tanmese|n|fable; parable
+tallér|n|thaler
+súlyzó|n|dumbbell
+sóbánya|n|salt mine
+sínpár|n|railway track
+sáfrány|n|saffron
+szövés|n|weaving
+szóalak|n|word form
+számtan|n|arithmetic
+számlap|n|dial (of a clock)
+szonáta|n|sonata
+szemfog|n|canine tooth
+szatíra|n|satire
+szakkör|n|school club
+ökológia|n|ecology
+harmonika|n|accordion
+öngól|n|own goal
+öregapa|n|[dated] grandfather
+élsport|n|top-level sport
+életév|n|year of one's life
+éhbér|n|starvation wage
+átkelés|n|crossing
+átfedés|n|overlap
+árcímke|n|price tag
+ádvent|n|Advent
+zuhatag|n|cascade
+zenemű|n|piece of music
+attasé|n|attaché
+feladás|n|posting; giving up
 `;
