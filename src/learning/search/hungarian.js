@@ -1,7 +1,7 @@
 // One Hungarian word or name: its forms, its headwords, and the places and numbers that it may be.
 
 import { sayNumber } from '../../grammar/numbers/index.js';
-import { findPlaces } from '../../grammar/places/index.js';
+import { findPlaces, placeReadings } from '../../grammar/places/index.js';
 import { endsInVowel } from '../../grammar/sounds.js';
 import { normalise, withoutAccents } from '../../grammar/text.js';
 import { verbReadings } from '../../grammar/verbs/index.js';
@@ -94,7 +94,7 @@ export const headwordMatches = (query) =>
 
 /** The -ik verbs that the text is the stem of: dolgoz. They never pass a verb that is spelt so. */
 function stemMatches(text, spelt) {
-  if (endsInVowel(text)) return [];
+  if (endsInVowel(text) || text.includes(' ')) return [];
   const own = spelt.find(({ verb, isExact }) => isExact && verb?.id === text)?.cost ?? 0;
   return verbReadingsOf(`${text}ik`)
     .filter(({ verb, text: form }) => verb.id === form && !verb.byRule)
@@ -119,6 +119,10 @@ export const renamedPlaceMatches = ({ typed }) =>
     const cost = kind + (isSmall(typed) ? 0 : OTHER_NAME.capitalised) + at / 10;
     return placeMatches(place, 'english').map((match) => ({ ...match, cost }));
   });
+
+export const namesPlace = (text) => placeReadings(text, BLIND).length > 0;
+
+export const isNumber = (word) => /\d/.test(word) || readingsOf(word).some(({ number }) => number);
 
 /** What `sayNumber` makes of a text that is one number, date or time and nothing more. */
 export function numberIn(text) {

@@ -6,6 +6,8 @@ import { englishInDigits } from './englishNumbers.js';
 import { guessesFor, lastResortsFor } from './guesses.js';
 import {
   headwordMatches,
+  isNumber,
+  namesPlace,
   numberIn,
   readingsOf,
   renamedPlaceMatches,
@@ -26,9 +28,10 @@ const NOTHING = { matches: [], lastResorts: [] };
 const isVerb = ({ partOfSpeech, entry }) => partOfSpeech === 'verb' || entry?.head === 'verb';
 
 /** A date or a time, or a number in English. The analyser reads any other number as a word. */
-function numberMatches({ typed, text }, readings) {
+function numberMatches({ typed, text, words }, readings) {
   const digits = englishInDigits(text);
-  const said = digits ? numberIn(digits) : readings.length === 0 && numberIn(typed);
+  const mayBeNumber = readings.length === 0 && isNumber(words[words.length - 1]);
+  const said = digits ? numberIn(digits) : mayBeNumber && numberIn(typed);
   return said ? [numberMatch(said, digits || typed)] : [];
 }
 
@@ -49,7 +52,9 @@ const isChance = ({ entry, readings: [first], cost }, leader) =>
 /** What the query is as a whole: a word, a name, a set phrase, a number or an English sense. */
 function wholeMatches(query, read) {
   const { words, text } = query;
-  const readings = read(words.join(' '));
+  const whole = words.join(' ');
+  // Only a place's name is read across a space.
+  const readings = words.length === 1 || namesPlace(text) ? read(whole) : [];
   const matches = [...wordMatches(text, readings), ...englishAfter(readings, text)];
   if (read === verbReadingsOf) return matches.sort(byCost);
   const isUnread = ({ id }) => !readings.some(({ entry }) => entry?.id === id);
@@ -120,8 +125,10 @@ export function search(input, { verbs, wholeOnly = false } = {}) {
   };
 }
 
-// Between them these open every index.
-const WARM_UP = ['olvas', 'részt vesz', 'budap', 'tizenöt'];
-
 /** The steps that build the indexes, which the first keystroke would otherwise wait for. */
-export const warmUpSteps = (options) => WARM_UP.map((text) => () => search(text, options));
+export const warmUpSteps = (options) => [
+  () => verbReadingsOf('olvas'),
+  () => readingsOf('ház'),
+  () => englishMatches('read'),
+  ...['olvas', 'részt vesz', 'budap', 'tizenöt'].map((text) => () => search(text, options)),
+];

@@ -1,3 +1,5 @@
+const SHELF_LETTERS = 4;
+
 /**
  * Finds lines by what they contain, and gives their places in order. `text` has a line feed before
  * each line and after the last: an interpreter searches one string far faster than it loops over many.
@@ -16,14 +18,27 @@ export function createLineIndex(text) {
     return low;
   }
 
+  // The text is searched once for each way that a needle begins, and after that only those places.
+  const shelves = new Map();
+
+  function offsetsOf(start) {
+    if (!shelves.has(start)) {
+      const offsets = [];
+      for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) offsets.push(at);
+      shelves.set(start, offsets);
+    }
+    return shelves.get(start);
+  }
+
   /** At most `limit` lines with the needle, and if `before` is given, one of its characters next. */
   return function linesWith(needle, { limit = Infinity, before } = {}) {
     const found = [];
-    let at = text.indexOf(needle);
-    while (at >= 0 && found.length < limit) {
-      const fits = !before || before.includes(text[at + needle.length]);
-      if (fits) found.push(lineAt(at));
-      at = text.indexOf(needle, fits ? starts[found[found.length - 1] + 1] : at + 1);
+    const offsets = offsetsOf(needle.slice(0, SHELF_LETTERS));
+    for (let each = 0; each < offsets.length && found.length < limit; each += 1) {
+      const at = offsets[each];
+      if (!text.startsWith(needle, at) || (before && !before.includes(text[at + needle.length]))) continue;
+      const line = lineAt(at);
+      if (line !== found[found.length - 1]) found.push(line);
     }
     return found;
   };

@@ -1,5 +1,6 @@
 // The known words that are one slip away from an unknown one, in either language.
 
+import { isVowel } from '../../grammar/sounds.js';
 import { withoutAccents } from '../../grammar/text.js';
 import { isHeadword } from '../readings/headwords.js';
 import { englishMatches, mayBeEnglish, meaningsText } from './english.js';
@@ -9,7 +10,9 @@ const LETTERS = [...'abcdefghijklmnoprstuvwxyz'];
 const [SHORTEST, LONGEST] = [4, 24];
 const SHORTEST_STEM = 3;
 const LONGEST_ENDING = 6;
-const MOST_TRIED = 16;
+const COMMON_ENDING =
+  /(?:[aeo]?[tkm]|[aeo]n|b[ae]n?|[brt]ol|r[ae]|n[ae][kl]|h[oe]z|v[ae]l|ni|t[ae]m|ott|ett|unk|j?[ae])$/;
+const MOST_TRIED = 20;
 const ANY_SLIP = 2.5;
 
 // [as typed, as it should be, the rule]: what is written as it sounds, or as English would have it.
@@ -24,6 +27,8 @@ const BY_EAR = [
   [/[b-df-hj-np-tvz]/g, '$&$&', 'A long consonant is written twice.'],
   [/([b-df-hj-np-tvz])\1/g, '$1', 'A short consonant is written once.'],
 ];
+
+const isStem = (text) => isHeadword(text) || isHeadword(`${text}ik`);
 
 const replacing = (word, at, length, text) => word.slice(0, at) + text + word.slice(at + length);
 
@@ -41,37 +46,39 @@ function eachSlip(word, visit) {
   }
 }
 
+/** Whether a headword begins the text and reaches past `at`, so that it is worth reading. */
+function hasStemPast(text, at) {
+  for (let end = text.length; end > Math.max(at, SHORTEST_STEM - 1); end -= 1) {
+    if (isStem(text.slice(0, end))) return true;
+  }
+  return false;
+}
+
 const byEar = (word) =>
   BY_EAR.flatMap(([pattern, other, note]) =>
-    [...word.matchAll(pattern)].map(({ 0: found, index }) => ({
-      text: replacing(word, index, found.length, found.replace(pattern, other)),
-      note,
-      cost: 0,
-    })),
+    [...word.matchAll(pattern)].flatMap(({ 0: found, index }) => {
+      const text = replacing(word, index, found.length, found.replace(pattern, other));
+      const isInEnding = index >= word.length - SHORTEST_STEM;
+      return hasStemPast(text, isInEnding ? 0 : index) ? { text, note, cost: 0 } : [];
+    }),
   );
 
-/** Only a slip that makes the stem a headword is worth reading, or one in the ending of a headword. */
+/** A slip that makes the word or its stem a headword, or one in the ending after a headword. */
 function bySlip(word) {
   const found = new Set();
-  const shortest = Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING);
-  for (let end = word.length; end >= shortest && found.size < MOST_TRIED; end -= 1) {
-    const [stem, ending] = [word.slice(0, end), word.slice(end)];
-    if (ending && isHeadword(stem)) {
-      for (let at = end; at < word.length; at += 1) {
-        for (const vowel of ['a', 'e', 'o']) found.add(replacing(word, at, 0, vowel));
-        found.add(replacing(word, at, 1, ''));
-        if (word[at + 1]) found.add(replacing(word, at, 2, word[at + 1] + word[at]));
-      }
-    }
-    eachSlip(stem, (other) => {
-      if (
-        other.length >= SHORTEST_STEM &&
-        (isHeadword(other) || (ending && isHeadword(`${other}ik`)))
-      )
-        found.add(other + ending);
-    });
+  eachSlip(word, (other) => isHeadword(other) && found.add(other));
+  const cut = COMMON_ENDING.exec(word)?.index ?? 0;
+  if (cut > SHORTEST_STEM)
+    eachSlip(word.slice(0, cut), (other) => isStem(other) && found.add(other + word.slice(cut)));
+  const stemEnd = [...word].reduce(
+(last, _, at) => (at >= SHORTEST_STEM && isStem(word.slice(0, at)) ? at : last), word.length);
+  for (let at = Math.max(stemEnd, word.length - LONGEST_ENDING); at < word.length; at += 1) {
+    found.add(replacing(word, at, 1, ''));
+    if (word[at + 1]) found.add(replacing(word, at, 2, word[at + 1] + word[at]));
+    const isBetweenConsonants = !isVowel(word[at - 1]) && !isVowel(word[at]);
+    if (isBetweenConsonants) for (const vowel of 'aeo') found.add(replacing(word, at, 0, vowel));
   }
-  return [...found].slice(0, 2 * MOST_TRIED).map((text) => ({ text, cost: ANY_SLIP }));
+  return [...found].slice(0, MOST_TRIED).map((text) => ({ text, cost: ANY_SLIP }));
 }
 
 function hungarianSpellings(word) {

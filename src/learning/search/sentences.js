@@ -1,17 +1,18 @@
 // A sentence as the things that can be looked up in it.
 
-import { placeReadings } from '../../grammar/places/index.js';
 import { isVowel } from '../../grammar/sounds.js';
-import { normalise, withoutAccents } from '../../grammar/text.js';
+import { fold, normalise, withoutAccents } from '../../grammar/text.js';
 import { verbPhrases } from '../../grammar/verbs/index.js';
 import { rankedReadings } from '../readings/index.js';
-import { numberIn, readingsOf } from './hungarian.js';
+import { isNumber, namesPlace, numberIn, readingsOf } from './hungarian.js';
 import { byCost, likelyReadings } from './matches.js';
 import { isWord } from './query.js';
 import { setPhrasesAmong } from './setPhrases.js';
 
 const LONGEST_RUN = 4;
 const UNLIKELY_HERE = 4;
+// A year or an hour, a month, or a part of an hour.
+const STARTS_TIME = /^(?:\d|ezer|ketezer|jan|feb|mar|apr|maj|ju[nl]|aug|szep|okt|nov|dec|fel$|negyed|haromnegyed)/;
 const ARTICLES = ['a', 'az', 'egy'];
 
 const isCommand = ({ cell }) => cell?.tense === 'imperative';
@@ -61,15 +62,15 @@ function joinedUnits({ words, blind }) {
 }
 
 /** A place, date or time of several words that starts at `at`: Egyesült Államokban, fél három. */
-function runAt({ tokens, words, read }, at) {
-  const isNumber = (token) => /\d/.test(token) || read(token).some(({ number }) => number);
+function runAt({ tokens, words }, at) {
   for (let end = Math.min(at + LONGEST_RUN, tokens.length); end > at + 1; end -= 1) {
     const run = tokens.slice(at, end);
     if (!run.every(isWord) || ARTICLES.includes(words[at])) continue;
     const [typed, places] = [run.join(' '), run.map((_, step) => at + step)];
-    if (placeReadings(words.slice(at, end).join(' '), { blind: true }).length > 0)
+    if (namesPlace(words.slice(at, end).join(' ')))
       return { places, typed, readings: likelyReadings(readingsOf(typed)) };
-    const said = isNumber(run[run.length - 1]) && numberIn(typed);
+    const mayBeTime = STARTS_TIME.test(fold(run[0])) && isNumber(run[run.length - 1]);
+    const said = mayBeTime && numberIn(typed);
     if (said?.type === 'date' || said?.type === 'time')
       return { places, typed, readings: [], said };
   }
@@ -87,7 +88,7 @@ function runAt({ tokens, words, read }, at) {
 export function readSentence(tokens, read = readingsOf) {
   const words = tokens.map(normalise);
   const text = words.join(' ');
-  const sentence = { tokens, words, read, blind: text === withoutAccents(text) };
+  const sentence = { tokens, words, blind: text === withoutAccents(text) };
   const joined = joinedUnits(sentence);
   const taken = new Set(joined.flatMap(({ places, isDoubtful }) => (isDoubtful ? [] : places)));
   const units = [];
