@@ -19,7 +19,7 @@ export default function ReadingParts({ parts }) {
                 <Hungarian variant="heading" color={role === 'stem' ? 'text' : 'ending'} centred>
                   {text}
                 </Hungarian>
-                {Boolean(meaning) && (
+                {Boolean(meaning) && `${meaning}-` !== text && (
                   <AppText centred style={styles.meaning}>
                     {meaning}
                   </AppText>

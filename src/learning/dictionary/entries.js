@@ -7,6 +7,7 @@ import { parseLine, withoutMarks } from './line.js';
 const parsed = new Map();
 let text;
 let lines;
+let lemmas;
 let ranksBySpelling;
 
 const wholeText = () => (text ??= FILES.map((file) => file.slice(1)).join(''));
@@ -15,7 +16,7 @@ const toLines = (block) => block.slice(0, -1).split('\n');
 export const allLines = () => (lines ??= toLines(wholeText()));
 
 /** Each entry's lemma, by rank. One pass over the text is far quicker than parsing every line. */
-export const allLemmas = () => toLines(wholeText().replace(/[#|].*/g, ''));
+export const allLemmas = () => (lemmas ??= toLines(wholeText().replace(/[#|].*/g, '')));
 
 /** Each entry's meanings as one text, by rank. */
 export const allMeanings = () =>

@@ -70,6 +70,9 @@ function declinedViews(nominal, { readings: [reading] }) {
   const kinds = Object.keys(variants);
   const isNoun = nominal.partOfSpeech === 'noun' && !reading?.number;
   const varies = isGradable(nominal) ? 'degree' : isNoun ? 'owner' : undefined;
+  // Years and amounts are hardly ever plural.
+  const isCounted = reading?.number && reading.cell?.number !== 'pl';
+  const narrowed = (table) => (isCounted ? layouts.inSingular(table) : table);
   const views = [
     kinds.length > 0 && {
       id: 'numerals',
@@ -85,7 +88,7 @@ function declinedViews(nominal, { readings: [reading] }) {
       id: 'cases',
       label: 'Cases',
       varies,
-      tables: (base, first) => [layouts.caseTable(base, first)],
+      tables: (base, first) => [narrowed(layouts.caseTable(base, first))],
     },
     varies === 'owner' && { id: 'owners', label: 'Owners', tables: () => [layouts.ownerTable()] },
   ];

@@ -53,6 +53,11 @@ export function caseTable(base, first) {
   };
 }
 
+export const inSingular = ({ title, rows }) => ({
+  title,
+  rows: rows.map((row) => ({ ...row, cells: row.cells.slice(0, 1) })),
+});
+
 export const ownerTable = () => ({
   headings: NUMBER_HEADINGS,
   rows: OWNERS.map((owner) => ({ subject: OWNER_LABELS[owner], cells: inBothNumbers({ owner }) })),
@@ -95,12 +100,10 @@ export const directionTable = (sets, variant, title) => ({
 /** A place's cases but those of where, to and from, of which it takes only its own set. */
 export function otherPlaceCases(base, first) {
   const directions = [...PLACE_GRID.in, ...PLACE_GRID.on, 'essive'];
-  const { rows } = caseTable(base, first);
+  const { rows } = inSingular(caseTable(base, first));
   return {
     title: 'Other endings',
-    rows: rows
-      .filter(({ cells: [cell] }) => !directions.includes(cell.case))
-      .map((row) => ({ ...row, cells: row.cells.slice(0, 1) })),
+    rows: rows.filter(({ cells: [cell] }) => !directions.includes(cell.case)),
   };
 }
 

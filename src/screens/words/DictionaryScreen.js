@@ -6,7 +6,6 @@ export default function DictionaryScreen({ route }) {
   return (
     <LookupPage
       forLearning
-      accents
       autoFocus={route.params?.isTyping}
       Idle={WordsToLearn}
       label="Search the dictionary"

@@ -56,7 +56,7 @@ export default function WordsToLearn({ onOpen }) {
 
   return (
     <MatchList
-      forLearning
+      canAdd
       matches={matches ?? []}
       onOpen={onOpen}
       header={header}

@@ -7,9 +7,9 @@ import { useMyWords } from '../../../state/useMyWords.js';
 import { GAP, TARGET } from '../../../theme.js';
 import MatchTile from './MatchTile.js';
 
-/** Matches as tiles. With `forLearning`, an entry can be added in a tap and the first has its example. */
-export default function MatchList({ matches, forLearning, onOpen, header, footer, onEndReached }) {
-  const { isKept, keep } = useMyWords(forLearning ? matches : []);
+/** Matches as tiles. With `canAdd` an entry is added in a tap, and `exampleOf` shows its example. */
+export default function MatchList({ matches, canAdd, exampleOf, onOpen, header, footer, onEndReached }) {
+  const { isKept, keep } = useMyWords(canAdd ? matches : []);
 
   const addButton = (match) =>
     isKept(match) ? (
@@ -26,14 +26,13 @@ export default function MatchList({ matches, forLearning, onOpen, header, footer
       />
     );
 
-  function renderItem({ item: match, index }) {
-    const { example } =
-      (forLearning && index === 0 && match.via !== 'partial' && match.entry) || {};
+  function renderItem({ item: match }) {
+    const example = match === exampleOf && match.entry?.example;
     return (
       <MatchTile
         match={match}
         onPress={() => onOpen(match)}
-        beside={forLearning && match.entry && addButton(match)}
+        beside={canAdd && match.entry && addButton(match)}
       >
         {example && <ExampleList examples={[[example.hu, example.en]]} />}
       </MatchTile>

@@ -60,9 +60,7 @@ export default function Results({ result, forLearning, onOpen, onCorrect }) {
   );
 
   return (
-    <MatchList
-      matches={shown}
-      forLearning={forLearning}
+    <MatchList matches={shown} canAdd={forLearning} exampleOf={forLearning && !isUnknown && shown[0]}
       onOpen={onOpen}
       header={header}
       footer={footer}

@@ -21,11 +21,13 @@ export default function EntryCard({ match }) {
   const { lemma, entry } = match;
   const { isKept, keep } = useMyWords([match]);
   const [meaning, words, remark] = [meaningOf(match), wordsOf(match), remarkOn(match)];
+  // A number's words are those of the form that was typed.
+  const title = words.length > 0 ? (match.readings[0]?.text ?? lemma) : lemma;
   const isBundled = !isByRule(match) && words.length === 0;
 
   return (
     <Card style={styles.card}>
-      <Headword text={lemma} kind={kindOf(match)} spoken={spellOut(lemma)} isBundled={isBundled} />
+      <Headword text={title} kind={kindOf(match)} spoken={spellOut(title)} isBundled={isBundled} />
       {entry ? (
         <Senses senses={entry.senses} />
       ) : (
