@@ -15,27 +15,37 @@ const RARE = 12.5;
 const FAR_COMMONER = 4;
 const RIVAL = 2;
 
-/** The cost of the word as it stands. A compound of no known meaning may be mere chance. */
+/** Most misspelt words can be chopped into a compound that no dictionary has. */
+const isChance = ({ entry, source }) => !entry && source === 'compound';
+
+/** The reading of the word as it stands, which without any accents may be missing them. */
+function readingAsTyped(word) {
+  const text = normalise(word);
+  return readingsOf(word).find(({ isExact }) => isExact || text === withoutAccents(text));
+}
+
 function costAsTyped(word) {
   const text = normalise(word);
   const query = { typed: word, words: [word], text };
   if (isLeadIn(text) || englishMatches(text).length > 0) return 0;
   if (renamedPlaceMatches(query).length > 0) return 0;
-  const counts = ({ isExact }) => isExact || text === withoutAccents(text);
-  const best = readingsOf(word).find(counts);
+  const best = readingAsTyped(word);
   if (!best) return headwordMatches(query).some(({ lemma }) => lemma.endsWith('.')) ? 0 : Infinity;
-  const isChance = !best.entry && !best.place && !best.number && best.source !== 'listed';
-  return best.cost + (isChance ? FAR_COMMONER : 0);
+  return best.cost + (isChance(best) ? FAR_COMMONER : 0);
 }
 
 function correctionsOf(word, cost, mayBeMisspelt) {
   const text = normalise(word);
-  const isBetter = (other) => other.cost + FAR_COMMONER < cost || other.kind === 'place';
+  const own = readingAsTyped(word);
+  const isReal = own && !isChance(own);
+  const isBetter = ({ kind, cost: other }) =>
+    kind === 'place'
+      ? !isReal || Boolean(own.place)
+      : other + FAR_COMMONER < cost && (!isReal || other < RARE - RIVAL);
   // Without any accents, a word is found anyway.
   const isNews = (other) => withoutAccents(normalise(other.text)) !== text;
   const forms = diagnoseForm(word).filter(isBetter).filter(isNews);
-  if (forms.length > 0 || !mayBeMisspelt || readingsOf(word).some(({ entry }) => entry))
-    return forms;
+  if (forms.length > 0 || !mayBeMisspelt || isReal) return forms;
   return spellingsNear(text).filter(isBetter).filter(isNews);
 }
 
@@ -43,8 +53,7 @@ function correctionsOf(word, cost, mayBeMisspelt) {
 export function didYouMean(input) {
   const { problem, typed, words } = readQuery(input);
   if (problem || (words.length > 1 && costAsTyped(words.join(' ')) < RARE)) return [];
-  const isPlace = (word) =>
-    readingsOf(word).some(({ place, text, lemma }) => place && text !== lemma);
+  const isPlace = (word) => readingAsTyped(word)?.place;
   const doubtful = words
     .map((word) => ({ word, cost: costAsTyped(word) }))
     .filter(({ word, cost }) => cost > RARE || isPlace(word))

@@ -53,6 +53,9 @@ test.each([
   'Satu Mare',
   'Az Egyesült Államokban élek.',
   'zubrikol',
+  'román',
+  'akkora',
+  'irányú',
 ])('%s is left alone', (typed) => expect(didYouMean(typed)).toEqual([]));
 
 test('no input throws, and no correction is what was typed', () => {

@@ -50,9 +50,9 @@ const bare = ({ meaning }) =>
   meaning
     .toLowerCase()
     .replace(/ \(.*|[.!?…].*/, '')
-    .replace(/^(?:to|the) /, '');
+    .replace(/^(?:to )?(?:the )?/, '');
 
-function matchesOf({ sense, kinds, cost }) {
+function matchesOf({ sense, kinds, cost }, text) {
   const entries = meaningsWith(`;${sense}`, { before: AFTER_SENSE, limit: MOST_ENTRIES });
   return entries.flatMap((entry) => {
     const place = entry.senses.findIndex((each) => bare(each) === sense);
@@ -61,7 +61,8 @@ function matchesOf({ sense, kinds, cost }) {
     const kind = entry.head ?? entry.partOfSpeech;
     // The "to" of "to you" is part of the sense, as a verb's is not.
     const needsTo = kind !== 'verb' && meaning.startsWith('to ');
-    const fits = needsTo ? kinds === 'verb' && cost === 0 : !kinds || kinds.includes(kind);
+    const isAsTyped = text.includes(' ') && meaning.toLowerCase().split(' (')[0] === text;
+    const fits = isAsTyped || (!needsTo && (!kinds || kinds.includes(kind)));
     // "Apples" is no verb's form, but "a few" and "to the left" need not be what their first word says.
     if (!fits && cost > 0) return [];
     const score =
@@ -81,5 +82,11 @@ function matchesOf({ sense, kinds, cost }) {
 /** The entries that have the text, in any of its forms, for a whole sense. */
 export const englishMatches = (text) =>
   mayBeEnglish(text)
-    ? recent(text, () => distinct(sensesFor(text).flatMap(matchesOf).sort(byCost)))
+    ? recent(text, () =>
+        distinct(
+          sensesFor(text)
+            .flatMap((sense) => matchesOf(sense, text))
+            .sort(byCost),
+        ),
+      )
     : [];

@@ -8,7 +8,7 @@ import { verbReadings } from '../../grammar/verbs/index.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
-import { rankedReadings } from '../readings/index.js';
+import { rankedReadings, rankedRows } from '../readings/index.js';
 import { createLineIndex } from './lineIndex.js';
 import { byCost, entryMatch, formMatches, readingMatches, verbMatch } from './matches.js';
 
@@ -38,10 +38,11 @@ function surcharge({ entry, place, number, verb, text }, typed) {
   return entry?.level ? Math.max(0, LEAST_COST[entry.level] - rankCost(entry)) : 0;
 }
 
-function rankedFor(typed, options = BLIND) {
+/** The analyser's ranking, with what is known of learners. */
+function forLearner(typed, ranked) {
   // A typed accent is doubted only for the sake of a word that is known.
   const hasAccents = withoutAccents(typed.toLowerCase()) !== typed.toLowerCase();
-  const readings = rankedReadings(typed, options).filter(
+  const readings = ranked.filter(
     ({ isExact, entry, place, number }) => isExact || !hasAccents || entry || place || number,
   );
   for (const reading of readings) reading.cost += surcharge(reading, typed);
@@ -55,12 +56,17 @@ function rankedFor(typed, options = BLIND) {
 }
 
 /** A word's ranked readings, accents aside. */
-export const readingsOf = (typed) => recent(typed, rankedFor);
+export const readingsOf = (typed) =>
+  recent(typed, () => forLearner(typed, rankedReadings(typed, BLIND)));
 
-/** The same for verbs alone, which is far quicker. The -e of a question is no part of one. */
+/** The same for verbs alone and without meanings, which is far quicker. The -e of a question is no part of one. */
 export function verbReadingsOf(typed) {
   const word = normalise(typed).replace(/-e$/, '');
-  return rankedFor(word, { blind: true, readings: verbReadings(word, BLIND) });
+  const rows = rankedRows(word, { blind: true, readings: verbReadings(word, BLIND) });
+  const ranked = rows.map(({ reading, entry, cost }) =>
+    Object.assign(reading, { entry, cost, isExact: reading.text === word }),
+  );
+  return forLearner(word, ranked);
 }
 
 /** Lower-case text as headwords are searched. Punctuation only parts words: e-mail, stb. */
@@ -94,7 +100,8 @@ export const headwordMatches = (query) =>
 
 /** The -ik verbs that the text is the stem of: dolgoz. They never pass a verb that is spelt so. */
 function stemMatches(text, spelt) {
-  if (endsInVowel(text) || text.includes(' ')) return [];
+  const isForm = spelt.some(({ verb, isExact }) => isExact && verb && verb.id !== text);
+  if (isForm || endsInVowel(text) || text.includes(' ')) return [];
   const own = spelt.find(({ verb, isExact }) => isExact && verb?.id === text)?.cost ?? 0;
   return verbReadingsOf(`${text}ik`)
     .filter(({ verb, text: form }) => verb.id === form && !verb.byRule)

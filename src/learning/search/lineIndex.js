@@ -24,7 +24,8 @@ export function createLineIndex(text) {
   function offsetsOf(start) {
     if (!shelves.has(start)) {
       const offsets = [];
-      for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) offsets.push(at);
+      for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1))
+        offsets.push(at);
       shelves.set(start, offsets);
     }
     return shelves.get(start);
@@ -36,7 +37,8 @@ export function createLineIndex(text) {
     const offsets = offsetsOf(needle.slice(0, SHELF_LETTERS));
     for (let each = 0; each < offsets.length && found.length < limit; each += 1) {
       const at = offsets[each];
-      if (!text.startsWith(needle, at) || (before && !before.includes(text[at + needle.length]))) continue;
+      if (!text.startsWith(needle, at) || (before && !before.includes(text[at + needle.length])))
+        continue;
       const line = lineAt(at);
       if (line !== found[found.length - 1]) found.push(line);
     }

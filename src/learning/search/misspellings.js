@@ -71,7 +71,9 @@ function bySlip(word) {
   if (cut > SHORTEST_STEM)
     eachSlip(word.slice(0, cut), (other) => isStem(other) && found.add(other + word.slice(cut)));
   const stemEnd = [...word].reduce(
-(last, _, at) => (at >= SHORTEST_STEM && isStem(word.slice(0, at)) ? at : last), word.length);
+    (last, _, at) => (at >= SHORTEST_STEM && isStem(word.slice(0, at)) ? at : last),
+    word.length,
+  );
   for (let at = Math.max(stemEnd, word.length - LONGEST_ENDING); at < word.length; at += 1) {
     found.add(replacing(word, at, 1, ''));
     if (word[at + 1]) found.add(replacing(word, at, 2, word[at + 1] + word[at]));

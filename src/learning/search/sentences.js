@@ -11,8 +11,9 @@ import { setPhrasesAmong } from './setPhrases.js';
 
 const LONGEST_RUN = 4;
 const UNLIKELY_HERE = 4;
-// A year or an hour, a month, or a part of an hour.
-const STARTS_TIME = /^(?:\d|ezer|ketezer|jan|feb|mar|apr|maj|ju[nl]|aug|szep|okt|nov|dec|fel$|negyed|haromnegyed)/;
+// A year, a month, or a part of an hour.
+const STARTS_TIME =
+  /^(?:\d{4}|\d+\.|ezer|ketezer|jan|feb|mar|apr|maj|ju[nl]|aug|szep|okt|nov|dec|fel$|negyed|haromnegyed)/;
 const ARTICLES = ['a', 'az', 'egy'];
 
 const isCommand = ({ cell }) => cell?.tense === 'imperative';

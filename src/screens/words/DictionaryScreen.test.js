@@ -54,7 +54,7 @@ test('a form opens its word page, taken apart and on its cell, which speaks and 
 test('a verb’s page has the endings that it takes, and opens on its tense', async () => {
   await lookUp('vártam');
   await press(/^vár verb/);
-  expect(screen.getAllByText("valakire").length).toBeGreaterThan(0);
+  expect(screen.getAllByText('valakire').length).toBeGreaterThan(0);
   expect(screen.getByRole('tab', { name: 'Past' })).toBeSelected();
 });
 

@@ -8,7 +8,15 @@ import { GAP, TARGET } from '../../../theme.js';
 import MatchTile from './MatchTile.js';
 
 /** Matches as tiles. With `canAdd` an entry is added in a tap, and `exampleOf` shows its example. */
-export default function MatchList({ matches, canAdd, exampleOf, onOpen, header, footer, onEndReached }) {
+export default function MatchList({
+  matches,
+  canAdd,
+  exampleOf,
+  onOpen,
+  header,
+  footer,
+  onEndReached,
+}) {
   const { isKept, keep } = useMyWords(canAdd ? matches : []);
 
   const addButton = (match) =>

@@ -60,7 +60,10 @@ export default function Results({ result, forLearning, onOpen, onCorrect }) {
   );
 
   return (
-    <MatchList matches={shown} canAdd={forLearning} exampleOf={forLearning && !isUnknown && shown[0]}
+    <MatchList
+      matches={shown}
+      canAdd={forLearning}
+      exampleOf={forLearning && !isUnknown && shown[0]}
       onOpen={onOpen}
       header={header}
       footer={footer}
