@@ -57,10 +57,14 @@ function wholeMatches(query, read) {
   const readings = words.length === 1 || namesPlace(text) ? read(whole) : [];
   const matches = [...wordMatches(text, readings), ...englishAfter(readings, text)];
   if (read === verbReadingsOf) return matches.sort(byCost);
-  const isUnread = ({ id }) => !readings.some(({ entry }) => entry?.id === id);
+  // A headword is always listed, at the cost of its reading if it has one.
+  const asRead = (match) => ({
+    ...match,
+    cost: readings.find(({ entry }) => entry === match.entry)?.cost ?? match.cost,
+  });
   matches.push(
     ...numberMatches(query, readings),
-    ...headwordMatches(query).filter(isUnread),
+    ...headwordMatches(query).map(asRead),
     ...renamedPlaceMatches(query),
     ...endingMatches(query),
   );

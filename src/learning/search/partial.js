@@ -24,7 +24,7 @@ function headwordsBegun(text, plain, limit) {
   );
 }
 
-export function verbsBegun(plain, limit) {
+function verbsBegun(plain, limit) {
   verbs ??= { ids: verbIds(), linesWith: indexOfNames(verbIds()) };
   return verbs
     .linesWith(`\n${plain}`, { limit })
@@ -32,7 +32,7 @@ export function verbsBegun(plain, limit) {
     .map((verb) => verbMatch(verb, 'partial'));
 }
 
-export function placesBegun(plain) {
+function placesBegun(plain) {
   const namesOf = ({ name, english, otherNames }) => [name, english, ...otherNames].join(';');
   places ??= indexOfNames(allPlaces().map((place) => `;${namesOf(place)}`));
   return places(`;${plain}`, { limit: FEW }).flatMap((at) =>

@@ -28,7 +28,7 @@ function shelvePhrases() {
   return byStart;
 }
 
-export const phraseShelves = () => (shelves ??= shelvePhrases());
+const phraseShelves = () => (shelves ??= shelvePhrases());
 
 /** Any form stands for the verb of részt vesz, and for the definite one of jól érzi magát. */
 const isConjugated = (own, reading) =>

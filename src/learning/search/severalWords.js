@@ -58,7 +58,7 @@ function englishWordMatches(words) {
 }
 
 /** Whether more of the words are known as English than as Hungarian. */
-export function looksEnglish({ text, words }, read) {
+function looksEnglish({ text, words }, read) {
   if (!mayBeEnglish(text.replace(/\d/g, ''))) return false;
   const isEnglish = (word) => isLeadIn(word) || englishMatches(word).length > 0;
   const isHungarian = (word) => read(word).some(({ entry, place }) => entry || place);

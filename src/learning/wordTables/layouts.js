@@ -28,7 +28,7 @@ export const OWNER_LABELS = {
   '3pl': 'their, your (Önök)',
 };
 
-export const DEGREE_LABELS = { comparative: 'more, -er', superlative: 'the most, -est' };
+export const DEGREE_LABELS = { comparative: 'more', superlative: 'the most' };
 
 const inBothNumbers = (cell) => ['sg', 'pl'].map((number) => nounCell({ ...cell, number }));
 
