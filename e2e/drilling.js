@@ -1,11 +1,13 @@
 import {
   cellsOf,
+  commonVerbs,
   formsOf,
   knownVerb,
   PRONOUNS,
   TENSE_NAMES,
   TENSES,
 } from '../src/grammar/verbs/index.js';
+import { POLITE_PRONOUNS } from '../src/learning/questions/verbQuestions.js';
 import { control, expect, openTab, press } from './fixtures.js';
 
 const textOf = async (locator) => (await locator.textContent()).replaceAll('\u2060', '');
@@ -13,10 +15,14 @@ const textOf = async (locator) => (await locator.textContent()).replaceAll('\u20
 /** The place of the right tile in a verb question, worked out from what the screen shows. */
 export async function rightTile(page) {
   await expect(control(page, 'Next')).toBeDisabled();
-  const verb = knownVerb(await textOf(page.getByTestId('prompt')));
-  const [pronoun, tense, object] = (await textOf(page.getByTestId('detail'))).split(' · ');
+  const prompt = await textOf(page.getByTestId('prompt'));
+  const verb = knownVerb(prompt) ?? commonVerbs().find(({ infinitive }) => infinitive === prompt);
+  const detail = await textOf(page.getByTestId('detail'));
+  const [pronoun, tense, object] = detail.split(' · ').slice(-3);
   const cell = cellsOf(TENSES.find((id) => TENSE_NAMES[id] === tense)).find(
-    (each) => PRONOUNS[each.person] === pronoun && each.object === object.split(' ').at(-1),
+    (each) =>
+      [PRONOUNS[each.person], POLITE_PRONOUNS[each.person]].includes(pronoun) &&
+      each.object === object.split(' ').at(-1),
   );
   const [form] = formsOf(verb, cell);
   return (await page.getByTestId('choice').allTextContents()).indexOf(form);

@@ -1,4 +1,5 @@
 import { MOST_TILES } from '../src/learning/kinds/build.js';
+import { choose } from '../src/learning/kinds/choose.js';
 import { canType } from '../src/learning/kinds/type.js';
 import { CHOICE_COUNT } from '../src/learning/questions/question.js';
 
@@ -29,3 +30,12 @@ export const questionFaults = (question) =>
   Object.entries(CHECKS)
     .filter(([, holds]) => !holds(question))
     .map(([rule]) => `${question.id} fails: ${rule}`);
+
+/** The wrong choices that are marked with no kind of mistake, or with no note. */
+export const unexplainedChoices = (question) =>
+  question.choices
+    .filter((_, place) => {
+      const { correct, mistakeKind, note } = choose.grade(question, place);
+      return !correct && ![mistakeKind, note].every(isText);
+    })
+    .map((choice) => `${question.id}: ${choice}`);

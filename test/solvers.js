@@ -1,12 +1,15 @@
 // Solvers that know no Hungarian. On fair questions each is right about one time in four.
 
-import { LOOKS, placesOf, sumOver } from '../src/learning/questions/fairness.js';
-import { CHOICE_COUNT } from '../src/learning/questions/question.js';
+import { isChosenByEye, looksOf, placesOf } from '../src/learning/questions/fairness.js';
 
-const least =
-  (look) =>
-  (...seen) =>
-    -look(...seen);
+const sumOver = (list, valueOf) => list.reduce((sum, each) => sum + valueOf(each), 0);
+
+const most = (look) => (choices, prompt, looks) => looks[look];
+const least = (look) => (choices, prompt, looks) => looks[look].map((score) => -score);
+
+/** A solver from a score for one choice, given all the choices and the prompt. */
+export const byScore = (scoreOf) => (choices, prompt) =>
+  choices.map((text) => scoreOf(text, choices, prompt));
 
 const pairsIn = (text) => [...` ${text}`].map((letter, at) => letter + (text[at] ?? ' '));
 
@@ -24,30 +27,32 @@ const backwards = (text) => [...text].reverse().join('');
 
 // Each takes the choice with the highest score. Questions are not balanced against the last four.
 const SOLVERS = {
-  'most alike': LOOKS.likeness,
-  'most alike for its length': LOOKS.likenessForLength,
-  'odd one out': least(LOOKS.likeness),
-  'odd one out for its length': least(LOOKS.likenessForLength),
-  longest: LOOKS.length,
-  shortest: least(LOOKS.length),
-  'nearest the prompt': LOOKS.nearness,
-  'nearest the prompt for its length': LOOKS.nearnessForLength,
-  'most pairs of letters shared': (text, choices) =>
+  'most alike': most('likeness'),
+  'most alike for its length': most('likenessForLength'),
+  'odd one out': least('likeness'),
+  'odd one out for its length': least('likenessForLength'),
+  longest: most('length'),
+  shortest: least('length'),
+  'nearest the prompt': most('nearness'),
+  'nearest the prompt for its length': most('nearnessForLength'),
+  'commonest ending': most('rhyme'),
+  'most pairs of letters shared': byScore((text, choices) =>
     sumOver(choices, (other) => sharedPairs(text, other)),
-  'most pairs of letters in the prompt': (text, choices, prompt) => sharedPairs(text, prompt),
-  'majority letters': agreement,
-  'majority letters from the end': (text, choices) =>
+  ),
+  'most pairs of letters in the prompt': byScore((text, _, prompt) => sharedPairs(text, prompt)),
+  'majority letters': byScore(agreement),
+  'majority letters from the end': byScore((text, choices) =>
     agreement(backwards(text), choices.map(backwards)),
+  ),
 };
 
 /** The percentage of the four-choice questions that each solver gets right, ties broken at random. */
 export function solverScores(questions, solvers = SOLVERS) {
-  const asked = questions.filter(({ choices }) => choices.length === CHOICE_COUNT);
-  const scoreOf = (solver) =>
-    sumOver(asked, ({ answer, choices, prompt }) => {
-      const answerFirst = [answer, ...choices.filter((text) => text !== answer)];
-      return placesOf(answerFirst.map((text) => solver(text, answerFirst, prompt)))[0];
-    });
+  const asked = questions.filter(isChosenByEye).map(({ answer, choices, prompt }) => {
+    const answerFirst = [answer, ...choices.filter((text) => text !== answer)];
+    return [answerFirst, prompt, looksOf(answerFirst, prompt)];
+  });
+  const scoreOf = (solver) => sumOver(asked, (seen) => placesOf(solver(...seen))[0]);
   return Object.entries(solvers).map(([name, solver]) => ({
     name,
     percent: (100 * scoreOf(solver)) / asked.length,

@@ -2,7 +2,7 @@ import { LESSONS } from '../../src/content/lessons/index.js';
 import sections from '../../src/content/sections.json' with { type: 'json' };
 import { entriesSpelt } from '../../src/learning/dictionary/entries.js';
 import { lessonQuestions } from '../../src/learning/lessons.js';
-import { CHOICE_COUNT } from '../../src/learning/questions/question.js';
+import { isChosenByEye } from '../../src/learning/questions/fairness.js';
 import { DRILL_TOPICS, LEVELS, topicById } from '../../src/learning/questions/topics.js';
 import { vocabQuestions } from '../../src/learning/questions/vocabQuestions.js';
 import { seededRandom } from '../../src/learning/random.js';
@@ -33,8 +33,7 @@ function questionsIn(name, random) {
 }
 
 /** The four-choice questions of a topic, a lesson or "vocab". Each call draws the same wrong choices. */
-export const choiceQuestions = (name) =>
-  questionsIn(name, seededRandom(1)).filter(({ choices }) => choices.length === CHOICE_COUNT);
+const choiceQuestions = (name) => questionsIn(name, seededRandom(1)).filter(isChosenByEye);
 
 const wholePrompt = ({ prompt, gloss, detail }) =>
   [prompt, gloss, detail?.replaceAll('*', '')].filter(Boolean).join(' | ');

@@ -1,5 +1,5 @@
 import { cellsOf } from '../grammar/verbs/index.js';
-import { isNatural } from '../learning/questions/verbTopics.js';
+import { isNatural } from '../learning/questions/verbQuestions.js';
 
 /** The cells of a tense that the games ask for: six persons, indefinite and definite. */
 export const cellsToAsk = (tense) => cellsOf(tense).filter((cell) => cell.object !== 'you');

@@ -37,6 +37,37 @@ test('often missed questions of another level fill half a session and no more', 
   expect(keys.filter((key) => key.startsWith('missed'))).toHaveLength(5);
 });
 
+test('a question missed once comes back whatever its level, after those missed more often', () => {
+  const pool = items(500);
+  const [once, often] = [items(3, 'once'), items(4, 'often')];
+  const weights = new Map([...once, ...often].map(({ key }, at) => [key, at < 3 ? 3 : 5]));
+  const missedIn = (length, seed) =>
+    keysOf({
+      pool,
+      wholeTopic: [...pool, ...once, ...often],
+      weights,
+      length,
+      random: seededRandom(seed),
+    })
+      .filter((key) => weights.has(key))
+      .map((key) => key.slice(0, -1))
+      .sort();
+  fc.assert(
+    fc.property(fc.nat(), (seed) => {
+      expect(missedIn(10, seed)).toEqual(['often', 'often', 'often', 'often', 'once']);
+      expect(missedIn(20, seed)).toHaveLength(7);
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test('sentences are half of a session, however few of the pool they are', () => {
+  const sentences = items(8, 'say').map((item) => ({ ...item, isSentence: true }));
+  const options = { pool: [...items(500), ...sentences], weights: new Map(), length: 10 };
+  const keys = keysOf({ ...options, random: seededRandom(3) });
+  expect(keys.filter((key) => key.startsWith('say'))).toHaveLength(5);
+});
+
 test('a question of weight 3 is drawn three times as often as one of weight 1', () => {
   const options = {
     pool: items(2),

@@ -10,7 +10,6 @@ function caseFields(pageId) {
   return {
     title: capitalise(id),
     summary: `${suffixes ? `*${suffixes}*` : 'no ending'} · ${meaning}`,
-    drillTopicId: pageId,
   };
 }
 
@@ -27,7 +26,12 @@ export const kindTitle = (kind) => TOPIC_KINDS[kind].title;
 
 /** The pages of one kind, for a menu: their tables are not built. */
 export const topicPagesOf = (kind) =>
-  TOPIC_KINDS[kind].pages.map((page) => ({ kind, ...caseFields(page.id), ...page }));
+  TOPIC_KINDS[kind].pages.map((page) => ({
+    kind,
+    drillTopicId: page.id,
+    ...caseFields(page.id),
+    ...page,
+  }));
 
 /** A whole reference page, with its tables filled in. */
 export function topicPage(id) {

@@ -5,7 +5,6 @@ export const DECLENSION_PAGES = [
     id: 'declension-regular',
     title: 'Regular nouns',
     summary: '*asztal* · *asztalok* · *asztalt*',
-    drillTopicId: 'declensions',
     body: `
 Most nouns never change their stem. Endings stack in a fixed order: **plural or owner** first, then **case**.
 
@@ -31,7 +30,6 @@ These three forms, with “his or her”, show which class a noun is in. Most ot
     id: 'declension-lengthening',
     title: 'Final a and e',
     summary: '*alma* · *almák* · *almát*',
-    drillTopicId: 'declensions',
     body: `
 A final **a** becomes **á**, and a final **e** becomes **é**, before nearly every ending.
 
@@ -52,7 +50,6 @@ The vowel stays short before *-ként*, *-kor* and the adjective ending *-i*: *al
     id: 'declension-lowering',
     title: 'Lowering stems',
     summary: '*ház* · *házak* · *házat*',
-    drillTopicId: 'declensions',
     body: `
 These nouns take **a** instead of o, or **e** instead of ö, as their linking vowel. Nothing in the word shows it, so learn the plural.
 
@@ -73,7 +70,6 @@ Every plural, and every noun with “my” or “your”, behaves in this way: *
     id: 'declension-shortening',
     title: 'Shortening stems',
     summary: '*kéz* · *kezek* · *kezet*',
-    drillTopicId: 'declensions',
     body: `
 The long vowel of the last syllable becomes short in the plural, in the object and usually before an owner’s ending. The linking vowel is **a** or **e**.
 
@@ -94,7 +90,6 @@ Not every long vowel shortens: *kép*, *képek*; *tanár*, *tanárok*.`,
     id: 'declension-dropping',
     title: 'Vowel-dropping stems',
     summary: '*tükör* · *tükrök* · *tükröt*',
-    drillTopicId: 'declensions',
     body: `
 The last vowel, usually **o, e** or **ö**, drops out in the plural, the object and “on”, and before an owner’s ending. Many of these nouns end in *-alom/-elem*.
 
@@ -115,7 +110,6 @@ In a few, two consonants also swap places: *teher*, *terhek*, *terhet*.`,
     id: 'declension-v-stem',
     title: 'Stems with v',
     summary: '*ló* · *lovak* · *lovat*',
-    drillTopicId: 'declensions',
     body: `
 A few short nouns that end in a vowel gain a **v** before a linking vowel. Their own vowel usually shortens or changes.
 

@@ -3,7 +3,6 @@ export const HARMONY_PAGES = [
     id: 'harmony',
     title: 'Vowel harmony',
     summary: '*házban* · *kertben* · *tükörhöz*',
-    drillTopicId: 'harmony',
     body: `
 Most endings have two or three shapes. The vowels of the word choose between them.
 

@@ -8,7 +8,8 @@ import { VERB_CLASS_PAGES } from './verbClasses.js';
 import { VERB_TENSE_PAGES } from './verbTenses.js';
 
 // A body is Markdown, in which a {{…}} line stands for a table that the engines fill in.
-// The page of a single case takes its title, summary and drill from that case.
+// The page of a single case takes its title and summary from that case.
+// "Drill this" opens the drill topic of the page's own id, unless it names a `drillTopicId`.
 export const TOPIC_KINDS = {
   harmony: { title: 'Vowel harmony', pages: HARMONY_PAGES },
   verb: { title: 'Verbs', pages: [...VERB_TENSE_PAGES, ...VERB_CLASS_PAGES] },

@@ -2,7 +2,6 @@ export const PLACE_GRID_PAGE = {
   id: 'cases-grid',
   title: 'The place grid',
   summary: 'where · where to · where from',
-  drillTopicId: 'cases-all',
   body: `
 Nine cases make a grid. Ask first whether something is **inside**, **on** or **at** the place. Then ask whether it stays there, goes there or comes from there.
 

@@ -3,7 +3,6 @@ export const POSSESSIVE_PAGES = [
     id: 'possessives',
     title: 'My, your, his and her',
     summary: '*házam* · *házad* · *háza*',
-    drillTopicId: 'possessives',
     body: `
 The owner is an ending on the thing owned, which usually has *a* or *az* in front. Add a pronoun only for stress: *az én házam*. *Ön* uses the “his or her” form.
 
@@ -39,7 +38,6 @@ A case ending goes last: *házamban*, *házában*.`,
     id: 'possessives-plural',
     title: 'Several things owned',
     summary: '*házaim* · *házaid* · *házai*',
-    drillTopicId: 'possessives',
     body: `
 When more than one thing is owned, the sign of the plural is **i**, never *-k*.
 
@@ -62,7 +60,6 @@ A case ending goes last: *gyerekeimmel*. After a number, use the singular: *két
     id: 'possessives-have',
     title: 'To have',
     summary: '*Van egy fiam.* · *Nincs autóm.*',
-    drillTopicId: 'possessives',
     body: `
 Hungarian has no everyday verb “to have”. It says that your thing **exists**: *van*, plus the noun with its owner’s ending.
 

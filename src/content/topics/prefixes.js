@@ -3,7 +3,6 @@ export const PREFIX_PAGES = [
     id: 'prefixes',
     title: 'What prefixes mean',
     summary: '*meg-* · *el-* · *ki-* · *be-*',
-    drillTopicId: 'prefixes',
     body: `
 A prefix gives a verb a **direction**, or shows that the action is **completed**. The verb conjugates as it does alone, and the prefix plays no part in harmony.
 
@@ -42,7 +41,6 @@ Some verbs only look prefixed, and never split: *beszél*, *felel*, *kiált*, *e
     id: 'prefixes-splitting',
     title: 'When a prefix splits',
     summary: '*megírom* · *nem írom meg*',
-    drillTopicId: 'prefixes',
     body: `
 The place just before the verb holds the most important word. In a plain statement or a yes-or-no question, that is the prefix. When something else needs the place, the prefix moves **behind** the verb.
 

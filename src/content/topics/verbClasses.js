@@ -3,7 +3,6 @@ export const VERB_CLASS_PAGES = [
     id: 'verbs-sibilant',
     title: 'Sibilant verbs',
     summary: '*olvasol* · *nézzük* · *főzzön*',
-    drillTopicId: 'verbs-sibilant',
     body: `
 A stem that ends in **s, sz, z** or **dz** changes two things.
 
@@ -32,7 +31,6 @@ Stems in **st** and **szt** end in t, so they are not sibilant: *festesz*, *fest
     id: 'verbs-ik',
     title: 'Verbs in -ik',
     summary: '*lakik* · *lakom* · *dolgozol*',
-    drillTopicId: 'verbs-ik',
     body: `
 These verbs end in *-ik* in the indefinite present *ő* form, which is the one in the dictionary. Take it off before you add anything else, and ignore it for harmony.
 
@@ -57,7 +55,6 @@ The *-ik* can be all that tells two verbs apart: *tör* is “breaks something�
     id: 'verbs-linking',
     title: 'Linking vowels',
     summary: '*értesz* · *tanítani*',
-    drillTopicId: 'verbs-present',
     body: `
 When a stem ends in **two consonants**, or in a **long vowel plus t**, a vowel goes before these endings: *-sz*, *-tok*, *-nak*, *-lak*, the conditional *-na* and the infinitive *-ni*.
 
@@ -82,7 +79,6 @@ A few verbs allow both in some forms: *mondasz* or *mondsz*.`,
     id: 'verbs-stems',
     title: 'Changing stems',
     summary: '*érzek* · *aludt* · *lövök*',
-    drillTopicId: 'verbs-stems',
     body: `
 These verbs take the usual endings, but on more than one stem.
 
@@ -117,7 +113,6 @@ A few short verbs that end in a vowel shorten it, and add **v**, before another 
     id: 'verbs-irregular',
     title: 'Irregular verbs',
     summary: '*van* · *megy* · *jön* · *eszik*',
-    drillTopicId: 'verbs-irregular',
     body: `
 Ten common verbs have to be learnt by heart. With a prefix they keep the same forms: *elmegy*, *elment*.
 

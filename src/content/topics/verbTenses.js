@@ -3,7 +3,6 @@ export const VERB_TENSE_PAGES = [
     id: 'verbs-definite',
     title: 'Definite or not',
     summary: '*olvasok* · *olvasom* · *látlak*',
-    drillTopicId: 'verbs-definite',
     body: `
 Every tense has two sets of endings. The **object** of the verb chooses between them.
 
@@ -43,7 +42,6 @@ When the subject is *én* and the object is *téged* or *titeket*, the ending is
     id: 'verbs-present',
     title: 'Present',
     summary: '*tanulok* · *kérsz* · *ülnek*',
-    drillTopicId: 'verbs-present',
     body: `
 One tense covers “I wait” and “I am waiting”, and often the near future too. The dictionary form is the indefinite *ő* form.
 
@@ -70,7 +68,6 @@ Back verbs have a **j** in four persons. Front verbs have it only for *mi*.
     id: 'verbs-past',
     title: 'Past',
     summary: '*tanultam* · *adott* · *értettem*',
-    drillTopicId: 'verbs-past',
     body: `
 One tense covers “waited”, “was waiting” and “have waited”. Its sign is *-t* or the longer *-ott/-ett/-ött*, followed by the person.
 
@@ -102,7 +99,6 @@ A vowel-final stem takes *-tt*: *nőtt*, *lőtt*.`,
     id: 'verbs-conditional',
     title: 'Conditional',
     summary: '*szeretnék* · *várna* · *kérném*',
-    drillTopicId: 'verbs-conditional',
     body: `
 “Would” is *-na/-ne*, lengthened to *-ná/-né* before an ending. It goes on the same stem as the infinitive: *menni*, *menne*.
 
@@ -132,7 +128,6 @@ After *ha*, “if”, an unreal condition has the conditional in both halves.`,
     id: 'verbs-future',
     title: 'Future',
     summary: '*várni fogok* · *leszek*',
-    drillTopicId: 'verbs-future',
     body: `
 Use the infinitive with the present tense of *fog*. It is *fog* that shows the person and the definite object.
 
@@ -160,7 +155,6 @@ When the time is clear, the present tense is just as common.
     id: 'verbs-imperative',
     title: 'Imperative',
     summary: '*várj* · *olvassa* · *segítsen*',
-    drillTopicId: 'verbs-imperative',
     body: `
 The sign is **j**. It makes commands and requests, “let’s” with *mi*, and “shall I?” with *én*. It also follows *hogy* for a wish or a purpose.
 
@@ -189,7 +183,6 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
     id: 'verbs-infinitive',
     title: 'Infinitive, must and may',
     summary: '*várni* · *várnom kell* · *várhat*',
-    drillTopicId: 'verbs-future',
     body: `
 The infinitive is the stem plus *-ni*. After two consonants or a long vowel plus t, it is usually *-ani/-eni*. It follows verbs such as *akar*, *tud* and *szeret*.
 

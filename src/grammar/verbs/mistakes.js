@@ -21,17 +21,19 @@ const NEIGHBOURS = {
   '3pl': ['2pl', '3sg', '1pl'],
 };
 
-/** [kind, the facts believed], the errors that are particular to this verb first. */
-function wrongBeliefs(verb, { tense }) {
+/** [kind, the facts believed, the one tense that it is tried in], the verb's own errors first. */
+function wrongBeliefs(verb) {
   const { stem, harmony, isIk, linking, past } = verb;
   const regular = classOf(verb.lemma, { stem, harmony, alternation: 'none' });
   const changesStem = verb.irregularStems || verb.alternation !== 'none';
   const links = linking !== 'never' && linking !== 'rarely';
   return [
     changesStem && ['stem', regular],
-    tense === 'imperative' && ['assimilation', { imperative: 'plainJ' }],
+    ['assimilation', { imperative: 'plainJ' }, 'imperative'],
     verb.isSibilant && ['sibilant', { isSibilant: false }],
     isIk && ['ik', { isIk: false, lemma: stem }],
+    // lakikunk
+    isIk && ['ik', { ...regular, isIk: false, isSibilant: false, stem: verb.lemma }, 'present'],
     links && ['linkingVowel', { linking: 'never', past: past === 'long' ? 'short' : past }],
     ['linkingVowel', { past: past === 'short' ? 'long' : 'short' }],
     ['linkingVowel', { past: 'long' }],
@@ -40,6 +42,32 @@ function wrongBeliefs(verb, { tense }) {
       { harmony: other },
     ]),
   ].filter(Boolean);
+}
+
+const believers = new WeakMap();
+
+const believing = (verb, facts) => ({ ...verb, inflection: withFacts(verb.inflection, facts) });
+
+/** The beliefs, each with the verb as it is believed to be. They are kept, since each works out its stems anew. */
+function believersOf(verb) {
+  if (!believers.has(verb)) {
+    const beliefs = wrongBeliefs(verb.inflection);
+    believers.set(
+      verb,
+      beliefs.map(([kind, facts, tense]) => [kind, believing(verb, facts), tense]),
+    );
+  }
+  return believers.get(verb);
+}
+
+const usualText = ([form]) => form && textOf(form);
+
+/** Whether the verb's class shows in this cell: whether one who did not know it would say otherwise. */
+export function isChangedBy(kind, verb, cell) {
+  // In a command every j follows a sibilant.
+  const wanted = kind === 'sibilant' && cell.tense === 'imperative' ? 'assimilation' : kind;
+  const believer = believersOf(verb).find(([each]) => each === wanted)?.[1];
+  return !!believer && usualText(buildForms(believer, cell)) !== usualText(buildForms(verb, cell));
 }
 
 /** [kind, cell] for the cells that are confused with this one. */
@@ -66,7 +94,7 @@ function fartherCells({ tense, object, person }) {
 }
 
 /** Forms that must not be called wrong: the verb's own, and its twin's (hull, hullik; öregedik). */
-function protectedForms(verb, cell) {
+export function protectedForms(verb, cell) {
   const { stem, secondStem } = verb.inflection;
   const stems = [stem, secondStem].filter(Boolean).map((each) => (verb.prefix ?? '') + each);
   const twins = stems.flatMap((each) => [each, `${each}ik`]).filter((id) => id !== verb.id);
@@ -74,26 +102,32 @@ function protectedForms(verb, cell) {
   return verbs.flatMap((each) => allForms(each, cell).map(textOf));
 }
 
-/** [{ text, kind }]: distinct, never acceptable in the cell, the likeliest first. */
-export function mistakesFor(verb, cell) {
+/** A list of mistakes in the cell, which takes a form only if it is new and not acceptable there. */
+function mistakesByBelief(verb, cell) {
   const seen = new Set(protectedForms(verb, cell));
   const mistakes = [];
-  const offer = (kind, [form]) => {
-    if (!form || seen.has(textOf(form))) return;
-    seen.add(textOf(form));
-    mistakes.push({ text: textOf(form), kind });
+  const offer = (kind, forms) => {
+    const text = usualText(forms);
+    if (text && !seen.has(text) && seen.add(text)) mistakes.push({ text, kind });
   };
-  const believing = (facts) =>
-    buildForms({ ...verb, inflection: withFacts(verb.inflection, facts) }, cell);
-
-  for (const [kind, facts] of wrongBeliefs(verb.inflection, cell)) {
+  for (const [kind, believer, tense = cell.tense] of believersOf(verb)) {
+    if (tense !== cell.tense) continue;
     // One belief gives both olvassz, a wrong ending, and olvasja, a j left as it was.
     const isAboutJ = kind === 'sibilant' && cell.object === 'definite';
-    offer(isAboutJ ? 'assimilation' : kind, believing(facts));
+    offer(isAboutJ ? 'assimilation' : kind, buildForms(believer, cell));
   }
+  return { mistakes, offer };
+}
+
+/** [{ text, kind }]: the right cell, wrongly built. */
+export const misbuiltVerbForms = (verb, cell) => mistakesByBelief(verb, cell).mistakes;
+
+/** [{ text, kind }]: those and other cells' forms, never acceptable in this one, the likeliest first. */
+export function mistakesFor(verb, cell) {
+  const { mistakes, offer } = mistakesByBelief(verb, cell);
   for (const [kind, other] of wrongCells(cell)) offer(kind, allForms(verb, other));
   if (!verb.inflection.irregularStems && verb.inflection.alternation !== 'vStem') {
-    offer('linkingVowel', believing({ linking: 'always' }));
+    offer('linkingVowel', buildForms(believing(verb, { linking: 'always' }), cell));
   }
   for (const [kind, other] of fartherCells(cell)) {
     const isUsable = gapIn(verb, other) !== 'object';

@@ -29,3 +29,6 @@ export function drillNoun(lemma) {
 export const drillNouns = () => rows.map(([lemma]) => drillNoun(lemma));
 
 export const nounGloss = ({ lemma }) => glossFor(lemma, 'noun');
+
+export const isCountable = ({ tags }) =>
+  !['name', 'mass', 'language'].some((tag) => tags.includes(tag));

@@ -1,7 +1,8 @@
 import { keyNouns } from '../../../test/nouns.js';
 import { nounCell } from '../../grammar/nouns/index.js';
+import { seededRandom } from '../random.js';
 import { drillNoun, drillNouns, nounGloss } from './drillNouns.js';
-import { wrongNounForms } from './nounForms.js';
+import { nounFormQuestion } from './nounForms.js';
 
 const TAGS = 'person role kin animal thing place in on time language name mass owned several'.split(
   ' ',
@@ -27,6 +28,9 @@ test.each([
   ['rizset', 'rizs', { case: 'accusative' }],
   ['műhelyet', 'műhely', { case: 'accusative' }],
 ])('%s is in real use, so it is never a wrong choice', (text, lemma, part) => {
-  const wrong = wrongNounForms(drillNoun(lemma), nounCell(part), [], {});
-  expect(wrong.map((choice) => choice.text)).not.toContain(text);
+  const random = seededRandom(1);
+  const offered = Array.from({ length: 20 }, () =>
+    nounFormQuestion(drillNoun(lemma), nounCell(part), { focus: ['stem', 'linkingVowel'] }, random),
+  );
+  expect(offered.flatMap(({ choices }) => choices)).not.toContain(text);
 });

@@ -4,34 +4,64 @@ import { distance } from 'fastest-levenshtein';
 import { pick } from '../random.js';
 import { CHOICE_COUNT } from './question.js';
 
-const similarity = (text, other) => 1 - distance(text, other) / Math.max(text.length, other.length);
+/** Whether a question shows its prompt and four choices. */
+export const isChosenByEye = ({ choices, isByEar }) => choices.length === CHOICE_COUNT && !isByEar;
 
-export const sumOver = (list, valueOf) => list.reduce((sum, each) => sum + valueOf(each), 0);
+const share = (apart, text, other) => apart / Math.max(text.length, other.length);
 
-/** Each scores a choice, given all the choices and the prompt. A guesser takes the most or the least. */
-export const LOOKS = {
-  likeness: (text, choices) => -sumOver(choices, (other) => distance(text, other)),
-  likenessForLength: (text, choices) => sumOver(choices, (other) => similarity(text, other)),
-  length: (text) => text.length,
-  nearness: (text, choices, prompt) => -distance(text, prompt),
-  nearnessForLength: (text, choices, prompt) => similarity(text, prompt),
-};
+function sharedEnding(text, other) {
+  let count = 0;
+  while (count < text.length && text[text.length - 1 - count] === other[other.length - 1 - count]) {
+    count += 1;
+  }
+  return count;
+}
+
+/** For each way of looking at the choices, a score for each. A guesser takes the most or the least. */
+export function looksOf(choices, prompt) {
+  const zeros = () => choices.map(() => 0);
+  const [likeness, likenessForLength, rhyme] = [zeros(), zeros(), zeros()];
+  const addTo = (scores, at, other, score) => {
+    scores[at] += score;
+    scores[other] += score;
+  };
+  choices.forEach((text, at) => {
+    for (let other = 0; other < at; other++) {
+      const apart = distance(text, choices[other]);
+      addTo(likeness, at, other, -apart);
+      addTo(likenessForLength, at, other, -share(apart, text, choices[other]));
+      addTo(rhyme, at, other, sharedEnding(text, choices[other]));
+    }
+  });
+  const nearness = choices.map((text) => -distance(text, prompt));
+  return {
+    likeness,
+    likenessForLength,
+    rhyme,
+    rhymeForLength: choices.map((text, at) => rhyme[at] / text.length),
+    length: choices.map((text) => text.length),
+    nearness,
+    nearnessForLength: choices.map((text, at) => share(nearness[at], text, prompt)),
+  };
+}
 
 const TIE = 1e-9;
 
 /** The chance that the first score comes first, second, third or last, with ties broken at random. */
 export function placesOf(scores) {
-  const above = scores.filter((score) => score > scores[0] + TIE).length;
-  const level = scores.filter((score) => Math.abs(score - scores[0]) <= TIE).length;
+  let [above, level] = [0, 0];
+  for (const score of scores) {
+    if (score > scores[0] + TIE) above += 1;
+    else if (score > scores[0] - TIE) level += 1;
+  }
   return scores.map((_, place) => (place >= above && place < above + level ? 1 / level : 0));
 }
 
 /** How far the answer's chance of each place, by each look, is from one in four. */
 function leanOf(choices, prompt) {
   const lean = [];
-  for (const look of Object.values(LOOKS)) {
-    const places = placesOf(choices.map((text) => look(text, choices, prompt)));
-    for (const chance of places) lean.push(chance - 1 / CHOICE_COUNT);
+  for (const scores of Object.values(looksOf(choices, prompt))) {
+    for (const chance of placesOf(scores)) lean.push(chance - 1 / CHOICE_COUNT);
   }
   return lean;
 }

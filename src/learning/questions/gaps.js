@@ -1,9 +1,9 @@
 import { capitalise } from '../../grammar/text.js';
-import { makeQuestion } from './question.js';
+import { GAP_MARK, makeQuestion } from './question.js';
 
 /** A sentence with a gap. Choices that would open the sentence get its capital letter. */
 export function gapQuestion({ answer, wrong, ...fields }) {
-  const fit = (text) => (fields.prompt.startsWith('___') ? capitalise(text) : text);
+  const fit = (text) => (fields.prompt.startsWith(GAP_MARK) ? capitalise(text) : text);
   return makeQuestion({
     instruction: 'Complete the sentence',
     ...fields,

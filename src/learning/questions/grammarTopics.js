@@ -1,57 +1,104 @@
-import { CASES } from '../../grammar/nouns/index.js';
+import { WRITTEN_TOPICS } from '../../content/exercises/written/index.js';
+import { CASES, PLACE_GRID, STEM_CLASSES } from '../../grammar/nouns/index.js';
 import { capitalise } from '../../grammar/text.js';
-import { caseCells, declensionCells, harmonyCells, possessiveCells } from './nounCells.js';
+import {
+  caseCells,
+  declensionCells,
+  harmonyCells,
+  possessiveCells,
+  severalOwnedCells,
+  stemClassCells,
+} from './nounCells.js';
 import { nounFormKey, nounFormQuestion } from './nounForms.js';
-import { sentenceItems } from './nounSentences.js';
-import { prefixItems } from './prefixQuestions.js';
+import { nounSentenceItems } from './nounSentences.js';
+import { prefixMeaningItems, prefixSplittingItems } from './prefixQuestions.js';
+import { makeTopic, writtenItems } from './topic.js';
 
-/** The forms in `cells` and the sentences written for `source`. */
-function nounItems(source, cells, fields, fieldsFor) {
+const writtenFor =
+  (source, { level }) =>
+  (frame) =>
+    frame.topic === source && frame.level === level;
+
+/** The forms in `cells`, and the sentences in the frames that pass `hasFrame`. */
+function nounItems(cells, hasFrame, fields, fieldsFor) {
   const complete = (noun) => ({ ...fields, ...fieldsFor?.(noun) });
   const forms = cells.map(({ noun, cell }) => ({
     key: nounFormKey(noun, cell),
-    build: () => nounFormQuestion(noun, cell, complete(noun)),
+    noun,
+    build: (random) => nounFormQuestion(noun, cell, complete(noun), random),
   }));
-  return [...forms, ...sentenceItems(source, fields.level, complete)];
+  return [...forms, ...nounSentenceItems(hasFrame, complete)];
 }
 
 const caseItems = (caseId, fields) =>
-  nounItems(`case-${caseId}`, caseCells(caseId, fields.level), fields);
+  nounItems(caseCells(caseId, fields.level), writtenFor(`case-${caseId}`, fields), {
+    ...fields,
+    focus: [caseId === 'nominative' ? 'number' : 'case'],
+  });
 
-/** `itemsFor({ topicId, level })` runs once per level, on first use. */
-function topic(id, group, title, pageId, itemsFor) {
-  const pools = {};
-  const pool = (level) => (pools[level] ??= itemsFor({ topicId: id, level }));
-  return { id, group, title, pageId, pool };
+const casesTopic = (fields, caseIds) =>
+  makeTopic({ group: 'Cases', ...fields }, (place) =>
+    caseIds.flatMap((id) => caseItems(id, place)),
+  );
+
+// The title heads the drill, so it gives the meaning and not the ending.
+function caseTopic({ id, meaning }) {
+  const gist = id === 'nominative' ? 'and plural' : `(${meaning.split(',')[0]})`;
+  return casesTopic({ id: `case-${id}`, title: `${capitalise(id)} ${gist}` }, [id]);
 }
 
-function caseTopic({ id, suffixes }) {
-  const name = capitalise(id);
-  const title = suffixes ? `${name} (${suffixes})` : `${name} and plural`;
-  return topic(`case-${id}`, 'Cases', title, `case-${id}`, (fields) => caseItems(id, fields));
-}
+const onStem = (noun) => ({
+  focus: ['stem', 'linkingVowel'],
+  pageId: `declension-${noun.stemClass}`,
+});
 
-const OTHER_GROUP = 'Endings and prefixes';
+const stemClassTopic = (stemClass) =>
+  makeTopic({ id: `declension-${stemClass}`, title: `Declensions: ${stemClass}` }, (fields) => {
+    const hasFrame = ({ topic, level }) => topic === 'declensions' && level <= fields.level;
+    return nounItems(stemClassCells(stemClass, fields.level), hasFrame, fields, onStem).filter(
+      ({ noun }) => noun.stemClass === stemClass,
+    );
+  });
+
+const endingsTopic = (id, title, itemsFor, fields) =>
+  makeTopic({ id, title, group: 'Endings and prefixes', ...fields }, itemsFor);
 
 export const GRAMMAR_TOPICS = [
-  topic('cases-all', 'Cases', 'All cases', 'cases-grid', (fields) =>
-    CASES.flatMap(({ id }) => caseItems(id, fields)),
+  casesTopic(
+    { id: 'cases-all', title: 'All cases', pageId: 'cases-grid' },
+    CASES.map(({ id }) => id),
   ),
+  casesTopic({ id: 'cases-grid', title: 'The place grid' }, Object.values(PLACE_GRID).flat()),
   ...CASES.map(caseTopic),
-  topic('possessives', OTHER_GROUP, 'Possessives', 'possessives', (fields) =>
-    nounItems('possessives', possessiveCells(fields.level), fields),
+  endingsTopic('possessives', 'Possessives', (fields) =>
+    nounItems(possessiveCells(fields.level), writtenFor('possessives', fields), {
+      ...fields,
+      focus: ['owner'],
+    }),
   ),
-  topic('prefixes', OTHER_GROUP, 'Verbal prefixes', 'prefixes', prefixItems),
-  topic('declensions', OTHER_GROUP, 'Declensions', 'declension-regular', (fields) =>
-    nounItems('declensions', declensionCells(fields.level), fields, (noun) => ({
-      focus: ['stem', 'linkingVowel'],
-      pageId: `declension-${noun.stemClass}`,
-    })),
+  endingsTopic('possessives-plural', 'Several things owned', (fields) => {
+    const hasFrame = ({ cell }) => /pl [123]/.test(cell) && fields.level > 1;
+    const about = { ...fields, focus: ['number', 'owner'], pageId: 'possessives-plural' };
+    return nounItems(severalOwnedCells(fields.level), hasFrame, about);
+  }),
+  endingsTopic('prefixes', 'Verbal prefixes', prefixMeaningItems),
+  endingsTopic('prefixes-splitting', 'When a prefix splits', prefixSplittingItems),
+  endingsTopic(
+    'declensions',
+    'Declensions',
+    (fields) =>
+      nounItems(declensionCells(fields.level), writtenFor('declensions', fields), fields, onStem),
+    { pageId: 'declension-regular' },
   ),
-  topic('harmony', OTHER_GROUP, 'Vowel harmony', 'harmony', (fields) =>
-    nounItems('harmony', harmonyCells(fields.level), fields, () => ({
+  ...STEM_CLASSES.map(stemClassTopic),
+  endingsTopic('harmony', 'Vowel harmony', (fields) =>
+    nounItems(harmonyCells(fields.level), writtenFor('harmony', fields), {
+      ...fields,
       focus: ['harmony'],
       pageId: 'harmony',
-    })),
+    }),
+  ),
+  ...WRITTEN_TOPICS.map(({ questions, ...fields }) =>
+    makeTopic(fields, (place) => writtenItems(questions, place)),
   ),
 ];

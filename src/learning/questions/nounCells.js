@@ -1,7 +1,7 @@
 // Which forms each drill asks for at each level: only those that make sense for the noun.
-import { nounCell, OWNERS } from '../../grammar/nouns/index.js';
+import { nounCell, nounForms, OWNERS } from '../../grammar/nouns/index.js';
 import { harmonyOf, vowelsOf } from '../../grammar/sounds.js';
-import { drillNouns } from './drillNouns.js';
+import { drillNouns, isCountable } from './drillNouns.js';
 
 // Above level 1 there are fewer bare forms, so that they do not crowd out the sentences.
 const FORMS_AT_LEVEL = { 1: 60, 2: 24, 3: 24 };
@@ -32,7 +32,17 @@ const has = (noun, tag) => noun.tags.includes(tag);
 
 const suits = (noun, caseId) => SUITS[caseId]?.some((tag) => has(noun, tag)) ?? true;
 
-const isCountable = (noun) => !['name', 'mass', 'language'].some((tag) => has(noun, tag));
+// These mostly come bare: nobody says könyvelőjükké or asztalokig.
+const BARE_CASES = ['translative', 'terminative', 'formal', 'essive'];
+
+// They say "at home" and "homewards" by themselves, so they take a case of place only with an owner.
+const PLACE_ADVERBS = ['otthon', 'haza'];
+
+/** Whether people say this form of the noun. */
+export function isSayable(noun, { case: caseId, number, owner }) {
+  if (BARE_CASES.includes(caseId)) return !owner && number === 'sg';
+  return Boolean(owner) || !PLACE_ADVERBS.includes(noun.lemma) || !SUITS[caseId]?.includes('in');
+}
 
 const isIrregular = ({ stemClass }) => stemClass !== 'regular' && stemClass !== 'lengthening';
 
@@ -40,16 +50,16 @@ const isIrregular = ({ stemClass }) => stemClass !== 'regular' && stemClass !== 
 function spread(level, test) {
   // A vacillating noun has no wrong harmony to offer.
   const nouns = drillNouns().filter((noun) => !noun.vacillates && test(noun));
-  const count = Math.min(FORMS_AT_LEVEL[level], nouns.length);
-  return Array.from({ length: count }, (_, at) => nouns[Math.floor((at * nouns.length) / count)]);
+  const size = Math.min(FORMS_AT_LEVEL[level], nouns.length);
+  const placeOf = (at) => (Math.floor((at * nouns.length) / size) + level - 1) % nouns.length;
+  return Array.from({ length: size }, (_, at) => nouns[placeOf(at)]);
 }
 
 /** Nouns that pass the test, each in the cell that `partFor(noun)` describes. */
 const unowned = (level, test, partFor) =>
-  spread(level, (noun) => !has(noun, 'kin') && test(noun)).map((noun) => ({
-    noun,
-    cell: nounCell(partFor(noun)),
-  }));
+  spread(level, (noun) => !has(noun, 'kin') && test(noun))
+    .map((noun) => ({ noun, cell: nounCell(partFor(noun)) }))
+    .filter(({ noun, cell }) => isSayable(noun, cell));
 
 /** The same, with the six owners in turn. */
 const owned = (level, test, partFor) =>
@@ -71,6 +81,13 @@ function pluralCells(level) {
 /** The singular, then the plural, then a possessed form. */
 export function caseCells(caseId, level) {
   if (caseId === 'nominative') return pluralCells(level);
+  if (BARE_CASES.includes(caseId)) {
+    return unowned(
+      level,
+      (noun) => suits(noun, caseId),
+      () => ({ case: caseId }),
+    );
+  }
   const partFor = () => ({ case: caseId, number: level === 2 ? 'pl' : 'sg' });
   if (level === 3) return owned(level, (noun) => suits(noun, caseId) && isOwned(noun), partFor);
   return unowned(
@@ -89,6 +106,32 @@ const naturalCase = (noun) => ({
 export function possessiveCells(level) {
   if (level === 2) return owned(level, isOwnedInNumbers, plural);
   return owned(level, isOwned, level === 1 ? singular : naturalCase);
+}
+
+/** Several things owned: by one person, then by any, then with a case on top. */
+export function severalOwnedCells(level) {
+  const partFor = (noun) => ({ ...plural(), ...(level === 3 && naturalCase(noun)) });
+  const cells = owned(level, isOwnedInNumbers, partFor);
+  if (level > 1) return cells;
+  return cells.map(({ noun, cell }, at) => ({ noun, cell: { ...cell, owner: OWNERS[at % 3] } }));
+}
+
+// The other classes change the stem, though not in every cell: szavak, but szót.
+const KEEP_THEIR_STEM = ['regular', 'lowering'];
+
+/** The forms in which one class of stem shows: plurals and accusatives, and then owners too. */
+export function stemClassCells(stemClass, level) {
+  const isOfClass = (noun) => noun.stemClass === stemClass;
+  const ownedOfClass = spread(level, (noun) => isOfClass(noun) && isOwned(noun));
+  const owners = { 1: [], 2: ['1sg', '3sg'], 3: OWNERS }[level];
+  return [
+    ...unowned(level, (noun) => isOfClass(noun) && isCountable(noun), plural),
+    ...unowned(level, isOfClass, () => ({ case: 'accusative' })),
+    ...ownedOfClass.flatMap((noun) => owners.map((owner) => ({ noun, cell: nounCell({ owner }) }))),
+  ].filter(
+    ({ noun, cell }) =>
+      KEEP_THEIR_STEM.includes(stemClass) || !nounForms(noun, cell)[0].startsWith(noun.lemma),
+  );
 }
 
 /** The plural, then the accusative, then a possessed form. */

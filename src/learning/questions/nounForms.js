@@ -7,9 +7,12 @@ import {
   OWNERS,
   PLACE_GRID,
 } from '../../grammar/nouns/index.js';
-import { nounGloss } from './drillNouns.js';
+import { allNounForms } from '../../grammar/nouns/decline.js';
+import { textOf } from '../../grammar/form.js';
 import { PRONOUNS } from '../../grammar/verbs/index.js';
 import { nounPageId } from '../topicPages.js';
+import { crossedChoices } from './crossing.js';
+import { isCountable, nounGloss } from './drillNouns.js';
 import { makeQuestion } from './question.js';
 
 // Cases outside the place grid that sound alike or share an English preposition.
@@ -18,11 +21,11 @@ const CONFUSED_CASES = {
   accusative: ['dative', 'ablative', 'superessive'],
   dative: ['adessive', 'allative', 'causal'],
   instrumental: ['translative', 'adessive', 'ablative'],
-  causal: ['dative', 'formal', 'terminative'],
+  causal: ['dative', 'formal', 'terminative', 'ablative', 'delative'],
   translative: ['instrumental', 'illative', 'dative'],
-  terminative: ['causal', 'allative', 'ablative'],
-  formal: ['causal', 'translative', 'terminative'],
-  essive: ['inessive', 'elative', 'instrumental'],
+  terminative: ['causal', 'allative', 'ablative', 'superessive', 'sublative', 'accusative'],
+  formal: ['causal', 'translative', 'terminative', 'dative', 'adessive', 'sociative'],
+  essive: ['inessive', 'elative', 'instrumental', 'superessive', 'accusative'],
 };
 
 function confusedCases(caseId) {
@@ -34,43 +37,34 @@ function confusedCases(caseId) {
 }
 
 /** The changes to a cell that give its near neighbours, such as { case: 'illative' }. */
-function neighboursOf(cell) {
+function neighboursOf(noun, cell) {
   const cases = confusedCases(cell.case).map((id) => ({ case: id }));
-  const singular = cell.number === 'pl' ? [{ number: 'sg' }] : [];
-  if (!cell.owner) return [...cases.slice(0, 1), ...singular, ...cases.slice(1)];
-  const after = OWNERS.indexOf(cell.owner);
-  const owners = [3, 1, 2].map((step) => ({ owner: OWNERS[(after + step) % OWNERS.length] }));
-  if (cell.case === 'nominative') return [...singular, ...owners];
-  return [cases[0], ...singular, ...owners];
+  const numbers = isCountable(noun) ? [{ number: cell.number === 'pl' ? 'sg' : 'pl' }] : [];
+  if (cell.owner) {
+    const owners = OWNERS.filter((owner) => owner !== cell.owner).map((owner) => ({ owner }));
+    return [...owners, ...numbers, ...(cell.case === 'nominative' ? [] : cases.slice(0, 3))];
+  }
+  // These endings are short, and so need rivals that are no longer.
+  const short = {
+    nominative: [
+      { number: 'sg', case: 'accusative' },
+      { owner: '1sg', number: 'sg' },
+    ],
+    accusative: [{ case: 'nominative' }, { case: 'nominative', number: 'pl' }],
+    superessive: [{ case: 'accusative' }],
+  };
+  return [...cases, ...numbers, ...(short[cell.case] ?? [])];
 }
 
-const sureMistakes = (noun, cell) =>
-  nounMistakes(noun, cell).filter(
-    ({ text }) => !noun.tolerated.some((form) => text.startsWith(form)),
-  );
+const isTolerated = (noun, text) => noun.tolerated.some((form) => text.startsWith(form));
 
-/**
- * Wrong choices: misbuilt forms, and sound forms of the cells that `rivals` change this one into.
- * The kinds of mistake that a topic is about (`focus`) come first, then `leading` rivals.
- */
-export function wrongNounForms(noun, cell, rivals, { focus = [], leading = 1 }) {
-  const misbuilt = sureMistakes(noun, cell);
-  const isHarmony = ({ kind }) => kind === 'harmony';
-  const rivalCells = rivals.map((change) => ({ ...cell, ...change }));
-  const otherCells = rivalCells.map((rival, index) => ({
-    text: nounForms(noun, rival)[0],
-    kind: Object.keys(rivals[index])[0],
-  }));
-  const right = nounForms(noun, cell);
-  return [
-    ...misbuilt.filter(({ kind }) => focus.includes(kind)),
-    ...otherCells.slice(0, leading),
-    ...misbuilt.filter((mistake) => !isHarmony(mistake)).slice(0, 1),
-    ...misbuilt.filter(isHarmony).slice(0, 1),
-    ...otherCells,
-    ...misbuilt,
-    ...rivalCells.flatMap((rival) => sureMistakes(noun, rival)),
-  ].filter(({ text }) => text && !right.includes(text));
+/** Three wrong choices for the `answer` to a `prompt`, from the cells that `changes` lead to. */
+export function wrongNounForms({ noun, cell, ...options }, random) {
+  const mistakesAfter = (change) =>
+    nounMistakes(noun, { ...cell, ...change }).filter(({ text }) => !isTolerated(noun, text));
+  const formAfter = (change) => nounForms(noun, { ...cell, ...change })[0];
+  const rights = allNounForms(noun, cell).map(textOf);
+  return crossedChoices({ ...options, rights, formAfter, mistakesAfter }, random);
 }
 
 export const nounFormKey = (noun, cell) =>
@@ -80,22 +74,23 @@ function detailOf({ case: caseId, number, owner }) {
   const parts = [
     owner && `“${OWNER_WORDS[owner]}” (*${PRONOUNS[owner]}*)`,
     number === 'pl' ? 'plural' : owner && 'singular',
-    caseId !== 'nominative' && `${caseId}: ${caseNamed(caseId).meaning}`,
+    caseId !== 'nominative' && `“${caseNamed(caseId).meaning}” · ${caseId}`,
   ];
   return parts.filter(Boolean).join(' · ');
 }
 
 /** Asks for one cell of a noun. `fields` holds topicId and level, and may hold focus and pageId. */
-export function nounFormQuestion(noun, cell, { focus, ...fields }) {
+export function nounFormQuestion(noun, cell, { focus, ...fields }, random) {
+  const shown = { prompt: noun.lemma, answer: nounForms(noun, cell)[0] };
+  const changes = neighboursOf(noun, cell);
   return makeQuestion({
     id: nounFormKey(noun, cell),
     instruction: 'Choose the right form',
-    prompt: noun.lemma,
+    ...shown,
     gloss: nounGloss(noun),
     detail: detailOf(cell),
     asks: { noun, cell },
-    answer: nounForms(noun, cell)[0],
-    wrong: wrongNounForms(noun, cell, neighboursOf(cell), { focus }),
+    wrong: wrongNounForms({ noun, cell, ...shown, changes, focus }, random),
     ruleNote: nounNote(noun, cell),
     pageId: nounPageId(cell),
     ...fields,

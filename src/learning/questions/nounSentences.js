@@ -2,7 +2,7 @@ import frames from '../../content/exercises/nounSentences.json' with { type: 'js
 import { nounCell, nounForms, nounNote, NUMBERS, OWNERS } from '../../grammar/nouns/index.js';
 import { isVowel } from '../../grammar/sounds.js';
 import { nounPageId } from '../topicPages.js';
-import { drillNoun } from './drillNouns.js';
+import { drillNoun, isCountable } from './drillNouns.js';
 import { gapQuestion } from './gaps.js';
 import { wrongNounForms } from './nounForms.js';
 
@@ -30,33 +30,45 @@ function englishFor(frame, english) {
 /** An entry is a lemma and its English in this sentence: "gyerek=children". */
 const readEntry = (entry) => entry.split('=');
 
-function sentenceQuestion(frame, entry, { focus, ...fields }) {
+/** The frame's own rivals, and those that its English rules out: "the office" is one, and not mine. */
+function changesFor(frame, noun, cell, english) {
+  const changes = frame.rivals.map(featuresOf);
+  const has = (feature) => changes.some((change) => Object.keys(change).join() === feature);
+  const isOne = cell.number === 'sg' && isCountable(noun) && !english.endsWith('s');
+  if (isOne && !has('number')) changes.push({ number: 'pl' });
+  if (!cell.owner && noun.tags.includes('owned') && !/\b[Mm]y\b/.test(frame.en)) {
+    changes.push({ owner: '1sg' });
+  }
+  return changes;
+}
+
+function sentenceQuestion(frame, entry, { focus, ...fields }, random) {
   const [lemma, english] = readEntry(entry);
   const noun = drillNoun(lemma);
   const cell = nounCell(featuresOf(frame.cell));
+  const shown = { prompt: hungarianFor(frame, noun), answer: nounForms(noun, cell)[0] };
+  const changes = changesFor(frame, noun, cell, english);
   return gapQuestion({
-    prompt: hungarianFor(frame, noun),
+    ...shown,
     gloss: englishFor(frame, english),
     asks: { noun, cell },
-    answer: nounForms(noun, cell)[0],
-    // A sentence is about which ending is needed, more than about how it is built.
-    wrong: wrongNounForms(noun, cell, frame.rivals.map(featuresOf), { focus, leading: 2 }),
+    wrong: wrongNounForms({ noun, cell, ...shown, changes, focus }, random),
     ruleNote: [frame.why, nounNote(noun, cell)].filter(Boolean).join(' '),
     pageId: nounPageId(cell),
     ...fields,
   });
 }
 
-/** Pool items for the sentences written for a topic. `fieldsFor(noun)` completes each question. */
-export const sentenceItems = (topic, level, fieldsFor) =>
-  frames
-    .filter((frame) => frame.topic === topic && frame.level === level)
-    .flatMap((frame) =>
-      frame.nouns.map((entry) => {
-        const [lemma] = readEntry(entry);
-        const key = `gap:${frame.id}:${lemma}`;
-        const build = () =>
-          sentenceQuestion(frame, entry, { id: key, ...fieldsFor(drillNoun(lemma)) });
-        return { key, build };
-      }),
-    );
+/** Pool items for the frames that pass `hasFrame`. `fieldsFor(noun)` completes each question. */
+export const nounSentenceItems = (hasFrame, fieldsFor) =>
+  frames.filter(hasFrame).flatMap((frame) =>
+    frame.nouns.map((entry) => {
+      const noun = drillNoun(readEntry(entry)[0]);
+      const key = `gap:${frame.id}:${noun.lemma}`;
+      const build = (random) =>
+        sentenceQuestion(frame, entry, { id: key, ...fieldsFor(noun) }, random);
+      return { key, noun, isSentence: true, build };
+    }),
+  );
+
+export const nounSentenceTopicId = (frameId) => frames.find(({ id }) => id === frameId)?.topic;

@@ -2,14 +2,17 @@ import { selectQuestions } from '../selection.js';
 import { GRAMMAR_TOPICS } from './grammarTopics.js';
 import { HEARING_TOPICS } from '../kinds/hearingTopics.js';
 import { WORD_ORDER } from '../kinds/wordOrderTopic.js';
+import { LEVELS } from './topic.js';
 import { ONE_VERB, oneVerbTopic, VERB_TOPICS } from './verbTopics.js';
 
-export const LEVELS = [1, 2, 3];
+export { LEVELS };
 export const LENGTHS = [10, 20, 30];
 
 export const DRILL_TOPICS = [...VERB_TOPICS, ...GRAMMAR_TOPICS, WORD_ORDER, ...HEARING_TOPICS];
 
-export const TOPIC_GROUPS = [...new Set(DRILL_TOPICS.map((topic) => topic.group))].map((title) => ({
+const GROUPS = new Set(DRILL_TOPICS.flatMap((topic) => topic.group ?? []));
+
+export const TOPIC_GROUPS = [...GROUPS].map((title) => ({
   title,
   topics: DRILL_TOPICS.filter((topic) => topic.group === title),
 }));
@@ -25,7 +28,8 @@ export const topicOrFirst = (id) => topicById(id) ?? DRILL_TOPICS[0];
 export const drillQuestions = ({ topic, level, length, weights, random }) =>
   selectQuestions({
     pool: topic.pool(level),
-    wholeTopic: weights.size > 0 ? LEVELS.flatMap((each) => topic.pool(each)) : [],
+    // A question of several levels is asked as at the last of these.
+    wholeTopic: weights.size > 0 ? [...LEVELS, level].flatMap((each) => topic.pool(each)) : [],
     weights,
     length,
     random,

@@ -1,5 +1,8 @@
 import { badgesOf, cellsOf, commonVerbs, formsOf, verbFor } from '../../grammar/verbs/index.js';
-import { conjugationKey, conjugationQuestion } from './verbQuestions.js';
+import { isChangedBy } from '../../grammar/verbs/mistakes.js';
+import { makeTopic } from './topic.js';
+import { conjugationKey, conjugationQuestion, isNatural } from './verbQuestions.js';
+import { sentencesIn, verbSentenceItem } from './verbSentences.js';
 
 // By level: how far down the common verbs it reaches, and the tenses that it mixes.
 const REACH = { 1: 100, 2: 300, 3: 700 };
@@ -11,61 +14,84 @@ const TENSES = {
 const VERBS_PER_LEVEL = 50;
 const SHORTEST_DRILL = 10;
 
-/** Whether people say this cell of the verb. One that rarely takes an object is not drilled with one. */
-export function isNatural(verb, { object, person }) {
-  if (verb.impersonal && person !== '3sg') return false;
-  if (object === 'indefinite') return true;
-  return verb.transitivity === 'normal' && (object === 'definite' || verb.takesPerson);
-}
-
-// The bare third person is the dictionary form, which the prompt already shows.
-const isGivenAway = ({ tense, object, person }) =>
-  tense === 'present' && object === 'indefinite' && person === '3sg';
+/** The bare third person is the dictionary form. Only the -ik of lakik is worth asking, from lakni. */
+export const isAsked = (verb, cell) =>
+  isNatural(verb, cell) &&
+  (cell.tense !== 'present' ||
+    cell.object !== 'indefinite' ||
+    cell.person !== '3sg' ||
+    (verb.isIk && verb.infinitive !== null));
 
 const isComplete = (verb) => !verb.impersonal && !verb.tenses && !verb.persons;
 
-function itemsOf(topic, level, verbs, cells) {
-  const asked = cells.filter((cell) => !isGivenAway(cell));
-  return verbs.flatMap((verb) =>
-    asked
-      .filter((cell) => isNatural(verb, cell))
-      .map((cell) => ({
-        key: conjugationKey(verb, cell),
-        verb,
-        cell,
-        build: (random) => conjugationQuestion({ verb, cell, topic, level }, random),
-      })),
-  );
-}
+const formItem = (verb, cell, topic, level) => ({
+  key: conjugationKey(verb, cell),
+  verb,
+  cell,
+  build: (random) => conjugationQuestion({ verb, cell, topic, level }, random),
+});
 
-/** Evenly spread over the level's reach, so that each level brings new verbs. */
-function verbsAt(level, hasVerb) {
+/** Evenly spread over the reach, so that each level brings new verbs. */
+function verbsWithin(reach, hasVerb, count) {
   const verbs = commonVerbs()
-    .slice(0, REACH[level])
+    .slice(0, reach)
     .filter((verb) => isComplete(verb) && hasVerb(verb));
-  const step = Math.max(1, Math.floor(verbs.length / VERBS_PER_LEVEL));
+  const step = Math.max(1, Math.floor(verbs.length / count));
   return verbs.filter((_, index) => index % step === 0);
 }
 
-function verbTopic({ hasVerb = () => true, hasCell = () => true, tenses, ...fields }) {
-  const pools = {};
-  const cellsAt = (level) =>
-    (tenses?.(level) ?? TENSES[level]).flatMap(cellsOf).filter((cell) => hasCell(cell, level));
-  const topic = {
-    pageId: fields.id,
-    ...fields,
-    pool: (level) =>
-      (pools[level] ??= itemsOf(topic, level, verbsAt(level, hasVerb), cellsAt(level))),
-  };
+const always = () => true;
+
+/**
+ * Forms of the verbs that pass `hasVerb`, in the cells of `tenses(level)` that pass `hasCell`, and the
+ * sentences that ask for such a form. A class that `changes` some cells is asked only in those.
+ */
+function verbTopic({ hasVerb = always, hasCell = always, hasSentence, changes, ...options }) {
+  const {
+    tenses = (level) => TENSES[level],
+    reach = REACH,
+    sentencesFrom = 2,
+    ...fields
+  } = options;
+  const topic = makeTopic({ focus: changes && [changes], ...fields }, ({ level }) => {
+    const showsClass = (verb, cell) => !changes || isChangedBy(changes, verb, cell);
+    const cells = tenses(level)
+      .flatMap(cellsOf)
+      .filter((cell) => hasCell(cell, level));
+    // Each cell of a class has to be built to be judged, so a class has fewer verbs.
+    const count = changes && cells.length > 20 ? VERBS_PER_LEVEL / 3 : VERBS_PER_LEVEL;
+    const forms = verbsWithin(reach[level], hasVerb, count).flatMap((verb) =>
+      cells
+        .filter((cell) => isAsked(verb, cell) && showsClass(verb, cell))
+        .map((cell) => formItem(verb, cell, topic, level)),
+    );
+    if (level < sentencesFrom) return forms;
+    const isOnTopic = ({ verb, cell, ...clues }) =>
+      hasVerb(verb) &&
+      hasCell(cell, level) &&
+      showsClass(verb, cell) &&
+      (hasSentence?.(clues) ?? true);
+    const sentences = [
+      ...tenses(level).flatMap(sentencesIn).filter(isOnTopic),
+      ...(fields.moreSentences?.(level) ?? []),
+    ];
+    return [...forms, ...sentences.map((sentence) => verbSentenceItem(sentence, topic, level))];
+  });
   return topic;
 }
 
 const isIrregular = (verb) => badgesOf(verb).includes('irregular');
 const isRegular = (verb) => !isIrregular(verb);
 
-// In the future the endings are those of fog, whatever the verb's class.
-const showsClass = (cell) => cell.tense !== 'future';
-const startsIndefinite = (cell, level) => level > 1 || cell.object === 'indefinite';
+const startsIndefinite = (cell, level) =>
+  level > 1 || (cell.object !== 'definite' && cell.object !== 'you');
+const withPast = (level) => (level === 1 ? ['present', 'past'] : TENSES[level]);
+
+// Few of the commonest verbs belong to any one class.
+const CLASS_REACH = { 1: 200, 2: 400, 3: 700 };
+
+const classTopic = (id, title, fields) =>
+  verbTopic({ id: `verbs-${id}`, group: 'Verb classes', title, ...fields });
 
 const tenseTopic = (tense, title) =>
   verbTopic({
@@ -78,46 +104,42 @@ const tenseTopic = (tense, title) =>
   });
 
 export const VERB_TOPICS = [
-  verbTopic({
-    id: 'verbs-harmony',
-    group: 'Verb classes',
-    title: 'Harmony in verbs',
+  classTopic('harmony', 'Harmony in verbs', {
     pageId: 'harmony',
-    aboutMistake: 'harmony',
+    focus: ['harmony'],
     hasVerb: isRegular,
-    hasCell: (cell, level) => showsClass(cell) && startsIndefinite(cell, level),
+    // In the future the endings are those of fog, whatever the verb's vowels.
+    hasCell: (cell, level) => cell.tense !== 'future' && startsIndefinite(cell, level),
   }),
-  verbTopic({
-    id: 'verbs-sibilant',
-    group: 'Verb classes',
-    title: 'Sibilant verbs',
+  classTopic('sibilant', 'Sibilant verbs', {
+    focus: ['sibilant', 'assimilation'],
     hasVerb: (verb) => verb.isSibilant && isRegular(verb),
     tenses: (level) => (level === 3 ? ['present', 'imperative'] : ['present']),
-    // The cells that a sibilant changes: te, and wherever a j would follow.
-    hasCell: ({ tense, object, person }) =>
-      tense === 'imperative' ||
-      (object === 'definite' ? !['1sg', '2sg'].includes(person) : person === '2sg'),
+    changes: 'sibilant',
   }),
-  verbTopic({
-    id: 'verbs-ik',
-    group: 'Verb classes',
-    title: '-ik verbs',
+  classTopic('ik', '-ik verbs', {
     hasVerb: (verb) => verb.isIk,
-    hasCell: showsClass,
+    tenses: () => ['present'],
+    hasCell: ({ object, person }) => object === 'indefinite' && ['1sg', '3sg'].includes(person),
+    changes: 'ik',
+    reach: CLASS_REACH,
   }),
-  verbTopic({
-    id: 'verbs-irregular',
-    group: 'Verb classes',
-    title: 'Irregular verbs',
+  classTopic('linking', 'Linking vowels', {
+    hasVerb: (verb) => isRegular(verb) && !['never', 'rarely'].includes(verb.inflection.linking),
+    tenses: (level) => ['present', 'infinitive', ...(level > 1 ? ['conditional'] : [])],
+    changes: 'linkingVowel',
+    reach: CLASS_REACH,
+  }),
+  classTopic('irregular', 'Irregular verbs', {
     hasVerb: isIrregular,
+    tenses: withPast,
+    changes: 'stem',
   }),
-  verbTopic({
-    id: 'verbs-stems',
-    group: 'Verb classes',
-    title: 'Stem-changing verbs',
-    aboutMistake: 'stem',
+  classTopic('stems', 'Stem-changing verbs', {
     hasVerb: (verb) => badgesOf(verb).includes('stem-changing'),
-    tenses: (level) => (level === 1 ? ['present', 'past'] : TENSES[level]),
+    tenses: withPast,
+    changes: 'stem',
+    reach: CLASS_REACH,
   }),
   tenseTopic('present', 'Present'),
   tenseTopic('past', 'Past'),
@@ -125,11 +147,26 @@ export const VERB_TOPICS = [
   tenseTopic('future', 'Future'),
   tenseTopic('imperative', 'Imperative'),
   verbTopic({
+    id: 'verbs-infinitive',
+    group: 'Tenses',
+    title: 'Infinitive, must and may',
+    tenses: () => ['infinitive', 'personalInfinitive'],
+    hasCell: ({ person }, level) => level > 1 || person === null || person === '1sg',
+    // Only a sentence has kell or szabad.
+    sentencesFrom: 1,
+    moreSentences: () => sentencesIn('present').filter(({ verb }) => verb.potentialOf),
+  }),
+  verbTopic({
     id: 'verbs-definite',
     group: 'Objects',
     title: 'Definite or indefinite',
-    aboutMistake: 'definiteness',
+    focus: ['definiteness'],
     hasVerb: (verb) => verb.transitivity === 'normal',
+    // Here the two conjugations are alike: kértem, kérnénk.
+    hasCell: ({ tense, object, person }) =>
+      object === 'you' ||
+      !['past 1sg', 'conditional 1pl', 'conditional 2pl'].includes(`${tense} ${person}`),
+    hasSentence: ({ objectWords }) => Boolean(objectWords),
   }),
 ];
 
@@ -140,16 +177,13 @@ const FROM_LEVEL = { present: 1, past: 1, conditional: 2, future: 2, imperative:
 
 export function oneVerbTopic(verbId) {
   const verb = verbFor(verbId);
-  const cellsAt = (level) =>
+  const topic = makeTopic({ id: ONE_VERB + verbId, title: verbId }, ({ level }) =>
     Object.keys(FROM_LEVEL)
       .filter((tense) => FROM_LEVEL[tense] <= level)
       .flatMap(cellsOf)
-      .filter((cell) => formsOf(verb, cell).length > 0);
-  const topic = {
-    id: ONE_VERB + verbId,
-    title: verbId,
-    pool: (level) => itemsOf(topic, level, [verb], cellsAt(level)),
-  };
+      .filter((cell) => formsOf(verb, cell).length > 0 && isAsked(verb, cell))
+      .map((cell) => formItem(verb, cell, topic, level)),
+  );
   return topic;
 }
 
