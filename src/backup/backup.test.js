@@ -9,6 +9,7 @@ import { adoptFirstRelease } from '../storage/firstRelease.js';
 import { loadPreferences } from '../storage/preferences.js';
 import { readProposals } from '../storage/proposals.js';
 import { readDrillScores } from '../storage/sessions.js';
+import { eraseStory, readStory, saveFacts, saveRewrite } from '../storage/story.js';
 import { readAllLines } from '../sync/restore.js';
 import { makeBackup, restoreBackup } from './backup.js';
 import { readBackupFile } from './backupFile.js';
@@ -29,7 +30,14 @@ test('all that release 1.0 stored reaches a new device', async () => {
   db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
   const [old, fresh] = [await deviceWith(settings, db), await deviceWith()];
   const backup = await backupOf(old);
-  expect(backup.contents).toEqual({ words: 2, cards: 2, answers: 3, lessons: 1, days: 2 });
+  expect(backup.contents).toEqual({
+    words: 2,
+    cards: 2,
+    answers: 3,
+    lessons: 1,
+    days: 2,
+    hasStory: false,
+  });
   await restoreBackup(fresh, backup);
   expect(await fresh.store.read(readAllLines)).toEqual(await old.store.read(readAllLines));
   expect(await fresh.store.read(readWeights)).toEqual(await old.store.read(readWeights));
@@ -40,6 +48,26 @@ test('all that release 1.0 stored reaches a new device', async () => {
   for (const name of ['settings', 'drillSetup', 'recentLookups']) {
     expect(fresh.preferences.get(name)).toMatchObject(settings[name]);
   }
+});
+
+test('My story merges field by field, comes back once erased, and is never queued for sync', async () => {
+  const [old, here] = [await deviceWith(), await deviceWith()];
+  await old.store.write(saveFacts, { 'me.familyName': 'Kiss', 'me.born': { year: '1985' } });
+  await old.store.write(saveRewrite, 'job', { text: 'Pék vagyok.', basis: '' });
+  const [backup, story] = [await backupOf(old), await old.store.read(readStory)];
+  expect(backup.contents.hasStory).toBe(true);
+
+  await here.store.write(saveFacts, { 'me.givenNames': 'Anna' });
+  await restoreBackup(here, backup);
+  expect((await here.store.read(readStory)).values).toEqual({
+    ...story.values,
+    'me.givenNames': 'Anna',
+  });
+  await old.store.write(eraseStory);
+  await restoreBackup(old, backup);
+  expect(await old.store.read(readStory)).toEqual(story);
+  for (const { db } of [old, here])
+    expect(db.sqlite.prepare('SELECT * FROM outbox').all()).toEqual([]);
 });
 
 test('settings and bests merge: what was changed here stays, and twice is the same as once', async () => {

@@ -1,6 +1,6 @@
 /** Counts what a learner knows a backup by, from its records. */
 export function createTally() {
-  const counts = { word: 0, flashcard: 0, attempt: 0 };
+  const counts = { word: 0, flashcard: 0, attempt: 0, storyFact: 0, storyRewrite: 0 };
   const lessons = new Set();
   const days = new Set();
   return {
@@ -16,6 +16,7 @@ export function createTally() {
       answers: counts.attempt,
       lessons: lessons.size,
       days: days.size,
+      hasStory: counts.storyFact + counts.storyRewrite > 0,
     }),
   };
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { TODAY, writtenStories } from '../../../test/stories.js';
 import { JOBS } from '../../content/story/jobs.js';
 import { readStoryFile } from './file.js';
@@ -45,4 +46,15 @@ test('there are over 150 jobs, and no list has a value or a label twice', () => 
   for (const column of ['value', 'label']) {
     expect(lists.flatMap((list) => repeated(list.map((option) => option[column])))).toEqual([]);
   }
+});
+
+test('the manual names every field, and its example is sound', () => {
+  const manual = readFileSync('docs/interview.md', 'utf8');
+  const missing = SECTIONS.flatMap(({ id, fields }) => {
+    const row = manual.split('\n').find((line) => line.split('|')[1]?.includes(`\`${id}\``));
+    return Object.keys(fields).filter((name) => !row.includes(`\`${name}\``));
+  });
+  expect(missing).toEqual([]);
+  const example = JSON.parse(/```json([^`]+)/.exec(manual)[1]);
+  expect(readStoryFile(example, TODAY).problems).toEqual([]);
 });

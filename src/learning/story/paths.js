@@ -1,7 +1,7 @@
 // A story is stored one field at a time, by path: me.born, children.list.2.name. So a backup merges
-// field by field, and a child's number outlasts the removal of an elder one.
+// field by field, and a child's key outlasts the removal of an elder one.
 
-const FACT_PATH = /^[a-z]+\.[a-z]+(?:\.\d{1,6}\.[a-z]+)?$/i;
+const FACT_PATH = /^[a-z]+\.[a-z]+(?:\.\d{1,15}\.[a-z]+)?$/i;
 
 export const LONGEST_REWRITE = 500;
 

@@ -14,13 +14,14 @@ import { WHY_INSTALL } from '../home/SafetyHint.js';
 
 const WORKING = { checking: 'Checking the file', restoring: 'Restoring' };
 
-const listed = ({ words, cards, answers, lessons, days }) =>
+const listed = ({ words, cards, answers, lessons, days, hasStory }) =>
   [
     counted(words, 'word'),
     counted(cards, 'card'),
     counted(answers, 'answer'),
     `${counted(lessons, 'lesson')} passed`,
     counted(days, 'active day'),
+    ...(hasStory ? ['My story'] : []),
   ]
     .map((item) => item.replaceAll(' ', '\u00A0'))
     .join(', ');
@@ -33,8 +34,8 @@ function Overview({ onRestore }) {
         {backedUpAt === null ? 'No backup yet' : `Last backup: ${timeOf(backedUpAt)}`}
       </AppText>
       <AppText variant="small">
-        One file holds your words, cards, history and settings. Keep it somewhere other than this
-        device, and restore it on any phone or browser.
+        One file holds your words, cards, history, story and settings. Keep it somewhere other than
+        this device, and restore it on any phone or browser.
       </AppText>
       {mayEraseUnlessInstalled() && <AppText variant="small">{WHY_INSTALL}</AppText>}
       <ButtonRow>

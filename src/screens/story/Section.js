@@ -45,7 +45,12 @@ function Item({ field, base, facts, title, form }) {
 }
 
 function List({ field, path, items, form }) {
-  const next = Math.max(0, ...items.map(({ key }) => key)) + 1;
+  // A key is never used again, so a backup or a rewrite cannot take one child for another.
+  function add() {
+    const key = Math.max(Date.now(), ...items.map((item) => item.key + 1));
+    form.change({ [`${path}.${key}.key`]: key });
+  }
+
   return (
     <>
       {Boolean(field.note) && items.length > 1 && <AppText variant="small">{field.note}</AppText>}
@@ -59,12 +64,7 @@ function List({ field, path, items, form }) {
         />
       ))}
       {items.length < field.most && (
-        <Button
-          label={`Add a ${field.item}`}
-          icon="add"
-          kind="secondary"
-          onPress={() => form.change({ [`${path}.${next}.key`]: next })}
-        />
+        <Button label={`Add a ${field.item}`} icon="add" kind="secondary" onPress={add} />
       )}
     </>
   );
