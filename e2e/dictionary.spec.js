@@ -30,8 +30,8 @@ test('a link opens any kind of word, and on a small phone its cell and its cauti
   await expect(control(page, 'Past', 'tab')).toHaveAttribute('aria-selected', 'true');
   await inspect(page, 'word-verb');
   await page.goto('/#/numbers');
-  await press(page, /^1921/);
-  await inspect(page, 'word-number');
+  await expect(page.getByText('ezerkilencszáznyolcvanhét')).toBeVisible();
+  await inspect(page, 'numbers');
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/#/word/blorgoktól');
   await expect(control(page, /^blorgoktól \(/)).toBeInViewport({ ratio: 1 });

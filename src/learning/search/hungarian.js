@@ -73,7 +73,8 @@ export function verbReadingsOf(typed) {
 export const asHeadword = (text) =>
   withoutAccents(text)
     .replace(/[.,!?…]/g, '')
-    .replaceAll('-', ' ');
+    .replaceAll('-', ' ')
+    .replaceAll('–', ' ');
 
 /** An index of names by `asHeadword`, which is to be asked for `\n${name}`. */
 export const indexOfNames = (names) =>
