@@ -8,7 +8,8 @@ export function createTally() {
       if (type in counts && !record.deleted) counts[type]++;
       if (type !== 'session' || !record.passed) return;
       days.add(record.activeDate);
-      if (record.kind === 'lesson') lessons.add(record.topicId);
+      // A unit's test is stored as a lesson, under an id with a colon.
+      if (record.kind === 'lesson' && !record.topicId.includes(':')) lessons.add(record.topicId);
     },
     totals: () => ({
       words: counts.word,

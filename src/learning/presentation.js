@@ -1,6 +1,7 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
 //   { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess }, see answerEvents
-//   { type: 'finish', passed, score, rewards }, once the session is saved
+//   { type: 'finish', passed, score, rewards, isTest }, once the session is saved
+//   { type: 'placementStart' } and { type: 'placed', isAtStart }
 //   { type: 'cardsDone', ratings }, when a sitting with the flashcards has no card left
 //   { type: 'leave' }
 //   { type: 'gameStart' }, { type: 'gameLeave' } and { type: 'gameOver', score, isBest }
@@ -65,7 +66,7 @@ function onWrongAnswer({ run, missedBefore, mistakeKind, isChoice, isGuess }) {
   };
 }
 
-function onPass({ score, rewards }, miniGames) {
+function onPass({ score, rewards, isTest }, miniGames) {
   const grewTo = rewards.streakGrew ? rewards.streak.current : 0;
   const isPerfect = score === 100;
   const mood = isPerfect ? 'astonished' : 'grudging';
@@ -73,6 +74,7 @@ function onPass({ score, rewards }, miniGames) {
     moments: [
       rewards.streakLost && 'streakLost',
       miniGames && grewTo === FREE_PLAY_STREAK && 'freePlay',
+      isTest && 'testPass',
       isPerfect && 'perfect',
       grewTo > 1 && 'streakKept',
       'pass',
@@ -84,6 +86,13 @@ function onPass({ score, rewards }, miniGames) {
 }
 
 const ON_FAIL = { moments: ['fail'], mood: 'weary', celebration: 'hearts', haptic: 'tap' };
+const onFail = ({ isTest }) => ({ ...ON_FAIL, moments: [isTest && 'testFail', 'fail'] });
+
+const onPlaced = ({ isAtStart }) =>
+  isAtStart
+    ? { moments: ['placedAtStart'], mood: 'stern', celebration: 'tulips', haptic: 'success' }
+    : { moments: ['placed'], mood: 'astonished', celebration: 'finale', haptic: 'fanfare' };
+
 const ON_LEAVE = { moments: ['leave'], mood: 'suspicious', celebration: 'hearts', haptic: null };
 
 function onGameOver({ score, isBest }) {
@@ -109,7 +118,14 @@ const onReturn = ({ streak }) =>
 
 const REACTIONS = {
   answer: (event) => (event.correct ? onRightAnswer(event) : onWrongAnswer(event)),
-  finish: (event, miniGames) => (event.passed ? onPass(event, miniGames) : ON_FAIL),
+  finish: (event, miniGames) => (event.passed ? onPass(event, miniGames) : onFail(event)),
+  placementStart: () => ({
+    moments: ['placementStart'],
+    mood: 'suspicious',
+    celebration: 'star',
+    haptic: null,
+  }),
+  placed: onPlaced,
   cardsDone: onCardsDone,
   leave: () => ON_LEAVE,
   gameStart: () => ({ moments: ['gameStart'], mood: 'stern', celebration: 'star', haptic: null }),

@@ -96,13 +96,37 @@ export const readDrillScores = async (tx) =>
     ),
   );
 
-/** `{ bestScore, passed, runs, meanScore }` by lesson. */
+// It tells our lesson runs from those of release 1.0, whose ids are bare.
+const COURSE_MARK = 'c2-';
+
+/** A new run of a lesson, a unit's test or a placement. All are of the kind that 1.0 can read. */
+export const courseSession = (tx, topicId) => ({
+  id: COURSE_MARK + tx.newId(),
+  kind: 'lesson',
+  topicId,
+  startedAt: tx.now(),
+});
+
+/** A placement is never a pass, and so earns no token and no day. */
+export const savePlacement = (tx, topicId) =>
+  saveRecords(tx, 'session', [
+    { ...courseSession(tx, topicId), endedAt: tx.now(), score: 0, passed: false, activeDate: null },
+  ]);
+
+/** `{ bestScore, passed, passedInFirstRelease, runs, meanScore }` by lesson, test and placement. */
 export async function readLessonScores(tx) {
   const rows = await tx.all(
-    `SELECT topicId, max(score) AS bestScore, max(passed) AS passed, ${RUNS_AND_MEAN} FROM sessions
-     WHERE kind = 'lesson' AND endedAt IS NOT NULL GROUP BY topicId`,
+    `SELECT topicId, max(score) AS bestScore, max(passed) AS passed, ${RUNS_AND_MEAN},
+       max(passed AND id NOT LIKE '${COURSE_MARK}%') AS passedInFirstRelease
+     FROM sessions WHERE kind = 'lesson' AND endedAt IS NOT NULL GROUP BY topicId`,
   );
-  return byTopic(rows.map((row) => ({ ...row, passed: Boolean(row.passed) })));
+  return byTopic(
+    rows.map((row) => ({
+      ...row,
+      passed: Boolean(row.passed),
+      passedInFirstRelease: Boolean(row.passedInFirstRelease),
+    })),
+  );
 }
 
 /**

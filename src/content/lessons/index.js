@@ -162,3 +162,34 @@ export const UNITS = SYLLABUS.map((unit) => ({
 })).filter(({ lessons }) => lessons.length > 0);
 
 export const LESSONS = UNITS.flatMap((unit) => unit.lessons);
+
+export const FIRST_RELEASE_ORDER = [
+  'vowels',
+  'consonants',
+  'greetings',
+  'harmony',
+  'to-be',
+  'present',
+  'sibilant-and-ik',
+  'plurals',
+  'accusative',
+  'definite',
+  'numbers',
+  'irregular-verbs',
+  'inside',
+  'on-and-at',
+  'towns',
+  'with-and-for',
+  'possession',
+  'family',
+  'infinitive',
+  'prefixes',
+  'past',
+  'past-irregular',
+  'dates',
+  'future',
+  'conditional',
+  'imperative',
+  'about-you',
+  'about-your-family',
+];

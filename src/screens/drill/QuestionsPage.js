@@ -42,6 +42,7 @@ export default function QuestionsPage({ run }) {
   const draft = useDraft(run);
   const isCramped = useIsKeyboardUp() && Boolean(isTyped) && !answer;
   const button = useRef(null);
+  const raiseShield = useShield();
 
   const tellFeedback = useEffectEvent(() => {
     moveKeyboardTo(button.current);
@@ -51,10 +52,21 @@ export default function QuestionsPage({ run }) {
     if (answer) tellFeedback();
   }, [answer]);
 
-  const action =
-    responseOf && !answer
-      ? { label: 'Check', disabled: !draft.isReady, onPress: draft.check }
-      : { label: 'Next', disabled: !answer, onPress: run.next };
+  // In a placement the button is never disabled, so a double tap would press it twice.
+  const shielded = (press) => () => {
+    raiseShield();
+    press();
+  };
+  let action = {
+    label: 'Next',
+    disabled: !answer,
+    onPress: run.giveUp ? shielded(run.next) : run.next,
+  };
+  if (!answer && responseOf) {
+    action = { label: 'Check', disabled: !draft.isReady, onPress: draft.check };
+  } else if (!answer && run.giveUp) {
+    action = { label: 'I don’t know', kind: 'secondary', onPress: shielded(run.giveUp) };
+  }
 
   return (
     <Page scroll={false} footer={!isCramped && <Button ref={button} {...action} />}>

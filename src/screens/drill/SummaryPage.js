@@ -15,14 +15,19 @@ import { startReadingAt } from '../../device/focus';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import { GAP, SHEET_RADIUS } from '../../theme.js';
+import CourseButton from './CourseButton.js';
 import MistakeList from './MistakeList.js';
 import Rewards from './Rewards.js';
+
+const COURSE_RUNS = { lesson: 'Lesson', unit: 'Test' };
 
 export default function SummaryPage({ run, request }) {
   const { passed, score, right, total, answers, rewards, saveFailed } = run;
   const navigation = useNavigation();
+  const courseRun = COURSE_RUNS[request.kind];
+  const finish = { type: 'finish', passed, score, rewards, isTest: request.kind === 'unit' };
   // What there is to say depends on the streak, so it waits for the save.
-  const presentation = usePresentation(rewards ? [{ type: 'finish', passed, score, rewards }] : []);
+  const presentation = usePresentation(rewards ? [finish] : []);
   const offer = presentation?.offer;
   const missed = answers.filter(({ correct }) => !correct).map(({ question }) => question.written);
   const title = useRef(null);
@@ -40,9 +45,7 @@ export default function SummaryPage({ run, request }) {
       <Card tone="sheet" style={styles.sheet}>
         <View>
           <Title ref={title} tabIndex={-1} centred style={styles.title}>
-            {passed
-              ? `${request.kind === 'lesson' ? 'Lesson' : 'Drill'} passed!`
-              : 'Not passed yet'}
+            {passed ? `${courseRun ?? 'Drill'} passed!` : 'Not passed yet'}
           </Title>
           <AppText variant="prompt" color="ending" centred style={styles.score}>
             {score}%
@@ -61,14 +64,21 @@ export default function SummaryPage({ run, request }) {
             <Button label="Save again" onPress={run.retrySave} />
           </>
         )}
-        {offer && <Button label="Play a mini game" onPress={openGames} />}
         {!passed && rewards && (
           <Button label="Try again" onPress={() => navigation.replace('Drill', request)} />
+        )}
+        {courseRun && rewards && <CourseButton request={request} passed={passed} />}
+        {offer && (
+          <Button
+            label="Play a mini game"
+            kind={courseRun ? 'secondary' : 'primary'}
+            onPress={openGames}
+          />
         )}
         {rewards && (
           <Button
             label={offer ? 'Skip' : 'Done'}
-            kind={passed && !offer ? 'primary' : 'secondary'}
+            kind={passed && !offer && !courseRun ? 'primary' : 'secondary'}
             onPress={() => navigation.popToTop()}
           />
         )}
