@@ -9,8 +9,8 @@ function difference({ id, meaning, parts }, shown) {
   const endings = parts.filter(
     ({ role, meaning: own }) => own && role !== 'stem' && role !== 'prefix',
   );
-  const sense = id === shown.id && endings.length > 0 ? [] : [meaning.split('; ')[0]];
-  return [...sense, ...endings.map((part) => part.meaning)].filter(Boolean).join(' + ');
+  const isOtherForm = id === shown.id && endings.length > 0;
+  return isOtherForm ? endings.map((part) => part.meaning).join(' + ') : meaning.split('; ')[0];
 }
 
 /** What else the tapped word may be. */

@@ -7,6 +7,9 @@ import { CONTROL_KEYS, placeKeyboard } from '../keyboard';
 
 const NONE = [];
 
+/** A word joiner keeps 1-jéig on one line. */
+const unbroken = (word) => word.replace(/(\d)-/, '$1-\u2060');
+
 /**
  * A sentence whose words can be tapped, for use inside a text. `onPick` gets `{ sentence, place }`.
  * To a keyboard or screen reader it is one link, so that it reads as prose: it opens its first word,
@@ -37,14 +40,14 @@ function Sentence({ sentence, chosen = NONE, dotted = NONE, onPick, style }) {
           {gap}
           {word && (
             <Text
-              {...IN_HUNGARIAN}
+              accessibilityLanguage={IN_HUNGARIAN.accessibilityLanguage}
               onPress={picker(place)}
               style={[
                 dotted.includes(place) && styles.dotted,
                 chosen.includes(place) && styles.chosen,
               ]}
             >
-              {word}
+              {unbroken(word)}
             </Text>
           )}
         </Fragment>

@@ -1,7 +1,7 @@
 import { createContext, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { themedStyles } from '../../theme.js';
+import { SHEET_RADIUS, themedStyles } from '../../theme.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import DoubleTapShield, { useShield } from '../DoubleTapShield.js';
@@ -35,7 +35,7 @@ function WordSheet({ tapped, pick }) {
             onPress={tapped.close}
             style={StyleSheet.absoluteFill}
           />
-          <View style={column}>
+          <View style={[column, styles.sheet]}>
             <Card>
               <AppText style={styles.sentence}>
                 <Sentence sentence={tapped.sentence} chosen={tapped.lookUp.places} onPick={pick} />
@@ -63,5 +63,10 @@ export default function WordTaps({ children }) {
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    backgroundColor: colors.taskPage,
+  },
   sentence: { fontSize: 18, lineHeight: 28 },
 }));

@@ -10,7 +10,7 @@ import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { entriesSpelt } from '../dictionary/entries.js';
 import { sensesText } from '../dictionary/glosses.js';
 import { rankedReadings } from '../readings/index.js';
-import { numberIn, readingsOf } from '../search/hungarian.js';
+import { numberIn, readingsOf, verbReadingsOf } from '../search/hungarian.js';
 import { formMatches } from '../search/matches.js';
 import { tokensOf } from '../search/query.js';
 import { readSentence } from '../search/sentences.js';
@@ -153,3 +153,11 @@ export function lookUpsAt(sentence, place) {
     ]),
   );
 }
+
+/** Steps that build the indexes, which the first tap would otherwise wait for. */
+export const WARM_UP_STEPS = [
+  () => verbReadingsOf('olvas'),
+  () => readingsOf('ház'),
+  () => lookUpsAt({ hu: 'Ma nem vettem részt.' }, 0),
+  () => lookUpsAt({ hu: 'Kassára 1921-ben költöztek el.' }, 0),
+];

@@ -1,43 +1,29 @@
 // A sentence as the things that can be looked up in it.
 
-import { isVowel } from '../../grammar/sounds.js';
 import { fold, normalise, withoutAccents } from '../../grammar/text.js';
 import { verbPhrases } from '../../grammar/verbs/index.js';
 import { rankedReadings } from '../readings/index.js';
+import { contextCost, isCommand, surroundingsOf } from './context.js';
 import { isNumber, namesPlace, numberIn, readingsOf } from './hungarian.js';
 import { byCost, likelyReadings } from './matches.js';
 import { isWord } from './query.js';
 import { setPhrasesAmong } from './setPhrases.js';
 
 const LONGEST_RUN = 4;
-const UNLIKELY_HERE = 4;
+const AS_ITS_CLAUSE_TELLS = 2;
+const NEARLY_AS_LIKELY = 1;
 // A year, a month, or a part of an hour.
 const STARTS_TIME =
   /^(?:\d{4}|\d+\.|ezer|ketezer|jan|feb|mar|apr|maj|ju[nl]|aug|szep|okt|nov|dec|fel$|negyed|haromnegyed)/;
 const ARTICLES = ['a', 'az', 'egy'];
 
-const isCommand = ({ cell }) => cell?.tense === 'imperative';
-
-/** What a word's neighbours say of a reading: a vár is a castle, and az ajtó has an article. */
-function contextCost(reading, words, at) {
-  if (reading.partOfSpeech === 'article') {
-    const next = words[at + 1] ?? '.';
-    const suits =
-      isWord(next) && !ARTICLES.includes(next) && (words[at] !== 'az' || isVowel(next[0]));
-    return suits ? -UNLIKELY_HERE : 0;
-  }
-  if (!reading.verb || !reading.cell.person) return 0;
-  if (words[at - 1] === 'a') return UNLIKELY_HERE;
-  const isUrged =
-    words[at - 1] === 'ne' || words.find((word, i) => i > at && /^[.!?]$/.test(word)) === '!';
-  return isUrged && isCommand(reading) ? -UNLIKELY_HERE / 2 : 0;
-}
-
-function inContext(readings, { words, blind }, at) {
+function inContext(readings, sentence, at) {
+  if (readings.length < 2) return readings;
+  const here = surroundingsOf(sentence, at);
   const exact = readings.filter(({ isExact }) => isExact);
   return likelyReadings(
-    (blind || exact.length === 0 ? readings : exact)
-      .map((reading) => ({ ...reading, cost: reading.cost + contextCost(reading, words, at) }))
+    (sentence.blind || exact.length === 0 ? readings : exact)
+      .map((reading) => ({ ...reading, cost: reading.cost + contextCost(reading, here) }))
       .sort(byCost),
   );
 }
@@ -50,15 +36,16 @@ const withGaps = (text, places) =>
     .join(' ');
 
 /** A verb with its prefix, fog or volna. Its cells come likeliest first, as its clause tells. */
-function joinedUnits({ words, blind }) {
+function joinedUnits(sentence) {
+  const { words } = sentence;
   return verbPhrases(words, { blind: true }).map(({ at, places, readings, isDoubtful }) => {
     const typed = places.map((place) => words[place].replace(/-e$/, '')).join(' ');
     const ranked = rankedReadings(typed, { blind: true, readings }).map((reading) => ({
       ...reading,
       text: withGaps(reading.text, places),
-      cost: reading.cost - (isCommand(reading) && isCommand(readings[0]) ? UNLIKELY_HERE / 2 : 0),
+      cost: reading.cost - (isCommand(reading) && isCommand(readings[0]) ? AS_ITS_CLAUSE_TELLS : 0),
     }));
-    return { at, places, typed, readings: inContext(ranked, { words, blind }, at), isDoubtful };
+    return { at, places, typed, readings: inContext(ranked, sentence, at), isDoubtful };
   });
 }
 
@@ -78,6 +65,12 @@ function runAt({ tokens, words }, at) {
   return null;
 }
 
+/** The vagy of "személyesen vagy postai úton" is no form of úton van. */
+const withLikeliest = ({ readings, ...unit }) => ({
+  ...unit,
+  readings: readings.filter(({ cost }) => cost < readings[0].cost + NEARLY_AS_LIKELY),
+});
+
 /**
  * `{ units, phrases }` for words and punctuation as `tokensOf` gives them.
  * - A unit is `{ places, typed, readings, clause }`: a word, a verb with what stands apart from it,
@@ -89,7 +82,7 @@ function runAt({ tokens, words }, at) {
 export function readSentence(tokens, read = readingsOf) {
   const words = tokens.map(normalise);
   const text = words.join(' ');
-  const sentence = { tokens, words, blind: text === withoutAccents(text) };
+  const sentence = { tokens, words, read, blind: text === withoutAccents(text) };
   const joined = joinedUnits(sentence);
   const taken = new Set(joined.flatMap(({ places, isDoubtful }) => (isDoubtful ? [] : places)));
   const units = [];
@@ -109,5 +102,5 @@ export function readSentence(tokens, read = readingsOf) {
       units.push({ ...unit, clause });
     }
   });
-  return { units, phrases: setPhrasesAmong(units) };
+  return { units, phrases: setPhrasesAmong(units.map(withLikeliest)) };
 }
