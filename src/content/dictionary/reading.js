@@ -51,4 +51,6 @@ tel.|n|tel. (short for telefon)
 ill.|conj|or (short for illetve); respectively
 ún.|adj|so-called (short for úgynevezett)
 kétharmad|n|two thirds
+országház|n|parliament building
+keresztelési|adj|baptismal
 `;

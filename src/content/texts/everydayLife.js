@@ -73,7 +73,7 @@ Why has the entrance moved? | The building is being painted | The street is bein
     title: 'Adatlap',
     english: 'A form',
     body: `
-Kérjük, az adatlapot nyomtatott nagybetűkkel, kék tollal töltse ki! | Please fill in the form in block capitals, with a blue pen.
+Kérjük, az adatlapot nyomtatott{adjective} nagybetűkkel, kék tollal töltse ki! | Please fill in the form in block capitals, with a blue pen.
 
 Családi név: Varga | Surname: Varga
 

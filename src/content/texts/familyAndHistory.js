@@ -100,7 +100,7 @@ Why did the writer join a school group? | The English tour had left | The Englis
     body: `
 A Hortobágy az Alföld keleti részén, Debrecentől nem messze terül el. | The Hortobágy lies in the eastern part of the Great Plain, not far from Debrecen.
 Itt hozták létre Magyarország első nemzeti parkját, amely ma a világörökség része. | Hungary's first national park was created here, and today it is a World Heritage Site.
-A pusztán évszázadok óta lovakat, juhokat és szürke marhákat tartanak. | Horses, sheep and grey cattle have been kept on the plain for centuries.
+A pusztán{noun} évszázadok óta lovakat, juhokat és szürke marhákat tartanak. | Horses, sheep and grey cattle have been kept on the plain for centuries.
 Ősszel több tízezer daru{daru#bird} pihen meg itt, mielőtt továbbrepül dél felé. | In autumn tens of thousands of cranes rest here before flying on south.
 
 A férjem szenvedélyesen fényképez, ezért a házassági évfordulónkra ide szerveztem kirándulást. | My husband is a passionate photographer, so I arranged a trip here for our wedding anniversary.
