@@ -49,7 +49,7 @@ export function randomStory(random) {
     text: () => pick(['Fő utca 12.', 'Acme & Co', '<b>*x*</b> | y'], random),
     yesNo: () => random() < 0.7,
     number: ({ least, most }) => between(least, random() < 0.5 ? least + 2 : most),
-    year: (_, path) => year(path),
+    year: (_, path) => ({ year: String(year(path)) }),
     date: (_, path) =>
       [year(path), between(1, 12), between(1, 31)].slice(0, between(1, 4)).join('-'),
     one: ({ options }) => pick(options(), random).value,

@@ -16,7 +16,7 @@ function printed(contents) {
 test('it prints the CV, then each answer with its numbers in words and its English', () => {
   const text = print(STORY);
   expect(text).toMatch(/^Önéletrajz\n\nAlulírott Smith John Jr\. 1975\. január 7-én születtem/);
-  expect(text).toContain('[ezerkilencszázhetvenöt január hetedikén születtem.');
+  expect(text).toContain('[Ezerkilencszázhetvenöt január hetedikén születtem.');
   expect(text).toContain('I was born on 7 January 1975.');
   expect(text).toContain("  Űrkutató vagyok, műholdakat tervezek.\n  In the learner's own words.");
   expect(text).toContain("  An example, not the learner's own facts.\n  Ottawában lakom.");

@@ -42,6 +42,10 @@ test.each([
   expect(check(values).problems).toEqual({ [Object.keys(values).at(-1)]: message });
 });
 
+test('a year is read as the form stores it', () => {
+  expect(check({ 'home.since': { year: '2004' } }).facts.home.since).toEqual({ year: 2004 });
+});
+
 test('a father may have died before the learner was born', () => {
   expect(check({ ...BORN, 'father.life': 'dead', 'father.died': 1984 }).problems).toEqual({});
 });

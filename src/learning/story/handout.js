@@ -1,8 +1,8 @@
 // What a learner hands to a tutor: the CV, and then the questions with the learner's answers.
 // An answer here is from withRewrite, with its `question`: { hu, en }.
 
-import { spellOut } from '../../grammar/numbers/index.js';
 import { storyAnswers } from './answers/index.js';
+import { spokenOf } from './phrases.js';
 import { withRewrite } from './rewrites.js';
 
 export const CV_TITLE = 'Önéletrajz';
@@ -34,7 +34,7 @@ function answerLines({ question, title, short, full, rewrite, isExample }) {
     ...heading,
     ...(isExample ? [en(EXAMPLE)] : []),
     ...passages.map((passage) => hu(passage.hu)),
-    ...(/\d/.test(full.hu) ? [hu(`[${spellOut(full.hu)}]`)] : []),
+    ...(/\d/.test(full.hu) ? [hu(`[${spokenOf(full)}]`)] : []),
     en(full.en),
   ];
 }

@@ -1,6 +1,7 @@
 // A phrase is { parts, en }: Hungarian in pieces, and its English. A part that comes from a fact has
 // a `kind`: name, place, number or choice. Whatever is made from a missing fact is null.
 
+import { spellOut } from '../../grammar/numbers/index.js';
 import { capitalise } from '../../grammar/text.js';
 
 const BAR = ' | ';
@@ -73,6 +74,10 @@ export const passage = (sentences) => ({
   hu: sentences.map(({ hu }) => hu).join(' '),
   en: sentences.map(({ en }) => en).join(' '),
 });
+
+/** The passage with its numbers in words, as it is said. */
+export const spokenOf = ({ hu, sentences = [{ hu }] }) =>
+  sentences.map((each) => capitalise(spellOut(each.hu))).join(' ');
 
 /** What `say` makes of the picked options as a list, or the sentence of one that stands alone. */
 export const ofPicked = (picked, say, join = listed) =>

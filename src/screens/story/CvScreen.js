@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
@@ -12,16 +12,18 @@ import Row from '../../components/Row.js';
 import TextLink from '../../components/TextLink.js';
 import Title from '../../components/Title.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
-import { spellOut } from '../../grammar/numbers/index.js';
 import { CV_TITLE } from '../../learning/story/handout.js';
 import { HIDING, withWordsHidden } from '../../learning/story/hiding.js';
 import { storyCv } from '../../learning/story/index.js';
+import { spokenOf } from '../../learning/story/phrases.js';
+import { useSpeech } from '../../state/SpeechProvider.js';
 import { useStory } from '../../state/useStory.js';
 import { useToday } from '../../state/useToday.js';
 import Handout from './Handout.js';
 import Labelled from './Labelled.js';
 
-function Paragraph({ paragraph: { hu, en }, share, hasEnglish }) {
+function Paragraph({ paragraph, share, hasEnglish }) {
+  const { hu, en } = paragraph;
   const [isShown, setIsShown] = useState(false);
   return (
     <Row style={styles.paragraph}>
@@ -36,7 +38,7 @@ function Paragraph({ paragraph: { hu, en }, share, hasEnglish }) {
           <TextLink label={isShown ? 'Hide again' : 'Check'} onPress={() => setIsShown(!isShown)} />
         )}
       </View>
-      <ListenButton text={spellOut(hu)} />
+      <ListenButton text={spokenOf(paragraph)} />
     </Row>
   );
 }
@@ -47,10 +49,13 @@ export default function CvScreen({ navigation }) {
   const [share, setShare] = useState(0);
   const [hasEnglish, setHasEnglish] = useState(false);
   const cv = useMemo(() => own && storyCv(own.story, today), [own, today]);
+  const { stop } = useSpeech();
+  // The whole CV takes minutes to say, and should not follow the learner out.
+  useEffect(() => () => void stop(), [stop]);
   if (!cv) return <Page />;
 
-  const whole = cv.paragraphs.map(({ hu }) => spellOut(hu)).join('\n');
-  const openStory = () => navigation.navigate('Story');
+  const whole = cv.paragraphs.map(spokenOf).join('\n');
+  const openStory = () => navigation.popTo('Story');
   return (
     <Page>
       {cv.isExample && (

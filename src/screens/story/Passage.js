@@ -3,7 +3,7 @@ import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import ListenButton from '../../components/ListenButton.js';
 import Row from '../../components/Row.js';
-import { spellOut } from '../../grammar/numbers/index.js';
+import { spokenOf } from '../../learning/story/phrases.js';
 import { useColors } from '../../theme.js';
 
 const INFLECTED = ['place', 'number'];
@@ -16,7 +16,7 @@ const partsOf = ({ sentences, hu }) =>
 /** Hungarian to say, with its numbers in words, its English and a speaker. It is never read for marks. */
 export default function Passage({ passage, variant = 'strong', isBundled }) {
   const colors = useColors();
-  const spoken = spellOut(passage.hu);
+  const spoken = spokenOf(passage);
   return (
     <Row>
       <View style={styles.words}>

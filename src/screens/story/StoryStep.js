@@ -48,6 +48,7 @@ export default function StoryStep({ stepId, form }) {
       </AppText>
     );
     navigation.setOptions({ headerRight });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, at]);
 
   return (
