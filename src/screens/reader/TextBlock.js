@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo, useState } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
@@ -25,21 +25,25 @@ function useDotted(block, cards) {
 function TextBlock({ ref, block, cards, showsEnglish, picked, chosen, heard, onPick }) {
   const styles = useStyles();
   const dotted = useDotted(block, cards);
+  // Plain text first: a view for each word is made afterwards, between frames.
+  const hasWords = useDeferredValue(true, false);
   return (
-    <View ref={ref} style={styles.block}>
+    <View ref={ref} testID="block" style={styles.block}>
       <Hungarian variant="body" style={styles.text}>
-        {block.map((sentence, at) => (
-          <Fragment key={at}>
-            {at > 0 && ' '}
-            <Sentence
-              sentence={sentence}
-              chosen={sentence === picked ? chosen : undefined}
-              dotted={dotted[at]}
-              style={sentence === heard && styles.heard}
-              onPick={onPick}
-            />
-          </Fragment>
-        ))}
+        {!hasWords && block.map(({ hu }) => hu).join(' ')}
+        {hasWords &&
+          block.map((sentence, at) => (
+            <Fragment key={at}>
+              {at > 0 && ' '}
+              <Sentence
+                sentence={sentence}
+                chosen={sentence === picked ? chosen : undefined}
+                dotted={dotted[at]}
+                style={sentence === heard && styles.heard}
+                onPick={onPick}
+              />
+            </Fragment>
+          ))}
       </Hungarian>
       {showsEnglish && <AppText color="mutedText">{block[0].en}</AppText>}
     </View>
