@@ -54,7 +54,7 @@ const withoutSoftHyphens = (word) =>
 function acrossHyphen(line, next) {
   const [head] = line.slice(-40, -1).match(/\p{L}*$/u);
   const [tail] = next.match(/^\p{L}*/u);
-  if (/^(?:és|vagy|illetve)$/.test(tail)) return `${line} ${next}`;
+  if (/^(?:és|vagy|illetve)$/.test(tail)) return [line, ' ', next];
   const endsSmall = isSmall(head.slice(-1));
   const isShouted = !endsSmall && head.length > 1 && /^\p{Lu}{2}/u.test(tail);
   const whole = undivided(`${head}-${tail}`);
@@ -65,7 +65,7 @@ function acrossHyphen(line, next) {
       head === 'e' ||
       tail === 'e' ||
       (!isKnown(whole) && isKnown(`${head}-${tail}`)));
-  return isOwn ? line + next : line.slice(0, -head.length - 1) + whole + next.slice(tail.length);
+  return isOwn ? [line, next] : [line.slice(0, -head.length - 1), whole + next.slice(tail.length)];
 }
 
 /** A line that the page's edge ended, where its writer did not. */
@@ -91,11 +91,11 @@ function unwrapped(lines) {
     if (line === '') return;
     const pieces = paragraphs.at(-1);
     if (before && /[\p{L}\d]-$/u.test(before.slice(-2)))
-      pieces.push(acrossHyphen(pieces.pop(), line));
-    else if (before && runsOn(before, line, width)) pieces.push(line);
+      pieces.push(...acrossHyphen(pieces.pop(), line));
+    else if (before && runsOn(before, line, width)) pieces.push(' ', line);
     else paragraphs.push([line]);
   });
-  return paragraphs.map((pieces) => pieces.join(' '));
+  return paragraphs.map((pieces) => pieces.join(''));
 }
 
 export const isFarTooLong = (input) => input.length > MAX_TEXT_LENGTH * MOST_SHRINKING;
