@@ -1,27 +1,18 @@
 // The CV is written language: it says hunyt el and gyermekem, and drops the article before a relative.
 
-import { JOBS } from '../../content/story/jobs.js';
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { dateInDigits } from '../../grammar/numbers/index.js';
-import { thenAndNow } from './answers/descent.js';
-import { childCount, eachWith } from './answers/children.js';
 import { learningSince, myVisits } from './answers/leisure.js';
-import { siblingCount } from './answers/parents.js';
-import { again, born, emigration, of } from './answers/person.js';
 import { isWorking, iWorked, myWork } from './answers/work.js';
 import { motherTongue, myCitizenship, otherLanguages } from './answers/you.js';
 import { checkStory } from './check.js';
+import { marriage, offspring, origins, roots } from './cvFamily.js';
 import { exampleFacts } from './example.js';
-import { ancestorOf, childrenOf, forebear, parentsOf, partnerOf } from './kin.js';
 import * as say from './phrases.js';
 import { at, isCountry, isInHungary, placeName } from './places.js';
-import { asJob, fullName, job, named, on, personalName, since } from './words.js';
+import { asJob, fullName, on, since } from './words.js';
 
-const { event, inClauses, is, listed, passage, sentence, t, withCommas } = say;
-
-const inYear = (date) => date && on({ year: date.year });
-
-const passedAway = ({ died }) => event(t`hunyt el | died`, inYear(died));
+const { both, event, inClauses, is, listed, passage, sentence, t, withCommas } = say;
 
 function myself({ me, home }) {
   const birth = event(t`születtem | was born`, on(me.born), at(me.birthplace));
@@ -34,46 +25,20 @@ function myself({ me, home }) {
       t`${birth} | I ${birth}` ??
       t`a nevem ${name} | my name is ${name}`,
     t`születési nevem ${former} | my birth name is ${former}`,
-    withCommas([
+    both(
       myCitizenship(me),
       t`anyanyelvem ${motherTongue(me)} | my mother tongue is ${motherTongue(me)}`,
-    ]),
-    t`${when} ${at(home.place)} élek | I live ${at(home.place)} ${when}`,
+    ),
+    t`${when} ${at(home.place)} élek | I ${home.since ? 'have lived' : 'live'} ${at(home.place)} ${when}`,
   ];
 }
-
-/** What follows the subject: mérnök, ma már nyugdíjas, 2010-ben hunyt el. */
-function lot(relative) {
-  const trade = job(relative.job);
-  const was = t`${trade} volt | was ${trade}`;
-  if (is(relative.life, 'dead')) {
-    return withCommas([was, passedAway(relative) ?? t`már nem él | has died`]);
-  }
-  if (relative.retired) return withCommas([was, t`ma már nyugdíjas | is now retired`]);
-  const as = JOBS.includes(relative.job) && asJob(relative.job);
-  return t`${as} dolgozik | works ${as}` ?? t`jelenleg ${trade} | is ${trade}`;
-}
-
-function parent(each) {
-  const name = fullName(each);
-  const isMaidenName = each.key === 'mother' && each.familyName;
-  const called =
-    each.givenNames && (isMaidenName ? t`születési nevén ${name} | born ${name}` : name);
-  const who = t`${each.bare}, ${called}, | ${each.bare}, ${called},` ?? each.bare;
-  const first =
-    born(who, inYear(each.born), at(each.birthplace)) ??
-    t`${each.bare} ${isMaidenName ? 'születési ' : ''}neve ${name} | ${each.bare} is named ${name}`;
-  return [first, of(first ? again(each) : each.bare, lot(each))];
-}
-
-const origins = (facts) => [...parentsOf(facts).flatMap(parent), siblingCount(facts.siblings)];
 
 function studies({ level, subject, place, finished }) {
   const lead = level ? `${level.adjective} ` : '';
   const clause = event(t`fejeztem be | I finished my studies`, on(finished), at(place));
   const ending = t`${lead}tanulmányaimat ${clause} | ${clause}`;
   const where =
-    place && t`${ending}, ahol ${subject} tanultam | ${ending}, where I read ${subject}`;
+    place && t`${ending}, ahol ${subject} tanultam | ${ending}, where I studied ${subject}`;
   return where ? [where] : [ending ?? level, t`${subject} tanultam | I studied ${subject}`];
 }
 
@@ -86,60 +51,14 @@ function career(work) {
     const retiring = event(t`vonultam nyugdíjba | I retired`, on(work.retired));
     return [iWorked(work), retiring ?? work.status];
   }
-  const clause = event(t`dolgozom | I work`, asJob(work.job), work.workplace);
-  const when = (work.workplace && since(work.since)) ?? t`jelenleg | at present`;
+  const start = work.workplace && since(work.since);
+  const verb = t`dolgozom | I ${start ? 'have worked' : 'work'}`;
+  const clause = event(verb, asJob(work.job), work.workplace);
+  const when = start ?? t`jelenleg | at present`;
   const isOwnBoss = is(work.status, 'self-employed');
   return [
     t`${when} ${clause} | ${clause} ${when}` ?? myWork(work),
     clause && isOwnBoss && work.status,
-  ];
-}
-
-function marriage(facts) {
-  const them = partnerOf(facts);
-  const name = fullName(them);
-  const wedding = event(
-    t`kötöttem házasságot | I married`,
-    on(them.wedding),
-    at(them.weddingPlace),
-  );
-  const who = t`${them.bare}, ${personalName(them)}, | ${them.bare}, ${name},` ?? them.bare;
-  const calling = of(who, lot(them) ?? passedAway(them));
-  const verb = is(them.status, 'widowed') ? t`${name} volt | was ${name}` : t`${name} | is ${name}`;
-  return [
-    !(wedding && (is(them.status, 'married') || them.died)) && them.status,
-    wedding,
-    calling ?? t`${them.bare} neve ${verb} | ${them.bare}'s name ${verb}`,
-  ];
-}
-
-function offspring(facts) {
-  const children = childrenOf(facts);
-  const whoIs = (child) => named(child.name) ?? child.bare;
-  const births = eachWith(children, whoIs, (child) => inYear(child.born));
-  const names = children.every(({ name }) => name) && listed(children.map(whoIs));
-  return [
-    childCount(facts, 'gyermekem'),
-    t`${births} született | born: ${births}` ??
-      t`${children.length > 1 ? 'a nevük' : 'a neve'} ${names} | by name: ${names}`,
-    ...children.map((child) => of(whoIs(child), passedAway(child))),
-  ];
-}
-
-function roots(facts) {
-  if (is(facts.ancestor.basis, 'spouse')) {
-    const status = facts.ancestor.spouseCitizen ?? t`magyar állampolgár | is a Hungarian citizen`;
-    return [of(partnerOf(facts).bare, status)];
-  }
-  const them = ancestorOf(facts);
-  if (!them.line) return [];
-  const who = withCommas([forebear(them.line, { withSide: true }).my, personalName(them)]);
-  const birth = born(t`aki | who`, inYear(them.born), at(them.birthplace));
-  const relative = withCommas([who, (them.line.length > 1 || them.wasInHungary) && birth]);
-  return [
-    t`magyar felmenőm ${relative} | my Hungarian ancestor is ${relative}`,
-    them.wasInHungary && thenAndNow(them),
-    emigration(them.bare, them),
   ];
 }
 

@@ -52,6 +52,9 @@ export function joined(phrases, between = t`  |  `, last = between) {
 
 export const withCommas = (phrases) => joined(phrases, t`,  | , `);
 
+/** Two clauses that Hungarian joins with a comma alone. */
+export const both = (...clauses) => joined(clauses, t`,  |  and `);
+
 /** olvasni, úszni és főzni */
 export const listed = (phrases) => joined(phrases, t`,  | , `, t` és  |  and `);
 

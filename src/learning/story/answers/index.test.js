@@ -19,6 +19,11 @@ test.each([
   ['02', 'maritalStatus', 'Egyedülálló vagyok. A családi állapotom nőtlen.'],
   ['02', 'job', 'Jelenleg tanulok. Informatikát tanulok Újvidéken.'],
   ['03', 'maritalStatus', 'Özvegy vagyok. A férjem 2019 februárjában halt meg.'],
+  [
+    '03',
+    'parentsAlive',
+    'A szüleim már nem élnek. Az édesanyám 2003-ban, az édesapám 1944-ben halt meg.',
+  ],
   ['04', 'childAge:1', 'A lányom 7 hónapos. 2026. június 2-án született.'],
   ['04', 'partnerCitizenship', 'A feleségem magyar és brit állampolgár. Debrecenben született.'],
   ['05', 'childAge:2', 'A második fiam 30 éves. 1996. május 5-én született.'],

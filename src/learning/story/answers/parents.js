@@ -38,8 +38,14 @@ function whereParentsAre(facts) {
   const news = parents.map(
     ({ my, home, died }) => person.lives(my, home) ?? person.died(my, on(died)),
   );
-  if (mother.life === father.life || !news.some(Boolean)) return withCommas(news);
-  return instead(withCommas(parents.map((parent, at) => news[at] ?? lifeOf(parent))));
+  if (mother.life !== father.life) {
+    return (
+      news.some(Boolean) && instead(withCommas(parents.map((each, n) => news[n] ?? lifeOf(each))))
+    );
+  }
+  // The verb is said once: az édesanyám 2003-ban, az édesapám 1990-ben halt meg.
+  const hers = t`${parents[0].my} ${at(mother.home) ?? on(mother.died)} | ${news[0]}`;
+  return withCommas([news[1] ? hers : news[0], news[1]]);
 }
 
 const orUnknown = (parent, phrase) => phrase ?? (is(parent.life, 'unknown') && lifeOf(parent));
