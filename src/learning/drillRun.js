@@ -16,7 +16,8 @@ export function runReducer(run, action) {
       const question = run.questions[run.index];
       if (isAnswered || !question) return run;
       const missedBefore = run.weights.has(question.id);
-      const answer = { ...action.answer, question, questionKey: question.id, missedBefore };
+      const questionKey = question.historyKey ?? question.id;
+      const answer = { ...action.answer, question, questionKey, missedBefore };
       return { ...run, answers: [...run.answers, answer] };
     }
     case 'replaceRest':

@@ -1,6 +1,7 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
 //   { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess }, see answerEvents
 //   { type: 'finish', passed, score, rewards, isTest }, once the session is saved
+//   { type: 'interviewStart' }; and an answer or a finish that `isInterview` has lines of its own
 //   { type: 'placementStart' } and { type: 'placed', isAtStart }
 //   { type: 'cardsDone', ratings }, when a sitting with the flashcards has no card left
 //   { type: 'leave' }
@@ -27,11 +28,14 @@ const GRAND_RUN = 5;
  */
 export function answerEvents(answers) {
   let rightInARow = 0;
-  return answers.map(({ correct, mistakeKind, missedBefore, isChoice, isGuess }) => {
-    const run = correct ? rightInARow + 1 : rightInARow;
-    rightInARow = correct ? run : 0;
-    return { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess };
-  });
+  return answers.map(
+    ({ correct, mistakeKind, missedBefore, isChoice, isGuess, question, mark }) => {
+      const run = correct ? rightInARow + 1 : rightInARow;
+      rightInARow = correct ? run : 0;
+      if (question?.isInterview) return { type: 'answer', correct, run, mark, isInterview: true };
+      return { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess };
+    },
+  );
 }
 
 // Each of these gives what both modes would do. Moments name pools of lines, most particular first.
@@ -116,7 +120,19 @@ const onCardsDone = ({ ratings }) =>
 const onReturn = ({ streak }) =>
   hasLapsed(streak) && { moments: ['lapsed'], mood: 'weary', celebration: 'hearts', haptic: null };
 
+/** The examiner's lines never touch family, origin or chances. Cheers may fall back on the usual. */
+function interviewMoments({ type, correct, mark = 'notUnderstood', passed }) {
+  if (type === 'finish') return [passed ? 'interviewPass' : 'interviewFail'];
+  return [correct ? 'interviewRight' : mark];
+}
+
 const REACTIONS = {
+  interviewStart: () => ({
+    moments: ['interviewStart'],
+    mood: 'stern',
+    celebration: 'star',
+    haptic: null,
+  }),
   answer: (event) => (event.correct ? onRightAnswer(event) : onWrongAnswer(event)),
   finish: (event, miniGames) => (event.passed ? onPass(event, miniGames) : onFail(event)),
   placementStart: () => ({
@@ -148,10 +164,12 @@ function offerAfter({ passed, rewards }) {
 export function presentationOf({ miniGames, enthusiastic, owl }, event, reduceMotion) {
   const reaction = REACTIONS[event.type](event, miniGames);
   const { moments, mood = null, celebration = null, haptic = null } = reaction || {};
+  const own = event.isInterview ? interviewMoments(event) : [];
+  const pools = event.isInterview && owl ? own : [...own, ...(moments ?? [])];
   const voice = (reaction && ((owl && 'owl') || (enthusiastic && 'cheer'))) || null;
   return {
     voice,
-    moments: voice ? moments.filter(Boolean) : [],
+    moments: voice ? pools.filter(Boolean) : [],
     run: event.run,
     owlMood: owl ? mood : null,
     celebration: enthusiastic ? celebration : null,

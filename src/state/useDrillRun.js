@@ -1,35 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useReducer, useState } from 'react';
-import { NEW_RUN, rewardsOf, runReducer, tallyOf } from '../learning/drillRun.js';
+import { NEW_RUN, runReducer, tallyOf } from '../learning/drillRun.js';
 import { canAsk, grade, prepareQuestions, warmUp } from '../learning/kinds/index.js';
-import { finishSession, saveAnswers } from '../storage/sessions.js';
 import { planRun } from './drillPlans.js';
 import { useSpeech } from './SpeechProvider.js';
 import { useStore } from './storage.js';
+import { useSavedRun } from './useSavedRun.js';
 import { useSections } from './useSections.js';
-import { useSave } from './useStored.js';
 
 const WARM_UP_DELAY = 100;
-
-/** Saves each answer as it is given, along with any that an earlier write failed to save. */
-function useSavedRun({ session, questions, answers }) {
-  const save = useSave();
-  const [rewards, setRewards] = useState(null);
-  const [saveFailed, setSaveFailed] = useState(false);
-  const [retries, setRetries] = useState(0);
-
-  useEffect(() => {
-    if (answers.length === 0) return;
-    // The last answer closes the session, so a learner who leaves before the summary keeps the pass.
-    const change = answers.length === questions.length ? finishSession : saveAnswers;
-    save(change, session, answers).then(({ ok, value }) => {
-      setSaveFailed(!ok);
-      if (value) setRewards(rewardsOf(value));
-    });
-  }, [save, session, questions, answers, retries]);
-
-  return { rewards, saveFailed, retrySave: () => setRetries(retries + 1) };
-}
 
 /** Whether there was a voice when the system first said, so that a change never restarts a run. */
 function useVoiceAtStart() {

@@ -147,6 +147,12 @@ const MIGRATIONS = [
   );
   `,
   'CREATE TABLE pastedTexts (id TEXT PRIMARY KEY, text TEXT NOT NULL, createdAt INTEGER NOT NULL)',
+  `
+  CREATE TABLE interviewMarks (
+    id TEXT PRIMARY KEY, mark TEXT NOT NULL, markedOn TEXT NOT NULL, intervalDays INTEGER NOT NULL,
+    basis TEXT NOT NULL, updatedAt INTEGER NOT NULL, deviceId TEXT NOT NULL
+  )
+  `,
 ];
 
 /** Brings the database up to date, each step whole or not at all. */

@@ -1,4 +1,5 @@
 import { sortKey } from '../grammar/alphabet.js';
+import { MARKS } from '../learning/interview/marks.js';
 import { MAX_INTERVAL, MIN_EASE, RATINGS } from '../learning/scheduling.js';
 import { isStoredFact, LONGEST_REWRITE } from '../learning/story/paths.js';
 import { pairKey, validateWord } from '../learning/wordRules.js';
@@ -229,6 +230,20 @@ export const RECORD_TYPES = {
     table: 'storyRewrites',
     fields: { id: 'string', text: 'string', basis: 'string', ...STAMP },
     isValid: ({ text }) => text !== '' && text.length <= LONGEST_REWRITE,
+    syncs: false,
+  }),
+  // How an interview question last went. Its key and its `basis`, the answer, tell of the story.
+  interviewMark: defineType({
+    table: 'interviewMarks',
+    fields: {
+      id: 'string',
+      mark: 'string',
+      markedOn: 'date',
+      intervalDays: 'integer',
+      basis: 'string',
+      ...STAMP,
+    },
+    isValid: ({ mark }) => MARKS.includes(mark),
     syncs: false,
   }),
 };

@@ -35,5 +35,7 @@ export async function removeRewrite(tx, key) {
 export async function eraseStory(tx) {
   await tx.run('DELETE FROM storyFacts');
   await tx.run('DELETE FROM storyRewrites');
-  for (const type of STORY_TYPES) tx.changed.add(type);
+  // A mark remembers the answer that it was given for.
+  await tx.run("DELETE FROM interviewMarks WHERE basis <> ''");
+  for (const type of [...STORY_TYPES, 'interviewMark']) tx.changed.add(type);
 }

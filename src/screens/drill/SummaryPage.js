@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -21,13 +21,16 @@ import Rewards from './Rewards.js';
 
 const COURSE_RUNS = { lesson: 'Lesson', unit: 'Test' };
 
-export default function SummaryPage({ run, request }) {
+/** The end of any run. Children take the place of its list of mistakes. */
+export default function SummaryPage({ run, request, children }) {
   const { passed, score, right, total, answers, rewards, saveFailed } = run;
   const navigation = useNavigation();
+  const { name: routeName } = useRoute();
   const courseRun = COURSE_RUNS[request.kind];
+  const isInterview = request.kind === 'interview';
   const finish = { type: 'finish', passed, score, rewards, isTest: request.kind === 'unit' };
   // What there is to say depends on the streak, so it waits for the save.
-  const presentation = usePresentation(rewards ? [finish] : []);
+  const presentation = usePresentation(rewards ? [{ ...finish, isInterview }] : []);
   const offer = presentation?.offer;
   const missed = answers.filter(({ correct }) => !correct).map(({ question }) => question.written);
   const title = useRef(null);
@@ -45,7 +48,9 @@ export default function SummaryPage({ run, request }) {
       <Card tone="sheet" style={styles.sheet}>
         <View>
           <Title ref={title} tabIndex={-1} centred style={styles.title}>
-            {passed ? `${courseRun ?? 'Drill'} passed!` : 'Not passed yet'}
+            {passed
+              ? `${courseRun ?? (isInterview ? 'Rehearsal' : 'Drill')} passed!`
+              : 'Not passed yet'}
           </Title>
           <AppText variant="prompt" color="ending" centred style={styles.score}>
             {score}%
@@ -65,7 +70,7 @@ export default function SummaryPage({ run, request }) {
           </>
         )}
         {!passed && rewards && (
-          <Button label="Try again" onPress={() => navigation.replace('Drill', request)} />
+          <Button label="Try again" onPress={() => navigation.replace(routeName, request)} />
         )}
         {courseRun && rewards && <CourseButton request={request} passed={passed} />}
         {offer && (
@@ -79,12 +84,13 @@ export default function SummaryPage({ run, request }) {
           <Button
             label={offer ? 'Skip' : 'Done'}
             kind={passed && !offer && !courseRun ? 'primary' : 'secondary'}
-            onPress={() => navigation.popToTop()}
+            onPress={() => (isInterview ? navigation.goBack() : navigation.popToTop())}
           />
         )}
         <DoubleTapShield />
       </Card>
-      {missed.length > 0 && (
+      {children}
+      {!children && missed.length > 0 && (
         <>
           <MistakeList questions={missed} />
           <VoiceNotice />
