@@ -83,9 +83,10 @@ export function crossedChoices(options, random) {
 
   const rivals = shuffle(changes, random).map(choiceFor).filter(isWrong);
   const fair = [
-    withMistakes(rivals, mistakesAfter),
     crossed(rivals, choiceFor),
     shuffle(ofOneKind(rivals), random),
+    // Last, so that where all else is equal no choice can be put aside for being no word.
+    withMistakes(rivals, mistakesAfter),
   ].flatMap(firstOf);
   // A defective word may have too few forms to cross.
   const sets = fair.length > 0 ? fair : firstOf(threesOf([...rivals, ...mistakesAfter({})]));

@@ -1,7 +1,10 @@
 import { solversOver } from '../../../test/solvers.js';
+import sections from '../../content/sections.json' with { type: 'json' };
+import { entriesSpelt } from '../dictionary/entries.js';
 import { seededRandom } from '../random.js';
 import { fairestOf, placesOf, threesOf } from './fairness.js';
 import { makeQuestion } from './question.js';
+import { vocabQuestions } from './vocabQuestions.js';
 
 const asWrong = (texts) => texts.map((text) => ({ text }));
 const question = (answer, wrong) => makeQuestion({ prompt: 'völgy', answer, wrong });
@@ -30,4 +33,12 @@ test('a short rival and a long one take turns, so that length tells nothing', ()
 test('three are taken from five in ten ways', () => {
   const ways = threesOf([...'abcde']).map(({ wrong }) => wrong.join(''));
   expect(new Set(ways).size).toBe(10);
+});
+
+test('no solver gets over 33% in the vocabulary drill', () => {
+  const words = sections
+    .flatMap(({ id, words: own }) => own.map((word) => ({ ...word, sectionId: id })))
+    .filter((_, at) => at % 2 === 0);
+  const questions = vocabQuestions({ words, sections, entriesSpelt, random: seededRandom(1) });
+  expect(solversOver(33, questions)).toEqual([]);
 });

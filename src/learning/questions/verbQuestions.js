@@ -68,12 +68,15 @@ function rivalsOf(verb, { tense, object, person }, { withTense, withObject = tru
   return [...(hasColumns ? objects : []), ...persons, ...tenses];
 }
 
+/** Many verbs in -zik are also heard without it (reggeliz, kávéz), so that is never offered. */
+const withoutIk = ({ isIk, stem }) => (isIk && stem.endsWith('z') ? [stem] : []);
+
 /** Three wrong choices for the `answer` to a `prompt`. `withTense` and `withObject` say what may differ. */
 export function wrongVerbForms({ verb, cell, ...options }, random) {
   return crossedChoices(
     {
       ...options,
-      rights: protectedForms(verb, cell),
+      rights: [...protectedForms(verb, cell), ...withoutIk(verb)],
       changes: rivalsOf(verb, cell, options),
       formAfter: (change) => formsOf(verb, { ...cell, ...change })[0],
       mistakesAfter: (change) => misbuiltVerbForms(verb, { ...cell, ...change }),

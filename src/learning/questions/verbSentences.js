@@ -1,5 +1,5 @@
 import { VERB_SENTENCES } from '../../content/exercises/verbSentences/index.js';
-import { explain, formsOf, verbFor } from '../../grammar/verbs/index.js';
+import { explain, formsOf, knownVerb, potentialOf } from '../../grammar/verbs/index.js';
 import { gapQuestion } from './gaps.js';
 import { GAP_MARK } from './question.js';
 import {
@@ -39,10 +39,11 @@ function readSentence(tense, line) {
   const [hu, en] = line.split(' | ');
   const [gap, inside] = /\[(.+)\]/.exec(hu);
   const [id, who = null, column] = inside.split(' ');
+  const [lemma, suffix] = id.split('+');
   const polite = Object.keys(POLITE_PRONOUNS).find((person) => POLITE_PRONOUNS[person] === who);
   const object = tense.endsWith('nfinitive') ? null : (OBJECTS[column] ?? 'indefinite');
   return {
-    verb: verbFor(id),
+    verb: suffix ? potentialOf(knownVerb(lemma)) : knownVerb(lemma),
     cell: { tense, object, person: polite ?? who },
     prompt: hu.replace(gap, GAP_MARK).replace(/[{}<>]/g, ''),
     gloss: who in WHICH_YOU ? `${en} (${WHICH_YOU[who]})` : en,

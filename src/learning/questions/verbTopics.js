@@ -122,6 +122,7 @@ export const VERB_TOPICS = [
     tenses: () => ['present'],
     hasCell: ({ object, person }) => object === 'indefinite' && ['1sg', '3sg'].includes(person),
     changes: 'ik',
+    focus: ['ik', 'person'],
     reach: CLASS_REACH,
   }),
   classTopic('linking', 'Linking vowels', {

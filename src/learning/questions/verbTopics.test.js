@@ -122,6 +122,15 @@ test.each([
   expect(keysOf(`verb:${key.split(':')[0]}`, 3)).not.toContain(`conj:${key}`);
 });
 
+test('reggeliz is heard for reggelizik, so it is never a wrong choice', () => {
+  const item = topicById('verbs-ik')
+    .pool(1)
+    .find(({ key }) => key === 'conj:reggelizik:present:indef:3sg');
+  const questions = buildAll(Array(20).fill(item));
+  expect(questions[0]).toMatchObject({ prompt: 'reggelizni', answer: 'reggelizik' });
+  expect(questions.flatMap(({ choices }) => choices)).not.toContain('reggeliz');
+});
+
 test('"Drill this verb" asks only sound questions, on irregular and rare verbs too', () => {
   const verbs = commonVerbs().filter((verb, rank) => rank < 20 || rank % 50 === 0 || verb.note);
   const items = verbs.filter(canDrill).flatMap((verb) => oneVerbTopic(verb.id).pool(3));

@@ -1,7 +1,7 @@
-// A line is a sentence and its English. [verb person def] is the gap, which the engine fills: the
-// person may be Ön or Önök, and "def" or "you" names the object. {Braces} mark the object that settles
-// the conjugation, and <brackets> the words that settle the tense. A verb has one sentence to a cell,
-// since those two make the key. A prefix must stand where the tables have it, so not after nem.
+// A line is a sentence and its English. [verb person def] is the gap, which the engine fills: the verb
+// may have +hat, the person may be Ön or Önök, and "def" or "you" names the object. {Braces} mark the
+// object that settles the conjugation, and <brackets> the words that settle the tense. A verb has one
+// sentence to a cell, since those two make the key. A prefix must stand where the tables have it.
 
 import { CONDITIONAL, PAST_CONDITIONAL } from './conditional.js';
 import { FUTURE } from './future.js';

@@ -134,14 +134,14 @@ Te [lát 2sg def] {azt a tornyot}? | Can you see that tower?
 Ön [tud Ön def] {a címet}? | Do you know the address?
 Mi {két nyelvet} [tanul 1pl]. | We are learning two languages.
 
-Én is [bejöhet 1sg]? | May I come in too?
-Ön itt [várhat Ön]. | You may wait here.
-Mi kártyával is [fizethet 1pl]? | May we pay by card too?
-Te már [mehet 2sg]. | You may go now.
-Én [kérdezhet 1sg] {valamit}? | May I ask something?
-Önök is [leülhet Önök]. | You may sit down too.
-Ti nálunk [alhat 2pl]. | You may sleep at our place.
-A fiam nem [ehet 3sg] {diót}. | My son may not eat walnuts.
-Én [használhat 1sg def] {a szótárt}? | May I use the dictionary?
-Ön nem [ihat Ön] {alkoholt}. | You may not drink alcohol.
+Én is [bejön+hat 1sg]? | May I come in too?
+Ön itt [vár+hat Ön]. | You may wait here.
+Mi kártyával is [fizet+hat 1pl]? | May we pay by card too?
+Te már [megy+hat 2sg]. | You may go now.
+Én [kérdez+hat 1sg] {valamit}? | May I ask something?
+Önök is [leül+hat Önök]. | You may sit down too.
+Ti nálunk [alszik+hat 2pl]. | You may sleep at our place.
+A fiam nem [eszik+hat 3sg] {diót}. | My son may not eat walnuts.
+Én [használ+hat 1sg def] {a szótárt}? | May I use the dictionary?
+Ön nem [iszik+hat Ön] {alkoholt}. | You may not drink alcohol.
 `;
