@@ -8,7 +8,7 @@ const most = (look) => (choices, prompt, looks) => looks[look];
 const least = (look) => (choices, prompt, looks) => looks[look].map((score) => -score);
 
 /** A solver from a score for one choice, given all the choices and the prompt. */
-export const byScore = (scoreOf) => (choices, prompt) =>
+const byScore = (scoreOf) => (choices, prompt) =>
   choices.map((text) => scoreOf(text, choices, prompt));
 
 const pairsIn = (text) => [...` ${text}`].map((letter, at) => letter + (text[at] ?? ' '));
@@ -47,20 +47,20 @@ const SOLVERS = {
 };
 
 /** The percentage of the four-choice questions that each solver gets right, ties broken at random. */
-export function solverScores(questions, solvers = SOLVERS) {
+export function solverScores(questions) {
   const asked = questions.filter(isChosenByEye).map(({ answer, choices, prompt }) => {
     const answerFirst = [answer, ...choices.filter((text) => text !== answer)];
     return [answerFirst, prompt, looksOf(answerFirst, prompt)];
   });
   const scoreOf = (solver) => sumOver(asked, (seen) => placesOf(solver(...seen))[0]);
-  return Object.entries(solvers).map(([name, solver]) => ({
+  return Object.entries(SOLVERS).map(([name, solver]) => ({
     name,
     percent: (100 * scoreOf(solver)) / asked.length,
   }));
 }
 
 /** The solvers that score over `percent`: none, if the questions are fair. */
-export const solversOver = (percent, questions, solvers) =>
-  solverScores(questions, solvers)
+export const solversOver = (percent, questions) =>
+  solverScores(questions)
     .filter((score) => score.percent > percent)
     .map((score) => `${score.name}: ${score.percent.toFixed(1)}%`);

@@ -1,7 +1,6 @@
 // What can be told about four choices without knowing Hungarian, and how to leave it no use.
 
 import { distance } from 'fastest-levenshtein';
-import { pick } from '../random.js';
 import { CHOICE_COUNT } from './question.js';
 
 /** Whether a question shows its prompt and four choices. */
@@ -17,8 +16,19 @@ function sharedEnding(text, other) {
   return count;
 }
 
+/** Forms of one word differ in a few letters, and it is much quicker to compare only those. */
+function distanceBetween(text, other, ending) {
+  const shortest = Math.min(text.length, other.length) - ending;
+  let start = 0;
+  while (start < shortest && text[start] === other[start]) start += 1;
+  return distance(
+    text.slice(start, text.length - ending),
+    other.slice(start, other.length - ending),
+  );
+}
+
 /** For each way of looking at the choices, a score for each. A guesser takes the most or the least. */
-export function looksOf(choices, prompt) {
+export function looksOf(choices, prompt, fromPrompt = (text) => distance(text, prompt)) {
   const zeros = () => choices.map(() => 0);
   const [likeness, likenessForLength, rhyme] = [zeros(), zeros(), zeros()];
   const addTo = (scores, at, other, score) => {
@@ -27,13 +37,14 @@ export function looksOf(choices, prompt) {
   };
   choices.forEach((text, at) => {
     for (let other = 0; other < at; other++) {
-      const apart = distance(text, choices[other]);
+      const ending = sharedEnding(text, choices[other]);
+      const apart = distanceBetween(text, choices[other], ending);
       addTo(likeness, at, other, -apart);
       addTo(likenessForLength, at, other, -share(apart, text, choices[other]));
-      addTo(rhyme, at, other, sharedEnding(text, choices[other]));
+      addTo(rhyme, at, other, ending);
     }
   });
-  const nearness = choices.map((text) => -distance(text, prompt));
+  const nearness = choices.map((text) => -fromPrompt(text));
   return {
     likeness,
     likenessForLength,
@@ -58,9 +69,9 @@ export function placesOf(scores) {
 }
 
 /** How far the answer's chance of each place, by each look, is from one in four. */
-function leanOf(choices, prompt) {
+function leanOf(looks) {
   const lean = [];
-  for (const scores of Object.values(looksOf(choices, prompt))) {
+  for (const scores of Object.values(looks)) {
     for (const chance of placesOf(scores)) lean.push(chance - 1 / CHOICE_COUNT);
   }
   return lean;
@@ -75,20 +86,24 @@ const HAND = 4;
  */
 export function fairestOf(sets, { answer, prompt }, random) {
   if (sets.length === 1) return sets[0].wrong;
-  const leans = sets.map(({ wrong }) => leanOf([answer, ...wrong.map(({ text }) => text)], prompt));
+  const known = new Map();
+  const fromPrompt = (text) => known.get(text) ?? known.set(text, distance(text, prompt)).get(text);
+  const leans = sets.map(({ wrong }) =>
+    leanOf(looksOf([answer, ...wrong.map(({ text }) => text)], prompt, fromPrompt)),
+  );
   const total = leans[0].map(() => 0);
-  const hand = [];
-  while (hand.length < HAND) {
+  let best;
+  // The hand is only gathered as far as the place that is drawn.
+  for (let place = Math.floor(random() * HAND); place >= 0; place--) {
     const costs = leans.map((lean, index) => {
       let cost = sets[index].cost ?? 0;
       for (let at = 0; at < lean.length; at++) cost += (total[at] + lean[at]) ** 2;
       return cost;
     });
-    const best = costs.indexOf(Math.min(...costs));
+    best = costs.indexOf(Math.min(...costs));
     leans[best].forEach((lean, at) => (total[at] += lean));
-    hand.push(sets[best].wrong);
   }
-  return pick(hand, random);
+  return sets[best].wrong;
 }
 
 /** Every way to take three, as sets for `fairestOf`. */

@@ -13,7 +13,7 @@ import { crossedChoices } from './crossing.js';
 import { plainWords } from './plainWords.js';
 import { makeQuestion } from './question.js';
 
-export const OBJECT_KEYS = { indefinite: 'indef', definite: 'def', you: 'you' };
+const OBJECT_KEYS = { indefinite: 'indef', definite: 'def', you: 'you' };
 const OBJECT_NAMES = { indefinite: 'indefinite', definite: 'definite', you: 'I → you' };
 
 export const POLITE_PRONOUNS = { '3sg': 'Ön', '3pl': 'Önök' };
