@@ -2008,4 +2008,946 @@ zuhatag|n|cascade
 zenemű|n|piece of music
 attasé|n|attaché
 feladás|n|posting; giving up
+belebeszél|v|to interrupt {valamibe}
+belebetegszik|v|to fall ill from {valamibe}
+belebújik|v|to slip into {valamibe}
+belebonyolódik|v|to get entangled {valamibe}
+beledob|v|to throw into {valamit, valamibe}
+belefekszik|v|to lie down in {valamibe}
+belefog|v|to start on {valamibe}
+belefullad|v|to drown in {valamibe}
+beleharap|v|to bite into {valamibe}
+beleír|v|to write in {valamit, valamibe}
+belekapaszkodik|v|to cling to {valakibe/valamibe}
+belekerül|v|to get into {valamibe}; to cost {valamibe}
+belekóstol|v|to have a taste of {valamibe}
+beleköt|v|to pick a quarrel with {valakibe}
+belelapoz|v|to leaf through {valamibe}
+belelép|v|to step into {valamibe}
+belemárt|v|to dip into {valamit, valamibe}
+belemerül|v|to become absorbed {valamibe}
+belenyugszik|v|to resign oneself {valamibe}
+beleolvas|v|to dip into (a book) {valamibe}
+beleönt|v|to pour into {valamit, valamibe}
+belerúg|v|to kick {valakibe/valamibe}
+beleszámít|v|to count in {valamit, valamibe}
+beletanul|v|to learn the ropes of {valamibe}
+beletörődik|v|to resign oneself {valamibe}
+beleugrik|v|to jump into {valamibe}
+beleun|v|to get tired of {valamibe}
+beleül|v|to sit in {valamibe}
+beleütközik|v|to bump into {valakibe/valamibe}
+előbújik|v|to come out of hiding {valahonnan}
+előbukkan|v|to emerge {valahonnan}
+előhív|v|to call out; to develop (film)
+előhoz|v|to bring out; to bring up (a subject)
+előhúz|v|to pull out {valamit, valahonnan}
+előjegyez|v|to book in advance; to put on a list
+előkap|v|to whip out
+előkeres|v|to look out; to dig out
+előmozdít|v|to promote; to further
+előrejelez|v|to forecast
+előremegy|v|to go ahead
+előreenged|v|to let go first
+előrenéz|v|to look ahead
+előszed|v|to take out
+előterjeszt|v|to submit; to put forward
+előtűnik|v|to come into view
+félreáll|v|to stand aside; to pull over
+félrebeszél|v|to rave; to talk nonsense
+félredob|v|to throw aside
+félrehív|v|to call aside
+félrehúz|v|to pull aside
+félreismer|v|to misjudge
+félrelép|v|to step aside; to be unfaithful
+félrenéz|v|to look away
+félrenyel|v|to swallow the wrong way
+félrerak|v|to put aside; to save up
+félretol|v|to push aside
+félrevonul|v|to withdraw
+hazaenged|v|to let go home; to discharge
+hazafut|v|to run home
+hazahív|v|to call home; to recall
+hazajár|v|to go home regularly
+hazarepül|v|to fly home
+hazasiet|v|to hurry home
+hazaszállít|v|to deliver home
+hazatalál|v|to find one's way home
+hazatelefonál|v|to phone home
+hazavár|v|to expect home
+hazavágyik|v|to long for home
+hozzácsatol|v|to attach {valamit, valamihez}
+hozzáfog|v|to set about {valamihez}
+hozzáigazít|v|to adjust {valamit, valamihez}
+hozzákezd|v|to make a start on {valamihez}
+hozzáköt|v|to tie to {valamit, valamihez}
+hozzászoktat|v|to accustom {valakit, valamihez}
+hozzávág|v|to throw at {valamit, valakihez}
+körbead|v|to pass round
+körbejár|v|to walk round
+körbevesz|v|to surround
+körbeutazik|v|to travel round
+körülír|v|to paraphrase; to describe
+körüljár|v|to walk round; to examine from all sides
+körültekint|v|to look around
+körülzár|v|to encircle
+odaáll|v|to go and stand there
+odadob|v|to throw there {valakinek}
+odaég|v|to burn (of food)
+odaenged|v|to let near
+odafordul|v|to turn towards {valakihez}
+odafut|v|to run there
+odahív|v|to call over
+odaítél|v|to award {valamit, valakinek}
+odakísér|v|to escort there
+odaküld|v|to send there
+odanyújt|v|to hold out {valamit, valakinek}
+odarohan|v|to rush there
+odasúg|v|to whisper to {valakinek}
+odaszalad|v|to run over
+odaszól|v|to call out to {valakinek}
+odatalál|v|to find the way there
+odaül|v|to sit down there
+odautazik|v|to travel there
+idetartozik|v|to belong here
+rááll|v|to step onto {valamire}; to agree to {valamire}
+rábólint|v|to give the nod to {valamire}
+ráborul|v|to fall over {valakire/valamire}
+rácsap|v|to slap {valamire}
+rádől|v|to lean on {valamire}; to fall on {valakire/valamire}
+ráerőltet|v|to force on {valamit, valakire}
+ráfekszik|v|to lie on {valamire}
+ráfizet|v|to lose out {valamire}
+ráfog|v|to blame on {valamit, valakire}; to point (a gun) {valamit, valakire}
+ráhagy|v|to leave to {valamit, valakire}
+ráijeszt|v|to give a scare {valakire}
+rákényszerít|v|to force {valakit, valamire}
+rákényszerül|v|to be forced {valamire}
+rákiált|v|to shout at {valakire}
+rákiabál|v|to yell at {valakire}
+ráken|v|to spread on {valamit, valamire}
+rámosolyog|v|to smile at {valakire}
+ráönt|v|to pour on {valamit, valamire}
+ráragaszt|v|to stick on {valamit, valamire}
+rárak|v|to put on {valamit, valamire}
+rászán|v|to devote {valamit, valamire}
+rászed|v|to dupe
+rátapint|v|to put one's finger on {valamire}
+ráugrik|v|to jump on {valakire/valamire}
+ráun|v|to get bored with {valakire/valamire}
+ráül|v|to sit on {valamire}
+rávág|v|to retort; to strike {valamire}
+rávezet|v|to lead to {valakit, valamire}
+rázúdul|v|to pour down on {valakire}
+összebeszél|v|to conspire {valakivel}
+összebújik|v|to snuggle up {valakivel}
+összecsap|v|to clash {valakivel}; to knock together in haste
+összecserél|v|to mix up {valamit, valamivel}
+összecsomagol|v|to pack up
+összecsuk|v|to fold up
+összeegyeztet|v|to reconcile {valamit, valamivel}
+összeér|v|to touch; to meet
+összefagy|v|to freeze through
+összefér|v|to get on together {valakivel}; to be compatible {valamivel}
+összefolyik|v|to flow together; to blur
+összegyűr|v|to crumple up
+összehúz|v|to draw together
+összeír|v|to list; to register
+összeismerkedik|v|to get acquainted {valakivel}
+összejár|v|to meet socially {valakivel}
+összekeveredik|v|to get mixed up
+összekoszol|v|to make dirty
+összekötöz|v|to tie together
+összemegy|v|to shrink
+összemér|v|to compare {valamit, valamivel}
+összenéz|v|to exchange glances {valakivel}
+összenő|v|to grow together
+összenyom|v|to squash
+összeolvad|v|to merge
+összeragaszt|v|to glue together
+összerezzen|v|to give a start
+összeroppan|v|to break down
+összeráz|v|to shake up
+összesöpör|v|to sweep up
+összeszámol|v|to count up
+összeszokik|v|to get used to each other
+összeszorít|v|to clench; to squeeze together
+összetalálkozik|v|to run into {valakivel}
+összetép|v|to tear up
+összetevődik|v|to be made up {valamiből}
+összeül|v|to meet; to convene
+összeütközik|v|to collide {valakivel/valamivel}
+összevág|v|to chop up; to tally {valamivel}
+összevarr|v|to sew up
+összevásárol|v|to buy up
+összever|v|to beat up
+összevon|v|to merge; to knit (one's brows)
+szétbont|v|to take apart
+széthord|v|to distribute; to carry off
+széthullik|v|to fall to pieces
+széthúz|v|to pull apart
+szétkapcsol|v|to disconnect
+szétken|v|to smear about
+szétküld|v|to send round
+szétmegy|v|to split up; to come apart
+szétnyit|v|to unfold
+szétnyílik|v|to open out
+szétoszlik|v|to disperse
+szétoszt|v|to distribute {valamit, valaki között}
+szétrak|v|to spread out
+szétreped|v|to burst
+szétszakad|v|to tear apart
+szétszakít|v|to rip apart
+szétszalad|v|to scatter
+szétterít|v|to spread out (something)
+széttör|v|to break to pieces
+széttörik|v|to shatter
+szétvág|v|to cut up
+továbbáll|v|to move on
+továbbenged|v|to let pass
+továbbhalad|v|to proceed
+továbbjut|v|to get through (to the next round)
+továbbküld|v|to forward
+továbbvisz|v|to carry on; to take further
+túlárad|v|to overflow
+túlbecsül|v|to overestimate
+túlfizet|v|to overpay
+túlfolyik|v|to overflow
+túlhevül|v|to overheat
+túlmelegszik|v|to get overheated
+túlsóz|v|to put too much salt in
+túlszárnyal|v|to outdo
+túlteljesít|v|to exceed (a target)
+újraépít|v|to rebuild
+újrahasznosít|v|to recycle
+újraír|v|to rewrite
+újraolvas|v|to reread
+újraszámol|v|to recount
+újratölt|v|to refill; to reload
+újraválaszt|v|to re-elect
+újjászervez|v|to reorganise
+végigfut|v|to run along {valamin}; to skim
+végigjár|v|to go all round
+végigkérdez|v|to question in turn
+végigmér|v|to look up and down
+végigolvas|v|to read to the end
+végigsétál|v|to walk along {valamin}
+végigül|v|to sit through
+végigvezet|v|to guide through {valakit, valamin}
+végigvisz|v|to carry through
+visszaalszik|v|to go back to sleep
+visszabeszél|v|to answer back {valakinek}
+visszacsatol|v|to re-annex; to feed back
+visszaenged|v|to let back {valahova}
+visszafekszik|v|to go back to bed
+visszafogad|v|to take back (a person)
+visszafoglal|v|to recapture
+visszafojt|v|to hold back (breath or tears)
+visszafut|v|to run back
+visszahúz|v|to pull back
+visszahúzódik|v|to draw back
+visszaidéz|v|to recall
+visszaindul|v|to start back
+visszaint|v|to wave back {valakinek}
+visszajár|v|to keep going back {valahova}; to be due as change
+visszajelez|v|to get back to {valakinek}
+visszakérdez|v|to ask back
+visszakísér|v|to escort back
+visszakövetel|v|to demand back
+visszaköszön|v|to return a greeting {valakinek}
+visszalapoz|v|to turn back (pages)
+visszamarad|v|to remain behind
+visszamond|v|to cancel; to repeat back
+visszaránt|v|to jerk back
+visszarak|v|to put back {valahova}
+visszariad|v|to shrink from {valamitől}
+visszarohan|v|to rush back
+visszasiet|v|to hurry back
+visszasír|v|to miss sorely
+visszaszáll|v|to get back on {valamire}; to revert {valakire}
+visszaszámol|v|to count down
+visszaszól|v|to answer back {valakinek}; to call back
+visszaszorul|v|to recede
+visszatalál|v|to find the way back {valahova}
+visszatérít|v|to refund
+visszatükröz|v|to reflect
+visszautal|v|to transfer back; to refer back {valamire}
+visszaül|v|to sit back down
+visszaüt|v|to hit back
+visszavár|v|to expect back
+visszavásárol|v|to buy back
+visszaver|v|to beat back; to reflect
+visszavezet|v|to lead back; to trace back {valamit, valamire}
+átázik|v|to get soaked
+átcsoportosít|v|to regroup; to reallocate
+átdolgoz|v|to rework
+átenged|v|to let through; to give up (a seat) {valakinek}; to pass (a student)
+átépít|v|to rebuild; to convert
+átfázik|v|to get chilled
+átfest|v|to repaint
+átfog|v|to encompass; to clasp
+átfordul|v|to turn over
+átfúr|v|to drill through
+áthidal|v|to bridge
+áthív|v|to invite over
+áthoz|v|to bring over
+átirányít|v|to redirect {valahova}
+átiratkozik|v|to transfer (to another school) {valahova}
+átjavít|v|to correct (in writing)
+átkapcsol|v|to switch over {valamire}; to put through
+átkarol|v|to put an arm round
+átkísér|v|to escort across
+átköt|v|to tie round; to re-dress (a wound)
+átlapoz|v|to leaf through
+átlátszik|v|to show through {valamin}
+átmásol|v|to copy over
+átmászik|v|to climb over {valamin}
+átmelegszik|v|to warm through
+átnyújt|v|to hand over {valamit, valakinek}
+átpakol|v|to repack; to move (things)
+átrak|v|to move (something) {valahova}
+átrendez|v|to rearrange
+átrepül|v|to fly across {valamin}
+átruház|v|to transfer (a right) {valamit, valakire}
+átsétál|v|to walk across {valamin}
+átsiklik|v|to gloss over {valamin/valami felett}
+átszakad|v|to break through; to tear
+átszalad|v|to run across {valamin}
+átszel|v|to cross; to cut across
+átszűr|v|to strain
+áttanulmányoz|v|to study thoroughly
+áttesz|v|to move (something) {valahova}; to reschedule {valamit, valamire}
+áttölt|v|to decant
+átül|v|to change seats {valahova}
+átültet|v|to transplant; to translate
+átvezet|v|to lead across {valamin}
+átvirraszt|v|to stay awake through
+beágyaz|v|to make the bed; to embed
+beázik|v|to leak (of a roof)
+beborít|v|to cover
+bebújik|v|to crawl in {valahova}
+becsatol|v|to buckle; to attach (a file)
+becsenget|v|to ring the bell {valakihez}
+becserél|v|to trade in {valamit, valamire}
+becsönget|v|to ring the bell {valakihez}
+bedug|v|to plug in; to stick in {valahova}
+beesteledik|v|to get dark (in the evening)
+befed|v|to cover
+befekszik|v|to get into bed; to go into hospital {valahova}
+befon|v|to plait
+befőz|v|to bottle (fruit)
+befűt|v|to heat up (a room)
+befűz|v|to thread; to lace
+begombol|v|to button up
+begyújt|v|to light a fire; to start (an engine)
+beigazolódik|v|to prove true
+beiktat|v|to install (in office); to insert
+beilleszt|v|to insert; to paste {valamit, valamibe}
+bejelöl|v|to mark; to tick
+bekanyarodik|v|to turn in {valahova}
+beken|v|to spread over; to put cream on {valamit, valamivel}
+bekerít|v|to fence in; to surround
+bekeretez|v|to frame
+bekever|v|to mix up (a paste)
+bekísér|v|to escort in {valahova}
+bekötöz|v|to bandage
+belázasodik|v|to develop a fever
+belélegez|v|to breathe in
+bemelegít|v|to warm up
+bemond|v|to announce
+benő|v|to overgrow
+benyit|v|to open the door and enter {valahova}
+benyom|v|to push in
+beolvad|v|to assimilate {valamibe}
+beolvas|v|to read out; to scan; [informal] to tell off {valakinek}
+beönt|v|to pour in
+bepanaszol|v|to complain about {valakit, valakinél}
+beparkol|v|to park (in a space) {valahova}
+beragaszt|v|to stick in
+bereked|v|to go hoarse
+berendel|v|to summon; to order in
+besorol|v|to classify {valamit, valahova}; to get in lane
+besóz|v|to salt
+besüt|v|to shine in {valahova}
+beszalad|v|to run in {valahova}
+beszállít|v|to deliver; to take to hospital
+beszámít|v|to count in; to credit
+beszív|v|to breathe in; to absorb
+beszól|v|to call in {valahova}; [informal] to make a dig {valakinek}
+beszúr|v|to insert
+betakar|v|to cover up; to tuck in
+betakarít|v|to harvest
+betakarózik|v|to cover oneself up
+betanul|v|to learn by heart
+betelepül|v|to settle {valahova}
+betér|v|to drop in {valahova}
+betol|v|to push in
+betöm|v|to fill (a hole or tooth)
+beutal|v|to refer (a patient) {valahova}
+beültet|v|to plant; to implant
+bevizsgál|v|to test; to inspect
+elágazik|v|to branch off
+elajándékoz|v|to give away
+elakaszt|v|to block
+elaltat|v|to put to sleep
+elámul|v|to be amazed {valamin}
+elapróz|v|to fritter away
+elavul|v|to become obsolete
+elbizonytalanodik|v|to become unsure
+elbotlik|v|to trip {valamiben}
+elcsodálkozik|v|to be surprised {valamin}
+elcsíp|v|to catch
+eldicsekszik|v|to boast {valamivel}
+elered|v|to start to flow
+elérzékenyül|v|to be moved
+elfagy|v|to be killed by frost
+elfáraszt|v|to tire out
+elfed|v|to cover; to mask
+elfelez|v|to halve
+elfogyaszt|v|to consume
+elforgat|v|to rotate
+elgázol|v|to run over
+elgondol|v|to imagine; to plan
+elgurul|v|to roll away
+elgyengül|v|to grow weak
+elhajol|v|to bend away
+elhajít|v|to fling away
+elhalad|v|to pass by {valami mellett}
+elhalkul|v|to fade (of sound)
+elhalmoz|v|to shower {valakit, valamivel}
+elhamvaszt|v|to cremate
+elharap|v|to bite through
+elhárít|v|to avert; to decline; to fix (a fault)
+elhasznál|v|to use up
+elhasználódik|v|to wear out
+elhatárol|v|to delimit
+elhervad|v|to wither
+elhibáz|v|to miss; to get wrong
+elhidegül|v|to grow cold towards {valakitől}
+elhord|v|to carry away
+eligazodik|v|to find one's way {valahol}
+eligazít|v|to direct; to brief
+elidőzik|v|to linger {valahol}
+elír|v|to miswrite
+elkanyarodik|v|to turn off
+elken|v|to smear; to gloss over
+elkeseredik|v|to lose heart
+elkeserít|v|to dishearten
+elkoboz|v|to confiscate
+elkopik|v|to wear out
+ellazít|v|to relax (something)
+ellök|v|to push away
+elmarasztal|v|to censure
+elmélyít|v|to deepen
+elmélyül|v|to deepen; to become absorbed {valamiben}
+elmér|v|to measure wrongly
+elnémul|v|to fall silent
+eloszlik|v|to disperse; to be spread
+elönt|v|to flood
+elöregszik|v|to grow old (of a population)
+elpanaszol|v|to tell (one's troubles) {valamit, valakinek}
+elpárolog|v|to evaporate
+elpazarol|v|to waste
+elránt|v|to jerk away
+elreped|v|to crack
+elsápad|v|to turn pale
+elsimít|v|to smooth over
+elsóz|v|to oversalt
+elsöpör|v|to sweep away
+elszakít|v|to tear (something)
+elszalaszt|v|to miss (a chance)
+elszállásol|v|to put up (a guest)
+elszámít|v|to miscalculate
+elszaporodik|v|to multiply
+elszárad|v|to wither
+elszédül|v|to become dizzy
+elszegényedik|v|to become poor
+elszigetel|v|to isolate
+elszomorodik|v|to become sad
+elszór|v|to scatter
+elszundít|v|to doze off
+eltanul|v|to pick up (a habit) {valamit, valakitől}
+eltapos|v|to trample
+eltép|v|to tear up
+elterjeszt|v|to spread
+eltol|v|to push away; to postpone
+eltolódik|v|to be shifted
+eltorlaszol|v|to block
+eltorzít|v|to distort
+eltömődik|v|to get clogged
+eltulajdonít|v|[formal] to misappropriate
+eltúloz|v|to exaggerate
+elújságol|v|to break the news of {valamit, valakinek}
+elültet|v|to plant
+elvadul|v|to run wild
+elvándorol|v|to migrate {valahonnan}
+elver|v|to beat; [informal] to blow (money)
+elvet|v|to reject; to sow
+elvét|v|to miss; to slip up in
+elvirágzik|v|to finish flowering
+elvitat|v|to dispute
+elvonul|v|to withdraw; to pass (of a storm)
+elvörösödik|v|to go red
+elzárkózik|v|to refuse to consider {valamitől/valami elől}
+elzavar|v|to chase away
+felaprít|v|to chop up
+felavat|v|to inaugurate
+felbátorít|v|to embolden
+felbecsül|v|to appraise
+felbillen|v|to tip over
+felbomlik|v|to break up
+felbőszít|v|to infuriate
+felcserél|v|to swap round {valamit, valamivel}
+feldarabol|v|to cut up
+felderül|v|to brighten up
+feldől|v|to tip over
+feldönt|v|to knock over
+feléled|v|to revive
+feléleszt|v|to revive (something)
+felelevenít|v|to revive (a memory); to brush up
+felenged|v|to thaw; to let up
+felerősödik|v|to grow stronger
+felesel|v|to answer back {valakivel}
+felforgat|v|to turn upside down
+felfúj|v|to blow up (with air); to exaggerate
+felgyógyul|v|to recover {valamiből}
+felgyűlik|v|to pile up
+felgyullad|v|to catch fire; to come on (of a light)
+felháborít|v|to outrage
+felhajt|v|to turn up; to drive up {valahova}; to hunt up
+felhalmoz|v|to accumulate
+felhalmozódik|v|to build up
+felhangosít|v|to turn up (sound)
+felitat|v|to soak up
+feljegyez|v|to note down
+feljogosít|v|to entitle {valakit, valamire}
+felkapaszkodik|v|to clamber up {valahova}
+felkarol|v|to take under one's wing
+felkiált|v|to exclaim
+felkínál|v|to offer
+felkísér|v|to escort up {valahova}
+felköszönt|v|to congratulate; to toast
+fellendít|v|to boost
+fellendül|v|to pick up; to boom
+fellélegzik|v|to breathe again
+fellök|v|to knock over (a person)
+felnevet|v|to burst out laughing
+felnyög|v|to groan
+felolvad|v|to thaw; to dissolve
+felolvaszt|v|to defrost; to melt
+felöltöztet|v|to dress (someone)
+felpattan|v|to spring up; to burst open
+felpezsdít|v|to enliven
+felpofoz|v|to slap
+felpumpál|v|to pump up
+felragaszt|v|to stick on {valamit, valamire}
+felráz|v|to shake up
+felrepül|v|to fly up
+felruház|v|to endow {valakit, valamivel}
+felsegít|v|to help up
+felsorakozik|v|to line up
+felsül|v|to make a fool of oneself
+felszalad|v|to run up {valahova}
+felszámít|v|to charge (a sum)
+felszámol|v|to wind up; to eliminate
+felszárad|v|to dry up
+felszeletel|v|to slice
+feltámaszt|v|to revive; to prop up
+feltekint|v|to look up
+felteker|v|to roll up; to turn up
+feltép|v|to rip open
+feltöröl|v|to wipe up
+feltűr|v|to roll up (sleeves)
+felújul|v|to be renewed
+felüdül|v|to be refreshed
+felülír|v|to overwrite; to override
+felülvizsgál|v|to review
+felvarr|v|to sew on
+felvázol|v|to outline
+felver|v|to whip (eggs); to wake; to pitch (a tent)
+felvidul|v|to cheer up
+felvilágosít|v|to inform {valakit, valamiről}
+felvillan|v|to flash
+felvonultat|v|to display; to line up
+felzárkóztat|v|to help to catch up
+kiábrándul|v|to be disillusioned {valakiből/valamiből}
+kiaknáz|v|to exploit
+kiárad|v|to flood
+kibékít|v|to reconcile
+kibeszél|v|to gossip about; to talk out
+kibetűz|v|to decipher
+kibillen|v|to be thrown off balance {valamiből}
+kibogoz|v|to untangle
+kibontakozik|v|to unfold
+kibővül|v|to expand {valamivel}
+kicsal|v|to swindle out of {valamit, valakitől}
+kicsap|v|to expel; to fling open
+kicsavar|v|to wring out; to unscrew
+kicsempész|v|to smuggle out
+kicsinyít|v|to reduce in size
+kicsúfol|v|to mock
+kidug|v|to stick out (something)
+kiegyezik|v|to come to terms {valakivel}
+kiengesztel|v|to make amends to
+kiépít|v|to build up
+kiér|v|to get out to {valahova}
+kifaggat|v|to question closely
+kifakad|v|to burst out
+kifakul|v|to fade
+kifejlődik|v|to develop
+kifog|v|to catch (a fish); to get the better of {valakin}
+kifolyik|v|to flow out
+kifordít|v|to turn inside out
+kifúj|v|to blow (one's nose); to blow out
+kifullad|v|to get out of breath
+kifúr|v|to drill through
+kifüggeszt|v|to post up
+kigombol|v|to unbutton
+kigúnyol|v|to ridicule
+kigyógyul|v|to be cured {valamiből}
+kihajol|v|to lean out {valamin}
+kihajt|v|to sprout; to drive out
+kihord|v|to deliver; to carry to term
+kihull|v|to fall out
+kiigazít|v|to adjust; to correct
+kiiszik|v|to drink up
+kijózanodik|v|to sober up
+kikeres|v|to look up
+kikiált|v|to proclaim
+kikopik|v|to wear out
+kikölcsönöz|v|to borrow (from a library); to hire
+kikövetkeztet|v|to deduce {valamit, valamiből}
+kilátszik|v|to show; to stick out
+kilélegez|v|to breathe out
+kilyukaszt|v|to punch a hole in
+kimelegszik|v|to get hot
+kimenekít|v|to evacuate
+kimér|v|to measure out
+kinyom|v|to squeeze out
+kinyomoz|v|to find out by investigating
+kinyújt|v|to stretch out; to roll out (dough)
+kinyúlik|v|to stretch; to stick out
+kiolt|v|to extinguish
+kiöblít|v|to rinse out
+kiöltözik|v|to dress up
+kipipál|v|to tick off
+kipirul|v|to flush
+kipótol|v|to make up (a shortfall)
+kiporszívóz|v|to vacuum
+kipukkad|v|to burst
+kipusztul|v|to die out
+kiránt|v|to pull out; to fry in breadcrumbs
+kirekeszt|v|to exclude {valakit, valamiből}
+kisajátít|v|to expropriate
+kisebbít|v|to lessen
+kisiklik|v|to be derailed
+kisimít|v|to smooth out
+kisorsol|v|to draw (by lot)
+kisöpör|v|to sweep out
+kiszab|v|to impose (a penalty); to cut out (cloth)
+kiszakad|v|to tear
+kiszállít|v|to deliver
+kiszámláz|v|to invoice
+kiszárít|v|to dry out (something)
+kiszellőztet|v|to air
+kiszemel|v|to pick out
+kiszínez|v|to colour in
+kiszorul|v|to be squeezed out {valahonnan}
+kitakar|v|to uncover
+kitanul|v|to learn (a trade)
+kitapos|v|to tread (a path)
+kitár|v|to throw open
+kiteljesedik|v|to be fulfilled
+kiterít|v|to spread out
+kiterjeszt|v|to extend {valamit, valamire}
+kitilt|v|to ban {valakit, valahonnan}
+kitol|v|to push out; to postpone; [informal] to play a dirty trick {valakivel}
+kitoloncol|v|to deport
+kiutal|v|to allocate; to pay out
+kiutasít|v|to expel {valakit, valahonnan}
+kiül|v|to sit outside {valahova}
+kiűz|v|to drive out {valakit, valahonnan}
+kivakar|v|to scrape out
+kiválogat|v|to pick out
+kivet|v|to levy; to cast out
+kivetít|v|to project
+kivilágít|v|to light up
+kivirágzik|v|to come into flower
+kivív|v|to win (by struggle)
+kizsákmányol|v|to exploit
+leáraz|v|to mark down
+learat|v|to reap
+lebetegszik|v|to fall ill
+lebonyolít|v|to conduct; to run
+leborotvál|v|to shave off
+lebarnul|v|to get a tan
+lebecsül|v|to underrate
+lecsendesedik|v|to calm down
+lecsavar|v|to unscrew; to turn down
+lecsökken|v|to drop; to decrease
+lecsökkent|v|to cut down
+ledarál|v|to grind; to rattle off
+ledolgoz|v|to work off
+ledönt|v|to pull down
+leenged|v|to let down; to drain
+leépít|v|to cut back
+leér|v|to reach down {valameddig}; to get down {valahova}
+leereszt|v|to let down; to go flat
+leértékel|v|to devalue; to mark down
+lefed|v|to cover
+lefegyverez|v|to disarm
+lefékez|v|to brake; to slow down
+lefest|v|to paint
+lefog|v|to hold down
+lefolyik|v|to flow down; to take place
+lefolytat|v|to conduct (proceedings)
+lefotóz|v|to photograph
+lefőz|v|to brew; [informal] to outdo
+legurul|v|to roll down
+lehalkít|v|to turn down (sound)
+lehámoz|v|to peel off
+lehív|v|to call down; to draw down (funds)
+lehord|v|to carry down; to tell off
+lehull|v|to fall (of leaves)
+leigazol|v|to sign (a player); to certify
+leint|v|to flag down
+lejegyez|v|to note down
+lejelentkezik|v|to sign off
+leken|v|to paint over
+lekér|v|to retrieve (data)
+lekicsinyel|v|to belittle
+lekopik|v|to wear off
+leköszön|v|to step down {valamiről}
+lelóg|v|to hang down
+lemászik|v|to climb down {valamiről}
+lemosolyog|v|to smile down on
+lenyír|v|to mow; to cut (hair)
+lenyugtat|v|to calm down (someone)
+leolt|v|to turn off (a light)
+leolvas|v|to read (a meter)
+leomlik|v|to collapse
+leöblít|v|to rinse
+leönt|v|to spill on {valamit, valamivel}; to pour off
+lepakol|v|to put things down; to clear (a table)
+lepihen|v|to have a rest
+leporol|v|to dust
+lerág|v|to gnaw off
+leragaszt|v|to stick down; to seal
+lerakódik|v|to be deposited
+lereszel|v|to grate
+leromlik|v|to deteriorate
+leront|v|to spoil; to lower
+lesérül|v|to get injured (in sport)
+lesétál|v|to walk down {valahova}
+lesöpör|v|to sweep off
+lesüllyed|v|to sink
+leszakít|v|to tear off; to pick
+leszalad|v|to run down {valahova}
+leszállít|v|to deliver; to lower (prices)
+leszámol|v|to settle scores {valakivel}; to count out
+leszerződik|v|to sign a contract {valakivel}
+leszoktat|v|to break of a habit {valakit, valamiről}
+leszól|v|to run down (criticise)
+leszólít|v|to accost
+leszűr|v|to strain; to draw (a lesson)
+letakar|v|to cover over
+letakarít|v|to clear off
+leteker|v|to unwind; to turn down
+leterít|v|to spread out; to bring down
+letilt|v|to block; to cancel (a card)
+letisztít|v|to clean off
+letol|v|to push down; [informal] to tell off
+letör|v|to break off; to dishearten
+letörik|v|to break off (by itself)
+leutazik|v|to travel down {valahova}
+leültet|v|to seat
+leülepedik|v|to settle
+levált|v|to replace (in a post); to relieve
+levet|v|to take off (clothes)
+levetít|v|to screen
+levonul|v|to march off
+megágyaz|v|to make up a bed {valakinek}
+megakaszt|v|to hold up
+megalakít|v|to form
+megalkuszik|v|to strike a bargain {valakivel}; to compromise
+megálmodik|v|to dream up
+megárt|v|to harm {valakinek}
+megbomlik|v|to break up; to be upset
+megbont|v|to open; to disrupt
+megbotránkozik|v|to be scandalised {valamin}
+megbök|v|to prod
+megcáfol|v|to refute
+megcéloz|v|to aim at
+megcímez|v|to address (an envelope)
+megcsodál|v|to admire
+megcsörren|v|to ring (of a phone)
+megdagad|v|to swell up
+megdermed|v|to freeze; to set
+megdob|v|to hit (by throwing) {valakit, valamivel}
+megdől|v|to tilt; to be overthrown; to be broken (of a record)
+megdöbben|v|to be shocked {valamin}
+megdörzsöl|v|to rub
+megdrágul|v|to become dearer
+megduplázódik|v|to double
+megédesít|v|to sweeten
+megelégel|v|to have enough of
+megelevenedik|v|to come alive
+megemelkedik|v|to rise
+megered|v|to take root; to start to flow
+megerőltet|v|to strain
+megerősödik|v|to grow stronger
+megfakul|v|to fade
+megfehéredik|v|to turn white
+megfej|v|to milk
+megfelez|v|to halve
+megfésül|v|to comb
+megfeszít|v|to tense; to crucify
+megfiatalodik|v|to grow younger
+megfogy|v|to dwindle
+megformál|v|to shape
+megfúj|v|to blow
+megfürdet|v|to bath (someone)
+megfűszerez|v|to season
+meggazdagodik|v|to get rich
+meggörbül|v|to become bent
+meggyaláz|v|to desecrate
+meggyengül|v|to weaken
+meggyón|v|to confess
+meggyűlöl|v|to come to hate
+meghajol|v|to bow
+meghajlik|v|to bend
+meghajt|v|to bow (one's head); to drive (a machine)
+meghámoz|v|to peel
+meghiúsít|v|to thwart
+meghonosodik|v|to take root
+meghűl|v|to catch a chill
+megigazít|v|to adjust
+megihlet|v|to inspire
+megindít|v|to start; to move (emotionally)
+megindokol|v|to give reasons for
+meginvitál|v|to invite
+megirigyel|v|to come to envy
+megitat|v|to give a drink to
+megízlel|v|to taste
+megizzad|v|to break into a sweat
+megjavul|v|to improve; to mend one's ways
+megjelenít|v|to display; to depict
+megjutalmaz|v|to reward {valakit, valamivel}
+megkapaszkodik|v|to get a grip {valamiben}
+megkarcol|v|to scratch
+megkárosít|v|to cause loss to
+megkavar|v|to stir
+megkedveltet|v|to make popular {valamit, valakivel}
+megkegyelmez|v|to pardon {valakinek}
+megkeményedik|v|to harden
+megkeresztelkedik|v|to be baptised
+megkísért|v|to tempt
+megkíván|v|to take a fancy to; to require
+megkopik|v|to become worn
+megkoszorúz|v|to lay a wreath on
+meglágyul|v|to soften
+meglakol|v|to pay for (a wrong) {valamiért}
+meglazít|v|to loosen
+meglazul|v|to come loose
+megleckéztet|v|to teach a lesson to
+megles|v|to spy on
+meglop|v|to steal from
+meglök|v|to push; to bump
+megmámorosodik|v|to become intoxicated {valamitől}
+megmarkol|v|to grip
+megmelegszik|v|to get warm
+megmérkőzik|v|to compete {valakivel}
+megmosakszik|v|to have a wash
+megmosdik|v|to have a wash
+megmunkál|v|to work (a material)
+megművel|v|to cultivate
+megnedvesít|v|to moisten
+megnémul|v|to fall dumb
+megnövel|v|to increase
+megnyal|v|to lick
+megnyír|v|to cut the hair of; to shear
+megnyúlik|v|to stretch; to grow taller
+megokol|v|to justify
+megolvaszt|v|to melt (something)
+megoszlik|v|to be divided
+megörökít|v|to record; to capture (in a picture)
+megörököl|v|to inherit
+megőszül|v|to go grey
+megpályáz|v|to apply for (a job)
+megpattan|v|to snap
+megpirít|v|to toast; to brown
+megpirul|v|to turn brown (in cooking)
+megpofoz|v|to slap
+megpróbálkozik|v|to have a try {valamivel}
+megpuhul|v|to go soft
+megrág|v|to chew
+megragaszt|v|to glue
+megrajzol|v|to draw
+megrakodik|v|to load up {valamivel}
+megrándul|v|to twitch; to be sprained
+megránt|v|to tug
+megreked|v|to get stuck
+megremeg|v|to tremble
+megreformál|v|to reform
+megrohamoz|v|to storm
+megrongál|v|to damage
+megrongálódik|v|to be damaged
+megrövidít|v|to shorten; to short-change
+megrúg|v|to kick
+megsárgul|v|to turn yellow
+megsavanyodik|v|to turn sour
+megsebesít|v|to wound
+megsétáltat|v|to take for a walk
+megsimogat|v|to stroke
+megsirat|v|to mourn
+megsokszoroz|v|to multiply
+megsóz|v|to salt
+megsúg|v|to whisper {valamit, valakinek}
+megsüketül|v|to go deaf
+megsürget|v|to chase up
+megszámlál|v|to count
+megszámoz|v|to number
+megszán|v|to take pity on
+megszégyenít|v|to put to shame
+megszelídít|v|to tame
+megszenved|v|to suffer for {valamiért}
+megszerel|v|to mend; to fix
+megszid|v|to scold
+megszigorít|v|to tighten up
+megszilárdít|v|to consolidate
+megszorít|v|to squeeze; to tighten
+megszoroz|v|to multiply {valamit, valamivel}
+megszül|v|to give birth to
+megszűr|v|to filter
+megtámaszt|v|to prop up
+megtapint|v|to feel (by touch)
+megtapsol|v|to applaud
+megtelepedik|v|to settle {valahol}
+megtér|v|to be converted; to return
+megterem|v|to grow (of crops)
+megterhel|v|to burden; to debit
+megtérít|v|to reimburse; to convert
+megtestesít|v|to embody
+megtéveszt|v|to deceive
+megtisztul|v|to become clean
+megtold|v|to add to {valamit, valamivel}
+megtorol|v|to avenge
+megtorpan|v|to stop short
+megtöm|v|to stuff {valamit, valamivel}
+megtörölközik|v|to dry oneself
+megtréfál|v|to play a joke on
+megtűr|v|to put up with
+megugrik|v|to jump (of prices)
+megundorodik|v|to become disgusted {valamitől}
+megutál|v|to come to hate
+megütközik|v|to be taken aback {valamin}; to fight a battle {valakivel}
+megüzen|v|to send word of {valamit, valakinek}
+megvakar|v|to scratch
+megválogat|v|to choose carefully
+megvált|v|to redeem; to buy (a ticket)
+megvarr|v|to sew; to mend
+megvilágít|v|to light; to shed light on
+megvon|v|to withdraw {valamit, valakitől}
+megzenésít|v|to set to music
+megzörget|v|to rattle
 `;
