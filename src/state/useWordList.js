@@ -7,9 +7,9 @@ const PAGE_SIZE = 50;
 
 /** A section's words, or without one My words, a page at a time. `words` is undefined until read. */
 export function useWordList(section) {
-  const [{ search, limit }, setRequest] = useState({ search: '', limit: PAGE_SIZE });
-  const sectionId = section?.id ?? null;
-  const ownWords = useStored(['word'], readWords, { sectionId, search, limit });
+  const [request, setRequest] = useState({ search: '', limit: PAGE_SIZE });
+  const { search, limit } = request;
+  const ownWords = useStored(['word'], readWords, { ...request, sectionId: section?.id ?? null });
   const words = useMemo(
     () => ownWords && listedWords({ section, ownWords, search, limit }),
     [section, ownWords, search, limit],
@@ -18,9 +18,9 @@ export function useWordList(section) {
   return {
     words,
     search,
-    setSearch: (text) => setRequest({ search: text, limit: PAGE_SIZE }),
+    setSearch: (text) => setRequest({ search: text, searchedAt: Date.now(), limit: PAGE_SIZE }),
     showMore() {
-      if (words?.length === limit) setRequest({ search, limit: limit + PAGE_SIZE });
+      if (words?.length === limit) setRequest({ ...request, limit: limit + PAGE_SIZE });
     },
   };
 }

@@ -3,11 +3,9 @@ import { ensureCards, holdCards } from './flashcards.js';
 import { saveRecords } from './records.js';
 import { readKeptPairs } from './words.js';
 
-/**
- * Adds those of the `{ hu, en, notes, source }` that are valid and not yet among the learner's own,
- * and gives their ids. Their cards come in at the daily rate, in this order.
- */
-export async function studyWords(tx, offered, sectionId = null) {
+const WORDS_AT_ONCE = 4000;
+
+async function addNew(tx, offered, sectionId) {
   const valid = offered.flatMap(({ source = 'custom', ...fields }) => {
     const { word, errors } = validateWord(fields, Infinity);
     return Object.keys(errors).length === 0 ? [{ ...word, source, key: pairKey(word) }] : [];
@@ -23,6 +21,19 @@ export async function studyWords(tx, offered, sectionId = null) {
   const ids = words.map(({ id }) => id);
   await saveRecords(tx, 'word', words);
   await ensureCards(tx, ids);
+  return ids;
+}
+
+/**
+ * Adds those of the `{ hu, en, notes, source }` that are valid and not yet among the learner's own,
+ * and gives their ids. Their cards come in at the daily rate, in this order.
+ */
+export async function studyWords(tx, offered, sectionId = null, onProgress = () => {}) {
+  const ids = [];
+  for (let start = 0; start < offered.length; start += WORDS_AT_ONCE) {
+    ids.push(...(await addNew(tx, offered.slice(start, start + WORDS_AT_ONCE), sectionId)));
+    onProgress(Math.min(1, (start + WORDS_AT_ONCE) / offered.length));
+  }
   await holdCards(tx, ids, 'queued');
   return ids;
 }

@@ -1,0 +1,66 @@
+import { readFile, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { fileTables } from '../../src/learning/wordFiles/fileTables.js';
+import { checkFileSize, ImportRefusal } from '../../src/learning/wordFiles/limits.js';
+import { fixFor } from '../../src/learning/wordFiles/remedies.js';
+import { readRows, sortRows } from '../../src/learning/wordFiles/rows.js';
+
+export async function queryDatabase(bytes, sql) {
+  const { default: Database } = await import('better-sqlite3');
+  const db = new Database(Buffer.from(bytes));
+  try {
+    return db.prepare(sql).all();
+  } finally {
+    db.close();
+  }
+}
+
+async function bytesOf(path) {
+  if (path === '-') return buffer(process.stdin);
+  checkFileSize((await stat(path)).size);
+  return readFile(path);
+}
+
+const oneLine = (text) => text.replace(/\s*[\t\n]\s*/g, ' / ');
+
+function lineFor({ hu, en, notes }, tsv) {
+  if (tsv) return `${hu}\t${en}\t${oneLine(notes)}\n`;
+  return `${hu} – ${en}${notes && `  (${oneLine(notes)})`}\n`;
+}
+
+// Looking for what a misspelt word meant takes a while, so only the first few get it.
+const MOST_SUGGESTIONS = 20;
+
+function complaintAbout(row, at) {
+  const { place, hu, en, problem } = row;
+  const fix = at < MOST_SUGGESTIONS ? fixFor(row) : problem.fix;
+  const advice = fix ? ` Did you mean “${[fix.hu, fix.en].filter(Boolean).join(' – ')}”?` : '';
+  const outcome = problem.isBlocking ? 'Left out' : 'Kept';
+  return `${place} ${problem.reason}${advice} ${outcome}: ${JSON.stringify((hu || en).slice(0, 80))}`;
+}
+
+async function printFile(path, tsv) {
+  const { rows, headings } = await readRows(await fileTables(await bytesOf(path), queryDatabase));
+  const { words, toLookAt, known } = sortRows(rows, new Set());
+  process.stdout.write(words.map((word) => lineFor(word, tsv)).join(''));
+  const remarks = [
+    ...headings.map(({ place }) => `${place} is a heading, and is left out.`),
+    ...toLookAt.map(complaintAbout),
+    ...known.map(({ place, remark }) => `${place} ${remark}`),
+  ];
+  process.stderr.write(remarks.map((remark) => `ragozo: ${path}: ${remark}\n`).join(''));
+  if (toLookAt.some(({ problem }) => problem.isBlocking)) process.exitCode = 1;
+}
+
+/** Prints what importing each file would add: Hungarian, English, notes. */
+export async function readFiles(paths, { tsv }) {
+  for (const path of paths.length > 0 ? paths : ['-']) {
+    try {
+      await printFile(path, tsv);
+    } catch (error) {
+      if (!(error instanceof ImportRefusal || error.syscall)) throw error;
+      console.error(`ragozo: ${path}: ${error.message}`);
+      process.exitCode = 1;
+    }
+  }
+}

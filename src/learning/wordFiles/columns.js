@@ -1,0 +1,93 @@
+import { fold } from '../../grammar/text.js';
+import { rankedRows } from '../readings/index.js';
+import { englishShare, entriesOf, hungarianShare, isKnownPair, wordsIn } from './languages.js';
+
+const SAMPLE_ROWS = 100;
+const OPENING_ROWS = 12;
+
+// What a header calls its columns, without accents. A cell takes the first role that it names.
+const HEADINGS = Object.entries({
+  notes: 'note notes comment comments example examples sentence megjegyzes jegyzet pelda peldamondat',
+  hu: 'hungarian magyar magyarul hu hun',
+  en: 'english angol angolul en eng',
+  word: 'word words term phrase expression front question vocabulary szo szavak kifejezes kerdes',
+  meaning: 'meaning meanings translation definition back answer jelentes forditas valasz',
+  number: 'no nr number id sorszam ssz szam',
+  other: 'tags tag type part of speech pos category lesson level in or szofaj lecke',
+}).map(([role, names]) => [role, names.split(' ')]);
+
+function roleOf(cell) {
+  if (cell === '#') return 'number';
+  const words = cell.length > 40 ? [] : (fold(cell).match(/\p{L}+/gu) ?? []);
+  const roles = words.map((word) => HEADINGS.findIndex(([, names]) => names.includes(word)));
+  return HEADINGS[Math.min(...roles)]?.[0];
+}
+
+/** "magyar, English" is a header, and "magyar, Hungarian" a word with its meaning. */
+export function isHeader({ cells }) {
+  const roles = new Set(cells.map(roleOf));
+  const has = (...some) => some.some((role) => roles.has(role));
+  return (has('hu', 'word') && has('en', 'meaning')) || (has('word') && has('hu')) || (has('hu', 'en') && has('meaning', 'word'));
+}
+
+const filled = ({ cells }) => cells.filter(Boolean);
+const hasPair = ({ cells }) => cells.some((hu) => cells.some((en) => isKnownPair(hu, en)));
+const mean = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+
+/** The header, if any, and the rows above the first word: it, and the titles. */
+export function openingOf(rows) {
+  const opening = rows.slice(0, OPENING_ROWS);
+  const headerAt = opening.findIndex((row) => isHeader(row) && !hasPair(row));
+  if (headerAt >= 0 && !opening.slice(0, headerAt).some(hasPair)) {
+    return { header: rows[headerAt], above: rows.slice(0, headerAt + 1) };
+  }
+  const isTable = mean(opening.map((row) => filled(row).length > 1)) >= 0.5;
+  const isTitle = (row) => {
+    const [text, ...others] = filled(row);
+    if (others.length > 0) return false;
+    const isWord = entriesOf(text).length > 0 && !/^\p{Lu}/u.test(text);
+    return !isWord && (isTable || /:$/.test(text) || ['hu', 'word'].includes(roleOf(text)));
+  };
+  return { above: opening.slice(0, Math.max(0, opening.findIndex((row) => !isTitle(row)))) };
+}
+
+const best = (columns, scoreOf) =>
+  columns.map((column) => [scoreOf(column), column]).sort(([a], [b]) => b - a)[0]?.[1];
+
+// Of two columns in one language, the one with the shorter cells has the words, not the examples.
+const wordiness = (texts) => 0.03 * mean(texts.map((text) => Math.min(8, wordsIn(text).length)));
+
+const isNumeral = (text) =>
+  rankedRows(text.slice(0, 80)).some(({ reading }) => reading.partOfSpeech === 'numeral');
+
+/** Which column is `hu`, which `en` (none in a bare list), and which only `number`s the rows. */
+export function columnsOf(rows, header) {
+  const step = Math.ceil(rows.length / SAMPLE_ROWS);
+  const sample = rows.filter((_, at) => at % step === 0);
+  const all = [...new Set(sample.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell ? at : []))))]
+    .sort((a, b) => a - b)
+    .map((at) => ({ at, texts: sample.map(({ cells }) => cells[at] ?? ''), role: roleOf(header?.cells[at] ?? '') }));
+  const isCounting = ({ texts }) => mean(texts.filter(Boolean).map((text) => /^#?\d+[.)]?$/.test(text))) > 0.8;
+  // In "1, egy" the digits are the meaning.
+  const spellsNumbers = () => all.length === 2 && mean(all[1].texts.map(isNumeral)) > 0.5;
+  const number = all.length > 1 && (all[0].role === 'number' || isCounting(all[0])) && !spellsNumbers() ? all[0] : null;
+  const columns = all.filter((column) => column !== number && (column.role !== 'notes' || all.length < 2));
+  const named = (role) => columns.find((column) => column.role === role);
+
+  const hu =
+    named('hu') ??
+    best(
+      columns.filter(({ role }) => role !== 'en'),
+      ({ texts }) => mean(texts.map((text) => 2 * hungarianShare(text) - englishShare(text))) * (new Set(texts).size / texts.length) ** 0.5 - wordiness(texts),
+    );
+  const en =
+    named('en') ??
+    best(
+      columns.filter((column) => column !== hu),
+      ({ texts }) =>
+        mean(texts.map(englishShare)) * (new Set(texts).size / texts.length) +
+        2 * mean(texts.map((text, at) => isKnownPair(hu?.texts[at] ?? '', text))) -
+        wordiness(texts),
+    );
+  return { hu: hu?.at, en: en?.at, number: number?.at };
+}

@@ -1,0 +1,121 @@
+import { pairKey, validateWord } from '../wordRules.js';
+import { columnsOf, isHeader, openingOf } from './columns.js';
+import { TEXT_MARK } from './exportFile.js';
+import { entriesOf } from './languages.js';
+import { checkRowCount, ImportRefusal } from './limits.js';
+import { plainText } from './markup.js';
+import { meaningFor, problemOf } from './remedies.js';
+
+// A row is `{ place, hu, en, notes, isFilledIn, problem }`, where `place` is "Row 17".
+
+const ROWS_AT_ONCE = 1000;
+const LIST_MARK = /^(\d{1,5}[.)]\s*(?=\D)|[-–•*·]\s+)/;
+const LEGACY_LETTERS = { õ: 'ő', û: 'ű', Õ: 'Ő', Û: 'Ű' };
+
+/** A table's rows that hold something, each with its place and its cells as plain text. */
+function filledRows({ name, rows, isPlain }, isOneOfSeveral) {
+  const textOf = (cell = '') => (isPlain ? cell : plainText(cell)).trim().replace(TEXT_MARK, '');
+  return rows.flatMap((row, at) => {
+    const cells = Array.from(row, textOf);
+    // A rule under a header is no row either.
+    if (cells.every((cell) => /^(:?-{2,}:?|={3,})?$/.test(cell))) return [];
+    return { cells, place: `Row ${at + 1}${isOneOfSeveral ? ` of ${name}` : ''}` };
+  });
+}
+
+/** "1. alma" and "• alma" lose their marks where most rows have one. "1848. március" keeps its year. */
+function withoutListMarks(rows) {
+  const marked = rows.filter(({ cells }) => LIST_MARK.test(cells[0]));
+  if (marked.length <= rows.length / 2 || /^\d{4}/.test(marked[0].cells[0])) return rows;
+  return rows.map(({ place, cells: [first, ...others] }) => ({
+    place,
+    cells: [first.replace(LIST_MARK, ''), ...others],
+  }));
+}
+
+/** "alma, körte, szilva" in a bare list is three words, and "Köszönöm, jól." is not. */
+function wordsOfLine(text) {
+  const parts = text.split(/[,;] ?/).filter(Boolean);
+  const known = parts.filter((part) => entriesOf(part).length > 0);
+  return /[.!?]$/.test(text) || entriesOf(text).length > 0 || known.length <= parts.length / 2 ? [text] : parts;
+}
+
+function draftsOf(rows, columns, isPlain) {
+  const taken = Object.values(columns);
+  const sideOf = (cell = '') => cell.replace(/[,;]? ?\n+/g, '; ').replace(isPlain ? /^$/ : /^["„“]([^"„“”]+)["”]$/, '$1');
+  return rows.flatMap(({ place, cells }) => {
+    // Windows-1252 has õ and û where Windows-1250 has ő and ű.
+    const hu = sideOf(cells[columns.hu]).replace(/[õûÕÛ]/g, (letter) => LEGACY_LETTERS[letter]);
+    const notes = cells.filter((cell, at) => cell && !taken.includes(at)).join('\n');
+    if (columns.en !== undefined) return { place, hu, en: sideOf(cells[columns.en]), notes };
+    return wordsOfLine(hu).map((word) => ({ place, hu: word, notes, isBare: true }));
+  });
+}
+
+function readTable(table, isOneOfSeveral, isSwapped) {
+  const all = filledRows(table, isOneOfSeveral);
+  const { header, above } = openingOf(all);
+  const repeatsHeader = (row) => header && isHeader(row) && String(row.cells) === String(header.cells);
+  const below = all.slice(above.length);
+  const body = below.filter((row) => table.isPlain || !repeatsHeader(row));
+  const rows = table.isPlain ? body : withoutListMarks(body);
+  const found = columnsOf(rows, header);
+  const columns = isSwapped ? { ...found, hu: found.en, en: found.hu } : found;
+  return {
+    drafts: draftsOf(rows, columns, table.isPlain),
+    headings: [...above, ...(table.isPlain ? [] : below.filter(repeatsHeader))].map(({ place, cells }) => ({ place, text: cells.filter(Boolean).join(' · ') })),
+  };
+}
+
+/** A draft, or a row that the learner has mended, tidied and checked. */
+export function checkedRow({ place, isBare, isFilledIn, ...fields }, hasLongVowels = true) {
+  const { word } = validateWord(fields);
+  const meaning = isBare && word.en === '' ? meaningFor(word.hu) : '';
+  const whole = { ...word, en: meaning || word.en };
+  return { place, ...whole, isBare, isFilledIn: meaning !== '', problem: problemOf(whole, hasLongVowels) };
+}
+
+/**
+ * The `rows` of these tables, and the `headings` that were left out. It awaits `onProgress(share)`
+ * now and then, which is the moment to let the screen draw.
+ */
+export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
+  const used = tables.filter(({ rows }) => rows.length > 0);
+  // A title and a header are no words, so they may be over the limit.
+  checkRowCount(used.reduce((sum, { rows }) => sum + rows.filter((row) => row.some(Boolean)).length - 5, 0));
+  const read = used.map((table) => readTable(table, used.length > 1, isSwapped));
+  const drafts = read.flatMap((table) => table.drafts);
+  checkRowCount(drafts.length);
+  if (drafts.length === 0) throw new ImportRefusal('There are no words in it.');
+  const hasLongVowels = drafts.some(({ hu }) => /[őű]/i.test(hu));
+  const rows = [];
+  for (const draft of drafts) {
+    if (rows.push(checkedRow(draft, hasLongVowels)) % ROWS_AT_ONCE === 0) {
+      await onProgress?.(rows.length / drafts.length);
+    }
+  }
+  return { rows, headings: read.flatMap((table) => table.headings) };
+}
+
+/**
+ * Sorts rows, each with its `index`, into the `fresh`, the `known` and those `toLookAt`, and gives the
+ * `words` to add. `kept` has the pair keys of the learner's words. A repeat gives its notes to the first.
+ */
+export function sortRows(rows, kept) {
+  const sorted = { fresh: [], known: [], toLookAt: [] };
+  const firsts = new Map();
+  rows.forEach((row, index) => {
+    const { place, hu, en, notes, problem } = row;
+    const key = pairKey(row);
+    const first = firsts.get(key);
+    if (kept.has(key)) return sorted.known.push({ ...row, index, remark: 'is among your words, and stays as you have it.' });
+    if (first) {
+      if (!first.notes.includes(notes)) first.notes = `${first.notes}\n${notes}`.trim();
+      return sorted.known.push({ ...row, index, remark: `repeats ${first.place.replace('R', 'r')}.` });
+    }
+    sorted[problem ? 'toLookAt' : 'fresh'].push({ ...row, index });
+    if (!problem?.isBlocking) firsts.set(key, { place, hu, en, notes });
+  });
+  sorted.toLookAt.sort((a, b) => Boolean(b.problem.isBlocking) - Boolean(a.problem.isBlocking));
+  return { ...sorted, words: [...firsts.values()] };
+}

@@ -1,0 +1,92 @@
+import Papa from 'papaparse';
+import { englishShare, hungarianShare } from './languages.js';
+import { checkRowCount, checkUnpackedSize } from './limits.js';
+import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
+
+const SAMPLE_LINES = 60;
+const SAMPLE_LENGTH = 20_000;
+
+// What Anki and Excel say about a file, above its rows.
+const DIRECTIVE = /^"?(#(separator|html|tags|deck|notetype|(guid|notetype|deck|tags) column):|sep=)/;
+
+// In a line such as "-ban – in" or "e-mail: email", the first of these that it has.
+const DIVIDERS = [/\t/, /(?<=\S) (?:-{1,2}|[–—=]|[-=]>|→)(?: |$)/, /[-=]>|(?<=\S) ?[–—=→]/, /: /];
+
+function divide(line) {
+  const text = line.replace(/\u00a0/g, ' ').trim();
+  const roomy = text.replace(/ {2,}/g, ' ');
+  const divider = DIVIDERS.find((each) => each.test(roomy));
+  return divider ? roomy.split(divider) : text.split(/ {2,}/);
+}
+
+const byLines = (split) => (text) => text.split('\n').map(split);
+
+const byDelimiter = (delimiter) => (text) => {
+  const parse = (part, more) => Papa.parse(part, { delimiter, newline: '\n', ...more });
+  const snug = text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
+  const { data, errors } = parse(snug);
+  if (errors.length === 0) return data.map((cells) => rejoin(cells, delimiter));
+  // A stray quote must not swallow the rows after it.
+  return snug.split('\n').map((line) => {
+    const row = parse(line);
+    return row.errors.length > 0 ? line.split(delimiter) : (row.data[0] ?? []);
+  });
+};
+
+/** In `idő,time, weather` the comma with a space after it belongs to the meaning. */
+function rejoin(cells, delimiter) {
+  if (!',;'.includes(delimiter) || cells[1]?.startsWith(' ')) return cells;
+  const joined = [];
+  for (const cell of cells) {
+    joined.push(joined.length > 0 && /^ \S/.test(cell) ? joined.pop() + delimiter + cell : cell);
+  }
+  return joined;
+}
+
+// Of two that fit equally well, the earlier.
+const SPLITTERS = [
+  byDelimiter('\t'),
+  byLines(divide),
+  ...[';', ',', '|', ':'].map(byDelimiter),
+  byLines((line) => line.split(/(?<=\p{L}) ?- ?(?=\p{L})/u)),
+];
+
+/** A row fits if it has two cells, and better if one is all Hungarian and another all English. */
+function fitOf(row) {
+  const cells = row.slice(0, 12).map(plainText).filter((cell) => cell.trim() !== '');
+  if (cells.length < 2) return cells.length === 1 && hungarianShare(cells[0]) === 1 ? 1.2 : 0.3;
+  const isPure = cells.some(
+    (hu, at) =>
+      hungarianShare(hu) === 1 && cells.some((en, other) => other !== at && englishShare(en) === 1),
+  );
+  return isPure ? 2 : 1;
+}
+
+function splitterFor(text) {
+  const sample = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINES).join('\n');
+  const fits = SPLITTERS.map((split) => {
+    const rows = split(sample).filter((row) => /[\p{L}\d]/u.test(row.join('')));
+    return rows.reduce((sum, row) => sum + fitOf(row), 0) / (rows.length || 1);
+  });
+  return SPLITTERS[fits.indexOf(Math.max(...fits))];
+}
+
+/** The table in a CSV, a TSV, an Anki export or "word – meaning" lines. */
+export function textTable(typed) {
+  checkUnpackedSize(typed.length);
+  const text = typed.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  if (isHtmlTable(text)) return { rows: htmlTableRows(text), isPlain: true };
+  const opening = text.split('\n', 10);
+  const directives = opening.slice(0, opening.concat('').findIndex((line) => !DIRECTIVE.test(line)));
+  const said = directives.join('\n');
+  const body = text.slice(said.length + Math.sign(said.length)).replace(/^("?)#columns:/, '$1');
+  // Notes may run over several lines, so this only spares parsing what is far too long.
+  checkRowCount((body.match(/\S\n/g)?.length ?? 0) / 5);
+  const saysComma = /^#separator:comma$/m.test(said);
+  const rows = (saysComma ? byDelimiter(',') : splitterFor(body))(body);
+  const unwanted = [...said.matchAll(/column:(\d+)/g)].map(([, number]) => number - 1);
+  return {
+    rows: [...directives.map(() => []), ...rows.map((cells) => cells.filter((_, at) => !unwanted.includes(at)))],
+    isPlain: said.includes('#html:false'),
+  };
+}

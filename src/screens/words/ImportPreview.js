@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Choices from '../../components/Choices.js';
+import { counted } from '../../components/counted.js';
+import IconButton from '../../components/IconButton.js';
+import { column } from '../../components/layout.js';
+import Page from '../../components/Page.js';
+import Row from '../../components/Row.js';
+import TextField from '../../components/TextField.js';
+import TextLink from '../../components/TextLink.js';
+import Total from '../../components/Total.js';
+import { tidy } from '../../grammar/text.js';
+import { MAX_TITLE_LENGTH, titleFromFileName } from '../../learning/wordLists.js';
+import { useNotify } from '../../state/NoticeProvider.js';
+import { useSave } from '../../state/useStored.js';
+import { undoImport } from '../../storage/lists.js';
+import { GAP, RADIUS, themedStyles } from '../../theme.js';
+import ImportRow from './ImportRow.js';
+import MendRowDialog from './MendRowDialog.js';
+
+const VIEWS = [
+  { value: 'all', label: 'All' },
+  { value: 'fresh', label: 'New' },
+  { value: 'known', label: 'Already yours' },
+];
+
+/** What an import would add, for the learner to mend and confirm. */
+export default function ImportPreview({ job, listTitle, meter }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const notify = useNotify();
+  const save = useSave();
+  const { fresh, known, toLookAt, words, headings, fileName } = job.preview;
+  const [title, setTitle] = useState(listTitle ?? titleFromFileName(fileName));
+  const [view, setView] = useState('all');
+  const [mending, setMending] = useState(null);
+  const rows = useMemo(
+    () => ({ fresh, known })[view] ?? [...toLookAt, ...fresh, ...known],
+    [view, fresh, known, toLookAt],
+  );
+  const blocked = toLookAt.filter(({ problem }) => problem.isBlocking);
+  const fixable = blocked.filter(({ problem }) => problem.fix);
+
+  async function add() {
+    const result = await job.add(tidy(title));
+    if (!result) return;
+    const { sectionId, added } = result;
+    async function undo() {
+      if ((await save(undoImport, added)).ok) notify({ message: 'Import undone' });
+    }
+    const message = `Added ${counted(added.wordIds.length, 'word')}`;
+    notify({ message, action: { label: 'Undo', onPress: undo } });
+    navigation.popTo('WordList', { sectionId });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Card tone="banner">
+        <Row wrap>
+          <Total icon="add-circle" value={fresh.length} label="New" />
+          <Total icon="bookmark" value={known.length} label="Already yours" />
+          <Total icon="alert-circle" value={toLookAt.length} label="Need a look" />
+        </Row>
+      </Card>
+      <Card>
+        <TextField label="List" placeholder="No list" maxLength={MAX_TITLE_LENGTH} value={title} onChangeText={setTitle} />
+        {headings.slice(0, 5).map(({ place, text }) => (
+          <AppText key={place} variant="small" color="mutedText" numberOfLines={2}>
+            {place} is a heading, and is left out: {text}
+          </AppText>
+        ))}
+        <Row wrap style={styles.links}>
+          <TextLink label="Start over" onPress={job.startOver} />
+          {fixable.length > 1 && (
+            <TextLink
+              label={`Use ${counted(fixable.length, 'suggestion')}`}
+              onPress={() => job.mend(fixable.map((row) => [row, row.problem.fix]))}
+            />
+          )}
+        </Row>
+      </Card>
+      {(known.length > 0 || toLookAt.length > 5) && (
+        <Choices label="Show" options={VIEWS} value={view} onChange={setView} />
+      )}
+      <Row>
+        <AppText variant="label" color="heading" centred style={styles.side}>
+          Hungarian
+        </AppText>
+        <IconButton icon="swap-horizontal" label="Swap the columns" onPress={job.swap} style={styles.swap} />
+        <AppText variant="label" color="heading" centred style={styles.side}>
+          English
+        </AppText>
+      </Row>
+    </View>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      footer={
+        meter || (
+          <>
+            {blocked.length > 0 && (
+              <AppText variant="small" centred>
+                Left out unless mended: {counted(blocked.length, 'row')}
+              </AppText>
+            )}
+            <Button label={`Add ${counted(words.length, 'word')}`} disabled={words.length === 0} onPress={add} />
+          </>
+        )
+      }
+    >
+      <FlatList
+        data={rows}
+        keyExtractor={({ index }) => String(index)}
+        renderItem={({ item }) => <ImportRow row={item} onFix={(fix) => job.mend([[item, fix]])} onEdit={() => setMending(item)} />}
+        ListHeaderComponent={header}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={column}
+      />
+      {mending && <MendRowDialog row={mending} onMend={(fields) => job.mend([[mending, fields]])} onClose={() => setMending(null)} />}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: { gap: GAP },
+  links: { justifyContent: 'space-between', marginVertical: -GAP / 2 },
+  side: { flex: 1 },
+  swap: { borderRadius: RADIUS, backgroundColor: colors.tile },
+}));
