@@ -1,3 +1,7 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+// It comes as ES modules alone.
+const COMPILED_PACKAGE = '@exodus/bytes';
 const RENDERED = ['**/src/{screens,components,state,device}/**/*.test.js', '**/[A-Z]*.test.js'];
 // The suites that meet a branch on the platform run under Android's preset too.
 const BOTH_PHONES = [
@@ -13,6 +17,9 @@ const phone = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch,
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${COMPILED_PACKAGE}|`),
+  ),
   setupFilesAfterEnv: ['seed', 'quickReact', 'phone'].map((name) => `<rootDir>/test/${name}.js`),
 });
 
@@ -31,6 +38,7 @@ export default {
       roots: ['<rootDir>/src', '<rootDir>/server', '<rootDir>/scripts'],
       testMatch: ['**/*.test.js', ...[...RENDERED, IOS_ONLY, ANDROID_ONLY].map(not)],
       transform: { '\\.js$': ['babel-jest', IMPORTS_ONLY] },
+      transformIgnorePatterns: [`/node_modules/(?!${COMPILED_PACKAGE})`],
       // Reading a global through Jest's sandbox is many times slower than reading a local.
       sandboxInjectedGlobals: 'Array Infinity JSON Map Math Number Object Set String'.split(' '),
       setupFilesAfterEnv: ['<rootDir>/test/seed.js'],

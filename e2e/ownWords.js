@@ -17,3 +17,12 @@ export async function addWord(page, hu, en, notes = '') {
   await press(page, 'Save');
   await expect(control(page, 'Add a word')).toBeVisible();
 }
+
+/** On the import screen. `file` is a path, or `{ name, mimeType, buffer }`. */
+export async function chooseFile(page, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles(file);
+}

@@ -16,6 +16,7 @@ Commands:
   say         a number, date or time        ragozo say 1921-ben 14:30
   interview   a story's answers and CV      ragozo interview story.json
   questions   a topic's drill questions     ragozo questions verbs-past
+  words       what a word list would add    ragozo words --tsv lesson.xlsx
 
 With no words, one input per line is read from standard input; questions prints every topic.
 
@@ -26,7 +27,17 @@ Options:
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
 
-const COMMANDS = ['conjugate', 'find', 'analyse', 'decline', 'define', 'say', 'interview', 'questions'];
+const COMMANDS = [
+  'conjugate',
+  'find',
+  'analyse',
+  'decline',
+  'define',
+  'say',
+  'interview',
+  'questions',
+  'words',
+];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
 const OPTIONS = {
@@ -74,6 +85,7 @@ const WRITE_LENGTH = 2 ** 16;
 
 async function run({ name, words: given, options }) {
   const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
+  if (command.readFiles) return command.readFiles(given, options);
   const words = given.length > 0 ? given : (command.allInputs?.() ?? []);
   const isPiped = words.length === 0;
   if (isPiped && process.stdin.isTTY) throw new InputError(`give ${name} a word`);

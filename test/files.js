@@ -29,6 +29,14 @@ class File {
     device.files.set(this.uri, Buffer.concat([...kept, Buffer.from(content)]));
   }
 
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+
+  async arrayBuffer() {
+    return Uint8Array.from(device.files.get(this.uri)).buffer;
+  }
+
   /** iOS refuses bytes that are not UTF-8. */
   async text() {
     return new TextDecoder('utf-8', { fatal: true }).decode(device.files.get(this.uri));

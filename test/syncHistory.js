@@ -7,7 +7,7 @@ import { ensureCards, rateCard, undoRating } from '../src/storage/flashcards.js'
 import { readOutbox } from '../src/storage/outbox.js';
 import { getRecord } from '../src/storage/records.js';
 import { finishSession, payForPlay } from '../src/storage/sessions.js';
-import { deleteWord, restoreWord, saveWord } from '../src/storage/words.js';
+import { deleteWords, restoreWords, saveWord } from '../src/storage/words.js';
 import { createAccount } from './iCloud.js';
 import { createPhone, progressOf, restoreFrom, syncAll, syncForADay } from './syncing.js';
 
@@ -57,9 +57,9 @@ function changesFor(random) {
     withWord((tx, id) => saveWord(tx, { id, ...fields() })),
     withWord((tx, id) => saveWord(tx, { id, notes: fields().notes })),
     withWord((tx, id) => play(tx, [`vocab:${id}:en-hu`])),
-    withWord(deleteWord),
-    withWord(deleteWord),
-    withAny('SELECT id FROM words WHERE deleted', restoreWord),
+    withWord((tx, id) => deleteWords(tx, [id])),
+    withWord((tx, id) => deleteWords(tx, [id])),
+    withAny('SELECT id FROM words WHERE deleted', (tx, id) => restoreWords(tx, [id])),
     (tx) => ensureCards(tx, ['curated-1', 'curated-2']),
     (tx) => payForPlay(tx, tx.newId()),
     (tx) => random() < 0.4 && resetHistory(tx),

@@ -8,7 +8,7 @@ import {
   reviseProposal,
   withdrawProposal,
 } from '../storage/proposals.js';
-import { deleteWord, restoreWord, saveWord } from '../storage/words.js';
+import { deleteWords, restoreWords, saveWord } from '../storage/words.js';
 import { readAllLines, restoreLines } from '../sync/restore.js';
 import { ApiError } from './ApiError.js';
 import { createMemoryServer } from './memoryServer.js';
@@ -182,10 +182,10 @@ test('a queued proposal goes with its deleted word, and comes back with it', asy
   const api = newServer();
   const device = newDevice(api);
   const { wordId } = await device.propose();
-  await device.store.write(deleteWord, wordId);
+  await device.store.write(deleteWords, [wordId]);
   await device.catchUp();
   expect([await device.proposals(), await pendingOn(api)]).toEqual([[], []]);
-  await device.store.write(restoreWord, wordId);
+  await device.store.write(restoreWords, [wordId]);
   await device.sendNew();
   expect(await pendingOn(api)).toEqual(['pear']);
 });
@@ -241,7 +241,7 @@ test('whatever is lost, edited or withdrawn, the server ends with what the devic
         const en = `pear ${index}`;
         if (action === 'propose' || !last) await device.propose(en);
         else if (action === 'correct') await device.store.write(saveWord, { id: last.wordId, en });
-        else if (action === 'delete') await device.store.write(deleteWord, last.wordId);
+        else if (action === 'delete') await device.store.write(deleteWords, [last.wordId]);
         else if (action === 'withdraw') await device.store.write(withdrawProposal, last.id);
         const round = device.sendNew().catch((error) => expect(error).toBeInstanceOf(ApiError));
         if (action === 'wait') await round;

@@ -1,7 +1,7 @@
-import { entriesSpelt } from './dictionary/entries.js';
 import { sensesText } from './dictionary/glosses.js';
 import { sensesOf, shareMeaning, withoutClosingMarks } from './meanings.js';
 import { pick, seededRandom } from './random.js';
+import { entryOfWord } from './wordLists.js';
 
 /** What a card shows first: hu, en or ear. With no voice nothing is asked by ear. */
 export function frontOf(setting, { wordId, updatedAt }, canHear) {
@@ -16,9 +16,8 @@ export function frontOf(setting, { wordId, updatedAt }, canHear) {
 
 /** The entry for a word in this meaning: vár "castle" must not get the verb's example. */
 function entryOf({ hu, en }) {
-  const entries = [hu, withoutClosingMarks(hu)].flatMap(entriesSpelt);
-  const alike = entries.filter((entry) => shareMeaning(sensesText(entry), en));
-  return alike.find((entry) => (entry.partOfSpeech === 'verb') === /^to /i.test(en)) ?? alike[0];
+  const entry = entryOfWord({ hu, en }) ?? entryOfWord({ hu: withoutClosingMarks(hu), en });
+  return entry && shareMeaning(sensesText(entry), en) ? entry : undefined;
 }
 
 /** One card from the words that share it, with the `example` and the `page` that its back offers. */

@@ -1,28 +1,52 @@
 import { sortKey } from '../grammar/alphabet.js';
-import { fold } from '../grammar/text.js';
+import { fold, tidy } from '../grammar/text.js';
 import { entriesSpelt } from './dictionary/entries.js';
 import { glossOf, sensesText } from './dictionary/glosses.js';
 import { shareMeaning } from './meanings.js';
 import { pairKey } from './wordRules.js';
 
-const inHungarianOrder = (words) =>
-  words
-    .map((word) => ({ word, key: sortKey(word.hu) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ word }) => word);
+// Counting and the calendar have an order of their own.
+const IN_THEIR_OWN_ORDER = ['numbers', 'dates'];
+
+const byKey = (a, b) => (a.key < b.key ? -1 : Number(a.key > b.key));
+const rowsBySection = new WeakMap();
+
+/** A section's words in order, worked out once, since a downloaded one may have thousands. */
+function rowsOf(section) {
+  if (!rowsBySection.has(section)) {
+    const isOrdered = IN_THEIR_OWN_ORDER.includes(section.id);
+    const rows = section.words.map((word) => ({ word, key: isOrdered ? '' : sortKey(word.hu) }));
+    rowsBySection.set(section, rows.sort(byKey));
+  }
+  return rowsBySection.get(section);
+}
 
 /** A list's first `limit` rows, from as many `ownWords` that match and the section's curated words. */
 export function listedWords({ section, ownWords, search, limit }) {
-  if (!section) return ownWords;
+  if (!section?.words.length) return ownWords;
   const wanted = fold(search);
-  // An own word stands in for its curated twin, since it has the notes and the card.
-  const own = new Set(ownWords.map(pairKey));
-  const curated = section.words
-    .filter((word) => !own.has(pairKey(word)))
-    .filter(({ hu, en }) => fold(hu).includes(wanted) || fold(en).includes(wanted))
-    .map((word) => ({ ...word, notes: '', sectionId: section.id, source: 'curated' }));
-  return inHungarianOrder([...curated, ...ownWords]).slice(0, limit);
+  const own = new Map(ownWords.map((word) => [pairKey(word), word]));
+  const rows = [];
+  for (const { word, key } of rowsOf(section)) {
+    if (rows.length === limit) break;
+    if (!fold(word.hu).includes(wanted) && !fold(word.en).includes(wanted)) continue;
+    // An own word stands in for its curated twin, since it has the notes.
+    const curated = { ...word, notes: '', sectionId: section.id, source: 'curated' };
+    rows.push({ key, word: own.get(pairKey(word)) ?? curated });
+    own.delete(pairKey(word));
+  }
+  const others = [...own.values()].map((word) => ({ word, key: sortKey(word.hu) }));
+  return [...rows, ...others]
+    .sort(byKey)
+    .slice(0, limit)
+    .map(({ word }) => word);
 }
+
+export const MAX_TITLE_LENGTH = 40;
+
+/** Lecke_12.xlsx is offered as the list "Lecke 12". */
+export const titleFromFileName = (name = '') =>
+  [...tidy(name.replace(/\.\w+$/, '').replace(/_/g, ' '))].slice(0, MAX_TITLE_LENGTH).join('');
 
 export const FEWEST_DRILL_WORDS = 5;
 

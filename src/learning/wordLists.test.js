@@ -1,3 +1,4 @@
+import sections from '../content/sections.json' with { type: 'json' };
 import { allEntries } from './dictionary/entries.js';
 import { listedWords, wordFromEntry } from './wordLists.js';
 import { validateWord } from './wordRules.js';
@@ -27,4 +28,17 @@ test('every dictionary entry makes a valid own word as it stands', () => {
       return Object.keys(errors).length > 0 || checked.hu !== copy.hu || checked.en !== copy.en;
     });
   expect(faulty).toEqual([]);
+});
+
+test('numbers, days and months keep their own order, and own words follow them', () => {
+  const listedIn = (id, ownWords = []) =>
+    listedWords({
+      section: sections.find((each) => each.id === id),
+      ownWords,
+      search: '',
+      limit: 99,
+    }).map(({ hu }) => hu);
+  expect(listedIn('numbers').slice(0, 4)).toEqual(['nulla', 'egy', 'kettő', 'három']);
+  expect(listedIn('dates').slice(5, 9)).toEqual(['szombat', 'vasárnap', 'január', 'február']);
+  expect(listedIn('numbers', [word('billió', 'trillion')]).at(-1)).toBe('billió');
 });

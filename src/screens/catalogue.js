@@ -27,6 +27,7 @@ import GamesScreen from './toys/GamesScreen.js';
 import ToysScreen from './toys/ToysScreen.js';
 import DictionaryScreen from './words/DictionaryScreen.js';
 import FlashcardsScreen from './words/FlashcardsScreen.js';
+import ImportScreen from './words/ImportScreen.js';
 import ProposalsScreen from './words/ProposalsScreen.js';
 import VocabSetupScreen from './words/VocabSetupScreen.js';
 import WordFormGate from './words/WordFormGate.js';
@@ -57,6 +58,7 @@ export const SCREENS = {
 
   WordList: () => WordListScreen,
   WordForm: () => WordFormGate,
+  Import: () => ImportScreen,
   Dictionary: () => DictionaryScreen,
   Flashcards: () => FlashcardsScreen,
   VocabSetup: () => VocabSetupScreen,

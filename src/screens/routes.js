@@ -31,6 +31,7 @@ export const ROUTES = {
 
   WordList: { path: 'list/:sectionId?', title: 'Words' },
   WordForm: { path: 'my-word/:wordId?', title: 'My word' },
+  Import: { path: 'import', title: 'Import words' },
   Dictionary: { path: 'dictionary' },
   Flashcards: { path: 'cards', gestureEnabled: false },
   VocabSetup: { path: 'vocabulary', title: 'Vocabulary drill' },

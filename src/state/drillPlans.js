@@ -9,7 +9,7 @@ import {
 } from '../learning/questions/vocabQuestions.js';
 import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
-import { getRecords } from '../storage/records.js';
+import { getRecord, getRecords } from '../storage/records.js';
 import { withoutOwnTwins } from '../storage/words.js';
 import { readDecentWordIds } from './vulgarWords.js';
 
@@ -41,8 +41,9 @@ const PLANS = {
     const asked = selectWordIds({ wordIds, weights, random });
     const own = await getRecords(tx, 'word', asked);
     const words = asked.map((id) => own.get(id) ?? curated.get(id));
+    const { title = 'My words' } = section ?? (await getRecord(tx, 'wordList', sectionId)) ?? {};
     return {
-      title: section?.title ?? 'My words',
+      title,
       topicId: sectionId ?? 'my-words',
       weights,
       questions: vocabQuestions({ words, sections, entriesSpelt, random, isTyped: way === 'type' }),

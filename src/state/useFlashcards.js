@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { DECK_TYPES } from '../storage/deck.js';
 import { rateCard, undoRating } from '../storage/flashcards.js';
 import { countDue, countStarted, readAhead, readDueIds, readReview } from '../storage/review.js';
+import { readStudies } from '../storage/study.js';
 import { useStore } from './storage.js';
 import { useSettings } from './useSettings.js';
 import { useSave, useStored } from './useStored.js';
@@ -18,6 +19,9 @@ export function useCardDay() {
 
 /** The number of cards due today, undefined until it is read. */
 export const useDueCount = () => useStored(DECK_TYPES, countDue, useCardDay());
+
+/** What `readStudies` gives, undefined until it is read. */
+export const useStudies = () => useStored(DECK_TYPES, readStudies);
 
 const readBatch = (tx, day, limit) => (limit ? readDueIds(tx, day, limit) : null);
 const readSitting = (tx, day, chosen) =>

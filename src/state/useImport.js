@@ -24,7 +24,10 @@ export function useImport() {
   const [progress, setProgress] = useState(null);
   const [refusal, setRefusal] = useState(null);
   const isBusy = useRef(false);
-  const preview = useMemo(() => draft && { ...draft, ...sortRows(draft.rows, draft.kept) }, [draft]);
+  const preview = useMemo(
+    () => draft && { ...draft, ...sortRows(draft.rows, draft.kept) },
+    [draft],
+  );
 
   async function alone(work) {
     if (isBusy.current) return undefined;
@@ -52,7 +55,9 @@ export function useImport() {
         setDraft({ ...read, tables, fileName, isSwapped, kept: await keptAmong(read.rows) });
         setRefusal(null);
       } catch (error) {
-        setRefusal(error instanceof ImportRefusal ? error.message : `It could not be read. ${error.message}`);
+        setRefusal(
+          error instanceof ImportRefusal ? error.message : `It could not be read. ${error.message}`,
+        );
       }
     });
 
@@ -67,7 +72,9 @@ export function useImport() {
 
   /** Gives rows new fields: each change is `[row, fields]`, or with null fields leaves the row out. */
   async function mend(changes) {
-    const mended = new Map(changes.map(([row, fields]) => [row.index, fields && checkedRow({ ...row, ...fields })]));
+    const mended = new Map(
+      changes.map(([row, fields]) => [row.index, fields && checkedRow({ ...row, ...fields })]),
+    );
     const found = await keptAmong([...mended.values()].filter(Boolean));
     setDraft((old) => ({
       ...old,
@@ -85,6 +92,7 @@ export function useImport() {
     swap: () => open(() => draft.tables, draft.fileName, !draft.isSwapped),
     startOver: () => setDraft(null),
     mend,
-    add: (title) => alone(async () => (await save(importWords, preview.words, title, setProgress)).value),
+    add: (title) =>
+      alone(async () => (await save(importWords, preview.words, title, setProgress)).value),
   };
 }

@@ -20,7 +20,10 @@ export function useRemoval() {
     const last = removals.at(-1);
     const { ok, value: twins } = await save(bringBack, last);
     if (!ok) return;
-    const message = twins > 0 ? 'A word that is already in this section was not restored' : `Restored ${last.name}`;
+    const message =
+      twins > 0
+        ? 'A word that is already in this section was not restored'
+        : `Restored ${last.name}`;
     notify(removals.length > 1 ? noticeOf(removals.slice(0, -1), `${message}. `) : { message });
   }
 

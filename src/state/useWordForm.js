@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { DUPLICATE_MESSAGE, MAX_NOTES_LENGTH, validateWord } from '../learning/wordRules.js';
-import { deleteWord, restoreWord, saveWord } from '../storage/words.js';
+import { saveWord } from '../storage/words.js';
 import { useNotify } from './NoticeProvider.js';
+import { useRemoval } from './useRemoval.js';
 import { useSections } from './useSections.js';
 import { useSave } from './useStored.js';
 
@@ -11,6 +12,7 @@ const FIELDS = ['hu', 'en', 'notes', 'sectionId'];
 export function useWordForm(opened, opensNew) {
   const save = useSave();
   const notify = useNotify();
+  const removeWithUndo = useRemoval();
   const sections = useSections();
   const [{ word, isNew }, setSaved] = useState({ word: opened, isNew: opensNew });
   const [draft, setDraft] = useState(word);
@@ -59,15 +61,8 @@ export function useWordForm(opened, opensNew) {
     return refusal;
   }
 
-  async function undoRemove() {
-    const { ok, value } = await save(restoreWord, word.id);
-    if (ok) notify({ message: value ? `Restored “${value.hu}”` : DUPLICATE_MESSAGE });
-  }
-
   async function remove() {
-    if (!(await save(deleteWord, word.id)).ok) return;
-    notify({ message: `Deleted “${word.hu}”`, action: { label: 'Undo', onPress: undoRemove } });
-    setIsDone(true);
+    if (await removeWithUndo({ name: `“${word.hu}”`, wordIds: [word.id] })) setIsDone(true);
   }
 
   return {

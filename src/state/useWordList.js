@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { listedWords } from '../learning/wordLists.js';
-import { readWords } from '../storage/words.js';
+import { ALL, readWords } from '../storage/words.js';
+import { useStore } from './storage.js';
 import { useStored } from './useStored.js';
 
 const PAGE_SIZE = 50;
@@ -9,7 +10,9 @@ const PAGE_SIZE = 50;
 export function useWordList(section) {
   const [request, setRequest] = useState({ search: '', limit: PAGE_SIZE });
   const { search, limit } = request;
-  const ownWords = useStored(['word'], readWords, { ...request, sectionId: section?.id ?? null });
+  const store = useStore();
+  const query = { ...request, sectionId: section?.id ?? null };
+  const ownWords = useStored(['word'], readWords, query);
   const words = useMemo(
     () => ownWords && listedWords({ section, ownWords, search, limit }),
     [section, ownWords, search, limit],
@@ -19,6 +22,8 @@ export function useWordList(section) {
     words,
     search,
     setSearch: (text) => setRequest({ search: text, searchedAt: Date.now(), limit: PAGE_SIZE }),
+    readAllIds: async () =>
+      (await store.read(readWords, { ...query, limit: ALL })).map(({ id }) => id),
     showMore() {
       if (words?.length === limit) setRequest({ ...request, limit: limit + PAGE_SIZE });
     },

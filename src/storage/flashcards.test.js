@@ -5,7 +5,7 @@ import { getRecord } from './records.js';
 import { countDue, readAhead, readDueIds, readReview } from './review.js';
 import { countDoneOn } from './sessions.js';
 import { readAside, studySection } from './study.js';
-import { deleteWord } from './words.js';
+import { deleteWords } from './words.js';
 
 const TODAY = '2026-03-10';
 const DAY = { today: TODAY, newPerDay: 20 };
@@ -42,7 +42,7 @@ test('the longest overdue card comes first, and one rated Again comes last', asy
 test('a card whose own word is deleted is not counted', async () => {
   const [word] = await keepWords(store, [['kert', 'garden']]);
   expect(await store.read(countDue, DAY)).toBe(4);
-  await store.write(deleteWord, word.id);
+  await store.write(deleteWords, [word.id]);
   expect(await store.read(countDue, DAY)).toBe(3);
 });
 

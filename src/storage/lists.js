@@ -46,7 +46,10 @@ export async function bringBack(tx, { listId, wordIds }) {
 
 /** Files words elsewhere, but for those that are there already, and gives the number moved. */
 export async function moveWords(tx, ids, sectionId, curatedWords = []) {
-  const there = await tx.all('SELECT pairKey FROM words WHERE NOT deleted AND sectionId IS ?', sectionId);
+  const there = await tx.all(
+    'SELECT pairKey FROM words WHERE NOT deleted AND sectionId IS ?',
+    sectionId,
+  );
   const taken = new Set(there.map((row) => row.pairKey));
   const moved = [...(await getRecords(tx, 'word', ids)).values()]
     .filter((word) => !word.deleted && !isAmong(curatedWords, word))

@@ -7,7 +7,7 @@ import { ensureCards, rateCard, undoRating } from './flashcards.js';
 import { getRecord } from './records.js';
 import { countDue, readReview } from './review.js';
 import { copyStudiedWords, readStudies, stopSection, studySection } from './study.js';
-import { deleteWord, restoreWord } from './words.js';
+import { deleteWords, restoreWords } from './words.js';
 
 const TODAY = '2026-03-10';
 const DOG = { id: 'dog', hu: 'kutya', en: 'dog' };
@@ -110,7 +110,7 @@ describe('one word has one card', () => {
     const id = await keepDog();
     await rate(id, 'easy');
     await store.write(studySection, ANIMALS);
-    await store.write(deleteWord, id);
+    await store.write(deleteWords, [id]);
     expect([await due(3), await due(4)]).toEqual([1, 2]);
   });
 
@@ -135,9 +135,9 @@ describe('one word has one card', () => {
     const id = await keepDog();
     await rate(id, 'easy');
     await store.write(studySection, ANIMALS);
-    await store.write(deleteWord, id);
+    await store.write(deleteWords, [id]);
     await rate('dog', 'again');
-    await store.write(restoreWord, id);
+    await store.write(restoreWords, [id]);
     expect(await due()).toBe(2);
   });
 
@@ -146,7 +146,7 @@ describe('one word has one card', () => {
     await store.write(ensureCards, ['cat']);
     await store.write(copyStudiedWords, [ANIMALS]);
     expect(await due()).toBe(2);
-    await store.write(deleteWord, id);
+    await store.write(deleteWords, [id]);
     expect(await due()).toBe(2);
   });
 });

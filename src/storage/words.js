@@ -15,14 +15,23 @@ const globFor = (search) =>
 const wordsIn = (sectionId) =>
   sectionId === null ? ['NOT deleted'] : ['NOT deleted AND sectionId = ?', sectionId];
 
-/** The first `limit` words in Hungarian order that contain `search` in either language. */
-export function readWords(tx, { sectionId, search, limit }) {
+export const ALL = Number.MAX_SAFE_INTEGER;
+
+/**
+ * The first `limit` words in Hungarian order that contain `search` in either language. One that was
+ * saved here since `searchedAt` is among them too, or it would seem lost.
+ */
+export function readWords(tx, { sectionId, search, searchedAt = ALL, limit }) {
   const [clause, ...values] = wordsIn(sectionId);
   return tx.all(
     `SELECT id, hu, en, notes, sectionId, source FROM words
-     WHERE ${clause} AND pairKey GLOB ? ORDER BY sortKey, id LIMIT ?`,
+     WHERE ${clause} AND (pairKey GLOB ? OR (updatedAt > ? AND updatedAt <= ? AND deviceId = ?))
+     ORDER BY sortKey, id LIMIT ?`,
     ...values,
     globFor(search),
+    searchedAt,
+    tx.now(),
+    tx.deviceId,
     limit,
   );
 }
@@ -90,7 +99,7 @@ async function isDuplicate(tx, word, curatedWords) {
 }
 
 /**
- * Adds, edits or restores a validated word and sees that it has its card. It gives the word, or null
+ * Adds or edits a validated word and sees that it has its card. It gives the word, or null
  * if its section already has that pair, among own words or among its `curatedWords`.
  */
 export async function saveWord(tx, { id = tx.newId(), ...fields }, curatedWords = []) {
@@ -114,7 +123,7 @@ export async function saveWord(tx, { id = tx.newId(), ...fields }, curatedWords 
   return word;
 }
 
-/** The records stay as tombstones, for sync and so that `restoreWord` can bring both back. */
+/** The records stay as tombstones, for sync and so that `restoreWords` can bring both back. */
 export async function deleteWords(tx, ids) {
   const words = [...(await getRecords(tx, 'word', ids)).values()];
   await saveRecords(
@@ -125,6 +134,22 @@ export async function deleteWords(tx, ids) {
   await removeCards(tx, ids);
 }
 
-export const deleteWord = (tx, id) => deleteWords(tx, [id]);
-
-export const restoreWord = (tx, id) => saveWord(tx, { id });
+/** Brings back, with their cards, those of the words whose section has not gained the same pair. */
+export async function restoreWords(tx, ids) {
+  const gone = [...(await getRecords(tx, 'word', ids)).values()].filter(({ deleted }) => deleted);
+  const live = await readWordsSpelt(
+    tx,
+    gone.map(({ hu }) => hu),
+  );
+  const placeOf = (word) => `${word.sectionId}\n${pairKey(word)}`;
+  const taken = new Set(live.map(placeOf));
+  const words = gone
+    .filter((word) => !taken.has(placeOf(word)))
+    .map((word) => ({ ...word, deleted: false }));
+  await saveRecords(tx, 'word', words);
+  await ensureCards(
+    tx,
+    words.map(({ id }) => id),
+  );
+  return words;
+}

@@ -5,7 +5,7 @@ import { fold } from '../grammar/text.js';
 import { validateWord } from '../learning/wordRules.js';
 import { rateCard } from './flashcards.js';
 import { getRecord } from './records.js';
-import { countWords, deleteWord, readWords, restoreWord, saveWord } from './words.js';
+import { countWords, deleteWords, readWords, restoreWords, saveWord } from './words.js';
 
 let store;
 beforeEach(() => (store = storeOn()));
@@ -88,19 +88,19 @@ test('an edit keeps the card, the source and the creation time', async () => {
 test('deleting leaves tombstones, and restoring brings back the card with its schedule', async () => {
   const [word] = await keep('alma');
   await store.write(rateCard, await cardOf(word), 'easy');
-  await store.write(deleteWord, word.id);
+  await store.write(deleteWords, [word.id]);
   expect(await list()).toEqual([]);
   expect(await store.read(getRecord, 'word', word.id)).toMatchObject({ deleted: true });
   expect(await cardOf(word)).toMatchObject({ deleted: true });
-  await store.write(restoreWord, word.id);
+  await store.write(restoreWords, [word.id]);
   expect(await list()).toEqual(['alma']);
   expect(await cardOf(word)).toMatchObject({ deleted: false, intervalDays: 4 });
 });
 
 test('a deleted word can be added anew, and is then not restored beside its twin', async () => {
   const [word] = await keep('alma');
-  await store.write(deleteWord, word.id);
+  await store.write(deleteWords, [word.id]);
   await keep('alma');
-  expect(await store.write(restoreWord, word.id)).toBeNull();
+  expect(await store.write(restoreWords, [word.id])).toEqual([]);
   expect(await list()).toEqual(['alma']);
 });

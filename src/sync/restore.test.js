@@ -11,7 +11,7 @@ import {
 } from '../../test/syncing.js';
 import { readWeights, resetHistory } from '../storage/attempts.js';
 import { saveRecords } from '../storage/records.js';
-import { deleteWord, saveWord } from '../storage/words.js';
+import { deleteWords, saveWord } from '../storage/words.js';
 import { readAllLines, restoreLines } from './restore.js';
 
 const backUp = (phone) => phone.store.read(readAllLines);
@@ -62,7 +62,7 @@ test('what was deleted or reset since comes back everywhere, with later edits ke
   await answer(a, 'before');
   const lines = await backUp(a);
   await a.write(saveWord, { id, hu: 'almafa' });
-  await a.write(deleteWord, id);
+  await a.write(deleteWords, [id]);
   await a.write(resetHistory);
   await answer(a, 'after');
   await syncAll(a, b);
@@ -80,7 +80,7 @@ test("a backup's own deletions and resets take nothing from the device", async (
   const { id } = await addWord(a, 'alma');
   await answer(a, 'q');
   await syncAll(a, b);
-  await b.write(deleteWord, id);
+  await b.write(deleteWords, [id]);
   await b.write(resetHistory);
   await restore(a, await backUp(b));
   await syncAll(a, b);
@@ -91,7 +91,7 @@ test('a word that was deleted and added again comes back as one, with its answer
   const { id } = await addWord(a, 'alma', { notes: 'red' });
   await answer(a, `vocab:${id}:en-hu`);
   const lines = await backUp(a);
-  await a.write(deleteWord, id);
+  await a.write(deleteWords, [id]);
   a.time += 1000;
   await addWord(a, 'alma', { notes: 'green' });
   const later = await backUp(a);

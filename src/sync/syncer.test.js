@@ -14,7 +14,7 @@ import { readWeights, resetHistory } from '../storage/attempts.js';
 import { ensureCards, rateCard } from '../storage/flashcards.js';
 import { keepAside } from '../storage/keptAside.js';
 import { getRecord, saveRecords } from '../storage/records.js';
-import { deleteWord, saveWord } from '../storage/words.js';
+import { deleteWords, saveWord } from '../storage/words.js';
 
 let account, a, b;
 
@@ -47,7 +47,7 @@ describe('conflicts', () => {
       const id = await sharedWord('alma');
       const [deleter, editor] = which === 'first' ? [a, b] : [b, a];
       a.time = b.time += 1000;
-      await deleter.write(deleteWord, id);
+      await deleter.write(deleteWords, [id]);
       await editor.write(saveWord, { id, notes: 'red' });
       await syncBoth();
       expect([wordsOf(a), liveCards(a)]).toEqual([[], []]);
@@ -90,8 +90,8 @@ describe('conflicts', () => {
 
   test('a card follows its word when a deletion meets a later rating or edit', async () => {
     const [rated, edited] = [await sharedWord('alma'), await sharedWord('ház')];
-    await a.write(deleteWord, rated);
-    await a.write(deleteWord, edited);
+    await a.write(deleteWords, [rated]);
+    await a.write(deleteWords, [edited]);
     b.time += 1000;
     await rate(b, rated, 'good');
     await b.write(saveWord, { id: edited, notes: 'home' });

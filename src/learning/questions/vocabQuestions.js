@@ -1,7 +1,7 @@
 import { normalise } from '../../grammar/text.js';
 import { sensesText } from '../dictionary/glosses.js';
 import { translating } from '../kinds/synonyms.js';
-import { sensesOf, shareMeaning } from '../meanings.js';
+import { sensesOf, shareMeaning, withoutClosingMarks } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
 import { fairestOf, threesOf } from './fairness.js';
@@ -87,11 +87,11 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
     glossesBySpelling.set(spelling, [...(glossesBySpelling.get(spelling) ?? []), en]);
   }
 
+  const entriesOf = (hu) => [...new Set([hu, withoutClosingMarks(hu)])].flatMap(entriesSpelt);
+
   // Kocsi may be kept as "carriage", but it also means "car", which rules out autó.
   const allSensesOf = ({ hu }) =>
-    [...glossesBySpelling.get(normalise(hu)), ...entriesSpelt(hu).map(sensesText)].flatMap(
-      sensesOf,
-    );
+    [...glossesBySpelling.get(normalise(hu)), ...entriesOf(hu).map(sensesText)].flatMap(sensesOf);
 
   function wrongWordsFor(word) {
     const partOfSpeech = partOfSpeechOf(word, entriesSpelt(word.hu));

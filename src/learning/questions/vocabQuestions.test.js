@@ -17,6 +17,14 @@ const askOften = (word, among) => ask(Array(20).fill({ id: 'own', ...word }), am
 const wrongWordsOf = ({ choices, choiceLanguage }) =>
   choices.slice(1).map((choice) => curated.filter((word) => word[choiceLanguage] === choice));
 
+test('a closing mark hides no meaning: Jó napot kívánok! is never offered “Good morning!”', () => {
+  const greetings = sections.filter(({ id }) => id === 'greetings');
+  const word = curated.find(({ hu }) => hu === 'Jó napot kívánok!');
+  const offered = ask(Array(200).fill(word), greetings).flatMap(({ choices }) => choices);
+  expect(offered).toContain('Good evening!');
+  expect(offered.filter((text) => /Good morning|reggelt/.test(text))).toEqual([]);
+});
+
 describe('the questions on every curated word', () => {
   const questions = ask(curated);
 

@@ -1,5 +1,5 @@
+import { sayNumber } from '../../grammar/numbers/index.js';
 import { fold } from '../../grammar/text.js';
-import { rankedRows } from '../readings/index.js';
 import { englishShare, entriesOf, hungarianShare, isKnownPair, wordsIn } from './languages.js';
 
 const SAMPLE_ROWS = 100;
@@ -7,7 +7,8 @@ const OPENING_ROWS = 12;
 
 // What a header calls its columns, without accents. A cell takes the first role that it names.
 const HEADINGS = Object.entries({
-  notes: 'note notes comment comments example examples sentence megjegyzes jegyzet pelda peldamondat',
+  notes:
+    'note notes comment comments example examples sentence megjegyzes jegyzet pelda peldamondat',
   hu: 'hungarian magyar magyarul hu hun',
   en: 'english angol angolul en eng',
   word: 'word words term phrase expression front question vocabulary szo szavak kifejezes kerdes',
@@ -27,11 +28,16 @@ function roleOf(cell) {
 export function isHeader({ cells }) {
   const roles = new Set(cells.map(roleOf));
   const has = (...some) => some.some((role) => roles.has(role));
-  return (has('hu', 'word') && has('en', 'meaning')) || (has('word') && has('hu')) || (has('hu', 'en') && has('meaning', 'word'));
+  return (
+    (has('hu', 'word') && has('en', 'meaning')) ||
+    (has('word') && has('hu')) ||
+    (has('hu', 'en') && has('meaning', 'word'))
+  );
 }
 
 const filled = ({ cells }) => cells.filter(Boolean);
-const hasPair = ({ cells }) => cells.some((hu) => cells.some((en) => isKnownPair(hu, en)));
+const hasPair = ({ cells }) =>
+  cells.some((hu) => cells.some((en) => en !== hu && isKnownPair(hu, en)));
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
 
 /** The header, if any, and the rows above the first word: it, and the titles. */
@@ -48,7 +54,15 @@ export function openingOf(rows) {
     const isWord = entriesOf(text).length > 0 && !/^\p{Lu}/u.test(text);
     return !isWord && (isTable || /:$/.test(text) || ['hu', 'word'].includes(roleOf(text)));
   };
-  return { above: opening.slice(0, Math.max(0, opening.findIndex((row) => !isTitle(row)))) };
+  return {
+    above: opening.slice(
+      0,
+      Math.max(
+        0,
+        opening.findIndex((row) => !isTitle(row)),
+      ),
+    ),
+  };
 }
 
 const best = (columns, scoreOf) =>
@@ -57,28 +71,42 @@ const best = (columns, scoreOf) =>
 // Of two columns in one language, the one with the shorter cells has the words, not the examples.
 const wordiness = (texts) => 0.03 * mean(texts.map((text) => Math.min(8, wordsIn(text).length)));
 
-const isNumeral = (text) =>
-  rankedRows(text.slice(0, 80)).some(({ reading }) => reading.partOfSpeech === 'numeral');
+const isNumeral = (text) => text.length < 80 && Boolean(sayNumber(text)?.digits);
 
 /** Which column is `hu`, which `en` (none in a bare list), and which only `number`s the rows. */
 export function columnsOf(rows, header) {
   const step = Math.ceil(rows.length / SAMPLE_ROWS);
   const sample = rows.filter((_, at) => at % step === 0);
-  const all = [...new Set(sample.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell ? at : []))))]
+  const all = [
+    ...new Set(sample.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell ? at : [])))),
+  ]
     .sort((a, b) => a - b)
-    .map((at) => ({ at, texts: sample.map(({ cells }) => cells[at] ?? ''), role: roleOf(header?.cells[at] ?? '') }));
-  const isCounting = ({ texts }) => mean(texts.filter(Boolean).map((text) => /^#?\d+[.)]?$/.test(text))) > 0.8;
+    .map((at) => ({
+      at,
+      texts: sample.map(({ cells }) => cells[at] ?? ''),
+      role: roleOf(header?.cells[at] ?? ''),
+    }));
+  const isCounting = ({ texts }) =>
+    mean(texts.filter(Boolean).map((text) => /^#?\d+[.)]?$/.test(text))) > 0.8;
   // In "1, egy" the digits are the meaning.
   const spellsNumbers = () => all.length === 2 && mean(all[1].texts.map(isNumeral)) > 0.5;
-  const number = all.length > 1 && (all[0].role === 'number' || isCounting(all[0])) && !spellsNumbers() ? all[0] : null;
-  const columns = all.filter((column) => column !== number && (column.role !== 'notes' || all.length < 2));
+  const number =
+    all.length > 1 && (all[0].role === 'number' || isCounting(all[0])) && !spellsNumbers()
+      ? all[0]
+      : null;
+  const columns = all.filter(
+    (column) => column !== number && (column.role !== 'notes' || all.length < 2),
+  );
   const named = (role) => columns.find((column) => column.role === role);
 
   const hu =
     named('hu') ??
     best(
       columns.filter(({ role }) => role !== 'en'),
-      ({ texts }) => mean(texts.map((text) => 2 * hungarianShare(text) - englishShare(text))) * (new Set(texts).size / texts.length) ** 0.5 - wordiness(texts),
+      ({ texts }) =>
+        mean(texts.map((text) => 2 * hungarianShare(text) - englishShare(text))) *
+          (new Set(texts).size / texts.length) ** 0.5 -
+        wordiness(texts),
     );
   const en =
     named('en') ??

@@ -6,8 +6,10 @@ const JOINER = '\u2060';
 export const TEXT_MARK = new RegExp(`^${JOINER}`);
 const asText = (cell) => cell.replace(/^(?=[=+\-@#\u2060])/, JOINER);
 
-// The byte order mark tells Excel that it is UTF-8, and the rest tells Anki how to read it.
-const OPENING = '\ufeff#separator:comma\r\n#html:false\r\n#columns:Hungarian,English,Notes\r\n';
+// This tells Anki how to read the file.
+export const OPENING = '#separator:comma\n#html:false\n#columns:Hungarian,English,Notes\n';
+// And this tells Excel that it is UTF-8.
+const BYTE_ORDER_MARK = '\ufeff';
 
 /** Words as a CSV file for Excel and Anki, in the shape that `saveFile` takes. */
 export function exportFile(title, words) {
@@ -16,6 +18,12 @@ export function exportFile(title, words) {
   return {
     name: `${name}.csv`,
     mimeType: 'text/csv',
-    pieces: [OPENING, Papa.unparse(rows, { quotes: true }), '\r\n'],
+    pieces: [BYTE_ORDER_MARK + OPENING, `${Papa.unparse(rows, { quotes: true, newline: '\n' })}\n`],
   };
+}
+
+/** Such a file's table, in which nothing needs guessing or cleaning. */
+export function exportedTable(text) {
+  const { data } = Papa.parse(text, { delimiter: ',', newline: '\n' });
+  return { rows: data.fill([], 0, OPENING.split('\n').length - 1), isPlain: true, isExport: true };
 }

@@ -6,8 +6,8 @@ import { checkUnpackedSize, ImportRefusal } from './limits.js';
 import { textTable } from './textTable.js';
 import { isWorkbookPart, workbookTables } from './workbook.js';
 
-// A table is `{ name, rows, isPlain }`: rows of cells as the file has them, the empty ones too.
-// In one that `isPlain`, nothing is markup.
+// A table is `{ name, rows, isPlain, isExport }`: rows of cells as the file has them, the empty ones too.
+// In one that `isPlain`, nothing is markup, and one that `isExport` was written by this app.
 
 const OTHER_KIND = 'This is not a word list that can be read. Save it as .xlsx, CSV or text.';
 const ENCODINGS = /^(UTF-8|UTF-16..|windows-125[02]|ISO-8859-[12])$/;
@@ -17,7 +17,9 @@ function decoded(bytes) {
   checkUnpackedSize(bytes.length);
   const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 16) & ~1;
   const guesses = analyse(bytes.subarray(start, start + DETECTED_BYTES));
-  const text = new TextDecoder(guesses.find(({ name }) => ENCODINGS.test(name))?.name).decode(bytes);
+  const text = new TextDecoder(guesses.find(({ name }) => ENCODINGS.test(name))?.name).decode(
+    bytes,
+  );
   if (text.includes('\0') || text.startsWith('%PDF') || text.startsWith('{\\rtf')) {
     throw new ImportRefusal(OTHER_KIND);
   }

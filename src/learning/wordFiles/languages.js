@@ -6,7 +6,8 @@ import { rankedRows } from '../readings/index.js';
 
 // A long cell is judged by its beginning.
 const JUDGED_LENGTH = 160;
-const GRAMMAR_WORDS = 'am is are was were been has had does did s t m re ve ll don doesn isn sb sth';
+const GRAMMAR_WORDS =
+  'am is are was were been has had does did s t m re ve ll don doesn isn sb sth';
 
 let english;
 
@@ -31,11 +32,13 @@ function shareOf(text, isOfLanguage) {
   return words.length === 0 ? 0 : words.filter(isOfLanguage).length / words.length;
 }
 
+const isEnding = (text) => /^-\p{L}/u.test(text);
+
 /** From 0 to 1. A misspelt word with ő in it is still Hungarian. */
 export const hungarianShare = (text) =>
-  shareOf(text, (word) => /[áíóöőúüű]/.test(word) || isHungarianWord(word));
+  isEnding(text) ? 1 : shareOf(text, (word) => /[áíóöőúüű]/.test(word) || isHungarianWord(word));
 
-export const englishShare = (text) => shareOf(text, isEnglishWord);
+export const englishShare = (text) => (isEnding(text) ? 0 : shareOf(text, isEnglishWord));
 
 /** The entries for a word or phrase as people write it: A ház, Jó napot! */
 export function entriesOf(text) {

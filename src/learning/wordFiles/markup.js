@@ -4,7 +4,10 @@ const BLOCKS = ['br', 'div', 'p', 'li', 'hr'];
 const UNSHOWN = ['style', 'script', 'head'];
 const TAGS = [...BLOCKS, ...UNSHOWN, 'a|b|i|u|em|strong|span|font|img|ul|ol|sub|sup|small|table'];
 // Only what is surely markup: "a < b" and "<verb>" are text.
-const MARKUP = new RegExp(`</?(${TAGS.join('|')})(\\s[^<>]*)?/?>|&(#\\d+|#x[\\da-f]+|[a-z]+);`, 'i');
+const MARKUP = new RegExp(
+  `</?(${TAGS.join('|')})(\\s[^<>]*)?/?>|&(#\\d+|#x[\\da-f]+|[a-z]+);`,
+  'i',
+);
 
 /** Calls `onText` with what a browser would show, and `onClose` at the end of each element. */
 function walk(html, onText, onClose = () => {}) {

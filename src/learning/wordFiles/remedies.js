@@ -1,5 +1,6 @@
 import { glossOf } from '../dictionary/glosses.js';
 import { rankedReadings, rankedRows } from '../readings/index.js';
+import { didYouMean } from '../search/didYouMean.js';
 import { MAX_WORD_LENGTH, validateWord } from '../wordRules.js';
 import { englishShare, entriesOf, hungarianShare, isHungarianWord, wordsIn } from './languages.js';
 
@@ -37,7 +38,9 @@ function nearestWord(hu) {
 }
 
 const spellingsOf = (word) =>
-  word.includes('?') ? ['ő', 'ű'].flatMap((letter) => spellingsOf(word.replace('?', letter))) : [word];
+  word.includes('?')
+    ? ['ő', 'ű'].flatMap((letter) => spellingsOf(word.replace('?', letter)))
+    : [word];
 
 /** The word with ő or ű for each ?. The last ? may also be a real one: Ki f?z? */
 function restored(word, isQuestion) {
@@ -53,7 +56,8 @@ function lostLetters({ hu, en }, hasLongVowels) {
   const isSure = /\?\p{L}/u.test(hu);
   if (!hu.includes('?') || (hasLongVowels && !isSure)) return null;
   const mended = hu.replace(/[\p{L}?]*\p{L}[\p{L}?]*/gu, (word, at) => {
-    const isQuestion = at + word.length < hu.length ? false : en.includes('?') || /^\p{Lu}/u.test(hu);
+    const isQuestion =
+      at + word.length < hu.length ? false : en.includes('?') || /^\p{Lu}/u.test(hu);
     return word.includes('?') ? (restored(word, isQuestion) ?? word) : word;
   });
   if (mended === hu && !isSure) return null;
@@ -69,10 +73,15 @@ function shortened({ en, notes }) {
 }
 
 function doubtAbout({ hu, en }) {
-  const unknown = entriesOf(hu).length > 0 ? [] : wordsIn(hu.replace(/(^|[\s/\d])-\p{L}+/gu, ' ')).filter((word) => !isHungarianWord(word));
+  const unknown =
+    entriesOf(hu).length > 0
+      ? []
+      : wordsIn(hu.replace(/(^|[\s/\d])-\p{L}+/gu, ' ')).filter((word) => !isHungarianWord(word));
   if (unknown.length === 0) {
     const isDate = /^\d{5}$/.test(en) && !/ezer/.test(hu);
-    return isDate ? { reason: 'has a number for its English. Excel may have taken it for a date.' } : null;
+    return isDate
+      ? { reason: 'has a number for its English. Excel may have taken it for a date.' }
+      : null;
   }
   if (englishShare(hu) === 1 && hungarianShare(en) === 1) {
     return { reason: 'seems to have its English first.', fix: { hu: en, en: hu } };
@@ -84,8 +93,10 @@ function doubtAbout({ hu, en }) {
 export function problemOf(word, hasLongVowels) {
   const { hu, en, notes } = word;
   const { errors } = validateWord(word);
-  if (GARBLED.test(hu + en + notes)) return blocking('has garbled letters. Save the file as UTF-8.');
-  if ([hu, en].some((text) => EXCEL_ERROR.test(text))) return blocking('holds an error from Excel.');
+  if (GARBLED.test(hu + en + notes))
+    return blocking('has garbled letters. Save the file as UTF-8.');
+  if ([hu, en].some((text) => EXCEL_ERROR.test(text)))
+    return blocking('holds an error from Excel.');
   if (hu === '') return blocking('has no Hungarian.');
   if (errors.hu) return blocking(`cannot be kept: ${errors.hu}.`);
   const lost = lostLetters(word, hasLongVowels);
@@ -94,7 +105,11 @@ export function problemOf(word, hasLongVowels) {
     const meaning = meaningFor(hu);
     return blocking('has no English.', meaning ? { en: meaning } : nearestWord(hu));
   }
-  if (errors.en) return blocking(`cannot be kept: ${errors.en}.`, en.length > MAX_WORD_LENGTH ? shortened(word) : undefined);
+  if (errors.en)
+    return blocking(
+      `cannot be kept: ${errors.en}.`,
+      en.length > MAX_WORD_LENGTH ? shortened(word) : undefined,
+    );
   if (errors.notes) return blocking(`cannot be kept: ${errors.notes}.`);
   return doubtAbout(word);
 }
@@ -102,6 +117,8 @@ export function problemOf(word, hasLongVowels) {
 /** A problem's fix. That of an unknown word is looked for only now, when its row is on show. */
 export function fixFor({ hu, problem: { fix, unknown } }) {
   if (!unknown) return fix;
-  const meant = rankedReadings(unknown, { blind: true })[0]?.text;
+  const meant =
+    rankedReadings(unknown, { blind: true })[0]?.text ??
+    didYouMean(unknown).find(({ isEnglish }) => !isEnglish)?.text;
   return meant && { hu: hu.replace(new RegExp(unknown, 'i'), meant) };
 }

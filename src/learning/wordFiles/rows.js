@@ -10,15 +10,16 @@ import { meaningFor, problemOf } from './remedies.js';
 
 const ROWS_AT_ONCE = 1000;
 const LIST_MARK = /^(\d{1,5}[.)]\s*(?=\D)|[-–•*·]\s+)/;
+// A line under a header, a chat's code fence, or only separators.
+const RULE = /^(:?-{2,}:?|={3,}|```\w*|[;,|]+)$/;
 const LEGACY_LETTERS = { õ: 'ő', û: 'ű', Õ: 'Ő', Û: 'Ű' };
 
 /** A table's rows that hold something, each with its place and its cells as plain text. */
-function filledRows({ name, rows, isPlain }, isOneOfSeveral) {
+function filledRows({ name, rows, isPlain, isExport }, isOneOfSeveral) {
   const textOf = (cell = '') => (isPlain ? cell : plainText(cell)).trim().replace(TEXT_MARK, '');
   return rows.flatMap((row, at) => {
     const cells = Array.from(row, textOf);
-    // A rule under a header is no row either.
-    if (cells.every((cell) => /^(:?-{2,}:?|={3,})?$/.test(cell))) return [];
+    if (cells.every((cell) => cell === '' || (!isExport && RULE.test(cell)))) return [];
     return { cells, place: `Row ${at + 1}${isOneOfSeveral ? ` of ${name}` : ''}` };
   });
 }
@@ -37,12 +38,16 @@ function withoutListMarks(rows) {
 function wordsOfLine(text) {
   const parts = text.split(/[,;] ?/).filter(Boolean);
   const known = parts.filter((part) => entriesOf(part).length > 0);
-  return /[.!?]$/.test(text) || entriesOf(text).length > 0 || known.length <= parts.length / 2 ? [text] : parts;
+  return /[.!?]$/.test(text) || entriesOf(text).length > 0 || known.length <= parts.length / 2
+    ? [text]
+    : parts;
 }
 
-function draftsOf(rows, columns, isPlain) {
+const sideOf = (cell = '') =>
+  cell.replace(/[,;]? ?\n+/g, '; ').replace(/^["„“]([^"„“”]+)["”]$/, '$1');
+
+function draftsOf(rows, columns) {
   const taken = Object.values(columns);
-  const sideOf = (cell = '') => cell.replace(/[,;]? ?\n+/g, '; ').replace(isPlain ? /^$/ : /^["„“]([^"„“”]+)["”]$/, '$1');
   return rows.flatMap(({ place, cells }) => {
     // Windows-1252 has õ and û where Windows-1250 has ő and ű.
     const hu = sideOf(cells[columns.hu]).replace(/[õûÕÛ]/g, (letter) => LEGACY_LETTERS[letter]);
@@ -54,25 +59,45 @@ function draftsOf(rows, columns, isPlain) {
 
 function readTable(table, isOneOfSeveral, isSwapped) {
   const all = filledRows(table, isOneOfSeveral);
+  if (table.isExport && !isSwapped) {
+    const drafts = all.map(({ place, cells: [hu, en, ...notes] }) => ({
+      place,
+      hu,
+      en,
+      notes: notes.join('\n'),
+      isVouchedFor: true,
+    }));
+    return { drafts, headings: [] };
+  }
   const { header, above } = openingOf(all);
-  const repeatsHeader = (row) => header && isHeader(row) && String(row.cells) === String(header.cells);
+  const repeatsHeader = (row) =>
+    header && isHeader(row) && String(row.cells) === String(header.cells);
   const below = all.slice(above.length);
-  const body = below.filter((row) => table.isPlain || !repeatsHeader(row));
-  const rows = table.isPlain ? body : withoutListMarks(body);
+  const rows = withoutListMarks(below.filter((row) => !repeatsHeader(row)));
   const found = columnsOf(rows, header);
   const columns = isSwapped ? { ...found, hu: found.en, en: found.hu } : found;
   return {
-    drafts: draftsOf(rows, columns, table.isPlain),
-    headings: [...above, ...(table.isPlain ? [] : below.filter(repeatsHeader))].map(({ place, cells }) => ({ place, text: cells.filter(Boolean).join(' · ') })),
+    drafts: draftsOf(rows, columns),
+    headings: [...above, ...below.filter(repeatsHeader)].map(({ place, cells }) => ({
+      place,
+      text: cells.filter(Boolean).join(' · '),
+    })),
   };
 }
 
-/** A draft, or a row that the learner has mended, tidied and checked. */
-export function checkedRow({ place, isBare, isFilledIn, ...fields }, hasLongVowels = true) {
-  const { word } = validateWord(fields);
+/** A draft, or a row that the learner has mended, tidied and checked unless it `isVouchedFor`. */
+export function checkedRow({ place, isBare, isVouchedFor, ...fields }, hasLongVowels = true) {
+  const { word, errors } = validateWord(fields, Infinity);
+  if (isVouchedFor && Object.keys(errors).length === 0) return { place, ...word, problem: null };
   const meaning = isBare && word.en === '' ? meaningFor(word.hu) : '';
   const whole = { ...word, en: meaning || word.en };
-  return { place, ...whole, isBare, isFilledIn: meaning !== '', problem: problemOf(whole, hasLongVowels) };
+  return {
+    place,
+    ...whole,
+    isBare,
+    isFilledIn: meaning !== '',
+    problem: problemOf(whole, hasLongVowels),
+  };
 }
 
 /**
@@ -82,7 +107,9 @@ export function checkedRow({ place, isBare, isFilledIn, ...fields }, hasLongVowe
 export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
   const used = tables.filter(({ rows }) => rows.length > 0);
   // A title and a header are no words, so they may be over the limit.
-  checkRowCount(used.reduce((sum, { rows }) => sum + rows.filter((row) => row.some(Boolean)).length - 5, 0));
+  checkRowCount(
+    used.reduce((sum, { rows }) => sum + rows.filter((row) => row.some(Boolean)).length - 5, 0),
+  );
   const read = used.map((table) => readTable(table, used.length > 1, isSwapped));
   const drafts = read.flatMap((table) => table.drafts);
   checkRowCount(drafts.length);
@@ -99,19 +126,30 @@ export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
 
 /**
  * Sorts rows, each with its `index`, into the `fresh`, the `known` and those `toLookAt`, and gives the
- * `words` to add. `kept` has the pair keys of the learner's words. A repeat gives its notes to the first.
+ * `words` to add. `kept` has the pair keys of the learner's words. A repeat gives its notes to the
+ * first, and a row that the learner has left out is null.
  */
 export function sortRows(rows, kept) {
   const sorted = { fresh: [], known: [], toLookAt: [] };
   const firsts = new Map();
   rows.forEach((row, index) => {
+    if (!row) return;
     const { place, hu, en, notes, problem } = row;
     const key = pairKey(row);
     const first = firsts.get(key);
-    if (kept.has(key)) return sorted.known.push({ ...row, index, remark: 'is among your words, and stays as you have it.' });
+    if (kept.has(key))
+      return sorted.known.push({
+        ...row,
+        index,
+        remark: 'is among your words, and stays as you have it.',
+      });
     if (first) {
       if (!first.notes.includes(notes)) first.notes = `${first.notes}\n${notes}`.trim();
-      return sorted.known.push({ ...row, index, remark: `repeats ${first.place.replace('R', 'r')}.` });
+      return sorted.known.push({
+        ...row,
+        index,
+        remark: `repeats ${first.place.replace('R', 'r')}.`,
+      });
     }
     sorted[problem ? 'toLookAt' : 'fresh'].push({ ...row, index });
     if (!problem?.isBlocking) firsts.set(key, { place, hu, en, notes });

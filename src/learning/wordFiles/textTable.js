@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { exportedTable, OPENING } from './exportFile.js';
 import { englishShare, hungarianShare } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
@@ -7,7 +8,8 @@ const SAMPLE_LINES = 60;
 const SAMPLE_LENGTH = 20_000;
 
 // What Anki and Excel say about a file, above its rows.
-const DIRECTIVE = /^"?(#(separator|html|tags|deck|notetype|(guid|notetype|deck|tags) column):|sep=)/;
+const DIRECTIVE =
+  /^"?(#(separator|html|tags|deck|notetype|(guid|notetype|deck|tags) column):|sep=)/;
 
 // In a line such as "-ban – in" or "e-mail: email", the first of these that it has.
 const DIVIDERS = [/\t/, /(?<=\S) (?:-{1,2}|[–—=]|[-=]>|→)(?: |$)/, /[-=]>|(?<=\S) ?[–—=→]/, /: /];
@@ -53,7 +55,10 @@ const SPLITTERS = [
 
 /** A row fits if it has two cells, and better if one is all Hungarian and another all English. */
 function fitOf(row) {
-  const cells = row.slice(0, 12).map(plainText).filter((cell) => cell.trim() !== '');
+  const cells = row
+    .slice(0, 12)
+    .map(plainText)
+    .filter((cell) => cell.trim() !== '');
   if (cells.length < 2) return cells.length === 1 && hungarianShare(cells[0]) === 1 ? 1.2 : 0.3;
   const isPure = cells.some(
     (hu, at) =>
@@ -75,18 +80,24 @@ function splitterFor(text) {
 export function textTable(typed) {
   checkUnpackedSize(typed.length);
   const text = typed.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  if (text.startsWith(OPENING)) return exportedTable(text);
   if (isHtmlTable(text)) return { rows: htmlTableRows(text), isPlain: true };
   const opening = text.split('\n', 10);
-  const directives = opening.slice(0, opening.concat('').findIndex((line) => !DIRECTIVE.test(line)));
+  const directives = opening.slice(
+    0,
+    opening.concat('').findIndex((line) => !DIRECTIVE.test(line)),
+  );
   const said = directives.join('\n');
   const body = text.slice(said.length + Math.sign(said.length)).replace(/^("?)#columns:/, '$1');
   // Notes may run over several lines, so this only spares parsing what is far too long.
   checkRowCount((body.match(/\S\n/g)?.length ?? 0) / 5);
-  const saysComma = /^#separator:comma$/m.test(said);
-  const rows = (saysComma ? byDelimiter(',') : splitterFor(body))(body);
+  const rows = splitterFor(body)(body);
   const unwanted = [...said.matchAll(/column:(\d+)/g)].map(([, number]) => number - 1);
   return {
-    rows: [...directives.map(() => []), ...rows.map((cells) => cells.filter((_, at) => !unwanted.includes(at)))],
+    rows: [
+      ...directives.map(() => []),
+      ...rows.map((cells) => cells.filter((_, at) => !unwanted.includes(at))),
+    ],
     isPlain: said.includes('#html:false'),
   };
 }

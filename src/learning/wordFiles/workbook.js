@@ -37,7 +37,10 @@ function sharedStrings(xml) {
 
 /** C7 is in column 2. */
 const columnOf = (reference) =>
-  [...reference.replace(/\d+/, '')].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
+  [...reference.replace(/\d+/, '')].reduce(
+    (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
+    0,
+  ) - 1;
 
 function sheetRows(xml, strings) {
   const rows = [];
@@ -62,7 +65,8 @@ function sheetRows(xml, strings) {
   return rows;
 }
 
-export const isWorkbookPart = (name) => /^xl\/(workbook|sharedStrings|_rels\/|worksheets\/[^/]+$)/.test(name);
+export const isWorkbookPart = (name) =>
+  /^xl\/(workbook|sharedStrings|_rels\/|worksheets\/[^/]+$)/.test(name);
 
 /** A table for each sheet of an .xlsx file. `textOf(name)` gives one of its parts. */
 export function workbookTables(textOf) {

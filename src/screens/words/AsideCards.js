@@ -25,7 +25,13 @@ export default function AsideCards() {
 
   return (
     <>
-      <MenuCard title="Cards set aside" subtitle={counted(words.length, 'card')} icon="pause" tone="feature" onPress={() => setIsOpen(true)} />
+      <MenuCard
+        title="Cards set aside"
+        subtitle={counted(words.length, 'card')}
+        icon="pause"
+        tone="feature"
+        onPress={() => setIsOpen(true)}
+      />
       <Dialog hasCross visible={isOpen} title="Cards set aside" onCancel={() => setIsOpen(false)}>
         {words.map(({ id, hu, en }) => (
           <Row key={id}>
@@ -33,7 +39,11 @@ export default function AsideCards() {
               <Hungarian variant="strong">{hu}</Hungarian>
               <AppText variant="small">{en}</AppText>
             </View>
-            <TextLink label="Bring back" aria-label={`Bring back ${hu}`} onPress={() => bringBack(id)} />
+            <TextLink
+              label="Bring back"
+              aria-label={`Bring back ${hu}`}
+              onPress={() => bringBack(id)}
+            />
           </Row>
         ))}
       </Dialog>

@@ -67,7 +67,13 @@ export default function ImportPreview({ job, listTitle, meter }) {
         </Row>
       </Card>
       <Card>
-        <TextField label="List" placeholder="No list" maxLength={MAX_TITLE_LENGTH} value={title} onChangeText={setTitle} />
+        <TextField
+          label="List"
+          placeholder="No list"
+          maxLength={MAX_TITLE_LENGTH}
+          value={title}
+          onChangeText={setTitle}
+        />
         {headings.slice(0, 5).map(({ place, text }) => (
           <AppText key={place} variant="small" color="mutedText" numberOfLines={2}>
             {place} is a heading, and is left out: {text}
@@ -90,7 +96,12 @@ export default function ImportPreview({ job, listTitle, meter }) {
         <AppText variant="label" color="heading" centred style={styles.side}>
           Hungarian
         </AppText>
-        <IconButton icon="swap-horizontal" label="Swap the columns" onPress={job.swap} style={styles.swap} />
+        <IconButton
+          icon="swap-horizontal"
+          label="Swap the columns"
+          onPress={job.swap}
+          style={styles.swap}
+        />
         <AppText variant="label" color="heading" centred style={styles.side}>
           English
         </AppText>
@@ -109,7 +120,11 @@ export default function ImportPreview({ job, listTitle, meter }) {
                 Left out unless mended: {counted(blocked.length, 'row')}
               </AppText>
             )}
-            <Button label={`Add ${counted(words.length, 'word')}`} disabled={words.length === 0} onPress={add} />
+            <Button
+              label={`Add ${counted(words.length, 'word')}`}
+              disabled={words.length === 0}
+              onPress={add}
+            />
           </>
         )
       }
@@ -117,13 +132,25 @@ export default function ImportPreview({ job, listTitle, meter }) {
       <FlatList
         data={rows}
         keyExtractor={({ index }) => String(index)}
-        renderItem={({ item }) => <ImportRow row={item} onFix={(fix) => job.mend([[item, fix]])} onEdit={() => setMending(item)} />}
+        renderItem={({ item }) => (
+          <ImportRow
+            row={item}
+            onFix={(fix) => job.mend([[item, fix]])}
+            onEdit={() => setMending(item)}
+          />
+        )}
         ListHeaderComponent={header}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={column}
       />
-      {mending && <MendRowDialog row={mending} onMend={(fields) => job.mend([[mending, fields]])} onClose={() => setMending(null)} />}
+      {mending && (
+        <MendRowDialog
+          row={mending}
+          onMend={(fields) => job.mend([[mending, fields]])}
+          onClose={() => setMending(null)}
+        />
+      )}
     </Page>
   );
 }

@@ -44,7 +44,13 @@ export default function ImportRow({ row, onFix, onEdit }) {
       {remark && <AppText variant="small">{remark}</AppText>}
       {needsLook && (
         <Row wrap style={styles.links}>
-          {fix && <TextLink label={`Use “${[fix.hu, fix.en].filter(Boolean).join(' – ')}”`} onPress={() => onFix(fix)} style={styles.link} />}
+          {fix && (
+            <TextLink
+              label={`Use “${[fix.hu, fix.en].filter(Boolean).join(' – ')}”`}
+              onPress={() => onFix(fix)}
+              style={styles.link}
+            />
+          )}
           <TextLink label="Edit" aria-label={`Edit ${row.place}`} onPress={onEdit} />
         </Row>
       )}

@@ -24,7 +24,11 @@ export default function ImportScreen({ route }) {
         meter || (
           <ButtonRow>
             <Button label="Choose a file" kind="secondary" onPress={job.openFile} />
-            <Button label="Preview" disabled={text.trim() === ''} onPress={() => job.openText(text)} />
+            <Button
+              label="Preview"
+              disabled={text.trim() === ''}
+              onPress={() => job.openText(text)}
+            />
           </ButtonRow>
         )
       }

@@ -12,7 +12,7 @@ import { useNotify } from '../../state/NoticeProvider.js';
 import { useStore } from '../../state/storage.js';
 import { useRemoval } from '../../state/useRemoval.js';
 import { causeOf } from '../../storage/failures.js';
-import { readWordIds, readWords } from '../../storage/words.js';
+import { ALL, readWordIds, readWords } from '../../storage/words.js';
 import ListNameDialog from './ListNameDialog.js';
 
 /** What can be done with a list, a curated section or My words as a whole. */
@@ -30,7 +30,7 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
 
   async function exportWords() {
     try {
-      const request = { search: '', limit: Number.MAX_SAFE_INTEGER };
+      const request = { search: '', limit: ALL };
       const ownWords = await store.read(readWords, { ...request, sectionId: section?.id ?? null });
       await saveFile(exportFile(title, listedWords({ ...request, section, ownWords })));
     } catch (error) {
@@ -40,6 +40,7 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
 
   async function deleteList(withWords) {
     const wordIds = withWords ? await store.read(readWordIds, section.id) : [];
+    navigation.goBack();
     await removeWithUndo({ name: `“${title}”`, listId: section.id, wordIds });
   }
 
@@ -49,7 +50,11 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
       <Dialog visible hasCross title="Delete this list?" onCancel={onClose}>
         <AppText centred>It has {counted(size, 'word')}, which can stay in My words.</AppText>
         <Button label="Keep the words" onPress={closing(() => deleteList(false))} />
-        <Button label="Delete the words too" kind="danger" onPress={closing(() => deleteList(true))} />
+        <Button
+          label="Delete the words too"
+          kind="danger"
+          onPress={closing(() => deleteList(true))}
+        />
       </Dialog>
     );
   }
@@ -57,11 +62,28 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
   const importHere = () => navigation.navigate('Import', { title: section?.title });
   return (
     <Dialog visible hasCross title={title} onCancel={onClose}>
-      {(isList || !section) && <MenuCard icon="download" title="Import words" onPress={closing(importHere)} />}
-      {size > 0 && <MenuCard icon="share" title="Export" subtitle="For Excel and Anki" onPress={closing(exportWords)} />}
-      {onSelect && <MenuCard icon="checkbox" title="Move or delete words" onPress={closing(onSelect)} />}
+      {(isList || !section) && (
+        <MenuCard icon="download" title="Import words" onPress={closing(importHere)} />
+      )}
+      {size > 0 && (
+        <MenuCard
+          icon="share"
+          title="Export"
+          subtitle="For Excel and Anki"
+          onPress={closing(exportWords)}
+        />
+      )}
+      {onSelect && (
+        <MenuCard icon="checkbox" title="Move or delete words" onPress={closing(onSelect)} />
+      )}
       {isList && <MenuCard icon="create" title="Rename" onPress={() => setStep('rename')} />}
-      {isList && <MenuCard icon="trash" title="Delete list" onPress={size > 0 ? () => setStep('delete') : closing(deleteList)} />}
+      {isList && (
+        <MenuCard
+          icon="trash"
+          title="Delete list"
+          onPress={size > 0 ? () => setStep('delete') : closing(deleteList)}
+        />
+      )}
     </Dialog>
   );
 }

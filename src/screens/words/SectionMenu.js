@@ -1,21 +1,22 @@
 import { Fragment } from 'react';
 import Heading from '../../components/Heading.js';
 import MenuCard from '../../components/MenuCard.js';
-import { useSections } from '../../state/useSections.js';
+import { useListsAndSections } from '../../state/useLists.js';
 
-const GROUPS = { everyday: 'Everyday words', exam: 'For the exam' };
+const GROUPS = { own: 'My lists', everyday: 'Everyday words', exam: 'For the exam' };
 
-/** A card for each curated section, under its group. `cardFor(sectionId)` gives its other props. */
+/** A card for each list and section, under its group. `cardFor(sectionId)` gives its other props. */
 export default function SectionMenu({ cardFor }) {
-  const sections = useSections();
-  return Object.entries(GROUPS).map(([group, heading]) => (
-    <Fragment key={group}>
-      <Heading>{heading}</Heading>
-      {sections
-        .filter((section) => section.group === group)
-        .map((section) => (
-          <MenuCard key={section.id} title={section.title} {...cardFor(section.id)} />
+  const sections = useListsAndSections();
+  return Object.entries(GROUPS).map(([group, heading]) => {
+    const members = sections.filter((section) => section.group === group);
+    return (
+      <Fragment key={group}>
+        {members.length > 0 && <Heading>{heading}</Heading>}
+        {members.map(({ id, title }) => (
+          <MenuCard key={id} title={title} {...cardFor(id)} />
         ))}
-    </Fragment>
-  ));
+      </Fragment>
+    );
+  });
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
 import { counted, grouped } from '../../components/counted.js';
 import Row from '../../components/Row.js';
 import TextLink from '../../components/TextLink.js';
@@ -11,7 +12,7 @@ import { useRemoval } from '../../state/useRemoval.js';
 import { useSections } from '../../state/useSections.js';
 import { useSave } from '../../state/useStored.js';
 import { moveWords } from '../../storage/lists.js';
-import SectionDialog from './SectionDialog.js';
+import SectionField from './SectionField.js';
 
 /** Moves or deletes the own words that are ticked. */
 export default function SelectionBar({ wordIds, onSelectAll, onDone }) {
@@ -19,11 +20,10 @@ export default function SelectionBar({ wordIds, onSelectAll, onDone }) {
   const notify = useNotify();
   const sections = useSections();
   const removeWithUndo = useRemoval();
-  const [isMoving, setIsMoving] = useState(false);
+  const [sectionId, setSectionId] = useState(null);
   const isEmpty = wordIds.length === 0;
 
-  async function move(sectionId) {
-    setIsMoving(false);
+  async function move() {
     const curatedWords = sections.find(({ id }) => id === sectionId)?.words;
     const { ok, value: moved } = await save(moveWords, wordIds, sectionId, curatedWords);
     if (!ok) return;
@@ -38,20 +38,20 @@ export default function SelectionBar({ wordIds, onSelectAll, onDone }) {
   }
 
   return (
-    <>
+    <Card>
       <Row wrap>
         <AppText variant="strong" style={styles.count}>
           {grouped(wordIds.length)} selected
         </AppText>
-        <TextLink label="Select all" color="heading" onPress={onSelectAll} />
-        <TextLink label="Done" color="heading" onPress={onDone} />
+        <TextLink label="Select all" onPress={onSelectAll} />
+        <TextLink label="Done" onPress={onDone} />
       </Row>
+      <SectionField inRow label="Move to" sectionId={sectionId} onChange={setSectionId} />
       <ButtonRow>
         <Button label="Delete" kind="secondary" disabled={isEmpty} onPress={remove} />
-        <Button label="Move" disabled={isEmpty} onPress={() => setIsMoving(true)} />
+        <Button label="Move" disabled={isEmpty} onPress={move} />
       </ButtonRow>
-      {isMoving && <SectionDialog title="Move to" onChoose={move} onCancel={() => setIsMoving(false)} />}
-    </>
+    </Card>
   );
 }
 

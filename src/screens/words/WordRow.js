@@ -8,10 +8,21 @@ import IconButton from '../../components/IconButton.js';
 import ListenButton from '../../components/ListenButton.js';
 import { GAP } from '../../theme.js';
 
-function WordRow({ word }) {
+/** `place` names its list or section. With `onToggle`, an own word can be ticked and not edited. */
+function WordRow({ word, place, isTicked, onToggle }) {
   const navigation = useNavigation();
+  const isOwn = word.source !== 'curated';
   return (
     <Card style={styles.row}>
+      {isOwn && onToggle && (
+        <IconButton
+          role="checkbox"
+          aria-checked={isTicked}
+          icon={isTicked ? 'checkbox' : 'square-outline'}
+          label={word.hu}
+          onPress={() => onToggle(word.id)}
+        />
+      )}
       <View style={styles.words}>
         <Hungarian variant="heading" color="heading">
           {word.hu}
@@ -22,15 +33,20 @@ function WordRow({ word }) {
             {word.notes}
           </AppText>
         )}
+        {place && (
+          <AppText variant="label" color="mutedText">
+            {place}
+          </AppText>
+        )}
       </View>
-      {word.source !== 'curated' && (
+      {isOwn && !onToggle && (
         <IconButton
           icon="create-outline"
           label={`Edit ${word.hu}`}
           onPress={() => navigation.navigate('WordForm', { wordId: word.id })}
         />
       )}
-      <ListenButton text={word.hu} isBundled={word.source === 'curated'} />
+      <ListenButton text={word.hu} isBundled={!isOwn} />
     </Card>
   );
 }

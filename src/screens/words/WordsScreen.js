@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
@@ -6,19 +7,36 @@ import Total from '../../components/Total.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
-import { useDueCount } from '../../state/useFlashcards.js';
+import { useDueCount, useStudies } from '../../state/useFlashcards.js';
 import { useListSizes } from '../../state/useListSizes.js';
 import { useSections } from '../../state/useSections.js';
+import AsideCards from './AsideCards.js';
+import ListNameDialog from './ListNameDialog.js';
 import SectionMenu from './SectionMenu.js';
+import { studyText } from './studyWording.js';
 
 export default function WordsScreen({ navigation }) {
   const due = useDueCount();
   const sizes = useListSizes(useSections());
 
-  const listCard = (sectionId) => ({
-    subtitle: sizes?.has(sectionId) ? counted(sizes.get(sectionId), 'word') : '…',
-    onPress: () => navigation.navigate('WordList', { sectionId }),
-  });
+  const studies = useStudies();
+  const [isNaming, setIsNaming] = useState(false);
+  const open = (sectionId) => navigation.navigate('WordList', { sectionId });
+
+  function listCard(sectionId) {
+    const size = sizes ? counted(sizes.get(sectionId) ?? 0, 'word') : '…';
+    const study = studies?.get(sectionId);
+    return {
+      subtitle: study ? `${size} · ${studyText(study)}` : size,
+      ...(study?.active > 0 && { icon: 'albums' }),
+      onPress: () => open(sectionId),
+    };
+  }
+
+  function closeNaming(listId) {
+    setIsNaming(false);
+    if (listId) open(listId);
+  }
 
   return (
     <Page>
@@ -55,7 +73,18 @@ export default function WordsScreen({ navigation }) {
         tone="feature"
         onPress={() => navigation.navigate('Proposals')}
       />
+      <AsideCards />
+      <ButtonRow>
+        <Button label="New list" icon="add" kind="secondary" onPress={() => setIsNaming(true)} />
+        <Button
+          label="Import"
+          icon="download"
+          kind="secondary"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </ButtonRow>
       <SectionMenu cardFor={listCard} />
+      {isNaming && <ListNameDialog onClose={closeNaming} />}
     </Page>
   );
 }

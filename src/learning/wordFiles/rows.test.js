@@ -1,0 +1,168 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { queryDatabase } from '../../../scripts/commands/words.js';
+import { pairKey, validateWord } from '../wordRules.js';
+import { exportFile } from './exportFile.js';
+import { fileTables } from './fileTables.js';
+import { fixFor } from './remedies.js';
+import { readRows, sortRows } from './rows.js';
+
+const FOLDER = 'test/wordLists';
+const FIVE = [
+  ['szőlő', 'grape'],
+  ['hűtő', 'fridge'],
+  ['idő', 'time, weather'],
+  ['Mennyibe kerül?', 'How much is it?'],
+  ['örül', 'to be glad'],
+];
+
+async function read(content, kept = []) {
+  const { rows, headings } = await readRows(
+    await fileTables(Uint8Array.from(Buffer.from(content)), queryDatabase),
+  );
+  return { ...sortRows(rows, new Set(kept.map(pairKey))), headings };
+}
+
+const lineOf = ({ hu, en, notes }) => [hu, en, notes].filter(Boolean);
+const linesIn = async (content) => (await read(content)).words.map(lineOf);
+
+test.each(readdirSync(FOLDER))('%s gives the five pairs', async (name) => {
+  const { words, toLookAt } = await read(readFileSync(`${FOLDER}/${name}`));
+  expect([words.map(lineOf), toLookAt]).toEqual([FIVE, []]);
+});
+
+test.each([
+  'alma – apple\nidő – time, weather',
+  '- alma - apple\n- idő - time, weather',
+  'apple → alma\r\rtime, weather -> idő',
+  'alma: apple\nidő = time, weather',
+  'alma-apple\nidő-time, weather',
+  'alma    apple\nidő     time, weather',
+  'alma,apple\nidő,time, weather',
+  '"alma", "apple"\n"idő", "time, weather"',
+  'sep=;\nalma;apple;;\n;;;\nidő;time, weather;;',
+  'Lecke 3\n\nNo.\tEnglish word\tMagyar szó\n1\tapple\talma\n2\ttime, weather\tidő',
+  'Szavak a piacról\n1;alma;apple\n2;idő;time, weather',
+  'Front,Back\nalma,apple\nFront,Back\nidő,"time, weather"',
+  '| Hungarian | English |\n|---|---|\n| alma | apple |\n| idő | time, weather |',
+  '<table><tr><td>alma<td><i>apple</i><tr><td>id&#337;</td><td>time,&nbsp;weather</td></table>',
+  ' alma \t apple \nido\u030b\ttime, weather',
+  Buffer.from('alma;apple\nidõ;time, weather', 'latin1'),
+])('%j is read as two pairs', async (text) => {
+  expect(await linesIn(text)).toEqual([
+    ['alma', 'apple'],
+    ['idő', 'time, weather'],
+  ]);
+});
+
+test.each([
+  ['magyar,Hungarian\nangol,English', ['magyar', 'Hungarian']],
+  ['1,egy\n2,kettő', ['egy', '1']],
+  ['-ban – in\ne-mail – email', ['-ban', 'in']],
+  ['város,town; city\nnap,day; sun', ['város', 'town; city']],
+  ['1848. március 15. = 15 March 1848', ['1848. március 15.', '15 March 1848']],
+  ['kisebb\ta < b & <c>', ['kisebb', 'a < b & <c>']],
+  ['"hüvelyk,inch\nalma,apple', ['"hüvelyk', 'inch']],
+  [
+    'alma\tnoun\tapple\tEz egy alma.\nhíd\tnoun\tbridge\tÚj a híd.',
+    ['alma', 'apple', 'noun\nEz egy alma.'],
+  ],
+])('%j keeps its first row whole', async (text, line) => {
+  expect((await linesIn(text))[0]).toEqual(line);
+});
+
+test('a bare list of Hungarian words gets its meanings, and a form is offered its word', async () => {
+  const { fresh, toLookAt } = await read('alma, körte\nA híd\nolvasni\nJó napot!\nházban\nxqzw');
+  expect(fresh.map(({ en }) => en)).toEqual(
+    ['apple', 'pear', 'bridge', 'to read', 'good day'].map(expect.stringContaining),
+  );
+  expect(toLookAt.map((row) => [row.place, fixFor(row)?.hu])).toEqual([
+    ['Row 5', 'ház'],
+    ['Row 6', undefined],
+  ]);
+});
+
+test('where Excel has turned ő and ű into ?, it says so and adds no garbled word', async () => {
+  const text = FIVE.map((pair) => pair.join(';')).join('\n');
+  const { words, toLookAt } = await read(Buffer.from(text.replace(/[őű]/g, '?'), 'latin1'));
+  expect(words.map(lineOf)).toEqual(FIVE.slice(3));
+  expect(toLookAt.map((row) => fixFor(row).hu)).toEqual(['szőlő', 'hűtő', 'idő']);
+  expect(toLookAt[0].problem.reason).toMatch(/Excel/);
+});
+
+test.each([
+  ['vám\t', /no English/, true],
+  ['\tcustoms', /no Hungarian/, true],
+  ['szÅ‘lÅ‘\tgrape', /garbled/, true],
+  ['#NAME?\tin', /error from Excel/, true],
+  [`nagy\t${'big, '.repeat(20)}large`, /at most 80/, true],
+  ['hatosag\tauthority', /not a word that we know/, false],
+  ['bridge\thíd', /English first/, false],
+  ['március tizenötödike\t46096', /date/, false],
+])('%j needs a look, with its row and reason', async (row, reason, isLeftOut) => {
+  const { words, toLookAt } = await read(`alma\tapple\n\nkörte\tpear\n${row}\nház\thouse`);
+  expect(toLookAt).toMatchObject([
+    { place: 'Row 4', problem: { reason: expect.stringMatching(reason) } },
+  ]);
+  expect(words).toHaveLength(isLeftOut ? 3 : 4);
+});
+
+test('a known or repeated word is not added, and a repeat loses no notes', async () => {
+  const { words, known } = await read('ház,house,\nalma,apple,red\nAlma,Apple,green', [
+    { hu: 'Ház', en: 'house' },
+  ]);
+  expect(words.map(lineOf)).toEqual([['alma', 'apple', 'red\ngreen']]);
+  expect(known.map(({ place }) => place)).toEqual(['Row 1', 'Row 3']);
+});
+
+test.each([
+  ['too many rows', () => 'alma\tapple\n'.repeat(50_001), /50,000 rows/],
+  [
+    'too much once unpacked',
+    () => zipSync({ 'xl/workbook.xml': new Uint8Array(51 * 2 ** 20) }, { level: 0 }),
+    /50 MB/,
+  ],
+  ['another archive', () => zipSync({ 'word/document.xml': strToU8('<w/>') }), /Save it as/],
+  [
+    'half a workbook',
+    () => readFileSync(`${FOLDER}/libreoffice.xlsx`).subarray(0, 2000),
+    /damaged/,
+  ],
+  ['nothing', () => ' \n;;\n', /no words/],
+])('a file with %s is refused', async (_, content, message) => {
+  await expect(read(content())).rejects.toThrow(message);
+});
+
+describe('an export', () => {
+  const textOf = (words) => exportFile('Lecke 1/2', words).pieces.join('');
+
+  test('starts no cell as a formula', () => {
+    expect(textOf([{ hu: '=1+1', en: '-ban', notes: '@x' }])).not.toMatch(/(^|,)"?[=+\-@]/m);
+  });
+
+  test('is imported as the very same words', async () => {
+    const piece = fc.constantFrom(
+      ...'=+-@#"\',;\n ?őûa',
+      '1. ',
+      '<b>',
+      '&amp;',
+      '[sound:a]',
+      'magyar',
+      'English',
+      '---',
+      '🌶',
+    );
+    const text = fc.string({ unit: piece, maxLength: 5 });
+    const word = fc
+      .record({ hu: text, en: text, notes: text })
+      .map((fields) => validateWord(fields))
+      .filter(({ errors }) => Object.keys(errors).length === 0)
+      .map((checked) => checked.word);
+    await fc.assert(
+      fc.asyncProperty(fc.uniqueArray(word, { minLength: 1, selector: pairKey }), async (words) => {
+        expect(await linesIn(textOf(words))).toEqual(words.map(lineOf));
+      }),
+    );
+  });
+});

@@ -1,0 +1,86 @@
+import { contentsOf, syncAll, twoPhones } from '../../test/syncing.js';
+import { localDate } from '../learning/calendar.js';
+import { readAllLines } from '../sync/restore.js';
+import { importWords, moveWords, readLists, remove, saveList, undoImport } from './lists.js';
+import { countDue } from './review.js';
+import { stopSection } from './study.js';
+import { countWords, saveWord } from './words.js';
+
+const WORDS = Array.from({ length: 30 }, (_, at) => ({ hu: `szó ${at}`, en: 'word' }));
+
+let a, b;
+beforeEach(async () => {
+  ({ a, b } = await twoPhones());
+});
+
+const titlesOn = async ({ store }) => (await store.read(readLists)).map(({ title }) => title);
+const dueOn = ({ store, time }) => store.read(countDue, { today: localDate(time), newPerDay: 20 });
+const totalOn = async ({ store }) => (await store.read(countWords)).total;
+const imported = (title = 'Lecke 1', words = WORDS) => a.store.write(importWords, words, title);
+
+test('lists are in order, their numbers too, and no two have one title', async () => {
+  for (const title of ['Lecke 10', 'Állatok', 'Lecke 2', 'LECKE 2'])
+    await a.store.write(saveList, { title });
+  expect(await titlesOn(a)).toEqual(['Állatok', 'Lecke 2', 'Lecke 10']);
+});
+
+test('a list syncs with its words, its daily rate, its stop and its new title', async () => {
+  const { sectionId } = await imported();
+  await syncAll(a, b);
+  expect([await titlesOn(b), await totalOn(b), await dueOn(b)]).toEqual([['Lecke 1'], 30, 20]);
+  await b.store.write(stopSection, sectionId);
+  await b.store.write(saveList, { id: sectionId, title: 'Week 1' });
+  await syncAll(a, b);
+  expect([await titlesOn(a), await dueOn(a)]).toEqual([['Week 1'], 0]);
+  expect(contentsOf(a)).toEqual(contentsOf(b));
+});
+
+test('a word in a list and its card travel as release 1.0 reads them', async () => {
+  const { sectionId } = await imported('Lecke 1', [WORDS[0]]);
+  const lines = (await a.store.read(readAllLines)).map((line) => JSON.parse(line));
+  const [id, any] = [expect.any(String), expect.anything()];
+  expect(lines).toContainEqual([
+    1,
+    'word',
+    id,
+    'szó 0',
+    'word',
+    '',
+    sectionId,
+    'custom',
+    any,
+    false,
+    any,
+    any,
+  ]);
+  expect(lines).toContainEqual([1, 'flashcard', id, 2.5, 0, any, null, false, 0, any]);
+});
+
+test('the words of a deleted list stay in review, even if it was stopped', async () => {
+  const { sectionId } = await imported();
+  await a.store.write(stopSection, sectionId);
+  await a.store.write(remove, { listId: sectionId, wordIds: [] });
+  expect([await titlesOn(a), await totalOn(a), await dueOn(a)]).toEqual([[], 30, 20]);
+});
+
+test('moving leaves a word that the section already has', async () => {
+  const { added } = await imported();
+  await a.store.write(saveWord, { ...WORDS[0], sectionId: 'food' });
+  expect(await a.store.write(moveWords, added.wordIds, 'food', [WORDS[1]])).toBe(28);
+});
+
+test('undoing an import takes away its own words and list alone', async () => {
+  const first = await imported('Lecke 1', WORDS.slice(0, 2));
+  await a.store.write(undoImport, (await imported('lecke 1')).added);
+  expect([await titlesOn(a), await totalOn(a)]).toEqual([['Lecke 1'], 2]);
+  await a.store.write(undoImport, first.added);
+  expect([await titlesOn(a), await totalOn(a), await dueOn(a)]).toEqual([[], 0, 0]);
+});
+
+test('an import that fails midway leaves nothing', async () => {
+  const fail = () => {
+    throw new Error('Killed');
+  };
+  await expect(a.store.write(importWords, WORDS, 'Lecke 1', fail)).rejects.toThrow('Killed');
+  expect([await titlesOn(a), await totalOn(a)]).toEqual([[], 0]);
+});
