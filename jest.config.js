@@ -1,7 +1,7 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
 // It comes as ES modules alone.
-const COMPILED_PACKAGE = '@exodus/bytes';
+const COMPILED_PACKAGE = '@kayahr/text-encoding';
 const RENDERED = ['**/src/{screens,components,state,device}/**/*.test.js', '**/[A-Z]*.test.js'];
 // The suites that meet a branch on the platform run under Android's preset too.
 const BOTH_PHONES = [

@@ -1,4 +1,10 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import '@kayahr/text-encoding/encodings/iso-8859-2';
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/utf-8';
+import '@kayahr/text-encoding/encodings/windows-1250';
+import '@kayahr/text-encoding/encodings/windows-1252';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 import { analyse } from 'chardet';
 import { strFromU8, unzipSync } from 'fflate';
 import { ankiTables, COLLECTIONS } from './ankiDeck.js';

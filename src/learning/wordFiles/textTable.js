@@ -59,7 +59,9 @@ function fitOf(row) {
     .slice(0, 12)
     .map(plainText)
     .filter((cell) => cell.trim() !== '');
-  if (cells.length < 2) return cells.length === 1 && hungarianShare(cells[0]) === 1 ? 1.2 : 0.3;
+  // Jó, köszönöm is one phrase, but 1,egy is no word.
+  const isBare = cells.length === 1 && !/[,;|:]\S/.test(cells[0]) && hungarianShare(cells[0]) === 1;
+  if (cells.length < 2) return isBare ? 1.2 : 0.3;
   const isPure = cells.some(
     (hu, at) =>
       hungarianShare(hu) === 1 && cells.some((en, other) => other !== at && englishShare(en) === 1),
