@@ -1,20 +1,30 @@
 import { bringBack, remove } from '../storage/lists.js';
 import { useNotify } from './NoticeProvider.js';
+import { useStore } from './storage.js';
 import { useSave } from './useStored.js';
 
+const UNDOABLE_FOR = 10 * 60_000;
+
+// Not in the notice, which goes as soon as the next word is opened.
+const removalsByStore = new WeakMap();
+
 /**
- * `await removeWithUndo({ name, wordIds, listId })` deletes, and tells whether it could. The notice
- * keeps the earlier deletions, so that Undo steps back through them.
+ * `await removeWithUndo({ name, wordIds, listId })` deletes, and tells whether it could. Undo steps
+ * back through the recent deletions.
  */
 export function useRemoval() {
+  const store = useStore();
   const save = useSave();
   const notify = useNotify();
 
-  const noticeOf = (removals, opening = '') => ({
-    removals,
-    message: `${opening}Deleted ${removals.at(-1).name}`,
-    action: { label: 'Undo', onPress: () => undo(removals) },
-  });
+  function offerUndo(removals, done) {
+    removalsByStore.set(store, removals);
+    const last = removals.at(-1);
+    notify({
+      message: [done, last && `Deleted ${last.name}`].filter(Boolean).join('. '),
+      action: last && { label: 'Undo', onPress: () => undo(removals) },
+    });
+  }
 
   async function undo(removals) {
     const last = removals.at(-1);
@@ -24,12 +34,15 @@ export function useRemoval() {
       twins > 0
         ? 'A word that is already in this section was not restored'
         : `Restored ${last.name}`;
-    notify(removals.length > 1 ? noticeOf(removals.slice(0, -1), `${message}. `) : { message });
+    offerUndo(removals.slice(0, -1), message);
   }
 
   return async (removal) => {
     const { ok } = await save(remove, removal);
-    if (ok) notify((notice) => noticeOf([...(notice?.removals ?? []), removal]));
+    const recent = (removalsByStore.get(store) ?? []).filter(
+      ({ at }) => Date.now() - at < UNDOABLE_FOR,
+    );
+    if (ok) offerUndo([...recent, { ...removal, at: Date.now() }]);
     return ok;
   };
 }

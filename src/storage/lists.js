@@ -1,6 +1,7 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { comparable, isAmong, pairKey } from '../learning/wordRules.js';
 import { studyWords } from './bulkWords.js';
+import { readMeta, writeMeta } from './meta.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { studySection } from './study.js';
 import { deleteWords, readWordIds, restoreWords } from './words.js';
@@ -61,17 +62,23 @@ export async function moveWords(tx, ids, sectionId, curatedWords = []) {
 
 /**
  * Adds words to the list with this title, which is made if need be, or with no title to none. It gives
- * the `sectionId` that they went to, and in `added` what `remove` takes to undo it.
+ * the `sectionId` that they went to, their `count`, and the `id` that `undoImport` takes.
  */
 export async function importWords(tx, words, title, onProgress) {
   const existing = title ? await listTitled(tx, title) : { id: null };
   const sectionId = existing ? existing.id : await saveList(tx, { title });
   const wordIds = await studyWords(tx, words, sectionId, onProgress);
-  return { sectionId, added: { listId: existing ? null : sectionId, wordIds } };
+  const id = tx.newId();
+  await writeMeta(tx, 'lastImport', { id, listId: existing ? null : sectionId, wordIds });
+  return { id, sectionId, count: wordIds.length };
 }
 
-/** Undoes an import. A list that it made stays if other words have been put in it since. */
-export async function undoImport(tx, { listId, wordIds }) {
+/** Undoes the last import, and tells whether a list that it made went too, having no other words. */
+export async function undoImport(tx, importId) {
+  const { id, listId, wordIds } = await readMeta(tx, 'lastImport');
+  if (id !== importId) throw new Error('Only the last import can be undone.');
   await deleteWords(tx, wordIds);
-  if (listId && (await readWordIds(tx, listId)).length === 0) await markDeleted(tx, listId, true);
+  const isListEmpty = listId !== null && (await readWordIds(tx, listId)).length === 0;
+  if (isListEmpty) await markDeleted(tx, listId, true);
+  return isListEmpty;
 }

@@ -4,7 +4,7 @@ import { readAllLines } from '../sync/restore.js';
 import { importWords, moveWords, readLists, remove, saveList, undoImport } from './lists.js';
 import { countDue } from './review.js';
 import { stopSection } from './study.js';
-import { countWords, saveWord } from './words.js';
+import { countWords, readWordIds, saveWord } from './words.js';
 
 const WORDS = Array.from({ length: 30 }, (_, at) => ({ hu: `szó ${at}`, en: 'word' }));
 
@@ -64,17 +64,18 @@ test('the words of a deleted list stay in review, even if it was stopped', async
 });
 
 test('moving leaves a word that the section already has', async () => {
-  const { added } = await imported();
+  const { sectionId } = await imported();
+  const wordIds = await a.store.read(readWordIds, sectionId);
   await a.store.write(saveWord, { ...WORDS[0], sectionId: 'food' });
-  expect(await a.store.write(moveWords, added.wordIds, 'food', [WORDS[1]])).toBe(28);
+  expect(await a.store.write(moveWords, wordIds, 'food', [WORDS[1]])).toBe(28);
 });
 
 test('undoing an import takes away its own words and list alone', async () => {
-  const first = await imported('Lecke 1', WORDS.slice(0, 2));
-  await a.store.write(undoImport, (await imported('lecke 1')).added);
-  expect([await titlesOn(a), await totalOn(a)]).toEqual([['Lecke 1'], 2]);
-  await a.store.write(undoImport, first.added);
+  expect(await a.store.write(undoImport, (await imported()).id)).toBe(true);
   expect([await titlesOn(a), await totalOn(a), await dueOn(a)]).toEqual([[], 0, 0]);
+  await imported('Lecke 1', WORDS.slice(0, 2));
+  await a.store.write(undoImport, (await imported('lecke 1')).id);
+  expect([await titlesOn(a), await totalOn(a)]).toEqual([['Lecke 1'], 2]);
 });
 
 test('an import that fails midway leaves nothing', async () => {

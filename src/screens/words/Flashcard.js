@@ -113,5 +113,5 @@ const useStyles = themedStyles((colors) => ({
   face: { flexGrow: 1, justifyContent: 'center', gap: GAP, padding: PADDING, paddingBottom: 0 },
   english: { fontSize: 22 },
   foot: { padding: GAP, paddingLeft: 1.5 * GAP },
-  links: { flex: 1, rowGap: 0 },
+  links: { flex: 1, rowGap: 0, columnGap: 1.5 * GAP },
 }));

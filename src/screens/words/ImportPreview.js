@@ -15,9 +15,6 @@ import TextLink from '../../components/TextLink.js';
 import Total from '../../components/Total.js';
 import { tidy } from '../../grammar/text.js';
 import { MAX_TITLE_LENGTH, titleFromFileName } from '../../learning/wordLists.js';
-import { useNotify } from '../../state/NoticeProvider.js';
-import { useSave } from '../../state/useStored.js';
-import { undoImport } from '../../storage/lists.js';
 import { GAP, RADIUS, themedStyles } from '../../theme.js';
 import ImportRow from './ImportRow.js';
 import MendRowDialog from './MendRowDialog.js';
@@ -32,8 +29,6 @@ const VIEWS = [
 export default function ImportPreview({ job, listTitle, meter }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const notify = useNotify();
-  const save = useSave();
   const { fresh, known, toLookAt, words, headings, fileName } = job.preview;
   const [title, setTitle] = useState(listTitle ?? titleFromFileName(fileName));
   const [view, setView] = useState('all');
@@ -46,15 +41,8 @@ export default function ImportPreview({ job, listTitle, meter }) {
   const fixable = blocked.filter(({ problem }) => problem.fix);
 
   async function add() {
-    const result = await job.add(tidy(title));
-    if (!result) return;
-    const { sectionId, added } = result;
-    async function undo() {
-      if ((await save(undoImport, added)).ok) notify({ message: 'Import undone' });
-    }
-    const message = `Added ${counted(added.wordIds.length, 'word')}`;
-    notify({ message, action: { label: 'Undo', onPress: undo } });
-    navigation.popTo('WordList', { sectionId });
+    const imported = await job.add(tidy(title));
+    if (imported) navigation.popTo('WordList', { sectionId: imported.sectionId, imported });
   }
 
   const header = (

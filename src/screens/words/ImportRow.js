@@ -61,6 +61,6 @@ export default function ImportRow({ row, onFix, onEdit }) {
 const styles = StyleSheet.create({
   card: { gap: 2 },
   side: { flex: 1 },
-  links: { justifyContent: 'flex-end', rowGap: 0, marginBottom: -GAP },
+  links: { justifyContent: 'flex-end', rowGap: 0, columnGap: 2 * GAP, marginBottom: -GAP },
   link: { flexShrink: 1 },
 });

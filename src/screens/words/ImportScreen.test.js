@@ -33,7 +33,7 @@ test('a preview sorts the rows and offers mends, and the import can be undone', 
   await press('Add 3 words');
   await see('3 words');
   expect(stored().map(([hu]) => hu)).toEqual(['alma', 'hatóság', 'okirat', 'vám']);
-  await press('Undo');
+  await press('Undo the import');
   expect(stored()).toEqual([['alma', 'apple']]);
 });
 

@@ -12,6 +12,7 @@ import { useRemoval } from '../../state/useRemoval.js';
 import { useSections } from '../../state/useSections.js';
 import { useSave } from '../../state/useStored.js';
 import { moveWords } from '../../storage/lists.js';
+import { GAP } from '../../theme.js';
 import SectionField from './SectionField.js';
 
 /** Moves or deletes the own words that are ticked. */
@@ -39,7 +40,7 @@ export default function SelectionBar({ wordIds, onSelectAll, onDone }) {
 
   return (
     <Card>
-      <Row wrap>
+      <Row wrap style={styles.top}>
         <AppText variant="strong" style={styles.count}>
           {grouped(wordIds.length)} selected
         </AppText>
@@ -56,5 +57,6 @@ export default function SelectionBar({ wordIds, onSelectAll, onDone }) {
 }
 
 const styles = StyleSheet.create({
+  top: { rowGap: 0, columnGap: 2 * GAP, marginVertical: -GAP / 2 },
   count: { flexGrow: 1 },
 });

@@ -14,6 +14,7 @@ import { useSections } from '../../state/useSections.js';
 import { useWordList } from '../../state/useWordList.js';
 import { GAP } from '../../theme.js';
 import NotFoundScreen from '../navigation/NotFoundScreen.js';
+import ImportedCard from './ImportedCard.js';
 import ListMenu from './ListMenu.js';
 import SelectionBar from './SelectionBar.js';
 import WordListBanner from './WordListBanner.js';
@@ -24,7 +25,7 @@ const toggled = (ids, id) =>
 
 /** A list, a curated section with the words filed in it, or with no `sectionId` My words. */
 export default function WordListScreen({ navigation, route }) {
-  const sectionId = route.params?.sectionId ?? null;
+  const { sectionId = null, imported } = route.params ?? {};
   const lists = useLists();
   const sections = [...(lists ?? []), ...useSections()];
   const section = sections.find(({ id }) => id === sectionId);
@@ -62,6 +63,7 @@ export default function WordListScreen({ navigation, route }) {
   );
   const header = (
     <View style={styles.header}>
+      {imported && <ImportedCard imported={imported} />}
       <WordListBanner section={section} size={size} />
       {size > 0 && <VoiceNotice />}
       {size > 0 && (
