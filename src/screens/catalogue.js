@@ -11,6 +11,8 @@ import NotFoundScreen from './navigation/NotFoundScreen.js';
 import LessonGate from './practice/LessonGate.js';
 import LessonsScreen from './practice/LessonsScreen.js';
 import PracticeScreen from './practice/PracticeScreen.js';
+import ReaderScreen from './reader/ReaderScreen.js';
+import TextGate from './reader/TextGate.js';
 import ConjugationScreen from './reference/ConjugationScreen.js';
 import NumbersScreen from './reference/NumbersScreen.js';
 import TopicListScreen from './reference/TopicListScreen.js';
@@ -47,6 +49,8 @@ export const SCREENS = {
   Numbers: () => NumbersScreen,
   TopicList: () => TopicListScreen,
   Topic: () => TopicScreen,
+  Reader: () => ReaderScreen,
+  ReaderText: () => TextGate,
 
   Lessons: () => LessonsScreen,
   Lesson: () => LessonGate,

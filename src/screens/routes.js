@@ -20,6 +20,8 @@ export const ROUTES = {
   Numbers: { path: 'numbers', title: 'Numbers and dates' },
   TopicList: { path: 'grammar/:kind', title: 'Grammar' },
   Topic: { path: 'rule/:pageId', title: 'Grammar', isShared: true },
+  Reader: { path: 'reader' },
+  ReaderText: { path: 'text/:textId', title: 'Reader' },
 
   Lessons: { path: 'lessons' },
   Lesson: { path: 'lesson/:lessonId?', isShared: true },

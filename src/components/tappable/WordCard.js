@@ -10,7 +10,7 @@ import Card from '../Card.js';
 import Hungarian from '../Hungarian.js';
 import IconButton from '../IconButton.js';
 import { placeKeyboard } from '../keyboard';
-import { NO_FOCUS_RING } from '../layout.js';
+import { NO_FOCUS_RING, useIsSideways } from '../layout.js';
 import ListenButton from '../ListenButton.js';
 import ReadingParts from '../ReadingParts.js';
 import Row from '../Row.js';
@@ -18,8 +18,8 @@ import TextLink from '../TextLink.js';
 import OtherLookUps from './OtherLookUps.js';
 import WordActions from './WordActions.js';
 
-// The rest of the window is left to the text.
-const SHARE_OF_WINDOW = 0.58;
+// The rest of the window is left to the text, which on a phone held sideways is beside the card.
+const SHARE_OF_WINDOW = { upright: 0.58, sideways: 0.78 };
 const KEYS = { ArrowLeft: 'previous', ArrowRight: 'next', Escape: 'close' };
 
 const meaningOf = ({ meaning, isGuess }) =>
@@ -29,6 +29,7 @@ const meaningOf = ({ meaning, isGuess }) =>
 export default function WordCard({ tapped, onLeave }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const share = SHARE_OF_WINDOW[useIsSideways() ? 'sideways' : 'upright'];
   const { canSpeak, speak } = useSpeech();
   const heading = useRef(null);
   const { sentence, place, lookUp } = tapped;
@@ -61,7 +62,7 @@ export default function WordCard({ tapped, onLeave }) {
       aria-label="Word"
       onAccessibilityEscape={tapped.close}
       {...(Platform.OS === 'web' && { onKeyDown: ({ key }) => tapped[KEYS[key]]?.() })}
-      style={[styles.card, { maxHeight: height * SHARE_OF_WINDOW }]}
+      style={[styles.card, { maxHeight: height * share }]}
     >
       <Row>
         <AppText

@@ -1,11 +1,11 @@
 import { createContext, useEffect } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { SHEET_RADIUS, themedStyles } from '../../theme.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import DoubleTapShield, { useShield } from '../DoubleTapShield.js';
-import { column } from '../layout.js';
+import { column, useIsSideways } from '../layout.js';
 import Sentence from './Sentence.js';
 import { useTappedWord } from './useTappedWord.js';
 import WordCard from './WordCard.js';
@@ -16,6 +16,7 @@ export const PickContext = createContext(null);
 /** The sheet covers the page, so it repeats the sentence. */
 function WordSheet({ tapped, pick }) {
   const styles = useStyles();
+  const isSideways = useIsSideways();
   const raiseShield = useShield();
   useEffect(() => raiseShield, [raiseShield]);
   return (
@@ -35,13 +36,23 @@ function WordSheet({ tapped, pick }) {
             onPress={tapped.close}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[column, styles.sheet]}>
-            <Card>
-              <AppText style={styles.sentence}>
-                <Sentence sentence={tapped.sentence} chosen={tapped.lookUp.places} onPick={pick} />
-              </AppText>
-            </Card>
-            <WordCard tapped={tapped} onLeave={tapped.close} />
+          <View style={[column, styles.sheet, isSideways && styles.beside]}>
+            {(tapped.previous || tapped.next) && (
+              <Card style={[styles.shrinking, isSideways && styles.half]}>
+                <ScrollView>
+                  <AppText style={styles.sentence}>
+                    <Sentence
+                      sentence={tapped.sentence}
+                      chosen={tapped.lookUp.places}
+                      onPick={pick}
+                    />
+                  </AppText>
+                </ScrollView>
+              </Card>
+            )}
+            <View style={isSideways && styles.half}>
+              <WordCard tapped={tapped} onLeave={tapped.close} />
+            </View>
           </View>
           <DoubleTapShield />
         </SafeAreaView>
@@ -63,7 +74,11 @@ export default function WordTaps({ children }) {
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  beside: { flexDirection: 'row' },
+  half: { flex: 1 },
+  shrinking: { flexShrink: 1 },
   sheet: {
+    maxHeight: '95%',
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,
     backgroundColor: colors.taskPage,

@@ -14,6 +14,7 @@ const list = (kind) => ['TopicList', { kind }];
 
 const TOOLS = [
   ['Verb lookup', 'VerbLookup'],
+  ['Reader', 'Reader'],
   ['Numbers and dates', 'Numbers'],
 ];
 
