@@ -34,7 +34,7 @@ export const JOBS = options(`
   marketing specialist | marketinges; massage therapist | masszőr; mathematician | matematikus
   mechanic | autószerelő; mechanical engineer | gépészmérnök; merchant | kereskedő
   midwife | szülésznő; military officer | katonatiszt; miller | molnár; miner | bányász
-  musician | zenész; nanny | dada; notary | közjegyző; nurse | ápoló; office worker | irodai dolgozó
+  musician | zenész; nanny | dada; notary | közjegyző; nurse | ápoló; office worker | irodai alkalmazott
   optician | látszerész; paediatrician | gyermekorvos; painter | festő; paramedic | mentős
   pastor | lelkész; pastry cook | cukrász; peasant farmer | földműves
   personal trainer | személyi edző; pharmacist | gyógyszerész; photographer | fényképész

@@ -10,7 +10,7 @@ import { checkStory } from './check.js';
 import { ANSWER_IDS, storyCv } from './index.js';
 
 const STORIES = 2000;
-const ONE_PAGE = 3200;
+const ONE_PAGE = 2200;
 
 let lives;
 let sentences;
