@@ -18,7 +18,7 @@ const EVENTS = {
 export const isRecord = (value) => typeof value === 'object' && !!value && !Array.isArray(value);
 
 /** A list's items, each with the `key` that names it for good. In a file that is its position. */
-export const itemsOf = (raw) =>
+const itemsOf = (raw) =>
   Array.isArray(raw) ? raw.map((item, at) => ({ key: at + 1, ...(isRecord(item) && item) })) : [];
 
 function factAt(path, own, facts) {
