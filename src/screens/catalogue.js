@@ -10,6 +10,7 @@ import DrillSetupScreen from './drill/DrillSetupScreen.js';
 import NotFoundScreen from './navigation/NotFoundScreen.js';
 import LessonGate from './practice/LessonGate.js';
 import LessonsScreen from './practice/LessonsScreen.js';
+import PlacementScreen from './practice/PlacementScreen.js';
 import PracticeScreen from './practice/PracticeScreen.js';
 import ReaderScreen from './reader/ReaderScreen.js';
 import TextGate from './reader/TextGate.js';
@@ -54,6 +55,7 @@ export const SCREENS = {
 
   Lessons: () => LessonsScreen,
   Lesson: () => LessonGate,
+  Placement: () => PlacementScreen,
   DrillSetup: () => DrillSetupScreen,
   Drill: () => DrillScreen,
 

@@ -25,6 +25,7 @@ export const ROUTES = {
 
   Lessons: { path: 'lessons' },
   Lesson: { path: 'lesson/:lessonId?', isShared: true },
+  Placement: { path: 'placement', title: 'Find my level', closes: true },
   DrillSetup: { path: 'drill-setup/:topicId?', title: 'Drill setup' },
   Drill: { path: 'drill', linkOpens: 'DrillSetup', closes: true },
 

@@ -1,6 +1,5 @@
 import { entriesSpelt } from '../learning/dictionary/entries.js';
 import { prepareQuestions } from '../learning/kinds/index.js';
-import { lessonById, lessonQuestions } from '../learning/lessons.js';
 import { drillQuestions, topicOrFirst } from '../learning/questions/topics.js';
 import {
   selectWordIds,
@@ -11,6 +10,7 @@ import { FEWEST_DRILL_WORDS } from '../learning/wordLists.js';
 import { readWeights } from '../storage/attempts.js';
 import { getRecord, getRecords } from '../storage/records.js';
 import { withoutOwnTwins } from '../storage/words.js';
+import { COURSE_PLANS } from './coursePlans.js';
 import { readDecentWordIds } from './vulgarWords.js';
 
 const PLANS = {
@@ -21,11 +21,7 @@ const PLANS = {
     return { title: topic.title, level, topicId: topic.id, weights, questions };
   },
 
-  async lesson(tx, { lessonId }) {
-    const { title, level } = lessonById(lessonId);
-    const weights = await readWeights(tx);
-    return { title, level, topicId: lessonId, weights, questions: lessonQuestions(lessonId) };
-  },
+  ...COURSE_PLANS,
 
   async vocab(tx, { sectionId, way }, { random, sections }) {
     const [section] = await withoutOwnTwins(
@@ -58,8 +54,8 @@ const PLANS = {
 export async function planRun(tx, request, context) {
   const { topicId, questions, ...plan } = await PLANS[request.kind](tx, request, context);
   return {
-    ...plan,
     session: { id: tx.newId(), kind: request.kind, topicId, startedAt: tx.now() },
+    ...plan,
     questions: prepareQuestions(questions, { ...context, way: request.way }),
   };
 }

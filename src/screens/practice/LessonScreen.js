@@ -4,36 +4,48 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import { useShield } from '../../components/DoubleTapShield.js';
-import ExampleList from '../../components/ExampleList.js';
-import MarkdownText from '../../components/markdown/MarkdownText.js';
 import Page from '../../components/Page.js';
 import Meter from '../../components/Meter.js';
-import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
-import { expandTables } from '../../learning/paradigmTables.js';
+import LessonCard from './LessonCard.js';
+import LessonDialogue from './LessonDialogue.js';
+import LessonWords from './LessonWords.js';
+
+/** The words come before the dialogue, which uses them. */
+const cardsOf = (lesson) => [
+  ...lesson.cards.map((card) => ({
+    title: card.title,
+    isSpoken: card.examples.length > 0,
+    view: <LessonCard card={card} />,
+  })),
+  { title: 'New words', isSpoken: true, view: <LessonWords lesson={lesson} /> },
+  ...(lesson.dialogue
+    ? [{ title: 'Dialogue', isSpoken: true, view: <LessonDialogue {...lesson.dialogue} /> }]
+    : []),
+];
 
 export default function LessonScreen({ navigation, route }) {
   const { lessonId } = route.params;
-  const { title, order, cards } = useMemo(() => lessonById(lessonId), [lessonId]);
+  const lesson = useMemo(() => lessonById(lessonId), [lessonId]);
+  const { title, order } = lesson;
   const [shown, setShown] = useState(0);
   const raiseShield = useShield();
   const scroll = useRef(null);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const card = cards[shown];
+  const cards = cardsOf(lesson);
   const isLast = shown === cards.length - 1;
 
   function turnTo(index) {
     setShown(index);
-    // Next turns into Questions, from which there is no way back to the cards.
-    if (index === cards.length - 1) raiseShield();
+    raiseShield();
     scroll.current.scrollTo({ y: 0, animated: false });
     announce(cards[index].title);
   }
 
-  const startQuestions = () => navigation.replace('Drill', { kind: 'lesson', lessonId });
+  const startQuestions = () => navigation.replace('Drill', { ...route.params, kind: 'lesson' });
 
   const footer = (
     <ButtonRow>
@@ -57,15 +69,8 @@ export default function LessonScreen({ navigation, route }) {
       </AppText>
       <Meter label="Cards read" done={shown + 1} total={cards.length} />
       {/* Focusable, so that a keyboard can scroll a card that has no speaker to land on. */}
-      <Card tabIndex={0}>
-        <WordTaps>
-          <MarkdownText>
-            {expandTables([`## ${card.title}`, ...card.body].join('\n\n'))}
-          </MarkdownText>
-        </WordTaps>
-        {card.examples.length > 0 && <ExampleList examples={card.examples} />}
-      </Card>
-      {card.examples.length > 0 && <VoiceNotice />}
+      <Card tabIndex={0}>{cards[shown].view}</Card>
+      {cards[shown].isSpoken && <VoiceNotice />}
     </Page>
   );
 }

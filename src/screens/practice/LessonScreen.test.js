@@ -1,8 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { openApp, openTab, press, restartApp, settle } from '../../../test/app.js';
+import { act, screen } from '@testing-library/react-native';
+import { deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
+import { answerAll } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
-import { lessonById, lessonQuestions, lessonsWithStatus } from '../../learning/lessons.js';
+import { lessonById, lessonsWithStatus } from '../../learning/lessons.js';
+import { wordsOfLesson } from '../../learning/lessonWords.js';
 
 const button = (name) => screen.queryByRole('button', { name });
 
@@ -11,40 +13,51 @@ async function openLessons() {
   await press(/^Lessons/);
 }
 
-/** Reads the first lesson, which is open, and answers it, with this many answers right. */
-async function takeFirstLesson(rightAnswers) {
-  for (let card = 1; card < lessonById('vowels').cards.length; card++) await press('Next');
+async function turnTo(title) {
+  while (!screen.queryByRole('heading', { name: title })) await press('Next');
+}
+
+/** Reads the lesson that is open, and answers it with this many answers right. */
+async function takeLesson(right) {
+  await screen.findByText(/card 1 of/);
+  while (!button('Questions')) await press('Next');
   await press('Questions');
-  for (const [index, { choices, correctIndex }] of lessonQuestions('vowels').entries()) {
-    const choice = choices[index < rightAnswers ? correctIndex : correctIndex + 1];
-    const tiles = await screen.findAllByTestId('choice');
-    fireEvent.press(tiles.find((tile) => within(tile).queryByText(choice)));
-    await settle();
-    await press('Next');
-  }
+  return answerAll({ right, wrong: 10 - right });
+}
+
+async function openToBe() {
+  await playSession(device.db, { kind: 'lesson', topicId: 'harmony' });
+  await openApp();
+  await press('Continue lesson');
 }
 
 test('check 8: with mini games off, passing a lesson offers no game', async () => {
   await openApp({ settings: { miniGames: false } });
   await press('Continue lesson');
-  await takeFirstLesson(10);
+  await takeLesson(10);
   expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   expect(screen.getByText('Lesson passed!')).toBeOnTheScreen();
   expect(button('Play a mini game')).toBeNull();
   expect(button('Skip')).toBeNull();
 });
 
-test('with mini games on, the same pass offers one', async () => {
+test('with mini games on, the same pass offers one, and the next lesson', async () => {
   await openApp({ settings: { miniGames: true } });
   await press('Continue lesson');
-  await takeFirstLesson(10);
+  await takeLesson(10);
   expect(await screen.findByRole('button', { name: 'Play a mini game' })).toBeOnTheScreen();
+  await press('Next: Consonants');
+  expect(screen.getByText(/^Lesson 2 · card 1/)).toBeOnTheScreen();
 });
 
-test('60% leaves the next lesson locked', async () => {
+test('60% offers the cards again, brings its mistakes back, and unlocks nothing', async () => {
   await openApp();
   await press('Continue lesson');
-  await takeFirstLesson(6);
+  const missed = (await takeLesson(6)).slice(6).map(({ id }) => id);
+  expect(button(/^Next:/)).toBeNull();
+  await press('Read the cards again');
+  const retake = await takeLesson(6);
+  expect(retake.map(({ id }) => id)).toEqual(expect.arrayContaining(missed));
   await press('Done');
   await openLessons();
   expect(button(/^1\. Vowels.*available, Best 60%/)).toBeEnabled();
@@ -54,24 +67,17 @@ test('60% leaves the next lesson locked', async () => {
 test('70% unlocks the next lesson, and a failed retake takes nothing away', async () => {
   await openApp({ settings: { miniGames: false } });
   await press('Continue lesson');
-  await takeFirstLesson(7);
+  await takeLesson(7);
   await press('Done');
   await openLessons();
   await press(/^1\. Vowels/);
-  await takeFirstLesson(3);
+  await takeLesson(3);
 
   await restartApp();
   await openLessons();
   expect(button(/^1\. Vowels.*completed, Best 70% · 2 runs · mean 50%/)).toBeEnabled();
   expect(button(/^2\. Consonants.*available/)).toBeEnabled();
   expect(button(/^3\. .*locked/)).toBeDisabled();
-});
-
-test('Continue lesson opens the first lesson not completed', async () => {
-  await playSession(device.db, { kind: 'lesson', topicId: 'vowels' });
-  await openApp();
-  await press('Continue lesson');
-  expect(screen.getByText('Lesson 2 · card 1 of 4')).toBeOnTheScreen();
 });
 
 test('Continue lesson opens the list once every lesson is completed', async () => {
@@ -83,12 +89,41 @@ test('Continue lesson opens the list once every lesson is completed', async () =
 });
 
 test('cards turn both ways, are announced, and speak their examples', async () => {
-  await openApp();
-  await press('Continue lesson');
+  await openToBe();
   expect(button('Previous')).toBeDisabled();
   await press('Next');
-  expect(device.announced).toContain('A and e');
+  await press('Next');
   await press('Previous');
-  await press('Audio: banán');
-  expect(device.spoken).toMatchObject([{ text: 'banán' }]);
+  expect(device.announced.at(-1)).toBe('To be');
+  await press('Audio: Itt vagyunk.');
+  expect(device.spoken).toMatchObject([{ text: 'Itt vagyunk.' }]);
+});
+
+test('a lesson’s words and phrases become flashcards, once', async () => {
+  const words = wordsOfLesson(lessonById('to-be')).map(({ hu }) => hu);
+  await openToBe();
+  await turnTo('New words');
+  await press(`Add ${words.length} flashcards`);
+  expect(button('In your flashcards')).toBeDisabled();
+  const stored = await deviceStore().read((tx) =>
+    tx.all('SELECT hu FROM words JOIN flashcards ON wordId = id'),
+  );
+  expect(stored.map(({ hu }) => hu).sort()).toEqual(words.sort());
+});
+
+test('the dialogue is said by the line or whole, and stops when its card is left', async () => {
+  const lines = lessonById('to-be').dialogue.lines.map(([, hungarian]) => hungarian);
+  const said = () => device.spoken.map(({ text }) => text);
+  const finishLine = () => act(async () => device.spoken.at(-1).onDone());
+  await openToBe();
+  await turnTo('Dialogue');
+  await press(`Audio: ${lines[3]}`);
+  await press('Play it all');
+  for (const _ of lines) await finishLine();
+  expect(said()).toEqual([lines[3], ...lines]);
+
+  await press('Play it all');
+  await press('Previous');
+  await finishLine();
+  expect(said().slice(lines.length + 1)).toEqual([lines[0]]);
 });

@@ -1,48 +1,30 @@
+import { useState } from 'react';
 import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import Total from '../../components/Total.js';
-import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
-import Stars from '../../components/Stars.js';
-import { lessonsWithStatus } from '../../learning/lessons.js';
+import { nextLesson, unitsWithStatus } from '../../learning/lessons.js';
 import { PASS_MARK } from '../../learning/scoring.js';
 import { useStored } from '../../state/useStored.js';
 import { readLessonScores } from '../../storage/sessions.js';
-import { describeRuns } from './describeRuns.js';
+import LessonsUnit from './LessonsUnit.js';
 
-const LOOKS = {
-  completed: { icon: 'checkmark-circle', tone: 'menu' },
-  available: { icon: 'play-circle', tone: 'feature' },
-  locked: { icon: 'lock-closed', disabled: true },
-};
-
-function LessonCard({ lesson, scores, onPress }) {
-  const { order, title, sample, level, status, bestScore } = lesson;
-  const record = scores && `Best ${bestScore}% · ${describeRuns(scores)}`;
-  return (
-    <MenuCard
-      {...LOOKS[status]}
-      title={`${order}. ${title}`}
-      subtitle={record ?? `*${sample}*`}
-      aria-label={[`${order}. ${title}`, `level ${level}`, status, record]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={onPress}
-    >
-      {status !== 'locked' && <Stars level={level} />}
-    </MenuCard>
-  );
-}
-
+/** The units. Only the one that has the next lesson shows its lessons, until another is opened. */
 export default function LessonsScreen({ navigation }) {
-  const bestScores = useStored(['session'], readLessonScores);
-  if (!bestScores) return <Page />;
+  const scores = useStored(['session'], readLessonScores);
+  const [toggled, setToggled] = useState({});
+  if (!scores) return <Page />;
 
-  const lessons = lessonsWithStatus(bestScores);
+  const units = unitsWithStatus(scores);
+  const next = nextLesson(scores);
+  const lessons = units.flatMap((unit) => unit.lessons);
   const completed = lessons.filter((lesson) => lesson.status === 'completed');
   const total = completed.reduce((sum, lesson) => sum + lesson.bestScore, 0);
   const mean = completed.length > 0 ? `${Math.round(total / completed.length)}%` : '–';
+  const isOpen = ({ id }) => toggled[id] ?? id === next?.unitId;
 
   return (
     <Page>
@@ -52,15 +34,31 @@ export default function LessonsScreen({ navigation }) {
           <Total icon="trophy" value={mean} label="Mean best" />
         </Row>
         <AppText variant="small" color="onFill" centred>
-          Score {PASS_MARK}% in a lesson to unlock the next.
+          Score {PASS_MARK}% in a lesson to unlock the next, or in a unit’s test to skip the unit.
         </AppText>
+        {next && (
+          <ButtonRow>
+            <Button
+              kind="light"
+              label={`Start lesson ${next.order}`}
+              onPress={() => navigation.navigate('Lesson', { lessonId: next.id })}
+            />
+            <Button
+              kind="light"
+              label="Find my level"
+              onPress={() => navigation.navigate('Placement')}
+            />
+          </ButtonRow>
+        )}
       </Card>
-      {lessons.map((lesson) => (
-        <LessonCard
-          key={lesson.id}
-          lesson={lesson}
-          scores={bestScores[lesson.id]}
-          onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+      {units.map((unit) => (
+        <LessonsUnit
+          key={unit.id}
+          unit={unit}
+          scores={scores}
+          nextId={next?.id}
+          isOpen={isOpen(unit)}
+          onToggle={() => setToggled({ ...toggled, [unit.id]: !isOpen(unit) })}
         />
       ))}
     </Page>

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import AppText from '../../components/AppText.js';
+import Finale from '../../components/artwork/Finale.js';
+import Button from '../../components/Button.js';
+import DoubleTapShield from '../../components/DoubleTapShield.js';
+import Message from '../../components/Message.js';
+import Page from '../../components/Page.js';
+import Reaction from '../../components/Reaction.js';
+import { announce } from '../../device/screenReader';
+import { lessonById } from '../../learning/lessons.js';
+import { usePresentation } from '../../state/usePresentation.js';
+
+export default function PlacementResult({ run: { unit, saving, retrySave } }) {
+  const navigation = useNavigation();
+  const { id, order } = lessonById(unit.lessonIds[0]);
+  const presentation = usePresentation([{ type: 'placed', isAtStart: order === 1 }]);
+  const title = `Start at unit ${unit.number}: ${unit.title}`;
+  useEffect(() => {
+    announce(title);
+  }, [title]);
+
+  return (
+    <Page>
+      <Finale presentation={presentation} />
+      <Message icon="compass" title={title} text={`${unit.stage}. ${unit.goal}`}>
+        <Reaction presentation={presentation} />
+        {saving === 'failed' ? (
+          <>
+            <AppText variant="strong" color="wrong" centred>
+              This result is not saved yet.
+            </AppText>
+            <Button label="Save again" onPress={retrySave} />
+          </>
+        ) : (
+          <>
+            {order > 1 && (
+              <AppText centred color="mutedText">
+                Lessons 1 to {order} are open. If this one is too hard, go back to any of them.
+              </AppText>
+            )}
+            <Button
+              label={`Start lesson ${order}`}
+              onPress={() => navigation.replace('Lesson', { lessonId: id })}
+            />
+            <Button label="Done" kind="secondary" onPress={() => navigation.goBack()} />
+          </>
+        )}
+        <DoubleTapShield />
+      </Message>
+    </Page>
+  );
+}
