@@ -32,6 +32,13 @@ export async function resetDevice() {
     fileToPick: null,
     shared: [],
     secrets: new Map(),
+    notifications: {
+      status: 'undetermined',
+      reply: 'granted',
+      prompts: 0,
+      channels: new Set(),
+      pending: [],
+    },
     reduceMotion: false,
     screenReader: false,
   });

@@ -30,6 +30,7 @@ jest.mock('expo-sharing', () => require('./files.js').sharing);
 jest.mock('expo-print', () => ({
   printAsync: async ({ html }) => void (mockDevice.printed = html),
 }));
+jest.mock('expo-notifications', () => require('./notifications.js').notifications);
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));

@@ -8,3 +8,10 @@ test('Android backs up the database, which the secure store’s own backup rules
 test('iOS backs up the settings, which AsyncStorage leaves out by default', () => {
   expect(app.expo.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
+
+test('reminders go without the library’s plugin, which would add the push entitlement', () => {
+  expect(app.expo.plugins.flat()).not.toContain('expo-notifications');
+  expect(app.expo.android.blockedPermissions).toContain(
+    'com.google.android.c2dm.permission.RECEIVE',
+  );
+});

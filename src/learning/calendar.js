@@ -17,6 +17,19 @@ export const addDays = (date, days) =>
 export const dayBounds = (date, zone) =>
   [date, addDays(date, 1)].map((day) => DateTime.fromISO(day, options(zone)).toMillis());
 
+/** The instant at which a local day's clocks show an hour. */
+export const instantAt = (date, hour) => DateTime.fromISO(date, options()).set({ hour }).toMillis();
+
+/** 1 for a Monday, 7 for a Sunday. */
+export const weekdayOf = (date) => DateTime.fromISO(date, options('utc')).weekday;
+
+/** A date in a Luxon format: "29 March 2026". */
+export const dateText = (date, format = 'd LLLL yyyy') =>
+  DateTime.fromISO(date, options('utc')).toFormat(format);
+
+/** The date with this year, month and day, or null if there is none. */
+export const dateFrom = (parts) => DateTime.fromObject(parts, options('utc')).toISODate();
+
 const DAY = 24 * 60 * 60 * 1000;
 
 /** Dates parse as UTC midnights, so clock changes cannot shorten the distance. */

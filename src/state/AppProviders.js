@@ -1,6 +1,7 @@
 import DeviceProvider from './DeviceProvider.js';
 import NoticeProvider from './NoticeProvider.js';
 import ProposalsProvider from './ProposalsProvider.js';
+import ReminderProvider from './ReminderProvider.js';
 import SpeechProvider from './SpeechProvider.js';
 import StreakProvider from './StreakProvider.js';
 import SyncProvider from './SyncProvider.js';
@@ -13,6 +14,7 @@ const PROVIDERS = [
   StreakProvider,
   SyncProvider,
   ProposalsProvider,
+  ReminderProvider,
 ];
 
 export default function AppProviders({ children }) {

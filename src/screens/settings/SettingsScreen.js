@@ -17,9 +17,11 @@ import { useSave } from '../../state/useStored.js';
 import { useSync } from '../../state/SyncProvider.js';
 import { resetHistory } from '../../storage/attempts.js';
 import CardSettings from '../words/CardSettings.js';
+import AimSection from './AimSection.js';
 import AppearanceSection from './AppearanceSection.js';
 import BackupSection from './BackupSection.js';
 import CuratorSection from './CuratorSection.js';
+import ReminderSection from './ReminderSection.js';
 import SyncSection from './SyncSection.js';
 
 const SPEECH_RATES = [
@@ -75,7 +77,9 @@ export default function SettingsScreen({ navigation }) {
           Answers and card ratings in a day. It never affects your streak.
         </AppText>
       </ChoiceCard>
+      <AimSection />
       <CardSettings />
+      <ReminderSection />
       <AppearanceSection />
       <BackupSection />
       <SyncSection />
