@@ -8,6 +8,7 @@ const KINDS = {
   primary: { background: 'primary', text: 'onPrimary' },
   secondary: { background: 'card', text: 'primary', border: 'primary' },
   light: { background: 'card', text: 'primary' },
+  feature: { background: 'feature', text: 'onFill' },
   danger: { background: 'wrongFill', text: 'onFill' },
   disabled: { background: 'disabled', text: 'mutedText' },
 };

@@ -2,14 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, RADIUS, shadow, useColors } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import Meter from './Meter.js';
 import RichText from './RichText.js';
 import Tap from './Tap.js';
 
-/** A line of a menu. `subtitle` is marked text; children sit before the chevron. */
+/**
+ * A line of a menu. `subtitle` is marked text, over a bar if there is `progress: { done, total }`.
+ * Children sit before the `chevron`, which can be another icon, or null for none.
+ */
 export default function MenuCard({
   title,
   subtitle,
+  progress,
   icon,
+  chevron = 'chevron-forward',
   tone = 'menu',
   disabled,
   children,
@@ -33,9 +39,10 @@ export default function MenuCard({
             {subtitle}
           </RichText>
         )}
+        {progress && <Meter onFill {...progress} />}
       </View>
       {children}
-      {!disabled && <Icon name="chevron-forward" size={20} color={color} />}
+      {!disabled && chevron && <Icon name={chevron} size={20} color={color} />}
     </Tap>
   );
 }

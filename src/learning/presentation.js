@@ -1,6 +1,7 @@
 // How a moment is presented. Screens describe what happened, as one of these events:
 //   { type: 'answer', correct, run, mistakeKind, missedBefore, isChoice, isGuess }, see answerEvents
-//   { type: 'finish', passed, score, rewards, isTest }, once the session is saved
+//   { type: 'finish', passed, score, rewards, isTest, inToday }, once the session is saved
+//   { type: 'todayDone', passed, isWhole, rewards }, at the end of the day's plan
 //   { type: 'interviewStart' }; and an answer or a finish that `isInterview` has lines of its own
 //   { type: 'placementStart' } and { type: 'placed', isAtStart }
 //   { type: 'cardsDone', ratings }, when a sitting with the flashcards has no card left
@@ -117,6 +118,13 @@ const onCardsDone = ({ ratings }) =>
       }
     : { moments: ['cardsDone'], mood: 'grudging', celebration: 'finale', haptic: 'fanfare' };
 
+function onTodayDone({ passed, isWhole }) {
+  if (!passed) return { ...ON_FAIL, moments: ['todayUnpassed'] };
+  return isWhole
+    ? { moments: ['todayDone'], mood: 'astonished', celebration: 'finale', haptic: 'fanfare' }
+    : { moments: ['todayInPart'], mood: 'suspicious', celebration: 'tulips', haptic: 'success' };
+}
+
 const onReturn = ({ streak }) =>
   hasLapsed(streak) && { moments: ['lapsed'], mood: 'weary', celebration: 'hearts', haptic: null };
 
@@ -143,6 +151,7 @@ const REACTIONS = {
   }),
   placed: onPlaced,
   cardsDone: onCardsDone,
+  todayDone: onTodayDone,
   leave: () => ON_LEAVE,
   gameStart: () => ({ moments: ['gameStart'], mood: 'stern', celebration: 'star', haptic: null }),
   gameLeave: () => ({ ...ON_LEAVE, moments: ['gameLeave'] }),
@@ -150,8 +159,9 @@ const REACTIONS = {
   return: onReturn,
 };
 
-function offerAfter({ passed, rewards }) {
-  if (!passed) return null;
+function offerAfter({ passed, rewards, inToday }) {
+  // Today keeps its offer for its own end.
+  if (!passed || inToday) return null;
   if (isFreePlay(rewards.streak)) return 'free';
   return rewards.streak.gameTokens > 0 ? 'token' : null;
 }

@@ -22,6 +22,14 @@ function drawEvenly(items, count, taken, weightOf, random) {
   return [...first, ...others.slice(0, count - first.length)];
 }
 
+/** The items that are outstanding mistakes, as they are drawn: the often missed, then the others. */
+export function mistakesInTurn(items, weights, random) {
+  const weightOf = (item) => weights.get(item.key) ?? 1;
+  const byWeight = drawn(distinct(items.filter((item) => weightOf(item) > 1)), weightOf, random);
+  const isOften = (item) => weightOf(item) >= PRIORITY_WEIGHT;
+  return [...byWeight.filter(isOften), ...byWeight.filter((item) => !isOften(item))];
+}
+
 /**
  * A session's items, each with a `key`. Up to half are the topic's outstanding mistakes, whatever their
  * level and the often missed first, since a proportional draw alone would rarely bring them back.
@@ -29,13 +37,7 @@ function drawEvenly(items, count, taken, weightOf, random) {
  */
 export function selectQuestions({ pool, wholeTopic = pool, weights, length, random }) {
   const weightOf = (item) => weights.get(item.key) ?? 1;
-  const missed = distinct(wholeTopic.filter((item) => weightOf(item) > 1));
-  const byWeight = drawn(missed, weightOf, random);
-  const isOften = (item) => weightOf(item) >= PRIORITY_WEIGHT;
-  const first = [...byWeight.filter(isOften), ...byWeight.filter((item) => !isOften(item))].slice(
-    0,
-    Math.floor(length / 2),
-  );
+  const first = mistakesInTurn(wholeTopic, weights, random).slice(0, Math.floor(length / 2));
   const taken = new Set(first.map((item) => item.key));
   const remaining = distinct(pool).filter((item) => !taken.has(item.key));
   const rest = drawEvenly(remaining, length - first.length, first, weightOf, random);

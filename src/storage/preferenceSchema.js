@@ -13,6 +13,7 @@ import {
   string,
   type,
 } from 'superstruct';
+import { PART_KINDS } from '../learning/plan/today.js';
 import { deviceOnly, group, listOf, single, tableOf } from './preferenceKinds.js';
 
 const text = nonempty(string());
@@ -53,8 +54,14 @@ export const PREFERENCES = {
         type({
           date,
           startedAt: count,
-          streak: count,
-          parts: array(type({ kind: text, count, isSkipped: optional(boolean()) })),
+          parts: array(
+            type({
+              kind: enums(PART_KINDS),
+              count,
+              topicId: optional(text),
+              isSkipped: optional(boolean()),
+            }),
+          ),
         }),
       ),
       null,

@@ -23,7 +23,12 @@ export default function DrillScreen({ navigation, route }) {
   return (
     <>
       {status === 'loading' && <Page />}
-      {status === 'empty' && (
+      {status === 'empty' && route.params.kind === 'mistakes' && (
+        <Page>
+          <Message icon="checkmark-done" title="No mistakes to review" />
+        </Page>
+      )}
+      {status === 'empty' && route.params.kind !== 'mistakes' && (
         <Page>
           <Message
             icon="volume-mute"

@@ -1,0 +1,36 @@
+import { lessonById } from '../lessons.js';
+import { DRILL_TOPICS } from '../questions/topics.js';
+import { isPass, percent } from '../scoring.js';
+
+const RECENT_ANSWERS = 20;
+// Fewer answers than this say nothing about a topic.
+const FEWEST_ANSWERS = 5;
+
+export const drillTopic = (id) => DRILL_TOPICS.find((topic) => topic.id === id);
+
+/** The topic that a session practised: a drill's own, or that of a lesson's first page. */
+export function topicPractised({ kind, topicId }) {
+  if (kind === 'drill') return drillTopic(topicId);
+  return kind === 'lesson' ? drillTopic(lessonById(topicId)?.topicIds[0]) : undefined;
+}
+
+/**
+ * How well each practised topic is known by its latest answers, the weakest first, as
+ * `{ id, title, isByEar, right, asked, isWeak }`. The `sources` are what readRecentAnswers gives.
+ */
+export function knownTopics(sources) {
+  const answersByTopic = new Map();
+  for (const source of sources) {
+    const topic = topicPractised(source);
+    if (topic) answersByTopic.set(topic, [...(answersByTopic.get(topic) ?? []), ...source.answers]);
+  }
+  return [...answersByTopic]
+    .filter(([, answers]) => answers.length >= FEWEST_ANSWERS)
+    .map(([{ id, title, isByEar }, answers]) => {
+      const recent = answers.sort(([a], [b]) => b - a).slice(0, RECENT_ANSWERS);
+      const right = recent.filter(([, correct]) => correct).length;
+      const asked = recent.length;
+      return { id, title, isByEar, right, asked, isWeak: !isPass(right, asked) };
+    })
+    .sort((a, b) => percent(a.right, a.asked) - percent(b.right, b.asked));
+}
