@@ -5,7 +5,7 @@ import { readKeptPairs } from './words.js';
 
 const WORDS_AT_ONCE = 4000;
 
-async function addNew(tx, offered, sectionId) {
+async function addNew(tx, offered, sectionId, newIds) {
   const valid = offered.flatMap(({ source = 'custom', ...fields }) => {
     const { word, errors } = validateWord(fields, Infinity);
     return Object.keys(errors).length === 0 ? [{ ...word, source, key: pairKey(word) }] : [];
@@ -17,7 +17,7 @@ async function addNew(tx, offered, sectionId) {
   const createdAt = tx.now();
   const words = valid
     .filter(({ key }) => !taken.has(key) && taken.add(key))
-    .map((word) => ({ ...word, id: tx.newId(), sectionId, createdAt, deleted: false }));
+    .map((word, at) => ({ ...word, id: newIds[at], sectionId, createdAt, deleted: false }));
   const ids = words.map(({ id }) => id);
   await saveRecords(tx, 'word', words);
   await ensureCards(tx, ids);
@@ -29,9 +29,14 @@ async function addNew(tx, offered, sectionId) {
  * and gives their ids. Their cards come in at the daily rate, in this order.
  */
 export async function studyWords(tx, offered, sectionId = null, onProgress = () => {}) {
+  // In order, so that each table's index is written front to back.
+  const newIds = offered.map(() => tx.newId()).sort();
   const ids = [];
   for (let start = 0; start < offered.length; start += WORDS_AT_ONCE) {
-    ids.push(...(await addNew(tx, offered.slice(start, start + WORDS_AT_ONCE), sectionId)));
+    const [words, theirIds] = [offered, newIds].map((all) =>
+      all.slice(start, start + WORDS_AT_ONCE),
+    );
+    ids.push(...(await addNew(tx, words, sectionId, theirIds)));
     onProgress(Math.min(1, (start + WORDS_AT_ONCE) / offered.length));
   }
   await holdCards(tx, ids, 'queued');

@@ -77,7 +77,7 @@ export const readWordsSpelt = (tx, spellings) =>
 export async function withoutOwnTwins(tx, sections) {
   const rows = await tx.all(
     'SELECT sectionId, hu, en FROM words WHERE NOT deleted AND sectionId IN (SELECT value FROM json_each(?))',
-    JSON.stringify(sections.map(({ id }) => id)),
+    JSON.stringify(sections.filter(({ words }) => words.length > 0).map(({ id }) => id)),
   );
   return sections.map((section) => {
     const twins = rows.filter((row) => row.sectionId === section.id && isAmong(section.words, row));

@@ -16,16 +16,18 @@ import { isWorkbookPart, workbookTables } from './workbook.js';
 // In one that `isPlain`, nothing is markup, and one that `isExport` was written by this app.
 
 const OTHER_KIND = 'This is not a word list that can be read. Save it as .xlsx, CSV or text.';
-const ENCODINGS = /^(UTF-8|UTF-16..|windows-125[02]|ISO-8859-[12])$/;
+const CODE_PAGES = /^(windows-125[02]|ISO-8859-[12])$/;
 const DETECTED_BYTES = 2 ** 16;
 
 function decoded(bytes) {
   checkUnpackedSize(bytes.length);
   const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 16) & ~1;
   const guesses = analyse(bytes.subarray(start, start + DETECTED_BYTES));
-  const text = new TextDecoder(guesses.find(({ name }) => ENCODINGS.test(name))?.name).decode(
-    bytes,
-  );
+  // On a few words it may rank a code page above flawless UTF-8, which is never chance.
+  const guess =
+    guesses.find(({ name, confidence }) => /^UTF-(8|16)/.test(name) && confidence >= 80) ??
+    guesses.find(({ name }) => CODE_PAGES.test(name));
+  const text = new TextDecoder(guess?.name ?? 'windows-1250').decode(bytes);
   if (text.includes('\0') || text.startsWith('%PDF') || text.startsWith('{\\rtf')) {
     throw new ImportRefusal(OTHER_KIND);
   }

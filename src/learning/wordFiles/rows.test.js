@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { queryDatabase } from '../../../scripts/commands/words.js';
+import { allLemmas } from '../dictionary/entries.js';
 import { pairKey, validateWord } from '../wordRules.js';
 import { exportFile } from './exportFile.js';
 import { fileTables } from './fileTables.js';
@@ -70,6 +71,17 @@ test.each([
   ],
 ])('%j keeps its first row whole', async (text, line) => {
   expect((await linesIn(text))[0]).toEqual(line);
+});
+
+test('the shortest files are read in their own encoding', async () => {
+  const words = allLemmas().filter((lemma) => /^[a-záéíóöőúüű]+$/.test(lemma));
+  const inCodePage = (text) => Buffer.from(text.replace(/ő/g, 'õ').replace(/ű/g, 'û'), 'latin1');
+  for (const hu of fc.sample(fc.constantFrom(...words), 150)) {
+    const text = `${hu}\tthe word`;
+    for (const bytes of [text, inCodePage(text), Buffer.from(`\ufeff${text}`, 'utf16le')]) {
+      expect(await linesIn(bytes)).toEqual([[hu, 'the word']]);
+    }
+  }
 });
 
 test('a bare list of Hungarian words gets its meanings, and a form is offered its word', async () => {
