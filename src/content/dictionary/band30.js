@@ -2950,4 +2950,560 @@ megvilágít|v|to light; to shed light on
 megvon|v|to withdraw {valamit, valakitől}
 megzenésít|v|to set to music
 megzörget|v|to rattle
+akadálymentes|adj|accessible (for wheelchairs)
+alapfok|n|elementary level
+alaprajz|n|floor plan
+alkalmazottság|n|employment
+állatkereskedés|n|pet shop
+állatmenhely|n|animal shelter
+állólámpa|n|floor lamp
+álláshirdetés|n|job advertisement
+alvóváros|n|dormitory town
+aranyérem|n|gold medal
+ezüstérem|n|silver medal
+arcszín|n|complexion
+árengedmény|n|discount
+arckrém|n|face cream
+asztalfoglalás|n|table reservation
+autóbérlés|n|car hire; car rental
+autókölcsönző|n|car hire firm
+autómosó|n|car wash
+autóút|n|main road; drive
+babakocsi|n|pram; stroller
+babaház|n|doll's house
+bádogdoboz|n|tin box
+bankfiók|n|bank branch
+barackpálinka|n|apricot brandy
+barkácsbolt|n|DIY shop; hardware store
+belépőjegy|n|admission ticket
+belépődíj|n|admission fee
+benzinkutas|n|petrol station attendant
+bérbeadó|n|landlord
+bérház|n|tenement; apartment building
+bevásárlólista|n|shopping list
+bicikliút|n|cycle path
+bográcsgulyás|n|goulash cooked in a cauldron
+borosüveg|n|wine bottle
+borospohár|n|wine glass
+borotvahab|n|shaving foam
+bőrkabát|n|leather jacket
+búcsúbuli|n|farewell party
+burgonyapüré|n|mashed potato
+buszjegy|n|bus ticket
+buszpályaudvar|n|bus station
+bútorozott|adj|furnished
+cipőbolt|n|shoe shop
+cipőfűző|n|shoelace
+cukortartó|n|sugar bowl
+csaptelep|n|mixer tap
+csempe|n|wall tile
+cserépkályha|n|tiled stove
+csigatészta|n|small spiral soup pasta
+csillagjegy|n|star sign
+csomagküldés|n|sending of parcels
+csoportkép|n|group photo
+csúcsforgalom|n|rush hour
+csuklás|n|hiccup
+délelőtti|adj|morning
+derékfájás|n|lower back pain
+diákigazolvány|n|student card
+diákmunka|n|student job
+diákszálló|n|student hostel
+diplomamunka|n|thesis
+diplomaosztó|n|graduation ceremony
+díszterem|n|ceremonial hall
+dombvidék|n|hill country
+ebédlőasztal|n|dining table
+édességbolt|n|sweet shop
+edzőcipő|n|trainer; sneaker
+egyenleg|n|balance (of an account)
+elemlámpa|n|torch; flashlight
+életkörülmény|n|living condition
+életszínvonal|n|standard of living
+élelmiszeripar|n|food industry
+előfizetés|n|subscription
+előfizető|n|subscriber
+elsősegélynyújtás|n|giving first aid
+emléktábla|n|memorial plaque
+énekóra|n|singing lesson
+erdőtűz|n|forest fire
+érettségiző|n|school leaver
+esőcsepp|n|raindrop
+étcsokoládé|n|dark chocolate
+tejcsokoládé|n|milk chocolate
+ételallergia|n|food allergy
+étvágytalanság|n|loss of appetite
+evezés|n|rowing
+évzáró|n|end-of-year ceremony
+fagyasztott|adj|frozen (of food)
+falinaptár|n|wall calendar
+falunap|n|village fête
+faluház|n|village hall
+fatányéros|n|mixed grill on a wooden platter
+fazekasság|n|pottery
+fehérrépa|n|parsley root
+fejhallgató|n|headphones
+felnőttkor|n|adulthood
+felnőttoktatás|n|adult education
+fényképalbum|n|photo album
+fenyőerdő|n|pine forest
+férfinév|n|man's name
+fitneszterem|n|gym
+fizetésnap|n|payday
+fogtömés|n|filling (of a tooth)
+fogpiszkáló|n|toothpick
+fogyókúra|n|slimming diet
+fodrászat|n|hairdresser's
+folyószámla|n|current account; checking account
+forralt bor|nphr|mulled wine
+főzőlap|n|hob; stovetop
+főzőtanfolyam|n|cookery course
+főpályaudvar|n|central station
+főszezon|n|high season
+futballmeccs|n|football match; soccer game
+futócipő|n|running shoe
+futópad|n|treadmill
+fülfájás|n|earache
+fürdőnadrág|n|swimming trunks
+fürdőváros|n|spa town
+fűszernövény|n|herb
+fűszerpaprika|n|paprika (the spice)
+füstjelző|n|smoke alarm
+gabonapehely|n|breakfast cereal
+gázóra|n|gas meter
+gázpedál|n|accelerator
+gázszámla|n|gas bill
+villanyszámla|n|electricity bill
+gesztenyepüré|n|chestnut purée
+gipszkötés|n|plaster cast
+gombaleves|n|mushroom soup
+gombászik|v|to pick mushrooms
+gombostű|n|pin
+görkorcsolya|n|roller skate
+gyalogátkelő|n|pedestrian crossing
+gyalogtúra|n|hike
+gyerekágy|n|child's bed
+gyerekülés|n|child seat
+gyermeknap|n|Children's Day
+gyógytea|n|herbal tea
+gyógyvíz|n|medicinal water
+gyorsétterem|n|fast-food restaurant
+gyümölcsfa|n|fruit tree
+gyümölcssaláta|n|fruit salad
+habfürdő|n|bubble bath
+hagyományőrző|adj|tradition-keeping
+hajóállomás|n|landing stage
+hajókirándulás|n|boat trip
+hajszín|n|hair colour
+szemszín|n|eye colour
+hálóing|n|nightdress; nightgown
+hangüzenet|n|voice message
+harangszó|n|sound of bells
+határátlépés|n|crossing the border
+hátizsákos|adj|with a backpack
+házibuli|n|house party
+hazaút|n|journey home
+hazaszeretet|n|love of one's country
+hegycsúcs|n|peak
+hegyoldal|n|hillside; mountainside
+hegyvidék|n|highlands
+hegymászás|n|mountaineering
+helyfoglalás|n|seat booking
+helytörténet|n|local history
+hentesüzlet|n|butcher's shop
+hidegtál|n|cold platter
+hirdetőtábla|n|noticeboard; bulletin board
+hírlevél|n|newsletter
+hólapát|n|snow shovel
+hópehely|n|snowflake
+homokozó|n|sandpit; sandbox
+horkolás|n|snoring
+hőlégballon|n|hot-air balloon
+hulladékgyűjtés|n|waste collection
+húsgolyó|n|meatball
+hűtőmágnes|n|fridge magnet
+időjárás-jelentés|n|weather report
+illatszer|n|perfume; toiletry
+illatszerbolt|n|chemist's; drugstore (for toiletries)
+ingázó|n|commuter
+ingatlaniroda|n|estate agency
+internetkapcsolat|n|internet connection
+iratgyűjtő|n|document folder
+irodaház|n|office block
+iskolatárs|n|schoolmate
+iskolatáska|n|school bag
+iskolaév|n|school year
+iskolaudvar|n|schoolyard
+ismerkedés|n|getting to know people
+ivókút|n|drinking fountain
+izomláz|n|muscle soreness
+játékbolt|n|toy shop
+játékvezető|n|referee
+jégcsap|n|icicle
+jégeső|n|hail
+jégkocka|n|ice cube
+jégpálya|n|ice rink
+jegyellenőr|n|ticket inspector
+jegyzetfüzet|n|notebook
+jelnyelv|n|sign language
+jelzőtábla|n|road sign
+juhtúró|n|ewe's curd cheese
+kajakozik|v|to kayak
+kakaós|adj|with cocoa
+kakukkfű|n|thyme
+kamatmentes|adj|interest-free
+karácsonyfadísz|n|Christmas tree ornament
+karosszék|n|armchair
+kártyabirtokos|n|cardholder
+kávéscsésze|n|coffee cup
+kávészünet|n|coffee break
+kávéskanál|n|coffee spoon
+képkeret|n|picture frame
+képtár|n|art gallery
+keresztrejtvény|n|crossword
+kertészet|n|gardening; garden centre
+kerthelyiség|n|garden (of a restaurant)
+készpénzfelvétel|n|cash withdrawal
+kétszobás|adj|two-room
+háromszobás|adj|three-room
+kézkrém|n|hand cream
+kézmosás|n|hand-washing
+kilátótorony|n|lookout tower
+kirándulóhely|n|beauty spot
+kisállat|n|small animal; pet
+kisbolt|n|corner shop
+kisvállalkozás|n|small business
+kisvasút|n|narrow-gauge railway
+kocsibeálló|n|parking space; carport
+kocsikulcs|n|car key
+koncertterem|n|concert hall
+konyhabútor|n|kitchen units
+konyhakert|n|kitchen garden
+konyhaszekrény|n|kitchen cupboard
+korhatár|n|age limit
+korosztály|n|age group
+könyvjelző|n|bookmark
+könyvszekrény|n|bookcase
+környezetszennyezés|n|pollution
+kötőtű|n|knitting needle
+központozás|n|punctuation
+idézőjel|n|quotation mark
+pontosvessző|n|semicolon
+szóköz|n|space (between words)
+kristálycukor|n|granulated sugar
+krumplileves|n|potato soup
+kulcstartó|n|key ring
+kultúrház|n|community arts centre
+kutyaól|n|kennel
+különóra|n|private lesson
+lakásfelújítás|n|home renovation
+lakáskulcs|n|door key
+lakóautó|n|camper van
+lámpaoszlop|n|lamp post
+lánybúcsú|n|hen party; bachelorette party
+leckekönyv|n|student record book
+légiposta|n|airmail
+lekvárosüveg|n|jam jar
+lemezbolt|n|record shop
+lencseleves|n|lentil soup
+levelezés|n|correspondence
+levelezőlap|n|postcard
+levélpapír|n|writing paper
+levestészta|n|soup noodles
+leveskocka|n|stock cube
+libacomb|n|goose leg
+lovaskocsi|n|horse and cart
+lovarda|n|riding school
+lottószelvény|n|lottery ticket
+madárcsicsergés|n|birdsong
+madáretető|n|bird feeder
+magánóra|n|private lesson
+magánrendelő|n|private practice
+magyaróra|n|Hungarian lesson
+magyaros|adj|Hungarian-style
+májkrém|n|liver pâté
+margarin|n|margarine
+matekóra|n|maths lesson
+meggyleves|n|sour cherry soup
+melegszendvics|n|toasted open sandwich
+mellékállás|n|second job
+mélygarázs|n|underground car park
+mentőmellény|n|life jacket
+mérleghinta|n|seesaw
+mesekönyv|n|storybook
+mesterképzés|n|master's course
+alapképzés|n|bachelor's course
+metróvonal|n|metro line
+minimálbér|n|minimum wage
+mobilszám|n|mobile number
+mosdókagyló|n|washbasin
+mosószer|n|detergent
+motorcsónak|n|motorboat
+mozijegy|n|cinema ticket
+munkaasztal|n|workbench; desk
+munkabér|n|wage
+munkahét|n|working week
+munkaruha|n|work clothes
+munkatapasztalat|n|work experience
+műfordító|n|literary translator
+művelődési|adj|cultural
+nagycsalád|n|large family
+nagykövetségi|adj|embassy
+nagytakarítás|n|spring cleaning
+napelem|n|solar panel
+napsütéses|adj|sunny
+napszúrás|n|sunstroke
+négyévente|adv|every four years
+néptáncos|n|folk dancer
+névsor|n|list of names; register
+névtábla|n|nameplate
+nézőtér|n|auditorium
+nőnap|n|Women's Day
+nyakfájás|n|neck pain
+nyársal|v|to roast on a spit
+nyelvlecke|n|language lesson
+nyelvtani|adj|grammatical
+nyelvtanuló|n|language learner
+nyomógomb|n|push button
+nyugágy|n|deckchair
+nyugdíjkorhatár|n|retirement age
+olajbogyó|n|olive
+olívaolaj|n|olive oil
+olvasójegy|n|library card
+olvasószemüveg|n|reading glasses
+oltási|adj|vaccination
+órabér|n|hourly wage
+óraátállítás|n|changing of the clocks
+orgonista|n|organist
+országhatár|n|national border
+osztályfőnök|n|form teacher; homeroom teacher
+osztálykirándulás|n|class trip
+osztálytalálkozó|n|class reunion
+osztályzat|n|mark; grade
+otthonteremtés|n|setting up a home
+óvodapedagógus|n|kindergarten teacher
+önkéntesség|n|volunteering
+öregkor|n|old age
+őrölt|adj|ground (of spice or coffee)
+padlószőnyeg|n|fitted carpet
+palackozott|adj|bottled
+pályaválasztás|n|choice of career
+paradicsomleves|n|tomato soup
+parkolójegy|n|parking ticket
+parkolóóra|n|parking meter
+parkolóház|n|multi-storey car park
+pecsenyezsír|n|dripping
+pelenkáz|v|to change a nappy; to change a diaper
+pénzfeldobás|n|toss of a coin
+pénzösszeg|n|sum of money
+piactér|n|marketplace
+pihenőnap|n|day of rest
+pihenőhely|n|rest area
+pingpongozik|v|to play table tennis
+porcelánbolt|n|china shop
+portörlő|n|duster
+postaköltség|n|postage
+pótágy|n|extra bed
+pótvizsga|n|resit; make-up exam
+próbaidőszak|n|trial period
+pulykamell|n|turkey breast
+rádióadó|n|radio station
+rádióműsor|n|radio programme
+rajzóra|n|art lesson
+rajztanár|n|art teacher
+receptkönyv|n|recipe book
+délutánonként|adv|in the afternoons
+régiség|n|antique
+régiségbolt|n|antique shop
+repülőjárat|n|flight
+rizibizi|n|rice with peas
+rokonlátogatás|n|visit to relatives
+romkocsma|n|ruin bar
+rózsabokor|n|rose bush
+röplabdázik|v|to play volleyball
+ruhabolt|n|clothes shop
+ruhaszárító|n|clothes airer
+ruhatár|n|cloakroom; wardrobe (one's clothes)
+sajttál|n|cheese board
+sakktábla|n|chessboard
+sárgaborsó|n|yellow split pea
+sebességváltó|n|gearbox; gearshift
+sebességkorlátozás|n|speed limit
+segélyhívó|n|emergency number
+csirkehús|n|chicken (meat)
+sétahajó|n|pleasure boat
+sírkert|n|cemetery
+sörösüveg|n|beer bottle
+sörfőzde|n|brewery
+sportág|n|sport (a branch)
+sportcsarnok|n|sports hall
+sportegyesület|n|sports club
+sportpálya|n|sports ground
+strandröplabda|n|beach volleyball
+szabadstrand|n|free beach
+szabadidős|adj|leisure
+szájfény|n|lip gloss
+szakdolgozat|n|thesis
+szakképzés|n|vocational training
+szakképzettség|n|vocational qualification
+szakmunkásképző|n|trade school
+szállásfoglalás|n|booking of accommodation
+szálláshely|n|place to stay
+számlázás|n|invoicing
+szaunázik|v|to take a sauna
+szégyenérzet|n|sense of shame
+szelektíven|adv|selectively
+szélcsend|n|calm (no wind)
+szélerőmű|n|wind farm; wind turbine
+személyazonosító|adj|identifying; identity
+személygépkocsi|n|[formal] passenger car
+személyzeti|adj|staff; personnel
+szemetesláda|n|rubbish bin; trash can
+szemétszállítás|n|refuse collection
+szendvicskenyér|n|sandwich loaf
+szerelmeslevél|n|love letter
+szerszámosláda|n|toolbox
+szilvafa|n|plum tree
+szilvalekvár|n|plum jam
+szilvapálinka|n|plum brandy
+szilveszterezik|v|to celebrate New Year's Eve
+színházjegy|n|theatre ticket
+szívinfarktus|n|heart attack
+szívószál|n|drinking straw
+szobafoglalás|n|room booking
+szobakulcs|n|room key
+szobanövény|n|house plant
+szobaszám|n|room number
+szomszédasszony|n|neighbour (a woman)
+szórakozóhely|n|night spot
+szótagol|v|to split into syllables
+szótárfüzet|n|vocabulary notebook
+szőlőfürt|n|bunch of grapes
+szőlőhegy|n|vineyard hill
+szőlőtőke|n|vine
+szőnyegpadló|n|fitted carpet
+szúnyogcsípés|n|mosquito bite
+szúnyogháló|n|mosquito net
+születésszám|n|birth rate
+tagdíj|n|membership fee
+tájház|n|folk house museum
+tánciskola|n|dance school
+táncóra|n|dance lesson
+tánccsoport|n|dance group
+tankolás|n|filling up (with fuel)
+tanterv|n|curriculum
+tanulóvezető|n|learner driver
+tanúsítvány|n|certificate
+társalgási|adj|conversational
+tartósítószer|n|preservative
+távfűtés|n|district heating
+távmunka|n|remote work
+távoktatás|n|distance learning
+taxiállomás|n|taxi rank
+teáscsésze|n|teacup
+teáskanál|n|teaspoon
+teherautó-sofőr|n|lorry driver; truck driver
+tehervonat|n|goods train; freight train
+tejeskávé|n|milky coffee
+tejtermék|n|dairy product
+telefonszámla|n|phone bill
+telefontöltő|n|phone charger
+télikert|n|conservatory
+templomtorony|n|church tower
+teniszpálya|n|tennis court
+teniszütő|n|tennis racket
+természetjáró|n|hiker
+természetvédelem|n|nature conservation
+testmagasság|n|height (of a person)
+testnevelés|n|physical education
+testsúly|n|body weight
+testvérváros|n|twin town; sister city
+tévésorozat|n|TV series
+tisztítószer|n|cleaning product
+tojásrántotta|n|scrambled eggs
+tojássárgája|n|egg yolk
+tornaóra|n|PE lesson
+törzsvásárló|n|regular customer
+történelemtanár|n|history teacher
+tudakozó|n|enquiry office; directory enquiries
+túrabakancs|n|hiking boot
+túraútvonal|n|hiking route
+turistaház|n|hikers' hostel
+turistaút|n|marked trail
+túrógombóc|n|curd cheese dumpling
+túrótorta|n|cheesecake
+tűzoltóautó|n|fire engine
+tyúkhúsleves|n|chicken soup
+uborkasaláta|n|cucumber salad
+ugrókötél|n|skipping rope; jump rope
+újrahasznosítás|n|recycling
+újszövetség|n|New Testament
+úszásoktatás|n|swimming lessons
+úszómedence|n|swimming pool
+úszósapka|n|swimming cap
+utasbiztosítás|n|travel insurance
+utcanév|n|street name
+utcasarok|n|street corner
+útelágazás|n|fork in the road
+útiköltség|n|travel costs
+útiterv|n|itinerary
+útkereszteződés|n|crossroads; intersection
+útlezárás|n|road closure
+utószezon|n|low season (after the summer)
+üdülőhely|n|holiday resort
+üdvözlőlap|n|greetings card
+ügyeleti|adj|on-call
+üvegpohár|n|drinking glass
+üzemzavar|n|breakdown; malfunction
+üzletközpont|n|shopping centre
+vacsoravendég|n|dinner guest
+vadaspark|n|wildlife park
+vakvezető|adj|guide (of a dog)
+választóvonal|n|dividing line
+vámvizsgálat|n|customs check
+várakozási|adj|waiting
+várólista|n|waiting list
+várrom|n|castle ruin
+szombati|adj|Saturday
+pénteki|adj|Friday
+csütörtöki|adj|Thursday
+szerdai|adj|Wednesday
+keddi|adj|Tuesday
+hétfői|adj|Monday
+vásárfia|n|present from a fair
+védőszemüveg|n|goggles
+végösszeg|n|total
+vendégeskedik|v|to stay as a guest {valakinél}
+vendégkönyv|n|visitors' book
+vendégmunkás|n|guest worker
+vendégség|n|visit; party (of guests)
+vércukor|n|blood sugar
+vérnyomásmérő|n|blood pressure monitor
+világnyelv|n|world language
+világváros|n|metropolis
+villamosmegálló|n|tram stop
+villanykapcsoló|n|light switch
+villanyrendőr|n|[informal] traffic light
+villanytűzhely|n|electric cooker
+virágcserép|n|flowerpot
+virágpor|n|pollen
+viszontlátás|n|seeing again; reunion
+vízhólyag|n|blister
+vízibicikli|n|pedalo
+vízmelegítő|n|water heater
+vizsgaidőszak|n|exam period
+vizsgázó|n|exam candidate
+vonatjegy|n|train ticket
+vonatút|n|train journey
+zárthelyi|n|written test (at university)
+zászlórúd|n|flagpole
+zeneiskola|n|music school
+zeneszám|n|piece of music; track
+zöldövezet|n|green belt; leafy district
+zöldségleves|n|vegetable soup
+zongoraóra|n|piano lesson
+zuhanyfülke|n|shower cubicle
+zúzmara|n|hoar frost
+zsebszótár|n|pocket dictionary
+zsúfoltság|n|crowding
 `;
