@@ -51,7 +51,7 @@ test('a passed lesson offers and unlocks the next, and stays passed after a relo
   await expect(card(page, /^2\. Consonants.*locked/)).toBeDisabled();
   await card(page, /^1\. Vowels/).click();
   await inspect(page, 'lesson-card');
-  for (const _ of lessonById('vowels').cards) await press(page, 'Next');
+  for (let left = lessonById('vowels').cards.length; left > 0; left--) await press(page, 'Next');
   await inspect(page, 'lesson-words');
   await press(page, 'Next');
   await inspect(page, 'lesson-dialogue');
