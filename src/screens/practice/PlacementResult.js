@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import AppText from '../../components/AppText.js';
 import Finale from '../../components/artwork/Finale.js';
@@ -10,10 +10,26 @@ import Reaction from '../../components/Reaction.js';
 import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
 import { usePresentation } from '../../state/usePresentation.js';
+import TodayButton from './TodayButton.js';
+
+function WaysOn({ lesson: { id, order } }) {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  if (params?.inToday) return <TodayButton />;
+  return (
+    <>
+      <Button
+        label={`Start lesson ${order}`}
+        onPress={() => navigation.replace('Lesson', { lessonId: id })}
+      />
+      <Button label="Done" kind="secondary" onPress={() => navigation.goBack()} />
+    </>
+  );
+}
 
 export default function PlacementResult({ run: { unit, saving, retrySave } }) {
-  const navigation = useNavigation();
-  const { id, order } = lessonById(unit.lessonIds[0]);
+  const lesson = lessonById(unit.lessonIds[0]);
+  const { order } = lesson;
   const presentation = usePresentation([{ type: 'placed', isAtStart: order === 1 }]);
   const title = `Start at unit ${unit.number}: ${unit.title}`;
   useEffect(() => {
@@ -39,11 +55,7 @@ export default function PlacementResult({ run: { unit, saving, retrySave } }) {
                 Lessons 1 to {order} are open. If this one is too hard, go back to any of them.
               </AppText>
             )}
-            <Button
-              label={`Start lesson ${order}`}
-              onPress={() => navigation.replace('Lesson', { lessonId: id })}
-            />
-            <Button label="Done" kind="secondary" onPress={() => navigation.goBack()} />
+            <WaysOn lesson={lesson} />
           </>
         )}
         <DoubleTapShield />
