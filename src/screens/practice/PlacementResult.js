@@ -1,15 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
 import AppText from '../../components/AppText.js';
 import Finale from '../../components/artwork/Finale.js';
 import Button from '../../components/Button.js';
-import DoubleTapShield from '../../components/DoubleTapShield.js';
-import Message from '../../components/Message.js';
 import Page from '../../components/Page.js';
 import Reaction from '../../components/Reaction.js';
-import { announce } from '../../device/screenReader';
 import { lessonById } from '../../learning/lessons.js';
 import { usePresentation } from '../../state/usePresentation.js';
+import ResultSheet from '../drill/ResultSheet.js';
 import TodayButton from './TodayButton.js';
 
 function WaysOn({ lesson: { id, order } }) {
@@ -31,15 +28,14 @@ export default function PlacementResult({ run: { unit, saving, retrySave } }) {
   const lesson = lessonById(unit.lessonIds[0]);
   const { order } = lesson;
   const presentation = usePresentation([{ type: 'placed', isAtStart: order === 1 }]);
-  const title = `Start at unit ${unit.number}: ${unit.title}`;
-  useEffect(() => {
-    announce(title);
-  }, [title]);
 
   return (
     <Page>
       <Finale presentation={presentation} />
-      <Message icon="compass" title={title} text={`${unit.stage}. ${unit.goal}`}>
+      <ResultSheet title={`Start at unit ${unit.number}: ${unit.title}`}>
+        <AppText centred>
+          {unit.stage} · {unit.goal}
+        </AppText>
         <Reaction presentation={presentation} />
         {saving === 'failed' ? (
           <>
@@ -58,8 +54,7 @@ export default function PlacementResult({ run: { unit, saving, retrySave } }) {
             <WaysOn lesson={lesson} />
           </>
         )}
-        <DoubleTapShield />
-      </Message>
+      </ResultSheet>
     </Page>
   );
 }
