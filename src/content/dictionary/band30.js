@@ -2953,7 +2953,6 @@ megzörget|v|to rattle
 akadálymentes|adj|accessible (for wheelchairs)
 alapfok|n|elementary level
 alaprajz|n|floor plan
-alkalmazottság|n|employment
 állatkereskedés|n|pet shop
 állatmenhely|n|animal shelter
 állólámpa|n|floor lamp
@@ -3506,4 +3505,382 @@ zuhanyfülke|n|shower cubicle
 zúzmara|n|hoar frost
 zsebszótár|n|pocket dictionary
 zsúfoltság|n|crowding
+ablaküveg|n|window pane
+ablakkeret|n|window frame
+adócsalás|n|tax fraud
+adómentes|adj|tax-free
+adományozó|n|donor
+adatlopás|n|data theft
+ajándékbolt|n|gift shop
+ajándékutalvány|n|gift voucher
+ajtókilincs|n|door handle
+akácfa|n|acacia; black locust
+akácméz|n|acacia honey
+akaraterő|n|willpower
+alapítólevél|n|founding charter
+alapkő|n|foundation stone
+alapszó|n|base word
+alapterületű|adj|with a floor area of
+alkalmazkodás|n|adaptation
+államhatár|n|state border
+államnyelv|n|official state language
+állampolgári|adj|civic; citizen's
+államvizsga|n|state exam
+állatbarát|n|animal lover
+állattartás|n|keeping of animals
+állattenyésztés|n|animal husbandry
+állóképesség|n|stamina
+alulmúl|v|to fall short of
+alulértékel|v|to undervalue
+alváshiány|n|lack of sleep
+anyagköltség|n|cost of materials
+anyanyelvi|adj|native (of language)
+apróhirdetés|n|small ad; classified ad
+aranykor|n|golden age
+aranyszínű|adj|golden
+ártalmatlanít|v|to make harmless
+árucsarnok|n|market hall
+árvízvédelem|n|flood protection
+ásványvizes|adj|for mineral water
+átlagéletkor|n|average age
+átlagfizetés|n|average salary
+átlagsebesség|n|average speed
+átmenetileg|adv|temporarily
+átutalási|adj|transfer (of money)
+babkávé|n|real coffee
+bányaváros|n|mining town
+barlangrajz|n|cave painting
+békeidő|n|peacetime
+beltéri|adj|indoor
+kültéri|adj|outdoor
+bérlakás|n|rented flat
+beszédkészség|n|speaking skills
+beszédtéma|n|topic of conversation
+beszélgetőtárs|n|conversation partner
+betegágy|n|sickbed
+betegbiztosítás|n|health insurance
+betűrend|n|alphabetical order
+betűtípus|n|typeface; font
+bevásárlótáska|n|shopping bag
+bizonylat|n|receipt; voucher
+borkészítés|n|winemaking
+borospalack|n|wine bottle
+bőrszín|n|skin colour
+bronzkor|n|Bronze Age
+vaskor|n|Iron Age
+búcsúbeszéd|n|farewell speech
+búvárkodik|v|to go diving
+búzamező|n|wheat field
+búzavirág|n|cornflower
+cégtábla|n|shop sign
+célállomás|n|destination
+célnyelv|n|target language
+címjegyzék|n|address list
+cipőméret|n|shoe size
+cukorszint|n|sugar level
+családlátogatás|n|family visit
+családtervezés|n|family planning
+csapatsport|n|team sport
+cserkésztábor|n|scout camp
+csillagvizsgáló|n|observatory
+csokiszelet|n|[informal] chocolate bar
+csomagolópapír|n|wrapping paper
+csónakázik|v|to go boating
+csonttörés|n|bone fracture
+dátumozás|n|dating (of a document)
+derékszög|n|right angle
+diákotthon|n|hall of residence
+díjszabás|n|scale of charges
+díszítés|n|decoration
+díszpolgár|n|honorary citizen
+díszvacsora|n|gala dinner
+dohányfüst|n|tobacco smoke
+domboldal|n|hillside
+dombtető|n|hilltop
+drótkerítés|n|wire fence
+éghajlatváltozás|n|climate change
+egészségház|n|health centre
+egyenjogúsít|v|to emancipate
+egyetemváros|n|university town
+együttlét|n|being together
+élelmiszerüzlet|n|grocery shop
+életcél|n|aim in life
+életkedv|n|zest for life
+életkori|adj|age-related
+élettapasztalat|n|experience of life
+élettársi|adj|of cohabiting partners
+életvitel|n|lifestyle
+ellenőrzőpont|n|checkpoint
+előadóművész|n|performing artist
+előkert|n|front garden
+élővilág|n|wildlife
+előváros|n|suburb
+emberismeret|n|knowledge of people
+emlékérem|n|commemorative medal
+energiatakarékos|adj|energy-saving
+érdekképviselet|n|representation of interests
+erdőszél|n|edge of a wood
+erkölcstan|n|ethics (the subject)
+értékhatár|n|value limit
+értékrend|n|set of values
+esküvői|adj|wedding
+esőerdő|n|rainforest
+ételmaradék|n|leftovers
+évezredes|adj|thousand-year-old
+fakitermelés|n|logging
+falfestmény|n|mural
+faliújság|n|bulletin board
+falumúzeum|n|village museum
+fatemplom|n|wooden church
+fegyvernem|n|branch of the armed forces
+fejlődésképes|adj|capable of development
+fejszámolás|n|mental arithmetic
+feladatlap|n|worksheet
+félállás|n|half-time job
+feliratos|adj|subtitled
+fénykor|n|heyday
+férfiruha|n|men's clothing
+festőművész|n|painter (an artist)
+filmfesztivál|n|film festival
+filmzene|n|film music
+fizetési mód|nphr|method of payment
+fizetésképtelen|adj|insolvent
+fogadóóra|n|office hour
+fogorvosi|adj|dental
+fogyasztóvédelem|n|consumer protection
+folyóvölgy|n|river valley
+forgalomkorlátozás|n|traffic restriction
+forrásvíz|n|spring water
+főépület|n|main building
+földgömb|n|globe
+földművelés|n|farming; tillage
+földterület|n|piece of land
+főmondat|n|main clause
+mellékmondat|n|subordinate clause
+főtantárgy|n|main subject
+főzőedény|n|cooking pot
+fröccsözik|v|to drink spritzers
+futballcsapat|n|football team; soccer team
+fürdőhely|n|bathing resort
+fűtőtest|n|radiator
+gabonaföld|n|cornfield
+gazdaasszony|n|farmer's wife
+gépgyár|n|engineering works
+gépipar|n|engineering industry
+gépkocsivezető|n|[formal] driver
+gondolatmenet|n|train of thought
+gőzmozdony|n|steam engine
+gyakorlóiskola|n|teacher training school
+gyalogút|n|footpath
+gyáripar|n|manufacturing industry
+gyárkémény|n|factory chimney
+gyermekotthon|n|children's home
+gyermeknevelés|n|bringing up children
+gyermektelen|adj|childless
+gyógyszeripar|n|pharmaceutical industry
+gyorsforgalmi|adj|express (of a road)
+gyökerezik|v|to be rooted {valamiben}
+gyűjtögetés|n|gathering; collecting
+hadtörténet|n|military history
+hagyománytisztelő|adj|respectful of tradition
+hajógyár|n|shipyard
+hajózás|n|shipping; sailing
+halászfalu|n|fishing village
+hallássérült|adj|hard of hearing
+hálózatépítés|n|network building
+hangfelvétel|n|sound recording
+hanglejtés|n|intonation
+hangsúlyos|adj|stressed; emphatic
+hangsúlytalan|adj|unstressed
+hangverseny|n|concert
+harangláb|n|belfry
+határállomás|n|border station
+határidőnapló|n|appointment diary
+határváros|n|border town
+hátrányos helyzetű|phr|disadvantaged
+háztető|n|roof
+hegyvonulat|n|mountain range
+helyesírási|adj|spelling
+helyismeret|n|local knowledge
+hidegfront|n|cold front
+melegfront|n|warm front
+hímzett|adj|embroidered
+hitoktatás|n|religious instruction
+hittan|n|religious education
+hóhatár|n|snow line
+homokbucka|n|sand dune
+honismeret|n|study of one's homeland
+horgásztó|n|fishing lake
+hőforrás|n|hot spring
+húsipar|n|meat industry
+idénymunka|n|seasonal work
+időhiány|n|lack of time
+időrend|n|chronological order
+időskor|n|old age
+igeragozás|n|conjugation
+ikergyermek|n|twin child
+imaház|n|house of prayer
+imakönyv|n|prayer book
+iparművész|n|applied artist
+iparosodás|n|industrialisation
+íráskészség|n|writing skills
+irattár|n|records office
+irodalomtörténet|n|history of literature
+iskolaigazgató|n|head teacher; principal
+iskolakezdés|n|start of school
+iskolarendszer|n|school system
+ismeretség|n|acquaintance; connection
+istenhozzád|n|farewell
+ízesítés|n|flavouring
+jégkorszak|n|ice age
+jegyespár|n|engaged couple
+jelentkezési lap|nphr|application form
+jogtanácsos|n|legal adviser
+jogutód|n|legal successor
+jókívánság|n|good wish
+jószomszédi|adj|neighbourly
+jövedelemadó|n|income tax
+jövőkép|n|vision of the future
+juhnyáj|n|flock of sheep
+kalandregény|n|adventure novel
+kamaraszínház|n|studio theatre
+kapcsolattartás|n|keeping in touch
+kapcsolattartó|n|contact person
+kastélypark|n|park of a mansion
+kegyhely|n|shrine
+kékfestő|n|blue-dyer
+kéktúra|n|the Blue Trail (a national footpath)
+kenyérsütés|n|baking of bread
+képzettség|n|qualification; training
+kérdőszó|n|question word
+keresetlen|adj|unaffected; blunt
+kereskedőház|n|trading house
+keresztút|n|crossroads; Stations of the Cross
+kétnyelvűség|n|bilingualism
+kézimunkázik|v|to do needlework
+kézművesség|n|handicraft
+kézművesvásár|n|craft fair
+kiadási|adj|of issue; of spending
+kifejezésmód|n|way of expressing oneself
+kirakodóvásár|n|open-air market
+királyválasztás|n|election of a king
+kisközség|n|small village
+kisnemes|n|member of the lesser nobility
+főnemes|n|magnate; aristocrat
+kiváltságlevél|n|charter of privileges
+kórházigazgató|n|hospital director
+kormányrendelet|n|government decree
+koronaékszer|n|crown jewel
+kórustag|n|choir member
+költségtérítés|n|reimbursement of costs
+könyvesbolti|adj|bookshop
+környezettudatos|adj|environmentally aware
+kötelességtudó|adj|dutiful
+közbeszéd|n|public discourse
+közélet|n|public life
+közintézmény|n|public institution
+köznyelv|n|standard spoken language
+közoktatás|n|public education
+közszolgálat|n|public service
+köztér|n|public space
+közterület|n|public area
+községháza|n|village hall; parish office
+közvélemény-kutatás|n|opinion poll
+kulturális örökség|nphr|cultural heritage
+külhoni|adj|living beyond the border
+külterület|n|outskirts
+belterület|n|built-up area
+lakáshiány|n|housing shortage
+lakóközösség|n|community of residents
+lakóépület|n|residential building
+látogatóközpont|n|visitor centre
+látogatottság|n|attendance
+leánygyermek|n|[formal] female child
+fiúgyermek|n|[formal] male child
+legénylakás|n|bachelor flat
+lélekszám|n|population (number of people)
+lemaradás|n|lag; backlog
+levéltári|adj|archival
+lovassport|n|equestrian sport
+lovagkor|n|age of chivalry
+magánbeszélgetés|n|private conversation
+magánszemély|n|private individual
+magánvállalkozás|n|private business
+magasföldszint|n|raised ground floor
+magyarlakta|adj|inhabited by Hungarians
+megélhetési|adj|of livelihood
+megismerkedés|n|getting acquainted
+megszólítás|n|form of address
+megyehatár|n|county border
+mellékjövedelem|n|extra income
+menekültügy|n|refugee affairs
+mennyiségi|adj|quantitative
+mesterember|n|craftsman
+mesterlevél|n|master craftsman's certificate
+mezőgazdász|n|agriculturist
+mondatszerkezet|n|sentence structure
+munkabírás|n|capacity for work
+munkaeszköz|n|tool (for work)
+munkaképtelen|adj|unable to work
+munkakeresés|n|job hunting
+munkaközvetítő|n|employment agency
+munkásosztály|n|working class
+művészettörténet|n|history of art
+nádtető|n|thatched roof
+nagybirtok|n|large estate
+nagyvállalat|n|large company
+napirendre tér|vphr|to move on from {valami felett}
+napszak|n|time of day
+nemzetgyűlés|n|national assembly
+nemzetiségi|adj|of a national minority
+nemzetőr|n|national guardsman
+nemzettudat|n|national consciousness
+népcsoport|n|ethnic group
+néphagyomány|n|folk tradition
+népköztársaság|n|people's republic
+népmonda|n|folk legend
+néprajz|n|ethnography
+népvándorlás|n|migration of peoples
+névelírás|n|misspelling of a name
+névváltozás|n|change of name
+növénytermesztés|n|growing of crops
+nyelvcsalád|n|language family
+nyelvérzék|n|feel for languages
+nyelvhasználat|n|use of language
+nyelvismeret|n|knowledge of a language
+nyelvrokon|n|people speaking a related language
+nyelvújítás|n|language reform
+okiratmásolat|n|copy of a document
+olvasottság|n|wide reading; readership
+önkormányzati választás|nphr|local election
+öregségi|adj|old-age
+örökbefogadott|adj|adopted
+összetartozás|n|belonging together
+párválasztás|n|choosing a partner
+pásztorkutya|n|sheepdog
+példamondat|n|example sentence
+pénzkereset|n|earning money
+rokonsági|adj|of kinship
+szabadságjog|n|civil liberty
+szavazólap|n|ballot paper
+szerzetesi|adj|monastic
+szokásjog|n|customary law
+szóösszetétel|n|compound word
+szótári|adj|dictionary
+szövegértés|n|reading comprehension
+tanítványi|adj|of a pupil
+tanyasi|adj|living on a farmstead
+településnév|n|name of a town or village
+tiszteletpéldány|n|complimentary copy
+tulajdonjog|n|ownership
+tulajdonnév|n|proper noun
+köznév|n|common noun
+udvarház|n|manor house
+utazóközönség|n|travelling public
+városlakó|n|town dweller
+véleménynyilvánítás|n|expression of opinion
+világnézet|n|world view
+visszaemlékezés|n|recollection
+vonzáskörzet|n|catchment area
+zarándoklat|n|pilgrimage
 `;
