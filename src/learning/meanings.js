@@ -11,13 +11,23 @@ export const sensesOf = (gloss) =>
     .map((sense) => sense.trim().replace(/^(to|an?|the) |[.!?…]+$/g, ''))
     .filter(Boolean);
 
-/** Words of one spelling, grouped in their order by the senses that their `en` share. */
+const FILLERS =
+  /^(some(one|body|thing|where)|oneself|with|from|into|that|down|over|away|make|take)$/;
+
+/** What tells a meaning: its senses, and the "cherry" of "sweet cherry". */
+function signsOf(gloss) {
+  const senses = sensesOf(gloss);
+  const words = senses.join(' ').match(/\p{L}{4,}/gu) ?? [];
+  return [normalise(gloss), ...senses, ...words.filter((word) => !FILLERS.test(word))];
+}
+
+/** Words of one spelling, grouped in their order by the meanings that their `en` share. */
 export function groupsOfOneMeaning(words) {
   const parents = words.map((_, index) => index);
   const rootOf = (index) => (parents[index] === index ? index : rootOf(parents[index]));
   const firstWith = new Map();
   words.forEach(({ en }, index) => {
-    for (const sense of [normalise(en), ...sensesOf(en)]) {
+    for (const sense of signsOf(en)) {
       if (!firstWith.has(sense)) firstWith.set(sense, index);
       const roots = [rootOf(index), rootOf(firstWith.get(sense))];
       parents[Math.max(...roots)] = Math.min(...roots);

@@ -1,4 +1,5 @@
-import { contentsOf, syncAll, twoPhones } from '../../test/syncing.js';
+import { createAccount } from '../../test/iCloud.js';
+import { contentsOf, createPhone, syncAll, twoPhones } from '../../test/syncing.js';
 import { localDate } from '../learning/calendar.js';
 import { readAllLines } from '../sync/restore.js';
 import { importWords, moveWords, readLists, remove, saveList, undoImport } from './lists.js';
@@ -33,6 +34,15 @@ test('a list syncs with its words, its daily rate, its stop and its new title', 
   await syncAll(a, b);
   expect([await titlesOn(a), await dueOn(a)]).toEqual([['Week 1'], 0]);
   expect(contentsOf(a)).toEqual(contentsOf(b));
+});
+
+test('a list and its daily rate arrive even when iCloud delivers no file', async () => {
+  const account = createAccount({ deliversFiles: false });
+  const limits = { pageBytes: 900, pages: 4 };
+  [a, b] = [createPhone(account, { limits }), createPhone(account, { limits })];
+  await imported();
+  await syncAll(a, b);
+  expect([await titlesOn(b), await dueOn(b)]).toEqual([['Lecke 1'], 20]);
 });
 
 test('a word in a list and its card travel as release 1.0 reads them', async () => {

@@ -1,6 +1,8 @@
 import { storeOn } from '../../test/sqlite.js';
 import { keepWords } from '../../test/words.js';
+import sections from '../content/sections.json' with { type: 'json' };
 import { addDays } from '../learning/calendar.js';
+import { entryOfWord, wordFromEntry } from '../learning/wordLists.js';
 import { readAllLines, restoreLines } from '../sync/restore.js';
 import { studyWords } from './bulkWords.js';
 import { ensureCards, rateCard, undoRating } from './flashcards.js';
@@ -97,6 +99,19 @@ describe('one word has one card', () => {
     await keepDog(en);
     expect([await due(), await due(4)]).toEqual([1, 2]);
   });
+
+  test.each(['animals', 'fruit-vegetables'])(
+    'when all of %s is added from the dictionary too',
+    async (sectionId) => {
+      const section = sections.find(({ id }) => id === sectionId);
+      await store.write(studySection, section);
+      await store.write(
+        studyWords,
+        section.words.map((word) => wordFromEntry(entryOfWord(word))),
+      );
+      expect(await due(0, { newPerDay: 1000 })).toBe(section.words.length);
+    },
+  );
 
   test('but a homonym has its own', async () => {
     await keepWords(store, [

@@ -13,7 +13,7 @@ import { encode } from './format.js';
 const SIZES = { part: 500, lessonRuns: 1000, sessions: 200, answers: 1000 };
 
 const CHOSEN_BY_NAME = [
-  ...['historyReset', 'wordMerge', 'word', 'flashcard'],
+  ...['historyReset', 'wordMerge', 'word', 'flashcard', 'cardHold'],
   ...['rating', 'attempt', 'mistake', 'session', 'tokenSpend'],
 ];
 
@@ -57,6 +57,10 @@ async function balancing(tx, chosen) {
 
 const LESSON_RUNS = `WHERE kind NOT IN ('drill', 'vocab') AND endedAt IS NOT NULL`;
 
+// A card that has left the queue does without its place in it.
+const HOLDS_IN_FORCE = `WHERE reason != 'queued'
+  OR wordId IN (SELECT wordId FROM flashcards WHERE NOT deleted AND lastRating IS NULL)`;
+
 // What a summary holds, in the order in which it gets room. Each sees what is `chosen` before it.
 const TIERS = {
   words: (tx) =>
@@ -64,7 +68,11 @@ const TIERS = {
       choose(tx, 'historyReset'),
       choose(tx, 'word', 'WHERE NOT deleted ORDER BY createdAt, id'),
     ),
-  cards: (tx) => choose(tx, 'flashcard', 'WHERE NOT deleted ORDER BY dueDate DESC, wordId'),
+  cards: (tx) =>
+    together(
+      choose(tx, 'flashcard', 'WHERE NOT deleted ORDER BY dueDate DESC, wordId'),
+      choose(tx, 'cardHold', HOLDS_IN_FORCE),
+    ),
   // Beside max(), SQLite gives the other columns of the row that has it.
   lessons: (tx, sizes) =>
     together(

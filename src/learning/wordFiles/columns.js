@@ -1,6 +1,13 @@
 import { sayNumber } from '../../grammar/numbers/index.js';
 import { fold } from '../../grammar/text.js';
-import { englishShare, entriesOf, hungarianShare, isKnownPair, wordsIn } from './languages.js';
+import {
+  englishShare,
+  entriesOf,
+  hungarianShare,
+  isKnownPair,
+  isPure,
+  wordsIn,
+} from './languages.js';
 
 const SAMPLE_ROWS = 100;
 const OPENING_ROWS = 12;
@@ -50,7 +57,13 @@ export function openingOf(rows) {
   const isTable = mean(opening.map((row) => filled(row).length > 1)) >= 0.5;
   const isTitle = (row) => {
     const [text, ...others] = filled(row);
-    if (others.length > 0) return false;
+    // A title can have the separator in it: Szavak, 3. lecke.
+    if (others.length > 0)
+      return (
+        ['word', 'other'].includes(roleOf(text)) &&
+        /\d/.test(row.cells.join()) &&
+        !isPure(row.cells)
+      );
     const isWord = entriesOf(text).length > 0 && !/^\p{Lu}/u.test(text);
     return !isWord && (isTable || /:$/.test(text) || ['hu', 'word'].includes(roleOf(text)));
   };

@@ -50,3 +50,10 @@ export function entriesOf(text) {
 /** Whether the dictionary agrees that one means the other. */
 export const isKnownPair = (hu, en) =>
   entriesOf(hu).some((entry) => shareMeaning(sensesText(entry), en));
+
+/** Whether one cell is all Hungarian and another all English. */
+export const isPure = (cells) =>
+  cells.some(
+    (hu, at) =>
+      hungarianShare(hu) === 1 && cells.some((en, other) => other !== at && englishShare(en) === 1),
+  );

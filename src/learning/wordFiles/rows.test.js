@@ -40,6 +40,10 @@ test.each([
   'alma: apple\nidő = time, weather',
   'alma-apple\nidő-time, weather',
   'alma    apple\nidő     time, weather',
+  'alma / apple\nidő / time, weather',
+  'alma apple\nidő time, weather',
+  'alma (apple)\nidő (time, weather)',
+  'Szavak, 3. lecke\nalma,apple\nidő,"time, weather"',
   'alma,apple\nidő,time, weather',
   '"alma", "apple"\n"idő", "time, weather"',
   'sep=;\nalma;apple;;\n;;;\nidő;time, weather;;',
@@ -59,6 +63,7 @@ test.each([
 
 test.each([
   ['magyar,Hungarian\nangol,English', ['magyar', 'Hungarian']],
+  ['e-mail\nnem is\nalma\nhíd', ['e-mail', expect.stringContaining('mail')]],
   ['1,egy\n2,kettő', ['egy', '1']],
   ['-ban – in\ne-mail – email', ['-ban', 'in']],
   ['város,town; city\nnap,day; sun', ['város', 'town; city']],

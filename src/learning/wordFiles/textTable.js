@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
 import { exportedTable, OPENING } from './exportFile.js';
-import { englishShare, hungarianShare } from './languages.js';
+import { hungarianShare, isKnownPair, isPure } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
 
 const SAMPLE_LINES = 60;
 const SAMPLE_LENGTH = 20_000;
+const MOST_WORDS = 16;
+const BARE_FIT = 1.2;
 
 // What Anki and Excel say about a file, above its rows.
 const DIRECTIVE =
@@ -45,13 +47,30 @@ function rejoin(cells, delimiter) {
   return joined;
 }
 
+/** "jó reggelt good morning" parts where the dictionary agrees, or else where the language changes. */
+function divideByLanguage(line) {
+  const words = line.trim().split(' ');
+  const cuts = (words.length > MOST_WORDS ? [] : words.slice(1)).map((_, at) =>
+    [words.slice(0, at + 1), words.slice(at + 1)].map((side) =>
+      side.join(' ').replace(/^\((.*)\)$/, '$1'),
+    ),
+  );
+  return (
+    cuts.find(([one, other]) => isKnownPair(one, other) || isKnownPair(other, one)) ??
+    cuts.find(isPure) ?? [line]
+  );
+}
+
 // Of two that fit equally well, the earlier.
-const SPLITTERS = [
-  byDelimiter('\t'),
-  byLines(divide),
-  ...[';', ',', '|', ':'].map(byDelimiter),
+const SPLITTERS = [byDelimiter('\t'), byLines(divide), ...[';', ',', '|'].map(byDelimiter)];
+
+// These are also found within words and phrases, so most rows must bear them out.
+const DOUBTFUL_SPLITTERS = [
+  ...[':', '/'].map(byDelimiter),
   byLines((line) => line.split(/(?<=\p{L}) ?- ?(?=\p{L})/u)),
+  byLines(divideByLanguage),
 ];
+const BORNE_OUT = 1.6;
 
 /** A row fits if it has two cells, and better if one is all Hungarian and another all English. */
 function fitOf(row) {
@@ -61,21 +80,21 @@ function fitOf(row) {
     .filter((cell) => cell.trim() !== '');
   // Jó, köszönöm is one phrase, but 1,egy is no word.
   const isBare = cells.length === 1 && !/[,;|:]\S/.test(cells[0]) && hungarianShare(cells[0]) === 1;
-  if (cells.length < 2) return isBare ? 1.2 : 0.3;
-  const isPure = cells.some(
-    (hu, at) =>
-      hungarianShare(hu) === 1 && cells.some((en, other) => other !== at && englishShare(en) === 1),
-  );
-  return isPure ? 2 : 1;
+  if (cells.length < 2) return isBare ? BARE_FIT : 0.3;
+  return isPure(cells) ? 2 : 1;
 }
 
 function splitterFor(text) {
   const sample = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINES).join('\n');
-  const fits = SPLITTERS.map((split) => {
+  function fitWith(split) {
     const rows = split(sample).filter((row) => /[\p{L}\d]/u.test(row.join('')));
     return rows.reduce((sum, row) => sum + fitOf(row), 0) / (rows.length || 1);
-  });
-  return SPLITTERS[fits.indexOf(Math.max(...fits))];
+  }
+  const fits = SPLITTERS.map(fitWith);
+  const bestFit = Math.max(...fits);
+  const doubtful =
+    bestFit < BORNE_OUT && DOUBTFUL_SPLITTERS.find((split) => fitWith(split) > BORNE_OUT);
+  return doubtful || SPLITTERS[fits.indexOf(bestFit)];
 }
 
 /** The table in a CSV, a TSV, an Anki export or "word – meaning" lines. */

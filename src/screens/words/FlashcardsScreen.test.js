@@ -54,6 +54,9 @@ test('check 6: rating a custom word Good twice moves its interval from 1 to 3 da
   await rate('Good, 3 days');
   expect(storedCard()).toMatchObject({ intervalDays: 3, dueDate: '2026-03-13' });
   expect(screen.getByText('Your next card is due in 3 days.')).toBeOnTheScreen();
+  await press('Review ahead');
+  await rate('Good, 3 days');
+  expect(storedCard()).toMatchObject({ intervalDays: 3, dueDate: '2026-03-13' });
 });
 
 test('with no cards there is nothing due, and nothing to review ahead', async () => {
