@@ -12,6 +12,8 @@ import LessonGate from './practice/LessonGate.js';
 import LessonsScreen from './practice/LessonsScreen.js';
 import PlacementScreen from './practice/PlacementScreen.js';
 import PracticeScreen from './practice/PracticeScreen.js';
+import ProgressScreen from './practice/ProgressScreen.js';
+import TodayScreen from './practice/TodayScreen.js';
 import ReaderScreen from './reader/ReaderScreen.js';
 import TextGate from './reader/TextGate.js';
 import ConjugationScreen from './reference/ConjugationScreen.js';
@@ -53,6 +55,8 @@ export const SCREENS = {
   Reader: () => ReaderScreen,
   ReaderText: () => TextGate,
 
+  Today: () => TodayScreen,
+  Progress: () => ProgressScreen,
   Lessons: () => LessonsScreen,
   Lesson: () => LessonGate,
   Placement: () => PlacementScreen,

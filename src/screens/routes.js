@@ -23,6 +23,8 @@ export const ROUTES = {
   Reader: { path: 'reader' },
   ReaderText: { path: 'text/:textId', title: 'Reader' },
 
+  Today: { path: 'today' },
+  Progress: { path: 'progress' },
   Lessons: { path: 'lessons' },
   Lesson: { path: 'lesson/:lessonId?', isShared: true },
   Placement: { path: 'placement', title: 'Find my level', closes: true },

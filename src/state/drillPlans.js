@@ -11,6 +11,7 @@ import { readWeights } from '../storage/attempts.js';
 import { getRecord, getRecords } from '../storage/records.js';
 import { withoutOwnTwins } from '../storage/words.js';
 import { COURSE_PLANS } from './coursePlans.js';
+import { planReview } from './mistakes.js';
 import { readDecentWordIds } from './vulgarWords.js';
 
 const PLANS = {
@@ -22,6 +23,8 @@ const PLANS = {
   },
 
   ...COURSE_PLANS,
+
+  mistakes: planReview,
 
   async vocab(tx, { sectionId, way }, { random, sections }) {
     const [section] = await withoutOwnTwins(
@@ -52,9 +55,14 @@ const PLANS = {
  * of answering, and the `context` is `{ random, sections, canHear }`.
  */
 export async function planRun(tx, request, context) {
-  const { topicId, questions, ...plan } = await PLANS[request.kind](tx, request, context);
+  const {
+    kind = request.kind,
+    topicId,
+    questions,
+    ...plan
+  } = await PLANS[request.kind](tx, request, context);
   return {
-    session: { id: tx.newId(), kind: request.kind, topicId, startedAt: tx.now() },
+    session: { id: tx.newId(), kind, topicId, startedAt: tx.now() },
     ...plan,
     questions: prepareQuestions(questions, { ...context, way: request.way }),
   };

@@ -3,6 +3,7 @@ import { deviceStore, openApp, openTab, press, restartApp } from '../../../test/
 import { device } from '../../../test/device.js';
 import { answerAll, shownQuestion } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
+import { TOPIC_GROUPS } from '../../learning/questions/topics.js';
 import { readWeights } from '../../storage/attempts.js';
 
 /** Plays the drill up to that question, which it leaves unanswered so that its weight stays. */
@@ -16,6 +17,10 @@ async function comesUp(key) {
 
 async function setUp(topic) {
   await openTab('Practice');
+  const group = TOPIC_GROUPS.find(({ topics }) =>
+    topics.some(({ title }) => title.startsWith(topic)),
+  );
+  await press(new RegExp(`^${group.title} ?\\d`));
   await press(new RegExp(`^${topic}`));
 }
 

@@ -1,65 +1,72 @@
-import { Fragment } from 'react';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
 import Heading from '../../components/Heading.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
-import Stars from '../../components/Stars.js';
-import { lessonsWithStatus } from '../../learning/lessons.js';
 import { TOPIC_GROUPS } from '../../learning/questions/topics.js';
-import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useWeakPoints } from '../../state/useProgress.js';
 import { useStored } from '../../state/useStored.js';
-import { readDrillScores, readLessonScores } from '../../storage/sessions.js';
+import { useToday } from '../../state/useToday.js';
+import { useTodayPlan } from '../../state/useTodayPlan.js';
+import { readDrillScores } from '../../storage/sessions.js';
 import HomeBanner from '../home/HomeBanner.js';
-import { describeRuns } from './describeRuns.js';
+import CourseCard from './CourseCard.js';
+import InterviewCard from './InterviewCard.js';
+import MistakesCard from './MistakesCard.js';
+import TodayCard from './TodayCard.js';
+import TopicGroup from './TopicGroup.js';
+import WeakPointCard from './WeakPointCard.js';
 
-function lessonProgress(scores) {
-  const lessons = lessonsWithStatus(scores);
-  return `${lessons.filter(({ status }) => status === 'completed').length} of ${lessons.length} completed`;
-}
+const MOST_POINTS = 2;
 
 export default function PracticeScreen({ navigation }) {
+  const plan = useTodayPlan(useToday());
+  const points = useWeakPoints();
   const drillScores = useStored(['session', 'historyReset'], readDrillScores);
-  const lessonScores = useStored(['session'], readLessonScores);
-  const { levelOf } = useDrillSetup();
 
   return (
     <Page>
       <HomeBanner />
-      <MenuCard
-        tone="feature"
-        icon="school"
-        title="Lessons"
-        subtitle={lessonProgress(lessonScores ?? {})}
-        onPress={() => navigation.navigate('Lessons')}
-      />
-      <MenuCard
-        tone="feature"
-        icon="options"
-        title="Drill setup"
-        subtitle="Topic, length and level"
-        onPress={() => navigation.navigate('DrillSetup')}
-      />
-      <MenuCard
-        tone="feature"
-        icon="swap-horizontal"
-        title="Vocabulary drill"
-        subtitle="Hungarian to English and back"
-        onPress={() => navigation.navigate('VocabSetup')}
-      />
-      {TOPIC_GROUPS.map(({ title, topics }) => (
-        <Fragment key={title}>
-          <Heading>{title}</Heading>
-          {topics.map((topic) => (
-            <MenuCard
-              key={topic.id}
-              title={topic.title}
-              subtitle={describeRuns(drillScores?.[topic.id])}
-              onPress={() => navigation.navigate('DrillSetup', { topicId: topic.id })}
-            >
-              <Stars level={levelOf(topic.id)} />
-            </MenuCard>
+      {plan && points && (
+        <>
+          <TodayCard plan={plan} />
+          <InterviewCard />
+          <CourseCard scores={plan.facts.scores} />
+          <ButtonRow>
+            <Button
+              kind="feature"
+              label="Drill setup"
+              onPress={() => navigation.navigate('DrillSetup')}
+            />
+            <Button
+              kind="feature"
+              label="Vocabulary drill"
+              onPress={() => navigation.navigate('VocabSetup')}
+            />
+          </ButtonRow>
+          <Heading>Weak points</Heading>
+          {points.slice(0, MOST_POINTS).map((point) => (
+            <WeakPointCard key={point.kind} point={point} />
           ))}
-        </Fragment>
-      ))}
+          <MistakesCard count={plan.facts.missed} />
+          <MenuCard
+            tone="feature"
+            icon="stats-chart"
+            title="Progress"
+            subtitle="Active days, and how well you know each topic"
+            onPress={() => navigation.navigate('Progress')}
+          />
+          <Heading>Topics</Heading>
+          {TOPIC_GROUPS.map((group) => (
+            <TopicGroup
+              key={group.title}
+              group={group}
+              known={plan.facts.known}
+              scores={drillScores}
+            />
+          ))}
+        </>
+      )}
     </Page>
   );
 }

@@ -7,6 +7,7 @@ import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import Tap from '../../components/Tap.js';
 import { fieldBox, GAP, themedStyles } from '../../theme.js';
+import FirstQuestion from '../home/FirstQuestion.js';
 import HomeBanner from '../home/HomeBanner.js';
 import SafetyHint from '../home/SafetyHint.js';
 
@@ -58,6 +59,7 @@ export default function ReferenceScreen({ navigation }) {
           />
         ))}
       </ButtonRow>
+      <FirstQuestion />
       <SafetyHint />
       <Heading>Grammar</Heading>
       {TOPICS.map(([title, subtitle, icon, route]) => (

@@ -8,6 +8,7 @@ import { daysBetween } from '../../learning/calendar.js';
 import { MORE_AT_A_TIME } from '../../state/useFlashcards.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import { useToday } from '../../state/useToday.js';
+import TodayButton from '../practice/TodayButton.js';
 
 function whatIsNext(today, { nextDueDate, waiting }) {
   if (waiting > 0) {
@@ -18,7 +19,7 @@ function whatIsNext(today, { nextDueDate, waiting }) {
   return `Your next card is due ${days === 1 ? 'tomorrow' : `in ${counted(days, 'day')}`}.`;
 }
 
-/** What a review shows once it has no card left. A batch only leads back to whoever opened it. */
+/** What a review shows once it has no card left. A batch is a part of Today, and only leads on. */
 export default function SittingEnd({ review, isBatch }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -33,7 +34,7 @@ export default function SittingEnd({ review, isBatch }) {
       )}
       {isBatch ? (
         <Message icon="checkmark-done" title="Cards done">
-          <Button label="Continue" onPress={() => navigation.goBack()} />
+          <TodayButton />
         </Message>
       ) : (
         <Message icon="checkmark-done" title="Nothing due" text={whatIsNext(today, review)}>

@@ -1,0 +1,60 @@
+import Card from '../../components/Card.js';
+import Heading from '../../components/Heading.js';
+import Message from '../../components/Message.js';
+import Page from '../../components/Page.js';
+import Row from '../../components/Row.js';
+import Total from '../../components/Total.js';
+import { addDays } from '../../learning/calendar.js';
+import { DAYS_AHEAD } from '../../learning/streak.js';
+import { useStreak } from '../../state/StreakProvider.js';
+import { useKnownTopics, useWeakPoints } from '../../state/useProgress.js';
+import { useStored } from '../../state/useStored.js';
+import { useToday } from '../../state/useToday.js';
+import { readActiveDates } from '../../storage/progress.js';
+import ActiveDays from './ActiveDays.js';
+import TopicCard from './TopicCard.js';
+import WeakPointCard from './WeakPointCard.js';
+
+const MOST_POINTS = 5;
+
+export default function ProgressScreen() {
+  const today = useToday();
+  const streak = useStreak();
+  const dates = useStored(['session'], readActiveDates, '', addDays(today, DAYS_AHEAD));
+  const points = useWeakPoints();
+  const topics = useKnownTopics();
+  if (!dates || !points || !topics) return <Page />;
+
+  const strong = topics.filter(({ isWeak }) => !isWeak);
+  return (
+    <Page>
+      <Card tone="banner">
+        <Row wrap>
+          <Total icon="flame" value={streak.current} label="Day streak" />
+          <Total icon="calendar" value={dates.length} label="Active days" />
+          <Total icon="school" value={strong.length} label="Topics known" />
+        </Row>
+      </Card>
+      <ActiveDays dates={dates} today={today} />
+      {points.length > 0 && <Heading>Weak points</Heading>}
+      {points.slice(0, MOST_POINTS).map((point) => (
+        <WeakPointCard key={point.kind} point={point} />
+      ))}
+      {topics.length > 0 && <Heading>Topics, weakest first</Heading>}
+      {topics.map((topic) => (
+        <TopicCard
+          key={topic.id}
+          topic={topic}
+          known={topic}
+          subtitle={`${topic.right} of your last ${topic.asked} answers right`}
+        />
+      ))}
+      {points.length + topics.length === 0 && (
+        <Message
+          title="No weak points yet"
+          text="Do a lesson or a drill. The kinds of mistake that you make most, and how well you know each topic, will show here."
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import { useShield } from '../../components/DoubleTapShield.js';
+import Page from '../../components/Page.js';
+import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useToday } from '../../state/useToday.js';
+import { useTodayPlan } from '../../state/useTodayPlan.js';
+import TodayEnd from './TodayEnd.js';
+import TodayParts from './TodayParts.js';
+import { timeLeft } from './todayWording.js';
+
+const ROUTES = {
+  cards: ({ count, done }) => ['Flashcards', { limit: count - done }],
+  mistakes: ({ count }, { lastSetup: { way } }) => [
+    'Drill',
+    { kind: 'mistakes', length: count, way },
+  ],
+  placement: () => ['Placement'],
+  interview: ({ count }) => ['Rehearsal', { mode: 'due', limit: count }],
+  lesson: () => ['Lesson'],
+  drill: ({ topicId, count }, { levelOf, lastSetup: { way } }) => [
+    'Drill',
+    { kind: 'drill', topicId, level: levelOf(topicId), length: count, way },
+  ],
+};
+
+/** Leads from one part of the day's plan to the next. With `leadsOn` it opens that part at once. */
+export default function TodayScreen({ navigation, route }) {
+  // A plan that is under way at midnight is seen through.
+  const [date] = useState(useToday());
+  const plan = useTodayPlan(date);
+  const setup = useDrillSetup();
+  const isFocused = useIsFocused();
+  const raiseShield = useShield();
+  const [wasUnderWay, setWasUnderWay] = useState(false);
+  if (plan?.current && !wasUnderWay) setWasUnderWay(true);
+
+  function openPart() {
+    plan.start();
+    const [name, params] = ROUTES[plan.current.kind](plan.current, setup);
+    navigation.navigate(name, { ...params, inToday: true });
+  }
+
+  function skip() {
+    raiseShield();
+    plan.skip();
+  }
+
+  const leadsOn = Boolean(plan && route.params?.leadsOn);
+  const leadOn = useEffectEvent(() => {
+    navigation.setParams({ leadsOn: undefined });
+    if (plan.current) openPart();
+  });
+  useEffect(() => {
+    if (leadsOn) leadOn();
+  }, [leadsOn]);
+
+  if (!plan) return <Page />;
+  // The end waits under the last part's own, so that it is celebrated when it is seen.
+  if (!plan.current) return isFocused ? <TodayEnd plan={plan} atRest={!wasUnderWay} /> : <Page />;
+
+  const footer = (
+    <ButtonRow>
+      <Button kind="secondary" label="Skip this part" onPress={skip} />
+      <Button label={plan.isStarted ? 'Resume' : 'Start'} onPress={openPart} />
+    </ButtonRow>
+  );
+  return (
+    <Page footer={footer}>
+      <Card>
+        <TodayParts plan={plan} />
+      </Card>
+      <AppText variant="small" centred>
+        That is {timeLeft(plan.parts)}. You can leave, and go on later today.
+      </AppText>
+    </Page>
+  );
+}

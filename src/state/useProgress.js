@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { countMistakes } from './mistakes.js';
+import { readKnownTopics, readWeakPoints } from './progress.js';
+import { useSpeech } from './SpeechProvider.js';
+import { useSections } from './useSections.js';
+import { useStored } from './useStored.js';
+import { useToday } from './useToday.js';
+
+/** How many times the screen has come back into view. */
+function useReturns() {
+  const isFocused = useIsFocused();
+  const [seen, setSeen] = useState({ isFocused, returns: 0 });
+  if (seen.isFocused !== isFocused) {
+    setSeen({ isFocused, returns: seen.returns + Number(isFocused) });
+  }
+  return seen.returns;
+}
+
+/** Reads again on each return and not at each answer, which would slow the drill on top. */
+function useHistory(query, value) {
+  return useStored(['session', 'historyReset'], query, value, useReturns());
+}
+
+/** What knownTopics gives. Like the others here, it is undefined until it is read. */
+export const useKnownTopics = () => useHistory(readKnownTopics);
+
+export const useWeakPoints = () => useHistory(readWeakPoints, useToday());
+
+export function useMistakeCount() {
+  const { isVoiceMissing } = useSpeech();
+  return useHistory(countMistakes, { sections: useSections(), canHear: !isVoiceMissing });
+}

@@ -1,0 +1,74 @@
+import { lessonsWithStatus, nextLesson, placedUnit } from '../learning/lessons.js';
+import { planParts, withProgress } from '../learning/plan/today.js';
+import { topicOrFirst } from '../learning/questions/topics.js';
+import { readDoneSince } from '../storage/progress.js';
+import { readLessonScores } from '../storage/sessions.js';
+import { useSpeech } from './SpeechProvider.js';
+import { useAim } from './useAim.js';
+import { useDrillSetup } from './useDrillSetup.js';
+import { useDueCount } from './useFlashcards.js';
+import { usePreference } from './usePreference.js';
+import { useKnownTopics, useMistakeCount } from './useProgress.js';
+import { useSettings } from './useSettings.js';
+import { useStored } from './useStored.js';
+
+const NOTHING_DONE = { sessions: [], cards: 0 };
+
+const readDone = async (tx, date, startedAt) =>
+  startedAt !== undefined && { startedAt, ...(await readDoneSince(tx, { date, startedAt })) };
+
+/** What planParts needs to know, or undefined until it is read. */
+function useFacts(today) {
+  const [{ dailyGoal: goal }] = useSettings();
+  const [aim] = useAim();
+  const { isVoiceMissing } = useSpeech();
+  const { lastSetup } = useDrillSetup();
+  const due = useDueCount();
+  const missed = useMistakeCount();
+  const known = useKnownTopics();
+  const scores = useStored(['session'], readLessonScores);
+  if ([due, missed, known, scores].includes(undefined)) return undefined;
+
+  const lessons = lessonsWithStatus(scores);
+  const lessonsLeft = lessons.filter(({ status }) => status !== 'completed').length;
+  const canBeAsked = ({ isByEar }) => !(isByEar && isVoiceMissing);
+  const last = topicOrFirst(lastSetup.topicId);
+  return {
+    ...{ today, goal, aim, due, missed, known, scores, lessonsLeft },
+    lesson: nextLesson(scores),
+    hasPlace: Boolean(placedUnit(scores)) || lessonsLeft < lessons.length,
+    topics: known.filter(canBeAsked),
+    lastTopicId: (canBeAsked(last) ? last : topicOrFirst('')).id,
+  };
+}
+
+/**
+ * A date's plan, or undefined until it is read: its `parts` with their progress, the `current` one if any
+ * is open, and the `facts` behind it. Until it is started it follows those facts, and then it stays.
+ */
+export function useTodayPlan(date) {
+  const facts = useFacts(date);
+  const [stored, setStored] = usePreference('today');
+  const started = stored?.date === date ? stored : undefined;
+  const read = useStored(['session', 'rating'], readDone, date, started?.startedAt);
+  if (!facts || read === undefined) return undefined;
+
+  // What was read for the round before must not count for a new one.
+  const done = started && read.startedAt === started.startedAt ? read : NOTHING_DONE;
+  const planned = started?.parts ?? planParts(facts);
+  const parts = withProgress(planned, done, facts);
+  const current = parts.find(({ status }) => status === 'open');
+  const keep = (kept) => setStored({ date, startedAt: Date.now(), ...started, parts: kept });
+  const skipped = (part, at) => (parts[at] === current ? { ...part, isSkipped: true } : part);
+
+  return {
+    facts,
+    parts,
+    current,
+    isStarted: Boolean(started),
+    hasPass: done.sessions.some(({ passed }) => passed),
+    start: () => keep(planned),
+    skip: () => keep(planned.map(skipped)),
+    planAgain: () => setStored(null),
+  };
+}
