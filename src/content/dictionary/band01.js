@@ -21,8 +21,9 @@ meg|conj|and; plus|A2|Kettő meg három az öt.|Two plus three is five.
 ami|pron|which (relative); that (relative); what (relative)|A2|Mindent megteszek, amit kérsz.|I will do everything that you ask.
 mond|v|to say {valakinek, valamit}; to tell {valakinek, valamit}|A1|Mit mondott az orvos?|What did the doctor say?
 már|adv|already; no longer (már nem); yet (in a question); ever (in a question)|A1|Már ettem.|I have already eaten.
-el|prefix|away; off; also marks a completed action|A1|A vonat már elment.|The train has already left.
+el|prefix|away; off; also marks a completed action|A1|Még nem ment el a vonat.|The train has not left yet.
 mi|pron|what|A1|Mi a foglalkozása?|What is your occupation?
+mi#we|pron|we|A1|Mi is Budapesten lakunk.|We live in Budapest too.
 még|adv|still; yet; more; even (még … is)|A1|Még nem vagyok kész.|I am not ready yet.
 jó|adj|good; right (correct); all right; OK|A1|Ez jó kérdés.|That is a good question.
 maga|pron|himself; herself; itself; [formal] you (less polite than ön)|A2|Csak magára gondol.|He thinks only of himself.
@@ -58,7 +59,7 @@ sem|part|not either; neither; nor; not even|A1|Én sem tudom.|I don't know eithe
 szeret|v|to love {valakit/valamit}; to like (szeretnék: I would like) {valakit/valamit/-ni}|A1|Szeretem a magyar ételeket.|I like Hungarian food.
 valami|pron|something; some kind of; anything (in a question)|A1|Kérsz valamit inni?|Would you like something to drink?
 hisz|v|to believe (someone's word) {valakinek}; to think (suppose); to believe in {valakiben/valamiben}|A1|Azt hiszem, igazad van.|I think you're right.
-meg|prefix|marks a completed action (megír, megeszik)|A1|Megírtam a levelet.|I have written the letter.
+meg|prefix|marks a completed action (megír, megeszik)|A1|Ma írom meg a levelet.|I am writing the letter today.
 nincs|v|to not be; to not exist (there is no); to not have (with a possessive ending)|A1|Ma nincs időm.|I have no time today.
 ad|v|to give {valakinek, valamit}; to broadcast; to care about (set store by) {valamire}|A1|Adok neked egy almát.|I'll give you an apple.
 vesz|v|to buy; to take; to put on (magára vesz); to regard as {valaminek}|A1|Kenyeret és tejet veszek.|I'm buying bread and milk.

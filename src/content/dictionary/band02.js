@@ -327,7 +327,7 @@ elvisz|v|to take away; to give a lift {valakit, valahova}; to take (somewhere); 
 bizonyíték|n|evidence; proof|B2|Erre nincs bizonyíték.|There is no evidence for this.
 ugyanakkor|adv|at the same time; however|B2|Ugyanakkor érkeztünk, mint ők.|We arrived at the same time as they did.
 fogalom|n|concept; notion; idea (fogalmam sincs: I have no idea)|B1|Fogalmam sincs.|I have no idea.
-magad|pron|yourself|A2|Vigyázz magadra!|Take care of yourself!
+magad|pron|yourself|A2|Ezt te magad mondtad.|You said this yourself.
 sőt|conj|what is more; in fact|B1|Jól beszél, sőt írni is tud magyarul.|He speaks Hungarian well; in fact he can write it too.
 srác|n|[informal] guy; [informal] lad; [informal] kid|B1|Ki az a magas srác?|Who is that tall guy?
 találkozó|n|meeting; appointment; reunion|A2|Elmarad a mai találkozó.|Today's meeting is cancelled.

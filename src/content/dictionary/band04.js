@@ -70,7 +70,7 @@ közötti|adj|between (before a noun); among (before a noun)|B1|A két város k�
 nyom|v|to press; to weigh; to push; to print|A2|Hány kilót nyom a bőrönd?|How many kilos does the suitcase weigh?
 telik|v|to pass (of time); to fill up; to take (an amount of time) {valamibe}; to be affordable (telik rá) {valamire}|B1|Hogy telt a hétvége?|How was the weekend?
 szakma|n|trade; profession|A2|Mi a szakmája?|What is your trade?
-szét|prefix|apart; in all directions|B1|Szétszedtem az órát.|I took the clock apart.
+szét|prefix|apart; in all directions|B1|Ne szedd szét az órát!|Do not take the clock apart.
 rosszul|adv|badly; unwell; wrongly|A1|Rosszul érzem magam.|I feel unwell.
 jelentőség|n|significance; importance|B2|Ennek most nincs nagy jelentősége.|This is of no great significance now.
 hangos|adj|loud; noisy|A2|Túl hangos a zene.|The music is too loud.

@@ -432,7 +432,7 @@ gyűjt|v|to collect; to gather; to save up {valamire}|B1|A nagybátyám bélyege
 vállalkozás|n|business (a firm); enterprise; undertaking|B1|Saját vállalkozást indítottam.|I have started my own business.
 művel|v|to cultivate; to be up to|B2|Az őseim földet műveltek.|My ancestors cultivated the land.
 kilátás|n|view; prospect|A2|A várból szép a kilátás.|There is a fine view from the castle.
-maguk|pron|themselves; you (several people, formal)|B1|A gyerekek jól érezték magukat.|The children enjoyed themselves.
+maguk|pron|themselves; you (several people, formal)|B1|A gyerekek maguk főzték az ebédet.|The children cooked lunch themselves.
 családi|adj|family|A2|Családi ünnepre készülünk.|We are getting ready for a family celebration.
 parancsnok|n|commander|B2|A katonák a parancsnokra vártak.|The soldiers were waiting for the commander.
 alakít|v|to shape; to form; to play (a role); to convert {valamit, valamivé/valamire}|B2|Mindenki maga alakítja a sorsát.|Everyone shapes their own fate.

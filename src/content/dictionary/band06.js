@@ -204,7 +204,7 @@ bennem|pron|in me|A2|Bízhatsz bennem.|You can trust in me.
 emellett|adv|besides this; in addition|B1|Dolgozom, emellett tanulok is.|I work, and besides this I study too.
 érdeklődés|n|interest (curiosity); enquiry; inquiry|B1|Köszönjük az érdeklődését.|Thank you for your interest.
 bérel|v|to rent {valamit, valakitől}; to hire|A2|Egy kis lakást bérlünk.|We rent a small flat.
-hosszabb|adj|longer|A2|Nyáron hosszabbak a nappalok.|The days are longer in summer.
+hosszabb|adj|longer|A2|Ez az út hosszabb.|This road is longer.
 megőriz|v|to preserve; to keep safe|B1|A családunk megőrizte a hagyományokat.|Our family has kept the traditions.
 érintett|adj|affected; concerned|B2|Az érintett utasokat értesítjük.|We will notify the affected passengers.
 elválik|v|to get divorced {valakitől}; to part {valakitől}|A2|A szüleim öt éve elváltak.|My parents divorced five years ago.

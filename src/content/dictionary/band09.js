@@ -203,7 +203,7 @@ letölt|v|to download {valamit, valahonnan}|A2|Letöltöttem a nyomtatványt.|I'
 hazug|adj|lying; untruthful|B1|Nem szeretem a hazug embereket.|I do not like lying people.
 köszönet|n|thanks|B1|Köszönet a segítségért!|Thanks for the help!
 errefelé|adv|around here; this way|B1|Van errefelé gyógyszertár?|Is there a pharmacy around here?
-köcsög|n|earthenware jug; [vulgar] bastard (an insult)
+köcsög|n|earthenware jug; [vulgar] bastard (an insult)|B2|A tejet köcsögben tartották.|They kept the milk in an earthenware jug.
 anyakönyv|n|register of births, marriages and deaths|B1|A házasságot bejegyezték az anyakönyvbe.|The marriage was entered in the register.
 bölcs|adj|wise|B1|Ez bölcs döntés volt.|That was a wise decision.
 rémálom|n|nightmare|B1|Éjjel rémálmom volt.|I had a nightmare last night.
@@ -427,7 +427,7 @@ túrázik|v|to hike; to go trekking|A2|Ősszel a Mátrában túráztunk.|In autu
 nagyszabású|adj|large-scale|B2|Nagyszabású felújítás kezdődött.|A large-scale renovation has begun.
 gitározik|v|to play the guitar|A2|Tíz éve gitározom.|I've been playing the guitar for ten years.
 megkötöz|v|to tie up|B2|A rablók megkötözték az őrt.|The robbers tied up the guard.
-huny|v|to close (one's eyes)|B2|Hunyd be a szemed!|Close your eyes.
+huny|v|to close (one's eyes)|B2|A főnök szemet hunyt a késés felett.|The boss closed his eyes to the delay.
 hajadon|adj|unmarried (of a woman)|A2|A családi állapotom hajadon.|My marital status is single.
 nőtlen|adj|unmarried (of a man)|A2|Az öcsém még nőtlen.|My younger brother is still unmarried.
 pék|n|baker|A2|A pék hajnalban kel.|The baker gets up at dawn.

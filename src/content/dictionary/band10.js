@@ -449,7 +449,6 @@ nappal|n|daytime; day (not night)|A2|Nyáron hosszabbak a nappalok.|The days are
 hegy#tip|n|tip; point (of a pencil or knife)|B2|Kitört a ceruzám hegye.|The tip of my pencil has broken off.
 paradicsom#paradise|n|paradise|B2|Ez a sziget maga a paradicsom.|This island is paradise itself.
 sürgősségi|adj|emergency (before a noun)|B1|A mentő a sürgősségi osztályra vitte.|The ambulance took him to the emergency department.
-mi#we|pron|we|A1|Mi is Budapesten lakunk.|We live in Budapest too.
 él|n|edge (of a blade); head (of a list or group); crease (in trousers)|B2|Vigyázz a kés élére!|Mind the edge of the knife.
 követ|n|envoy; minister (a diplomat)|B2|A király követet küldött Rómába.|The king sent an envoy to Rome.
 órás|n|watchmaker|B2|Elvittem az órámat az óráshoz.|I took my watch to the watchmaker.

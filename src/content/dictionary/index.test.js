@@ -2,7 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { rulesBrokenBy } from '../../../test/dictionary.js';
 import { misspelt } from '../../../test/spelling.js';
 import { allEntries, allLines, entriesFor } from '../../learning/dictionary/entries.js';
-import { glossFor } from '../../learning/dictionary/glosses.js';
+import { glossFor, isVulgar } from '../../learning/dictionary/glosses.js';
+import { tokensOf } from '../../learning/search/query.js';
+import { readSentence } from '../../learning/search/sentences.js';
 import FILES from './index.js';
 
 // Right words that npm's Hunspell dictionary rejects.
@@ -22,9 +24,35 @@ test('every file is listed, and is whole lines', () => {
   expect(FILES.filter((file) => !file.startsWith('\n') || !file.endsWith('\n'))).toEqual([]);
 });
 
-test('there are at least 7,000 headwords, 2,000 of them with an example', () => {
-  expect(new Set(entries.map(({ lemma }) => lemma)).size).toBeGreaterThanOrEqual(7000);
-  expect(examples.length).toBeGreaterThanOrEqual(2000);
+test('there are 20,000 headwords, 600 set phrases, and 800 words with the ending they take', () => {
+  const takesEnding = ({ partOfSpeech, senses }) =>
+    ['verb', 'adjective'].includes(partOfSpeech) &&
+    senses.some(({ takes }) => takes.flat().some((taken) => taken.case !== 'accusative'));
+  expect(new Set(entries.map(({ lemma }) => lemma)).size).toBeGreaterThanOrEqual(20_000);
+  expect(entries.filter(({ partOfSpeech }) => partOfSpeech === 'phrase').length).toBeGreaterThan(
+    600,
+  );
+  expect(entries.filter(takesEnding).length).toBeGreaterThan(800);
+});
+
+test('each of the 5,000 commonest words has a level and an example, unless it is vulgar', () => {
+  const lacking = entries.slice(0, 5000).filter(({ level, example }) => !level || !example);
+  expect(lacking.filter((entry) => !isVulgar(entry)).map(({ id }) => id)).toEqual([]);
+});
+
+test('every example holds its headword, as it stands or by the analyser’s reading', () => {
+  function holdsHeadword({ id, lemma, example }) {
+    const tokens = tokensOf(example.hu);
+    const spelling = lemma.toLowerCase();
+    if (` ${tokens.join(' ').toLowerCase()} `.includes(` ${spelling} `)) return true;
+    const { units, phrases } = readSentence(tokens);
+    const lemmas = units.flatMap(({ readings = [] }) =>
+      readings.flatMap((reading) => [reading.lemma.split('#')[0].toLowerCase(), reading.verb?.id]),
+    );
+    return lemmas.includes(spelling) || phrases.some(({ entry }) => entry.id === id);
+  }
+  const without = entries.filter((entry) => entry.example && !holdsHeadword(entry));
+  expect(without.map(({ id }) => id)).toEqual([]);
 });
 
 test('every line keeps the rules of the format', () => {
