@@ -48,7 +48,7 @@ megrendez|v|to stage; to hold (an event)|B2|A fesztivált minden nyáron megrend
 szerencsétlenség|n|misfortune; disaster|B2|Nagy szerencsétlenség érte a családot.|A great misfortune befell the family.
 idegesítő|adj|annoying|B1|Idegesítő ez a zaj.|This noise is annoying.
 bunkó|adj|[informal] boorish; [informal] rude|B2|A pincér bunkó volt.|The waiter was boorish.
-hozzászokik|v|to get accustomed to|B1|Hamar hozzászoktam a hideghez.|I soon got accustomed to the cold.
+hozzászokik|v|to get accustomed to {valamihez}; to get used to {valamihez}|B1|Hamar hozzászoktam a hideghez.|I soon got accustomed to the cold.
 trófea|n|trophy|B2|A csapat hazavitte a trófeát.|The team took the trophy home.
 névtelen|adj|anonymous; nameless|B2|Névtelen levél érkezett.|An anonymous letter arrived.
 megragad|v|to grab; to seize|B2|Megragadta a karomat.|He grabbed my arm.
