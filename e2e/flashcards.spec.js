@@ -86,7 +86,8 @@ test('a card can be reviewed by keyboard, which follows each side as it turns up
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
   await expect(onCard(page, 'apple')).toBeFocused();
-  for (const key of ['Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  // Past the card's three links, Again and Hard.
+  for (const key of [...Array(6).fill('Tab'), 'Enter']) await page.keyboard.press(key);
   await expect(page.getByText('Your next card is due tomorrow.')).toBeVisible();
 });
 

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Choices from '../../components/Choices.js';
 import { counted } from '../../components/counted.js';
 import IconButton from '../../components/IconButton.js';
-import { column } from '../../components/layout.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import TextField from '../../components/TextField.js';
@@ -18,6 +17,10 @@ import { MAX_TITLE_LENGTH, titleFromFileName } from '../../learning/wordLists.js
 import { GAP, RADIUS, themedStyles } from '../../theme.js';
 import ImportRow from './ImportRow.js';
 import MendRowDialog from './MendRowDialog.js';
+
+// A row that needs a look is slower to show, since a suggestion is sought for it.
+const FIRST_ROWS = 20;
+const MORE_ROWS = 150;
 
 const VIEWS = [
   { value: 'all', label: 'All' },
@@ -32,6 +35,7 @@ export default function ImportPreview({ job, listTitle, meter }) {
   const { fresh, known, toLookAt, words, headings, fileName } = job.preview;
   const [title, setTitle] = useState(listTitle ?? titleFromFileName(fileName));
   const [view, setView] = useState('all');
+  const [shown, setShown] = useState(FIRST_ROWS);
   const [mending, setMending] = useState(null);
   const rows = useMemo(
     () => ({ fresh, known })[view] ?? [...toLookAt, ...fresh, ...known],
@@ -99,7 +103,6 @@ export default function ImportPreview({ job, listTitle, meter }) {
 
   return (
     <Page
-      scroll={false}
       footer={
         meter || (
           <>
@@ -117,21 +120,25 @@ export default function ImportPreview({ job, listTitle, meter }) {
         )
       }
     >
-      <FlatList
-        data={rows}
-        keyExtractor={({ index }) => String(index)}
-        renderItem={({ item }) => (
-          <ImportRow
-            row={item}
-            onFix={(fix) => job.mend([[item, fix]])}
-            onEdit={() => setMending(item)}
-          />
-        )}
-        ListHeaderComponent={header}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={column}
-      />
+      {header}
+      {!meter &&
+        rows
+          .slice(0, shown)
+          .map((row) => (
+            <ImportRow
+              key={row.index}
+              row={row}
+              onFix={(fix) => job.mend([[row, fix]])}
+              onEdit={() => setMending(row)}
+            />
+          ))}
+      {!meter && rows.length > shown && (
+        <Button
+          label="Show more"
+          kind="secondary"
+          onPress={() => setShown(shown + (rows[shown].problem ? FIRST_ROWS : MORE_ROWS))}
+        />
+      )}
       {mending && (
         <MendRowDialog
           row={mending}
