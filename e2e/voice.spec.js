@@ -1,33 +1,7 @@
-import { launchOptions } from './chromium.js';
-import { control, expect, press, test as base } from './fixtures.js';
+import { control, expect, press } from './fixtures.js';
 import { inspect } from './inspect.js';
 import { openWords } from './ownWords.js';
-import { startSpeechServer } from './speechServer.js';
-
-const test = base.extend({
-  browser: [
-    async ({ playwright }, provide) => {
-      const { env, stop } = await startSpeechServer();
-      const args = [...launchOptions.args, '--enable-speech-dispatcher'];
-      const browser = await playwright.chromium.launch({ ...launchOptions, args, env });
-      await provide(browser);
-      await browser.close();
-      await stop();
-    },
-    { scope: 'worker' },
-  ],
-});
-
-/** Runs in the page: notes each utterance when the real engine starts to say it. */
-function noteSpeech() {
-  window.said = [];
-  const speak = speechSynthesis.speak.bind(speechSynthesis);
-  speechSynthesis.speak = (utterance) => {
-    const { text, lang, voice } = utterance;
-    utterance.addEventListener('start', () => window.said.push({ text, lang, voice: voice.lang }));
-    speak(utterance);
-  };
-}
+import { noteSpeech, test } from './realVoice.js';
 
 /** Directions are random, so this answers until English is asked, starting again if it never is. */
 async function reachEnglishPrompt(page) {

@@ -18,7 +18,8 @@ Commands:
   questions   a topic's drill questions     ragozo questions verbs-past
   words       what a word list would add    ragozo words --tsv lesson.xlsx
 
-With no words, one input per line is read from standard input; questions prints every topic.
+With no words, one input per line is read from standard input; questions and interview
+print the questions of every topic.
 
 Options:
   --tsv       print tab-separated rows with no header, the input first

@@ -29,6 +29,7 @@ export async function resetDevice() {
     printed: null,
     isDiskFull: false,
     files: new Map(),
+    audio: { answer: true, timesAsked: 0, mode: {}, recorders: [], played: [] },
     fileToPick: null,
     shared: [],
     secrets: new Map(),

@@ -18,6 +18,14 @@ class File {
     return device.files.get(this.uri).length;
   }
 
+  get exists() {
+    return device.files.has(this.uri);
+  }
+
+  delete() {
+    if (!device.files.delete(this.uri)) throw new Error('Unable to delete: it does not exist');
+  }
+
   create({ overwrite } = {}) {
     if (device.files.has(this.uri) && !overwrite) throw new Error('File already exists');
     device.files.set(this.uri, Buffer.alloc(0));

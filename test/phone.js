@@ -26,6 +26,7 @@ jest.mock('expo-speech', () => ({
 }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockDevice.timeZone }] }));
 jest.mock('expo-file-system', () => require('./files.js').fileSystem);
+jest.mock('expo-audio', () => require('./audio.js').audio);
 jest.mock('expo-sharing', () => require('./files.js').sharing);
 jest.mock('expo-print', () => ({
   printAsync: async ({ html }) => void (mockDevice.printed = html),

@@ -1,5 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
+import { INTERVIEW_TOPICS } from '../../src/content/interview/index.js';
 import { localDate } from '../../src/learning/calendar.js';
+import { interviewTopic } from '../../src/learning/interview/bank.js';
+import { allQuestions } from '../../src/learning/interview/questions.js';
 import { readStoryFile } from '../../src/learning/story/file.js';
 import { handoutText, tutorAnswers } from '../../src/learning/story/handout.js';
 import { storyCv } from '../../src/learning/story/index.js';
@@ -33,10 +36,36 @@ function jsonIn(text) {
   }
 }
 
-export function describe(file) {
+function storyIn(file) {
   const today = localDate(Date.now());
   const { story, rewrites, problems } = readStoryFile(jsonIn(textIn(file)), today);
   if (problems.length > 0) throw new InputError(problems.slice(0, PROBLEMS_SHOWN).join('\n  '));
-  const answers = tutorAnswers(story, rewrites, today);
-  return handoutText(storyCv(story, today), answers).trimEnd();
+  return { cv: storyCv(story, today), answers: tutorAnswers(story, rewrites, today) };
+}
+
+const questionsOf = (topicId) => allQuestions().filter((question) => question.topicId === topicId);
+
+export const allInputs = () => INTERVIEW_TOPICS.map(({ id }) => id);
+
+/** An input is a topic, or else a story's file. */
+export function describe(input) {
+  const topic = interviewTopic(input);
+  if (!topic) {
+    const { cv, answers } = storyIn(input);
+    return handoutText(cv, answers).trimEnd();
+  }
+  const blocks = questionsOf(input).map(({ en, wordings }) => [en, ...wordings].join('\n  '));
+  return [topic.title, ...blocks].join('\n\n');
+}
+
+export function rows(input) {
+  if (interviewTopic(input)) {
+    return questionsOf(input).flatMap(({ wordings, en }) => wordings.map((hu) => [hu, en]));
+  }
+  return storyIn(input).answers.map(({ question, rewrite, full, isExample }) => [
+    question.hu,
+    question.en,
+    rewrite?.text ?? full.hu,
+    isExample && !rewrite ? 'example' : 'own',
+  ]);
 }

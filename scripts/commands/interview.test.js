@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { describe as print } from './interview.js';
+import { allInputs, describe as print, rows } from './interview.js';
 
 const STORY = 'test/stories/18-own-words.json';
 const folder = mkdtempSync(join(tmpdir(), 'ragozo-'));
@@ -46,4 +46,21 @@ test.each([
 test('so are a missing file and a folder', () => {
   expect(() => print(join(folder, 'none.json'))).toThrow('There is no such file.');
   expect(() => print(folder)).toThrow('That is a folder.');
+});
+
+test('with no file there is a row for each wording of each topic', () => {
+  const all = allInputs().flatMap((topicId) => rows(topicId));
+  expect(all.length).toBeGreaterThanOrEqual(450);
+  expect(all.filter((row) => row.length !== 2 || /[{[\t]/.test(row.join()))).toEqual([]);
+  expect(rows('you')).toContainEqual(['Hogy hívják?', 'What is your name?']);
+});
+
+test('a story’s answers follow their questions, as text and as rows', () => {
+  expect(print(STORY)).toContain('Mikor született?\n  When were you born?\n  1975. január 7-én');
+  expect(rows(STORY)).toContainEqual([
+    'Mi a foglalkozása?',
+    'What do you do for a living?',
+    'Űrkutató vagyok, műholdakat tervezek.',
+    'own',
+  ]);
 });

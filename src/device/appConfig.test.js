@@ -15,3 +15,9 @@ test('reminders go without the library’s plugin, which would add the push enti
     'com.google.android.c2dm.permission.RECEIVE',
   );
 });
+
+test('no sound goes on in the background, which expo-audio asks for by default', () => {
+  const [, options] = app.expo.plugins.find(([name]) => name === 'expo-audio');
+  expect(options.enableBackgroundPlayback).toBe(false);
+  expect(options.enableBackgroundRecording).toBeFalsy();
+});

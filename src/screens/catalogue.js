@@ -1,12 +1,17 @@
 // All but Home's first tab. On the web, this module and what it imports are a second download.
 import { gameById } from '../games/catalogue.js';
 import { verbFor } from '../grammar/verbs/index.js';
+import { interviewTopic } from '../learning/interview/bank.js';
 import { lessonById } from '../learning/lessons.js';
 import { DRILL_TOPICS } from '../learning/questions/topics.js';
 import { STEPS } from '../learning/story/steps/index.js';
 import { isTopicKind, topicPage } from '../learning/topicPages.js';
 import DrillScreen from './drill/DrillScreen.js';
 import DrillSetupScreen from './drill/DrillSetupScreen.js';
+import InterviewScreen from './interview/InterviewScreen.js';
+import InterviewTopicScreen from './interview/InterviewTopicScreen.js';
+import RehearsalScreen from './interview/RehearsalScreen.js';
+import WhatToExpectScreen from './interview/WhatToExpectScreen.js';
 import NotFoundScreen from './navigation/NotFoundScreen.js';
 import LessonGate from './practice/LessonGate.js';
 import LessonsScreen from './practice/LessonsScreen.js';
@@ -63,6 +68,10 @@ export const SCREENS = {
   DrillSetup: () => DrillSetupScreen,
   Drill: () => DrillScreen,
 
+  Interview: () => InterviewScreen,
+  InterviewTopic: () => InterviewTopicScreen,
+  Rehearsal: () => RehearsalScreen,
+  WhatToExpect: () => WhatToExpectScreen,
   Story: () => StoryScreen,
   Cv: () => CvScreen,
 
@@ -93,6 +102,7 @@ export const EXISTS = {
   Topic: ({ pageId }) => topicPage(pageId),
   Lesson: ({ lessonId }) => !lessonId || lessonById(lessonId),
   DrillSetup: ({ topicId }) => !topicId || DRILL_TOPICS.some(({ id }) => id === topicId),
+  InterviewTopic: ({ topicId }) => interviewTopic(topicId),
   Story: ({ stepId }) => !stepId || STEPS.some(({ id }) => id === stepId),
   Game: ({ gameId }) => gameById(gameId),
 };

@@ -31,6 +31,10 @@ export const ROUTES = {
   DrillSetup: { path: 'drill-setup/:topicId?', title: 'Drill setup' },
   Drill: { path: 'drill', linkOpens: 'DrillSetup', closes: true },
 
+  Interview: { path: 'interview' },
+  InterviewTopic: { path: 'interview/:topicId', title: 'Interview' },
+  Rehearsal: { path: 'rehearsal', linkOpens: 'Interview', closes: true },
+  WhatToExpect: { path: 'what-to-expect', title: 'What to expect' },
   Story: { path: 'story/:stepId?', title: 'My story' },
   Cv: { path: 'cv', title: 'My CV' },
 

@@ -12,6 +12,7 @@ import { getRecord, getRecords } from '../storage/records.js';
 import { withoutOwnTwins } from '../storage/words.js';
 import { COURSE_PLANS } from './coursePlans.js';
 import { planReview } from './mistakes.js';
+import { planUnderstanding } from './useInterview.js';
 import { readDecentWordIds } from './vulgarWords.js';
 
 const PLANS = {
@@ -25,6 +26,8 @@ const PLANS = {
   ...COURSE_PLANS,
 
   mistakes: planReview,
+
+  interview: planUnderstanding,
 
   async vocab(tx, { sectionId, way }, { random, sections }) {
     const [section] = await withoutOwnTwins(

@@ -5,8 +5,8 @@ import { cuesIn } from './questions.js';
 import { HISTORY_KEY, HUNGARY_TOPICS, neediestFirst, ROUND_LENGTH } from './rehearsals.js';
 
 const LONGEST_CHOICE = 120;
-const LIKEST = 5;
-const OF_THE_TOPIC = 4;
+const LIKEST = 4;
+const OF_THE_TOPIC = 3;
 const COST_OF_AN_ECHO = 0.5;
 
 /** The learner's own wording if a tile can hold it, or else the short answer. */
@@ -21,21 +21,22 @@ const isOfHungary = ({ topicId }) => HUNGARY_TOPICS.includes(topicId);
 const mightFit = (other, question) =>
   // A bare name or date from history would answer a question about anyone's.
   (isOfHungary(other) && !isOfHungary(question)) ||
-  replyOf(other) === replyOf(question) ||
+  other.reply === question.reply ||
   (other.id !== question.id && question.alsoFit.some((start) => other.id.startsWith(start))) ||
   // A parent who is also the Hungarian ancestor has answers in two topics.
   (other.topicId !== question.topicId &&
     Boolean(question.answer.subject) &&
     other.answer.subject?.hu === question.answer.subject.hu);
 
-const pairsIn = (text) => new Set(Array.from(text, (_, at) => text.slice(at, at + 2)));
+const pairsIn = (text) => [...new Set(Array.from(text, (_, at) => text.slice(at, at + 2)))];
 
-/** How much a text sounds like the prompt, by the pairs of letters that they share. */
+/** How much a question's reply sounds like the prompt, by the pairs of letters that they share. */
 function echoOf(prompt) {
-  const heard = pairsIn(prompt);
-  return (text) => {
-    const pairs = [...pairsIn(text)];
-    return pairs.filter((pair) => heard.has(pair)).length / (pairs.length + heard.size);
+  const heard = new Set(pairsIn(prompt));
+  return ({ pairs }) => {
+    let shared = 0;
+    for (const pair of pairs) if (heard.has(pair)) shared += 1;
+    return shared / (pairs.length + heard.size);
   };
 }
 
@@ -44,22 +45,27 @@ function promptFor(question, others, random) {
   let ranking;
   for (const prompt of shuffle(question.wordings, random)) {
     const echo = echoOf(prompt);
-    const own = echo(replyOf(question));
-    const ranked = others.map((other) => ({ other, lead: echo(replyOf(other)) - own }));
+    const own = echo(question);
+    const ranked = others.map((other) => ({ other, lead: echo(other) - own }));
     ranking = { prompt, ranked: ranked.sort((a, b) => b.lead - a.lead) };
     if (ranked[0].lead > 0) break;
   }
   return ranking;
 }
 
-/** Threes of the replies that echo the prompt and of others of its topic. */
+/** Threes of the replies that echo the prompt, others of its topic, and one shorter than the answer. */
 function setsFor(question, ranked, random) {
   const ofTopic = ranked.filter(({ other }) => other.topicId === question.topicId);
-  const drawn = [...ranked.slice(0, LIKEST), ...sample(ofTopic, OF_THE_TOPIC, random)];
-  const candidates = new Map(drawn.map((each) => [replyOf(each.other), each]));
+  const shorter = ranked.find(({ other }) => other.reply.length < question.reply.length);
+  const drawn = [
+    ...ranked.slice(0, LIKEST),
+    ...sample(ofTopic, OF_THE_TOPIC, random),
+    shorter ?? ranked[0],
+  ];
+  const candidates = new Map(drawn.map((each) => [each.other.reply, each]));
   return threesOf([...candidates.values()]).map(({ wrong }) => ({
     wrong: wrong.map(({ other }) => ({
-      text: replyOf(other),
+      text: other.reply,
       note: `Your choice answers “${other.en}”`,
     })),
     cost: wrong.some(({ lead }) => lead > 0) ? 0 : COST_OF_AN_ECHO,
@@ -75,7 +81,7 @@ function noteOn(question, prompt) {
 function understandingOf(question, questions, random) {
   const others = questions.filter((other) => !mightFit(other, question));
   const { prompt, ranked } = promptFor(question, others, random);
-  const answer = replyOf(question);
+  const answer = question.reply;
   return makeQuestion({
     id: question.key,
     historyKey: HISTORY_KEY,
@@ -93,7 +99,10 @@ function understandingOf(question, questions, random) {
 
 /** A round of one topic, or with no `topicId` of all. */
 export function understandingQuestions(all, { topicId, length = ROUND_LENGTH }, random) {
-  const questions = all.filter(hasOneAnswer);
+  const questions = all.filter(hasOneAnswer).map((question) => {
+    const reply = replyOf(question);
+    return { ...question, reply, pairs: pairsIn(reply) };
+  });
   const pool = questions.filter((question) => !topicId || question.topicId === topicId);
   return neediestFirst(pool, random)
     .slice(0, length)

@@ -1,9 +1,9 @@
 // What a learner hands to a tutor: the CV, and then the questions with the learner's answers.
 // An answer here is from withRewrite, with its `question`: { hu, en }.
 
-import { storyAnswers } from './answers/index.js';
+import { dayBounds } from '../calendar.js';
+import { interviewQuestions } from '../interview/questions.js';
 import { spokenOf } from './phrases.js';
-import { withRewrite } from './rewrites.js';
 
 export const CV_TITLE = 'Önéletrajz';
 
@@ -21,13 +21,14 @@ const STYLE = `@page { margin: 18mm } body { font: 11.5pt/1.45 Georgia, serif }
 const hu = (text, tag = 'p') => ({ tag, lang: 'hu', text });
 const en = (text) => ({ tag: 'p', lang: 'en', text });
 
+/** The story's answers, and any other that the learner has put in their own words. */
 export const tutorAnswers = (story, rewrites, today) =>
-  storyAnswers(story, today).map((answer) => withRewrite(answer, rewrites));
+  interviewQuestions({ story, rewrites }, dayBounds(today)[0])
+    .filter(({ answer }) => !answer.isBundled || answer.rewrite)
+    .map(({ wordings, en, answer }) => ({ ...answer, question: { hu: wordings[0], en } }));
 
-function answerLines({ question, title, short, full, rewrite, isExample }) {
-  const heading = question
-    ? [hu(question.hu, 'h2'), en(question.en)]
-    : [{ ...en(title), tag: 'h2' }];
+function answerLines({ question, short, full, rewrite, isExample }) {
+  const heading = [hu(question.hu, 'h2'), en(question.en)];
   if (rewrite) return [...heading, hu(rewrite.text), en("In the learner's own words.")];
   const passages = full.hu === short.hu ? [short] : [short, full];
   return [

@@ -1,0 +1,126 @@
+import { misspelt } from '../../../test/spelling.js';
+import { randomStory, TODAY, writtenStories, writtenStory } from '../../../test/stories.js';
+import { spellOut } from '../../grammar/numbers/index.js';
+import { seededRandom } from '../random.js';
+import { readStoryFile } from '../story/file.js';
+import { ANSWER_IDS } from '../story/index.js';
+import { questionBank } from './bank.js';
+import { allQuestions, cuesIn, givesAway, interviewQuestions } from './questions.js';
+import { HUNGARY_TOPICS } from './rehearsals.js';
+
+const NOON = Date.parse(`${TODAY}T12:00Z`);
+const askedOf = (story, instant = NOON, rewrites = {}) =>
+  interviewQuestions({ story, rewrites }, instant, 'utc');
+const keyed = (questions) => Object.fromEntries(questions.map((each) => [each.key, each]));
+const repeated = (list) => list.filter((each, at) => list.indexOf(each) !== at);
+
+test('there are over 150 questions and 40 facts, each with three wordings and words to listen for', () => {
+  const questions = allQuestions();
+  expect(questions.length).toBeGreaterThanOrEqual(150);
+  expect(
+    questions.filter(({ topicId }) => HUNGARY_TOPICS.includes(topicId)).length,
+  ).toBeGreaterThanOrEqual(40);
+  expect(repeated(questions.map(({ id }) => id))).toEqual([]);
+  expect(repeated(questions.flatMap(({ wordings }) => wordings))).toEqual([]);
+  const faulty = questions.filter(
+    (question) =>
+      question.wordings.length < 3 ||
+      question.wordings.some((wording) => cuesIn(wording, question).length === 0) ||
+      question.cues.some(
+        (cue) => !cue.en || cuesIn(question.wordings.join(), { cues: [cue] }).length === 0,
+      ),
+  );
+  expect(faulty.map(({ id }) => id)).toEqual([]);
+});
+
+test('each answer of the story has its question, and each other question its own two answers', () => {
+  const bank = questionBank();
+  const unanswered = bank.filter(({ written }) => !written).map(({ id }) => id);
+  expect(unanswered.sort()).toEqual([...ANSWER_IDS].sort());
+  const starts = bank.flatMap(({ alsoFit }) => alsoFit).filter((start) => start !== '*');
+  expect(starts.filter((start) => !bank.some(({ id }) => id.startsWith(start)))).toEqual([]);
+});
+
+test('all of it is rightly spelt', async () => {
+  const written = askedOf({}).filter(({ answer }) => answer.isBundled);
+  const texts = [
+    ...allQuestions().flatMap(({ wordings, cues }) => [...wordings, ...cues.map(({ hu }) => hu)]),
+    ...written.map(({ answer }) => answer.full.hu),
+  ];
+  // Hunspell knows only viszontlátásra.
+  expect(await misspelt(texts)).toEqual(['Viszonthallásra', 'viszonthallásra']);
+});
+
+test('for any story and moment every text is whole, and nothing is asked twice', () => {
+  const random = seededRandom(16);
+  for (let count = 0; count < 60; count++) {
+    const questions = askedOf(randomStory(random), NOON + random() * 4e10);
+    const texts = questions.flatMap(({ wordings, en, answer }) => [
+      ...wordings,
+      en,
+      ...(answer.isBundled ? [spellOut(answer.full.hu), answer.full.en] : []),
+    ]);
+    expect(texts.filter((text) => /[{}[\]|]|undefined|  |\.\.|[^.?!)]$/.test(text))).toEqual([]);
+    expect(repeated(questions.map(({ wordings }) => wordings[0]))).toEqual([]);
+  }
+});
+
+test('nobody is asked about a spouse or a child that they do not have', () => {
+  const ids = askedOf({ partner: { status: 'single' }, children: { any: false } }).map(
+    ({ id }) => id,
+  );
+  expect(ids).toEqual(expect.arrayContaining(['maritalStatus', 'children']));
+  expect(ids.filter((id) => /^(partner|spouse|wedding|child(?!ren$))/.test(id))).toEqual([]);
+});
+
+test('a question names the relative, in the right case, number and tense', () => {
+  const { story } = readStoryFile(writtenStory('01'), TODAY);
+  const asked = keyed(askedOf(story));
+  expect(asked.partnerMet.wordings[0]).toBe('Hogyan ismerkedett meg a férjével?');
+  expect(asked['childAge:2']).toMatchObject({ en: 'How old is your son?' });
+  expect(asked.ancestorName.wordings[0]).toBe('Hogy hívták a dédanyját?');
+  expect(asked.siblingNames.wordings[0]).toBe('Hogy hívják a testvéreit?');
+  const other = keyed(
+    askedOf({
+      siblings: { any: true, list: [{ name: 'Ida' }] },
+      ancestor: { line: story.ancestor.line, life: 'alive' },
+    }),
+  );
+  expect(other.ancestorName.wordings[0]).toBe('Hogy hívják a dédanyját?');
+  expect(other.siblingNames.wordings[0]).toBe('Hogy hívják a testvérét?');
+});
+
+test('a question gives the story away unless it is put to everyone', () => {
+  const all = writtenStories().flatMap(([, file]) => askedOf(readStoryFile(file, TODAY).story));
+  const telling = new Set(all.filter((each) => givesAway(each, TODAY)).map(({ id }) => id));
+  expect([...telling]).toEqual(
+    expect.arrayContaining(['latePartner', 'childAge', 'retiredSince', 'ancestorBorn']),
+  );
+  expect(['name', 'children', 'capital'].filter((id) => telling.has(id))).toEqual([]);
+});
+
+test.each([
+  ['2027-01-06T10:27Z', 'todaysDate', 'Ma január hatodika van. A teljes dátum 2027. január 6.'],
+  ['2027-05-01T09:00Z', 'todaysDate', 'Ma május elseje van. A teljes dátum 2027. május 1.'],
+  ['2027-12-31T09:00Z', 'tomorrow', 'Holnap szombat lesz. A holnapi dátum 2028. január 1.'],
+  ['2027-01-04T09:00Z', 'dayBefore', 'Tegnap vasárnap volt. Ma hétfő van.'],
+  [
+    '2027-01-06T14:28Z',
+    'time',
+    'Körülbelül fél három van. Az órám szerint tizennégy óra huszonnyolc perc van.',
+  ],
+  [
+    '2027-01-06T11:55Z',
+    'time',
+    'Körülbelül dél van. Az órám szerint tizenegy óra ötvenöt perc van.',
+  ],
+  ['2027-12-01T09:00Z', 'season', expect.stringContaining('most tél van')],
+  ['2027-03-01T09:00Z', 'season', expect.stringContaining('most tavasz van')],
+])('at %s, %s follows the clock', (time, key, hu) => {
+  expect(keyed(askedOf({}, Date.parse(time)))[key].answer.full.hu).toEqual(hu);
+});
+
+test('a rewrite of an answer that follows the clock does not go stale', () => {
+  const { weekday } = keyed(askedOf({}, NOON, { weekday: { text: 'Nem tudom.', basis: '' } }));
+  expect(weekday.answer.rewrite).toEqual({ text: 'Nem tudom.', isStale: false });
+});

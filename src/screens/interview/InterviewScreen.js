@@ -1,0 +1,115 @@
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import { counted } from '../../components/counted.js';
+import Heading from '../../components/Heading.js';
+import MenuCard from '../../components/MenuCard.js';
+import Page from '../../components/Page.js';
+import Row from '../../components/Row.js';
+import Total from '../../components/Total.js';
+import VoiceNotice from '../../components/VoiceNotice.js';
+import { INTERVIEW_TOPICS } from '../../content/interview/index.js';
+import { daysBetween } from '../../learning/calendar.js';
+import { countsOf } from '../../learning/interview/marks.js';
+import { ROUND_LENGTH } from '../../learning/interview/rehearsals.js';
+import { useInterview } from '../../state/useInterview.js';
+import { useAim } from '../../state/useAim.js';
+import { useToday } from '../../state/useToday.js';
+import InterviewDate from '../practice/InterviewDate.js';
+import { readyText, UNDERSTANDING } from './wording.js';
+
+const PAGES = [
+  ['Story', 'person', 'My story', 'Your facts, in right Hungarian'],
+  ['Cv', 'document-text', 'My CV', 'Read it, hear it, learn it by heart'],
+  ['WhatToExpect', 'information-circle', 'What to expect', 'The conversation and the form'],
+];
+
+function Banner({ interview, onRehearse }) {
+  const today = useToday();
+  const [{ interviewDate }] = useAim();
+  const days = interviewDate ? daysBetween(today, interviewDate) : -1;
+  return (
+    <Card tone="banner">
+      <Row wrap>
+        <Total icon="calendar" value={days < 0 ? '–' : days} label="Days to go" />
+        <Total
+          icon="checkmark-circle"
+          value={interview ? `${interview.ready}/${interview.total}` : '–'}
+          label="Answers ready"
+        />
+      </Row>
+      <ButtonRow>
+        <Button kind="light" label="Mock interview" onPress={() => onRehearse({ mode: 'mock' })} />
+        <Button kind="light" label="Phone call" onPress={() => onRehearse({ mode: 'phone' })} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+function TopicCard({ topic, questions, onPress }) {
+  const counts = countsOf(questions.filter(({ topicId }) => topicId === topic.id));
+  return (
+    <MenuCard
+      title={topic.title}
+      subtitle={`${readyText(counts)}${counts.due > 0 ? ` · ${counts.due} due` : ''}`}
+      progress={{ done: counts.ready, total: counts.total }}
+      onPress={onPress}
+    />
+  );
+}
+
+export default function InterviewScreen({ navigation }) {
+  const interview = useInterview();
+  const rehearse = (request) => navigation.navigate('Rehearsal', request);
+  return (
+    <Page>
+      <Banner interview={interview} onRehearse={rehearse} />
+      {PAGES.map(([route, icon, title, subtitle]) => (
+        <MenuCard
+          key={route}
+          tone="feature"
+          {...{ icon, title, subtitle }}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+      <MenuCard
+        tone="feature"
+        icon="ear"
+        title="Understanding"
+        subtitle="Pick which of your answers fits the question"
+        onPress={() => navigation.navigate('Drill', UNDERSTANDING)}
+      />
+      {interview?.due > 0 && (
+        <MenuCard
+          tone="feature"
+          icon="refresh"
+          title="Due again"
+          subtitle={counted(interview.due, 'question')}
+          onPress={() => rehearse({ mode: 'due', limit: Math.min(interview.due, ROUND_LENGTH) })}
+        />
+      )}
+      <VoiceNotice />
+      {interview && (
+        <>
+          <Heading>Topics</Heading>
+          {INTERVIEW_TOPICS.map((topic) => (
+            <TopicCard
+              key={topic.id}
+              topic={topic}
+              questions={interview.questions}
+              onPress={() => navigation.navigate('InterviewTopic', { topicId: topic.id })}
+            />
+          ))}
+          <Card>
+            <InterviewDate />
+            <AppText variant="small">
+              An answer is ready once you have marked it as understood and said. The count is your
+              own, and predicts nothing.
+            </AppText>
+          </Card>
+        </>
+      )}
+    </Page>
+  );
+}

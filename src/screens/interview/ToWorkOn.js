@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Title from '../../components/Title.js';
+import { cuesIn } from '../../learning/interview/questions.js';
+import Passage from '../story/Passage.js';
+import Cues from './Cues.js';
+import SpokenWording from './SpokenWording.js';
+import { MARK_LABELS } from './wording.js';
+
+/** For a question that was not understood, its key words; for one that was, the answer to learn. */
+function Remedy({ mark, question }) {
+  const { wordings, answer } = question;
+  if (mark === 'notUnderstood') return <Cues cues={cuesIn(wordings[0], question)} />;
+  const passage = answer.rewrite ? { hu: answer.rewrite.text } : answer.short;
+  return (
+    <Card tone="sheet">
+      <Passage passage={passage} variant="body" isBundled={answer.isBundled && !answer.rewrite} />
+      {answer.isExample && !answer.rewrite && (
+        <AppText variant="small" color="mutedText">
+          An example, not your own facts.
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export default function ToWorkOn({ answers, canRepeat }) {
+  const navigation = useNavigation();
+  const missed = answers.filter(({ correct }) => !correct);
+  const keys = missed.map(({ question }) => question.key);
+  const examples = answers.filter(
+    ({ question: { answer } }) => answer.isExample && !answer.isBundled && !answer.rewrite,
+  );
+  return (
+    <Card>
+      <Title>What to work on</Title>
+      {missed.length === 0 && (
+        <AppText>Nothing slipped. Next time, try the fuller answers and other wordings.</AppText>
+      )}
+      {['notUnderstood', 'couldNotSay'].map((mark) =>
+        missed
+          .filter((each) => each.mark === mark)
+          .map(({ question }, at) => (
+            <Fragment key={question.key}>
+              {at === 0 && (
+                <AppText variant="label" color="ending">
+                  {MARK_LABELS[mark]}
+                </AppText>
+              )}
+              <SpokenWording question={question} wording={question.wordings[0]} hasEnglish />
+              <Remedy mark={mark} question={question} />
+            </Fragment>
+          )),
+      )}
+      {canRepeat && missed.length > 0 && (
+        <Button
+          label="Rehearse these now"
+          onPress={() => navigation.replace('Rehearsal', { mode: 'again', keys })}
+        />
+      )}
+      {canRepeat && examples.length > 0 && (
+        <>
+          <AppText>Some of these answers were only examples. My story makes them yours.</AppText>
+          <Button
+            kind="secondary"
+            label="Open My story"
+            onPress={() => navigation.replace('Story')}
+          />
+        </>
+      )}
+      <AppText variant="small" color="mutedText">
+        These are your own marks. They predict nothing about the real interview.
+      </AppText>
+    </Card>
+  );
+}

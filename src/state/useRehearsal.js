@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useReducer, useState } from 'react';
+import { NEW_RUN, runReducer, tallyOf } from '../learning/drillRun.js';
+import { marked } from '../learning/interview/marks.js';
+import { rehearsalOf } from '../learning/interview/rehearsals.js';
+import { saveMarks } from '../storage/interviewMarks.js';
+import { useStore } from './storage.js';
+import { readInterview, useAsked } from './useInterview.js';
+import { useAim } from './useAim.js';
+import { useSavedRun } from './useSavedRun.js';
+import { useToday } from './useToday.js';
+
+const planRehearsal = async (tx, request) => ({
+  // A drill, since that is a kind of session which every release counts towards the streak.
+  session: { id: tx.newId(), kind: 'drill', topicId: 'interview', startedAt: tx.now() },
+  weights: new Map(),
+  questions: rehearsalOf(await readInterview(tx), request, Math.random),
+});
+
+/** A run that the learner marks. `status` is loading, asking or finished; the rest is as in a drill. */
+export function useRehearsal(request) {
+  const store = useStore();
+  const today = useToday();
+  const [{ interviewDate }] = useAim();
+  const [run, dispatch] = useReducer(runReducer, NEW_RUN);
+  const [error, setError] = useState(null);
+  const saved = useSavedRun(run, saveMarks);
+  const latest = useAsked(run.index);
+
+  useEffect(() => {
+    store.read(planRehearsal, request).then((plan) => dispatch({ type: 'start', plan }), setError);
+  }, [store, request]);
+
+  if (error) throw error;
+
+  const { questions, answers } = run;
+  const index = Math.min(run.index, questions.length - 1);
+  const planned = questions[index];
+  // The answer follows the clock, and any edit made during the run.
+  const { answer } = latest?.find(({ key }) => key === planned?.key) ?? planned ?? {};
+  const question = planned && { ...planned, answer };
+  const isFinished = run.index === questions.length && (saved.rewards || saved.saveFailed);
+  const runningStatus = isFinished ? 'finished' : 'asking';
+
+  function giveMark(mark) {
+    const progress = marked(question, mark, today, interviewDate);
+    const given = { id: randomUUID(), correct: mark === 'done', mark, progress };
+    dispatch({ type: 'answer', answer: given });
+    dispatch({ type: 'next' });
+  }
+
+  return {
+    status: question ? runningStatus : 'loading',
+    index,
+    total: questions.length,
+    question,
+    answers,
+    ...tallyOf(answers),
+    ...saved,
+    giveMark,
+  };
+}
