@@ -1,0 +1,187 @@
+import { screen } from '@testing-library/react-native';
+import { deviceStore, openApp, openTab, press, restartApp, type } from '../../../test/app.js';
+import { device } from '../../../test/device.js';
+import { answerAll } from '../../../test/drilling.js';
+import { playSession } from '../../../test/history.js';
+import { FIVE_WORDS, keepWords } from '../../../test/words.js';
+import cheers from '../../content/cheers.json' with { type: 'json' };
+import owlLines from '../../content/owlLines.json' with { type: 'json' };
+import { addDays, localDate } from '../../learning/calendar.js';
+import { lessonsWithStatus } from '../../learning/lessons.js';
+
+const MISSED = ['conj:olvas:present:indef:2sg', 'conj:kér:present:indef:1pl'];
+const YESTERDAY = Date.now() - 24 * 60 * 60 * 1000;
+
+const miss = (keys) =>
+  playSession(device.db, { at: YESTERDAY, answers: keys.map((key) => [key, false]) });
+
+async function rateGood() {
+  await press('Show answer');
+  await press(/^Good/);
+}
+
+async function takeLesson(results) {
+  while (!screen.queryByRole('button', { name: 'Questions' })) await press('Next');
+  await press('Questions');
+  await answerAll(results);
+}
+
+const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
+
+test('Today leads through cards, mistakes and a lesson, over a restart, and offers a game at its end', async () => {
+  await keepWords(deviceStore(), FIVE_WORDS.slice(0, 3));
+  await miss(MISSED);
+  await openApp();
+  await openTab('Practice');
+  expect(await screen.findByText('3 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  await press('Start Today');
+  await rateGood();
+
+  await restartApp();
+  await openTab('Practice');
+  expect(await screen.findByText('2 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  await press('Resume Today');
+  await rateGood();
+  await rateGood();
+  await press('Continue');
+
+  const asked = await answerAll({ right: 2 });
+  expect(asked.map(({ id }) => id).sort()).toEqual([...MISSED].sort());
+  expect(await screen.findByText('Review passed!')).toBeOnTheScreen();
+  expect(hasButton('Play a mini game')).toBe(false);
+  await press('Continue');
+
+  await takeLesson({ right: 8, wrong: 2 });
+  expect(hasButton('Play a mini game')).toBe(false);
+  await press('Continue');
+
+  expect(await screen.findByText('Done for today!')).toBeOnTheScreen();
+  for (const said of ['3 reviewed', 'Passed, 100%', 'Passed, 80%'])
+    expect(screen.getByText(said)).toBeOnTheScreen();
+  expect(hasButton('Play a mini game')).toBe(true);
+  expect([screen.queryByTestId('owl-line'), screen.queryByTestId('cheer')]).toEqual([null, null]);
+  await press('Skip');
+  expect(await screen.findByText('3 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  expect(hasButton('See what you did')).toBe(true);
+});
+
+test.each([
+  [{ owl: true }, 'owl-line', owlLines.todayInPart],
+  [{ enthusiastic: true, miniGames: false }, 'cheer', cheers.todayInPart.map(([text]) => text)],
+])(
+  'a part can be left and skipped, and with %j the end remarks on it',
+  async (modes, id, lines) => {
+    await miss(MISSED);
+    await openApp({ settings: { ...modes, dailyGoal: 10 } });
+    await openTab('Practice');
+    await press('Start Today');
+    await answerAll({ right: 2 });
+    await press('Continue');
+    await press('Back');
+    await press('Skip this part');
+    expect(await screen.findByTestId(id)).toHaveTextContent(new RegExp(lines.join('|')));
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+    expect(hasButton('Play a mini game')).toBe(modes.miniGames !== false);
+  },
+);
+
+test('a plan with no pass says that the day is still open, and another round can earn it', async () => {
+  await openApp({ settings: { dailyGoal: 10 } });
+  await openTab('Practice');
+  await press('Start Today');
+  await takeLesson({ wrong: 10 });
+  await press('Continue');
+  expect(await screen.findByText(/will still make the day count/)).toBeOnTheScreen();
+  expect(hasButton('Play a mini game')).toBe(false);
+  await press('Another round');
+  expect(await screen.findByText('5 mistakes')).toBeOnTheScreen();
+  expect(hasButton('Start')).toBe(true);
+});
+
+test('yesterday’s plan is not resumed', async () => {
+  const parts = [{ kind: 'lesson', count: 10 }];
+  await openApp({ today: { date: localDate(YESTERDAY), startedAt: YESTERDAY, parts } });
+  await openTab('Practice');
+  expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
+  expect(hasButton('Start Today')).toBe(true);
+});
+
+test('a review takes drills, lessons and words, each word once, and nothing that is gone', async () => {
+  const [{ id }] = await keepWords(deviceStore(), FIVE_WORDS);
+  const [lessonKey] = lessonsWithStatus({})[0].questionIds;
+  const words = [`vocab:${id}:en-hu`, `vocab:${id}:hu-en`];
+  await miss([MISSED[0], lessonKey, ...words, 'vocab:gone:hu-en', 'lesson:gone:1', 'interview']);
+  await openApp();
+  await openTab('Practice');
+  expect(await screen.findByText('3 questions to put right')).toBeOnTheScreen();
+  await press(/^Review mistakes/);
+  const asked = (await answerAll({ right: 3 })).map((question) => question.id).sort();
+  expect(asked).toEqual([MISSED[0], lessonKey, expect.stringContaining(`vocab:${id}:`)]);
+  expect(await screen.findByText('1-day streak')).toBeOnTheScreen();
+});
+
+test('a weak point is one tap from its rule and from a drill, and Progress has the rest', async () => {
+  await openApp({ drillSetup: { topicId: 'verbs-definite' } });
+  await press('Quick drill');
+  await answerAll({ right: 3, wrong: 7 });
+  await press('Done');
+  await playSession(device.db, { topicId: 'prefixes' });
+  await restartApp();
+  await openTab('Practice');
+  await press('Read the rule: Definite or indefinite');
+  expect(await screen.findByRole('button', { name: /^Drill this/ })).toBeOnTheScreen();
+  await press('Back');
+  await press('Drill it: Definite or indefinite');
+  expect(await screen.findByText('10 left')).toBeOnTheScreen();
+  await press('Close');
+
+  await press(/^Progress/);
+  expect(await screen.findByText('3 of your last 10 answers right')).toBeOnTheScreen();
+  const day = Number(localDate(Date.now()).slice(8));
+  expect(screen.getByLabelText(`Active days: ${day}`)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Earlier month' })).toBeDisabled();
+});
+
+describe('the first launch’s question', () => {
+  const isAsked = () => screen.queryByText('Where are you starting?') !== null;
+
+  test('stands in nobody’s way, and once skipped stays away', async () => {
+    await openApp();
+    expect([isAsked(), hasButton('Verb lookup')]).toEqual([true, true]);
+    await press('Not now');
+    await restartApp();
+    expect(isAsked()).toBe(false);
+  });
+
+  test('is not put to a learner with progress', async () => {
+    await playSession(device.db, {});
+    await openApp();
+    expect(isAsked()).toBe(false);
+  });
+
+  test('leads one who knows some to the placement', async () => {
+    await openApp();
+    await press('I know some already');
+    await press('Take the placement test');
+    expect(await screen.findByText('Where should you start?')).toBeOnTheScreen();
+  });
+
+  test('takes the interview’s date, which shapes Today until Settings says otherwise', async () => {
+    const [year, month, day] = addDays(localDate(Date.now()), 10).split('-');
+    await openApp();
+    await press('Preparing for the interview');
+    await type('Interview date, year', year);
+    await type('Interview date, month', '13');
+    await type('Interview date, day', day);
+    expect(screen.getByText('There is no such date.')).toBeOnTheScreen();
+    await type('Interview date, month', month);
+
+    await openTab('Practice');
+    expect(await screen.findByText('10 interview questions · 1 lesson')).toBeOnTheScreen();
+    expect(screen.getByText(/^In 10 days/)).toBeOnTheScreen();
+    await openTab('Settings');
+    await press('Starting from nothing', 'radio');
+    await openTab('Practice');
+    expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
+  });
+});
