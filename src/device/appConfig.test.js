@@ -9,8 +9,8 @@ test('iOS backs up the settings, which AsyncStorage leaves out by default', () =
   expect(app.expo.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
 
-test('reminders go without the library’s plugin, which would add the push entitlement', () => {
-  expect(app.expo.plugins.flat()).not.toContain('expo-notifications');
+test('the reminder brings neither platform’s right to push', () => {
+  expect(app.expo.plugins).toContain('./scripts/dropPush.cjs');
   expect(app.expo.android.blockedPermissions).toContain(
     'com.google.android.c2dm.permission.RECEIVE',
   );

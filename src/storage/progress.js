@@ -36,7 +36,7 @@ export async function readRecentAnswers(tx) {
      FROM (SELECT DISTINCT kind, topicId FROM sessions) AS source
      CROSS JOIN sessions AS run ON run.rowid IN (${latest('endedAt IS NOT NULL', 'endedAt')}
        UNION ALL ${latest('endedAt IS NULL', 'startedAt')})
-     CROSS JOIN attempts ON sessionId = run.id AND answeredAt
+     CROSS JOIN attempts INDEXED BY attemptsByTime ON sessionId = run.id AND answeredAt
        BETWEEN run.startedAt AND coalesce(run.endedAt + ${MINUTE}, run.startedAt + ${DAY})
      GROUP BY source.kind, source.topicId`,
   );

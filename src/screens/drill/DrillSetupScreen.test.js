@@ -20,7 +20,7 @@ async function setUp(topic) {
   const group = TOPIC_GROUPS.find(({ topics }) =>
     topics.some(({ title }) => title.startsWith(topic)),
   );
-  await press(new RegExp(`^${group.title} ?\\d`));
+  await press(group.title);
   await press(new RegExp(`^${topic}`));
 }
 

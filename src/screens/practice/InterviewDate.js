@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { dateText } from '../../learning/calendar.js';
 import { readInterviewDate } from '../../learning/plan/aim.js';
@@ -31,7 +31,7 @@ export default function InterviewDate() {
   }
 
   return (
-    <View>
+    <View style={styles.field}>
       <DateField
         label={LABEL}
         name={LABEL}
@@ -47,3 +47,7 @@ export default function InterviewDate() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

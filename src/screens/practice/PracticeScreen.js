@@ -5,10 +5,8 @@ import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import { TOPIC_GROUPS } from '../../learning/questions/topics.js';
 import { useWeakPoints } from '../../state/useProgress.js';
-import { useStored } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
 import { useTodayPlan } from '../../state/useTodayPlan.js';
-import { readDrillScores } from '../../storage/sessions.js';
 import HomeBanner from '../home/HomeBanner.js';
 import CourseCard from './CourseCard.js';
 import InterviewCard from './InterviewCard.js';
@@ -22,7 +20,6 @@ const MOST_POINTS = 2;
 export default function PracticeScreen({ navigation }) {
   const plan = useTodayPlan(useToday());
   const points = useWeakPoints();
-  const drillScores = useStored(['session', 'historyReset'], readDrillScores);
 
   return (
     <Page>
@@ -53,17 +50,12 @@ export default function PracticeScreen({ navigation }) {
             tone="feature"
             icon="stats-chart"
             title="Progress"
-            subtitle="Active days, and how well you know each topic"
+            subtitle="Your calendar, and each topic’s standing"
             onPress={() => navigation.navigate('Progress')}
           />
           <Heading>Topics</Heading>
           {TOPIC_GROUPS.map((group) => (
-            <TopicGroup
-              key={group.title}
-              group={group}
-              known={plan.facts.known}
-              scores={drillScores}
-            />
+            <TopicGroup key={group.title} group={group} known={plan.facts.known} />
           ))}
         </>
       )}

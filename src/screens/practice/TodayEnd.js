@@ -10,7 +10,7 @@ import { usePresentation } from '../../state/usePresentation.js';
 import { useToday } from '../../state/useToday.js';
 import GameButton from '../drill/GameButton.js';
 import ResultSheet from '../drill/ResultSheet.js';
-import { freePlayNote } from '../drill/wording.js';
+import Rewards from '../drill/Rewards.js';
 import TodayParts from './TodayParts.js';
 
 /** What was done today, and the one place in the plan where a game is offered. */
@@ -30,12 +30,13 @@ export default function TodayEnd({ plan, atRest }) {
       <ResultSheet title={isActive ? 'Done for today!' : 'That was today’s plan'}>
         <TodayParts plan={plan} />
         <Reaction presentation={presentation} />
-        <AppText centred>
-          {isActive
-            ? `Your streak stands at ${streak.current}.`
-            : `A pass of ${PASS_MARK}% in any lesson or drill will still make the day count.`}
-          {offer && ` ${freePlayNote(streak)}`}
-        </AppText>
+        {isActive ? (
+          <Rewards rewards={{ streak }} offer={offer} />
+        ) : (
+          <AppText centred>
+            A pass of {PASS_MARK}% in any lesson or drill will still make the day count.
+          </AppText>
+        )}
         {offer && <GameButton />}
         <Button
           label="Another round"

@@ -2,12 +2,31 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../../components/counted.js';
 import MenuCard from '../../components/MenuCard.js';
+import { useStored } from '../../state/useStored.js';
+import { readDrillScores } from '../../storage/sessions.js';
 import { GAP } from '../../theme.js';
 import { describeRuns } from './describeRuns.js';
 import TopicCard from './TopicCard.js';
 
+function Topics({ topics, knownOf }) {
+  const scores = useStored(['session', 'historyReset'], readDrillScores);
+  return (
+    <View style={styles.topics}>
+      {scores &&
+        topics.map((topic) => (
+          <TopicCard
+            key={topic.id}
+            topic={topic}
+            known={knownOf(topic)}
+            subtitle={describeRuns(scores[topic.id])}
+          />
+        ))}
+    </View>
+  );
+}
+
 /** One card for a group of topics, which opens in place. */
-export default function TopicGroup({ group: { title, topics }, known, scores }) {
+export default function TopicGroup({ group: { title, topics }, known }) {
   const [isOpen, setIsOpen] = useState(false);
   const knownOf = (topic) => known.find(({ id }) => id === topic.id);
   const strong = topics.map(knownOf).filter((each) => each && !each.isWeak).length;
@@ -21,18 +40,7 @@ export default function TopicGroup({ group: { title, topics }, known, scores }) 
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
       />
-      {isOpen && (
-        <View style={styles.topics}>
-          {topics.map((topic) => (
-            <TopicCard
-              key={topic.id}
-              topic={topic}
-              known={knownOf(topic)}
-              subtitle={describeRuns(scores?.[topic.id])}
-            />
-          ))}
-        </View>
-      )}
+      {isOpen && <Topics topics={topics} knownOf={knownOf} />}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function titleOf(part, lesson) {
   if (part.kind === 'drill') return `Drill: ${topicOrFirst(part.topicId).title}`;
   if (part.kind !== 'lesson') return describeParts([{ ...part, done: 0 }]);
   const title = (part.session ? lessonById(part.session.topicId) : lesson)?.title;
-  return title ? `Lesson: ${title}` : 'The next lesson';
+  return title ? `Lesson: ${title}` : 'A lesson';
 }
 
 /** What came of a part, if anything has. */
