@@ -40,15 +40,15 @@ function complaintAbout(row, at) {
 }
 
 async function printFile(path, tsv) {
-  const { rows, headings } = await readRows(await fileTables(await bytesOf(path), queryDatabase));
+  const { rows, remarks } = await readRows(await fileTables(await bytesOf(path), queryDatabase));
   const { words, toLookAt, known } = sortRows(rows, new Set());
   process.stdout.write(words.map((word) => lineFor(word, tsv)).join(''));
-  const remarks = [
-    ...headings.map(({ place }) => `${place} is a heading, and is left out.`),
+  const lines = [
+    ...remarks,
     ...toLookAt.map(complaintAbout),
     ...known.map(({ place, remark }) => `${place} ${remark}`),
   ];
-  process.stderr.write(remarks.map((remark) => `ragozo: ${path}: ${remark}\n`).join(''));
+  process.stderr.write(lines.map((line) => `ragozo: ${path}: ${line}\n`).join(''));
   if (toLookAt.some(({ problem }) => problem.isBlocking)) process.exitCode = 1;
 }
 

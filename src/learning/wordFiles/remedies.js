@@ -90,7 +90,7 @@ function doubtAbout({ hu, en }) {
 }
 
 /** What needs a look in a tidied `word`, or null. The reason follows "Row 17". */
-export function problemOf(word, hasLongVowels) {
+export function problemOf(word, { hasLongVowels = true, checksSpelling = true }) {
   const { hu, en, notes } = word;
   const { errors } = validateWord(word);
   if (GARBLED.test(hu + en + notes))
@@ -111,7 +111,7 @@ export function problemOf(word, hasLongVowels) {
       en.length > MAX_WORD_LENGTH ? shortened(word) : undefined,
     );
   if (errors.notes) return blocking(`cannot be kept: ${errors.notes}.`);
-  return doubtAbout(word);
+  return checksSpelling ? doubtAbout(word) : null;
 }
 
 /** A problem's fix. That of an unknown word is looked for only now, when its row is on show. */

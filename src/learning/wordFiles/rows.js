@@ -9,6 +9,8 @@ import { meaningFor, problemOf } from './remedies.js';
 // A row is `{ place, hu, en, notes, isFilledIn, problem }`, where `place` is "Row 17".
 
 const ROWS_AT_ONCE = 1000;
+// Ruling a word out takes the analyser longest, and nobody reads more doubts than this.
+const MOST_DOUBTS = 500;
 const LIST_MARK = /^(\d{1,5}[.)]\s*(?=\D)|[-–•*·]\s+)/;
 // A line under a header, a chat's code fence, or only separators.
 const RULE = /^(:?-{2,}:?|={3,}|```\w*|[;,|]+)$/;
@@ -67,7 +69,7 @@ function readTable(table, isOneOfSeveral, isSwapped) {
       notes: notes.join('\n'),
       isVouchedFor: true,
     }));
-    return { drafts, headings: [] };
+    return { drafts, remarks: [] };
   }
   const { header, above } = openingOf(all);
   const repeatsHeader = (row) =>
@@ -78,15 +80,15 @@ function readTable(table, isOneOfSeveral, isSwapped) {
   const columns = isSwapped ? { ...found, hu: found.en, en: found.hu } : found;
   return {
     drafts: draftsOf(rows, columns),
-    headings: [...above, ...below.filter(repeatsHeader)].map(({ place, cells }) => ({
-      place,
-      text: cells.filter(Boolean).join(' · '),
-    })),
+    remarks: [...above, ...below.filter(repeatsHeader)].map(
+      ({ place, cells }) =>
+        `${place} is a heading, and is left out: ${JSON.stringify(cells.filter(Boolean).join(' · ').slice(0, 100))}`,
+    ),
   };
 }
 
 /** A draft, or a row that the learner has mended, tidied and checked unless it `isVouchedFor`. */
-export function checkedRow({ place, isBare, isVouchedFor, ...fields }, hasLongVowels = true) {
+export function checkedRow({ place, isBare, isVouchedFor, ...fields }, checks = {}) {
   const { word, errors } = validateWord(fields, Infinity);
   if (isVouchedFor && Object.keys(errors).length === 0) return { place, ...word, problem: null };
   const meaning = isBare && word.en === '' ? meaningFor(word.hu) : '';
@@ -96,12 +98,12 @@ export function checkedRow({ place, isBare, isVouchedFor, ...fields }, hasLongVo
     ...whole,
     isBare,
     isFilledIn: meaning !== '',
-    problem: problemOf(whole, hasLongVowels),
+    problem: problemOf(whole, checks),
   };
 }
 
 /**
- * The `rows` of these tables, and the `headings` that were left out. It awaits `onProgress(share)`
+ * The `rows` of these tables, and `remarks` on what was left out or not checked. It awaits `onProgress(share)`
  * now and then, which is the moment to let the screen draw.
  */
 export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
@@ -116,12 +118,18 @@ export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
   if (drafts.length === 0) throw new ImportRefusal('There are no words in it.');
   const hasLongVowels = drafts.some(({ hu }) => /[őű]/i.test(hu));
   const rows = [];
+  const remarks = read.flatMap((table) => table.remarks);
+  let doubts = 0;
   for (const draft of drafts) {
-    if (rows.push(checkedRow(draft, hasLongVowels)) % ROWS_AT_ONCE === 0) {
-      await onProgress?.(rows.length / drafts.length);
+    const row = checkedRow(draft, { hasLongVowels, checksSpelling: doubts < MOST_DOUBTS });
+    if (row.problem && !row.problem.isBlocking && ++doubts === MOST_DOUBTS) {
+      remarks.unshift(
+        `${row.place} is the ${MOST_DOUBTS}th in doubt, so spelling is not checked past it.`,
+      );
     }
+    if (rows.push(row) % ROWS_AT_ONCE === 0) await onProgress?.(rows.length / drafts.length);
   }
-  return { rows, headings: read.flatMap((table) => table.headings) };
+  return { rows, remarks };
 }
 
 /**

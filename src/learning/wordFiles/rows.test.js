@@ -19,10 +19,10 @@ const FIVE = [
 ];
 
 async function read(content, kept = []) {
-  const { rows, headings } = await readRows(
+  const { rows, remarks } = await readRows(
     await fileTables(Uint8Array.from(Buffer.from(content)), queryDatabase),
   );
-  return { ...sortRows(rows, new Set(kept.map(pairKey))), headings };
+  return { ...sortRows(rows, new Set(kept.map(pairKey))), remarks };
 }
 
 const lineOf = ({ hu, en, notes }) => [hu, en, notes].filter(Boolean);
@@ -123,6 +123,13 @@ test.each([
     { place: 'Row 4', problem: { reason: expect.stringMatching(reason) } },
   ]);
   expect(words).toHaveLength(isLeftOut ? 3 : 4);
+});
+
+test('a file full of unknown words is added whole, and says where the checking stopped', async () => {
+  const lines = Array.from({ length: 600 }, (_, at) => `őxqz ${at}\tthing`);
+  const { words, toLookAt, remarks } = await read(lines.join('\n'));
+  expect([words.length, toLookAt.length]).toEqual([600, 500]);
+  expect(remarks).toEqual([expect.stringMatching(/^Row 500 .* not checked past it/)]);
 });
 
 test('a known or repeated word is not added, and a repeat loses no notes', async () => {

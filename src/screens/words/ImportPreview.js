@@ -21,6 +21,7 @@ import MendRowDialog from './MendRowDialog.js';
 // A row that needs a look is slower to show, since a suggestion is sought for it.
 const FIRST_ROWS = 20;
 const MORE_ROWS = 150;
+const MOST_REMARKS = 30;
 
 const VIEWS = [
   { value: 'all', label: 'All' },
@@ -32,7 +33,7 @@ const VIEWS = [
 export default function ImportPreview({ job, listTitle, meter }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fresh, known, toLookAt, words, headings, fileName } = job.preview;
+  const { fresh, known, toLookAt, words, remarks, fileName } = job.preview;
   const [title, setTitle] = useState(listTitle ?? titleFromFileName(fileName));
   const [view, setView] = useState('all');
   const [shown, setShown] = useState(FIRST_ROWS);
@@ -66,9 +67,9 @@ export default function ImportPreview({ job, listTitle, meter }) {
           value={title}
           onChangeText={setTitle}
         />
-        {headings.slice(0, 5).map(({ place, text }) => (
-          <AppText key={place} variant="small" color="mutedText" numberOfLines={2}>
-            {place} is a heading, and is left out: {text}
+        {remarks.slice(0, MOST_REMARKS).map((remark) => (
+          <AppText key={remark} variant="small" color="mutedText">
+            {remark}
           </AppText>
         ))}
         <Row wrap style={styles.links}>
