@@ -14,6 +14,7 @@ test('the first question shapes Today, and is asked once', async ({ page }) => {
   await openTab(page, 'Practice');
   await expect(page.getByText('5 interview questions · 1 lesson')).toBeVisible();
   await expect(page.getByText(/^In \d+ days/)).toBeVisible();
+  await inspect(page, 'practice-interview');
 });
 
 test('Today goes on from part to part, survives Back and a reload, and ends', async ({ page }) => {
@@ -22,7 +23,7 @@ test('Today goes on from part to part, survives Back and a reload, and ends', as
   await answerAll(page, { right: 7, wrong: 3 });
   await press(page, 'Skip');
   await openTab(page, 'Practice');
-  await page.getByRole('button', { name: /^Tenses/ }).click();
+  await expect(control(page, 'Start Today')).toBeVisible();
   await inspect(page, 'practice-weak-points');
   await page.getByRole('button', { name: /^Progress/ }).click();
   await expect(page.getByText('7 of your last 10 answers right')).toBeVisible();

@@ -52,6 +52,7 @@ test('Quick drill is 10 questions on the last setup, whose scores Practice shows
   await answerAll({ right: 6, wrong: 4 });
   await press('Done');
   await openTab('Practice');
+  await press('Tenses');
   expect(screen.getByRole('button', { name: /^Past/ })).toHaveTextContent(/1 run · mean 60%/);
   expect(screen.getByLabelText('Daily goal: 10/20')).toBeOnTheScreen();
 });

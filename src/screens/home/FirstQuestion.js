@@ -24,11 +24,11 @@ export default function FirstQuestion() {
   const aim = isFollowingUp && AIMS.find(({ value }) => value === start);
   if (isUnderWay !== false || (start && !aim)) return null;
 
-  // Other controls move under the finger.
-  function show(next) {
+  function answer(value) {
+    // Other controls move under the finger.
     raiseShield();
-    setIsFollowingUp(Boolean(next));
-    if (next) change({ start: next });
+    setIsFollowingUp(value !== 'skipped');
+    change({ start: value });
   }
 
   function begin() {
@@ -40,7 +40,15 @@ export default function FirstQuestion() {
     <Card tone="sheet">
       <Row>
         <Title style={styles.title}>{aim ? aim.label : 'Where are you starting?'}</Title>
-        <TextLink label="Not now" onPress={() => show(aim ? null : 'skipped')} />
+        {aim ? (
+          <TextLink label="Later" onPress={() => setIsFollowingUp(false)} />
+        ) : (
+          <TextLink
+            label="Skip"
+            aria-label="Skip this question"
+            onPress={() => answer('skipped')}
+          />
+        )}
       </Row>
       {aim ? (
         <>
@@ -50,7 +58,7 @@ export default function FirstQuestion() {
         </>
       ) : (
         AIMS.map(({ value, label }) => (
-          <Button key={value} kind="secondary" label={label} onPress={() => show(value)} />
+          <Button key={value} kind="secondary" label={label} onPress={() => answer(value)} />
         ))
       )}
     </Card>

@@ -42,12 +42,7 @@ export default function ProgressScreen() {
       ))}
       {topics.length > 0 && <Heading>Topics, weakest first</Heading>}
       {topics.map((topic) => (
-        <TopicCard
-          key={topic.id}
-          topic={topic}
-          known={topic}
-          subtitle={`${topic.right} of your last ${topic.asked} answers right`}
-        />
+        <TopicCard key={topic.id} topic={topic} known={topic} />
       ))}
       {points.length + topics.length === 0 && (
         <Message

@@ -3,6 +3,7 @@ import { deviceStore, openApp, openTab, press, restartApp, type } from '../../..
 import { device } from '../../../test/device.js';
 import { answerAll } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
+import { markEach } from '../../../test/rehearsing.js';
 import { FIVE_WORDS, keepWords } from '../../../test/words.js';
 import cheers from '../../content/cheers.json' with { type: 'json' };
 import owlLines from '../../content/owlLines.json' with { type: 'json' };
@@ -98,6 +99,17 @@ test('a plan with no pass says that the day is still open, and another round can
   expect(hasButton('Start')).toBe(true);
 });
 
+test('a candidate’s interview questions earn the day', async () => {
+  await openApp({ aim: { start: 'interview' }, settings: { dailyGoal: 10 } });
+  await openTab('Practice');
+  await press('Start Today');
+  await markEach(Array(5).fill('done'));
+  await press('Continue');
+  expect(await screen.findByText('Done for today!')).toBeOnTheScreen();
+  for (const said of ['5 interview questions', 'Passed, 100%', '1-day streak'])
+    expect(screen.getByText(said)).toBeOnTheScreen();
+});
+
 test('yesterday’s plan is not resumed', async () => {
   const parts = [{ kind: 'lesson', count: 10 }];
   await openApp({ today: { date: localDate(YESTERDAY), startedAt: YESTERDAY, parts } });
@@ -125,8 +137,6 @@ test('a weak point is one tap from its rule and from a drill, and Progress has t
   await press('Quick drill');
   await answerAll({ right: 3, wrong: 7 });
   await press('Done');
-  await playSession(device.db, { topicId: 'prefixes' });
-  await restartApp();
   await openTab('Practice');
   await press('Read the rule: Definite or indefinite');
   expect(await screen.findByRole('button', { name: /^Drill this/ })).toBeOnTheScreen();
@@ -148,7 +158,7 @@ describe('the first launch’s question', () => {
   test('stands in nobody’s way, and once skipped stays away', async () => {
     await openApp();
     expect([isAsked(), hasButton('Verb lookup')]).toEqual([true, true]);
-    await press('Not now');
+    await press('Skip this question');
     await restartApp();
     expect(isAsked()).toBe(false);
   });

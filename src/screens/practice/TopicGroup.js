@@ -5,7 +5,6 @@ import MenuCard from '../../components/MenuCard.js';
 import { useStored } from '../../state/useStored.js';
 import { readDrillScores } from '../../storage/sessions.js';
 import { GAP } from '../../theme.js';
-import { describeRuns } from './describeRuns.js';
 import TopicCard from './TopicCard.js';
 
 function Topics({ topics, knownOf }) {
@@ -18,7 +17,7 @@ function Topics({ topics, knownOf }) {
             key={topic.id}
             topic={topic}
             known={knownOf(topic)}
-            subtitle={describeRuns(scores[topic.id])}
+            scores={scores[topic.id]}
           />
         ))}
     </View>
