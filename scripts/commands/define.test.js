@@ -13,7 +13,7 @@ test('rows come best first, and keep their columns where there is no example', (
     rows('kór')
       .map(([headword]) => headword)
       .sort(),
-  ).toEqual(['kor', 'kór', 'kör']);
+  ).toEqual(['kor', 'kór', 'kör', 'kőr']);
 });
 
 test('partial matches are given only when there is no whole one', () => {

@@ -2,6 +2,7 @@
 
 import rows from '../../content/nouns/drilled.json' with { type: 'json' };
 import { knownNoun } from '../../grammar/nouns/index.js';
+import { knownPlace } from '../../grammar/places/index.js';
 import { glossFor } from '../dictionary/glosses.js';
 
 const nouns = new Map();
@@ -28,7 +29,8 @@ export function drillNoun(lemma) {
 /** By theme. */
 export const drillNouns = () => rows.map(([lemma]) => drillNoun(lemma));
 
-export const nounGloss = ({ lemma }) => glossFor(lemma, 'noun');
+export const nounGloss = ({ lemma }) =>
+  glossFor(lemma, 'noun') || (knownPlace(lemma)?.english ?? '');
 
 export const isCountable = ({ tags }) =>
   !['name', 'mass', 'language'].some((tag) => tags.includes(tag));

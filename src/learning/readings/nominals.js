@@ -47,6 +47,8 @@ export function nominalsToDecline(text) {
   if (rows[0]?.entry && NEVER_DECLINED.includes(rows[0].reading.partOfSpeech)) return [];
   const compound = compoundBehind(text);
   if (compound) return [compound];
-  const isKnownForm = rows.some(({ reading, entry }) => entry && reading.nominal && reading.cell);
+  const isKnownForm = rows.some(
+    ({ reading, entry }) => (entry || reading.place) && reading.nominal && reading.cell,
+  );
   return isKnownForm || !looksLikeLemma(text) ? [] : [nominalByRule(text)];
 }
