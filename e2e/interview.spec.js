@@ -87,6 +87,7 @@ test('with no voice the mock interview is read, and the screen says why', async 
     await press(page, 'Show my answer');
   });
   await press(page, 'Skip');
+  await page.goto('/#/interview');
   await expect(page.getByRole('img', { name: /^Answers ready: 18\// })).toBeVisible();
   await inspect(page, 'interview');
   expectNoStoryIn(sent);

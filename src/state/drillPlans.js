@@ -11,8 +11,8 @@ import { readWeights } from '../storage/attempts.js';
 import { getRecord, getRecords } from '../storage/records.js';
 import { withoutOwnTwins } from '../storage/words.js';
 import { COURSE_PLANS } from './coursePlans.js';
+import { planUnderstanding } from './interviewPlans.js';
 import { planReview } from './mistakes.js';
-import { planUnderstanding } from './useInterview.js';
 import { readDecentWordIds } from './vulgarWords.js';
 
 const PLANS = {

@@ -2,20 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useReducer, useState } from 'react';
 import { NEW_RUN, runReducer, tallyOf } from '../learning/drillRun.js';
 import { marked } from '../learning/interview/marks.js';
-import { rehearsalOf } from '../learning/interview/rehearsals.js';
 import { saveMarks } from '../storage/interviewMarks.js';
+import { planRehearsal } from './interviewPlans.js';
 import { useStore } from './storage.js';
-import { readInterview, useAsked } from './useInterview.js';
+import { useAsked } from './useInterview.js';
 import { useAim } from './useAim.js';
 import { useSavedRun } from './useSavedRun.js';
 import { useToday } from './useToday.js';
-
-const planRehearsal = async (tx, request) => ({
-  // A drill, since that is a kind of session which every release counts towards the streak.
-  session: { id: tx.newId(), kind: 'drill', topicId: 'interview', startedAt: tx.now() },
-  weights: new Map(),
-  questions: rehearsalOf(await readInterview(tx), request, Math.random),
-});
 
 /** A run that the learner marks. `status` is loading, asking or finished; the rest is as in a drill. */
 export function useRehearsal(request) {
@@ -28,7 +21,9 @@ export function useRehearsal(request) {
   const latest = useAsked(run.index);
 
   useEffect(() => {
-    store.read(planRehearsal, request).then((plan) => dispatch({ type: 'start', plan }), setError);
+    store
+      .read(planRehearsal, request, Math.random)
+      .then((plan) => dispatch({ type: 'start', plan }), setError);
   }, [store, request]);
 
   if (error) throw error;

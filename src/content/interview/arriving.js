@@ -8,8 +8,8 @@ Jó napot kívánok! Fáradjon be! / Jó napot! Tessék bejönni! / Üdvözlöm!
 # sitDown | Please take a seat.
 Foglaljon helyet! / Kérem, üljön le! / Tessék helyet foglalni!
 > helyet = a seat; üljön le = sit down
-- Köszönöm, leülök. | Thank you, I will sit down.
-+ Ide ülhetek? | May I sit here?
+- Köszönöm. Ide ülhetek? | Thank you. May I sit here?
++ Letehetem ide a táskámat? | May I put my bag down here?
 
 # howAreYou | How are you? | nervous
 Hogy van? / Hogy érzi magát? / Hogy van ma, minden rendben?

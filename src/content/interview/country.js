@@ -40,7 +40,7 @@ Ki írta a Szózatot? / Kinek a verse a Szózat? / Melyik költő a Szózat szer
 # holidays | What are Hungary's national holidays?
 Melyek Magyarország nemzeti ünnepei? / Milyen nemzeti ünnepeket ismer? / Sorolja fel a három nemzeti ünnepet!
 > ünnep = holiday; sorolja fel = list
-- Március 15., augusztus 20. és október 23. | 15 March, 20 August and 23 October.
+- A három nemzeti ünnep március 15., augusztus 20. és október 23. | The three national holidays are 15 March, 20 August and 23 October.
 + Augusztus 20. a hivatalos állami ünnep. | 20 August is the official state holiday.
 
 # march | What is remembered on 15 March?
@@ -68,8 +68,8 @@ Mi Magyarország államformája? / Királyság vagy köztársaság Magyarország
 + A törvényeket az Országgyűlés hozza. | The National Assembly makes the laws.
 
 # parliament | What is the Hungarian parliament called?
-Hogy hívják a magyar parlamentet? / Melyik testület hozza a törvényeket? / Mi a magyar törvényhozás neve?
-> parlament = parliament; törvény = law
+Hogy hívják a magyar parlamentet? / Mi a parlament hivatalos neve? / Mi a magyar törvényhozás neve?
+> parlament = parliament; törvényhozás = legislature
 - Az Országgyűlés a magyar parlament. | The National Assembly is the Hungarian parliament.
 + Az Országházban ülésezik, a Duna partján. | It sits in the Parliament building, on the bank of the Danube.
 
@@ -96,24 +96,24 @@ Hol fekszik Magyarország? / Európa melyik részén van Magyarország? / Hol ta
 # neighbours | Which countries border Hungary?
 Melyek Magyarország szomszédai? / Mely országokkal határos Magyarország? / Sorolja fel a szomszédos országokat!
 > szomszéd = neighbour; határos = bordering
-- Ausztria, Szlovákia, Ukrajna, Románia, Szerbia, Horvátország és Szlovénia. | Austria, Slovakia, Ukraine, Romania, Serbia, Croatia and Slovenia.
+- A szomszédai Ausztria, Szlovákia, Ukrajna, Románia, Szerbia, Horvátország és Szlovénia. | Its neighbours are Austria, Slovakia, Ukraine, Romania, Serbia, Croatia and Slovenia.
 + Ez összesen hét ország. | That is seven countries in all.
 
 # rivers | What are Hungary's two largest rivers? | capitalRiver
 Melyik Magyarország két legnagyobb folyója? / Milyen magyar folyókat ismer? / Mondjon két nagy magyarországi folyót!
 > folyó = river
-- A Duna és a Tisza. | The Danube and the Tisza.
+- A két legnagyobb folyó a Duna és a Tisza. | The two largest rivers are the Danube and the Tisza.
 + Mindkettő északról dél felé halad át az országon. | Both cross the country from north to south.
 
 # capitalRiver | Which river runs through Budapest? | rivers
-Melyik folyó szeli ketté Budapestet? / Melyik folyó partján fekszik a főváros? / Mi választja el Budát Pesttől?
+Melyik folyó szeli ketté Budapestet? / Melyik folyó partján fekszik a főváros? / Melyik folyó választja el Budát Pesttől?
 > folyó = river; partján = on the bank of; választja el = separates
 - A Duna folyik át a városon. | The Danube flows through the city.
 + Buda a jobb parton van, Pest a bal parton. | Buda is on the right bank, and Pest on the left.
 
 # lake | What is Hungary's largest lake?
-Melyik Magyarország legnagyobb tava? / Mit neveznek magyar tengernek? / Hogy hívják a legnagyobb magyar tavat?
-> tava = lake; tenger = sea
+Melyik Magyarország legnagyobb tava? / Melyik tó a legnagyobb az országban? / Hogy hívják a legnagyobb magyar tavat?
+> tó = lake; tava = its lake; legnagyobb = largest
 - A Balaton a legnagyobb tó. | Balaton is the largest lake.
 + Magyar tengernek is nevezik. | It is also called the Hungarian sea.
 
@@ -124,9 +124,9 @@ Melyik Magyarország legmagasabb hegye? / Hol van az ország legmagasabb pontja?
 + 1014 méter magas. | It is 1,014 metres high.
 
 # plain | What is Hungary's largest plain?
-Melyik az ország legnagyobb síksága? / Hogy hívják a nagy magyar síkságot? / Melyik tájegységen van a Hortobágy?
+Melyik az ország legnagyobb síksága? / Hogy hívják a nagy magyar síkságot? / Melyik tájegység a legnagyobb síkság Magyarországon?
 > síkság = plain; tájegység = region
-- Az Alföld. | The Great Plain.
+- A legnagyobb síkság az Alföld. | The largest is the Great Plain.
 + Ott található a Hortobágy is. | The Hortobágy is there too.
 
 # counties | How many counties does Hungary have?
@@ -144,7 +144,7 @@ Hány kerülete van Budapestnek? / Hány kerületből áll a főváros? / Hány 
 # cities | Name some large Hungarian towns. | placesSeen capital
 Milyen magyar nagyvárosokat ismer? / Mondjon néhány várost Budapesten kívül! / Melyek a legnagyobb vidéki városok?
 > város = town; vidéki = outside the capital
-- Debrecen, Szeged, Miskolc, Pécs és Győr. | Debrecen, Szeged, Miskolc, Pécs and Győr.
+- Nagyváros például Debrecen, Szeged, Miskolc, Pécs és Győr. | Debrecen, Szeged, Miskolc, Pécs and Győr are large towns, for example.
 + Mindegyikben van egyetem. | Each has a university.
 
 # population | How many people live in Hungary?

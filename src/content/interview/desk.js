@@ -1,5 +1,5 @@
 export const DOCUMENTS = `
-# passport | May I see your passport?
+# passport | May I see your passport or other identity document?
 Kérem az útlevelét! / Megmutatná az útlevelét? / Van Önnél valamilyen személyazonosító okmány?
 > útlevelét = your passport; személyazonosító okmány = identity document
 - Tessék, itt az útlevelem. | Here is my passport.
@@ -48,7 +48,7 @@ Megírta az önéletrajzát? / Elhozta a kézzel írt önéletrajzát? / Saját 
 + Ha szükséges, itt is le tudom írni. | If need be, I can write it out here too.
 
 # missingPaper | One paper is missing.
-Hiányzik egy irat. / Ezt az okiratot még pótolnia kell. / Sajnos nincs meg minden dokumentum.
+Hiányzik egy irat. / Egy okiratot még pótolnia kell. / Sajnos nincs meg minden dokumentum.
 > hiányzik = is missing; pótolnia kell = you must supply it later; nincs meg = is not there
 - Pontosan melyik iratot kell pótolnom? | Exactly which paper must I supply?
 + Elküldhetem postán? | May I send it by post?
@@ -224,7 +224,7 @@ Nos, mi a válasza? / Tud erre válaszolni? / Na, eszébe jutott?
 + Mindjárt eszembe jut. | It will come to me in a moment.
 
 # correctYourself | Are you sure? (Correct yourself.) | *
-Biztos benne? / A kérelemben más szerepel. / Az előbb nem ezt mondta.
+Biztos benne? / Biztos ez? A kérelemben más szerepel. / Jól értettem? Az előbb nem ezt mondta.
 > biztos = sure; más szerepel = it says something else; az előbb = a moment ago
 - Bocsánat, rosszul mondtam. | Sorry, I said it wrong.
 + Hadd mondjam el még egyszer! | Let me say it once more.

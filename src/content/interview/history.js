@@ -8,8 +8,8 @@ Mikor volt a honfoglalás? / Mikor érkeztek a magyarok a Kárpát-medencébe? /
 + A magyarokat Árpád vezette. | The Hungarians were led by Árpád.
 
 # firstKing | Who was the first king of Hungary? | august
-Ki volt az első magyar király? / Ki alapította a magyar államot? / Hogy hívták az államalapító királyt?
-> király = king; alapít = found
+Ki volt az első magyar király? / Kit koronáztak elsőként magyar királlyá? / Hogy hívták az államalapító királyt?
+> első = first; koronáztak = they crowned; államalapító = founder of the state
 - Szent István volt az első király. | Saint Stephen was the first king.
 + Ő alapította a keresztény magyar államot. | He founded the Christian Hungarian state.
 
@@ -20,9 +20,9 @@ Mikor volt a tatárjárás? / Mikor támadták meg a tatárok az országot? / Mi
 + Utána negyedik Béla király építette újjá az országot. | Afterwards King Béla IV rebuilt the country.
 
 # matthias | Which king is called the Just?
-Melyik királyt nevezik igazságosnak? / Ki volt az igazságos király? / Melyik uralkodó címerében van holló?
-> igazságos = just; uralkodó = ruler; holló = raven
-- Hunyadi Mátyás, vagyis Mátyás király. | Mátyás Hunyadi, that is, King Matthias.
+Melyik királyt nevezik igazságosnak? / Ki volt az igazságos király? / Melyik uralkodó kapta az igazságos jelzőt?
+> igazságos = just; uralkodó = ruler; jelző = epithet
+- Az igazságos király Hunyadi Mátyás volt. | The just king was Matthias Hunyadi.
 + A tizenötödik században uralkodott. | He reigned in the fifteenth century.
 
 # mohacs | When was the battle of Mohács?
@@ -38,14 +38,14 @@ Ki volt Kossuth Lajos? / Miről híres Kossuth Lajos? / Mit tud Kossuth Lajosró
 + Sok teret és utcát neveztek el róla. | Many squares and streets are named after him.
 
 # szechenyi | Who is called the greatest Hungarian?
-Kit neveznek a legnagyobb magyarnak? / Ki alapította a Magyar Tudományos Akadémiát? / Kinek a nevét viseli a Lánchíd?
-> legnagyobb magyar = the greatest Hungarian; alapította = founded; nevét viseli = bears the name
-- Gróf Széchenyi Istvánról van szó. | That is Count István Széchenyi.
+Kit neveznek a legnagyobb magyarnak? / Ki volt a legnagyobb magyar? / Kire mondják, hogy ő a legnagyobb magyar?
+> legnagyobb magyar = the greatest Hungarian; neveznek = they call
+- Gróf Széchenyi Istvánt nevezik így. | Count István Széchenyi is called that.
 + Neki köszönhetjük az Akadémiát és a Lánchidat. | We owe the Academy and the Chain Bridge to him.
 
 # bridge | Which was the first permanent bridge between Buda and Pest?
-Melyik volt az első állandó híd Buda és Pest között? / Melyik Budapest legrégebbi Duna-hídja? / Melyik budapesti hidat őrzik kőoroszlánok?
-> híd = bridge; hidat = bridge; legrégebbi = oldest
+Melyik volt az első állandó híd Buda és Pest között? / Melyik Budapest legrégebbi Duna-hídja? / Melyik állandó híd kötötte össze először Budát és Pestet?
+> híd = bridge; állandó = permanent; legrégebbi = oldest
 - A Lánchíd. | The Chain Bridge.
 + 1849-ben adták át. | It was opened in 1849.
 
@@ -76,14 +76,14 @@ Mikor csatlakozott Magyarország az Európai Unióhoz? / Mikor lett az ország a
 
 export const CULTURE = `
 # petofi | Who wrote the Nemzeti dal?
-Ki írta a Nemzeti dalt? / Kinek a verse kezdődik úgy, hogy „Talpra magyar”? / Ki volt az 1848-as forradalom leghíresebb költője?
+Ki írta a Nemzeti dalt? / Kinek a verse a Nemzeti dal? / Melyik költő a Nemzeti dal szerzője?
 > Nemzeti dal = the National Song; verse = poem; költő = poet
-- Petőfi Sándor. | Sándor Petőfi.
-+ Ő írta a János vitézt is. | He also wrote János vitéz.
+- Petőfi Sándor írta. | Sándor Petőfi wrote it.
++ Ő volt az 1848-as forradalom leghíresebb költője. | He was the most famous poet of the revolution of 1848.
 
 # poets | Which Hungarian poets do you know? | petofi anthemPoet appeal
-Milyen magyar költőket ismer? / Mondjon néhány híres magyar költőt! / Kiknek a verseiről hallott már?
-> költő = poet; vers = poem
+Milyen magyar költőket ismer? / Mondjon néhány híres magyar költőt! / Kiket ismer a magyar költők közül?
+> költő = poet; kiket = whom
 - Arany Jánost, Ady Endrét és József Attilát. | János Arany, Endre Ady and Attila József.
 + József Attila születésnapja a magyar költészet napja. | Attila József's birthday is the day of Hungarian poetry.
 
@@ -106,27 +106,27 @@ Milyen magyar találmányokat ismer? / Mit találtak fel magyarok? / Tud mondani
 + A golyóstollat Bíró László találta fel. | The ballpoint pen was invented by László Bíró.
 
 # vitamin | Who won a Nobel Prize for work on vitamin C?
-Ki kapott Nobel-díjat a C-vitamin kutatásáért? / Melyik magyar tudós vont ki C-vitamint a paprikából? / Kinek a nevéhez fűződik a C-vitamin?
+Ki kapott Nobel-díjat a C-vitamin kutatásáért? / Melyik magyar tudós lett Nobel-díjas a C-vitamin révén? / Hogy hívták a C-vitamin Nobel-díjas kutatóját?
 > C-vitamin = vitamin C; tudós = scientist
-- Szent-Györgyi Albert. | Albert Szent-Györgyi.
+- Ez a tudós Szent-Györgyi Albert volt. | That scientist was Albert Szent-Györgyi.
 + 1937-ben kapott Nobel-díjat. | He received the Nobel Prize in 1937.
 
 # football | Who was the captain of the Golden Team?
-Ki volt az Aranycsapat kapitánya? / Ki a leghíresebb magyar labdarúgó? / Melyik focistát becézték Öcsinek?
-> Aranycsapat = the Golden Team of the 1950s; labdarúgó = footballer; focistát = footballer
-- Puskás Ferenc. | Ferenc Puskás.
-+ Ő volt az Aranycsapat kapitánya. | He was the captain of the Golden Team.
+Ki volt az Aranycsapat kapitánya? / Melyik labdarúgó volt az Aranycsapat csapatkapitánya? / Hogy hívták az Aranycsapat kapitányát?
+> Aranycsapat = the Golden Team of the 1950s; labdarúgó = footballer; kapitány = captain
+- Puskás Ferenc volt a kapitány. | Ferenc Puskás was the captain.
++ Ő a leghíresebb magyar labdarúgó. | He is the most famous Hungarian footballer.
 
 # dishes | What Hungarian dishes do you know? | favouriteFood
 Milyen magyar ételeket ismer? / Mondjon néhány jellegzetes magyar ételt! / Mely fogásokról híres a magyar konyha?
 > étel = dish; fogás = course, dish
-- Ilyen a gulyás, a halászlé és a töltött káposzta. | There is goulash, fish soup and stuffed cabbage.
+- Híres magyar étel a gulyás, a halászlé és a töltött káposzta. | Goulash, fish soup and stuffed cabbage are famous Hungarian dishes.
 + Sok magyar étel pirospaprikával készül. | Many Hungarian dishes are made with paprika.
 
 # wine | What is the most famous Hungarian wine?
-Melyik a leghíresebb magyar bor? / Milyen magyar borokat ismer? / Melyik borról ismerik Magyarországot külföldön?
+Melyik a leghíresebb magyar bor? / Mi Magyarország legismertebb bora? / Melyik magyar bort ismerik a legtöbben?
 > bor = wine
-- A tokaji aszú. | Tokaji aszú.
+- A leghíresebb a tokaji aszú. | The most famous is Tokaji aszú.
 + Az egri bikavér is híres. | Bull's Blood of Eger is famous too.
 
 # easter | What is the Hungarian custom at Easter? | traditions
@@ -136,7 +136,7 @@ Milyen húsvéti népszokást ismer? / Mit csinálnak a magyarok húsvéthétfő
 + Cserébe festett tojást kapnak. | They get painted eggs in return.
 
 # stNicholas | When does Saint Nicholas come?
-Mikor jön a Mikulás? / Melyik napon van Mikulás? / Mikor találnak a gyerekek ajándékot a csizmájukban?
+Mikor jön a Mikulás? / Melyik napon van Mikulás? / Hányadikán hoz ajándékot a Mikulás?
 > Mikulás = Saint Nicholas; ajándék = present
 - December 6-án. | On 6 December.
 + A gyerekek előző este kiteszik a csizmájukat az ablakba. | The evening before, children put their boots in the window.

@@ -1,5 +1,5 @@
 // The interview's questions, a block for each. A question's id never changes.
-//   # id | English | ids, or their beginnings, of other answers that would fit too (* for any)
+//   # id | English (what to do, if that is not plain) | ids, or their beginnings, of other answers that would fit too (* for any)
 //   a wording / another / a third
 //   > words to listen for = their meaning; more = …
 //   - the short answer | its English     (~ for one that is only an example)

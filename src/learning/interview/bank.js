@@ -14,11 +14,13 @@ function writtenAnswer(first, added) {
 
 function entryOf(block, topicId) {
   const [head, wordings, cues, first, added] = block.split('\n');
-  const [id, en, alsoFit] = head.slice(2).split(' | ');
+  const [id, english, alsoFit] = head.slice(2).split(' | ');
+  const [en, task] = english.split(/ \(|\.\)$/);
   return {
     id,
     topicId,
     en,
+    task,
     alsoFit: alsoFit?.split(' ') ?? [],
     wordings: wordings.split(' / '),
     cues: cues

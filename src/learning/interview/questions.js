@@ -65,7 +65,7 @@ function keptStoryQuestions(story, today) {
 
 /**
  * What this learner may be asked at an `instant`, in the order of the topics:
- * `{ id, key, topicId, wordings, en, cues, alsoFit, answer }`. An `id` is asked under a `key` for each
+ * `{ id, key, topicId, wordings, en, task, cues, alsoFit, answer }`. An `id` is asked under a `key` for each
  * relative. The `answer` is as withRewrite gives it.
  */
 export function interviewQuestions({ story, rewrites }, instant, zone) {
@@ -100,3 +100,7 @@ export const allQuestions = () =>
 /** The words to listen for that this wording has. */
 export const cuesIn = (wording, { cues }) =>
   cues.filter(({ hu }) => wording.toLowerCase().includes(hu.toLowerCase()));
+
+/** As marked text. */
+export const cuesText = (cues) =>
+  `Listen for ${cues.map(({ hu, en }) => `*${hu}* (${en})`).join(', ')}`;

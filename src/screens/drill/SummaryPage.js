@@ -78,7 +78,7 @@ export default function SummaryPage({ run, request, children }) {
           <Button
             label={offer ? 'Skip' : 'Done'}
             kind={passed && !offer && !isOfCourse ? 'primary' : 'secondary'}
-            onPress={() => (isInterview ? navigation.goBack() : navigation.popToTop())}
+            onPress={() => (isInterview && !offer ? navigation.goBack() : navigation.popToTop())}
           />
         )}
       </ResultSheet>

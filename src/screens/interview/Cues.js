@@ -1,9 +1,10 @@
 import RichText from '../../components/RichText.js';
+import { cuesText } from '../../learning/interview/questions.js';
 
 export default function Cues({ cues, centred }) {
   return (
     <RichText variant="small" centred={centred}>
-      {`Listen for ${cues.map(({ hu, en }) => `*${hu}* (${en})`).join(', ')}`}
+      {cuesText(cues)}
     </RichText>
   );
 }

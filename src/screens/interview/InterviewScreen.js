@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -61,6 +62,14 @@ function TopicCard({ topic, questions, onPress }) {
 
 export default function InterviewScreen({ navigation }) {
   const interview = useInterview();
+  const [{ interviewDate }] = useAim();
+  // A date that is set moves out of the way, but not while it is being typed.
+  const [hadDate] = useState(interviewDate !== null);
+  const date = (
+    <Card>
+      <InterviewDate />
+    </Card>
+  );
   const rehearse = (request) => navigation.navigate('Rehearsal', request);
   return (
     <Page>
@@ -90,6 +99,7 @@ export default function InterviewScreen({ navigation }) {
         />
       )}
       <VoiceNotice />
+      {!hadDate && date}
       {interview && (
         <>
           <Heading>Topics</Heading>
@@ -101,13 +111,11 @@ export default function InterviewScreen({ navigation }) {
               onPress={() => navigation.navigate('InterviewTopic', { topicId: topic.id })}
             />
           ))}
-          <Card>
-            <InterviewDate />
-            <AppText variant="small">
-              An answer is ready once you have marked it as understood and said. The count is your
-              own, and predicts nothing.
-            </AppText>
-          </Card>
+          <AppText variant="small" centred>
+            An answer is ready once you have marked it as understood and said. The count is your
+            own, and predicts nothing.
+          </AppText>
+          {hadDate && date}
         </>
       )}
     </Page>

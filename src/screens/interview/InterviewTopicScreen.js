@@ -18,7 +18,7 @@ import SpokenWording from './SpokenWording.js';
 import { titleOf, UNDERSTANDING } from './wording.js';
 
 function QuestionCard({ question, isOpen, onToggle }) {
-  const { wordings, en, cues, answer, isReady, isDue } = question;
+  const { wordings, en, task, cues, answer, isReady, isDue } = question;
   const standing = (isDue && 'Due again') || (isReady && 'Ready');
   return (
     <Card>
@@ -27,6 +27,7 @@ function QuestionCard({ question, isOpen, onToggle }) {
           {!isOpen && <Hungarian variant="strong">{wordings[0]}</Hungarian>}
           <AppText variant={isOpen ? 'strong' : 'small'} color={isOpen ? 'heading' : 'mutedText'}>
             {en}
+            {task && ` ${task}.`}
           </AppText>
           {standing && (
             <AppText variant="label" color={isDue ? 'ending' : 'right'}>

@@ -86,6 +86,7 @@ export default function TurnPage({ run, isCall, presentation }) {
         </Card>
       )}
       <Heading>{isVoiceMissing ? 'Read' : 'Listen'}, then answer aloud</Heading>
+      {question.task && <AppText centred>{question.task}.</AppText>}
       <AskedCard
         question={question}
         hasNoText={hasNoText}
