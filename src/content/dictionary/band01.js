@@ -82,7 +82,7 @@ te|pron|you (one person, informal)|A1|Te hol laksz?|Where do you live?
 ok|n|reason; cause|A2|Mi a késés oka?|What is the reason for the delay?
 kér|v|to ask for (a thing, not a question) {valakitől, valamit}; to request; to ask (someone to do something) {valakit, valamire}; to want (kérek: I would like)|A1|Egy pohár vizet kérek.|I'd like a glass of water.
 két|num|two (before a noun)|A1|Két lányom van.|I have two daughters.
-igaz|adj|true; genuine; just (righteous)|A1|Igaz, hogy elköltöztök?|Is it true that you are moving away?
+igaz|adj|true; right (igaza van: to be right); genuine; just (righteous)|A1|Igaz, hogy elköltöztök?|Is it true that you are moving away?
 rész|n|part; share; episode|A2|A város melyik részén laksz?|Which part of town do you live in?
 azt|pron|that (as the object); it (as the object)|A1|Azt kérem, ami a kirakatban van.|I would like the one that is in the shop window.
 gondol|v|to think {valakire/valamire/valamit}; to suppose; to mean (have in mind) {valakire/valamire}; to think of (have an opinion) {valakiről/valamiről, valamit}|A1|Sokat gondolok rád.|I think of you a lot.
@@ -161,7 +161,7 @@ világ|n|world|A2|Szeretném bejárni a világot.|I would like to travel the wor
 mindig|adv|always|A1|Mindig busszal járok.|I always go by bus.
 lány|n|girl; daughter|A1|A lányom egyetemre jár.|My daughter goes to university.
 azért|adv|for that reason; still (all the same); in order to (azért, hogy)|A2|Azért jöttem, hogy segítsek.|I came in order to help.
-vezető|n|leader; manager; driver; guide|A2|Ki a csoport vezetője?|Who is the leader of the group?
+vezető|n|leader; manager; driver; guide; leading (before a noun)|A2|Ki a csoport vezetője?|Who is the leader of the group?
 szem|n|eye; grain; single piece (of fruit or medicine)|A1|Csukd be a szemed!|Close your eyes!
 érez|v|to feel; to smell (notice a smell); to taste (notice a taste)|A1|Jól érzem magam.|I feel well.
 pénz|n|money|A1|Hol lehet pénzt váltani?|Where can I change money?

@@ -135,7 +135,7 @@ amint|conj|as soon as; as|B1|Felhívlak, amint megérkezem.|I will call you as s
 végül|adv|in the end; finally|A2|Végül otthon maradtunk.|In the end we stayed at home.
 ezzel|pron|with this|A2|Ezzel a busszal menjen!|Take this bus.
 felelős|adj|responsible {valakiért/valamiért}; in charge {valamiért}|B1|Ki a felelős ezért?|Who is responsible for this?
-köz|n|lane; interval; the public; connection (semmi közöd hozzá: none of your business)|B2|Egy csendes kis közben lakunk.|We live in a quiet little lane.
+köz|n|concern (köze van hozzá: to have to do with it); lane; interval; the public|B2|Ehhez semmi közöd.|This is no concern of yours.
 ajtó|n|door|A1|Csukd be az ajtót!|Close the door!
 vigyáz|v|to take care {valakire/valamire}; to look after {valakire/valamire}; to be careful {valamivel/valakivel}; to watch out|A2|Vigyázz magadra!|Take care of yourself.
 iszik|v|to drink|A1|Reggel mindig kávét iszom.|I always drink coffee in the morning.
@@ -431,7 +431,7 @@ szerződés|n|contract; treaty|B1|Aláírtuk a szerződést.|We signed the contr
 véd|v|to protect {valakitől/valamitől/valami ellen/valaki ellen}; to defend; to keep goal|B1|A kalap véd a naptól.|A hat protects you from the sun.
 csodálatos|adj|wonderful; amazing; miraculous|A2|Csodálatos hetet töltöttünk Tihanyban.|We spent a wonderful week in Tihany.
 köszi|interj|[informal] thanks|A1|Köszi, ez jólesett!|Thanks, that was nice!
-mérték|n|measure; extent; degree; moderation|B2|Az árak nagy mértékben nőttek.|Prices have risen to a great extent.
+mérték|n|measure; extent; degree; moderation|B2|Az árak jelentős mértékben nőttek.|Prices have risen to a considerable extent.
 nemzeti|adj|national|A2|Három nemzeti ünnepünk van.|We have three national holidays.
 vicces|adj|funny|A2|Vicces történetet mesélt.|He told a funny story.
 képest|postp|compared with (with -hoz/-hez/-höz)|B1|Tegnaphoz képest meleg van.|It is warm compared with yesterday.

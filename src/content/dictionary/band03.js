@@ -15,7 +15,7 @@ alacsony|adj|short (not tall); low|A1|Alacsony a fizetésem.|My salary is low.
 kevésbé|adv|less (to a smaller degree)|B1|Ez a kabát kevésbé meleg.|This coat is less warm.
 elveszít|v|to lose (something)|A2|Elveszítettem a kesztyűmet.|I've lost my gloves.
 busz|n|bus|A1|Lekéstem a buszt.|I missed the bus.
-szokik|v|to get accustomed {valamihez}; to usually do (in its past forms) {-ni}|A2|Reggel teát szoktam inni.|I usually drink tea in the morning.
+szokik|v|to usually do (in its past forms) {-ni}; to get accustomed {valamihez}|A2|Reggel teát szoktam inni.|I usually drink tea in the morning.
 tőzsde|n|stock exchange; stock market|B2|A cég részvényeit a tőzsdén lehet megvenni.|The company's shares can be bought on the stock exchange.
 ilyesmi|pron|something like this; this sort of thing|B1|Ilyesmit még sosem láttam.|I have never seen anything like this.
 bemutat|v|to introduce {valakit, valakinek}; to present; to show (a document)|A2|Bemutatom a feleségemet.|Let me introduce my wife.
@@ -61,7 +61,7 @@ látszik|v|to be visible; to seem {valaminek}; to look|A2|Innen jól látszik a 
 megszerez|v|to get hold of; to obtain|B1|Megszereztem a jogosítványt.|I got my driving licence.
 kedvel|v|to be fond of; to like|A2|Mindenki kedveli az új kollégát.|Everyone likes the new colleague.
 szóló|adj|about; addressed to; solo|B2|Egy Budapestről szóló könyvet olvasok.|I am reading a book about Budapest.
-egyes|adj|certain; individual; number one|A2|Egyes boltok vasárnap is nyitva vannak.|Certain shops are open on Sundays too.
+egyes|adj|certain; individual; number one; fail (the lowest school mark)|A2|Egyes boltok vasárnap is nyitva vannak.|Certain shops are open on Sundays too.
 szabadság|n|freedom; leave (from work); holiday; vacation|A2|Két hét szabadságot vettem ki.|I took two weeks' leave.
 fény|n|light; shine|A2|Kevés a fény a szobában.|There is little light in the room.
 azóta|adv|since then|A2|Azóta nem beszéltünk.|We have not spoken since then.
@@ -316,7 +316,7 @@ egészség|n|health|A2|Az egészség a legfontosabb.|Health is the most importan
 esküvő|n|wedding|A2|Júniusban lesz az esküvőnk.|Our wedding will be in June.
 szörnyű|adj|terrible; awful|B1|Szörnyű volt a forgalom.|The traffic was terrible.
 színház|n|theatre; theater|A1|Ma este színházba megyünk.|We are going to the theatre tonight.
-alap|n|base; basis; foundation; fund|B1|A háznak erős az alapja.|The house has a strong base.
+alap|n|base; basis; foundation; fund|B1|A háznak erős az alapja.|The house has strong foundations.
 intézkedés|n|measure (an official step); action|B2|A kormány új intézkedéseket jelentett be.|The government announced new measures.
 költözik|v|to move house {valahova}; to move {valahova}|A2|Tavaly Győrbe költöztünk.|We moved to Győr last year.
 komolyan|adv|seriously|A2|Komolyan mondod?|Do you mean that seriously?
@@ -338,7 +338,7 @@ távoli|adj|distant; remote|B1|Ő egy távoli rokonom.|He is a distant relative 
 enyém|pron|mine|A1|Ez a bőrönd az enyém.|This suitcase is mine.
 tárgyal|v|to negotiate {valakivel, valamiről}; to discuss|B1|A főnök egy ügyféllel tárgyal.|The boss is in talks with a client.
 szigorú|adj|strict {valakivel/valakihez}|B1|Szigorú tanárunk volt.|We had a strict teacher.
-arany|n|gold|A2|Ez a lánc aranyból van.|This chain is made of gold.
+arany|n|gold; golden (before a noun)|A2|Ez a lánc aranyból van.|This chain is made of gold.
 politikai|adj|political|B1|A nagyapám politikai okokból hagyta el az országot.|My grandfather left the country for political reasons.
 kísérlet|n|experiment; attempt|B1|A kísérlet jól sikerült.|The experiment went well.
 bent|adv|inside|A1|Bent várunk.|We will wait inside.
@@ -384,7 +384,7 @@ tanít|v|to teach {valakit, valamire}; to teach (a subject) {valakinek, valamit}
 eléggé|adv|quite; sufficiently|B1|Eléggé elfáradtam.|I have got quite tired.
 gyakorol|v|to practise; to practice; to exercise (a right)|A1|Sokat gyakorlom a kiejtést.|I practise pronunciation a lot.
 bizony|part|certainly; indeed|B1|Bizony, ez nem könnyű.|Indeed, this is not easy.
-jegyez|v|to note; to record|B2|A titkárnő minden szót jegyzett.|The secretary noted every word.
+jegyez|v|to note; to record; to list (on a stock exchange)|B2|A céget a tőzsdén is jegyzik.|The company is also listed on the stock exchange.
 tavaly|adv|last year|A1|Tavaly Erdélyben nyaraltunk.|Last year we spent our holiday in Transylvania.
 hamis|adj|false; fake|B1|Ez a bankjegy hamis.|This banknote is fake.
 hatékony|adj|efficient; effective|B2|Ez a leghatékonyabb módszer.|This is the most efficient method.

@@ -378,7 +378,7 @@ sose|adv|[informal] never|A2|Sose láttam még a tengert.|I have never seen the 
 ismétel|v|to repeat; to revise (a lesson); to review (a lesson)|A2|Este az új szavakat ismételjük.|In the evening we go over the new words.
 virág|n|flower; blossom|A1|Virágot vittem anyámnak.|I took my mother flowers.
 november|n|November|A1|Novemberben gyakori a köd.|Fog is common in November.
-hátra|adv|backwards; to the back; back; left (hátra van: still to come)|A2|Lépjen hátra!|Step back.
+hátra|adv|backwards; to the back; back; left (hátravan: still to come)|A2|Lépjen hátra!|Step back.
 fajta|n|kind; sort; breed; variety|A2|Milyen fajta kutyád van?|What breed of dog do you have?
 megkeres|v|to look for and find; to contact; to look up; to earn|A2|Megkeresem a szót a szótárban.|I'll look the word up in the dictionary.
 idéz|v|to quote {valakit/valamit}; to summon; to call to mind|B2|A tanár gyakran idézi Petőfit.|The teacher often quotes Petőfi.
@@ -408,7 +408,7 @@ terem|n|hall; room (large, public); classroom|A2|Melyik teremben lesz a vizsga?|
 póló|n|T-shirt; [informal] water polo|A1|Nyáron pólóban járok.|In summer I wear a T-shirt.
 nevet|v|to laugh {valakin/valamin}|A2|Sokat nevettünk a viccen.|We laughed a lot at the joke.
 szemét|n|rubbish; garbage; trash; litter; [informal] nasty person|A2|Levinnéd a szemetet?|Would you take the rubbish down?
-játékos|n|player|A2|Egy csapatban tizenegy játékos van.|There are eleven players in a team.
+játékos|n|player; playful (as an adjective)|A2|Egy csapatban tizenegy játékos van.|There are eleven players in a team.
 nyugati|adj|western; west|A2|Sopron a nyugati határ közelében van.|Sopron is near the western border.
 stratégia|n|strategy|B2|Új stratégiára van szükségünk.|We need a new strategy.
 otthon|adv|at home|A1|Otthon magyarul beszélünk.|We speak Hungarian at home.

@@ -138,7 +138,7 @@ utal|v|to refer {valakire/valamire}; to transfer (money) {valakinek, valamit}; t
 bevétel|n|revenue; income; takings|B2|Idén nőtt a cég bevétele.|The company's revenue has grown this year.
 elindul|v|to set off {valahova/valahonnan}; to start out; to start (of an engine)|A2|Reggeli után elindulunk.|We'll set off after breakfast.
 tisztel|v|to respect {valakit, valamiért/valami miatt}|B1|Nagyon tisztelem a tanáromat.|I respect my teacher very much.
-hepatitis|n|hepatitis|B2|Beoltottak hepatitis ellen.|I have been vaccinated against hepatitis.
+hepatitisz|n|hepatitis|B2|Beoltottak hepatitisz ellen.|I have been vaccinated against hepatitis.
 képesség|n|ability; skill|B1|Bízom a képességeidben.|I trust your abilities.
 déli|adj|southern; midday; south|A2|Szerbia Magyarország déli szomszédja.|Serbia is Hungary's southern neighbour.
 legalábbis|adv|at least; at any rate|B1|Holnap jön, legalábbis ezt mondta.|He is coming tomorrow, or at least that is what he said.
@@ -157,7 +157,7 @@ jó estét|phr|good evening|A1|Jó estét, van szabad asztaluk?|Good evening, do
 jó étvágyat|phr|enjoy your meal|A1|Itt a leves, jó étvágyat!|Here is the soup, enjoy your meal!
 jó hétvégét|phr|have a good weekend|A1|Jó hétvégét, hétfőn találkozunk!|Have a good weekend, see you on Monday!
 jó napot|phr|hello; good day|A1|Jó napot, miben segíthetek?|Hello, how can I help you?
-jó napot kívánok|phr|good morning; good afternoon (polite)|A1|Jó napot kívánok, Kovács Anna vagyok.|Good morning, I am Anna Kovács.
+jó napot kívánok|phr|hello (polite); good afternoon; good morning (after about nine)|A1|Jó napot kívánok, Kovács Anna vagyok.|Good afternoon, I am Anna Kovács.
 jó reggelt|phr|good morning|A1|Jó reggelt, kérsz kávét?|Good morning, would you like some coffee?
 jó szórakozást|phr|have fun|A2|Jó szórakozást a koncerthez!|Have fun at the concert!
 jó utat|phr|have a good journey; have a good trip|A1|Jó utat, vezess óvatosan!|Have a good journey, drive carefully!
@@ -195,7 +195,7 @@ megiszik|v|to drink up|A1|Idd meg a teádat!|Drink up your tea.
 parancsol|v|to command {valakinek}; [formal] to wish for (in polite offers) {valamit}; to order {valakinek, valamit}|B1|Mit parancsol?|What would you like?
 elkésik|v|to arrive late {valahonnan}; to be late {valahonnan/valamivel}|A2|Elkéstem a munkából.|I was late for work.
 kihasznál|v|to make the most of; to exploit; to take advantage of|B1|Használjuk ki a jó időt!|Let's make the most of the good weather!
-továbbra|adv|for the future (továbbra is: still)|B2|Továbbra is Győrben lakom.|I still live in Győr.
+továbbra|adv|still (továbbra is); for the future|B2|Továbbra is Győrben lakom.|I still live in Győr.
 veszt|v|to lose; to be defeated|B1|Senki sem szeret veszteni.|Nobody likes to lose.
 fertőzött|adj|infected {valamivel}; contaminated {valamivel}|B2|A fertőzött sebet ki kell tisztítani.|An infected wound must be cleaned.
 elérhető|adj|available; reachable; affordable|B1|Délután telefonon elérhető vagyok.|I am available by phone in the afternoon.
@@ -278,7 +278,7 @@ hold|n|moon|A2|Feljött a hold.|The moon has risen.
 kereskedés|n|trading; shop (a dealer's); dealership|B2|A tőzsdén kilenckor indul a kereskedés.|Trading starts at nine on the stock exchange.
 vádlott|n|defendant; accused|B2|A vádlott mindent tagadott.|The defendant denied everything.
 tervezet|n|draft; plan|B2|Elkészült a szerződés tervezete.|The draft of the contract is ready.
-kelt|v|to wake (someone); to arouse; to make (an impression)|B2|Anyám minden reggel hatkor kelt.|My mother wakes me at six every morning.
+kelt|v|to wake (someone); to arouse; to make (an impression)|B2|Reggel mindig én keltem a gyerekeket.|It is always me who wakes the children in the morning.
 fejlődés|n|development; progress|B1|Az alvás fontos a gyerekek fejlődéséhez.|Sleep is important for children's development.
 változat|n|version; variant|B1|Ez a dal rövidebb változata.|This is the shorter version of the song.
 szereplő|n|character (in a story); performer; participant|B1|Ki a kedvenc szereplőd a filmben?|Who is your favourite character in the film?
@@ -323,7 +323,7 @@ korán|adv|early|A1|A pék korán kel.|The baker gets up early.
 nyitva|adv|open|A1|A múzeum hatig van nyitva.|The museum is open until six.
 megkezdődik|v|to commence; to get started|B1|Megkezdődött a tanév.|The school year has started.
 termel|v|to produce; to grow (crops)|B1|Ezen a vidéken bort termelnek.|Wine is produced in this region.
-másrészt|adv|on the other hand|B1|Szeretnék menni, másrészt viszont nincs pénzem.|I would like to go, but on the other hand I have no money.
+másrészt|adv|on the other hand|B1|Egyrészt mennék, másrészt nincs rá pénzem.|On the one hand I would like to go; on the other hand I cannot afford it.
 szerinti|adj|according to|B2|Kövesse a recept szerinti sorrendet!|Follow the order according to the recipe.
 mosdó|n|toilet; washbasin; restroom; bathroom (in a public place)|A1|A mosdó a folyosó végén van.|The toilet is at the end of the corridor.
 minimális|adj|minimal; minimum|B2|A különbség minimális.|The difference is minimal.
@@ -427,7 +427,7 @@ erősít|v|to strengthen; to fasten {valamit, valamire}; to amplify|B2|Az úszá
 rögzít|v|to fix (in place) {valamit, valamihez/valamire}; to record; to fasten|B2|Csavarral rögzítettem a polcot.|I fixed the shelf with a screw.
 mentőakció|n|rescue operation|B2|A mentőakció egész éjjel tartott.|The rescue operation went on all night.
 portré|n|portrait|B2|A falon a nagyapám portréja lóg.|My grandfather's portrait hangs on the wall.
-úgynevezett|adj|so-called|B2|Ez az úgynevezett tiszta szoba.|This is the so-called best room.
+úgynevezett|adj|so-called|B2|Ez az úgynevezett tárgyas ragozás.|This is the so-called definite conjugation.
 gyűjt|v|to collect; to gather; to save up {valamire}|B1|A nagybátyám bélyeget gyűjt.|My uncle collects stamps.
 vállalkozás|n|business (a firm); enterprise; undertaking|B1|Saját vállalkozást indítottam.|I have started my own business.
 művel|v|to cultivate; to be up to|B2|Az őseim földet műveltek.|My ancestors cultivated the land.
@@ -443,7 +443,6 @@ betű|n|letter (of the alphabet)|A1|Nyomtatott betűkkel írjon!|Write in block 
 farkas|n|wolf|B1|A Bükkben újra élnek farkasok.|Wolves live in the Bükk again.
 megfog|v|to take hold of; to catch; to hold; to grab|A2|Megfognád a táskámat?|Would you hold my bag?
 fogoly|n|prisoner; captive|B2|A foglyokat szabadon engedték.|The prisoners were set free.
-bátya|n|elder brother (bátyja: his or her elder brother); older brother|A1|Péter bátyja Győrben dolgozik.|Péter's elder brother works in Győr.
 amúgy|adv|anyway; otherwise; by the way|B1|Amúgy is arra megyek.|I am going that way anyway.
 csodál|v|to admire {valakit, valamiért/valami miatt}; to be surprised at|B1|Csodálom a bátorságodat.|I admire your courage.
 kert|n|garden; yard (with plants)|A1|Paradicsomot termesztek a kertben.|I grow tomatoes in the garden.

@@ -80,14 +80,14 @@ sportol|v|to do sport; to play sports|A1|Hetente kétszer sportolok.|I do sport 
 személyesen|adv|in person; personally|A2|A kérelmet személyesen kell beadni.|The application must be submitted in person.
 lassú|adj|slow|A1|Lassú az internet.|The internet is slow.
 harminc|num|thirty|A1|Harminc perc múlva ott leszek.|I will be there in thirty minutes.
-csomó|n|knot; lump; bunch|B1|Nem tudom kibontani ezt a csomót.|I cannot undo this knot.
+csomó|n|knot; lump; bunch; [informal] a lot (egy csomó)|B1|Nem tudom kibontani ezt a csomót.|I cannot undo this knot.
 ellenfél|n|opponent|B2|Erős ellenféllel játszunk.|We are playing a strong opponent.
 kikötő|n|harbour; harbor; port|B1|A hajó befutott a kikötőbe.|The ship came into the harbour.
 seggfej|n|[vulgar] arsehole; [vulgar] asshole
 hiába|adv|in vain; it is no use|B1|Hiába vártam rá.|I waited for him in vain.
 elment|v|to save (a file)|B1|Elmentetted a fájlt?|Did you save the file?
 mosoly|n|smile|A2|Kedves mosollyal fogadott.|She welcomed me with a kind smile.
-fokos|adj|of … degrees|A2|Harmincöt fokos meleg van.|It is a hot thirty-five degrees.
+fokos|adj|of … degrees|A2|Harmincöt fokos meleg van.|It is hot: thirty-five degrees.
 focizik|v|to play football; to play soccer|A1|A fiúk az udvaron fociznak.|The boys are playing football in the yard.
 végleg|adv|for good; permanently|B1|A család végleg Kanadában maradt.|The family stayed in Canada for good.
 elalszik|v|to fall asleep; to oversleep; to go out (of a fire)|A2|Elaludtam a vonaton.|I fell asleep on the train.
@@ -136,7 +136,7 @@ odaér|v|to get there|A2|Tíz perc alatt odaérünk.|We'll get there in ten minu
 fedélzet|n|deck|B2|Az utasok felmentek a fedélzetre.|The passengers went up on deck.
 rég|adv|long ago; for a long time|A2|Ez már rég volt.|That was long ago.
 suli|n|[informal] school|A2|Mi volt ma a suliban?|What happened at school today?
-báty|n|elder brother; older brother|A1|A bátyám két évvel idősebb nálam.|My brother is two years older than me.
+báty|n|elder brother; older brother (also bátya)|A1|A bátyám két évvel idősebb nálam.|My brother is two years older than me.
 külváros|n|suburb|B1|A külvárosban lakunk.|We live in the suburbs.
 felügyelő|n|inspector; supervisor|B2|A felügyelő mindenkit kikérdezett.|The inspector questioned everyone.
 elítél|v|to condemn; to convict {valakit, valamiért}|B2|Mindenki elítélte a támadást.|Everyone condemned the attack.
@@ -191,7 +191,7 @@ rokon|n|relative|A1|Vannak rokonai Magyarországon?|Do you have relatives in Hun
 üzen|v|to send word {valakinek}; to leave a message {valakinek}|B1|Mit üzent az édesanyád?|What message did your mother send?
 becslés|n|estimate|B2|Ez csak durva becslés.|This is only a rough estimate.
 durva|adj|rough; rude {valakivel}; coarse|B1|Durva a kezem a munkától.|My hands are rough from work.
-öngyilkos|adj|suicidal; having taken one's own life|B2|Ez öngyilkos vállalkozás lenne.|That would be a suicidal undertaking.
+öngyilkos|adj|suicidal; dead by suicide (öngyilkos lesz: to take one's own life)|B2|Ez öngyilkos vállalkozás lenne.|That would be a suicidal undertaking.
 függő|adj|dependent {valamitől}; addicted; hanging|B2|Időjárástól függő munkát végzek.|I do work that is dependent on the weather.
 miféle|pron|what sort of|B1|Miféle madár ez?|What sort of bird is this?
 konkrét|adj|specific; concrete|B1|Mondjon egy konkrét példát!|Give a specific example.
@@ -246,7 +246,7 @@ megnyit|v|to open (a shop, an event or a file)|B1|A polgármester megnyitotta a 
 reménykedik|v|to be hopeful {valamiben}|B1|Még reménykedünk a sikerben.|We are still hopeful of success.
 őr|n|guard|B1|Az őr a kapunál áll.|The guard is standing at the gate.
 késés|n|delay; lateness|A2|Elnézést a késésért!|Sorry for the delay!
-pofa|n|cheek (of an animal); [informal] gob; [informal] guy|B2|A hörcsög a pofájában gyűjti a magot.|The hamster collects seed in its cheeks.
+pofa|n|cheek (of an animal); [informal] face (rude); [informal] gob; [informal] guy|B2|A hörcsög a pofájában gyűjti a magot.|The hamster collects seed in its cheeks.
 szakít|v|to tear; to break up (with someone) {valakivel}; to make (time) {valamire}|B1|Szakítottam egy lapot a füzetből.|I tore a page from the notebook.
 juttat|v|to get (something to a place) {valahova}; to grant {valakinek}|B2|A segélyt a falvakba juttatták.|They got the aid to the villages.
 felhoz|v|to bring up (upstairs, or a subject)|B1|Felhoznád a bort a pincéből?|Would you bring the wine up from the cellar?
@@ -296,7 +296,7 @@ meghatároz|v|to define; to determine|B2|Nehéz meghatározni ezt a fogalmat.|It
 lengyel|adj|Polish|A1|A nagymamám lengyel volt.|My grandmother was Polish.
 nálam|pron|at my place; on me; than me|A2|Ma nálam vacsorázunk.|We are having dinner at my place today.
 türelem|n|patience|B1|Egy kis türelmet kérek.|A little patience, please.
-automata|n|vending machine; cash machine|A2|Az automatából vettem jegyet.|I bought a ticket from the vending machine.
+automata|n|vending machine; ticket machine; cash machine; automatic (as an adjective)|A2|Az automatából vettem jegyet.|I bought a ticket from the machine.
 hacsak|conj|unless (with nem); if only|B2|Kirándulunk, hacsak nem esik.|We are going hiking unless it rains.
 hamarabb|adv|sooner; earlier|A2|Nem tudnál hamarabb jönni?|Could you not come sooner?
 polc|n|shelf|A1|Tedd vissza a könyvet a polcra!|Put the book back on the shelf!
@@ -338,7 +338,7 @@ feltételez|v|to assume; to suppose|B2|Feltételezem, hogy megkapta a levelet.|I
 rendszeres|adj|regular|B1|A rendszeres gyakorlás sokat segít.|Regular practice helps a lot.
 külügyminiszter|n|foreign minister|B2|A külügyminiszter Bécsbe utazott.|The foreign minister travelled to Vienna.
 kanapé|n|sofa; couch|A1|Elaludtam a kanapén.|I fell asleep on the sofa.
-megfizet|v|to pay for {valamit/valamiért}; to afford (with tud)|B1|Nem tudom megfizetni ezt a lakást.|I cannot pay for this flat.
+megfizet|v|to pay for {valamit/valamiért}; to afford (with tud)|B1|Nem tudom megfizetni ezt a lakást.|I cannot afford this flat.
 máskor|adv|another time|A2|Majd máskor elmesélem.|I will tell you about it another time.
 árverés|n|auction|B2|A festményt árverésen adták el.|The painting was sold at auction.
 lift|n|lift; elevator|A1|Nem működik a lift.|The lift is not working.
@@ -356,7 +356,7 @@ tavasz|n|spring (the season)|A1|Tavasszal virágoznak a fák.|The trees blossom 
 barátság|n|friendship|A2|Régi barátság köt össze minket.|An old friendship binds us together.
 elöl|adv|in front; at the front|A2|Elöl van még hely.|There is still room at the front.
 hazugság|n|lie (an untruth)|B1|Ez hazugság!|That is a lie!
-próbálkozik|v|to make attempts {valamivel}; to have a go {valamivel}|B1|Már régóta próbálkozom a magyar nyelvvel.|I have been making attempts at Hungarian for a long time.
+próbálkozik|v|to make attempts {valamivel}; to have a go {valamivel}|B1|Már régóta próbálkozom a magyar nyelvvel.|I have been having a go at Hungarian for a long time.
 konzervatív|adj|conservative|B2|Az apám elég konzervatív.|My father is quite conservative.
 övé|pron|his; hers|A2|A kék bicikli az övé.|The blue bicycle is hers.
 laboratórium|n|laboratory|B1|Egy kórházi laboratóriumban dolgozom.|I work in a hospital laboratory.
@@ -375,7 +375,7 @@ mostantól|adv|from now on|B1|Mostantól csak magyarul beszélünk.|From now on 
 arat|v|to harvest; to reap|B2|Júliusban aratják a búzát.|They harvest the wheat in July.
 búcsúzik|v|to say goodbye {valakitől}|B1|A vendégek a háziaktól búcsúznak.|The guests are saying goodbye to their hosts.
 szorgalmas|adj|hard-working; diligent|A2|Szorgalmas diák volt.|He was a hard-working student.
-érvény|n|validity; force (of a rule)|B2|A szerződés még érvényben van.|The contract still has validity.
+érvény|n|validity; force (of a rule)|B2|A szerződés még érvényben van.|The contract is still in force.
 sül|v|to be baking; to be roasting|A2|A kalács a sütőben sül.|The sweet loaf is baking in the oven.
 mérföld|n|mile|B1|Tíz mérföldre lakunk a várostól.|We live ten miles from the town.
 részére|postp|[formal] for (the use of)|B2|A parkoló a vendégek részére van fenntartva.|The car park is reserved for guests.
@@ -386,7 +386,7 @@ elképesztő|adj|astonishing; amazing|B1|Elképesztő, milyen gyorsan tanulsz.|I
 édesapa|n|father (respectful)|A1|Hol született az édesapja?|Where was your father born?
 ábrázol|v|to depict|B2|A kép a nagyapámat ábrázolja.|The picture depicts my grandfather.
 bár|n|bar (for drinks)|A2|A szálloda bárjában találkozunk.|We will meet in the hotel bar.
-amiatt|adv|because of that|B1|Amiatt ne aggódj!|Do not worry because of that.
+amiatt|adv|because of that|B1|Amiatt ne aggódj!|Do not worry about that.
 vizsga|n|exam|A1|Átmentem a vizsgán!|I passed the exam!
 kit|pron|whom; who (as the object)|A1|Kit keres?|Whom are you looking for?
 minek|pron|what for; to what|A2|Minek ez a sok papír?|What is all this paper for?
@@ -402,7 +402,7 @@ fős|adj|of … people|B1|Huszonöt fős csoporttal utaztunk.|We travelled with 
 pince|n|cellar; basement|A2|A bort a pincében tartjuk.|We keep the wine in the cellar.
 menetrend|n|timetable; schedule|A2|Megnézem a menetrendet.|I will check the timetable.
 pénzpiac|n|money market; financial market|B2|A pénzpiacok nyugodtak maradtak.|The money markets stayed calm.
-kialakít|v|to form; to develop; to lay out|B2|A padláson szobát alakítottunk ki.|We formed a room in the attic.
+kialakít|v|to form; to develop; to lay out|B2|A padláson szobát alakítottunk ki.|We created a room in the attic.
 rosszabb|adj|worse|A2|Ma rosszabb az idő, mint tegnap.|The weather is worse today than yesterday.
 utánanéz|v|to look into {valaminek}; to look up {valaminek}|B1|Utánanézek a menetrendnek.|I'll look up the timetable.
 tünet|n|symptom|B1|Milyen tünetei vannak?|What symptoms do you have?
@@ -443,5 +443,5 @@ középiskola|n|secondary school; high school|A2|Középiskola után dolgozni ke
 érthető|adj|understandable; clear|B1|Érthető, hogy izgulsz.|It is understandable that you are nervous.
 küldetés|n|mission|B2|A küldetés sikerrel járt.|The mission was a success.
 elkölt|v|to spend (all of a sum) {valamit, valamire}|B1|Elköltöttem az összes pénzemet.|I've spent all my money.
-menet|n|march; course; round|B2|A menet a főtérről indult.|The march set off from the main square.
+menet|n|march; course (menet közben: on the way); round (in boxing); ride (at a fair)|B2|A menet a főtérről indult.|The march set off from the main square.
 `;

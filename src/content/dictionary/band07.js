@@ -124,7 +124,7 @@ megmos|v|to wash (clean)|A2|Mosd meg az almát!|Wash the apple.
 edző|n|coach; trainer|B1|Az edző elégedett volt a csapattal.|The coach was satisfied with the team.
 alatti|adj|under (before a noun); during (before a noun)|B1|A hat év alatti gyerekek ingyen utaznak.|Children under six travel free.
 mialatt|conj|while|B2|Mialatt főztem, ő megterített.|While I was cooking, he laid the table.
-fogyasztás|n|consumption|B2|Télen nő a gáz fogyasztása.|Gas consumption rises in winter.
+fogyasztás|n|consumption|B2|Ennek az autónak alacsony a fogyasztása.|This car has low fuel consumption.
 átkozott|adj|cursed; [informal] damned|B2|Hol van az az átkozott kulcs?|Where is that cursed key?
 alma|n|apple|A1|Mennyibe kerül egy kiló alma?|How much is a kilo of apples?
 nélküle|pron|without him; without her; without it|B1|Nélküle nem indulunk el.|We won't set off without him.
@@ -165,7 +165,7 @@ ellenez|v|to oppose {valamit}; to be against {valamit}|B2|A szüleim ellenezték
 meglepődik|v|to be surprised {valamin}; to be taken aback {valamin}|B1|Meglepődtem a híren.|I was surprised at the news.
 ázsiai|adj|Asian|B1|Japán ázsiai ország.|Japan is an Asian country.
 gyertya|n|candle; spark plug|A2|Gyújtsunk gyertyát!|Let's light a candle!
-szemben|adv|opposite; across the way; as opposed to (with -val); towards (in attitude, with -val)|A2|A bank a postával szemben van.|The bank is opposite the post office.
+szemben|adv|opposite; across the way; as opposed to (with -val); towards (in attitude, with -val)|A2|A nővérem itt lakik szemben.|My elder sister lives just across the way.
 szerel|v|to fit {valamit, valahova}; to mend; to assemble; to repair|B1|Polcot szerelek a falra.|I'm fitting a shelf to the wall.
 gyűlik|v|to gather; to pile up|B2|Gyűlnek a felhők az égen.|Clouds are gathering in the sky.
 külső|adj|outer; external; outside|B1|A ház külső falát újrafestették.|The outer wall of the house has been repainted.
@@ -208,7 +208,7 @@ szabadlábra|adv|to freedom (szabadlábra helyez: to release from custody)|B2|A 
 paradicsom|n|tomato|A1|A lecsóba paradicsom is kell.|Lecsó needs tomatoes too.
 sajtótájékoztató|n|press conference|B2|A miniszter sajtótájékoztatót tartott.|The minister held a press conference.
 túlzás|n|exaggeration|B1|Ez azért túlzás!|Now that is an exaggeration!
-párizsi|n|bologna sausage; baloney (the sausage)|B1|Tíz deka párizsit kérek.|A hundred grams of bologna sausage, please.
+párizsi|n|bologna sausage; baloney (the sausage); Parisian (also as an adjective)|B1|Tíz deka párizsit kérek.|A hundred grams of bologna sausage, please.
 felesleges|adj|unnecessary; superfluous; pointless; spare|B1|Ne vegyél felesleges dolgokat!|Don't buy unnecessary things.
 táplál|v|to nourish; to feed {valakit, valamivel}; to harbour (a feeling)|B2|Ez a krém táplálja a bőrt.|This cream nourishes the skin.
 kirúg|v|[informal] to sack {valakit, valahonnan}; [informal] to fire (from a job) {valakit, valahonnan}; to kick out|B1|Kirúgták a munkahelyéről.|He was sacked from his job.
@@ -396,7 +396,7 @@ tárgy|n|object; subject (a topic or school subject)|B1|Mi ez a furcsa tárgy az
 kard|n|sword; sabre; saber|B1|A huszár kardot viselt.|The hussar wore a sword.
 balhé|n|[informal] row (a quarrel); [informal] trouble|B2|Nagy balhé volt tegnap a kocsmában.|There was a big row in the pub yesterday.
 média|n|the media; media|B1|A média sokat foglalkozott az üggyel.|The media gave the case a lot of coverage.
-dug|v|to stick (put) {valamit, valahova}; to tuck {valamit, valahova}; to hide {valamit, valahova}|B1|Zsebre dugta a kezét.|He stuck his hands in his pockets.
+dug|v|to stick (put) {valamit, valahova}; to tuck {valamit, valahova}; to hide {valamit, valahova}; [vulgar] to screw (have sex)|B1|Zsebre dugta a kezét.|He stuck his hands in his pockets.
 kiegészít|v|to complete {valamit, valamivel}; to supplement {valamit, valamivel}|B1|Egészítse ki a mondatot a hiányzó szóval!|Complete the sentence with the missing word.
 áfa|n|VAT; value added tax|B1|Az ár tartalmazza az áfát.|The price includes VAT.
 érvényesség|n|validity|B2|Lejárt a kártyám érvényessége.|My card's validity has expired.

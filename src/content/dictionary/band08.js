@@ -59,7 +59,7 @@ elromlik|v|to break down; to go bad|A2|Elromlott a mosógép.|The washing machin
 válogat|v|to sort; to be choosy; to pick and choose {valamiből/valami között}|B2|A régi fényképeket válogatom.|I am sorting the old photographs.
 többnyire|adv|mostly|B1|Többnyire otthon ebédelek.|I mostly have lunch at home.
 rájuk|pron|onto them; at them; for them (of waiting)|A2|Ne várj rájuk!|Don't wait for them.
-tyúk|n|hen; chicken|A2|A tyúk minden nap tojik.|The hen lays every day.
+tyúk|n|hen; chicken|A2|A tyúk mindennap tojik.|The hen lays every day.
 állandóan|adv|constantly; all the time|B1|Állandóan fáj a fejem.|I constantly have a headache.
 utóbb|adv|later on|B2|Utóbb kiderült, hogy tévedtem.|Later on it turned out that I was wrong.
 iskolai|adj|school|A2|Holnap kezdődik az iskolai szünet.|The school holiday starts tomorrow.
@@ -148,7 +148,7 @@ szimbólum|n|symbol|B2|A galamb a béke szimbóluma.|The dove is the symbol of p
 sós|adj|salty; savoury; savory|A2|Kicsit sós a leves.|The soup is a little salty.
 kihívás|n|challenge|B2|Az új munka nagy kihívás.|The new job is a big challenge.
 nagyanya|n|grandmother|A1|A nagyanyám csak magyarul beszélt.|My grandmother spoke only Hungarian.
-rajtad|pron|[informal] on you|A2|Jól áll rajtad ez a ruha.|This dress looks good on you.
+rajtad|pron|[informal] on you|A2|Szép ruha van rajtad.|You have a nice dress on.
 rasszista|adj|racist|B2|Nem tűrjük a rasszista megjegyzéseket.|We do not tolerate racist remarks.
 zenész|n|musician|A2|A családban mindenki zenész.|Everyone in the family is a musician.
 izgalom|n|excitement; nervousness|B1|Nem tudtam aludni az izgalomtól.|I could not sleep for excitement.
@@ -200,7 +200,7 @@ ritmus|n|rhythm|B1|Tetszik a dal ritmusa.|I like the rhythm of the song.
 alkohol|n|alcohol|A2|Nem iszom alkoholt.|I do not drink alcohol.
 magában|adv|to oneself; by itself|B1|Gyakran beszél magában.|He often talks to himself.
 megfeledkezik|v|to forget about {valakiről/valamiről}|B2|Teljesen megfeledkeztem a találkozóról.|I completely forgot about the meeting.
-derék|n|waist; lower back|B1|Ez a nadrág derékban szűk.|These trousers are tight at the waist.
+derék|n|waist; lower back; worthy (as an adjective)|B1|Ez a nadrág derékban szűk.|These trousers are tight at the waist.
 elfárad|v|to get tired {valamitől/valamiben}|A2|Nagyon elfáradtam az úton.|I got very tired on the journey.
 feljön|v|to come up {valahova}; to rise (of the sun or moon)|A2|Jöjjön fel a második emeletre!|Come up to the second floor.
 zuhany|n|shower|A1|Zuhany is van a szobában?|Is there a shower in the room too?

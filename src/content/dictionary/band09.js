@@ -11,7 +11,7 @@ megjelöl|v|to mark; to indicate|B1|Jelölje meg a helyes választ!|Mark the rig
 eltér|v|to differ {valamitől}; to deviate {valamitől}|B2|A két adat eltér egymástól.|The two details differ from each other.
 zavar|n|confusion; disturbance; embarrassment|B2|Egy kis zavar támadt az időponttal.|There was a little confusion about the appointment.
 bankszámla|n|bank account|A2|Szeretnék bankszámlát nyitni.|I would like to open a bank account.
-csuk|v|to close; to shut|A2|Éjszakára mindig csukom az ablakot.|I always close the window for the night.
+csuk|v|to close; to shut|A2|Siess, már csukják az ajtókat!|Hurry, they are already closing the doors!
 sehova|adv|to nowhere; not anywhere|A2|Ma nem megyek sehova.|I am not going anywhere today.
 reklám|n|advertisement; commercial|A2|Túl sok a reklám a tévében.|There are too many advertisements on television.
 tisztán|adv|clearly; cleanly; purely|B1|Most már tisztán hallom.|I can hear you clearly now.
@@ -33,7 +33,7 @@ mutogat|v|to point {valakire/valamire}; to gesture; to show off|B2|Nem illik ujj
 hogyha|conj|if|A2|Hogyha ráérsz, gyere át!|If you have time, come over.
 citrom|n|lemon|A1|Ez a citrom nagyon savanyú.|This lemon is very sour.
 álmos|adj|sleepy|A1|Ebéd után álmos vagyok.|I am sleepy after lunch.
-mindenképpen|adv|by all means; definitely; in any case|B1|Mindenképpen hívj fel!|Call me by all means.
+mindenképpen|adv|definitely; in any case; whatever happens|B1|Mindenképpen hívj fel!|Call me whatever happens.
 festmény|n|painting|A2|Ez a festmény a nagyapámé volt.|This painting was my grandfather's.
 jelenlét|n|presence|B2|A tisztviselő jelenlétében írja alá!|Sign it in the presence of the official.
 felolvas|v|to read aloud {valakinek, valamit}|B1|Olvassa fel az első mondatot!|Read the first sentence aloud.
@@ -45,8 +45,8 @@ előír|v|to prescribe; to stipulate|B2|A törvény írja elő a határidőt.|Th
 beköltözik|v|to move in {valahova}|B1|Beköltöztünk az új házba.|We've moved into the new house.
 nyugdíjas|n|pensioner; retiree|A1|Öt éve vagyok nyugdíjas.|I have been a pensioner for five years.
 temetés|n|funeral|B1|Az egész falu ott volt a temetésen.|The whole village was at the funeral.
-vad|adj|wild|B1|A farkas vad állat.|The wolf is a wild animal.
-ahová|adv|to where (relative)|A2|Ez az étterem, ahová járni szoktunk.|This is the restaurant where we usually go.
+vad|adj|wild; fierce; game (hunted animals)|B1|Ez a ló még nagyon vad.|This horse is still very wild.
+ahová|adv|to where (relative)|A2|Ez az az étterem, ahová járni szoktunk.|This is the restaurant where we usually go.
 tizenöt|num|fifteen|A1|Tizenöt perc múlva ott vagyok.|I will be there in fifteen minutes.
 sonka|n|ham|A1|Húsvétkor sonkát főzünk.|We cook ham at Easter.
 forgat|v|to turn; to shoot (a film)|B1|Lassan forgasd a kereket!|Turn the wheel slowly.
@@ -58,7 +58,7 @@ baromság|n|[informal] nonsense; [informal] rubbish|B2|Ne beszélj baromságot!|
 tartóztat|v|to detain; to keep from leaving|B2|Nem tartóztatom tovább.|I will not detain you any longer.
 vetkőzik|v|to undress|B1|A kisfiú már egyedül vetkőzik.|The little boy already undresses by himself.
 beugrik|v|to jump in {valahova}; to drop by {valakihez}|B1|A gyerekek beugrottak a vízbe.|The children jumped in the water.
-semmiség|n|trifle|B1|Ugyan, ez semmiség!|Come now, it is a trifle.
+semmiség|n|trifle; mere nothing|B1|Ugyan, ez semmiség!|Come now, it is nothing!
 répa|n|carrot; root vegetable|A1|Tegyél répát a levesbe!|Put carrot in the soup.
 jelenet|n|scene|B1|Ez a film legszebb jelenete.|This is the film's loveliest scene.
 mentőcsomag|n|rescue package; bailout|B2|A bank mentőcsomagot kapott.|The bank received a rescue package.
@@ -101,7 +101,7 @@ uniós|adj|of the European Union; EU|B1|A híd uniós pénzből épült.|The bri
 megbetegszik|v|to fall ill; to get sick|B1|A tanárunk megbetegedett.|Our teacher has fallen ill.
 mostohaapa|n|stepfather|B1|A mostohaapám nevelt fel.|My stepfather brought me up.
 miattam|pron|because of me; for my sake|B1|Miattam késtünk el.|We were late because of me.
-farok|n|tail|B1|A kutya csóválja a farkát.|The dog is wagging its tail.
+farok|n|tail; [vulgar] dick|B1|A kutya csóválja a farkát.|The dog is wagging its tail.
 rávesz|v|to talk (someone) into {valakit, valamire}|B2|A feleségem vett rá az utazásra.|My wife talked me into the trip.
 vezér|n|leader; chieftain; queen (in chess)|B1|Árpád a magyarok vezére volt.|Árpád was the leader of the Hungarians.
 kölcsönad|v|to lend {valakinek, valamit}|A2|Kölcsönadnád a tolladat?|Would you lend me your pen?
@@ -125,7 +125,7 @@ származású|adj|of … origin|A2|A feleségem magyar származású.|My wife is
 előad|v|to perform; to lecture|B2|A kórus három dalt adott elő.|The choir performed three songs.
 tipikus|adj|typical|B1|A gulyás tipikus magyar étel.|Goulash is a typical Hungarian dish.
 szabadidő|n|free time; leisure|A1|Mit csinál a szabadidejében?|What do you do in your free time?
-elhunyt|adj|[formal] deceased; [formal] late|B2|Az elhunyt nagyapám Kassán született.|My deceased grandfather was born in Košice.
+elhunyt|adj|[formal] deceased; [formal] late|B2|Elhunyt nagyapám Kassán született.|My late grandfather was born in Košice.
 eltesz|v|to put away; to preserve (food)|B1|Tedd el a telefonodat!|Put your phone away.
 páciens|n|patient|B1|Az orvos behívta a következő pácienst.|The doctor called in the next patient.
 ige|n|verb|A1|Hogyan ragozzuk ezt az igét?|How do we conjugate this verb?
@@ -203,7 +203,7 @@ letölt|v|to download {valamit, valahonnan}|A2|Letöltöttem a nyomtatványt.|I'
 hazug|adj|lying; untruthful|B1|Nem szeretem a hazug embereket.|I do not like lying people.
 köszönet|n|thanks|B1|Köszönet a segítségért!|Thanks for the help!
 errefelé|adv|around here; this way|B1|Van errefelé gyógyszertár?|Is there a pharmacy around here?
-köcsög|n|earthenware jug; [vulgar] bastard (an insult)|B2|A tejet köcsögben tartották.|They kept the milk in an earthenware jug.
+köcsög|n|earthenware jug; [vulgar] bastard (an insult, also a slur for a gay man)|B2|A tejet köcsögben tartották.|They kept the milk in an earthenware jug.
 anyakönyv|n|register of births, marriages and deaths|B1|A házasságot bejegyezték az anyakönyvbe.|The marriage was entered in the register.
 bölcs|adj|wise|B1|Ez bölcs döntés volt.|That was a wise decision.
 rémálom|n|nightmare|B1|Éjjel rémálmom volt.|I had a nightmare last night.
@@ -233,7 +233,7 @@ leszármazott|n|descendant|B2|Magyar kivándorlók leszármazottja vagyok.|I am 
 csomagtartó|n|boot (of a car); trunk (of a car); luggage rack|B1|A bőrönd a csomagtartóban van.|The suitcase is in the boot.
 söpör|v|to sweep|B1|A szomszéd a járdát söpri.|The neighbour is sweeping the pavement.
 kattint|v|to click {valamire}|A2|Kattintson a képre!|Click on the picture.
-ekkor|adv|at this time; then|B1|Ekkor megszólalt a telefon.|At this time the telephone rang.
+ekkor|adv|at this time; then|B1|Ekkor megszólalt a telefon.|Just then the telephone rang.
 befizet|v|to pay in; to pay (a bill)|B1|Befizettem a csekket a postán.|I paid the bill at the post office.
 szörnyen|adv|terribly; awfully|B1|Szörnyen fáradt vagyok.|I am terribly tired.
 tizenhárom|num|thirteen|A1|Tizenhárom éve élünk itt.|We have lived here for thirteen years.
@@ -320,7 +320,7 @@ felújít|v|to renovate|B1|Felújítottuk a konyhát.|We've renovated the kitche
 nyelvtan|n|grammar|A1|A nyelvtan logikus, de nem könnyű.|The grammar is logical but not easy.
 állampolgárság|n|citizenship; nationality (as a citizen)|A1|Szeretném megkapni a magyar állampolgárságot.|I would like to obtain Hungarian citizenship.
 levéltár|n|archives|B2|A levéltárban kutattam az őseim után.|I searched for my ancestors in the archives.
-nemzetiség|n|ethnicity; national minority|A2|Több nemzetiség él a faluban.|Several ethnic groups live in the village.
+nemzetiség|n|ethnicity; nationality (ethnic, not citizenship); national minority|A2|Több nemzetiség él a faluban.|Several ethnic groups live in the village.
 okmány|n|official document; identity paper|B1|Ellopták az okmányaimat.|My papers have been stolen.
 országgyűlés|n|National Assembly (Hungary's parliament)|B1|A törvényeket az Országgyűlés alkotja.|Laws are made by the National Assembly.
 rendszerváltás|n|change of regime (the end of communism, 1989–90)|B2|A rendszerváltás után hazaköltöztek.|They moved back home after the change of regime.
@@ -343,14 +343,14 @@ messzi|adj|distant|B1|Messzi országból jöttem.|I have come from a distant cou
 veszélyeztet|v|to endanger; to put at risk|B2|A dohányzás veszélyezteti az egészséget.|Smoking endangers health.
 megszűnik|v|to cease; to close down|B2|A fájdalom lassan megszűnt.|The pain slowly ceased.
 keveredik|v|to get mixed {valamivel}; to get involved {valamibe}|B2|Az olaj nem keveredik a vízzel.|Oil does not mix with water.
-tanítás|n|teaching; classes|A2|A tanítás nyolckor kezdődik.|Teaching begins at eight.
+tanítás|n|teaching; classes|A2|A tanítás nyolckor kezdődik.|Classes begin at eight.
 letelepedik|v|to settle (in a place) {valahol}|B1|A dédszüleim Amerikában telepedtek le.|My great-grandparents settled in America.
 ipari|adj|industrial|B2|Miskolc régi ipari város.|Miskolc is an old industrial city.
 képernyő|n|screen|A2|Egész nap a képernyőt nézem.|I look at the screen all day.
 messzire|adv|far; a long way|B1|A toronyból messzire lehet látni.|You can see far from the tower.
 kivándorol|v|to emigrate {valahova}|B1|A nagyapám kivándorolt Kanadába.|My grandfather emigrated to Canada.
 osztozik|v|to share in {valamiben}; to share (between them) {valamin}|B2|Osztozom az örömödben.|I share in your joy.
-bejelentkezik|v|to log in {valahova}; to register; to book an appointment {valakihez}|B1|Bejelentkeztem a fogorvoshoz.|I've booked an appointment with the dentist.
+bejelentkezik|v|to log in {valahova}; to register; to check in (at a hotel) {valahova}; to book an appointment {valakihez}|B1|Bejelentkeztem a fogorvoshoz.|I've booked an appointment with the dentist.
 érettségizik|v|to take the school-leaving exam {valamiből}|B1|A fiam idén érettségizik.|My son takes his school-leaving exam this year.
 emberiség|n|humankind; humanity|B2|Az írás az emberiség nagy találmánya.|Writing is a great invention of humankind.
 zenél|v|to play music|A2|A családban mindenki zenél.|Everyone in the family plays music.
@@ -367,7 +367,7 @@ beépít|v|to build in {valamit, valamibe}|B2|Beépítettünk egy új szekrényt
 átutal|v|to transfer (money) {valamit, valakinek}|B1|Holnap átutalom a pénzt.|I'll transfer the money tomorrow.
 uralkodó|n|ruler; monarch|B2|Mátyás híres uralkodó volt.|Matthias was a famous ruler.
 háromszor|adv|three times|A1|Háromszor voltam Magyarországon.|I have been to Hungary three times.
-fertőz|v|to infect; to be contagious|B2|Ez a vírus könnyen fertőz.|This virus infects easily.
+fertőz|v|to infect; to be contagious|B2|Ez a vírus könnyen fertőz.|This virus is highly contagious.
 felpróbál|v|to try on|A2|Felpróbálhatom ezt a kabátot?|May I try on this coat?
 körülötte|pron|around him; around her; around it|B1|Mindig sok barát van körülötte.|There are always many friends around her.
 jobbulást|phr|get well soon|A2|Jobbulást kívánok!|Get well soon!
@@ -399,11 +399,11 @@ zseni|n|genius|B1|Te egy zseni vagy!|You are a genius!
 porszívózik|v|to vacuum|A2|Hetente egyszer porszívózom.|I vacuum once a week.
 átver|v|[informal] to trick; [informal] to con|B2|Az eladó átvert minket.|The seller tricked us.
 tolmács|n|interpreter|B1|Nincs szükségem tolmácsra.|I do not need an interpreter.
-tizenkettő|num|twelve (standing alone)|A1|Hat meg hat egyenlő tizenkettő.|Six plus six equals twelve.
+tizenkettő|num|twelve (standing alone)|A1|Kétszer hat tizenkettő.|Two times six is twelve.
 másrészről|adv|on the other hand|B2|Másrészről igaza is van.|On the other hand, he is right too.
 szeles|adj|windy|A2|Ma szeles idő van.|The weather is windy today.
 legutóbb|adv|last time; most recently|B1|Legutóbb tavaly jártam ott.|The last time I was there was last year.
-hazai|adj|domestic; home|B1|Hazai gyümölcsöt veszek.|I buy domestic fruit.
+hazai|adj|domestic (of one's own country); home-grown; home (of a team)|B1|Hazai gyümölcsöt veszek.|I buy home-grown fruit.
 konzul|n|consul|A2|A konzul a családomról kérdezett.|The consul asked about my family.
 megjegyzés|n|remark; note; comment|B1|Lenne egy megjegyzésem.|I have one remark.
 hajlamos|adj|inclined {valamire}; prone {valamire}|B2|Hajlamos vagyok a megfázásra.|I am inclined to catch colds.
@@ -412,12 +412,12 @@ borotválkozik|v|to shave|A2|Apám minden reggel borotválkozik.|My father shave
 hegedű|n|violin|A2|A lányom hegedűt kapott.|My daughter has been given a violin.
 kényelem|n|comfort|B1|Nekem a kényelem a legfontosabb.|Comfort is the most important thing for me.
 környező|adj|surrounding; neighbouring|B2|A környező falvakban is élnek magyarok.|Hungarians live in the surrounding villages too.
-ahonnan|adv|from where (relative)|A2|Ez a falu, ahonnan a családom származik.|This is the village that my family comes from.
-izgat|v|to excite; to worry|B2|Nagyon izgat ez a kérdés.|This question excites me greatly.
+ahonnan|adv|from where (relative)|A2|Ez az a falu, ahonnan a családom származik.|This is the village that my family comes from.
+izgat|v|to excite; to intrigue; to worry|B2|Nagyon izgat ez a kérdés.|This question really intrigues me.
 fésülködik|v|to comb one's hair|A2|A tükör előtt fésülködöm.|I comb my hair in front of the mirror.
 fontosság|n|importance|B2|Tisztában vagyok az ügy fontosságával.|I am aware of the importance of the matter.
 mindvégig|adv|all along; to the end|B2|Mindvégig tudtam az igazat.|I knew the truth all along.
-háromnegyed|num|three quarters|A1|Háromnegyed ötkor végzek.|I finish at a quarter to five.
+háromnegyed|num|three quarters; quarter to (the hour named)|A1|Háromnegyed ötkor végzek.|I finish at a quarter to five.
 ellátás|n|care; provision; board (meals)|B2|A kórházban jó ellátást kaptam.|I received good care in the hospital.
 lejárt|adj|expired|B1|Lejárt útlevéllel nem lehet utazni.|You cannot travel with an expired passport.
 kertészkedik|v|to do the gardening|A2|A szabadidőmben kertészkedem.|I do gardening in my free time.
@@ -427,7 +427,7 @@ túrázik|v|to hike; to go trekking|A2|Ősszel a Mátrában túráztunk.|In autu
 nagyszabású|adj|large-scale|B2|Nagyszabású felújítás kezdődött.|A large-scale renovation has begun.
 gitározik|v|to play the guitar|A2|Tíz éve gitározom.|I've been playing the guitar for ten years.
 megkötöz|v|to tie up|B2|A rablók megkötözték az őrt.|The robbers tied up the guard.
-huny|v|to close (one's eyes)|B2|A főnök szemet hunyt a késés felett.|The boss closed his eyes to the delay.
+huny|v|to close (one's eyes)|B2|A főnök szemet hunyt a késés felett.|The boss turned a blind eye to the delay.
 hajadon|adj|unmarried (of a woman)|A2|A családi állapotom hajadon.|My marital status is single.
 nőtlen|adj|unmarried (of a man)|A2|Az öcsém még nőtlen.|My younger brother is still unmarried.
 pék|n|baker|A2|A pék hajnalban kel.|The baker gets up at dawn.

@@ -180,7 +180,7 @@ felvásárol|v|to buy up; to take over (a company)|B2|Egy külföldi cég felvá
 bánik|v|to treat {valakivel}; to handle {valamivel}|B1|Jól bánik a gyerekekkel.|She treats children well.
 ideér|v|to get here|A2|Mikor ér ide a busz?|When does the bus get here?
 cselekszik|v|to act; to take action|B2|Mindig gyorsan cselekszik.|She always acts quickly.
-cselekedik|v|to act; to take action|B2|Helyesen cselekedtél.|You acted rightly.
+cselekedik|v|to act (another form of cselekszik); to take action|B2|Helyesen cselekedtél.|You acted rightly.
 bácsika|n|[informal] uncle (affectionate); [informal] little old man|B1|A bácsikám vidéken él.|My uncle lives in the country.
 személyzet|n|staff; crew; personnel|B1|A szálloda személyzete nagyon kedves.|The hotel staff are very kind.
 süti|n|[informal] cake; [informal] biscuit; cookie (also on a website)|A2|Kérsz még egy sütit?|Would you like another cake?
@@ -456,7 +456,7 @@ ravasz|n|trigger|B2|A vadász meghúzta a ravaszt.|The hunter pulled the trigger
 együttes|adj|joint; combined|B2|Együttes erővel sikerült.|We managed it with a joint effort.
 bűnös|n|culprit; sinner|B2|A bűnöst megbüntették.|The culprit was punished.
 szerelmes|n|lover (someone in love); sweetheart|B1|A szerelmesek kézen fogva sétáltak.|The lovers were walking hand in hand.
-ezüst|adj|silver (in colour or material)|A2|Ezüst láncot kaptam ajándékba.|I got a silver chain as a present.
+ezüst|adj|silver (in colour or material)|A2|Ezüst nyakláncot kaptam ajándékba.|I got a silver necklace as a present.
 egész|n|whole; the whole thing; point (in a decimal number)|B1|Az egészet megettem.|I ate the whole thing.
 várhatóan|adv|probably (as is expected); in all probability|B2|A vonat várhatóan tíz percet késik.|The train will probably be ten minutes late.
 illetően|postp|[formal] regarding (with -t); [formal] concerning (with -t)|B2|Az árat illetően még nem döntöttünk.|We have not yet decided regarding the price.
@@ -470,5 +470,4 @@ rátok|pron|onto you (several people, informal); at you (several people, informa
 tőletek|pron|from you (several people, informal)|A2|Sokat tanultam tőletek.|I have learnt a lot from you.
 tiétek|pron|yours (several people, informal)|A2|Ez az autó a tiétek?|Is this car yours?
 hányas|adj|what number (of a bus or room); what size (of shoes)|A2|Hányas busz megy a pályaudvarra?|What number bus goes to the railway station?
-dehogynem|interj|of course (contradicting a negative); oh yes (contradicting a negative)|B1|Dehogynem, nagyon is szeretem!|Oh yes I do, I like it very much!
 `;

@@ -12,7 +12,7 @@ felőle|pron|about him, her or it; as far as he or she cares|B2|Évek óta nem h
 bér|n|wage; pay; rent|B1|Januártól emelik a béreket.|Wages are being raised from January.
 tönk|n|stump; log|B2|Leültem egy tönkre az erdőben.|I sat down on a stump in the forest.
 tönkre|prefix|to ruin (tönkremegy, tönkretesz)|B2|Ne tedd tönkre a cipődet!|Don't ruin your shoes.
-fojt|v|to choke; to stifle; to drown (something) {valamit, valamibe}|B2|A sűrű füst fojtotta a torkomat.|The thick smoke was choking my throat.
+fojt|v|to choke; to stifle; to drown (something) {valamit, valamibe}|B2|Borba fojtotta a bánatát.|He drowned his sorrows in wine.
 jutalom|n|reward; bonus|B1|Jutalmat kapott a jó munkáért.|She got a reward for her good work.
 fakad|v|to spring {valamiből}; to stem from {valamiből}; to burst into (tears or song) {valamire}|B2|A forrás a sziklából fakad.|The spring rises from the rock.
 változó|adj|changing; variable|B1|Változó világban élünk.|We live in a changing world.
@@ -61,7 +61,7 @@ omlik|v|to crumble; to collapse|B2|Omlik a vakolat a falról.|The plaster is cru
 mindaz|pron|all that|B2|Köszönöm mindazt, amit értem tettél.|Thank you for all that you have done for me.
 csávó|n|[informal] bloke; [informal] dude|B2|Ismered azt a csávót?|Do you know that bloke?
 nagyrészt|adv|largely; mostly|B2|Az ország nagyrészt síkság.|The country is largely a plain.
-gyilkol|v|to murder; to kill|B2|A regényben a kertész gyilkolt.|In the novel it was the gardener who murdered.
+gyilkol|v|to murder; to kill|B2|A regényben a kertész gyilkolt.|In the novel it was the gardener who did the killing.
 lemez|n|record (of music); disc; sheet (of metal); disk; album|B1|Régi lemezeket hallgattunk.|We listened to old records.
 összeszed|v|to gather up; to collect; to pull oneself together (összeszedi magát)|B1|Szedd össze a játékaidat!|Gather up your toys.
 szegénység|n|poverty|B2|A dédszüleim nagy szegénységben éltek.|My great-grandparents lived in great poverty.
@@ -127,7 +127,7 @@ hátizsák|n|rucksack; backpack|A2|Nehéz a hátizsákom.|My rucksack is heavy.
 jellegzetes|adj|characteristic; typical|B2|A paprikának jellegzetes íze van.|Paprika has a characteristic taste.
 nehezebb|adj|harder; heavier; more difficult|A2|Beszélni nehezebb, mint olvasni.|Speaking is harder than reading.
 klán|n|clan|B2|A skót klánoknak saját mintájuk van.|Scottish clans have their own patterns.
-ide|prefix|here; over here (idejön, idead)|A1|Add ide a tollat!|Give the pen here.
+ide|prefix|here; over here (idejön, idead)|A1|Add ide a tollat!|Pass me the pen.
 ellenőrző|n|school report book|B2|Aláírtad a gyerek ellenőrzőjét?|Have you signed the child's school report book?
 nélküled|pron|[informal] without you|A2|Nem megyek el nélküled.|I will not go without you.
 sikátor|n|alley|B2|Eltévedtünk a szűk sikátorokban.|We got lost in the narrow alleys.
@@ -347,7 +347,7 @@ idővel|adv|in time (as time passes); eventually|B1|Idővel minden könnyebb les
 generátor|n|generator|B2|A kórháznak saját generátora van.|The hospital has its own generator.
 külföldre|adv|abroad (of going there)|A2|Nyáron külföldre utazunk.|We are travelling abroad in the summer.
 hazafelé|adv|on the way home; homewards|A2|Hazafelé veszek kenyeret.|I will buy bread on the way home.
-befog|v|to cover (one's mouth or ears); to harness|B2|Befogtam a fülemet a zaj miatt.|I covered my ears because of the noise.
+befog|v|to cover (one's mouth or ears); to harness; [informal] to shut up (rude: fogd be)|B2|Befogtam a fülemet a zaj miatt.|I covered my ears because of the noise.
 bájos|adj|charming|B2|Szentendre bájos kisváros.|Szentendre is a charming little town.
 vonul|v|to march {valahova}; to move in procession; to migrate (of birds); to retire (nyugdíjba vonul)|B2|A tömeg a Parlament elé vonult.|The crowd marched to the Parliament.
 feszült|adj|tense|B2|Feszült volt a hangulat.|The mood was tense.
@@ -461,7 +461,6 @@ bővelkedik|v|[formal] to abound {valamiben}; [formal] to be rich in {valamiben}
 összebarátkozik|v|to become friends {valakivel}|B1|Hamar összebarátkoztunk a szomszédokkal.|We soon became friends with the neighbours.
 leiratkozik|v|to unsubscribe {valamiről}|B2|Leiratkoztam a hírlevélről.|I have unsubscribed from the newsletter.
 rákattint|v|to click on {valamire}|B1|Kattints rá a képre!|Click on the picture.
-kiporszívózik|v|to vacuum (a room); to hoover|B1|Kiporszívóztam a nappalit.|I have vacuumed the living room.
 kitereget|v|to hang out (washing)|B1|Kiteregettem a ruhákat az erkélyen.|I have hung out the clothes on the balcony.
 vonalzó|n|ruler (for drawing lines)|B1|Húzd alá vonalzóval!|Underline it with a ruler.
 naptej|n|sun cream; sunscreen|B1|Kend be magad naptejjel!|Put some sun cream on.

@@ -18,12 +18,12 @@ hozzájárulás|n|consent; contribution|B2|Ehhez mindkét szülő hozzájárulá
 talapzat|n|pedestal; plinth|B2|A szobor magas talapzaton áll.|The statue stands on a high pedestal.
 értékesít|v|[formal] to sell; [formal] to market|B2|A cég külföldön is értékesíti a termékeit.|The firm sells its products abroad too.
 ütés|n|blow; hit; stroke|B2|Erős ütés érte a fejét.|A hard blow struck his head.
-őrség|n|guard; watch|B2|Az őrség délben vált.|The guard changes at noon.
+őrség|n|guard; watch|B2|Délben váltják az őrséget.|The guard is changed at noon.
 hozzámegy|v|to marry (a man) {valakihez}|B1|A nővérem hozzáment egy magyar férfihoz.|My elder sister married a Hungarian man.
 retteg|v|to be terrified {valakitől/valamitől}; to dread {valamitől}|B2|Rettegek a pókoktól.|I am terrified of spiders.
 elsöprő|adj|overwhelming; sweeping|B2|Elsöprő győzelmet arattak.|They won an overwhelming victory.
 stúdió|n|studio|B1|A dalt egy kis stúdióban vették fel.|The song was recorded in a small studio.
-ronda|adj|[informal] ugly|B1|Ronda idő van.|The weather is ugly.
+ronda|adj|[informal] ugly; [informal] nasty|B1|Ronda idő van.|The weather is nasty.
 verekedik|v|to fight {valakivel}; to brawl|B1|A fiúk az udvaron verekedtek.|The boys were fighting in the yard.
 hozzáférés|n|access|B2|Nincs hozzáférésem a rendszerhez.|I have no access to the system.
 forgatókönyv|n|screenplay; scenario|B2|Ki írta a film forgatókönyvét?|Who wrote the film's screenplay?
@@ -41,7 +41,7 @@ ered|v|to originate {valamiből}; to rise (of a river) {valahol}|B2|Ez a szó a 
 fotózás|n|photography; photo shoot|B1|A fotózás a hobbim.|Photography is my hobby.
 szonda|n|probe; breathalyser|B2|A szonda elérte a Marsot.|The probe has reached Mars.
 felette|pron|above him; above her; above it|B1|Ki lakik felette?|Who lives above him?
-passzol|v|[informal] to fit {valamihez}; to pass (a ball) {valakinek}|B2|Ez a cipő passzol a ruhádhoz.|These shoes fit with your dress.
+passzol|v|[informal] to go with (match) {valamihez}; [informal] to fit; to pass (a ball) {valakinek}|B2|Ez a cipő passzol a ruhádhoz.|These shoes go with your dress.
 leállít|v|to stop (something); to switch off (an engine)|B1|Állítsa le a motort!|Stop the engine.
 rejtélyes|adj|mysterious|B2|Rejtélyes levelet kaptam.|I have received a mysterious letter.
 megrendez|v|to stage; to hold (an event)|B2|A fesztivált minden nyáron megrendezik.|They stage the festival every summer.
@@ -53,7 +53,7 @@ trófea|n|trophy|B2|A csapat hazavitte a trófeát.|The team took the trophy hom
 névtelen|adj|anonymous; nameless|B2|Névtelen levél érkezett.|An anonymous letter arrived.
 megragad|v|to grab; to seize|B2|Megragadta a karomat.|He grabbed my arm.
 beszállás|n|boarding|B1|A beszállás tízkor kezdődik.|Boarding begins at ten.
-robbant|v|to detonate; to blast|B2|A bányában délben robbantanak.|They detonate at noon in the mine.
+robbant|v|to detonate; to blast|B2|A bányában délben robbantanak.|They blast in the mine at noon.
 konferencia|n|conference|B1|Jövő héten konferenciára utazom.|I am travelling to a conference next week.
 ülő|adj|sitting; sedentary|B2|Az ablaknál ülő hölgy a tanárom.|The lady sitting by the window is my teacher.
 mami|n|[informal] mummy; [informal] mommy; [informal] granny|B1|Mami, éhes vagyok!|Mummy, I am hungry!
@@ -73,7 +73,7 @@ párszor|adv|a few times|B1|Párszor már találkoztunk.|We have met a few times
 néppárt|n|people's party|B2|A néppárt megnyerte a választást.|The people's party won the election.
 elvág|v|to cut through; to cut (by accident)|B1|Ollóval vágtam el a szalagot.|I cut through the ribbon with scissors.
 koszos|adj|dirty; grubby|A2|Koszos a cipőd.|Your shoes are dirty.
-készenlét|n|readiness; standby|B2|A mentők készenlétben állnak.|The ambulances stand in readiness.
+készenlét|n|readiness; standby|B2|A mentők készenlétben állnak.|The ambulances are on standby.
 hibrid|adj|hybrid|B2|Hibrid autót vettünk.|We bought a hybrid car.
 ékszer|n|jewellery; jewelry; piece of jewellery|B1|Nem hordok ékszert.|I do not wear jewellery.
 ünneplés|n|celebration; celebrating|B1|Az ünneplés reggelig tartott.|The celebration lasted till morning.
@@ -81,7 +81,7 @@ csónak|n|boat (small and open)|A2|Csónakot béreltünk a tavon.|We hired a boa
 haláleset|n|death (a case of it)|B2|Haláleset történt a családban.|There has been a death in the family.
 mágia|n|magic|B2|Nem hiszek a mágiában.|I do not believe in magic.
 mindörökre|adv|for ever and ever|B2|Mindörökre hálás leszek.|I will be grateful for ever and ever.
-gyógyszerészeti|adj|pharmaceutical|B2|Gyógyszerészeti cégnél dolgozik.|She works at a pharmaceutical company.
+gyógyszerészeti|adj|pharmaceutical|B2|Gyógyszerészeti tanulmányokat folytat.|She is studying pharmacy.
 vacak|adj|[informal] lousy; [informal] shoddy|B2|Vacak napom volt.|I have had a lousy day.
 rendellenesség|n|abnormality; disorder|B2|Az orvos nem talált rendellenességet.|The doctor found no abnormality.
 elülső|adj|front|B2|Az épület elülső része régebbi.|The front part of the building is older.
@@ -113,12 +113,12 @@ változtatás|n|change (one that is made); alteration
 kiút|n|way out
 áramkör|n|circuit (electrical)
 egyből|adv|straight away
-hülyéskedik|v|to fool around
+hülyéskedik|v|[informal] to fool around; [informal] to be kidding
 közvetítő|n|mediator; intermediary; agent
 lenyűgöz|v|to fascinate; to impress
 visszatérő|adj|recurring; returning
 addigra|adv|by then
-rendszám|n|registration number
+rendszám|n|registration number (of a car); number plate; license plate
 fogadás|n|reception; bet
 fennáll|v|[formal] to exist; [formal] to be in force
 romlik|v|to get worse; to go off; to spoil
@@ -128,13 +128,13 @@ előkészület|n|preparation
 elkötelezettség|n|commitment
 folt|n|stain; patch
 fölé|postp|to above; over|A2|Az ágy fölé akasztottam a képet.|I hung the picture above the bed.
-dumál|v|to chatter (slang); to natter
+dumál|v|[informal] to chatter; [informal] to natter
 aggasztó|adj|worrying; alarming
 szabadít|v|to free; to liberate
 kétes|adj|dubious; doubtful
 fém|n|metal
 lök|v|to shove; to push
-látomás|n|vision
+látomás|n|vision (an apparition)
 köthető|adj|linked {valakihez/valamihez}; attributable {valakihez/valamihez}
 fokoz|v|to increase; to intensify
 odáig|adv|as far as that
@@ -144,7 +144,7 @@ evolúció|n|evolution
 jelvény|n|badge
 divat|n|fashion
 bot|n|stick
-roham|n|attack; fit
+roham|n|attack (of an illness); fit (a seizure); charge (in battle)
 életmentő|adj|life-saving
 krízis|n|crisis
 jen|n|yen
@@ -190,7 +190,7 @@ bánat|n|sorrow
 kormányzati|adj|governmental
 feljebb|adv|higher up
 közeleg|v|to draw near
-árva|adj|orphaned
+árva|adj|orphaned; orphan
 pápa|n|pope
 követség|n|embassy; legation
 szertartás|n|ceremony
@@ -213,7 +213,7 @@ kuss|interj|[vulgar] shut up
 cirkusz|n|circus
 finn|adj|Finnish
 puszi|n|kiss (on the cheek)|A2|Adj egy puszit a nagyinak!|Give Granny a kiss.
-becsület|n|honour
+becsület|n|honour; honor; integrity
 kurzus|n|course (of study)
 gróf|n|count; earl
 farmer|n|jeans; farmer
@@ -226,7 +226,7 @@ jövőbeni|adj|future
 rocksztár|n|rock star
 jövedelmező|adj|profitable; lucrative
 ellenállás|n|resistance
-sitt|n|rubble; prison (slang)
+sitt|n|rubble; [informal] prison
 újonc|n|recruit; newcomer
 soká|adv|for long; not for a long time yet
 meghatározó|adj|decisive; defining
@@ -241,7 +241,7 @@ cápa|n|shark
 nehezedik|v|to weigh on {valakire/valamire}; to get harder
 mégiscsak|adv|after all; all the same
 hun|n|Hun
-láda|n|chest; crate
+láda|n|crate; chest (a box)
 bizonytalanság|n|uncertainty; insecurity
 vérfürdő|n|bloodbath
 boldogul|v|to get on; to manage {valamivel}
@@ -256,7 +256,7 @@ kifutó|n|catwalk; runway; run (for animals)
 taxisofőr|n|taxi driver
 oxigén|n|oxygen
 forgalmaz|v|to distribute (goods); to sell
-személyi|adj|personal
+személyi|adj|personal; [informal] ID card (short for személyi igazolvány)
 ugyancsak|adv|likewise; also; very much
 lenéz|v|to look down; to look down on {valakit}
 eltérés|n|difference; deviation
@@ -270,7 +270,7 @@ whisky|n|whisky
 megkövetel|v|to require {valamit, valakitől}; to demand
 mostanság|adv|nowadays
 felszabadító|adj|liberating
-kamu|adj|fake; bogus (slang)
+kamu|adj|[informal] fake; [informal] bogus
 erőmű|n|power station; power plant
 forduló|n|round (of a contest); turn; landing (on stairs)
 kiegészítő|n|accessory; supplement
@@ -318,7 +318,7 @@ nyers|adj|raw; blunt
 ima|n|prayer
 fölötti|adj|above; over (an age or amount)
 díszlet|n|set (on stage); scenery
-nyakkendő|n|tie
+nyakkendő|n|tie (worn at the neck); necktie
 megemlít|v|to mention (in passing)
 poén|n|punchline; [informal] joke
 igazságtalan|adj|unjust; unfair
