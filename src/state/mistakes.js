@@ -9,10 +9,15 @@ import {
   vocabKeyParts,
   vocabQuestions,
 } from '../learning/questions/vocabQuestions.js';
-import { mistakesInTurn } from '../learning/selection.js';
 import { shuffle } from '../learning/random.js';
+import { mistakesInTurn } from '../learning/selection.js';
 import { readWeights } from '../storage/attempts.js';
+import { readMissedKeys } from '../storage/progress.js';
 import { getRecord } from '../storage/records.js';
+
+// Building a question is slow, and only these sorts can need a voice.
+const canAskByEye = ({ key, build }) =>
+  !/^(hear|lesson|ask):/.test(key) || canAsk(build(Math.random), { canHear: false });
 
 async function readWord(tx, wordId, sections) {
   const own = await getRecord(tx, 'word', wordId);
@@ -24,31 +29,32 @@ async function readWord(tx, wordId, sections) {
 }
 
 /**
- * The first `limit` of these keys that can still be asked, as `items` and `words`. A word comes once,
- * since its two directions would answer each other.
+ * Adds to what is `found` those of the keys that can still be asked, until it holds `limit`: each as an
+ * `item` or a `word`. A word comes once, since its two directions would answer each other.
  */
-async function readAskable(tx, keys, limit, { sections, canHear }) {
-  const items = [];
-  const words = new Map();
+async function findAskable(tx, found, keys, limit, { sections, canHear }) {
   for (const key of keys) {
-    if (items.length + words.size === limit) break;
+    if (found.size === limit) return;
     if (key.startsWith(VOCAB_KEY_PREFIX)) {
       const { wordId, to } = vocabKeyParts(key);
-      const word = !words.has(wordId) && (await readWord(tx, wordId, sections));
-      if (word) words.set(wordId, { ...word, to });
+      const word = !found.has(wordId) && (await readWord(tx, wordId, sections));
+      if (word) found.set(wordId, { word: { ...word, to } });
     } else {
       const item = itemForKey(key);
-      if (item && (canHear || canAsk(item.build(Math.random), { canHear }))) items.push(item);
+      if (item && (canHear || canAskByEye(item))) found.set(key, { item });
     }
   }
-  return { items, words: [...words.values()] };
 }
 
 /** How many mistakes there are to review. Counting stops one past the most that a review takes. */
 export async function countMistakes(tx, context) {
-  const weights = await readWeights(tx);
-  const { items, words } = await readAskable(tx, weights.keys(), MOST_MISTAKES + 1, context);
-  return items.length + words.length;
+  const found = new Map();
+  let keys = [''];
+  while (keys.length > 0 && found.size <= MOST_MISTAKES) {
+    keys = await readMissedKeys(tx, keys.at(-1));
+    await findAskable(tx, found, keys, MOST_MISTAKES + 1, context);
+  }
+  return found.size;
 }
 
 /** A review of up to `length` mistakes, the often missed first. Release 1.0 reads it as a drill. */
@@ -57,9 +63,11 @@ export async function planReview(tx, { length }, context) {
   const weights = await readWeights(tx);
   const missed = [...weights.keys()].map((key) => ({ key }));
   const keys = mistakesInTurn(missed, weights, random).map(({ key }) => key);
-  const { items, words } = await readAskable(tx, keys, length, context);
+  const found = new Map();
+  await findAskable(tx, found, keys, length, context);
+  const words = [...found.values()].flatMap(({ word }) => word ?? []);
   const questions = [
-    ...items.map((item) => item.build(random)),
+    ...[...found.values()].flatMap(({ item }) => item?.build(random) ?? []),
     ...vocabQuestions({ words, sections, entriesSpelt, random }),
   ];
   return {

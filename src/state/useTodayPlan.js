@@ -1,5 +1,5 @@
 import { lessonsWithStatus, nextLesson, placedUnit } from '../learning/lessons.js';
-import { planParts, withProgress } from '../learning/plan/today.js';
+import { drillTopicsOf, planParts, withProgress } from '../learning/plan/today.js';
 import { topicOrFirst } from '../learning/questions/topics.js';
 import { readDoneSince } from '../storage/progress.js';
 import { readLessonScores } from '../storage/sessions.js';
@@ -14,8 +14,11 @@ import { useStored } from './useStored.js';
 
 const NOTHING_DONE = { sessions: [], cards: 0 };
 
-const readDone = async (tx, date, startedAt) =>
-  startedAt !== undefined && { startedAt, ...(await readDoneSince(tx, { date, startedAt })) };
+async function readDone(tx, started) {
+  if (!started) return NOTHING_DONE;
+  const done = await readDoneSince(tx, { ...started, topicIds: drillTopicsOf(started.parts) });
+  return { ...done, startedAt: started.startedAt };
+}
 
 /** What planParts needs to know, or undefined until it is read. */
 function useFacts(today) {
@@ -50,7 +53,7 @@ export function useTodayPlan(date) {
   const facts = useFacts(date);
   const [stored, setStored] = usePreference('today');
   const started = stored?.date === date ? stored : undefined;
-  const read = useStored(['session', 'rating'], readDone, date, started?.startedAt);
+  const read = useStored(['session', 'rating'], readDone, started);
   if (!facts || read === undefined) return undefined;
 
   // What was read for the round before must not count for a new one.

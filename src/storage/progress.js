@@ -3,6 +3,7 @@ import { addDays, dayBounds } from '../learning/calendar.js';
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const LATEST_SESSIONS = 3;
+const KEYS_AT_A_TIME = 100;
 
 /** Whether the learner has answered anything or kept any card. */
 export async function hasProgress(tx) {
@@ -24,21 +25,22 @@ export async function readActiveDates(tx, from, to) {
 }
 
 /**
- * `{ kind, topicId, answers: [[answeredAt, correct]] }` for all that was ever practised, from its latest
+ * `{ kind, topicId, answers: [[answeredAt, correct]] }` for those `sources` that have any, from their latest
  * sessions, finished or left. Answers have no index by session, so they are looked up by its time.
  */
-export async function readRecentAnswers(tx) {
+export async function readRecentAnswers(tx, sources) {
   const latest = (condition, order) =>
     `SELECT * FROM (SELECT rowid FROM sessions WHERE kind = source.kind AND topicId = source.topicId
      AND ${condition} ORDER BY ${order} DESC LIMIT ${LATEST_SESSIONS})`;
   const rows = await tx.all(
     `SELECT source.kind, source.topicId, json_group_array(json_array(answeredAt, correct)) AS answers
-     FROM (SELECT DISTINCT kind, topicId FROM sessions) AS source
+     FROM (SELECT value ->> 'kind' AS kind, value ->> 'topicId' AS topicId FROM json_each(?)) AS source
      CROSS JOIN sessions AS run ON run.rowid IN (${latest('endedAt IS NOT NULL', 'endedAt')}
        UNION ALL ${latest('endedAt IS NULL', 'startedAt')})
      CROSS JOIN attempts INDEXED BY attemptsByTime ON sessionId = run.id AND answeredAt
        BETWEEN run.startedAt AND coalesce(run.endedAt + ${MINUTE}, run.startedAt + ${DAY})
      GROUP BY source.kind, source.topicId`,
+    JSON.stringify(sources),
   );
   return rows.map((row) => ({ ...row, answers: JSON.parse(row.answers) }));
 }
@@ -54,14 +56,31 @@ export const readRecentMistakes = (tx, from, limit) =>
     limit,
   );
 
-/** The `sessions` finished and the number of `cards` learnt since a day's plan was started. */
-export async function readDoneSince(tx, { date, startedAt }) {
+/** Some keys of outstanding mistakes, in order from after one. */
+export async function readMissedKeys(tx, after) {
+  const rows = await tx.all(
+    `SELECT questionKey FROM questionStats WHERE questionKey > ? AND weight > 1
+     ORDER BY 1 LIMIT ${KEYS_AT_A_TIME}`,
+    after,
+  );
+  return rows.map(({ questionKey }) => questionKey);
+}
+
+/**
+ * Since a day's plan was started: the `sessions` finished, of lessons and of drills on these topics, and
+ * the number of `cards` learnt.
+ */
+export async function readDoneSince(tx, { date, startedAt, topicIds }) {
   // A plan may run past midnight. What is later still was stamped by a wrong clock.
   const span = [startedAt, dayBounds(addDays(date, 1))[1]];
+  const finished = (condition) =>
+    `SELECT kind, topicId, score, passed, endedAt FROM sessions
+     WHERE ${condition} AND endedAt >= ?1 AND startedAt >= ?1 AND startedAt < ?2`;
   const sessions = await tx.all(
-    `SELECT kind, topicId, score, passed FROM sessions
-     WHERE startedAt >= ? AND startedAt < ? AND endedAt IS NOT NULL ORDER BY endedAt`,
+    `${finished(`kind = 'lesson'`)} UNION ALL
+     ${finished(`kind = 'drill' AND topicId IN (SELECT value FROM json_each(?3))`)} ORDER BY endedAt`,
     ...span,
+    JSON.stringify(topicIds),
   );
   const { cards } = await tx.first(
     `SELECT count(DISTINCT wordId) AS cards FROM ratings

@@ -1,4 +1,4 @@
-import { lessonById } from '../lessons.js';
+import { allUnits, lessonById } from '../lessons.js';
 import { DRILL_TOPICS } from '../questions/topics.js';
 import { isPass, percent } from '../scoring.js';
 
@@ -13,6 +13,14 @@ export function topicPractised({ kind, topicId }) {
   if (kind === 'drill') return drillTopic(topicId);
   return kind === 'lesson' ? drillTopic(lessonById(topicId)?.topicIds[0]) : undefined;
 }
+
+/** Every drill and lesson, as its sessions name it. */
+export const allSources = () => [
+  ...DRILL_TOPICS.map(({ id }) => ({ kind: 'drill', topicId: id })),
+  ...allUnits().flatMap(({ lessonIds }) =>
+    lessonIds.map((id) => ({ kind: 'lesson', topicId: id })),
+  ),
+];
 
 /**
  * How well each practised topic is known by its latest answers, the weakest first, as

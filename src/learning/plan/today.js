@@ -6,6 +6,7 @@ import { daysBetween } from '../calendar.js';
 
 export const MOST_MISTAKES = 30;
 export const MISTAKES_TOPIC = 'mistakes';
+const INTERVIEW_TOPIC = 'interview';
 
 const RUN_LENGTH = 10;
 const MOST_LESSONS = 2;
@@ -20,7 +21,7 @@ const KINDS = {
   cards: { seconds: 10 },
   mistakes: { seconds: 15, isOf: () => isRun('drill', MISTAKES_TOPIC) },
   placement: { seconds: 24, isOf: () => (session) => session.topicId.startsWith('placement:') },
-  interview: { seconds: 45, isOf: () => isRun('drill', 'interview') },
+  interview: { seconds: 45, isOf: () => isRun('drill', INTERVIEW_TOPIC) },
   lesson: {
     seconds: 36,
     isOf: () => (session) => session.kind === 'lesson' && !session.topicId.includes(':'),
@@ -77,6 +78,13 @@ export function planParts(facts) {
 
 export const minutesFor = (parts) =>
   Math.ceil(parts.reduce((sum, { kind, count }) => sum + count * KINDS[kind].seconds, 0) / 60);
+
+/** The topics under which a plan's parts may be stored as drills. */
+export const drillTopicsOf = (parts) => [
+  MISTAKES_TOPIC,
+  INTERVIEW_TOPIC,
+  ...parts.flatMap(({ topicId }) => topicId ?? []),
+];
 
 /** Like parts take a session each, in turn, and the last has the best of any retries. */
 function sessionFor(part, at, parts, sessions) {

@@ -5,7 +5,7 @@ import { readRecentAnswers, readRecentMistakes } from '../../storage/progress.js
 import { finishSession, saveAnswers } from '../../storage/sessions.js';
 import { lessonsWithStatus } from '../lessons.js';
 import { topicPage } from '../topicPages.js';
-import { drillTopic, knownTopics } from './knowledge.js';
+import { allSources, drillTopic, knownTopics } from './knowledge.js';
 import { MISTAKE_KINDS, weakPoints } from './weakPoints.js';
 
 const HOUR = 3_600_000;
@@ -25,7 +25,7 @@ function history() {
       }));
       return store.write(save, session, answers);
     },
-    topics: async () => knownTopics(await store.read(readRecentAnswers)),
+    topics: async () => knownTopics(await store.read(readRecentAnswers, allSources())),
     points: async (from = '2026-06-01') =>
       weakPoints(await store.read(readRecentMistakes, from, 50)),
   };

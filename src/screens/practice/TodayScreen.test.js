@@ -133,6 +133,7 @@ test('a review takes drills, lessons and words, each word once, and nothing that
 });
 
 test('a weak point is one tap from its rule and from a drill, and Progress has the rest', async () => {
+  await playSession(device.db, { topicId: 'prefixes' });
   await openApp({ drillSetup: { topicId: 'verbs-definite' } });
   await press('Quick drill');
   await answerAll({ right: 3, wrong: 7 });
