@@ -5,7 +5,7 @@ cáfol|v|to refute; to deny
 kerít|v|to get hold of; to fence in
 direkt|adv|[informal] on purpose
 egyensúly|n|balance
-nyugton|adv|still; in peace
+nyugton|adv|still (not moving); in peace
 közönséges|adj|ordinary; vulgar
 rosszfiú|n|bad guy
 feltűnik|v|to appear; to catch the eye {valakinek}
@@ -16,11 +16,11 @@ dobogó|n|podium; platform
 bárhová|adv|to anywhere
 alj|n|bottom; lower part
 haszontalan|adj|useless
-közelít|v|to approach; to bring closer
+közelít|v|to approach {valakihez/valamihez}; to bring closer
 trón|n|throne
 választott|adj|chosen; elected
 átlép|v|to step over; to cross (a border)
-érdekelt|adj|concerned; having an interest
+érdekelt|adj|concerned; having an interest {valamiben}
 ébreszt|v|to wake (someone); to awaken
 igencsak|adv|rather; very much
 lepedő|n|bed sheet
@@ -41,7 +41,7 @@ lelkes|adj|enthusiastic
 munkaügyi|adj|of labour; employment
 hullik|v|to fall; to drop
 tép|v|to tear; to pluck
-rátalál|v|to come upon; to find
+rátalál|v|to come upon {valakire/valamire}; to find {valakire/valamire}
 sértés|n|insult
 lázadó|n|rebel
 normál|adj|normal; standard
@@ -52,13 +52,13 @@ bárhogy|adv|however; in any way
 kerületi|adj|of the district
 észlel|v|to perceive; to detect
 alagsor|n|basement
-óhajt|v|to desire; [formal] to wish
+óhajt|v|[formal] to wish; [formal] to desire
 megölés|n|killing
 jegyzet|n|note
 ejha|interj|wow; my word
 taps|n|applause
 elvezet|v|to lead (to a place); to drive
-beleszeret|v|to fall in love with
+beleszeret|v|to fall in love with {valakibe/valamibe}
 adósság|n|debt
 csapás|n|blow; calamity; trail
 alternatív|adj|alternative
@@ -73,7 +73,7 @@ kié|pron|whose
 mar|v|to bite; to corrode
 szósz|n|sauce
 törpe|n|dwarf
-megesküszik|v|to swear; to get married
+megesküszik|v|to swear {valamire}; to get married {valakivel}
 desszert|n|dessert
 nyugtalan|adj|restless; anxious
 megérez|v|to sense
@@ -85,7 +85,7 @@ hajléktalan|adj|homeless
 máj|n|liver
 pajti|n|[informal] buddy
 kereskedő|n|merchant; dealer
-szembenéz|v|to face; to confront
+szembenéz|v|to face {valakivel/valamivel}; to confront {valakivel/valamivel}
 riasztó|n|alarm (the device)
 szenvedélyes|adj|passionate
 jesszus|interj|[informal] goodness
@@ -97,15 +97,15 @@ ketrec|n|cage
 ideális|adj|ideal
 jelzés|n|signal; marking
 gyerekes|adj|childish
-kimarad|v|to be left out; to stay out
+kimarad|v|to be left out {valamiből}; to stay out
 kitör|v|to break out; to erupt
 titkosszolgálat|n|secret service
 értelmes|adj|intelligent; sensible
 utcai|adj|street
-adódik|v|to arise; to present itself
+adódik|v|to arise {valamiből}; to present itself
 lenn|adv|down; below
 érzelmi|adj|emotional
-paraszt|n|peasant; boor (as an insult)
+paraszt|n|peasant; [informal] boor (an insult)
 fagy|n|frost
 megszállott|adj|obsessed
 ostobaság|n|stupidity; nonsense
@@ -171,7 +171,7 @@ gumi|n|rubber; tyre
 amatőr|adj|amateur
 meghoz|v|to bring (as expected); to make (a decision)
 harci|adj|combat; battle
-lel|v|to find (literary)
+lel|v|[formal] to find
 lebukik|v|to get caught; to duck down
 megjár|v|to go through (a place); to come off badly {valamivel}
 bámulatos|adj|amazing
@@ -179,7 +179,7 @@ honvédelmi|adj|of national defence
 téli|adj|winter
 kristály|n|crystal
 felkelt|v|to wake (someone); to arouse (interest)
-dög|n|carcass; beast (as an insult)
+dög|n|carcass; [informal] beast (an insult)
 szerelmi|adj|love; amorous
 kreatív|adj|creative
 naiv|adj|naive
@@ -189,6 +189,7 @@ fiatalabb|adj|younger
 eltilt|v|to ban {valakit, valamitől}
 rongy|n|rag
 örökös|n|heir
+örökös|adj|perpetual; constant
 festék|n|paint
 rezsi|n|household bills
 baromi|adv|[informal] awfully
@@ -224,7 +225,7 @@ igazságszolgáltatás|n|justice system
 indok|n|reason; grounds
 tanult|adj|educated; learnt
 állati|adj|animal; [informal] awesome
-engedelmeskedik|v|to obey
+engedelmeskedik|v|to obey {valakinek/valaminek}
 visszavonul|v|to retreat; to retire {valamitől}
 látszólag|adv|seemingly
 latin|adj|Latin
@@ -247,7 +248,7 @@ mérsékel|v|to moderate; to reduce
 szeretkezik|v|to make love
 napfény|n|sunlight
 feláldoz|v|to sacrifice
-felnéz|v|to look up; to look up to
+felnéz|v|to look up; to look up to {valakire}
 elhúz|v|to pull away; to draw (curtains); to drag out
 tündér|n|fairy
 fogyasztó|n|consumer
@@ -257,7 +258,7 @@ bedob|v|to throw in; to post (in a box)
 űrhajós|n|astronaut
 vadászat|n|hunting
 élőlény|n|living thing
-pazarol|v|to waste
+pazarol|v|to waste {valamit, valamire}
 szellemi|adj|intellectual; mental
 bárány|n|lamb
 náci|n|Nazi
@@ -289,18 +290,18 @@ kalapács|n|hammer
 kezdő|adj|beginner's; initial
 szilárd|adj|solid; firm
 tégla|n|brick
-várakozik|v|to wait; to be kept waiting
+várakozik|v|to wait {valakire/valamire}; to be kept waiting
 odébb|adv|further away; aside
-kuka|n|dustbin
+kuka|n|dustbin; trash can
 kölcsönös|adj|mutual
 befolyásos|adj|influential
 középen|adv|in the middle
 felfüggeszt|v|to suspend
 villany|n|electric light; electricity
 megharap|v|to bite (someone)
-gyanakodik|v|to be suspicious
+gyanakodik|v|to be suspicious {valakire}
 elbűvölő|adj|enchanting
-elbújik|v|to hide (oneself)
+elbújik|v|to hide (oneself) {valaki elől}
 cukorka|n|sweet; candy
 csakugyan|adv|really; indeed
 néma|adj|mute; silent
@@ -316,7 +317,7 @@ betart|v|to keep to (a rule); to observe
 harmadszor|adv|for the third time; thirdly
 arrafelé|adv|around there; that way
 besétál|v|to walk in {valahova}
-megbukik|v|to fail (an exam)
+megbukik|v|to fail (an exam or subject) {valamin/valamiből}
 rejtett|adj|hidden
 testi|adj|bodily
 mindenfelé|adv|in all directions
@@ -328,7 +329,7 @@ meglő|v|to shoot (and hit)
 pulyka|n|turkey
 butaság|n|silliness; nonsense
 félre|adv|aside
-összeköt|v|to connect; to tie together
+összeköt|v|to connect {valamit, valamivel}; to tie together
 helyrehoz|v|to put right
 báró|n|baron
 telhető|adj|within one's power {valakitől}
@@ -367,13 +368,13 @@ bilincs|n|handcuffs
 törekedik|v|to strive {valamire}
 éber|adj|alert
 kád|n|bathtub
-késztet|v|to prompt; to urge
+késztet|v|to prompt {valakit, valamire}; to urge {valakit, valamire}
 felháborító|adj|outrageous
 csengő|n|doorbell
 iszonyú|adj|terrible
 régimódi|adj|old-fashioned
 élénk|adj|lively; vivid
-hozzáér|v|to touch; to brush against
+hozzáér|v|to touch {valakihez/valamihez}; to brush against {valakihez/valamihez}
 vasárnapi|adj|Sunday
 köröz|v|to circle; to list as wanted
 borít|v|to cover; to overturn
@@ -401,7 +402,7 @@ ismerős|adj|familiar
 tehetetlen|adj|helpless
 dugó|n|traffic jam; cork; plug
 kihallgatás|n|interrogation; audience
-kémkedik|v|to spy
+kémkedik|v|to spy {valaki után}
 megfenyeget|v|to threaten {valakit, valamivel}
 lead|v|to hand in; to cast (a vote); to lose (weight)
 elhagyatott|adj|deserted
@@ -409,9 +410,9 @@ valahányszor|conj|whenever; every time that
 rajz|n|drawing
 hull|v|to fall (of leaves or snow)
 kitartó|adj|persistent
-felügyel|v|to supervise
+felügyel|v|to supervise {valakire/valamire/valamit}
 görög|adj|Greek
-óv|v|to protect; to caution
+óv|v|to protect {valakit, valamitől}; to caution {valakit, valamitől}
 csillagos|adj|starry; -star (of a hotel)
 pihenő|n|rest; rest area
 középső|adj|middle
@@ -451,12 +452,12 @@ magány|n|loneliness
 bűntény|n|crime
 vakáció|n|school holidays
 dohány|n|tobacco
-hozzáfér|v|to have access to
+hozzáfér|v|to have access to {valamihez}
 eurós|adj|of … euros
 végzetes|adj|fatal
 ősszel|adv|in autumn
 önként|adv|voluntarily
-belenéz|v|to look into
+belenéz|v|to look into {valamibe}
 tüzes|adj|fiery
 képzett|adj|trained; qualified
 vásár|n|fair; sale
@@ -471,7 +472,7 @@ mérgez|v|to poison; to be toxic
 kémia|n|chemistry
 bugyi|n|knickers
 egykor|adv|once; formerly; at one o'clock
-leszámít|v|to deduct; to leave aside
+leszámít|v|to leave out of account; to deduct
 különféle|adj|various
 szaros|adj|[vulgar] shitty
 becenév|n|nickname
@@ -494,7 +495,7 @@ nagyúr|n|great lord
 baráti|adj|friendly
 nevetés|n|laughter
 ugyanilyen|pron|of this same kind
-összeveszik|v|to fall out (with someone)
+összeveszik|v|to fall out {valakivel}; to quarrel {valakivel}
 megérzés|n|intuition; hunch
 elfogadható|adj|acceptable
 kitartás|n|perseverance
@@ -518,7 +519,7 @@ szőrös|adj|hairy
 négyszer|adv|four times
 éppenséggel|part|as it happens; if need be
 vese|n|kidney
-kötődik|v|to be attached; to be linked
+kötődik|v|to be attached {valakihez/valamihez}; to be linked {valamihez}
 ciki|adj|[informal] embarrassing
 kisgyerek|n|small child
 fék|n|brake
@@ -537,7 +538,7 @@ lelkész|n|pastor
 perel|v|to sue
 fülke|n|booth; compartment
 túlélés|n|survival
-szak|n|subject (at university)
+szak|n|course (at university); major; branch
 korlát|n|railing; limit
 kitüntetés|n|award; decoration
 afrikai|adj|African
@@ -547,16 +548,16 @@ műhold|n|satellite
 vész|n|disaster; peril
 szivárvány|n|rainbow
 meggyógyít|v|to cure
-türelmetlen|adj|impatient
+türelmetlen|adj|impatient {valakivel}
 belügy|n|internal affair; home affairs
 színvonal|n|standard; level
 digitális|adj|digital
 látszat|n|appearance; semblance
 kinézet|n|appearance; looks
-elkér|v|to ask to have; to ask to borrow
+elkér|v|to ask to have {valamit, valakitől}; to ask to borrow {valamit, valakitől}
 bármennyire|adv|however much
-túllép|v|to exceed; to move on
-pláne|part|especially; [informal] let alone
+túllép|v|to exceed {valamit}; to move on {valamin}
+pláne|part|[informal] especially; [informal] let alone
 tekercs|n|roll; coil
 csekély|adj|slight
 kóla|n|cola
@@ -564,7 +565,7 @@ drót|n|wire
 házassági|adj|marriage; marital
 ezalatt|adv|meanwhile
 korrekt|adj|fair; proper
-belefér|v|to fit in (a space or time)
+belefér|v|to fit in (a space or time) {valamibe}
 immár|adv|by now
 teknős|n|tortoise; turtle
 fordítva|adv|the other way round
@@ -578,7 +579,7 @@ hivatali|adj|office; official
 osztag|n|squad
 tüzel|v|to fire; to burn fuel
 űz|v|to chase; to pursue (a trade or sport)
-berúg|v|[informal] to get drunk; to kick in
+berúg|v|to get drunk; to kick in
 gyakorlati|adj|practical
 idekint|adv|out here
 pillanatnyilag|adv|at the moment

@@ -8,13 +8,13 @@ ugyanannyi|pron|the same amount
 elnevezésű|adj|named; called
 röntgen|n|X-ray
 belehal|v|to die of {valamibe}
-esküdik|v|to swear; to take an oath
+esküdik|v|to swear {valamire}; to take an oath
 abszurd|adj|absurd
 otthoni|adj|home
 létra|n|ladder
 kihűl|v|to go cold
 vegetáriánus|adj|vegetarian
-ránt|v|to jerk; to fry in breadcrumbs
+ránt|v|to jerk; to pull sharply; to fry in breadcrumbs
 pofon|n|slap in the face
 vágás|n|cut; cutting; editing (of film)
 értekezlet|n|meeting (at work)
@@ -30,27 +30,27 @@ boka|n|ankle
 keletkezik|v|to come into being; to arise
 önt|pron|you (as the object, formal)
 anyagi|adj|financial; material
-köteles|adj|obliged
+köteles|adj|obliged {-ni}
 elcsesz|v|[vulgar] to screw up
 kifut|v|to run out; to boil over
 címlap|n|front page
 rovar|n|insect
 születési|adj|birth; of birth
 építész|n|architect
-bever|v|to drive in (a nail); to smash
+bever|v|to drive in (a nail); to smash; to bang (one's head)
 fotós|n|photographer
 borda|n|rib
 egyetemista|n|university student
 legkisebb|adj|smallest; youngest (child)
 tárol|v|to store
 köpeny|n|gown; cloak
-eltitkol|v|to conceal; to keep secret
+eltitkol|v|to conceal {valamit, valaki elől}; to keep secret {valamit, valaki elől}
 térerő|n|signal (of a mobile phone)
 eleven|adj|lively; alive
-elnyom|v|to oppress; to stub out
-rajong|v|to be a fan; to adore
+elnyom|v|to oppress; to suppress; to stub out
+rajong|v|to be a fan {valakiért/valamiért}; to adore {valakiért/valamiért}
 hírhedt|adj|notorious
-zűr|n|trouble; [informal] mess
+zűr|n|[informal] trouble; [informal] mess
 védtelen|adj|defenceless
 valószínűtlen|adj|unlikely
 len|n|flax
@@ -59,10 +59,11 @@ méretű|adj|-sized
 erkölcsi|adj|moral
 rés|n|gap; slit
 matematika|n|mathematics
-tanácsos|adj|advisable
+tanácsos|adj|advisable {-ni}
+tanácsos|n|counsellor (a title); councillor
 megnő|v|to grow (bigger); to grow up
 közelebbi|adj|nearer; more detailed
-fellép|v|to perform; to take action
+fellép|v|to perform; to take action {valaki ellen/valami ellen}
 szarik|v|[vulgar] to shit
 nemigen|adv|hardly; not really
 érzékel|v|to sense; to perceive
@@ -74,7 +75,7 @@ elkel|v|to be sold; to come in handy
 csörög|v|to ring; to rattle
 mögötti|adj|behind
 kokain|n|cocaine
-hajlik|v|to bend; to be inclined
+hajlik|v|to bend; to be inclined {valamire}
 manipulál|v|to manipulate
 idézet|n|quotation
 nálatok|pron|at your place (several people)
@@ -82,8 +83,8 @@ mítosz|n|myth
 rendelés|n|order; surgery hours
 pocsék|adj|[informal] lousy; [informal] awful
 csík|n|stripe
-jólesik|v|to feel good; to be welcome
-pá|interj|bye-bye
+jólesik|v|to feel good {valakinek}; to be welcome {valakinek}
+pá|interj|[informal] bye-bye
 biztosíték|n|fuse; guarantee
 hulladék|n|waste
 előkelő|adj|distinguished; posh
@@ -103,12 +104,12 @@ hossz|n|length
 kérdezősködik|v|to ask around {valaki után/valami után/valamiről}
 konfliktus|n|conflict
 elszökik|v|to run away {valahonnan}
-káros|adj|harmful
+káros|adj|harmful {valakire/valamire}
 eléget|v|to burn (something) up
 kiszámíthatatlan|adj|unpredictable
 mielőbb|adv|as soon as possible
 hím|adj|male (of an animal)
-röhög|v|to guffaw (coarse); to laugh
+röhög|v|[informal] to guffaw; [informal] to laugh {valakin/valamin}
 tilalom|n|ban
 papírmunka|n|paperwork
 mindhárom|pron|all three
@@ -126,16 +127,17 @@ teker|v|to wind; to pedal
 érett|adj|ripe; mature
 páratlan|adj|odd (of a number); matchless
 sisak|n|helmet
-ellentétes|adj|opposite
+ellentétes|adj|opposite; contrary {valamivel}
 megkérdőjelez|v|to call into question
 elérkezik|v|to come (of a time); to arrive
 tiszteletes|n|reverend (Protestant)
 csempész|v|to smuggle
+csempész|n|smuggler
 ausztrál|adj|Australian
 márpedig|conj|and yet; but the fact is
-megél|v|to make a living; to live to see
+megél|v|to make a living {valamiből}; to live to see {valamit}
 front|n|front (in war or weather)
-beleesik|v|to fall into
+beleesik|v|to fall into {valamibe}; [informal] to fall for {valakibe}
 pincérnő|n|waitress
 afféle|pron|of that sort; a sort of
 óvszer|n|condom
@@ -145,17 +147,17 @@ csukló|n|wrist
 elszánt|adj|determined
 enélkül|adv|without this
 ezennel|adv|[formal] hereby
-elszakad|v|to tear; to break away
+elszakad|v|to tear; to break away {valakitől/valamitől}
 sikít|v|to scream
-töpreng|v|to ponder; to brood
+töpreng|v|to ponder {valamin}; to brood {valamin}
 heroin|n|heroin
 kimondottan|adv|decidedly; expressly
 injekció|n|injection
-elbánik|v|to deal harshly with
+elbánik|v|to deal harshly with {valakivel}
 csókolózik|v|to kiss (each other) {valakivel}
 megkönnyebbül|v|to be relieved
 eb|n|[formal] dog
-leugrik|v|to jump down
+leugrik|v|to jump down {valamiről}
 lerombol|v|to demolish
 kilyukad|v|to get a hole; to be driving at {valahova}
 smink|n|make-up
@@ -163,7 +165,7 @@ sovány|adj|thin; lean
 találgat|v|to keep guessing
 földalatti|n|underground (Budapest's oldest line)
 vulkán|n|volcano
-tan|n|doctrine
+tan|n|doctrine; study (in compounds, as nyelvtan)
 apróság|n|trifle; little one
 csokor|n|bouquet
 rozsdás|adj|rusty
@@ -186,8 +188,8 @@ kaszinó|n|casino
 fűszeres|adj|spicy; seasoned
 szükségtelen|adj|unnecessary
 bizarr|adj|bizarre
-elhuny|v|to pass away
-végett|postp|for the purpose of
+elhuny|v|[formal] to pass away
+végett|postp|[formal] for the purpose of
 antibiotikum|n|antibiotic
 producer|n|producer
 hívat|v|to send for
@@ -202,7 +204,7 @@ módosít|v|to modify; to amend
 menü|n|set meal; menu (on a screen)
 megfojt|v|to strangle
 rosszindulatú|adj|malicious; malignant
-elbeszélget|v|to have a good talk
+elbeszélget|v|to have a good talk {valakivel}
 elsőbbség|n|priority; right of way
 pirítós|n|toast
 mellény|n|waistcoat
@@ -253,7 +255,7 @@ nagykoalíció|n|grand coalition
 programcsomag|n|software package; package of measures
 turbina|n|turbine
 finanszírozás|n|financing; funding
-elkerülő|adj|bypassing
+elkerülő|adj|bypass (of a road); avoiding
 elszigeteltség|n|isolation
 építtető|n|developer; client (of a builder)
 feldolgozás|n|processing; adaptation
@@ -338,9 +340,9 @@ leszbikus|adj|lesbian
 felkelés|n|uprising; getting up
 adomány|n|donation
 lebeg|v|to float; to hover
-értesül|v|to be informed; to learn of
+értesül|v|to be informed {valamiről}; to learn of {valamiről}
 belefárad|v|to get tired of {valamibe}
-odajön|v|to come over (to someone)
+odajön|v|to come over {valakihez}
 hordoz|v|to carry about; to bear
 intézkedik|v|to take measures {valamiről}
 bírság|n|fine (a penalty)
@@ -362,7 +364,7 @@ visszaküld|v|to send back
 benzinkút|n|petrol station
 fellebbviteli|adj|of appeal
 fullad|v|to choke; to be short of breath
-elhitet|v|to make (someone) believe
+elhitet|v|to make (someone) believe {valakivel, valamit}
 eltüntet|v|to make disappear; to remove
 karantén|n|quarantine
 jelképez|v|to symbolise
@@ -398,13 +400,13 @@ kirak|v|to put out; to unload; to display
 rémlik|v|to ring a bell {valakinek}
 üldögél|v|to sit around
 svájci|adj|Swiss
-kívülről|adv|by heart; from outside
+kívülről|adv|from outside; by heart
 folyékony|adj|liquid; fluent
 monitor|n|monitor
 közlemény|n|announcement; reference (on a bank transfer)
 felkeres|v|to call on; to go and see
 rövidesen|adv|shortly
-ellenkezik|v|to object; to conflict with
+ellenkezik|v|to object; to conflict with {valamivel}
 les|v|to peep; to lie in wait
 pusztul|v|to perish; to decay
 titkosít|v|to encrypt; to classify
@@ -418,7 +420,7 @@ előbbi|adj|the former
 megalázó|adj|humiliating
 szakállas|adj|bearded
 játszótér|n|playground
-átlát|v|to see through; to comprehend
+átlát|v|to see through {valakin/valamin}; to comprehend {valamit}
 hazafi|n|patriot
 közvetít|v|to mediate; to broadcast
 zsúfolt|adj|crowded
@@ -431,8 +433,8 @@ képzelet|n|imagination
 köré|postp|to around
 maci|n|teddy bear
 zúg|v|to hum; to roar
-ütem|n|beat; pace
-mikulás|n|Saint Nicholas; Santa Claus
+ütem|n|pace; beat; bar (in music)
+Mikulás|n|Saint Nicholas (who brings presents on 6 December); Santa Claus
 kommunikációs|adj|communications
 testőr|n|bodyguard
 sólyom|n|falcon
@@ -445,7 +447,7 @@ végbemegy|v|to take place
 nemzetbiztonság|n|national security
 nyel|v|to swallow
 szédül|v|to feel dizzy
-néhai|adj|the late
+néhai|adj|[formal] late (no longer living)
 napszemüveg|n|sunglasses
 bele|prefix|into (belenéz, belefér)
 mondás|n|saying
@@ -455,7 +457,7 @@ gyufa|n|match (for lighting)
 edény|n|pot; dish
 hálátlan|adj|ungrateful
 orvosság|n|medicine; remedy
-keresztülmegy|v|to go through
+keresztülmegy|v|to go through {valamin}
 zsíros|adj|greasy; fatty
 szekér|n|cart
 maffia|n|mafia
@@ -471,7 +473,7 @@ zárkózott|adj|reserved; withdrawn
 mindenhová|adv|to everywhere
 kísértet|n|ghost
 hallatszik|v|to be audible
-szembeszáll|v|to defy; to stand up to
+szembeszáll|v|to defy {valakivel/valamivel}; to stand up to {valakivel}
 hőség|n|heat; hot weather
 karkötő|n|bracelet
 bébiszitter|n|babysitter
@@ -497,12 +499,12 @@ kísért|v|to haunt; to tempt
 kedvesség|n|kindness
 norvég|adj|Norwegian
 üvölt|v|to howl; to roar
-felépül|v|to recover; to be built
+felépül|v|to recover {valamiből}; to be built
 mindenekelőtt|adv|above all; first of all
 szobatárs|n|roommate
 feldúl|v|to ransack; to upset
 anyuci|n|[informal] mummy; [informal] mommy
-megbocsájt|v|to forgive (colloquial for megbocsát)
+megbocsájt|v|to forgive (colloquial for megbocsát) {valakinek, valamit}
 szór|v|to scatter; to sprinkle
 megfontol|v|to consider carefully
 lábnyom|n|footprint
@@ -528,7 +530,7 @@ találmány|n|invention
 viharos|adj|stormy
 ösztönös|adj|instinctive
 máskülönben|adv|otherwise
-összevet|v|to compare; to collate
+összevet|v|to compare {valamit, valamivel}; to collate
 szajha|n|[vulgar] whore
 gengszter|n|gangster
 óránként|adv|hourly; per hour
@@ -556,7 +558,7 @@ fenség|n|highness; majesty
 bérlő|n|tenant
 körülvesz|v|to surround
 amerre|adv|in the direction that
-oszlik|v|to be divided; to disperse
+oszlik|v|to be divided {valamire}; to disperse
 bezzeg|part|but of course; in contrast (reproachful)
 szabályos|adj|regular
 kamasz|n|teenager
@@ -565,7 +567,7 @@ igazságügy|n|justice (the system)
 röviden|adv|briefly
 bogyó|n|berry
 fazon|n|cut (of clothes); [informal] guy
-gerinc|n|spine
+gerinc|n|spine; ridge
 kiszed|v|to take out {valamit, valamiből}
 krém|n|cream (for the skin or in a cake)
 vigasz|n|consolation
@@ -591,5 +593,5 @@ keverék|n|mixture
 hírszerzés|n|intelligence (spying)
 sín|n|rail
 kereső|n|search engine; earner
-szemetes|n|rubbish bin
+szemetes|n|rubbish bin; trash can; dustman
 `;

@@ -25,7 +25,7 @@ másfajta|pron|a different kind of
 középiskolás|n|secondary school pupil
 baktérium|n|bacterium
 életforma|n|way of life
-kötés|n|bandage; knitting
+kötés|n|bandage; knitting; binding (of a book)
 odalenn|adv|down there
 tűnődik|v|to ponder {valamin}; to wonder
 kívánatos|adj|desirable
@@ -73,7 +73,7 @@ gyík|n|lizard
 cigány|adj|Gypsy; Roma (roma is the neutral word)
 önvédelem|n|self-defence; self-defense
 övék|pron|theirs
-mulat|v|to have a good time; to be amused
+mulat|v|to have a good time; to be amused {valamin}
 limonádé|n|lemonade
 optimista|adj|optimistic
 trauma|n|trauma
@@ -113,14 +113,14 @@ beképzelt|adj|conceited
 éjjeli|adj|night; nightly
 foglalkoztat|v|to employ; to preoccupy
 nagyfiú|n|big boy
-áldoz|v|to sacrifice; to devote
-igyekezik|v|to try hard; to endeavour
+áldoz|v|to sacrifice; to devote {valamit, valamire}
+igyekezik|v|to try hard {-ni}; to endeavour {-ni}
 felhajtás|n|fuss; turn-up (of trousers)
 diagnózis|n|diagnosis
 pizsama|n|pyjamas
 beteges|adj|sickly; morbid
-birkózik|v|to wrestle
-integet|v|to wave (repeatedly)
+birkózik|v|to wrestle {valakivel/valamivel}
+integet|v|to wave (repeatedly) {valakinek}
 elszabadul|v|to break loose; to get out of control
 verekedés|n|fight; brawl
 megvall|v|to confess
@@ -140,7 +140,7 @@ kényes|adj|delicate; fussy {valamire}
 szerves|adj|organic
 ebédlő|n|dining room
 takarítás|n|cleaning
-átkel|v|to cross (a river or road)
+átkel|v|to cross (a river or road) {valamin}
 franciául|adv|in French
 lakat|n|padlock
 áthelyez|v|to transfer; to relocate
@@ -152,7 +152,7 @@ esténként|adv|in the evenings
 falat|n|bite; mouthful
 ütő|n|racket; bat; club (in golf)
 sav|n|acid
-cserkész|n|scout
+cserkész|n|scout (a boy or girl)
 vitamin|n|vitamin
 grillez|v|to grill
 naptár|n|calendar
@@ -172,13 +172,13 @@ technikus|n|technician
 tökfej|n|[informal] blockhead
 megnyugtató|adj|reassuring; soothing
 parancsnokság|n|headquarters; command
-pletykál|v|to gossip
+pletykál|v|to gossip {valakiről/valamiről}
 gyalogos|n|pedestrian
 érvénytelen|adj|invalid
 pardon|interj|pardon me
 kézi|adj|manual; hand
-kiütés|n|rash; knockout
-felül|v|to sit up; to get on (a horse or bike)
+kiütés|n|rash (on the skin); knockout
+felül|v|to sit up; to get on (a horse or bike) {valamire}
 cseng|v|to ring; to chime
 megvág|v|to cut (oneself or something)
 érem|n|medal
@@ -199,16 +199,16 @@ szökevény|n|fugitive; runaway
 fedél|n|lid; cover; roof
 narancslé|n|orange juice
 sáros|adj|muddy
-kollégium|n|hall of residence
+kollégium|n|hall of residence; dormitory
 hátralevő|adj|remaining
 prosti|n|[informal] prostitute
 nyomasztó|adj|oppressive
 fennmarad|v|to survive; to stay up
 vezetőség|n|management
-belevág|v|to cut into; to embark on
+belevág|v|to cut into {valamibe}; to embark on {valamibe}
 jópofa|adj|[informal] funny
 koldus|n|beggar
-megdöglik|v|to die (of an animal, coarse of a person)
+megdöglik|v|to die (of an animal); [vulgar] to croak (of a person)
 olt|v|to extinguish; to vaccinate
 hab|n|foam; whipped cream
 alvilág|n|underworld
@@ -263,7 +263,7 @@ megaláz|v|to humiliate
 zsinór|n|cord
 száműz|v|to exile; to banish
 nyavalyás|adj|[informal] wretched; [informal] lousy
-irigy|adj|envious
+irigy|adj|envious {valakire}
 mesés|adj|fabulous
 mellékes|adj|incidental; unimportant
 vadonatúj|adj|brand new
@@ -273,14 +273,14 @@ befejezetlen|adj|unfinished
 tok|n|case; holder
 összegyűlik|v|to gather; to assemble
 szingli|adj|[informal] single (without a partner)
-lebeszél|v|to talk (someone) out of
-elgondolkodik|v|to reflect; to stop to think
+lebeszél|v|to talk (someone) out of {valakit, valamiről}
+elgondolkodik|v|to reflect {valamin}; to stop to think
 burgonya|n|potato
 bevetés|n|mission (military); deployment
 matrac|n|mattress
 napnyugta|n|sunset
 csodálat|n|admiration
-tapad|v|to stick; to adhere
+tapad|v|to stick {valamihez/valamire}; to adhere {valamihez}
 sarki|adj|on the corner; polar
 cetli|n|[informal] slip of paper
 gén|n|gene
@@ -325,7 +325,7 @@ megközelít|v|to approach; to get near
 kritizál|v|to criticise; to find fault with
 betörés|n|burglary; break-in
 görög|n|Greek (the language, or a person)
-leszokik|v|to give up (a habit)
+leszokik|v|to give up (a habit) {valamiről}
 mikorra|adv|by when; for when
 megráz|v|to shake; to shock
 dilis|adj|[informal] crazy; [informal] nuts
@@ -339,14 +339,14 @@ zeneszerző|n|composer
 konténer|n|container; skip
 mogorva|adj|sullen
 joghurt|n|yoghurt
-kinevez|v|to appoint
+kinevez|v|to appoint {valakit, valaminek/valamivé}
 csoportos|adj|group
 galaxis|n|galaxy
-befektet|v|to invest
+befektet|v|to invest {valamit, valamibe}
 filozófia|n|philosophy
 ókori|adj|ancient
 befogad|v|to take in; to admit
-szinkron|n|dubbing
+szinkron|n|dubbing; sync
 gyógyszerész|n|pharmacist
 szélhámos|n|swindler; con man
 égő|adj|burning; [informal] embarrassing
@@ -373,7 +373,7 @@ valósággal|adv|practically; positively
 kiég|v|to burn out
 punci|n|[vulgar] pussy
 újrakezd|v|to start again
-elnevez|v|to name; to give a name to
+elnevez|v|to name {valakit/valamit, valaminek}; to name after {valakit/valamit, valakiről}
 dobál|v|to throw about
 nézeget|v|to browse; to keep looking at
 gyengélkedő|n|sickbay
@@ -414,10 +414,10 @@ szökés|n|escape
 ítélkezik|v|to pass judgement {valaki felett}
 jóga|n|yoga
 másnapos|adj|hungover
-mentes|adj|free from; exempt
+mentes|adj|free from {valamitől}; exempt {valami alól}
 mozdulatlan|adj|motionless
 magánügy|n|private matter
-elköszön|v|to say goodbye (on leaving)
+elköszön|v|to say goodbye (on leaving) {valakitől}
 kielégítő|adj|satisfactory
 behatolás|n|intrusion; penetration
 tengerészet|n|navy
@@ -428,10 +428,10 @@ kiír|v|to write out; to display
 főiskolai|adj|college
 őszi|adj|autumn
 admirális|n|admiral
-összefog|v|to join forces; to hold together
-hozzátartozik|v|to be part of; to belong to
-elégedetlen|adj|dissatisfied
-húszas|adj|number twenty
+összefog|v|to join forces {valakivel}; to hold together
+hozzátartozik|v|to be part of {valamihez}; to belong to {valamihez}
+elégedetlen|adj|dissatisfied {valakivel/valamivel}
+húszas|adj|number twenty; in one's twenties; the twenties (with évek)
 végzős|n|final-year student; senior
 integrál|v|to integrate {valamit, valamibe}
 csontváz|n|skeleton
@@ -452,7 +452,7 @@ beragad|v|to get stuck; to jam
 török|adj|Turkish
 éneklés|n|singing
 vándorol|v|to wander; to migrate
-alkalmazkodik|v|to adapt
+alkalmazkodik|v|to adapt {valakihez/valamihez}
 lakoma|n|feast
 szülés|n|childbirth; delivery
 halkan|adv|quietly; softly
@@ -476,7 +476,7 @@ gyullad|v|to catch fire; to become inflamed
 rejtvény|n|puzzle
 fúr|v|to drill; to bore
 megcsúszik|v|to slip
-táplálkozik|v|to eat; to feed on
+táplálkozik|v|to eat; to feed on {valamivel}
 hentes|n|butcher
 influenza|n|flu
 ragaszt|v|to glue; to stick
@@ -492,7 +492,7 @@ közismert|adj|widely known
 kendő|n|headscarf; cloth
 házelnök|n|Speaker (of parliament)
 ápolónő|n|nurse (a woman)
-kölcsönvesz|v|to borrow
+kölcsönvesz|v|to borrow {valamit, valakitől}
 hanyag|adj|careless
 ír|adj|Irish
 tejszín|n|cream (from milk)
@@ -527,14 +527,14 @@ viszonoz|v|to reciprocate; to return (a favour)
 azonosító|n|identifier; ID
 lábadozik|v|to convalesce
 olyankor|adv|at such times
-összekever|v|to mix up
+összekever|v|to mix up {valamit, valamivel}
 operáció|n|operation (surgical)
 sohase|adv|never
 vegyes|adj|mixed
 szuperhős|n|superhero
 szeszélyes|adj|capricious
 reklámoz|v|to advertise; to promote
-rátesz|v|to put on top
+rátesz|v|to put on top {valamit, valamire}
 átlátszó|adj|transparent
 bejegyzés|n|entry (in a register); post
 protokoll|n|protocol
@@ -560,7 +560,7 @@ lakhely|n|place of residence
 balett|n|ballet
 tombol|v|to rage
 alkalmi|adj|occasional; casual
-kivon|v|to subtract; to withdraw
+kivon|v|to subtract {valamit, valamiből}; to withdraw
 füstöl|v|to give off smoke; to smoke (meat)
 jóságos|adj|kind-hearted
 pörög|v|to spin; to whirl

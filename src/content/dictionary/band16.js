@@ -28,12 +28,12 @@ nyugta|n|receipt
 ugat|v|to bark
 bányász|n|miner
 csábít|v|to tempt; to lure
-idegeskedik|v|to fret; to be on edge
+idegeskedik|v|to fret {valami miatt/valamin}; to be on edge
 kovács|n|blacksmith
 síp|n|whistle
 bevált|v|to cash; to exchange; to fulfil
 angol|n|English (the language, or a person)
-lóvé|n|[informal] dough; [informal] cash
+lóvé|n|[informal] money; [informal] cash
 fönt|adv|up; above
 látnivaló|n|sight; attraction
 visszatart|v|to hold back {valakit, valamitől}
@@ -42,20 +42,20 @@ ködös|adj|foggy
 letöröl|v|to wipe off
 elhalaszt|v|to put off; to postpone
 modor|n|manners
-megértet|v|to make (something) understood
+megértet|v|to make (something) understood {valakivel, valamit}
 belekeveredik|v|to get mixed up {valamibe}
 megnehezít|v|to make harder
-sáv|n|lane; stripe
+sáv|n|lane; stripe; band
 számtalanszor|adv|countless times
 diktál|v|to dictate
 éhség|n|hunger
 praktikus|adj|practical
-felmászik|v|to climb up
+felmászik|v|to climb up {valamire}
 eldől|v|to be decided; to topple over
 görög|v|to roll along
 nőies|adj|feminine
 frekvencia|n|frequency
-nekimegy|v|to bump into; to go for
+nekimegy|v|to bump into {valakinek/valaminek}; to go for {valakinek}
 bármerre|adv|in any direction
 hegyes|adj|pointed; mountainous
 nyél|n|handle
@@ -65,7 +65,7 @@ búvár|n|diver
 harisnya|n|tights; stockings
 kiegészítés|n|addition; supplement
 lőszer|n|ammunition
-átalakul|v|to be transformed
+átalakul|v|to be transformed {valamivé}
 nyugdíjas|adj|retired
 odabenn|adv|in there
 várandós|adj|expecting a baby
@@ -83,7 +83,7 @@ sző|v|to weave
 máshonnan|adv|from somewhere else
 táplálék|n|nourishment
 medál|n|pendant; medallion
-nyomkövető|n|tracker
+nyomkövető|n|tracker (a device)
 boncolás|n|autopsy; dissection
 csuda|n|[informal] wonder; [informal] heck
 hiú|adj|vain
@@ -92,7 +92,7 @@ elavult|adj|outdated
 tökös|adj|with pumpkin; [informal] gutsy
 akármelyik|pron|any one; whichever
 mustár|n|mustard
-visszaemlékezik|v|to think back; to recall
+visszaemlékezik|v|to think back {valamire}; to recall {valamire}
 főzés|n|cooking
 megtervez|v|to design; to plan out
 poszt|n|post (a position, or online)
@@ -145,16 +145,16 @@ belát|v|to see (a point); to admit; to see in {valahova}
 mohó|adj|greedy
 megoldható|adj|solvable; feasible
 ráfér|v|to fit on {valamire}; to be needed by {valakire}
-cseveg|v|to chat
+cseveg|v|to chat {valakivel}
 játszadozik|v|to play about {valamivel}
 kanna|n|can; jug
 házimunka|n|housework
-meggyőződik|v|to make sure
+meggyőződik|v|to make sure {valamiről}
 nézeteltérés|n|disagreement
 kiugrik|v|to jump out {valahonnan}
 papucs|n|slippers
 sampon|n|shampoo
-beilleszkedik|v|to fit in; to integrate
+beilleszkedik|v|to fit in {valahova}; to integrate {valahova}
 izzó|n|light bulb
 konzerv|n|tinned food
 önzetlen|adj|unselfish
@@ -183,21 +183,21 @@ mígnem|conj|until finally
 lövedék|n|bullet; projectile
 elszomorít|v|to sadden
 fogkefe|n|toothbrush
-jártas|adj|experienced; well versed
+jártas|adj|experienced {valamiben}; well versed {valamiben}
 recepció|n|reception desk
 megáld|v|to bless; to give a blessing to
 hurrikán|n|hurricane
 tálal|v|to serve up (food)
 csíkos|adj|striped
-kárpótol|v|to compensate
+kárpótol|v|to compensate {valakit, valamiért}
 tűzoltóság|n|fire brigade
 riasztás|n|alarm; alert
 bejegyez|v|to enter (in a register); to register
 megsebesül|v|to be wounded
 borotva|n|razor
-rámutat|v|to point at; to point out
+rámutat|v|to point at {valakire/valamire}; to point out {valamire}
 juh|n|sheep
-megbotlik|v|to trip
+megbotlik|v|to trip {valamiben}
 borjú|n|calf
 göndör|adj|curly
 lépcsőház|n|stairwell
@@ -234,17 +234,17 @@ földrajz|n|geography
 felvált|v|to change (a banknote); to replace
 hadművelet|n|military operation
 kivág|v|to cut out; to fell
-tiszteleg|v|to salute; to pay tribute
+tiszteleg|v|to salute {valakinek}; to pay tribute {valaki előtt}
 pucér|adj|[informal] naked
 fincsi|adj|[informal] yummy
 kapható|adj|available (to buy); willing {valamire}
 intim|adj|intimate
-minősül|v|to count as; to qualify as
+minősül|v|to count as {valaminek}; to qualify as {valaminek}
 programoz|v|to program
 szenteste|n|Christmas Eve
 egyezés|n|match; agreement
 komputer|n|computer
-kereskedik|v|to trade
+kereskedik|v|to trade {valamivel}
 kötelék|n|bond; tie
 mindenható|adj|almighty
 török|n|Turkish (the language, or a person)
@@ -256,13 +256,13 @@ kitelepít|v|to deport; to evacuate
 határol|v|to border
 bizonygat|v|to keep asserting
 riaszt|v|to alert; to alarm
-biztat|v|to encourage
-gyönyörködik|v|to delight in
-gazdálkodik|v|to farm; to manage (resources)
-segédkezik|v|to assist
+biztat|v|to encourage {valakit, valamire}
+gyönyörködik|v|to delight in {valamiben}
+gazdálkodik|v|to farm; to manage (resources) {valamivel}
+segédkezik|v|to assist {valakinek, valamiben}
 kioszt|v|to hand out
-feloszt|v|to divide up
-felszólít|v|to call upon; to order
+feloszt|v|to divide up {valamit, valamire}
+felszólít|v|to call upon {valakit, valamire}; to order {valakit, valamire}
 kifogásol|v|to object to
 adószám|n|tax number
 alapfokú|adj|elementary
@@ -286,21 +286,21 @@ táblázat|n|table (of data)
 szlovén|adj|Slovenian
 megkeresztel|v|to baptise
 drágul|v|to get dearer
-folyamodik|v|to apply; to resort to
+folyamodik|v|to apply {valamiért}; to resort to {valamihez}
 hazalátogat|v|to visit home
 áthúz|v|to cross out; to pull across
-vállalkozik|v|to undertake; to run a business
-befolyik|v|to flow in
+vállalkozik|v|to undertake {valamire}; to run a business
+befolyik|v|to flow in; to come in (of money)
 feljelent|v|to report (to the police)
 bólint|v|to nod
 mérlegel|v|to weigh up
 megismétlődik|v|to happen again
 kivasal|v|to iron out
 labdázik|v|to play with a ball
-kikap|v|to lose (a match); to snatch out
-kipihen|v|to rest from; to sleep off
+kikap|v|to lose (a match) {valakitől}; to be told off; to snatch out
+kipihen|v|to rest from; to have a good rest (with magát)
 kanyarodik|v|to turn; to bend
-átutazik|v|to travel through
+átutazik|v|to travel through {valamin}
 beutazik|v|to enter (a country); to tour
 felszólal|v|to speak (at a meeting)
 kibocsát|v|to issue; to emit
@@ -321,7 +321,7 @@ hasonlóság|n|similarity
 sebes|adj|swift; covered in sores
 allergia|n|allergy
 rendetlen|adj|untidy
-tetves|adj|lousy
+tetves|adj|infested with lice; [informal] lousy
 spagetti|n|spaghetti
 rövidítés|n|abbreviation
 pótol|v|to replace; to make up for
@@ -335,7 +335,7 @@ megvádol|v|to accuse {valakit, valamivel}
 vendéglő|n|restaurant
 elragadó|adj|delightful
 késői|adj|late
-rábeszél|v|to persuade
+rábeszél|v|to persuade {valakit, valamire}
 országút|n|main road
 esélytelen|adj|having no chance
 levisz|v|to take down; to carry down
@@ -357,14 +357,14 @@ voltaképpen|adv|actually
 előjön|v|to come out {valahonnan}; to come up
 menekülés|n|escape; flight
 kíváncsiság|n|curiosity
-megelégszik|v|to be content with
+megelégszik|v|to be content with {valamivel}
 rutin|n|routine; experience
 engedelmes|adj|obedient
 motivál|v|to motivate
 vanília|n|vanilla
 lenyugodik|v|to calm down; to set (of the sun)
 nyugtalanít|v|to make uneasy
-torna|n|gymnastics; tournament
+torna|n|gymnastics; exercises; tournament
 túró|n|curd cheese
 terem|v|to bear (fruit); to grow
 botlik|v|to stumble
@@ -375,7 +375,7 @@ nyög|v|to groan
 őszinteség|n|honesty; sincerity
 úszás|n|swimming
 szabó|n|tailor
-felderítő|n|scout
+felderítő|n|scout (military)
 áramlik|v|to flow; to stream
 idefigyel|v|to listen here
 ijedt|adj|frightened
@@ -405,12 +405,12 @@ nyomban|adv|at once
 előkerül|v|to turn up
 vörösbor|n|red wine
 bosszúálló|adj|vengeful
-beül|v|to get in (a car); to go and sit in
+beül|v|to get in (a car) {valahova}; to go and sit in {valahova}
 kombináció|n|combination
 megtisztel|v|to honour {valakit, valamivel}; to honor {valakit, valamivel}
 pirula|n|pill
 középkori|adj|medieval
-beleszól|v|to interfere; to have a say
+beleszól|v|to interfere {valamibe}; to have a say {valamibe}
 egyházi|adj|church; ecclesiastical
 mellékhatás|n|side effect
 távirányító|n|remote control
@@ -444,7 +444,7 @@ véletlenszerű|adj|random
 rúpia|n|rupee
 hitvány|adj|worthless; base
 megdöbbentő|adj|shocking
-hízeleg|v|to flatter
+hízeleg|v|to flatter {valakinek}
 mennydörgés|n|thunder
 bemér|v|to locate; to measure out
 haditengerészet|n|navy
@@ -458,7 +458,7 @@ bán|n|ban (governor of a province of old Hungary)
 fiacska|n|little son
 haladék|n|extension (of a deadline)
 teve|n|camel
-veszekszik|v|to quarrel
+veszekszik|v|to quarrel {valakivel}
 dimenzió|n|dimension
 teljesül|v|to come true; to be fulfilled
 főtt|adj|boiled
@@ -469,10 +469,10 @@ karcsú|adj|slim
 gyónik|v|to go to confession
 pfuj|interj|ugh
 időpocsékolás|n|waste of time
-beavat|v|to initiate; to let in on
+beavat|v|to initiate {valakit, valamibe}; to let in on {valakit, valamibe}
 gyógyító|adj|healing
 átfogó|adj|comprehensive
-megkínál|v|to offer (someone) food or drink
+megkínál|v|to offer (someone) food or drink {valakit, valamivel}
 bankjegy|n|banknote
 fantom|n|phantom
 kereszteződés|n|junction
@@ -503,8 +503,8 @@ havas|adj|snowy
 elfér|v|to fit; to have enough room
 kegyes|adj|gracious; pious
 feltételezés|n|assumption
-kitüntet|v|to decorate; to honour
-megtetszik|v|to catch someone's fancy
+kitüntet|v|to decorate {valakit, valamivel}; to honour
+megtetszik|v|to catch someone's fancy {valakinek}
 fogható|adj|comparable {valakihez/valamihez}; receivable
 gyám|n|guardian
 megsemmisül|v|to be destroyed
@@ -524,7 +524,7 @@ sebesült|n|wounded person
 fele|n|half of it
 ász|n|ace
 szatyor|n|shopping bag
-félt|v|to fear for; to be protective of
+félt|v|to fear for {valakit, valamitől}; to be protective of
 különc|adj|eccentric
 húsvéti|adj|Easter
 sertés|n|pig; pork
@@ -536,7 +536,7 @@ külügyminisztérium|n|foreign ministry
 felszabadul|v|to be liberated; to become free
 adós|n|debtor
 csábító|adj|tempting; seductive
-koccint|v|to clink glasses
+koccint|v|to clink glasses {valakivel}; to drink to {valamire}
 radikális|adj|radical
 darázs|n|wasp
 előrébb|adv|further forward

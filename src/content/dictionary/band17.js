@@ -20,7 +20,7 @@ elszántság|n|determination
 munkásság|n|life's work; working class
 megalakulás|n|formation; founding
 szembesül|v|to be confronted {valamivel}
-képviseltet|v|to have represented
+képviseltet|v|to be represented (with magát)
 karosszéria|n|bodywork (of a car)
 bevonás|n|involvement; withdrawal (of a licence); coating
 égitest|n|heavenly body
@@ -226,7 +226,7 @@ ikerpár|n|pair of twins
 modernizáció|n|modernisation
 mobilitás|n|mobility
 kitiltás|n|ban; expulsion
-villamosenergia|n|electricity
+villamos energia|nphr|electricity
 fáradozik|v|to take pains {valamin}
 vádirat|n|indictment
 trikó|n|vest; undershirt
@@ -260,7 +260,7 @@ csöpög|v|to drip
 távozás|n|departure; leaving
 melegszik|v|to get warm
 megbolondul|v|to go mad
-áfonya|n|blueberry; cranberry
+áfonya|n|blueberry; bilberry; cranberry
 siket|adj|deaf
 langyos|adj|lukewarm
 monda|n|legend
@@ -328,7 +328,7 @@ keresztelő|n|christening
 megéhezik|v|to get hungry
 busás|adj|handsome (of a profit)
 gúnyolódik|v|to mock {valakin/valamin}
-elválaszt|v|to separate
+elválaszt|v|to separate {valamit, valamitől}
 porszívó|n|vacuum cleaner
 benti|adj|inside; indoor
 megélhetés|n|livelihood
@@ -347,7 +347,7 @@ vígjáték|n|comedy
 köszöntő|n|speech of welcome; toast
 drogozik|v|[informal] to take drugs
 munkanap|n|working day
-ötvenes|adj|number fifty; in one's fifties
+ötvenes|adj|number fifty; in one's fifties; the fifties (with évek)
 titán|n|titan; titanium
 szomorkodik|v|to be sad
 mosógép|n|washing machine
@@ -361,10 +361,10 @@ mandula|n|almond; tonsil
 kijelentkezik|v|to log out; to check out
 illúzió|n|illusion
 hurok|n|loop; noose
-vénember|n|old man
+vénember|n|old man (disparaging)
 említés|n|mention
 odavisz|v|to take there
-dicsekszik|v|to boast
+dicsekszik|v|to boast {valamivel}
 hollét|n|whereabouts
 főbérlő|n|landlord; landlady
 félút|n|halfway point
@@ -410,8 +410,8 @@ emlékmű|n|monument; memorial
 vitorlázik|v|to sail
 úrfi|n|[dated] young master
 villog|v|to flash; to blink
-int|v|to wave; to beckon; to warn
-áthalad|v|to pass through
+int|v|to wave {valakinek}; to beckon {valakinek}; to warn {valakit, valamire}
+áthalad|v|to pass through {valamin}
 próféta|n|prophet
 csillogó|adj|glittering; shiny
 megdug|v|[vulgar] to screw
@@ -421,11 +421,11 @@ elbocsát|v|to dismiss; to lay off
 mennyezet|n|ceiling
 merénylet|n|assassination attempt; attack
 meghódít|v|to conquer
-hideg|n|the cold
+hideg|n|cold (weather)
 kikér|v|to request (a document or an opinion)
 kemping|n|campsite
 szuka|n|bitch (a female dog)
-hozzájut|v|to get hold of; to come by
+hozzájut|v|to get hold of {valamihez}; to come by {valamihez}
 megalkot|v|to create; to draw up (a law)
 kiérdemel|v|to earn; to merit
 megcsíp|v|to sting; to pinch
@@ -453,7 +453,7 @@ leejt|v|to drop
 tetű|n|louse
 dagadt|adj|swollen; [informal] fat
 dagad|v|to swell
-befér|v|to fit in; to have room inside
+befér|v|to fit in {valahova}; to have room inside
 kémény|n|chimney
 nővérke|n|[informal] nurse
 habozik|v|to hesitate
@@ -461,7 +461,7 @@ lezárás|n|closure; conclusion
 vessző|n|comma; twig
 vidámpark|n|amusement park
 pusztító|adj|destructive; devastating
-véle|pron|with him, her or it (old-fashioned for vele)
+véle|pron|[dated] with him, her or it (for vele)
 alvó|adj|sleeping
 rádiós|adj|radio
 közmondás|n|proverb
@@ -471,16 +471,16 @@ előszoba|n|entrance hall
 kezdés|n|start
 csalogat|v|to entice
 gesztenye|n|chestnut
-eltávolodik|v|to move away; to drift apart
+eltávolodik|v|to move away {valakitől/valamitől}; to drift apart
 szénsavas|adj|fizzy; sparkling
-eloszt|v|to divide; to distribute
-kibékül|v|to make up; to be reconciled
+eloszt|v|to divide {valamit, valamivel}; to distribute
+kibékül|v|to make up {valakivel}; to be reconciled {valakivel/valamivel}
 idézés|n|summons; quoting
-udvarol|v|to court
+udvarol|v|to court {valakinek}
 meggyújt|v|to light; to set alight
 felkavar|v|to stir up; to upset
-beletesz|v|to put into
-gyúr|v|to knead
+beletesz|v|to put into {valamit, valamibe}
+gyúr|v|to knead; [informal] to work out (with weights)
 argentin|adj|Argentinian
 lezuhanyozik|v|to take a shower
 kísértés|n|temptation
@@ -491,14 +491,14 @@ felugrik|v|to jump up
 bejövő|adj|incoming
 felszabadít|v|to liberate
 kikapcsolódik|v|to unwind; to switch off
-beállítás|n|setting
+beállítás|n|setting (of a device); adjustment
 alkoholmentes|adj|non-alcoholic
 könyök|n|elbow
 melegít|v|to heat; to warm
 kérdőjel|n|question mark
 feszes|adj|tight; taut
 pucol|v|to clean; to peel
-megörül|v|to be delighted
+megörül|v|to be delighted {valakinek/valaminek}
 uncsi|adj|[informal] boring
 felhatalmazás|n|authorisation; mandate
 bokszol|v|to box
@@ -507,7 +507,7 @@ rágó|n|[informal] chewing gum
 kölcsönöz|v|to lend; to hire; to borrow
 cukorbetegség|n|diabetes
 néger|n|[vulgar] offensive, dated word for a black person
-bátorít|v|to encourage; to embolden
+bátorít|v|to encourage {valakit, valamire}; to embolden
 ecet|n|vinegar
 szobalány|n|chambermaid
 gépel|v|to type
@@ -518,15 +518,15 @@ táborozik|v|to camp
 dokumentumfilm|n|documentary
 rét|n|meadow
 komplett|adj|complete
-kivált|v|to trigger; to collect (a prescription or permit)
+kivált|v|to trigger; to collect (a prescription or permit); to replace
 comb|n|thigh
 fenséges|adj|majestic; superb
-szurkol|v|to support (a team); to cheer on
+szurkol|v|to support (a team) {valakinek}; to cheer on {valakinek}
 hajózik|v|to travel by boat
-összeköltözik|v|to move in together
+összeköltözik|v|to move in together {valakivel}
 fecske|n|swallow (the bird)
 pirít|v|to toast; to brown
 főnyeremény|n|jackpot
-nekilát|v|to get down to
+nekilát|v|to get down to {valaminek/-ni}
 borús|adj|overcast; gloomy
 `;

@@ -1,6 +1,6 @@
 export default `
 villanykörte|n|light bulb
-összetéveszt|v|to mistake (one for another)
+összetéveszt|v|to mistake (one for another) {valakit/valamit, valakivel/valamivel}
 megszárad|v|to dry out
 dolgozószoba|n|study (the room)
 kellemetlenség|n|inconvenience; unpleasantness
@@ -11,7 +11,7 @@ butáskodik|v|to be silly
 gong|n|gong
 gyógyulás|n|recovery; healing
 ortodox|adj|Orthodox
-beér|v|to arrive (in time); to catch up with
+beér|v|to arrive (in time) {valahova}; to catch up with {valakit}; to make do {valamivel}
 töltés|n|charging; filling; embankment
 postaláda|n|letterbox
 kiszámol|v|to work out; to calculate
@@ -35,7 +35,7 @@ zápor|n|shower (of rain)
 haldokló|adj|dying
 cici|n|[informal] boob
 hajnalodik|v|to dawn
-levon|v|to deduct; to draw (a conclusion)
+levon|v|to deduct {valamit, valamiből}; to draw (a conclusion)
 cukrász|n|pastry cook
 gyerekszoba|n|children's room
 megsül|v|to get baked; to get roasted
@@ -43,7 +43,7 @@ rágyújt|v|to light up (a cigarette)
 termeszt|v|to grow (plants)
 kilincs|n|door handle
 kommandós|n|commando
-végigmegy|v|to go all the way along
+végigmegy|v|to go all the way along {valamin}
 kicsinál|v|[informal] to do in; [informal] to wear out
 üldöző|n|pursuer
 sóz|v|to salt
@@ -75,7 +75,7 @@ hopp|interj|oops; hop
 éltet|v|to keep alive; to cheer
 tengerészgyalogos|n|marine
 aprócska|adj|tiny
-túltesz|v|to outdo {valakin}
+túltesz|v|to outdo {valakin}; to get over (with magát) {valamin}
 mészárlás|n|massacre
 negyed|n|quarter; district
 idehallgat|v|to listen here
@@ -124,7 +124,7 @@ forgó|adj|rotating; revolving
 zsarolás|n|blackmail
 kimerült|adj|exhausted
 odafönt|adv|up there
-kutyus|n|doggy
+kutyus|n|[informal] doggy
 szégyenlős|adj|shy; bashful
 lankad|v|to flag; to droop
 ráta|n|rate
@@ -175,7 +175,7 @@ esélyes|adj|likely to win; having a good chance {valamire}
 eszmélet|n|consciousness
 primitív|adj|primitive
 paróka|n|wig
-mered|v|to stare; to jut
+mered|v|to stare {valakire/valamire}; to jut
 kérdezget|v|to keep asking
 kliens|n|client
 drón|n|drone
@@ -222,7 +222,7 @@ detektív|n|detective
 jófiú|n|good guy
 drágaság|n|high prices; [informal] darling
 eljár|v|to go regularly {valahova}; to act (in a matter); to pass (of time)
-lak|n|dwelling (literary)
+lak|n|[dated] dwelling
 csapos|n|bartender
 korcs|n|mongrel
 brigád|n|work team; brigade
@@ -341,7 +341,7 @@ pusztulás|n|destruction; decay
 telefonos|adj|telephone; by phone
 dicső|adj|glorious
 viking|n|Viking
-lázad|v|to rebel
+lázad|v|to rebel {valaki ellen/valami ellen}
 árad|v|to flood; to stream
 nyugis|adj|[informal] calm; [informal] laid-back
 meglesz|v|to be done; to turn up
@@ -357,13 +357,13 @@ anyakönyvez|v|to enter in the civil register
 elbírál|v|to assess (an application)
 lepecsétel|v|to stamp
 fénymásol|v|to photocopy
-feliratkozik|v|to subscribe; to sign up
+feliratkozik|v|to subscribe {valamire}; to sign up {valamire}
 visszahonosít|v|to restore the citizenship of
-áttelepül|v|to resettle (in another country)
+áttelepül|v|to resettle (in another country) {valahova}
 települ|v|to settle
 hazaköltözik|v|to move back home
-átköltözik|v|to move (to another place)
-ellátogat|v|to pay a visit
+átköltözik|v|to move (to another place) {valahova}
+ellátogat|v|to pay a visit {valahova}
 megözvegyül|v|to be widowed
 adózik|v|to pay tax
 kihirdet|v|to proclaim; to promulgate
@@ -375,7 +375,7 @@ elhelyezkedik|v|to be situated; to find a job
 koszorúz|v|to lay a wreath
 felvonul|v|to parade; to march
 szaval|v|to recite
-megsértődik|v|to take offence
+megsértődik|v|to take offence {valamin/valakire}
 részletez|v|to give details of
 tolmácsol|v|to interpret (between languages)
 ragoz|v|to conjugate; to decline; to inflect
@@ -389,9 +389,9 @@ aláhúz|v|to underline
 bekarikáz|v|to circle (an answer)
 elképeszt|v|to astonish
 undorít|v|to disgust
-ráad|v|to put (clothes) on someone
-pillant|v|to glance
-szerződik|v|to sign a contract
+ráad|v|to put (clothes) on someone {valamit, valakire}
+pillant|v|to glance {valakire/valamire}
+szerződik|v|to sign a contract {valakivel}
 mosdik|v|to wash oneself; to have a wash
 igazgat|v|to manage; to keep adjusting
 bűnözik|v|to commit crimes
@@ -404,22 +404,22 @@ meghat|v|to move (emotionally)
 elkövetkezik|v|to come (of a time); to ensue
 karcol|v|to scratch
 elbeszél|v|to narrate
-elképed|v|to be astounded
+elképed|v|to be astounded {valamin}
 gúnyol|v|to mock
 ropog|v|to crunch; to crackle
 besúg|v|to inform on
 kilát|v|to see out; to have a view
-kiválik|v|to stand out; to break away
+kiválik|v|to stand out {valamiből}; to break away {valamiből}
 sorakozik|v|to line up
-bevándorol|v|to immigrate
+bevándorol|v|to immigrate {valahova}
 kimerít|v|to exhaust
 nyilvántart|v|to keep a record of
 előlép|v|to step forward; to be promoted
 kiábrándít|v|to disillusion
 zavarog|v|to riot
 kieszel|v|to devise; to think up
-csór|v|to steal (slang); to nick
-elrettent|v|to deter
+csór|v|[informal] to steal; [informal] to nick
+elrettent|v|to deter {valakit, valamitől}
 átír|v|to rewrite
 átolvas|v|to read through
 kiolvas|v|to finish reading
@@ -431,27 +431,27 @@ megtöröl|v|to wipe (dry)
 postáz|v|to post; to mail
 kézbesít|v|to deliver (post)
 beküld|v|to send in
-visszaír|v|to write back
+visszaír|v|to write back {valakinek}
 leérettségizik|v|to pass the school-leaving exam
-levizsgázik|v|to pass an exam
-felvételizik|v|to take an entrance exam
+levizsgázik|v|to pass an exam {valamiből}
+felvételizik|v|to take an entrance exam {valahova}
 továbbtanul|v|to go on to further study
-szoroz|v|to multiply
+szoroz|v|to multiply {valamit, valamivel}
 megmér|v|to measure; to weigh (something)
 megdicsér|v|to praise; to compliment
 szid|v|to scold
 leszid|v|to tell off
 jutalmaz|v|to reward
-meggyanúsít|v|to cast suspicion on
+meggyanúsít|v|to cast suspicion on {valakit, valamivel}
 bírságol|v|to fine
 igazoltat|v|to check the papers of
 megszólít|v|to address; to speak to
 tegez|v|to address informally (as te)
 magáz|v|to address formally (as maga or Ön)
-tegeződik|v|to be on informal terms
-magázódik|v|to be on formal terms
+tegeződik|v|to be on informal terms {valakivel}
+magázódik|v|to be on formal terms {valakivel}
 becéz|v|to call by a pet name
-kacsint|v|to wink
+kacsint|v|to wink {valakire}
 pislog|v|to blink
 ásít|v|to yawn
 tüsszent|v|to sneeze
@@ -462,32 +462,32 @@ letérdel|v|to kneel down
 átölel|v|to put one's arms around
 puszil|v|to kiss (on the cheek)
 megpuszil|v|to give a kiss on the cheek
-megharagszik|v|to get angry
-bosszankodik|v|to be annoyed
+megharagszik|v|to get angry {valakire}
+bosszankodik|v|to be annoyed {valamin/valami miatt}
 búsul|v|to grieve; to mope
 tétovázik|v|to waver
-lelkesedik|v|to be enthusiastic
+lelkesedik|v|to be enthusiastic {valamiért}
 elpirul|v|to blush
 elmosolyodik|v|to break into a smile
 kacag|v|to laugh heartily
 megvigasztal|v|to console
-megbarátkozik|v|to make friends with; to come to accept
-hozzászól|v|to comment; to speak to
-hozzálát|v|to set about
-nekiáll|v|to set to work on
-belekezd|v|to start on
-ráismer|v|to recognise (by sight)
-rábíz|v|to entrust to
-rászól|v|to rebuke
-rászokik|v|to get into the habit of
+megbarátkozik|v|to make friends with {valakivel}; to come to accept {valamivel}
+hozzászól|v|to comment {valamihez}; to speak to {valakihez}
+hozzálát|v|to set about {valamihez}
+nekiáll|v|to set to work on {valaminek/-ni}
+belekezd|v|to start on {valamibe}
+ráismer|v|to recognise (by sight) {valakire/valamire}
+rábíz|v|to entrust to {valamit, valakire}
+rászól|v|to rebuke {valakire}
+rászokik|v|to get into the habit of {valamire}
 megtekint|v|to view; to inspect
 megszagol|v|to take a sniff of
 tapint|v|to feel; to touch
-tanakodik|v|to deliberate
+tanakodik|v|to deliberate {valamin}
 elmulaszt|v|to miss; to fail to do
 megvalósul|v|to come true; to be realised
 hasznosít|v|to put to use
-bővül|v|to expand
+bővül|v|to expand {valamivel}
 bővít|v|to enlarge; to extend
 szűkül|v|to narrow
 gazdagodik|v|to grow richer
@@ -506,14 +506,14 @@ darál|v|to grind; to mince
 fűszerez|v|to season; to spice
 ízesít|v|to flavour
 megkever|v|to give a stir
-megken|v|to spread (with butter); to grease
+megken|v|to spread (with butter) {valamit, valamivel}; to grease
 megterít|v|to lay the table
 megvendégel|v|to treat to a meal
 uzsonnázik|v|to have an afternoon snack
 megreggelizik|v|to have one's breakfast
 megebédel|v|to have one's lunch
 megvacsorázik|v|to have one's dinner
-jóllakik|v|to eat one's fill
+jóllakik|v|to eat one's fill {valamivel}
 fogyókúrázik|v|to be on a diet
 lefogy|v|to lose weight; to slim down
 meghízik|v|to get fat

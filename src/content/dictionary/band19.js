@@ -17,7 +17,7 @@ kosárlabdázik|v|to play basketball
 kézilabdázik|v|to play handball
 futballozik|v|to play football
 jógázik|v|to do yoga
-drukkol|v|to root for; to keep one's fingers crossed
+drukkol|v|to root for {valakinek}; to keep one's fingers crossed {valakinek}
 hegedül|v|to play the violin
 dobol|v|to drum
 dúdol|v|to hum
@@ -37,25 +37,25 @@ dudál|v|to sound the horn
 átúszik|v|to swim across
 hazakísér|v|to see home
 lehoz|v|to bring down
-visszakér|v|to ask for (something) back
+visszakér|v|to ask for (something) back {valamit, valakitől}
 bekér|v|to request (documents) officially
-tájékozódik|v|to find one's way; to get information
+tájékozódik|v|to find one's way; to get information {valamiről}
 kibérel|v|to rent; to hire (a particular thing)
-alkuszik|v|to haggle
-takarékoskodik|v|to economise
+alkuszik|v|to haggle {valakivel, valamire}
+takarékoskodik|v|to economise {valamivel}
 megspórol|v|to save (a sum)
-átvált|v|to convert (currency); to switch over
+átvált|v|to convert (currency) {valamit, valamire}; to switch over {valamire}
 számláz|v|to invoice
 törleszt|v|to pay off in instalments
-megajándékoz|v|to present with a gift
-előfizet|v|to subscribe (for a fee)
+megajándékoz|v|to present with a gift {valakit, valamivel}
+előfizet|v|to subscribe (for a fee) {valamire}
 reklamál|v|to make a complaint
 exportál|v|to export
 importál|v|to import
 túlórázik|v|to work overtime
 sztrájkol|v|to be on strike
 megműt|v|to perform surgery on
-beolt|v|to vaccinate
+beolt|v|to vaccinate {valakit, valami ellen}
 bedagad|v|to swell up
 masszíroz|v|to massage
 megszerkeszt|v|to draw up; to edit
@@ -84,15 +84,15 @@ kibont|v|to unwrap; to undo
 összehajt|v|to fold up
 átfolyik|v|to flow through
 megoperál|v|to operate on
-belerak|v|to put into
+belerak|v|to put into {valamit, valamibe}
 felrak|v|to put up; to load
 elrak|v|to put away
 továbbad|v|to pass on
 továbbutazik|v|to travel on
 visszautazik|v|to travel back
-megismertet|v|to acquaint (someone) with
+megismertet|v|to acquaint (someone) with {valakit, valamivel}
 átszámol|v|to count again; to convert (a sum)
-elcserél|v|to exchange; to swap by mistake
+elcserél|v|to exchange {valamit, valamire}; to swap by mistake
 visszavált|v|to return for a refund; to change back
 átszervez|v|to reorganise
 deportál|v|to deport
@@ -107,7 +107,7 @@ visszaköltözik|v|to move back
 odaköltözik|v|to move there
 kiutazik|v|to travel abroad
 felfázik|v|to catch a chill (of the bladder)
-elcsatol|v|to detach (territory from a country)
+elcsatol|v|to detach (territory from a country) {valamit, valamitől}
 adóbevallás|n|tax return
 advent|n|Advent
 akác|n|black locust; acacia
@@ -279,7 +279,7 @@ melléknév|n|adjective
 menetjegy|n|travel ticket
 mentőautó|n|ambulance
 mettől|adv|from when; from where
-Mikulás|n|Saint Nicholas (who brings presents on 6 December)
+mikulás|n|Santa (a chocolate figure, or someone dressed up)
 mindenszentek|n|All Saints' Day
 mosogatógép|n|dishwasher
 mosópor|n|washing powder
@@ -508,7 +508,7 @@ kapcsolódó|adj|related {valamihez}
 önkényes|adj|arbitrary
 zárás|n|closing
 kartell|n|cartel
-jóbarát|n|good friend
+jó barát|nphr|good friend
 öszvér|n|mule
 felzaklat|v|to upset
 bánásmód|n|treatment (of someone)
@@ -569,13 +569,13 @@ főképpen|adv|mainly
 felszívódik|v|to be absorbed; [informal] to vanish
 túlértékel|v|to overrate
 alázatos|adj|humble
-cicus|n|kitty
+cicus|n|[informal] kitty
 ügyeletes|adj|on duty
 szóda|n|soda water; soda
 gépház|n|engine room
 beletelik|v|to take (time) {valamibe}
 filmes|n|film-maker
-nemsoká|adv|soon
+nemsoká|adv|[informal] soon
 hallgatóság|n|audience (of listeners)
 ultrahang|n|ultrasound
 megoldatlan|adj|unsolved

@@ -102,7 +102,7 @@ viola|n|stock (the flower); viol
 gátol|v|to hinder {valakit, valamiben}
 esküdt|n|juror
 puhány|n|[informal] wimp
-fogyatékos|adj|disabled
+fogyatékos|adj|disabled (fogyatékossággal élő is more polite)
 törvényszék|n|regional court; tribunal
 grófnő|n|countess
 fiatalos|adj|youthful
@@ -203,7 +203,7 @@ körülvevő|adj|surrounding
 dűlő|n|field; slope of a vineyard
 gyeplő|n|rein
 megadás|n|surrender; granting
-tiszteletreméltó|adj|respectable
+tiszteletre méltó|phr|respectable
 izgi|adj|[informal] exciting
 szekta|n|sect
 számlál|v|to count; to number
@@ -422,7 +422,7 @@ hűtlenség|n|infidelity
 hajdani|adj|former; of old
 kimenő|adj|outgoing
 haderő|n|armed forces
-hetvenes|adj|number seventy; in one's seventies
+hetvenes|adj|number seventy; in one's seventies; the seventies (with évek)
 fórum|n|forum
 bizalmatlan|adj|distrustful {valakivel szemben/valaki iránt}
 hányad|n|proportion; share

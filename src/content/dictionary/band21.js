@@ -47,7 +47,7 @@ hátrányos|adj|disadvantageous; disadvantaged
 hév|n|heat (of feeling); ardour
 elgondolkodtató|adj|thought-provoking
 bajtárs|n|comrade-in-arms
-banya|n|hag
+banya|n|hag (an insult)
 takarékpénztár|n|savings bank
 irgalmaz|v|to have mercy {valakinek}
 csöves|n|[informal] tramp; [informal] bum
@@ -158,7 +158,7 @@ pazarlás|n|waste; extravagance
 profit|n|profit
 vadember|n|savage
 prédikátor|n|preacher
-tisztelendő|n|reverend
+tisztelendő|n|reverend (Catholic)
 újfajta|adj|new kind of
 zseton|n|chip (in gambling); token
 söpredék|n|scum; rabble
@@ -317,7 +317,7 @@ szüzesség|n|virginity
 otthonos|adj|homely; cosy; at home (in a subject) {valamiben}
 ilyesfajta|pron|of this sort
 kegyelmez|v|to spare {valakinek}
-tyű|interj|wow
+tyű|interj|[informal] wow
 cukros|adj|sugary; [informal] diabetic
 szelep|n|valve
 megrázó|adj|shocking; harrowing
@@ -368,7 +368,7 @@ megszállás|n|occupation (of a country)
 kísérteties|adj|ghostly; uncanny
 elégszer|adv|often enough
 csontos|adj|bony
-figyelemreméltó|adj|remarkable
+figyelemre méltó|phr|remarkable
 életveszélyes|adj|life-threatening; highly dangerous
 tárgyalóterem|n|courtroom; conference room
 szembeni|adj|towards {valakivel/valamivel}; opposite

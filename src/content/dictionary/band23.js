@@ -58,7 +58,7 @@ görcs|n|cramp; knot (in wood)
 világító|adj|luminous
 felbosszant|v|to annoy
 kitöm|v|to stuff
-ellenálló|adj|resistant {valamivel szemben}
+ellenálló|adj|resistant {valaminek/valamivel szemben}
 eltelt|adj|elapsed; past
 belejön|v|to get the hang of {valamibe}
 kopogtat|v|to knock {valamin}
@@ -278,7 +278,7 @@ kiborít|v|to spill; [informal] to upset
 tahó|n|[informal] boor
 komisz|adj|nasty
 jóember|n|my good man
-vénasszony|n|old woman
+vénasszony|n|old woman (disparaging)
 kézenfekvő|adj|obvious
 óvatlan|adj|unguarded; careless
 rongyos|adj|ragged
@@ -353,7 +353,7 @@ végítélet|n|Last Judgement
 balfácán|n|[informal] dope
 pótolhatatlan|adj|irreplaceable
 leselkedik|v|to spy {valaki után}; to lie in wait {valakire}
-harmincas|adj|number thirty; in one's thirties
+harmincas|adj|number thirty; in one's thirties; the thirties (with évek)
 elborul|v|to cloud over; to tip over
 kecses|adj|graceful
 mániás|adj|manic; obsessed
@@ -392,7 +392,7 @@ favágó|n|woodcutter
 sánta|adj|lame
 átlagember|n|ordinary person
 hullámvasút|n|roller coaster
-tyűha|interj|wow
+tyűha|interj|[informal] wow
 kapitalista|adj|capitalist
 blöff|n|bluff
 ingerlékeny|adj|irritable
@@ -500,7 +500,7 @@ villanás|n|flash
 észrevétel|n|observation; comment
 csodabogár|n|oddball
 átváltozás|n|transformation
-eztán|adv|after this
+eztán|adv|[informal] after this
 biztató|adj|encouraging
 misszionárius|n|missionary
 `;

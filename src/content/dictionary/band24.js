@@ -199,7 +199,7 @@ feledékeny|adj|forgetful
 adu|n|trump
 petíció|n|petition
 leköt|v|to tie down; to hold (attention); to book
-negyvenes|adj|number forty; in one's forties
+negyvenes|adj|number forty; in one's forties; the forties (with évek)
 kimozdul|v|to get out (of the house); to shift
 úgymint|conj|namely; such as
 ősember|n|prehistoric man; caveman
@@ -487,7 +487,7 @@ háziúr|n|landlord
 gyönge|adj|weak
 bamba|adj|dim; vacant
 rühes|adj|mangy
-csipesz|n|tweezers; clothes peg
+csipesz|n|clothes peg; tweezers
 tökéletlen|adj|imperfect
 istenkáromlás|n|blasphemy
 kajás|adj|[informal] hungry

@@ -286,7 +286,7 @@ borostyán|n|ivy; amber
 levezet|v|to lead down; to work off; to derive; to chair
 bankrabló|n|bank robber
 röfi|n|[informal] piggy
-hatvanas|adj|number sixty; in one's sixties
+hatvanas|adj|number sixty; in one's sixties; the sixties (with évek)
 nyolcéves|adj|eight-year-old
 osztó|n|divisor; dealer (of cards)
 sérthetetlen|adj|inviolable; invulnerable
@@ -299,7 +299,7 @@ veszettség|n|rabies
 selejtes|adj|faulty
 varrás|n|sewing; seam
 kutyuli|n|[informal] doggy
-bemesél|v|to make believe {valakinek, valamit}
+bemesél|v|to talk (someone) into believing {valakinek, valamit}
 nyápic|adj|[informal] puny
 hazaküld|v|to send home
 együttérez|v|to sympathise {valakivel}
@@ -429,7 +429,7 @@ genny|n|pus
 próbatétel|n|ordeal; trial
 csillagászati|adj|astronomical
 talpraesett|adj|resourceful
-sétagalopp|n|canter; walkover
+sétagalopp|n|walkover (an easy win); canter
 hulló|adj|falling
 sírós|adj|tearful
 légzsák|n|airbag
@@ -503,7 +503,7 @@ orvostanhallgató|n|medical student
 csajozik|v|[informal] to chase girls
 szelvény|n|coupon; ticket (of a lottery)
 lánykori|adj|maiden (of a name); of girlhood
-jótanács|n|piece of good advice
+jó tanács|nphr|piece of good advice
 lassacskán|adv|little by little
 lógós|n|[informal] shirker; [informal] truant
 felderít|v|to find out; to cheer up; to reconnoitre

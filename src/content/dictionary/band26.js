@@ -113,7 +113,7 @@ adománygyűjtő|adj|fundraising
 eltussol|v|to hush up
 feláldozható|adj|expendable
 szindikátus|n|syndicate
-nyuszika|n|bunny
+nyuszika|n|[informal] bunny
 kifoszt|v|to rob; to plunder
 tájfun|n|typhoon
 gondoskodás|n|care
@@ -452,7 +452,7 @@ helység|n|locality; town or village
 óvóhely|n|air-raid shelter
 sokoldalú|adj|versatile
 csendül|v|to ring out
-vénlány|n|old maid
+vénlány|n|old maid (disparaging)
 átszúr|v|to pierce
 egyező|adj|matching {valamivel}
 visszaáll|v|to be restored; to go back {valamire}

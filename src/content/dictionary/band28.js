@@ -270,7 +270,6 @@ paradox|adj|paradoxical
 debütál|v|to make one's debut
 hőhullám|n|heatwave; hot flush
 választható|adj|optional; eligible
-testközel|n|close quarters
 gyakoriság|n|frequency
 jegybank|n|central bank
 belekap|v|to catch at {valamibe}; to dabble {valamibe}
@@ -729,7 +728,7 @@ magyartanár|n|teacher of Hungarian
 kutatómunka|n|research work
 konzervgyár|n|canning factory
 kincsesláda|n|treasure chest
-keménytojás|n|hard-boiled egg
+kemény tojás|nphr|hard-boiled egg
 katicabogár|n|ladybird; ladybug
 intervenció|n|intervention
 holtverseny|n|dead heat; tie
@@ -1143,7 +1142,7 @@ díjas|adj|prize-winning
 messzebb|adv|further
 üldözött|adj|persecuted
 zenekari|adj|orchestral
-nyomorék|adj|[dated] crippled
+nyomorék|adj|[dated] crippled (now offensive)
 fokozott|adj|increased
 faragott|adj|carved
 egyhangú|adj|unanimous; monotonous

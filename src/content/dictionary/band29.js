@@ -103,7 +103,7 @@ kihirdetés|n|proclamation; announcement
 köszönetnyilvánítás|n|acknowledgements; expression of thanks
 kommentár|n|commentary; comment
 felró|v|to hold against {valamit, valakinek}
-megillet|v|to be due to
+megillet|v|to be due to {valakit}
 félelemkeltő|adj|frightening
 szabálysértő|n|offender (minor)
 kispénzű|adj|of modest means
@@ -481,7 +481,7 @@ sörhas|n|beer belly
 sílift|n|ski lift
 sérelem|n|grievance; injury
 szülész|n|obstetrician
-szózat|n|appeal; Szózat (Hungary's second anthem)
+szózat|n|appeal (a solemn call)
 szurony|n|bayonet
 szonett|n|sonnet
 szegecs|n|rivet
@@ -826,7 +826,7 @@ tevékeny|adj|active
 szokott|adj|usual
 szélső|adj|outermost
 seprő|n|broom; dregs
-ördögi|adj|devilish
+ördögi|adj|devilish; vicious (of a circle)
 tárt|adj|wide open
 mennyei|adj|heavenly
 halotti|adj|death; funeral
@@ -1035,6 +1035,6 @@ kozák|n|Cossack
 szimmetria|n|symmetry
 flamand|adj|Flemish
 barokk|adj|baroque
-magán|adj|private
+magán|adj|private (mostly in compounds, as magánélet)
 képző|n|derivational suffix
 `;

@@ -571,7 +571,7 @@ nemzetség|n|clan; genus
 műszerfal|n|dashboard
 mauzóleum|n|mausoleum
 macskajaj|n|[informal] hangover
-lágytojás|n|soft-boiled egg
+lágy tojás|nphr|soft-boiled egg
 körömlakk|n|nail polish
 kézitáska|n|handbag; purse
 komponens|n|component
@@ -712,7 +712,6 @@ turizmus|n|tourism
 pecsenye|n|roast meat
 testalkat|n|build; physique
 rosszkedv|n|bad mood
-kétharmad|num|two thirds
 beosztott|n|subordinate
 feltét|n|topping
 gondnokság|n|guardianship; caretaker's office
@@ -967,6 +966,7 @@ csomós|adj|lumpy; knotty
 összeférhetetlen|adj|incompatible; quarrelsome
 menetel|v|to march
 roppant|adv|extremely
+roppant|adj|enormous
 gránit|n|granite
 eleség|n|food; feed
 bankett|n|banquet
@@ -1324,7 +1324,7 @@ házasságkötő|adj|for weddings (of a hall)
 házasuló|n|person getting married
 válóper|n|divorce suit
 gyermektartás|n|child support
-örökbefogadó|adj|adoptive
+örökbefogadó|n|adoptive parent
 félárva|adj|having lost one parent
 özvegyasszony|n|widow
 özvegyember|n|widower
@@ -1397,7 +1397,7 @@ harangozó|n|bell-ringer
 sekrestyés|n|sacristan
 uradalom|n|estate; manor
 porta|n|reception desk; homestead
-kúria|n|country house; supreme court (of Hungary)
+kúria|n|country house; manor house
 mezőváros|n|market town
 földbirtok|n|landed estate
 földbirtokos|n|landowner
@@ -1737,7 +1737,7 @@ legkevésbé|adv|least
 utazási|adj|travel
 hátulról|adv|from behind
 számú|adj|number; numbered
-mindenképp|adv|by all means; definitely
+mindenképp|adv|in any case; definitely; by all means
 választási|adj|electoral; election
 tartományi|adj|provincial
 kevéssé|adv|little; not very
@@ -1826,7 +1826,7 @@ kórházi|adj|hospital
 hatású|adj|with … effect
 kisvárosi|adj|small-town
 baleseti|adj|accident
-felment|v|to acquit; to exempt {valakit, valami alól}
+felment|v|to acquit; to exempt {valakit, valami alól}; to relieve (of a post)
 gyermekkori|adj|childhood
 gyerekkori|adj|childhood
 legutoljára|adv|last of all
@@ -2044,9 +2044,9 @@ előhoz|v|to bring out; to bring up (a subject)
 előhúz|v|to pull out {valamit, valahonnan}
 előjegyez|v|to book in advance; to put on a list
 előkap|v|to whip out
-előkeres|v|to look out; to dig out
+előkeres|v|to dig out; to search out
 előmozdít|v|to promote; to further
-előrejelez|v|to forecast
+előre jelez|vphr|to forecast {valamit}
 előremegy|v|to go ahead
 előreenged|v|to let go first
 előrenéz|v|to look ahead
@@ -2457,7 +2457,7 @@ elsöpör|v|to sweep away
 elszakít|v|to tear (something)
 elszalaszt|v|to miss (a chance)
 elszállásol|v|to put up (a guest)
-elszámít|v|to miscalculate
+elszámít|v|to miscalculate (with magát)
 elszaporodik|v|to multiply
 elszárad|v|to wither
 elszédül|v|to become dizzy
@@ -2720,7 +2720,7 @@ lekopik|v|to wear off
 leköszön|v|to step down {valamiről}
 lelóg|v|to hang down
 lemászik|v|to climb down {valamiről}
-lemosolyog|v|to smile down on
+lemosolyog|v|to smile condescendingly at
 lenyír|v|to mow; to cut (hair)
 lenyugtat|v|to calm down (someone)
 leolt|v|to turn off (a light)
@@ -2967,7 +2967,7 @@ asztalfoglalás|n|table reservation
 autóbérlés|n|car hire; car rental
 autókölcsönző|n|car hire firm
 autómosó|n|car wash
-autóút|n|main road; drive
+autóút|n|expressway; drive (a journey)
 babakocsi|n|pram; stroller
 babaház|n|doll's house
 bádogdoboz|n|tin box
@@ -3211,7 +3211,7 @@ levélpapír|n|writing paper
 levestészta|n|soup noodles
 leveskocka|n|stock cube
 libacomb|n|goose leg
-lovaskocsi|n|horse and cart
+lovas kocsi|nphr|horse and cart
 lovarda|n|riding school
 lottószelvény|n|lottery ticket
 madárcsicsergés|n|birdsong
@@ -3854,7 +3854,7 @@ okiratmásolat|n|copy of a document
 olvasottság|n|wide reading; readership
 önkormányzati választás|nphr|local election
 öregségi|adj|old-age
-örökbefogadott|adj|adopted
+örökbe fogadott|phr|adopted
 összetartozás|n|belonging together
 párválasztás|n|choosing a partner
 pásztorkutya|n|sheepdog

@@ -5,50 +5,50 @@ alkotmányos alapismeretek|nphr|basic knowledge of the constitution (a citizensh
 általános iskola|nphr|primary school
 anyák napja|nphr|Mother's Day
 anyakönyvi hivatal|nphr|register office
-bocsánatot kér|vphr|to apologise
+bocsánatot kér|vphr|to apologise {valakitől, valamiért}
 büntetlen előélet|nphr|clean criminal record
 családi ház|nphr|detached house
 egyes szám|nphr|singular
 esküt tesz|vphr|to take an oath
-eszébe jut|vphr|to come to mind; to occur to someone
-feleségül vesz|vphr|to marry (a woman)
+eszébe jut|vphr|to come to mind; to occur to someone {valakinek}
+feleségül vesz|vphr|to marry (a woman) {valakit}
 felszólító mód|nphr|imperative
 feltételes mód|nphr|conditional
-férjhez megy|vphr|to get married (of a woman)
-figyelembe vesz|vphr|to take into account
+férjhez megy|vphr|to get married (of a woman) {valakihez}
+figyelembe vesz|vphr|to take into account {valamit}
 fogat mos|vphr|to brush one's teeth
 főnévi igenév|nphr|infinitive
 hatályba lép|vphr|to come into force
 házassági név|nphr|married name
-házasságot köt|vphr|to marry; to contract a marriage
+házasságot köt|vphr|to marry {valakivel}; to contract a marriage {valakivel}
 házi feladat|nphr|homework
 helyet foglal|vphr|to take a seat
 hiteles másolat|nphr|certified copy
 honosítási kérelem|nphr|application for naturalisation
 igaza van|vphr|to be right
-igénybe vesz|vphr|to make use of
+igénybe vesz|vphr|to make use of {valamit}
 jelen idő|nphr|present tense
 jól érzi magát|vphr|to feel well; to have a good time
 jövő idő|nphr|future tense
 kertes ház|nphr|house with a garden
 leánykori név|nphr|maiden name
-lehetővé tesz|vphr|to make possible
+lehetővé tesz|vphr|to make possible {valamit}
 múlt idő|nphr|past tense
 munkaszüneti nap|nphr|public holiday; day off work
 nyugdíjba megy|vphr|to retire
 országgyűlési képviselő|nphr|member of parliament
-örökbe fogad|vphr|to adopt
+örökbe fogad|vphr|to adopt {valakit}
 rántott hús|nphr|breaded fried cutlet
 rendet rak|vphr|to tidy up
-részt vesz|vphr|to take part
-sorban áll|vphr|to queue
-szüksége van|vphr|to need (with -ra/-re)
+részt vesz|vphr|to take part {valamiben/valamin}
+sorban áll|vphr|to queue {valamiért}
+szüksége van|vphr|to need {valakire/valamire}
 születési dátum|nphr|date of birth
 tartózkodási hely|nphr|place of stay; temporary address
 tiszteletbeli konzul|nphr|honorary consul
 többes szám|nphr|plural
 töltött káposzta|nphr|stuffed cabbage
-tudomásul vesz|vphr|to acknowledge; to take note of
+tudomásul vesz|vphr|to acknowledge {valamit}; to take note of {valamit}
 véget ér|vphr|to come to an end
 kedve van|vphr|to feel like {valamihez/-ni}|A2|Nincs kedvem főzni.|I do not feel like cooking.
 ideje van|vphr|to have time {valamire/-ni}|A2|Ma nincs időm olvasni.|I have no time to read today.
@@ -59,7 +59,7 @@ joga van|vphr|to have the right {valamihez/-ni}|B1|Mindenkinek joga van a pihen�
 elege van|vphr|to be fed up {valakiből/valamiből}|B1|Elegem van az esőből.|I am fed up with the rain.
 láza van|vphr|to have a temperature; to have a fever|A2|A kisfiúnak láza van.|The little boy has a temperature.
 honvágya van|vphr|to be homesick
-értelme van|vphr|to make sense; to be worth doing
+értelme van|vphr|to make sense {valaminek}; to be worth doing {valaminek}
 köze van|vphr|to have something to do with {valakihez/valamihez}
 lehetősége van|vphr|to have the opportunity {valamire/-ni}
 alkalma van|vphr|to have the chance {valamire/-ni}
@@ -91,8 +91,8 @@ hatással van|vphr|to have an effect {valakire/valamire}
 kapcsolatban áll|vphr|to be in contact {valakivel}; to be connected {valamivel}
 szabadságon van|vphr|to be on leave; to be on holiday; to be on vacation
 nyugdíjban van|vphr|to be retired
-vége van|vphr|to be over|A2|Vége van az órának.|The lesson is over.
-hasznát veszi|vphr|to make use of
+vége van|vphr|to be over {valaminek}|A2|Vége van az órának.|The lesson is over.
+hasznát veszi|vphr|to make use of {valaminek}
 észben tart|vphr|to keep in mind {valamit}
 szem előtt tart|vphr|to bear in mind {valamit}
 titokban tart|vphr|to keep secret {valamit}
@@ -125,8 +125,8 @@ elégtételt vesz|vphr|to get satisfaction for a wrong
 eleget tesz|vphr|to comply {valaminek}; to fulfil {valaminek}
 szert tesz|vphr|to acquire {valamire}
 rendbe tesz|vphr|to tidy up {valamit}; to put right {valamit}
-panaszt tesz|vphr|to make a complaint
-feljelentést tesz|vphr|to report a crime
+panaszt tesz|vphr|to make a complaint {valaki ellen/valami miatt}
+feljelentést tesz|vphr|to report a crime {valaki ellen}
 vallomást tesz|vphr|to testify; to make a confession
 nyilatkozatot tesz|vphr|to make a declaration
 fogadalmat tesz|vphr|to take a vow; to take a pledge
@@ -135,7 +135,7 @@ ajánlatot tesz|vphr|to make an offer {valakinek}
 ígéretet tesz|vphr|to make a promise {valamire}
 kísérletet tesz|vphr|to make an attempt {valamire}
 látogatást tesz|vphr|[formal] to pay a visit {valakinél/valahol}
-különbséget tesz|vphr|to make a distinction
+különbséget tesz|vphr|to make a distinction {valami között}
 szívességet tesz|vphr|to do a favour {valakinek}; to do a favor {valakinek}
 vizsgát tesz|vphr|to pass an exam; to take an exam {valamiből}
 jót tesz|vphr|to do good {valakinek/valaminek}
@@ -173,11 +173,11 @@ pánikba esik|vphr|to panic
 nehezére esik|vphr|to be hard for someone {-ni}
 áldozatul esik|vphr|to fall victim {valakinek/valaminek}
 szó esik|vphr|to be mentioned {valakiről/valamiről}
-rosszul esik|vphr|to hurt someone's feelings {valakinek}
+rosszulesik|v|to hurt someone's feelings {valakinek}
 tanácsot ad|vphr|to give advice {valakinek}
 választ ad|vphr|to give an answer {valamire}
 igazat ad|vphr|to agree that someone is right {valakinek}
-hálát ad|vphr|to give thanks {valamiért}
+hálát ad|vphr|to give thanks {valakinek, valamiért}
 életet ad|vphr|to give birth {valakinek}
 hírt ad|vphr|to send news {valakiről/valamiről}
 hangot ad|vphr|to give voice {valaminek}
@@ -185,7 +185,7 @@ helyt ad|vphr|[formal] to grant (a request or appeal) {valaminek}
 otthont ad|vphr|to host {valaminek}; to give a home {valakinek}
 bérbe ad|vphr|to let (a property) {valamit}; to rent out {valamit}
 postára ad|vphr|to post {valamit}; to mail {valamit}
-tudtára ad|vphr|to let someone know {valamit}
+tudtára ad|vphr|to let someone know {valakinek, valamit}
 okot ad|vphr|to give cause {valamire}
 számot ad|vphr|to give an account {valamiről}
 elsőbbséget ad|vphr|to give way {valakinek}; to yield {valakinek}
@@ -210,12 +210,12 @@ kapcsolatba lép|vphr|to get in touch {valakivel}
 hatalomra jut|vphr|to come to power
 szóhoz jut|vphr|to get a word in
 tudomására jut|vphr|to come to someone's knowledge
-eszébe juttat|vphr|to remind someone of {valamit}
+eszébe juttat|vphr|to remind someone of {valakinek, valamit}
 rendelkezésre áll|vphr|to be available
-rendelkezésére áll|vphr|to be at someone's disposal
+rendelkezésére áll|vphr|to be at someone's disposal {valakinek}
 rendelkezésre bocsát|vphr|[formal] to make available {valamit}
 szóba áll|vphr|to be willing to talk {valakivel}
-bosszút áll|vphr|to take revenge {valakin}
+bosszút áll|vphr|to take revenge {valakin, valamiért}
 készen áll|vphr|to be ready {valamire}
 jól áll|vphr|to suit (of clothes) {valakinek}
 munkába áll|vphr|to start work (in a job)
@@ -232,7 +232,7 @@ feleségül megy|vphr|to marry (of a woman) {valakihez}
 csődbe megy|vphr|to go bankrupt
 szabadságra megy|vphr|to go on leave; to go on holiday; to go on vacation
 nyugdíjba vonul|vphr|to retire
-idegeire megy|vphr|to get on someone's nerves
+idegeire megy|vphr|to get on someone's nerves {valakinek}
 agyára megy|vphr|[informal] to drive someone mad
 iskolába jár|vphr|to go to school (regularly)|A1|A lányom már iskolába jár.|My daughter already goes to school.
 egyetemre jár|vphr|to be at university; to go to college
@@ -249,7 +249,7 @@ tudomást szerez|vphr|to learn (of something) {valamiről}
 csalódást okoz|vphr|to disappoint {valakinek}
 gondot okoz|vphr|to cause trouble {valakinek}
 kárt okoz|vphr|to cause damage
-gondját viseli|vphr|to take care of
+gondját viseli|vphr|to take care of {valakinek/valaminek}
 gondot fordít|vphr|to take care over {valamire}
 figyelmet fordít|vphr|to pay attention {valamire}
 hátat fordít|vphr|to turn one's back {valakinek/valaminek}
@@ -260,7 +260,7 @@ magára hagy|vphr|to leave on their own {valakit}
 nyomot hagy|vphr|to leave a mark
 véget vet|vphr|to put an end {valaminek}
 pillantást vet|vphr|to glance {valakire/valamire}
-szemére vet|vphr|to reproach someone with {valamit}
+szemére vet|vphr|to reproach someone with {valakinek, valamit}
 keresztet vet|vphr|to cross oneself
 partot ér|vphr|to reach the shore
 földet ér|vphr|to land
@@ -352,14 +352,14 @@ sportot űz|vphr|to do a sport
 útba esik|vphr|to be on the way {valakinek}
 eltéveszti az utat|phr|to take the wrong road
 számba vesz|vphr|to take stock of {valamit}
-szemére hány|vphr|to reproach someone with {valamit}
+szemére hány|vphr|to reproach someone with {valakinek, valamit}
 magától értetődik|vphr|to go without saying
 előnyben részesít|vphr|to prefer {valakit/valamit}
-tudatában van|vphr|to be aware of
+tudatában van|vphr|to be aware of {valaminek}
 hadat üzen|vphr|to declare war {valakinek}
 katonának áll|vphr|to join the army
 hősi halált hal|vphr|to be killed in action
-örökül hagy|vphr|to bequeath {valakire}
+örökül hagy|vphr|to bequeath {valamit, valakire}
 útlevelet igényel|vphr|to apply for a passport
 orvoshoz fordul|vphr|to consult a doctor
 bírósághoz fordul|vphr|to go to court

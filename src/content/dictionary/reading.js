@@ -5,7 +5,7 @@ belülről|adv|from inside
 elszaval|v|to recite (a poem)
 nyomda|n|printing house; printer's
 röplap|n|leaflet; flyer
-túlra|adv|to beyond
+túlra|adv|to beyond {valamin}
 kettévág|v|to cut in two
 asztalosműhely|n|joiner's workshop
 daru#bird|n|crane (the bird)
@@ -31,7 +31,6 @@ egyszerűsített|adj|simplified
 tisztelettel|adv|yours faithfully; respectfully
 üdvözlettel|adv|with kind regards
 szeretettel|adv|with love; warmly
-db|n|pc. (short for darab); piece
 szül.|adj|born (short for született)
 sz.|adj|No. (short for számú)
 u.|n|St (short for utca)
