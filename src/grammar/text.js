@@ -1,6 +1,6 @@
 // Old code pages had no ő or ű, and text typed for them still circulates with õ and û.
 const LEGACY = { õ: 'ő', ô: 'ő', û: 'ű', ũ: 'ű' };
-const PLAIN = { á: 'a', é: 'e', í: 'i', ó: 'o', ö: 'o', ő: 'o', ú: 'u', ü: 'u', ű: 'u' };
+const ACCENTED = /[áéíóöőúüű]/;
 // Most words that are looked up need nothing done to them.
 const PLAIN_WORD = /^[a-záéíóöőúüű]*$/;
 
@@ -24,8 +24,16 @@ export const normalise = (text) =>
         .toLowerCase()
         .replace(/[õôûũ]/g, (letter) => LEGACY[letter]);
 
-/** For text that is already normalised. */
-export const withoutAccents = (text) => text.replace(/[áéíóöőúüű]/g, (letter) => PLAIN[letter]);
+/** For text that is already normalised. On a whole list, a callback would take ten times as long. */
+export const withoutAccents = (text) =>
+  ACCENTED.test(text)
+    ? text
+        .replace(/á/g, 'a')
+        .replace(/é/g, 'e')
+        .replace(/í/g, 'i')
+        .replace(/[óöő]/g, 'o')
+        .replace(/[úüű]/g, 'u')
+    : text;
 
 /** Text as it is searched: foz finds főz. */
 export const fold = (text) => withoutAccents(normalise(text));

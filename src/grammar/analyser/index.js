@@ -38,16 +38,16 @@ function readNominals(search, others) {
 
 function readingsOf(typed, word, options) {
   const search = searchFor(word, options);
-  const others = verbReadings(word, options).concat(
-    numberReadings(typed, options),
-    placeReadings(word, options),
-  );
+  const others = verbReadings(word, options);
+  for (const reading of numberReadings(typed, options)) others.push(reading);
+  for (const reading of placeReadings(word, options)) others.push(reading);
   readSuperlatives(search, (rest) => readNominals(rest, []));
   readNominals(search, others);
   if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
     readHyphenated(search, typed, (side) => analyse(side, options));
   }
-  return others.length === 0 ? search.found : others.concat(search.found);
+  for (const reading of search.found) others.push(reading);
+  return others;
 }
 
 /**

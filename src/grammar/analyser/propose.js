@@ -127,21 +127,23 @@ export function cellsAt(tables, text, at) {
   return cells;
 }
 
+const both = (a, b) => (b.length === 0 ? a : a.concat(b));
+
 const pastHyphen = (text, at) => (text[at] === '-' ? at + 1 : at);
 
 /** A long consonant may hide one more, which begins the ending: toll-al, meggy-el, nagyobb-an. */
 function plainCellsAfter(tables, text, end) {
   const cells = cellsAt(tables, text, pastHyphen(text, end));
   if (end < 2 || end === text.length) return cells;
-  if (text[end - 1] === text[end - 2]) return cells.concat(cellsAt(tables, text, end - 1));
+  if (text[end - 1] === text[end - 2]) return both(cells, cellsAt(tables, text, end - 1));
   const isLongDigraph = end > 2 && text[end - 2] === text[end - 3];
-  return isLongDigraph ? cells.concat(cellsAt(tables, text, end - 2)) : cells;
+  return isLongDigraph ? both(cells, cellsAt(tables, text, end - 2)) : cells;
 }
 
 /** The cells that a word may be in, if its stem ends at `end`. */
 export function cellsAfter(tables, text, end) {
   const cells = plainCellsAfter(tables, text, end);
-  if (end + 1 >= text.length || text[end + 1] !== 'b') return cells;
+  if (text[end + 1] !== 'b' || (text[end] !== 'b' && text[end + 2] !== 'b')) return cells;
   const graded = COMPARATIVES.flatMap((pattern) => {
     pattern.lastIndex = end;
     const [marker, ik] = pattern.exec(text) ?? NONE;

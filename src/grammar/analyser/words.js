@@ -70,8 +70,14 @@ function hasOtherAccents({ word }, { lemma, stem, facts }, end) {
 
 function readStems(search, words, end, cells, derivations) {
   const isWhole = end === search.word.length;
+  const isFollowed = isWhole || cells.length > 0 || derivations.length > 0;
   for (let at = 0; at < words.length; at += 1) {
     const word = words[at];
+    // It can only begin a compound, unless it is a pronoun with endings of its own.
+    if (!isFollowed && word.partOfSpeech !== 'pronoun') {
+      search.beginnings.push(word);
+      continue;
+    }
     if (!search.blind && hasOtherAccents(search, word, end)) continue;
     search.beginnings.push(word);
     if (word.facts.table) {

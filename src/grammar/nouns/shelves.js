@@ -32,7 +32,11 @@ export const keyWith = (key, code) =>
 
 export function keyOf(text, from = 0, to = text.length) {
   let key = 0;
-  for (let at = from; at < to; at += 1) key = keyWith(key, text.charCodeAt(at));
+  for (let at = from; at < to; at += 1) {
+    // `keyWith` written out, since a call for each letter would double the time to index a list.
+    const code = text.charCodeAt(at);
+    key = (Math.imul(key, BASE) + (plainCodes[code] || plainCode(code))) & SMALL_INTEGER;
+  }
   return key;
 }
 

@@ -4,6 +4,7 @@
 // a learner has made also has its `harmony`.
 
 import { PLACE_GROUPS } from '../../content/places/index.js';
+import { createLineIndex } from '../lineIndex.js';
 import { normalise } from '../text.js';
 
 const SETS = { on: ['on'], onOrIn: ['on', 'in'], inOrOn: ['in', 'on'], in: ['in'] };
@@ -41,30 +42,29 @@ let places;
 
 export const allPlaces = () => (places ??= PLACE_GROUPS.flatMap(placesIn));
 
-/** A name as it is searched: with no accents of any language, no article and no punctuation. */
-const keyOf = (text) =>
-  normalise(text)
+/** Lower-case names, one to a line, as they are searched: with no accents, article or punctuation. */
+const keysOf = (lines) =>
+  lines
     .normalize('NFD')
     .replace(/[đłøßı]/g, (letter) => STROKED[letter])
-    .replace(/^(?:az?|the) /, '')
-    .replace(/^st\.? /, 'saint ')
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/^(?:az?|the) /gm, '')
+    .replace(/^st\.? /gm, 'saint ')
+    .replace(/[^a-z0-9\n]/g, '');
 
-let shelves;
+let names;
 
-function shelvePlaces() {
-  const byKey = new Map();
-  const shelve = (name, place) => {
-    const key = keyOf(name);
-    const shelf = byKey.get(key) ?? [];
-    if (!shelf.includes(place)) byKey.set(key, [...shelf, place]);
-  };
-  for (const place of allPlaces()) shelve(place.name, place);
+/** Every name's key and its place, the Hungarian names first. */
+function listNames() {
+  const owners = [...allPlaces()];
+  const all = owners.map(({ name }) => name);
   for (const place of allPlaces()) {
-    if (place.english !== place.name) shelve(place.english, place);
-    for (const name of place.otherNames) shelve(name, place);
+    if (place.english === place.name && place.otherNames.length === 0) continue;
+    for (const name of [place.english, ...place.otherNames]) {
+      all.push(name);
+      owners.push(place);
+    }
   }
-  return byKey;
+  return { owners, linesWith: createLineIndex(keysOf(`\n${all.join('\n')}\n`.toLowerCase())) };
 }
 
 /** Whether one of the place's names is spelt so, letter case aside. */
@@ -73,7 +73,9 @@ export const isCalled = ({ name, english, otherNames }, text) =>
 
 /** The places that have this name in Hungarian, in English or today, those so spelt first. */
 export function findPlaces(text) {
-  const found = (shelves ??= shelvePlaces()).get(keyOf(text)) ?? [];
+  const { owners, linesWith } = (names ??= listNames());
+  const lines = linesWith(`\n${keysOf(normalise(text))}`, { before: '\n' });
+  const found = [...new Set(lines.map((at) => owners[at]))];
   const isExact = (place) => isCalled(place, text);
   return [...found.filter(isExact), ...found.filter((place) => !isExact(place))];
 }

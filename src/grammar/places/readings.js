@@ -1,13 +1,14 @@
 // Listed places for the analyser. These readings also have `place`, and `meaning`, its English.
 
 import { readAs } from '../analyser/readAs.js';
-import { nominalFrom, PLACE_GRID } from '../nouns/index.js';
+import { PLACE_GRID } from '../nouns/cases.js';
+import { nominalFrom } from '../nouns/nominal.js';
+import { keyOf, SHELF_LETTERS, shelfKeyOf } from '../nouns/shelves.js';
 import { lengthen } from '../nouns/stems.js';
 import { withoutAccents } from '../text.js';
 import { boundStemOf, placeAdjective, placeNominal } from './forms.js';
 import { allPlaces } from './listed.js';
 
-const SHELF_LETTERS = 3;
 // Whichever set a place takes, it says the same: Szegeden is in Szeged, not on it.
 const DIRECTION_MEANINGS = ['in', 'to', 'from'];
 
@@ -22,15 +23,29 @@ const startsOf = (place) => ({
   adjective: [placeAdjective(place)],
 });
 
-/** The places by their first letters, as `spelt` gives them. A shelf is unpacked when first opened. */
-function shelvePlaces(spelt) {
+const initialOf = (text) => keyOf(text, 0, 1);
+
+let byInitial;
+
+function groupByInitial() {
+  const groups = new Map();
+  for (const place of allPlaces()) {
+    const initial = initialOf(place.name);
+    if (groups.has(initial)) groups.get(initial).places.push(place);
+    else groups.set(initial, { places: [place], shelves: null });
+  }
+  return groups;
+}
+
+/** The places by the key of their first letters. A shelf is unpacked when first opened. */
+function shelvePlaces(places) {
   const byStart = new Map();
   const shelve = (text, place) => {
-    const start = spelt(text.slice(0, SHELF_LETTERS));
-    if (!byStart.has(start)) byStart.set(start, { places: new Set(), entries: null });
+    const start = shelfKeyOf(text);
+    if (!byStart.has(start)) byStart.set(start, { places: new Set(), exact: null, blind: null });
     byStart.get(start).places.add(place);
   };
-  for (const place of allPlaces()) {
+  for (const place of places) {
     // Only a short name's forms can begin in more than one way: Ada, Adán; Eger, egri.
     const isShort = place.name.length <= SHELF_LETTERS + 1;
     for (const text of isShort ? Object.values(startsOf(place)).flat() : [place.name])
@@ -46,7 +61,18 @@ function entryFor(place, spelt) {
     adjective: adjective[0],
     stems: [...new Set(name.map(spelt))],
     start: spelt(adjective[0]),
+    nominal: null,
+    asAdjective: null,
   };
+}
+
+/** The places whose forms may begin as the word does. */
+function entriesLike(word, blind) {
+  const group = (byInitial ??= groupByInitial()).get(initialOf(word));
+  const shelf = group && (group.shelves ??= shelvePlaces(group.places)).get(shelfKeyOf(word));
+  if (!shelf) return NONE;
+  const unpack = (spelt) => [...shelf.places].map((place) => entryFor(place, spelt));
+  return blind ? (shelf.blind ??= unpack(plain)) : (shelf.exact ??= unpack(lowerCase));
 }
 
 function nameReadings(word, entry, options) {
@@ -92,19 +118,14 @@ function adjectiveReadings(word, entry, options) {
   });
 }
 
-const shelves = new Map();
-
 /** Every reading of a word, or of several, as a listed place or its adjective. */
 export function placeReadings(word, options) {
-  const spelt = options?.blind ? plain : lowerCase;
-  if (!shelves.has(spelt)) shelves.set(spelt, shelvePlaces(spelt));
-  const shelf = shelves.get(spelt).get(spelt(word.slice(0, SHELF_LETTERS)));
-  if (!shelf) return NONE;
-  shelf.entries ??= [...shelf.places].map((place) => entryFor(place, spelt));
-  const text = spelt(word);
+  const entries = entriesLike(word, options?.blind);
+  if (entries.length === 0) return NONE;
+  const text = options?.blind ? plain(word) : lowerCase(word);
   const begins = (stem) => text.startsWith(stem);
   const readings = [];
-  for (const entry of shelf.entries) {
+  for (const entry of entries) {
     if (entry.stems.some(begins)) readings.push(...nameReadings(word, entry, options));
     if (begins(entry.start)) readings.push(...adjectiveReadings(word, entry, options));
   }

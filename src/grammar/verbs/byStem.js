@@ -6,7 +6,7 @@ import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
 import { recentCache } from './recentCache.js';
 import { withoutIk } from './shape.js';
-import { idsByStem } from './stemIndex.js';
+import { idsByStem, isStem } from './stemIndex.js';
 import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';
 
 const NONE = [];
@@ -34,7 +34,7 @@ function stemsUnderSuffix(stem) {
   const longest = SUFFIX_SPELLINGS.exec(stem)?.index ?? stem.length;
   const stems = [];
   for (let cut = longest; cut <= stem.length - 2; cut += 1) {
-    if (idsByStem(keyOf(stem, 0, cut)).length > 0) stems.push(stem.slice(0, cut));
+    if (isStem(keyOf(stem, 0, cut))) stems.push(stem.slice(0, cut));
   }
   return stems;
 }
@@ -72,7 +72,7 @@ const mayHaveSuffix = (stem) => POTENTIAL_SPELLINGS.test(stem) || stemsUnderSuff
  * stretch of the text, and then whatever a tail has `lost` of it.
  */
 export function verbsByStem(prefix, text, from = 0, to = text.length, lost = '') {
-  const isFiled = idsByStem(keyOf(lost, 0, lost.length, keyOf(text, from, to))).length > 0;
+  const isFiled = isStem(keyOf(lost, 0, lost.length, keyOf(text, from, to)));
   const last = lost ? codeAt(lost, lost.length - 1) : codeAt(text, to - 1);
   if (!isFiled && last !== T && last !== D) return NONE;
   const stem = text.slice(from, to) + lost;

@@ -43,7 +43,7 @@ function tryTails(search, end, tree) {
   let node = tree;
   for (let at = end - 1; node; at -= 1) {
     for (let each = 0; each < node.filed.length; each += 1) tryTail(search, end, node.filed[each]);
-    node = node.next.get(codeAt(search.word, at));
+    node = node.next[codeAt(search.word, at)];
   }
 }
 

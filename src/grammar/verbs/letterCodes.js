@@ -11,10 +11,14 @@ for (const letter of ACCENTED) {
   PLAIN_CODES[letter.charCodeAt(0)] = withoutAccents(letter).charCodeAt(0);
 }
 
-/** 0 for what is no letter of Hungarian's. */
+const BEFORE_A = 'a'.charCodeAt(0) - 1;
+const LETTERS = 26;
+
+/** A letter's place in the alphabet, from 1 for a to 26 for z, and 0 for anything else. */
 export function codeAt(text, at) {
   const code = at >= 0 && at < text.length ? text.charCodeAt(at) : 0;
-  return code < PLAIN_CODES.length ? PLAIN_CODES[code] : 0;
+  const place = code < PLAIN_CODES.length ? PLAIN_CODES[code] - BEFORE_A : 0;
+  return place > 0 && place <= LETTERS ? place : 0;
 }
 
 /** A number for a stretch of text, after any text that `key` stands for. Two may share one. */
@@ -26,9 +30,6 @@ export function keyOf(text, from = 0, to = text.length, key = 0) {
 }
 
 /** A node of a tree of letters: what is filed at it, and the next letter's code → node. */
-export const newNode = () => ({ filed: [], next: new Map() });
+export const newNode = () => ({ filed: [], next: Array(LETTERS + 1).fill(null) });
 
-export function nodeAfter(node, code) {
-  if (!node.next.has(code)) node.next.set(code, newNode());
-  return node.next.get(code);
-}
+export const nodeAfter = (node, code) => (node.next[code] ??= newNode());

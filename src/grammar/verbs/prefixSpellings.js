@@ -23,7 +23,7 @@ export function prefixesAt(word, start = 0) {
   let node = (tree ??= buildTree());
   for (let at = start; node; at += 1) {
     for (let each = 0; each < node.filed.length; each += 1) found.push(node.filed[each]);
-    node = node.next.get(codeAt(word, at));
+    node = node.next[codeAt(word, at)];
   }
   return found;
 }

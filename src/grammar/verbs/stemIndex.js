@@ -1,10 +1,9 @@
 // The lexicon's verbs by their stems, without prefix or accents: érez under erez and erz.
 
+import { createKeyIndex } from '../keyIndex.js';
 import { allEntries } from './entries.js';
 import { keyOf } from './letterCodes.js';
 import { classOf, mayChangeStem } from './shape.js';
-
-const NONE = [];
 
 let index;
 
@@ -15,11 +14,10 @@ function stemsOf(lemma, facts) {
 
 function buildIndex() {
   const entries = allEntries();
-  const byKey = new Map();
+  const [keys, ids] = [[], []];
   const file = (key, id) => {
-    const filed = byKey.get(key);
-    if (!filed) byKey.set(key, [id]);
-    else if (!filed.includes(id)) filed.push(id);
+    keys.push(key);
+    ids.push(id);
   };
   entries.forEach((facts, id) => {
     const lemma = facts.prefix ? id.slice(facts.prefix.length) : id;
@@ -30,8 +28,15 @@ function buildIndex() {
       for (const each of stemsOf(lemma, facts)) if (each) file(keyOf(each), id);
     } else file(keyOf(lemma, 0, lemma.length - (lemma.endsWith('ik') ? 2 : 0)), id);
   });
-  return byKey;
+  return { ...createKeyIndex(keys), ids };
 }
 
-/** The ids of the verbs that may have the stem with this key. */
-export const idsByStem = (key) => (index ??= buildIndex()).get(key) ?? NONE;
+/** Whether any verb may have the stem with this key. */
+export const isStem = (key) => (index ??= buildIndex()).first(key) >= 0;
+
+/** The ids of those verbs. */
+export const idsByStem = (key) =>
+  (index ??= buildIndex())
+    .all(key)
+    .map((at) => index.ids[at])
+    .filter((id, at, ids) => id !== ids[at - 1]);

@@ -1,14 +1,18 @@
 // The dictionary's lines are split on first use, and each is parsed only when it is asked for.
 
 import FILES from '../../content/dictionary/index.js';
+import { createKeyIndex } from '../../grammar/keyIndex.js';
+import { keyOf } from '../../grammar/nouns/shelves.js';
 import { normalise } from '../../grammar/text.js';
 import { parseLine, withoutMarks } from './line.js';
 
-const parsed = new Map();
+const NONE = [];
+
+let parsed;
 let text;
 let lines;
 let lemmas;
-let ranksBySpelling;
+let byKey;
 
 const wholeText = () => (text ??= FILES.map((file) => file.slice(1)).join(''));
 const toLines = (block) => block.slice(0, -1).split('\n');
@@ -23,34 +27,37 @@ export const allMeanings = () =>
   toLines(withoutMarks(wholeText().replace(/^.*?\|.*?\|([^|\n]*).*/gm, '$1')));
 
 /** The commonest entry has rank 0. */
-export function entryAt(rank) {
-  if (!parsed.has(rank)) parsed.set(rank, parseLine(allLines()[rank], rank));
-  return parsed.get(rank);
-}
+export const entryAt = (rank) =>
+  ((parsed ??= Array(allLines().length))[rank] ??= parseLine(allLines()[rank], rank));
 
 /** Parses the whole dictionary, which is too slow for a screen to wait for. */
 export const allEntries = () => allLines().map((_, rank) => entryAt(rank));
 
-function indexSpellings() {
-  const ranks = new Map();
-  allLemmas().forEach((lemma, rank) => {
-    const spelling = lemma.toLowerCase();
-    if (ranks.has(spelling)) ranks.get(spelling).push(rank);
-    else ranks.set(spelling, [rank]);
-  });
-  return ranks;
+function indexLemmas() {
+  const keys = new Int32Array(allLemmas().length);
+  allLemmas().forEach((lemma, rank) => (keys[rank] = keyOf(lemma)));
+  return { ...createKeyIndex(keys), entries: Array(keys.length) };
 }
 
-const spelt = (spelling) =>
-  (ranksBySpelling ??= indexSpellings()).get(spelling)?.map(entryAt) ?? [];
+/** The rank of the commonest lemma with this key, for which case and accents do not count; or -1. */
+export const rankByKey = (key) => (byKey ??= indexLemmas()).first(key);
+
+/** The entries of all such lemmas, the commonest first. */
+export function entriesByKey(key) {
+  const rank = rankByKey(key);
+  return rank < 0 ? NONE : (byKey.entries[rank] ??= byKey.all(key).map(entryAt));
+}
 
 /** The entries with this lemma, whatever its letter case: vár is a verb and a castle. */
-export const entriesSpelt = (typed) => spelt(normalise(typed));
+export function entriesSpelt(typed) {
+  const spelling = normalise(typed);
+  return entriesByKey(keyOf(spelling)).filter(({ lemma }) => lemma.toLowerCase() === spelling);
+}
 
 /** The entries of this very lemma, the commonest first: both for szél, and one for szél#edge. */
 export function entriesFor(name, partOfSpeech) {
-  const [lemma, tag] = name.split('#');
-  return spelt(lemma.toLowerCase()).filter(
+  const [lemma, tag] = name.includes('#') ? name.split('#') : [name];
+  return entriesByKey(keyOf(lemma)).filter(
     (entry) =>
       entry.lemma === lemma && entry.partOfSpeech === partOfSpeech && (!tag || entry.tag === tag),
   );

@@ -15,11 +15,14 @@ export const sensesText = (entry) => entry.senses.map(senseText).join('; ');
 
 /** The first senses, as many as fit. A decent word's vulgar senses are left out. */
 export function glossOf(entry) {
-  const texts = entry.senses
-    .filter(({ label }) => label !== 'vulgar' || isVulgar(entry))
-    .map(senseText);
-  while (texts.join('; ').length > LONGEST_GLOSS) texts.pop();
-  return texts.join('; ');
+  let gloss = '';
+  for (const sense of entry.senses) {
+    if (sense.label === 'vulgar' && !isVulgar(entry)) continue;
+    const longer = gloss ? `${gloss}; ${senseText(sense)}` : senseText(sense);
+    if (longer.length > LONGEST_GLOSS) break;
+    gloss = longer;
+  }
+  return gloss;
 }
 
 /** The gloss of szél is that of the wind, and szél#edge has its own. Empty if there is no entry. */

@@ -22,9 +22,11 @@ export const PARTS_OF_SPEECH = {
 
 const HEADS = { nphr: 'noun', vphr: 'verb' };
 
+const FIELDS = /^([^#|]*)(?:#([^|]*))?\|([^|]*)\|([^|]*)\|?([^|]*)\|?([^|]*)\|?([^|]*)/;
 const SENSE = /^(?:\[(\w+)\] )?(.*?)(?: \{(.*)\})?$/;
 
 function parseSense(text) {
+  if (text[0] !== '[' && !text.endsWith('}')) return { meaning: text, label: null, takes: [] };
   const [, label = null, meaning, takes] = SENSE.exec(text);
   return { meaning, label, takes: takes ? parseTakes(takes) : [] };
 }
@@ -39,18 +41,17 @@ export const withoutMarks = (senses) => senses.replace(/\[\w+\] | \{.*?\}/g, '')
  * - A sense is `{ meaning, label, takes }`, and the example `{ hu, en }`. What is lacking is null.
  */
 export function parseLine(line, rank) {
-  const [name, code, senses, level, hu, en] = line.split('|');
-  const [lemma, tag = null] = name.split('#');
+  const [, lemma, tag = null, code, senses, level, hu, en] = FIELDS.exec(line);
   const partOfSpeech = PARTS_OF_SPEECH[code];
   return {
-    id: `${partOfSpeech}:${name}`,
+    id: `${partOfSpeech}:${lemma}${tag ? `#${tag}` : ''}`,
     lemma,
     tag,
     partOfSpeech,
     head: HEADS[code] ?? null,
     rank,
     level: level || null,
-    senses: senses.split('; ').map(parseSense),
+    senses: senses.includes('; ') ? senses.split('; ').map(parseSense) : [parseSense(senses)],
     example: hu ? { hu, en } : null,
   };
 }

@@ -2,36 +2,19 @@
 
 import { analyse } from '../../grammar/analyser/index.js';
 import { compoundBehind, nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
-import { isDeclined, listedWords } from '../../grammar/nouns/lexicon.js';
+import { isDeclined, isListed, listedWords } from '../../grammar/nouns/lexicon.js';
 import { asPartOfSpeech, nominalFrom } from '../../grammar/nouns/nominal.js';
 import { keyOf } from '../../grammar/nouns/shelves.js';
-import { allLemmas, entryAt } from '../dictionary/entries.js';
+import { allLemmas, entriesByKey, rankByKey } from '../dictionary/entries.js';
 
 const NONE = [];
 
-let headwords;
-
-/** A lemma's key → { ranks, entries, extras }. The last two are filled in when first asked for. */
-function indexHeadwords() {
-  const index = new Map();
-  allLemmas().forEach((lemma, rank) => {
-    const key = keyOf(lemma);
-    if (index.has(key)) index.get(key).ranks.push(rank);
-    else index.set(key, { ranks: [rank], entries: null, extras: undefined });
-  });
-  return index;
-}
-
-const headwordAt = (key) => (headwords ??= indexHeadwords()).get(key);
-
 /** Whether a headword may be spelt so, accents aside. */
-export const isHeadword = (text) => headwordAt(keyOf(text)) !== undefined;
-
-const entriesOf = (headword) => (headword.entries ??= headword.ranks.map(entryAt));
+export const isHeadword = (text) => rankByKey(keyOf(text)) >= 0;
 
 // The dictionary has no names or abbreviations apart from its nouns.
-const kindOf = (partOfSpeech) =>
-  partOfSpeech === 'name' || partOfSpeech === 'abbreviation' ? 'noun' : partOfSpeech;
+const NAMES = ['name', 'abbreviation'];
+const kindOf = (partOfSpeech) => (NAMES.includes(partOfSpeech) ? 'noun' : partOfSpeech);
 
 /** A tagged homonym has the entry with its tag, and the other any entry that no such word has. */
 function homonymEntry(entries, id, lemma) {
@@ -43,14 +26,12 @@ function homonymEntry(entries, id, lemma) {
 
 /** The entry of a word, or undefined. */
 export function entryFor(lemma, partOfSpeech, id = lemma) {
-  const headword = headwordAt(keyOf(lemma));
-  if (!headword) return undefined;
+  const entries = entriesByKey(keyOf(lemma));
   const kind = kindOf(partOfSpeech);
   // Ön is written with and without its capital.
   const isIts = (entry) =>
     entry.partOfSpeech === kind &&
     (entry.lemma === lemma || (kind === 'pronoun' && entry.lemma.toLowerCase() === lemma));
-  const entries = entriesOf(headword);
   const first = entries.find(isIts);
   return first && (first.tag || id !== lemma)
     ? homonymEntry(entries.filter(isIts), id, lemma)
@@ -58,11 +39,10 @@ export function entryFor(lemma, partOfSpeech, id = lemma) {
 }
 
 /** The commonest entry with this lemma that is no verb, whatever its part of speech. */
-export function namesakeEntry(lemma) {
-  const headword = headwordAt(keyOf(lemma));
-  const isIts = (entry) => entry.lemma === lemma && entry.partOfSpeech !== 'verb';
-  return headword && entriesOf(headword).find(isIts);
-}
+export const namesakeEntry = (lemma) =>
+  entriesByKey(keyOf(lemma)).find(
+    (entry) => entry.lemma === lemma && entry.partOfSpeech !== 'verb',
+  );
 
 export const entryOf = ({ lemma, partOfSpeech, id }) => entryFor(lemma, partOfSpeech, id);
 
@@ -85,8 +65,8 @@ function unknownWord({ lemma, partOfSpeech }) {
 function extraWordFor(entry) {
   const { lemma, partOfSpeech } = entry;
   if (partOfSpeech === 'verb' || partOfSpeech === 'phrase' || /[\s!?]/.test(lemma)) return NONE;
-  const listed = listedWords(lemma).filter((word) => word.lemma === lemma);
-  if (listed.some((word) => kindOf(word.partOfSpeech) === partOfSpeech)) return NONE;
+  if (isListed(lemma, partOfSpeech)) return NONE;
+  if (partOfSpeech === 'noun' && NAMES.some((kind) => isListed(lemma, kind))) return NONE;
   if (!isDeclined(entry)) return nominalFrom(lemma, { partOfSpeech });
   const readings = readingsAsLemma(lemma).filter((reading) => reading.lemma === lemma);
   const twin =
@@ -97,13 +77,16 @@ function extraWordFor(entry) {
   return twin.source === 'compound' ? twin.nominal : NONE;
 }
 
+let extrasByRank;
+
 /** For the analyser's option of this name: the dictionary's words with this stem that it lacks. */
 export function extraWords(key) {
-  const headword = headwordAt(key);
-  if (!headword) return null;
-  if (headword.extras === undefined) {
-    const extras = entriesOf(headword).flatMap(extraWordFor);
-    headword.extras = extras.length > 0 ? extras : null;
+  const rank = rankByKey(key);
+  if (rank < 0) return null;
+  extrasByRank ??= Array(allLemmas().length);
+  if (extrasByRank[rank] === undefined) {
+    const extras = entriesByKey(key).flatMap(extraWordFor);
+    extrasByRank[rank] = extras.length > 0 ? extras : null;
   }
-  return headword.extras;
+  return extrasByRank[rank];
 }

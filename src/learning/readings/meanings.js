@@ -2,6 +2,7 @@
 
 import { analyse } from '../../grammar/analyser/index.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { allLemmas } from '../dictionary/entries.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';
 import { entryFor, namesakeEntry } from './headwords.js';
@@ -11,13 +12,11 @@ const MEMBER_ROLES = ['stem', 'prefix', 'suffix', 'derivation'];
 const TAKING_APART = { takesApart: true };
 const MAY_HAVE_MEMBERS = ['noun', 'adjective'];
 
-const glosses = new Map();
+let glosses;
 const takenApart = recentCache(4000);
 
-function glossOfEntry(entry) {
-  if (!glosses.has(entry)) glosses.set(entry, glossOf(entry));
-  return glosses.get(entry);
-}
+const glossOfEntry = (entry) =>
+  ((glosses ??= Array(allLemmas().length))[entry.rank] ??= glossOf(entry));
 
 /** The dictionary may have as an adverb or adjective what is here a noun: közelében. */
 const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>

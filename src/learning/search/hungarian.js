@@ -9,7 +9,7 @@ import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
 import { rankedReadings, rankedRows } from '../readings/index.js';
-import { createLineIndex } from './lineIndex.js';
+import { createLineIndex } from '../../grammar/lineIndex.js';
 import { byCost, entryMatch, formMatches, readingMatches, verbMatch } from './matches.js';
 
 const BLIND = { blind: true };

@@ -1,7 +1,7 @@
 // Set phrases in a sentence, whatever form their words have: szükségem volt, nem vett részt.
 
 import { fold } from '../../grammar/text.js';
-import { allLines, entryAt } from '../dictionary/entries.js';
+import { allLemmas, entryAt } from '../dictionary/entries.js';
 import { readingsOf } from './hungarian.js';
 
 // The letters that no ending changes, accents aside.
@@ -17,10 +17,9 @@ let shelves;
 /** The phrases by the start of their first word, each with the starts of all of its words. */
 function shelvePhrases() {
   const byStart = new Map();
-  allLines().forEach((line, rank) => {
-    const [space, end] = [line.indexOf(' '), line.indexOf('|')];
-    if (space < 0 || space > end) return;
-    const words = line.slice(0, end).split('#')[0].replaceAll(',', '').split(' ');
+  allLemmas().forEach((lemma, rank) => {
+    if (!lemma.includes(' ')) return;
+    const words = lemma.replaceAll(',', '').split(' ');
     const start = startOf(words[0]);
     if (!byStart.has(start)) byStart.set(start, []);
     byStart.get(start).push({ rank, words, starts: null });
