@@ -1,3 +1,4 @@
+const SEARCHED_LETTERS = 3;
 const SHELF_LETTERS = 4;
 
 /**
@@ -9,7 +10,8 @@ export function createLineIndex(text) {
   for (let at = 0; at >= 0; at = text.indexOf('\n', at + 1)) starts.push(at);
 
   function lineAt(offset) {
-    let [low, high] = [0, starts.length - 1];
+    let low = 0;
+    let high = starts.length - 1;
     while (high - low > 1) {
       const middle = (low + high) >> 1;
       if (starts[middle] <= offset) low = middle;
@@ -21,13 +23,17 @@ export function createLineIndex(text) {
   // The text is searched once for each way that a needle begins, and after that only those places.
   const shelves = new Map();
 
-  function offsetsOf(start) {
-    if (!shelves.has(start)) {
-      const offsets = [];
-      for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1))
-        offsets.push(at);
-      shelves.set(start, offsets);
+  function findOffsets(start) {
+    if (start.length > SEARCHED_LETTERS) {
+      return offsetsOf(start.slice(0, SEARCHED_LETTERS)).filter((at) => text.startsWith(start, at));
     }
+    const offsets = [];
+    for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) offsets.push(at);
+    return offsets;
+  }
+
+  function offsetsOf(start) {
+    if (!shelves.has(start)) shelves.set(start, findOffsets(start));
     return shelves.get(start);
   }
 

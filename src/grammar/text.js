@@ -24,9 +24,11 @@ export const normalise = (text) =>
         .toLowerCase()
         .replace(/[õôûũ]/g, (letter) => LEGACY[letter]);
 
+export const hasAccents = (text) => ACCENTED.test(text);
+
 /** For text that is already normalised. On a whole list, a callback would take ten times as long. */
 export const withoutAccents = (text) =>
-  ACCENTED.test(text)
+  hasAccents(text)
     ? text
         .replace(/á/g, 'a')
         .replace(/é/g, 'e')

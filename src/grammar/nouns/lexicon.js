@@ -32,22 +32,22 @@ function fileCorrections() {
 
 /** `stems` has each key's words or, until they are asked for, where its first row starts. */
 function openShelf(shelfKey) {
-  const packed = lexicon.shelves[shelfName(shelfKey)] ?? '';
+  const name = shelfName(shelfKey);
+  const packed = lexicon.shelves[name] ?? '';
   const stems = new Map();
-  let [key, start, last] = [0, 0, -1];
-  for (let at = 0; at <= packed.length && packed !== ''; at += 1) {
-    const code = at < packed.length ? packed.charCodeAt(at) : SPACE;
-    if (code !== SPACE && code !== COLON && code !== EQUALS) {
+  for (let start = 0, last = -1; start < packed.length;) {
+    // Every stem here begins with the shelf's name.
+    let key = shelfKey;
+    let at = start + name.length;
+    for (; at < packed.length; at += 1) {
+      const code = packed.charCodeAt(at);
+      if (code === SPACE || code === COLON || code === EQUALS) break;
       key = keyWith(key, code);
-      continue;
     }
     // Rows with one key stand together.
     if (key !== last) stems.set(key, start);
-    if (code !== SPACE) at = packed.indexOf(' ', at);
-    if (at < 0) break;
     last = key;
-    key = 0;
-    start = at + 1;
+    start = packed.indexOf(' ', at) + 1 || packed.length;
   }
   const corrected = (corrections ??= fileCorrections()).get(shelfKey) ?? NONE;
   for (const row of corrected) if (!stems.has(row.key)) stems.set(row.key, packed.length);
@@ -74,7 +74,8 @@ function parseRows({ packed, corrected }, key, first) {
   for (let start = first; start < packed.length;) {
     const space = packed.indexOf(' ', start);
     const row = packed.slice(start, space < 0 ? packed.length : space);
-    const [equals, colon] = [row.indexOf('='), row.indexOf(':')];
+    const equals = row.indexOf('=');
+    const colon = row.indexOf(':');
     const lemma = row.slice(equals + 1, colon < 0 ? row.length : colon);
     if (keyOf(row, 0, equals < 0 ? lemma.length : equals) !== key) break;
     const facts = lexicon.classes[colon < 0 ? 0 : +row.slice(colon + 1)];

@@ -22,7 +22,7 @@ const wordsIn = (list) => list.trim().split(/\s+/);
 function mergeEntries() {
   const entries = new Map();
   const amend = (lemma, facts) => entries.set(lemma, { ...entries.get(lemma), ...facts });
-  for (const row of DERIVED) entries.set(row[0], row[1] ?? NO_FACTS);
+  DERIVED.forEach((row) => entries.set(row[0], row[1] ?? NO_FACTS));
   for (const lemma of wordsIn(NOT_VERBS)) entries.delete(lemma);
   for (const [prefix, transitivity, bases] of PREFIXED) {
     for (const base of wordsIn(bases)) amend(prefix + base, { prefix, transitivity });

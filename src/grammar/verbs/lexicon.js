@@ -19,7 +19,6 @@ const VARIANTS = Object.keys(PREFIX_VARIANTS);
 
 const commonKept = recentCache(Infinity);
 const rareKept = recentCache(4000);
-let commonList;
 
 /** What the entry says about objects, before the list of common verbs has its say. */
 const listedTransitivity = (lemma, facts) =>
@@ -134,5 +133,6 @@ const singlyPrefixedVerb = (id) =>
 /** A known verb, or one that prefixes make of it. */
 export const plainVerb = (id) => singlyPrefixedVerb(id) ?? doublyPrefixedVerb(id);
 
-/** The verbs that drills and games draw on, the most useful first. */
-export const commonVerbs = () => (commonList ??= commonIds().flatMap((id) => knownVerb(id) ?? []));
+/** The verbs that drills and games draw on, the most useful first. Only `count` are loaded. */
+export const commonVerbs = (count = Infinity) =>
+  commonIds().slice(0, count).map(knownVerb).filter(Boolean);

@@ -2,6 +2,7 @@
 
 import FILES from '../../content/dictionary/index.js';
 import { createKeyIndex } from '../../grammar/keyIndex.js';
+import { withoutTag } from '../../grammar/nouns/nominal.js';
 import { keyOf } from '../../grammar/nouns/shelves.js';
 import { normalise } from '../../grammar/text.js';
 import { parseLine, withoutMarks } from './line.js';
@@ -19,8 +20,9 @@ const toLines = (block) => block.slice(0, -1).split('\n');
 
 export const allLines = () => (lines ??= toLines(wholeText()));
 
-/** Each entry's lemma, by rank. One pass over the text is far quicker than parsing every line. */
-export const allLemmas = () => (lemmas ??= toLines(wholeText().replace(/[#|].*/g, '')));
+/** Each entry's lemma, by rank. Cutting it off is far quicker than parsing the line. */
+export const allLemmas = () =>
+  (lemmas ??= allLines().map((line) => withoutTag(line.slice(0, line.indexOf('|')))));
 
 /** Each entry's meanings as one text, by rank. */
 export const allMeanings = () =>

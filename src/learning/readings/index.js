@@ -1,7 +1,7 @@
 // A word's readings, the likeliest first, with what the dictionary knows of each.
 
 import { analyse } from '../../grammar/analyser/index.js';
-import { normalise, withoutAccents } from '../../grammar/text.js';
+import { hasAccents, normalise } from '../../grammar/text.js';
 import { costOf } from './costs.js';
 import { entryFor, extraWords } from './headwords.js';
 import { meaningOf, partMeaning } from './meanings.js';
@@ -72,7 +72,7 @@ export function rankedRows(
   }));
   if (rows.length === 0) return rows;
   const word = normalise(typed);
-  const input = { typed: typed.trim(), word, hasAccents: blind && withoutAccents(word) !== word };
+  const input = { typed: typed.trim(), word, hasAccents: blind && hasAccents(word) };
   for (const row of rows) row.cost = costOf(row.reading, row.entry, input);
   if (rows.length === 1) return rows;
   preferOwnLemmas(rows);

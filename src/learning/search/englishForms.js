@@ -36,8 +36,9 @@ function basesOf(word) {
     word.replace(/n't$/, (end) => (word === "can't" ? 'nnot' : end)),
   );
   if (irregular) return [irregular];
-  return ENGLISH.ENDINGS.flatMap(([ending, others, kinds]) =>
-    ending.test(word) ? others.map((other) => ({ word: word.replace(ending, other), kinds })) : [],
+  return ENGLISH.ENDINGS.filter(([ending]) => ending.test(word)).flatMap(
+    ([ending, others, kinds]) =>
+      others.map((other) => ({ word: word.replace(ending, other), kinds })),
   );
 }
 
@@ -87,13 +88,11 @@ const shared = (kinds, others) =>
 export function sensesFor(text) {
   const senses = new Map();
   function offer(words, kinds, cost) {
-    const british = words.map(inBritish).join(' ');
-    for (const sense of [
-      words.join(' '),
-      british,
-      british.replaceAll(' ', '-'),
-      british.replaceAll('-', ' '),
-    ]) {
+    const [asTyped, british] = [words.join(' '), words.map(inBritish).join(' ')];
+    const spellings = british === asTyped ? [asTyped] : [asTyped, british];
+    if (british.includes(' ')) spellings.push(british.replaceAll(' ', '-'));
+    if (british.includes('-')) spellings.push(british.replaceAll('-', ' '));
+    for (const sense of spellings) {
       const key = `${sense}|${kinds}`;
       if (kinds !== '' && !senses.has(key)) senses.set(key, { sense, kinds, cost });
     }

@@ -3,7 +3,7 @@
 import { sayNumber } from '../../grammar/numbers/index.js';
 import { findPlaces, placeReadings } from '../../grammar/places/index.js';
 import { endsInVowel } from '../../grammar/sounds.js';
-import { normalise, withoutAccents } from '../../grammar/text.js';
+import { hasAccents, normalise, withoutAccents } from '../../grammar/text.js';
 import { verbReadings } from '../../grammar/verbs/index.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
@@ -41,9 +41,9 @@ function surcharge({ entry, place, number, verb, text }, typed) {
 /** The analyser's ranking, with what is known of learners. */
 function forLearner(typed, ranked) {
   // A typed accent is doubted only for the sake of a word that is known.
-  const hasAccents = withoutAccents(typed.toLowerCase()) !== typed.toLowerCase();
+  const isAccented = hasAccents(typed.toLowerCase());
   const readings = ranked.filter(
-    ({ isExact, entry, place, number }) => isExact || !hasAccents || entry || place || number,
+    ({ isExact, entry, place, number }) => isExact || !isAccented || entry || place || number,
   );
   for (const reading of readings) reading.cost += surcharge(reading, typed);
   // A known word with an ending beats a compound that no dictionary has: nyolckor is no "eight age".

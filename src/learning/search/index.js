@@ -23,7 +23,6 @@ import { wordByWord } from './severalWords.js';
 const LIST_LENGTH = 20;
 const VERB_PREFERENCE = 5;
 const CHANCE = 3;
-const NOTHING = { matches: [], lastResorts: [] };
 
 const isVerb = ({ partOfSpeech, entry }) => partOfSpeech === 'verb' || entry?.head === 'verb';
 
@@ -109,13 +108,13 @@ function withVerbsFirst(matches) {
  */
 export function search(input, { verbs, wholeOnly = false } = {}) {
   const query = readQuery(input);
-  if (query.problem) return { ...NOTHING, problem: query.problem };
+  if (query.problem) return { problem: query.problem, matches: [], lastResorts: [] };
   const isWanted = (match) => verbs !== 'only' || match.partOfSpeech === 'verb';
   const known = distinct(knownMatches(query, verbs === 'only' ? verbReadingsOf : readingsOf));
   const whole = (verbs === 'first' && known.length > 1 ? withVerbsFirst(known) : known).filter(
     isWanted,
   );
-  if (wholeOnly) return { ...NOTHING, problem: null, matches: whole };
+  if (wholeOnly) return { problem: null, matches: whole, lastResorts: [] };
 
   const wantsVerbs = Boolean(verbs);
   const isUnknown = known.length === 0;

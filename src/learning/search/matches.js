@@ -9,7 +9,7 @@
 
 import { TOLERATED } from '../../grammar/form.js';
 import { listedWords } from '../../grammar/nouns/lexicon.js';
-import { withoutAccents } from '../../grammar/text.js';
+import { hasAccents } from '../../grammar/text.js';
 import { verbFor } from '../../grammar/verbs/index.js';
 import { entriesFor, entryById } from '../dictionary/entries.js';
 import { wordIdOf } from './wordIds.js';
@@ -105,10 +105,11 @@ function rootOf({ readings: [{ verb }], cost }) {
 
 /** Readings worth a learner's look. A word with an entry that is spelt just so is always one. */
 export function likelyReadings(readings) {
+  if (readings.length < 2) return readings;
   const [first] = readings;
   const exact = readings.find((reading) => reading.isExact);
   // Text with no accents may be missing them. An accent that was typed is meant, in that word.
-  const isMeant = exact && exact.text !== withoutAccents(exact.text);
+  const isMeant = exact && hasAccents(exact.text);
   const isSpeltOtherwise = (reading) =>
     isMeant && readings.some((other) => other.isExact && wordIdOf(other) === wordIdOf(reading));
   const isDatedTwin = (reading) =>
@@ -122,15 +123,17 @@ export function likelyReadings(readings) {
 }
 
 /** The words behind ranked readings, and those that they lead on to. */
-export const formMatches = (readings) =>
-  readingMatches(likelyReadings(readings)).flatMap((match) => [
-    match,
-    ...homonymsOf(match),
-    ...rootOf(match),
-  ]);
+export function formMatches(readings) {
+  const matches = [];
+  for (const match of readingMatches(likelyReadings(readings))) {
+    matches.push(match, ...homonymsOf(match), ...rootOf(match));
+  }
+  return matches;
+}
 
 /** Each word once, in the place of its first match, with the readings of any of them. */
 export function distinct(matches) {
+  if (matches.length < 2) return matches;
   const byId = new Map();
   for (const match of matches) {
     const first = byId.get(match.id);

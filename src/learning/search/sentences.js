@@ -1,6 +1,6 @@
 // A sentence as the things that can be looked up in it.
 
-import { fold, normalise, withoutAccents } from '../../grammar/text.js';
+import { fold, hasAccents, normalise } from '../../grammar/text.js';
 import { verbPhrases } from '../../grammar/verbs/index.js';
 import { rankedReadings } from '../readings/index.js';
 import { contextCost, isCommand, surroundingsOf } from './context.js';
@@ -82,7 +82,7 @@ const withLikeliest = ({ readings, ...unit }) => ({
 export function readSentence(tokens, read = readingsOf) {
   const words = tokens.map(normalise);
   const text = words.join(' ');
-  const sentence = { tokens, words, read, blind: text === withoutAccents(text) };
+  const sentence = { tokens, words, read, blind: !hasAccents(text) };
   const joined = joinedUnits(sentence);
   const taken = new Set(joined.flatMap(({ places, isDoubtful }) => (isDoubtful ? [] : places)));
   const units = [];
