@@ -11,6 +11,7 @@ import {
   PLACE_GRID,
 } from '../grammar/nouns/index.js';
 import {
+  describeCell,
   explain,
   formsOf,
   knownVerb,
@@ -20,24 +21,16 @@ import {
   TENSE_NAMES,
 } from '../grammar/verbs/index.js';
 import { verbGloss } from './dictionary/glosses.js';
+import { NUMBER_TABLES } from './pageTables/numbers.js';
+import { hungarian, lines, required, withMeaning } from './pageTables/text.js';
+import { WORD_TABLES } from './pageTables/words.js';
 import { drillNoun, nounGloss } from './questions/drillNouns.js';
 
 const PLACEHOLDER = /^\{\{(.+): (.+)\}\}$/gm;
-// A table row is one line of Markdown, so a line break inside a cell is written as an entity.
-const LINE_BREAK = '&#10;';
-
-const lines = (parts) => parts.filter(Boolean).join(LINE_BREAK);
-const hungarian = (text) => `*${text}*`;
-
-function required(value, description) {
-  if (!value) throw new Error(`A table asks for ${description}, which does not exist.`);
-  return value;
-}
 
 const verbNamed = (id) => required(knownVerb(id), `the verb ${id}`);
 const nounNamed = (lemma) => required(drillNoun(lemma), `the noun ${lemma}`);
 const firstForm = (forms, word) => hungarian(required(forms[0], `a form of ${word}`));
-const withMeaning = (word, gloss) => lines([hungarian(word), gloss.split(/; | \(/)[0]]);
 const declined = (lemma, part) => firstForm(nounForms(nounNamed(lemma), nounCell(part)), lemma);
 
 /** The form to learn, and under it any other with its label: kérj, kérjél (long). */
@@ -55,7 +48,7 @@ function verbColumn(name) {
   const [tense, object = null, person = null] = name.split('.');
   const who = object === 'you' ? 'I → you' : person && hungarian(PRONOUNS[person]);
   return {
-    heading: lines([TENSE_NAMES[tense], object === 'definite' && object, who]),
+    heading: lines([TENSE_NAMES[tense] ?? describeCell({ tense }), object === 'definite' && object, who]),
     formsFor: (verb) => formsOf(verb, { tense, object, person }),
   };
 }
@@ -70,6 +63,9 @@ function nounColumn(name) {
 
 // Each takes the words before the colon and those after it, and gives rows of cells.
 const TABLES = {
+  ...NUMBER_TABLES,
+  ...WORD_TABLES,
+
   conjugate([tense, ...objects], ids) {
     const comparesObjects = objects.length > 1;
     const columns = ids.flatMap((id) =>

@@ -8,7 +8,7 @@ export const DECLENSION_PAGES = [
     body: `
 Most nouns never change their stem. Endings stack in a fixed order: **plural or owner** first, then **case**.
 
-After a consonant, the plural, the object and “on” take the linking vowel **o, e** or **ö**. The object needs none after a vowel plus l, r, n, ny, j, ly, s, sz, z or zs.
+After a consonant, the plural, the object and “on” take the linking vowel **o, e** or **ö**. The object of a regular noun needs none after a vowel plus l, r, n, ny, j, ly, s, sz, z or zs.
 
 {{decline ${PARTS}: autó, ablak, asztal, kert, gyümölcs}}
 
@@ -51,11 +51,17 @@ The vowel stays short before *-ként*, *-kor* and the adjective ending *-i*: *al
     title: 'Lowering stems',
     summary: '*ház* · *házak* · *házat*',
     body: `
-These nouns take **a** instead of o, or **e** instead of ö, as their linking vowel. Nothing in the word shows it, so learn the plural.
+These nouns take **a** instead of o, or **e** instead of ö, as their linking vowel. Nothing in the word shows it, so learn the plural and the object.
 
-The vowel appears in the plural, the object, and “my” and “your”. The object keeps it even after l, r or z. The ending for “on” is not affected.
+The vowel appears in the plural, the object, and “my” and “your”. The object keeps it even after l, r, j, ly, s or z, where other nouns add a bare *-t*. The ending for “on” is not affected.
 
 {{decline ${PARTS}: ház, fal, toll, könyv, föld, fül}}
+
+In *tej*, *fej*, *hely* and *méz* the plural looks regular, and only the object shows the class.
+
+{{decline nominative.pl accusative: tej, fej, hely}}
+
+Other common ones are *haj*, *vaj*, *olaj*, *hal*, *ár*, *díj* and *gyár*. *oldal* has *oldalak*, but *oldalt*.
 
 Every plural, and every noun with “my” or “your”, behaves in this way: *asztalokat*, *gyümölcsömet*.`,
     examples: [
@@ -71,7 +77,7 @@ Every plural, and every noun with “my” or “your”, behaves in this way: *
     title: 'Shortening stems',
     summary: '*kéz* · *kezek* · *kezet*',
     body: `
-The long vowel of the last syllable becomes short in the plural, in the object and usually before an owner’s ending. The linking vowel is **a** or **e**.
+The long vowel of the last syllable becomes short in the plural, in the object and usually before an owner’s ending, though not before a j: *útja*, *hídja*. The linking vowel is **a** or **e**.
 
 It stays long before “on” and the other case endings: *kézen*, *kézben*, *kézzel*.
 
@@ -115,7 +121,7 @@ A few short nouns that end in a vowel gain a **v** before a linking vowel. Their
 
 {{decline ${PARTS}: ló, kő, tó, fű, szó}}
 
-*szó* has the v in its plural but not in its object form. *falu* has two plurals, *falvak* and *faluk*.
+*szó* has the v in its plural but not in its object form. *falu* has two plurals, *falvak* and *faluk*, and its object is *falut*.
 
 The other case endings go on the dictionary form: *tóban*, *kőből*, *lóval*.`,
     examples: [

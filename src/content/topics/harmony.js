@@ -31,10 +31,10 @@ Verbs work the same way.
 
 ## Exceptions
 
-- Some words with only i, í or é are back, and have to be learnt: *híd*, *cél*, *férfi*, *ír*, *hív*, *nyit*, *iszik*.
+- Some words with only i, í or é are back, and have to be learnt: *híd*, *cél*, *díj*, *férfi*, *ír*, *hív*, *nyit*, *iszik*, *sír*, *bír*, *bízik*, *indít*.
 - A compound follows its last part: *ásványvíz* is front, like *víz*.
 - A few loanwords go either way: *fotelban* or *fotelben*.
-- The endings *-ig*, *-ért* and *-ként* never change.`,
+- The endings *-ig*, *-ért*, *-ként* and *-kor* never change.`,
     examples: [
       ['A házban vagyok.', 'I am in the house.'],
       ['A kertben ülünk.', 'We are sitting in the garden.'],

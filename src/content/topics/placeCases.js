@@ -17,11 +17,11 @@ Nine cases make a grid. Ask first whether something is **inside**, **on** or **a
 
 ## Place names
 
-Hungary and most Hungarian towns take the “on” row. Some towns take the “in” row, including most that end in m, n or ny.
+Hungary and most Hungarian towns take the “on” row. Some towns take the “in” row, including *Győr*, *Eger* and most that end in m, n or ny.
 
 {{places: Budapest, Magyarország, Debrecen, London}}
 
-Towns that were once in Hungary behave like Hungarian ones: *Kolozsváron*, *Kassán*, *Szabadkán*. Many islands take the “on” row too: *Cipruson*, *Máltán*.
+Towns that were once in Hungary behave like Hungarian ones: *Kolozsváron*, *Kassán*, *Pozsonyban*. Many islands take the “on” row too: *Cipruson*, *Máltán*.
 
 A few towns also have an old ending for “in”: *Pécsett*, *Győrött*.`,
   examples: [

@@ -8,7 +8,7 @@ A prefix gives a verb a **direction**, or shows that the action is **completed**
 
 | prefix | sense | example |
 | --- | --- | --- |
-| *meg-* | completed | *megír*, writes to the end |
+| *meg-* | a result, a start or one act | *megír*, writes to the end |
 | *el-* | away; completed | *elmegy*, goes away |
 | *be-* | in | *bejön*, comes in |
 | *ki-* | out | *kimegy*, goes out |
@@ -24,6 +24,10 @@ A prefix gives a verb a **direction**, or shows that the action is **completed**
 | *rá-* | onto | *ránéz*, looks at |
 | *alá-* | under | *aláír*, signs |
 | *körül-* | around | *körülnéz*, looks around |
+
+## What meg- does
+
+*meg-* has no direction. It makes one whole event of an activity, in any tense: its **result** (*megfőz*, cooks until done), its **start** (*megszeret*, comes to love) or a **single act** (*megnéz*, takes a look). What is still going on has no *meg-*.
 
 Many pairs have a meaning of their own, and are best learnt as words: *kitölt* is “fills in”, and *bemutat* is “introduces”.
 
@@ -49,12 +53,15 @@ The place just before the verb holds the most important word. In a plain stateme
 | plain | *Megírom.* |
 | after *nem* | *Nem írom meg.* |
 | after a question word | *Mikor írod meg?* |
-| after a stressed word | *Anna írja meg.* (Anna does, not Péter.) |
+| after a word in focus | *Anna írja meg.* (Anna does, not Péter.) |
+| after *csak* and its word | *Csak Anna írja meg.* |
 | in a command | *Írd meg!* |
+
+Not every stressed word is a focus. After *is*, “too”, and words for “all”, such as *mindenki*, *minden* and *mindig*, the prefix **stays**: *Anna is megírja. Mindenki megírja. Mindig megírom.*
 
 ## Before a helping verb
 
-With *fog*, *akar*, *tud*, *kell* and *szeretne*, the prefix of the infinitive jumps to the front, as a word of its own. After *nem* or a question word it stays on the infinitive: *Nem fogom megírni.*
+With *fog*, *akar*, *tud*, *kell* and *szeretne*, the prefix of the infinitive jumps to the front, as a word of its own. After *nem*, a question word or a focus it stays on the infinitive: *Nem fogom megírni.*
 
 {{forms future.definite.1sg imperative.definite.2sg: megír, elolvas, kinyit}}
 
@@ -67,5 +74,58 @@ The prefix alone can answer “yes”: *Megírtad? Meg.*`,
     ],
     mistake:
       'Leaving the prefix on after a question word. Say *Mikor jössz vissza?* and not ~~Mikor visszajössz?~~',
+  },
+  {
+    id: 'prefixes-auxiliaries',
+    title: 'Prefixes and helping verbs',
+    summary: '*meg akarom nézni*',
+    body: `
+In a plain sentence, the prefix of an infinitive jumps **in front of** *akar*, *tud*, *fog*, *kell*, *lehet*, *szeretne* and *szokott*. The three words are written apart.
+
+When *nem*, a question word or a focus takes that place, the prefix stays on its own verb.
+
+| when | example |
+| --- | --- |
+| plain | *Meg akarom nézni.* |
+| yes or no | *Meg akarod nézni?* |
+| after *nem* | *Nem akarom megnézni.* |
+| after a question word | *Mikor akarod megnézni?* |
+| after a focus | *Csak ezt akarom megnézni.* |
+
+Verbs with a stress of their own never part the prefix from the infinitive. They include *szeret*, *utál*, *sikerül* and *elfelejt*: *Sikerült megjavítani.*`,
+    examples: [
+      ['Ki kell tölteni az űrlapot.', 'The form has to be filled in.'],
+      ['Meg tudná ismételni?', 'Could you repeat it?'],
+      ['Hol kell átszállni?', 'Where does one have to change?'],
+      ['Elfelejtettem aláírni.', 'I forgot to sign it.'],
+    ],
+    mistake:
+      'Moving the prefix after *nem* too. Say *Nem tudok elmenni*, not ~~Nem el tudok menni~~.',
+  },
+  {
+    id: 'aspect',
+    title: 'Doing and getting done',
+    summary: '*írtam* · *megírtam*',
+    body: `
+Hungarian has one past tense, and a prefix does the work of several English ones. The bare verb tells of the **activity**. With a prefix it tells of the **result**.
+
+| activity | result |
+| --- | --- |
+| *ír*, is writing | *megír*, gets written |
+| *olvas*, is reading | *elolvas*, reads through |
+| *eszik*, is eating | *megeszik*, eats up |
+| *tanul*, studies | *megtanul*, masters |
+
+An activity lasts **for** a time, *egy óráig*. A result is reached **in** a time, *egy óra alatt*. In the present, a verb with such a prefix often means the future: *Megírom*, “I will write it.”
+
+On a verb for a state, the prefix marks its **start**: *alszik* is “sleeps” and *elalszik* is “falls asleep”; *tud* is “knows” and *megtud* is “finds out”.`,
+    examples: [
+      ['Egész este a levelet írtam.', 'I was writing the letter all evening.'],
+      ['Egy óra alatt megírtam a levelet.', 'I wrote the letter in an hour.'],
+      ['Megszerettem Budapestet.', 'I have come to love Budapest.'],
+      ['A gyerek végre elaludt.', 'The child has fallen asleep at last.'],
+    ],
+    mistake:
+      'Taking *meg-* for a sign of the past. “I studied for two hours” is *Két óráig tanultam*, not ~~Két óráig megtanultam~~.',
   },
 ];

@@ -6,7 +6,7 @@ The dictionary form, with no case ending. It is used for the **subject**, and be
 
 ## The plural
 
-Add *-k* after a vowel, and usually *-ok/-ek/-ök* after a consonant. A case ending comes after it.
+Add *-k* after a vowel, and usually *-ok/-ek/-ök* after a consonant. A final a or e lengthens, and some nouns change their stem or take *-ak*. A case ending comes after it.
 
 {{decline nominative.pl: autó, alma, asztal, kert, gyümölcs, ház}}`,
     examples: [
@@ -24,8 +24,8 @@ Add *-k* after a vowel, and usually *-ok/-ek/-ök* after a consonant. A case end
 The **direct object** takes *-t*.
 
 - After a vowel, add *-t*. A final a or e lengthens.
-- After a vowel plus l, r, n, ny, j, ly, s, sz, z or zs, most nouns add a bare *-t*.
-- Other nouns use the linking vowel of their plural.
+- After a vowel plus l, r, n, ny, j, ly, s, sz, z or zs, most nouns add a bare *-t*. Lowering nouns do not, nor those whose stem changes: *tejet*, *fejet*, *helyet*, *házat*, *vizet*, *cukrot*.
+- Other nouns use the linking vowel of their plural. A few need none after two consonants: *pénzt*.
 - After a plural, the ending is always *-at/-et*.
 
 {{decline accusative accusative.pl: autó, alma, asztal, kert, gyümölcs, ház, víz}}
@@ -64,7 +64,7 @@ The pronouns are *nekem*, *neked*, *neki*, *nekünk*, *nektek*, *nekik* and *Ön
     body: `
 **With** a person or a tool, and **by** a means of transport.
 
-After a consonant the **v** turns into that consonant. A two-part letter doubles its first part, and a letter is never written three times.
+After a consonant the **v** turns into that consonant. A two-part letter doubles its first part, and a letter is never written three times. After a vowel the v stays, and a final a or e lengthens.
 
 {{decline instrumental instrumental.pl: autó, vonat, busz, kéz, lány, toll}}
 

@@ -34,7 +34,7 @@ Stems in **st** and **szt** end in t, so they are not sibilant: *festesz*, *fest
     body: `
 These verbs end in *-ik* in the indefinite present *ő* form, which is the one in the dictionary. Take it off before you add anything else, and ignore it for harmony.
 
-In careful speech the *én* form of most ends in *-om/-em/-öm*, even with no object. The ordinary *-ok/-ek/-ök* is common in conversation, and a few verbs prefer it: *hazudok*.
+In careful speech the *én* form of most ends in *-om/-em/-öm*, even with no object. The ordinary *-ok/-ek/-ök* is common in conversation, and some verbs prefer it: *hazudok*, *válok*, *tűnök*.
 
 {{conjugate present indefinite: lakik, dolgozik}}
 
@@ -65,6 +65,8 @@ When a stem ends in **two consonants**, or in a **long vowel plus t**, a vowel g
 ## Exceptions
 
 *áll*, *száll* and *lát* need no linking vowel: *állni*, *szállnak*, *látsz*.
+
+Verbs with a changing stem add these endings to their fuller one: *aludni*, *fürödni*, *emlékezni*.
 
 A few verbs allow both in some forms: *mondasz* or *mondsz*.`,
     examples: [

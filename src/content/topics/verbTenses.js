@@ -19,7 +19,7 @@ Every tense has two sets of endings. The **object** of the verb chooses between 
 ## Indefinite
 
 - No object at all.
-- A bare noun, or one with *egy* or a number: *két házat*.
+- A noun with no article and no owner, or with *egy* or a number: *két házat*.
 - *mit*, *kit*, *valamit*, *semmit*, *mindent*.
 - “Me”, “us” and the familiar “you”: *engem*, *minket*, *téged*, *titeket*.
 
@@ -43,7 +43,7 @@ When the subject is *én* and the object is *téged* or *titeket*, the ending is
     title: 'Present',
     summary: '*tanulok* · *kérsz* · *ülnek*',
     body: `
-One tense covers “I wait” and “I am waiting”, and often the near future too. The dictionary form is the indefinite *ő* form.
+One tense covers “I wait” and “I am waiting”, and often the near future too. The dictionary form is the indefinite *ő* form. Verbs in *-ik*, in s, sz or z, and in two consonants or *-ít* differ a little, and have pages of their own.
 
 The formal *Ön* takes the *ő* form, and *Önök* the *ők* form. The pronoun is left out unless it is stressed.
 
@@ -53,7 +53,7 @@ The formal *Ön* takes the *ő* form, and *Önök* the *ők* form. The pronoun i
 
 ## Definite
 
-Back verbs have a **j** in four persons. Front verbs have it only for *mi*.
+Back verbs have a **j** in four persons. Front verbs have it only for *mi*. After s, sz or z it copies that sound: *olvassa*, *nézzük*.
 
 {{conjugate present definite: vár, kér, küld}}`,
     examples: [
@@ -79,11 +79,11 @@ A front verb takes the front shape of each ending.
 
 ## Short sign or long
 
-1. **Always short:** stems that end in a vowel plus l, r, n, ny, j or ly, and most longer ones in *-ad/-ed*.
-2. **Long only in the indefinite** *ő* **form:** most other verbs, including *lát* and *mond*.
-3. **Always long:** stems in *-ít*, most that end in two consonants, and most one-syllable stems in t.
+1. **Always short:** stems that end in a vowel plus l, r, n, ny, j or ly, most longer ones in *-ad/-ed*, and *áll* and *száll*.
+2. **Long only in the indefinite** *ő* **form:** most other verbs, including longer ones in *-at/-et*, and *lát*, *mond*, *kezd*, *küld*, *hord*, *fogad* and *enged*.
+3. **Always long:** stems in *-ít*, most that end in two consonants, and one-syllable stems in t other than *lát*: *futottam*, *nyitottam*, *sütöttem*.
 
-{{forms past.indefinite.1sg past.indefinite.3sg: tanul, marad, ad, lát, tanít, ért, fut}}
+{{forms past.indefinite.1sg past.indefinite.3sg: tanul, marad, ad, lát, tanít, ért, fut, nyit}}
 
 A vowel-final stem takes *-tt*: *nőtt*, *lőtt*.`,
     examples: [
@@ -166,6 +166,7 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
 - After a short vowel, t and j become **ss**. They do in *lát* and *bocsát* too.
 - After a long vowel or a consonant, t and j become **ts**.
 - But **st** gives **ss**, and **szt** gives **ssz**.
+- The irregular verbs have stems of their own: *menjen*, *jöjjön*, *egyen*.
 
 {{forms imperative.indefinite.2sg imperative.definite.2sg: olvas, néz, szeret, lát, tanít, tart, fest, választ}}
 
@@ -184,11 +185,11 @@ The sign is **j**. It makes commands and requests, “let’s” with *mi*, and 
     title: 'Infinitive, must and may',
     summary: '*várni* · *várnom kell* · *várhat*',
     body: `
-The infinitive is the stem plus *-ni*. After two consonants or a long vowel plus t, it is usually *-ani/-eni*. It follows verbs such as *akar*, *tud* and *szeret*.
+The infinitive is the stem plus *-ni*. After two consonants or a long vowel plus t, it is *-ani/-eni*, except in *állni*, *szállni* and *látni*. It follows verbs such as *akar*, *tud* and *szeret*.
 
 ## Must: the personal infinitive
 
-With *kell* and other impersonal words, the infinitive takes the person. A named person takes *-nak/-nek*.
+With *kell* and other impersonal words, the infinitive takes the person. A named person takes *-nak/-nek*. *kell* itself changes only for tense: *kellett*, “had to”, and *kellene*, “should”.
 
 {{conjugate personalInfinitive: vár, kér, ül}}
 
