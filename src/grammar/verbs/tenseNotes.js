@@ -25,9 +25,9 @@ function plainEnding({ cell, form, word }) {
   return `${who} the ending is ${affix(ending)}, whose **j** changes here: ${word}.`;
 }
 
-/** For a word that a verb makes, from what it says. No reference page tells of these. */
-const wordNote = (says) => [
-  null,
+/** For a word that a verb makes, from what it says. */
+const wordNote = (says, pageId = 'participles') => [
+  pageId,
   ({ form, word }) => `${affix(form.link + form.mark + form.ending)} ${says}: ${word}.`,
 ];
 
@@ -68,7 +68,7 @@ const TENSE_NOTES = {
   adverbialParticiple: wordNote('says in what state something is, or how something is done'),
   possible: wordNote('says that it can be done, like English "-able"'),
   impossible: wordNote('says that it cannot be done'),
-  verbalNoun: wordNote('makes a noun for the action'),
+  verbalNoun: wordNote('makes a noun for the action', 'word-building'),
 };
 
 // These notes name the ending themselves.

@@ -45,10 +45,11 @@ const numberItems = (name, sort) => (level) =>
     fields: (random) => numberFields(sort, value, level, random),
   }));
 
-function topic(id, title, itemsAt, [first, second, third]) {
-  const common = { topicId: id, isByEar: true, instruction: 'Choose what you hear' };
+function topic([id, pageId], title, itemsAt, [first, second, third]) {
+  const common = { topicId: id, pageId, isByEar: true, instruction: 'Choose what you hear' };
   return {
     id,
+    pageId,
     group: 'Listening',
     title,
     isByEar: true,
@@ -62,22 +63,22 @@ function topic(id, title, itemsAt, [first, second, third]) {
 }
 
 export const HEARING_TOPICS = [
-  topic('hear-sounds', 'Words that sound alike', soundItems, [
+  topic(['hear-sounds', 'pronunciation'], 'Words that sound alike', soundItems, [
     'Vowels, short and long.',
     'Consonants.',
     'Long consonants, and endings.',
   ]),
-  topic('hear-numbers', 'Numbers by ear', numberItems('number', NUMBERS), [
+  topic(['hear-numbers', 'numbers'], 'Numbers by ear', numberItems('number', NUMBERS), [
     'Up to 99.',
     'Hundreds, and years.',
     'Thousands, as in prices.',
   ]),
-  topic('hear-dates', 'Dates by ear', numberItems('date', DATES), [
+  topic(['hear-dates', 'dates'], 'Dates by ear', numberItems('date', DATES), [
     'A month and a day.',
     '“On” a day.',
     'With the year.',
   ]),
-  topic('hear-times', 'Times by ear', numberItems('time', TIMES), [
+  topic(['hear-times', 'clock'], 'Times by ear', numberItems('time', TIMES), [
     'Hours and half hours.',
     'Quarters.',
     'The 24-hour clock.',

@@ -3,7 +3,7 @@ import { buildQuestion } from './build.js';
 
 const TOPIC_ID = 'word-order';
 
-function itemOf({ level, note, pageId }, { id, en, about, orders }) {
+function itemOf({ level, note, pageId = TOPIC_ID }, { id, en, about, orders }) {
   const key = `order:${id}`;
   const fields = { id: key, topicId: TOPIC_ID, level, pageId, prompt: en, orders };
   return { key, build: () => buildQuestion({ ...fields, ruleNote: note.replace('{}', about) }) };
@@ -11,6 +11,7 @@ function itemOf({ level, note, pageId }, { id, en, about, orders }) {
 
 export const WORD_ORDER = {
   id: TOPIC_ID,
+  pageId: TOPIC_ID,
   group: 'Sentences',
   title: 'Word order',
   isBuilt: true,

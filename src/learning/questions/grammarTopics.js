@@ -11,8 +11,11 @@ import {
 } from './nounCells.js';
 import { nounFormKey, nounFormQuestion } from './nounForms.js';
 import { nounSentenceItems } from './nounSentences.js';
+import { NUMBER_TOPICS } from './numberTopics.js';
 import { prefixMeaningItems, prefixSplittingItems } from './prefixQuestions.js';
 import { makeTopic, writtenItems } from './topic.js';
+import { VERB_WORD_TOPICS } from './verbWordTopics.js';
+import { WORD_TOPICS } from './wordTopics.js';
 
 const writtenFor =
   (source, { level }) =>
@@ -98,6 +101,9 @@ export const GRAMMAR_TOPICS = [
       pageId: 'harmony',
     }),
   ),
+  ...VERB_WORD_TOPICS,
+  ...WORD_TOPICS,
+  ...NUMBER_TOPICS,
   ...WRITTEN_TOPICS.map(({ questions, ...fields }) =>
     makeTopic(fields, (place) => writtenItems(questions, place)),
   ),

@@ -35,7 +35,7 @@ test('there is a topic for each case, all cases, possessives, prefixes, declensi
 
 describe.each(GRAMMAR_TOPICS)('$title', (topic) => {
   // -ul/-ül is natural on few nouns, so it only fills the shortest drill.
-  const quota = /^(case-(?!essive)|possessives$|prefixes|harmony)/.test(topic.id) ? 30 : 10;
+  const quota = /^(case-(?!essive)|possessives$|prefixes(-splitting)?$|harmony)/.test(topic.id) ? 30 : 10;
 
   test.each(LEVELS)(`has at least ${quota} questions at level %i, and no key twice`, (level) => {
     const keys = topic.pool(level).map(({ key }) => key);

@@ -142,6 +142,11 @@ export const VERB_TOPICS = [
     changes: 'stem',
     reach: CLASS_REACH,
   }),
+  classTopic('commands', 'Irregular commands', {
+    hasVerb: isIrregular,
+    tenses: () => ['imperative'],
+    hasCell: startsIndefinite,
+  }),
   tenseTopic('present', 'Present'),
   tenseTopic('past', 'Past'),
   tenseTopic('conditional', 'Conditional'),
@@ -167,6 +172,16 @@ export const VERB_TOPICS = [
     hasCell: ({ tense, object, person }) =>
       object === 'you' ||
       !['past 1sg', 'conditional 1pl', 'conditional 2pl'].includes(`${tense} ${person}`),
+    hasSentence: ({ objectWords }) => Boolean(objectWords),
+  }),
+  verbTopic({
+    id: 'verbs-lak',
+    group: 'Objects',
+    title: 'I … you',
+    hasVerb: (verb) => verb.transitivity === 'normal' && verb.takesPerson,
+    tenses: (level) => ['present', 'past', 'conditional'].slice(0, level),
+    // The ordinary forms are asked too, or the ending would give the answer away.
+    hasCell: ({ person }) => person === '1sg',
     hasSentence: ({ objectWords }) => Boolean(objectWords),
   }),
 ];

@@ -20,17 +20,14 @@ const TOOLS = [
 ];
 
 const TOPICS = [
-  [
-    'Vowel harmony',
-    '*házban* · *kertben* · *tükörhöz*',
-    'musical-notes',
-    ['Topic', { pageId: 'harmony' }],
-  ],
+  ['Sounds and harmony', '*házban* · *kertben* · *tükörhöz*', 'musical-notes', list('sound')],
   ['Verbs', 'definite or not, tenses, commands', 'git-branch', list('verb')],
   ['Cases', '*-ban*, *-ra*, *-hoz* and 15 more', 'location', list('case')],
-  ['Declensions', '*ház*, *házak*, *házat*', 'grid', list('declension')],
+  ['Nouns and adjectives', '*házak*, *nagyobb*, *szépen*', 'grid', list('declension')],
   ['Verbal prefixes', '*meg-*, *el-*, *ki-*, *be-*', 'arrow-redo', list('prefix')],
-  ['Possessives', '*anyám*, *anyád*, *anyja*', 'people', list('possessive')],
+  ['Possessives and pronouns', '*anyám*, *enyém*, *nálam*', 'people', list('possessive')],
+  ['Numbers and time', '*három*, *fél három*, *harmadikán*', 'time', list('number')],
+  ['Sentences', 'questions, word order, clauses', 'chatbubbles', list('sentence')],
 ];
 
 export default function ReferenceScreen({ navigation }) {

@@ -15,12 +15,12 @@ export default function TopicScreen({ navigation, route }) {
   const page = useMemo(() => topicPage(pageId), [pageId]);
   useLayoutEffect(() => navigation.setOptions({ title: page.title }), [navigation, page]);
 
-  const drill = () => navigation.navigate('DrillSetup', { topicId: page.drillTopicId });
+  const drill = (topicId) => navigation.navigate('DrillSetup', { topicId });
   // A second drill would bury the one under way, and finishing it would abandon both.
   const footer = isOverDrill ? (
     <Button label="Back to the questions" onPress={() => navigation.goBack()} />
   ) : (
-    <Button label="Drill this" onPress={drill} />
+    <Button label="Drill this" onPress={() => drill(page.drillTopicId)} />
   );
 
   return (
@@ -43,6 +43,9 @@ export default function TopicScreen({ navigation, route }) {
       <Card tone="sheet">
         <RichText>{page.mistake}</RichText>
       </Card>
+      {page.earTopicId && !isOverDrill && (
+        <Button kind="secondary" label="Drill this by ear" onPress={() => drill(page.earTopicId)} />
+      )}
     </Page>
   );
 }
