@@ -1,3 +1,4 @@
+import { TOPIC_KINDS } from '../src/content/topics/index.js';
 import { kindTitle, topicPagesOf } from '../src/learning/topicPages.js';
 import { control, expect, openApp, press, test } from './fixtures.js';
 import { inspect } from './inspect.js';
@@ -37,7 +38,26 @@ test('a page shows its rule and tables, and leads to its drill', async ({ page }
   await expect(page.getByTestId('choice')).toHaveCount(4);
 });
 
-for (const kind of ['verb', 'case', 'declension', 'prefix', 'possessive']) {
+test('the search finds a page, and a part of a word leads to its own', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Look up any word');
+  await page.getByLabel('Search the dictionary').fill('comparative');
+  await expect(page.getByText('Comparison', { exact: true })).toBeVisible();
+  await inspect(page, 'search-pages');
+  await open(page, 'Comparison');
+  await inspect(page, 'topic-comparison');
+  await press(page, 'Drill this');
+  await page.getByRole('button', { name: /Change topic/ }).click();
+  await inspect(page, 'drill-topics');
+
+  await page.goto('/#/word/legszebbet');
+  await expect(page.getByRole('link', { name: /^leg/ }).first()).toBeVisible();
+  await inspect(page, 'word-parts');
+  await page.getByRole('list', { name: 'Parts' }).getByRole('link', { name: /^et/ }).click();
+  await expect(page).toHaveURL(/rule\/case-accusative/);
+});
+
+for (const kind of Object.keys(TOPIC_KINDS)) {
   test(`no table under ${kindTitle(kind)} breaks a word at 320 wide`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await openApp(page);

@@ -48,7 +48,11 @@ function verbColumn(name) {
   const [tense, object = null, person = null] = name.split('.');
   const who = object === 'you' ? 'I → you' : person && hungarian(PRONOUNS[person]);
   return {
-    heading: lines([TENSE_NAMES[tense] ?? describeCell({ tense }), object === 'definite' && object, who]),
+    heading: lines([
+      TENSE_NAMES[tense] ?? describeCell({ tense }),
+      object === 'definite' && object,
+      who,
+    ]),
     formsFor: (verb) => formsOf(verb, { tense, object, person }),
   };
 }

@@ -3,12 +3,13 @@
 import { PERSONAL_PRONOUNS } from '../content/nouns/pronouns.js';
 import { isShown, textOf } from '../grammar/form.js';
 import { listedNominals, nounCell, nounForms } from '../grammar/nouns/index.js';
+import { withoutTag } from '../grammar/nouns/nominal.js';
 import { tabledWords } from '../grammar/pronouns/tables.js';
 import { PERSONS } from '../grammar/verbs/index.js';
 
 /** Many of these words are nouns as well: a jó, az én. */
 export function wordNamed(lemma) {
-  const nominals = listedNominals(lemma);
+  const nominals = listedNominals(lemma).filter((nominal) => nominal.lemma === withoutTag(lemma));
   return nominals.find(({ partOfSpeech }) => partOfSpeech !== 'noun') ?? nominals[0];
 }
 

@@ -33,11 +33,11 @@ export const topicPagesOf = (kind) =>
     ...page,
   }));
 
+export const allTopicPages = () => Object.keys(TOPIC_KINDS).flatMap(topicPagesOf);
+
 /** A whole reference page, with its tables filled in. */
 export function topicPage(id) {
-  const found = Object.keys(TOPIC_KINDS)
-    .flatMap(topicPagesOf)
-    .find((page) => page.id === id);
+  const found = allTopicPages().find((page) => page.id === id);
   if (!found) return undefined;
   const { body, ...fields } = found;
   return { ...fields, bodyMarkdown: expandTables(body.trim()) };

@@ -1,12 +1,11 @@
-import { TOPIC_KINDS } from '../content/topics/index.js';
 import { PLACE_GRID } from '../grammar/nouns/index.js';
 import { explain } from '../grammar/verbs/index.js';
 import { LEVELS, topicById } from './questions/topics.js';
 import { sample, seededRandom } from './random.js';
-import { topicPage, topicPagesOf } from './topicPages.js';
+import { allTopicPages, topicPage } from './topicPages.js';
 
 const random = seededRandom(1);
-const PAGES = Object.keys(TOPIC_KINDS).flatMap(topicPagesOf);
+const PAGES = allTopicPages();
 
 const drilled = ({ drillTopicId }, level) => topicById(drillTopicId).pool(level);
 

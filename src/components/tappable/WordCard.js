@@ -94,7 +94,7 @@ export default function WordCard({ tapped, onLeave }) {
             </Hungarian>
           )}
         </View>
-        {parts.length > 1 && <ReadingParts parts={parts} />}
+        {parts.length > 1 && <ReadingParts parts={parts} reading={reading} onLeave={onLeave} />}
         <OtherLookUps tapped={tapped} />
         {Boolean(sentence.en) && (
           <AppText variant="small" color="mutedText">

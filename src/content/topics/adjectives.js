@@ -69,7 +69,8 @@ Languages, *rossz* and most adjectives in *-tlan/-tlen* take *-ul/-ül*: *magyar
       ['Hárman vagyunk.', 'There are three of us.'],
       ['Kétszer voltam Budapesten.', 'I have been to Budapest twice.'],
     ],
-    mistake: 'Using the adjective for “well”. Say *Jól vagyok*, not ~~Jó vagyok~~, which is “I am good”.',
+    mistake:
+      'Using the adjective for “well”. Say *Jól vagyok*, not ~~Jó vagyok~~, which is “I am good”.',
   },
   {
     id: 'word-building',
@@ -88,6 +89,7 @@ Most long words are short ones with suffixes. These are for taking a word apart:
 | *-ú/-ű* | “having such a” | *kék szemű*, blue-eyed |
 | *-beli* | “found in” | *városbeli*, of the town |
 | *-nyi* | an amount | *kanálnyi*, a spoonful of |
+| *-stul/-stül* | “and all” | *családostul*, with the whole family |
 | *-né* | “wife of” | *Kovácsné*, Mrs Kovács |
 | *-cska/-cske* | “little” | *felhőcske*, little cloud |
 
@@ -100,6 +102,7 @@ Read a compound from the **end**. Its last part says what it is, and chooses the
       ['A nagyapám szegedi volt.', 'My grandfather was from Szeged.'],
       ['Magyar állampolgárságot kérek.', 'I am applying for Hungarian citizenship.'],
     ],
-    mistake: 'Keeping a town’s capital letter before *-i*. Write *egy budapesti lakás*, not ~~egy Budapesti lakás~~.',
+    mistake:
+      'Keeping a town’s capital letter before *-i*. Write *egy budapesti lakás*, not ~~egy Budapesti lakás~~.',
   },
 ];

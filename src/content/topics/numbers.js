@@ -69,7 +69,8 @@ The months are *január*, *február*, *március*, *április*, *május*, *június
       ['1985. június 3-án születtem.', 'I was born on 3 June 1985.'],
       ['Augusztus huszadika nemzeti ünnep.', 'The twentieth of August is a national holiday.'],
     ],
-    mistake: 'Leaving out the ending for “its”. “On 5 May” is *május ötödikén*, not ~~május ötödiken~~.',
+    mistake:
+      'Leaving out the ending for “its”. “On 5 May” is *május ötödikén*, not ~~május ötödiken~~.',
     earTopicId: 'hear-dates',
   },
   {

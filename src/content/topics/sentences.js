@@ -27,7 +27,8 @@ A question word stands **right before the verb**, and the tune falls from it.
       ['Kivel él? A férjemmel.', 'Who do you live with? With my husband.'],
       ['Mit jelent ez a szó?', 'What does this word mean?'],
     ],
-    mistake: 'Parting the question word from its verb. Say *Hol lakik Anna?* and not ~~Hol Anna lakik?~~',
+    mistake:
+      'Parting the question word from its verb. Say *Hol lakik Anna?* and not ~~Hol Anna lakik?~~',
   },
   {
     id: 'negation',
@@ -188,8 +189,7 @@ The second half may begin with *akkor*, “then”. *bárcsak*, “if only”, a
       ['Ha szóltál volna, segítettem volna.', 'If you had told me, I would have helped.'],
       ['Miután megérkeztem, felhívtam.', 'After I arrived, I called her.'],
     ],
-    mistake:
-      'Copying the English past after “if”. “If I knew” is *ha tudnám*, not ~~ha tudtam~~.',
+    mistake: 'Copying the English past after “if”. “If I knew” is *ha tudnám*, not ~~ha tudtam~~.',
   },
   {
     id: 'official-style',
@@ -226,6 +226,7 @@ A letter opens with *Tisztelt*, “Dear”, and closes with *Tisztelettel*.`,
       ['A másolatot nyolc napon belül küldje el!', 'Send the copy within eight days.'],
       ['Kérdés esetén hívja a hivatalt!', 'If you have a question, call the office.'],
     ],
-    mistake: 'Giving your mother’s married name. *Anyja neve* asks for the name that she was born with.',
+    mistake:
+      'Giving your mother’s married name. *Anyja neve* asks for the name that she was born with.',
   },
 ];

@@ -45,13 +45,14 @@ A double consonant is held longer. In a two-part letter only the first part is d
       ['Egészségére!', 'To your health!'],
       ['Magyarul tanulok.', 'I am learning Hungarian.'],
     ],
-    mistake: 'Reading s as in English. *só*, “salt”, begins with “sh”, and *szó*, “word”, with “s”.',
+    mistake:
+      'Reading s as in English. *só*, “salt”, begins with “sh”, and *szó*, “word”, with “s”.',
     earTopicId: 'hear-sounds',
   },
   {
     id: 'alphabet',
     title: 'The alphabet',
-    summary: '*á* · *bé* · *cé* · *csé*',
+    summary: 'a · á · bé · cé · csé',
     body: `
 The alphabet has 44 letters. Nine are written with two or three characters, and each of those is spelt out as **one** letter.
 
@@ -61,11 +62,11 @@ A vowel is named by its sound. Say *rövid*, “short”, or *hosszú*, “long�
 | --- | --- |
 | a á b c cs | a, á, bé, cé, csé |
 | d dz dzs e é | dé, dzé, dzsé, e, é |
-| f g gy h | eff, gé, gyé, há |
+| f g gy h | ef, gé, gyé, há |
 | i í j k | i, í, jé, ká |
-| l ly m n ny | ell, elipszilon, emm, enn, enny |
+| l ly m n ny | el, el ipszilon, em, en, eny |
 | o ó ö ő p q | o, ó, ö, ő, pé, kú |
-| r s sz t ty | err, ess, essz, té, tyé |
+| r s sz t ty | er, es, esz, té, tyé |
 | u ú ü ű v | u, ú, ü, ű, vé |
 | w x y | dupla vé, iksz, ipszilon |
 | z zs | zé, zsé |
@@ -74,7 +75,7 @@ The letters q, w, x and y are found only in names and foreign words. For a doubl
     examples: [
       ['Hogy írják a nevét?', 'How is your name written?'],
       ['Betűzze, kérem!', 'Spell it, please.'],
-      ['Az első betű dupla vé.', 'The first letter is w.'],
+      ['Mi az első betű?', 'What is the first letter?'],
       ['A végén ipszilon van.', 'There is a y at the end.'],
     ],
     mistake:

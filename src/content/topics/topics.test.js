@@ -3,12 +3,11 @@ import { hungarianIn, misspelt } from '../../../test/spelling.js';
 import { CASES, STEM_CLASSES } from '../../grammar/nouns/index.js';
 import { ALL_CELLS, commonVerbs, explain } from '../../grammar/verbs/index.js';
 import { DRILL_TOPICS, topicById } from '../../learning/questions/topics.js';
-import { topicPage, topicPagesOf } from '../../learning/topicPages.js';
-import { TOPIC_KINDS } from './index.js';
+import { allTopicPages, topicPage } from '../../learning/topicPages.js';
+import { SYLLABUS } from '../lessons/index.js';
+import { PAGE_KEYWORDS } from './keywords.js';
 
-const IDS = Object.keys(TOPIC_KINDS)
-  .flatMap(topicPagesOf)
-  .map((page) => page.id);
+const IDS = allTopicPages().map((page) => page.id);
 const withoutPage = (ids) => [...new Set(ids)].filter((id) => !IDS.includes(id));
 const TEXT = expect.stringMatching(/\S/);
 
@@ -29,6 +28,20 @@ test('every drill, and every rule that explains a verb form, links to a page tha
   expect(withoutPage([...DRILL_TOPICS, ...rules].flatMap(({ pageId }) => pageId ?? []))).toEqual(
     [],
   );
+});
+
+test('every page that a lesson or a keyword names exists', () => {
+  const named = SYLLABUS.flatMap((unit) => unit.lessons).flatMap((lesson) => lesson.topicIds);
+  expect(withoutPage([...named, ...Object.keys(PAGE_KEYWORDS)])).toEqual([]);
+});
+
+test.each([
+  ['declension-lowering', 'tejet fejet helyet'],
+  ['verbs-past', 'futottam nyitottam'],
+  ['verbs-infinitive', 'állni kellett'],
+  ['prefixes-splitting', 'is mindenki mindig'],
+])('%s names what its rule would get wrong: %s', (id, words) => {
+  expect(hungarianIn(topicPage(id).bodyMarkdown)).toEqual(expect.arrayContaining(words.split(' ')));
 });
 
 test('at least 12 prefixes are explained', () => {

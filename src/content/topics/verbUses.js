@@ -17,7 +17,8 @@ The formal *Önt* is a definite object, and takes the definite form: *Várom Ön
       ['Nem láttalak titeket.', 'I did not see you (all).'],
       ['Meg foglak látogatni.', 'I will visit you.'],
     ],
-    mistake: 'Using the ordinary *én* form before *téged*. Say *Látlak téged*, not ~~Látom téged~~.',
+    mistake:
+      'Using the ordinary *én* form before *téged*. Say *Látlak téged*, not ~~Látom téged~~.',
   },
   {
     id: 'verbs-commands',

@@ -68,8 +68,11 @@ const TENSE_NOTES = {
   adverbialParticiple: wordNote('says in what state something is, or how something is done'),
   possible: wordNote('says that it can be done, like English "-able"'),
   impossible: wordNote('says that it cannot be done'),
+  undone: wordNote('says that it has not been done', 'word-building'),
   verbalNoun: wordNote('makes a noun for the action', 'word-building'),
 };
+
+export const tensePageId = (tense) => TENSE_NOTES[tense]?.[0];
 
 // These notes name the ending themselves.
 const ABOUT_THE_ENDING = ['ik', 'ikWithM', 'ikWithK', 'ikLiterary', 'sibilantL', 'shortCommand'];

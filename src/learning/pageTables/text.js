@@ -9,4 +9,3 @@ export function required(value, description) {
   if (!value) throw new Error(`A table asks for ${description}, which does not exist.`);
   return value;
 }
-

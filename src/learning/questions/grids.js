@@ -27,7 +27,8 @@ function gridQuestion(grid, cell, place, random) {
   const [answer, ...accepted] = grid.forms(cell);
   const shown = grid.shown?.(cell) ?? { prompt: grid.says(cell), promptLanguage: 'en' };
   const after = (change) => ({ ...cell, ...change });
-  const noteOn = (each) => `*${grid.forms(each)[0]}* is “${grid.says(each)}”.`;
+  const noteOn = (each) =>
+    `*${grid.forms(each)[0]}* is ${grid.names?.(each) ?? `“${grid.says(each)}”`}.`;
   const wrong = crossedChoices(
     {
       answer,
@@ -58,8 +59,8 @@ function gridQuestion(grid, cell, place, random) {
 
 /**
  * A grid gives `cells(level)`, and for a cell its `forms`, what it `says` in English, its `rule` and
- * the `changes` that lead to its rivals. It is asked from the English, unless it says what is `shown`.
- * It may add a `detail`, and `mistakes`.
+ * the `changes` that lead to its rivals. It is asked from the English, unless it says what is `shown` and
+ * `names` the cell instead. It may add a `detail`, and `mistakes`.
  */
 export const gridTopic = (fields, ...grids) =>
   makeTopic(fields, ({ topicId, level }) =>

@@ -34,7 +34,8 @@ const NUMBERS = {
     return kind === 'cardinal' ? withOtherWays(words, String(number)) : [words];
   },
   says: (cell) => englishFor(String(valueOf(cell)), cell.kind),
-  changes: (cell) => movesOn({ tens: around(cell.tens, 0, 9), units: around(cell.units, 0, 9) }, cell),
+  changes: (cell) =>
+    movesOn({ tens: around(cell.tens, 0, 9), units: around(cell.units, 0, 9) }, cell),
   rule: ({ kind }) =>
     kind === 'ordinal'
       ? 'Only the last part of a number takes the ordinal’s ending.'
@@ -65,34 +66,40 @@ const TIMES = {
     minute ? 'Quarters and halves look ahead to the next hour.' : 'A whole hour is named as it is.',
 };
 
-// The days of the holidays, and one of each shape of ending.
-const DAYS = { 1: [1, 2, 3, 5, 10], 2: [1, 4, 6, 15, 20], 3: [8, 12, 19, 21, 23, 30] };
+const DAYS = { 1: range(1, 10), 2: range(11, 20), 3: range(21, 31) };
+const daysBeside = (day) => Object.values(DAYS).find((days) => days.includes(day));
+
+const DATE_USES = ['nominative', 'when'];
 
 const DATES = {
   cells: (level) =>
     cellsOn({
       month: range(1, 12),
       day: DAYS[level],
-      case: level === 1 ? ['nominative'] : ['nominative', 'when'],
+      case: DATE_USES,
     }).filter((date) => !dateProblem(date)),
   forms: (cell) =>
     dateProblem(cell)
       ? []
       : withOtherWays(dateInWords(cell, cell.case), dateInDigits(cell, cell.case)),
   says: (cell) => (cell.case === 'when' ? 'on ' : '') + dateInEnglish(cell),
-  changes: (cell) =>
-    movesOn(
-      { day: around(cell.day, 1, 31), month: around(cell.month, 1, 12), case: ['nominative', 'when'] },
-      cell,
-    ),
+  // The months are so like the English ones that a wrong one would fool nobody.
+  changes: (cell) => movesOn({ day: daysBeside(cell.day), case: DATE_USES }, cell),
   rule: () => 'The month comes first, and the day is its ordinal with the ending for “its”.',
 };
 
 const topic = (id, title, grid, [first, second, third]) =>
-  gridTopic({ id, title, group: 'Numbers and time', captions: { 1: first, 2: second, 3: third } }, grid);
+  gridTopic(
+    { id, title, group: 'Numbers and time', captions: { 1: first, 2: second, 3: third } },
+    grid,
+  );
 
 export const NUMBER_TOPICS = [
   topic('numbers', 'Numbers', NUMBERS, ['Up to 39.', 'Up to 99, and ordinals.', 'Hundreds.']),
   topic('clock', 'The clock', TIMES, ['Hours and half hours.', 'Quarters.', '“At” a time.']),
-  topic('dates', 'Dates', DATES, ['A month and a day.', '“On” a day.', 'The longer days.']),
+  topic('dates', 'Dates', DATES, [
+    'The 1st to the 10th.',
+    'The 11th to the 20th.',
+    'The 21st to the 31st.',
+  ]),
 ];

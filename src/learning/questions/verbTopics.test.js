@@ -50,15 +50,21 @@ describe.each(VERB_TOPICS)('$title', (topic) => {
   test('no solver that knows no Hungarian gets over 45%', () => {
     expect(solversOver(45, sampled.get(topic))).toEqual([]);
   });
+});
 
-  test('it has 40 sentences or more, and from level 2 they are half of the longest drill', () => {
+// These two are corners of other topics, and have only their share of the sentences.
+const BROAD_TOPICS = VERB_TOPICS.filter(({ id }) => !['verbs-lak', 'verbs-commands'].includes(id));
+
+test.each(BROAD_TOPICS)(
+  '$title has 40 sentences, which from level 2 are half of a drill',
+  (topic) => {
     expect(new Set(sentencesOf(topic).map(({ key }) => key)).size).toBeGreaterThanOrEqual(40);
     for (const level of [2, 3]) {
       const drill = drillQuestions({ topic, level, length: 30, weights: new Map(), random });
       expect(drill.filter(({ id }) => id.startsWith('say:'))).toHaveLength(15);
     }
-  });
-});
+  },
+);
 
 test('over all verb topics, no solver gets over 33%', () => {
   expect(solversOver(33, [...sampled.values()].flat())).toEqual([]);

@@ -30,7 +30,7 @@ const POTENTIAL = {
   cells: (level) =>
     cellsOn({ word: upTo(level, ABLE_VERBS), tense: TENSES.slice(0, level), person: PERSONS }),
   forms: potentialForms,
-  says: ({ tense, person }) => `${ABLE[tense]}, for ${PRONOUNS[person]}`,
+  names: ({ tense, person }) => `the ${tense} for *${PRONOUNS[person]}*`,
   shown: ({ word, tense, person }) =>
     shownWith(word, `“${ABLE[tense]}” · *${PRONOUNS[person]}* · ${tense}`),
   changes: (cell) => movesOn({ person: PERSONS, tense: TENSES }, cell),

@@ -1,5 +1,6 @@
 // Adjectives, pronouns and postpositions.
 
+import { DEGREES } from '../../grammar/nouns/index.js';
 import { postpositionSet } from '../../grammar/pronouns/tables.js';
 import { PERSONS } from '../../grammar/verbs/index.js';
 import { glossFor } from '../dictionary/glosses.js';
@@ -12,34 +13,27 @@ const ADJECTIVES = [
   'boldog szomorú kényelmes udvarias türelmes óvatos világos',
 ];
 
-const DEGREE_WORDS = { comparative: 'more', superlative: 'most' };
-const DEGREES = Object.keys(DEGREE_WORDS);
+const DEGREE_WORDS = { comparative: '“more”', superlative: '“most”' };
 
-function adjectiveGrid(sides, asks, rule) {
-  const says = ({ degree, number, case: caseId }) =>
-    [DEGREE_WORDS[degree], caseId === 'adverb' ? '…-ly' : '…', number === 'pl' && 'ones']
+const termsOf = ({ degree = 'plain', number, case: caseId }) =>
+  [degree, caseId === 'adverb' ? 'adverb' : 'adjective', number === 'pl' && 'in the plural']
+    .filter(Boolean)
+    .join(' ');
+
+const adjectiveGrid = (sides, isAsked, rule) => ({
+  cells: (level) => cellsOn({ word: upTo(level, ADJECTIVES), ...sides }).filter(isAsked),
+  forms: ({ word, ...part }) => wordForms(word, part),
+  names: (cell) => `the ${termsOf(cell)}`,
+  shown: (cell) => ({
+    prompt: cell.word,
+    gloss: glossFor(cell.word, wordNamed(cell.word).partOfSpeech),
+    detail: [DEGREE_WORDS[cell.degree], cell.case === 'adverb' && 'how?', termsOf(cell)]
       .filter(Boolean)
-      .join(' ');
-  return {
-    cells: (level) => cellsOn({ word: upTo(level, ADJECTIVES), ...sides }).filter(asks),
-    forms: ({ word, ...part }) => wordForms(word, part),
-    says,
-    shown: (cell) => ({
-      prompt: cell.word,
-      gloss: glossFor(cell.word, wordNamed(cell.word).partOfSpeech),
-      detail: [
-        `“${says(cell)}”`,
-        cell.degree,
-        cell.case === 'adverb' ? 'adverb' : 'adjective',
-        cell.number === 'pl' && 'plural',
-      ]
-        .filter(Boolean)
-        .join(' · '),
-    }),
-    changes: (cell) => movesOn(sides, cell),
-    rule,
-  };
-}
+      .join(' · '),
+  }),
+  changes: (cell) => movesOn(sides, cell),
+  rule,
+});
 
 const COMPARISON = adjectiveGrid(
   { degree: DEGREES, number: ['sg', 'pl'] },
@@ -131,7 +125,8 @@ const POSTPOSITION_PERSONS = {
   forms: ({ word, person }) => postpositionForms(word, person),
   says: ({ word, person }) => `${RELATIONS[word]} ${WHOM[person]}`,
   // After is also behind, and so után is no rival to mögött.
-  changes: (cell) => movesOn({ word: ['alatt', 'előtt', 'mellett', 'nélkül'], person: PERSONS }, cell),
+  changes: (cell) =>
+    movesOn({ word: ['alatt', 'előtt', 'mellett', 'nélkül'], person: PERSONS }, cell),
   rule: () => 'A postposition takes its person as a noun takes its owner.',
 };
 

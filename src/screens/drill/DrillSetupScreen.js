@@ -19,23 +19,27 @@ const LEVEL_CAPTIONS = {
 
 const numbered = (values) => values.map((value) => ({ value, label: String(value) }));
 
-function TopicDialog({ topicId, onChoose, ...dialog }) {
-  return (
-    <Dialog hasCross title="Choose a topic" {...dialog}>
-      {TOPIC_GROUPS.map(({ title, topics }) => [
-        <AppText key="title" variant="label" color="heading">
-          {title}
-        </AppText>,
-        <Choices
-          key="topics"
-          label={title}
-          options={topics.map(({ id, title: label }) => ({ value: id, label }))}
-          value={topicId}
-          onChange={onChoose}
-        />,
-      ])}
-    </Dialog>
-  );
+/** One group is open at a time, at first the chosen topic's. */
+function TopicGroups({ topic, onChoose }) {
+  const [opened, setOpened] = useState(topic.group);
+  return TOPIC_GROUPS.map(({ title, topics }) => [
+    <MenuCard
+      key="title"
+      title={title}
+      aria-expanded={title === opened}
+      chevron={title === opened ? 'chevron-up' : 'chevron-down'}
+      onPress={() => setOpened(title === opened ? null : title)}
+    />,
+    title === opened && (
+      <Choices
+        key="topics"
+        label={title}
+        options={topics.map(({ id, title: label }) => ({ value: id, label }))}
+        value={topic.id}
+        onChange={onChoose}
+      />
+    ),
+  ]);
 }
 
 export default function DrillSetupScreen({ navigation, route }) {
@@ -93,12 +97,14 @@ export default function DrillSetupScreen({ navigation, route }) {
       >
         <AppText variant="small">{(topic.captions ?? LEVEL_CAPTIONS)[setup.level]}</AppText>
       </ChoiceCard>
-      <TopicDialog
+      <Dialog
+        hasCross
+        title="Choose a topic"
         visible={isChoosing}
-        topicId={setup.topicId}
-        onChoose={chooseTopic}
         onCancel={() => setIsChoosing(false)}
-      />
+      >
+        <TopicGroups topic={topic} onChoose={chooseTopic} />
+      </Dialog>
     </Page>
   );
 }

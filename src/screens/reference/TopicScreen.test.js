@@ -21,9 +21,18 @@ test('Drill this sets up the drill on the page’s topic', async () => {
   expect(screen.getByRole('button', { name: /Change topic/ })).toHaveTextContent(/Sibilant verbs/);
 });
 
+test('a page that has a drill by ear leads to that too', async () => {
+  await openApp();
+  await press(/^Numbers and time/);
+  await press(/^The clock/);
+  await press('Drill this by ear');
+  expect(screen.getByRole('button', { name: /Change topic/ })).toHaveTextContent(/Times by ear/);
+});
+
 test('without a Hungarian voice, a page says so and its speakers are disabled', async () => {
   device.voices = [{ identifier: 'english-voice', language: 'en-GB' }];
   await openApp();
+  await press(/^Sounds and harmony/);
   await press(/^Vowel harmony/);
   expect(await screen.findByText('Hungarian voice not installed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Audio: A házban vagyok.' })).toBeDisabled();

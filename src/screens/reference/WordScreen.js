@@ -23,7 +23,7 @@ export default function WordScreen({ route }) {
     <>
       {parts && (
         <Card tone="sheet">
-          <ReadingParts parts={parts} />
+          <ReadingParts parts={parts} reading={match.readings[0]} />
         </Card>
       )}
       <EntryCard match={match} />

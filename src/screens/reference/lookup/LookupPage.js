@@ -7,6 +7,7 @@ import TextField from '../../../components/TextField.js';
 import { didYouMean } from '../../../learning/search/didYouMean.js';
 import { search } from '../../../learning/search/index.js';
 import { verbOf } from '../../../learning/search/matches.js';
+import { pagesFor } from '../../../learning/search/pages.js';
 import { withRecent } from '../../../learning/search/recent.js';
 import { matchParams } from '../../../learning/search/wordIds.js';
 import { usePreference } from '../../../state/usePreference.js';
@@ -23,9 +24,14 @@ export default function LookupPage({ verbs, forLearning, Idle, ...field }) {
   const [, setRecent] = usePreference('recentLookups');
   const result = useSearch(typed, verbs);
 
-  function open(match) {
+  function openPage(pageId) {
     Keyboard.dismiss();
-    if (match.ending) return navigation.navigate('Topic', { pageId: match.ending.pageId });
+    navigation.navigate('Topic', { pageId });
+  }
+
+  function open(match) {
+    if (match.ending) return openPage(match.ending.pageId);
+    Keyboard.dismiss();
     setRecent((ids) => withRecent(ids, match));
     const params = matchParams(match);
     const verb = verbs && verbOf(match);
@@ -38,7 +44,11 @@ export default function LookupPage({ verbs, forLearning, Idle, ...field }) {
   }
 
   function openBest() {
-    const [best] = search(typed, { verbs }).matches;
+    const { matches } = search(typed, { verbs });
+    const [[best], [page]] = [matches, pagesFor(typed, matches)];
+    // A word of the dictionary comes before the page that it also names: clock.
+    if (page && (!best?.entry || best.via === 'partial' || /[ -]/.test(typed.trim())))
+      return openPage(page.id);
     const isCorrected = best?.via === 'guess' && didYouMean(typed).length > 0;
     if (best && !isCorrected) open(best);
   }
@@ -57,7 +67,13 @@ export default function LookupPage({ verbs, forLearning, Idle, ...field }) {
       {result.query.trim() === '' ? (
         <Idle onOpen={open} />
       ) : (
-        <Results result={result} forLearning={forLearning} onOpen={open} onCorrect={setTyped} />
+        <Results
+          result={result}
+          forLearning={forLearning}
+          onOpen={open}
+          onOpenPage={openPage}
+          onCorrect={setTyped}
+        />
       )}
     </Page>
   );
