@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { onForegroundChange } from '../device/foreground.js';
 import { startRecording } from '../device/recorder';
 import { useSpeech } from './SpeechProvider.js';
@@ -46,7 +47,7 @@ function createDeck(setStatus) {
 }
 
 /**
- * The learner's voice, kept only while the component is shown and the app is in front. `status` is
+ * The learner's voice, kept only while its screen is shown and the app is in front. `status` is
  * idle, starting, recording, recorded, refused or failed.
  */
 export function useRecording() {
@@ -54,7 +55,7 @@ export function useRecording() {
   const [status, setStatus] = useState('idle');
   const [deck] = useState(() => createDeck(setStatus));
 
-  useEffect(() => deck.discard, [deck]);
+  useFocusEffect(useCallback(() => deck.discard, [deck]));
 
   useEffect(() => {
     // The system's question about the microphone also takes the app out of the foreground.

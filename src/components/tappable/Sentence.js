@@ -13,9 +13,9 @@ const unbroken = (word) => word.replace(/(\d)-/, '$1-\u2060');
 /**
  * A sentence whose words can be tapped, for use inside a text. `onPick` gets `{ sentence, place }`.
  * To a keyboard or screen reader it is one link, so that it reads as prose: it opens its first word,
- * and the word's card steps on from there. `chosen` and `dotted` are places.
+ * and the word's card steps on from there. `chosen` and `dotted` are places, and `stressed` are words.
  */
-function Sentence({ sentence, chosen = NONE, dotted = NONE, onPick, style }) {
+function Sentence({ sentence, chosen = NONE, dotted = NONE, stressed = NONE, onPick, style }) {
   const styles = useStyles();
   const pieces = useMemo(() => piecesOf(sentence.hu), [sentence.hu]);
   const [first] = pieces;
@@ -43,6 +43,7 @@ function Sentence({ sentence, chosen = NONE, dotted = NONE, onPick, style }) {
               accessibilityLanguage={IN_HUNGARIAN.accessibilityLanguage}
               onPress={picker(place)}
               style={[
+                stressed.includes(word) && styles.stressed,
                 dotted.includes(place) && styles.dotted,
                 chosen.includes(place) && styles.chosen,
               ]}
@@ -64,5 +65,6 @@ const useStyles = themedStyles((colors) => ({
     textDecorationStyle: 'dotted',
     textDecorationColor: colors.accent,
   },
+  stressed: { color: colors.ending },
   chosen: { color: colors.text, backgroundColor: colors.hintTile, borderRadius: 4 },
 }));

@@ -4,7 +4,7 @@ import Sentence from './Sentence.js';
 import { PickContext } from './WordTaps.js';
 
 /** Hungarian inside a text that is inside WordTaps. */
-export default function TappableWords({ hu, en, isOwn, style }) {
+export default function TappableWords({ hu, en, isOwn, stressed, style }) {
   const pick = useContext(PickContext);
   const sentences = useMemo(() => {
     const texts = sentencesOf(hu);
@@ -13,7 +13,7 @@ export default function TappableWords({ hu, en, isOwn, style }) {
   return sentences.map((sentence, at) => (
     <Fragment key={at}>
       {at > 0 && ' '}
-      <Sentence sentence={sentence} onPick={pick} style={style} />
+      <Sentence sentence={sentence} stressed={stressed} onPick={pick} style={style} />
     </Fragment>
   ));
 }

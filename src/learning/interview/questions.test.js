@@ -41,6 +41,25 @@ test('each answer of the story has its question, and each other question its own
   expect(starts.filter((start) => !bank.some(({ id }) => id.startsWith(start)))).toEqual([]);
 });
 
+const STORED_IDS =
+  `askRepeat askSlower askLouder askOtherWords askMeaning winTime correctYourself notSure lostWord
+  stayInHungarian greeting sitDown howAreYou purpose appointment journey journeyTime findingUs
+  weather nervous cameAlone beenHere breakfast yesterday laterToday drink todaysDate weekday
+  tomorrow dayBefore month year season time passport form formHelp certificate translation
+  originals photo cv missingPaper nameDiffers contact criminalRecord signHere writeDate capitals
+  checkDetails readAloud wait camera phoneOff flag arms anthemPoet anthemMusic anthemLine appeal
+  holidays march august october stateForm parliament currency capital location neighbours rivers
+  capitalRiver lake peak plain counties districts cities population area sights conquest firstKing
+  mongols matthias mohacs kossuth szechenyi bridge unification trianon transition union petofi
+  poets novel composers inventions vitamin football dishes wine easter stNicholas anyQuestions
+  anythingToAdd notifying oath goodbye callHello callTime callLine callWhen callGoodbye`.split(
+    /\s+/,
+  );
+
+test('an id never changes, since marks and rewrites are stored by it', () => {
+  expect(questionBank().map(({ id }) => id)).toEqual(expect.arrayContaining(STORED_IDS));
+});
+
 test('all of it is rightly spelt', async () => {
   const written = askedOf({}).filter(({ answer }) => answer.isBundled);
   const texts = [

@@ -8,6 +8,7 @@ import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import Page from '../../components/Page.js';
 import Tap from '../../components/Tap.js';
+import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { hasOneAnswer } from '../../learning/interview/understanding.js';
 import { useInterview } from '../../state/useInterview.js';
@@ -44,7 +45,9 @@ function QuestionCard({ question, isOpen, onToggle }) {
           ))}
           <Cues cues={cues} />
           <Card tone="sheet">
-            <OwnAnswer answer={answer} />
+            <WordTaps>
+              <OwnAnswer answer={answer} />
+            </WordTaps>
           </Card>
         </>
       )}

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { deviceStore, press, restartApp, openTab, setClock } from '../../../test/app.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { deviceStore, openTab, press, restartApp, setClock, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { answerAll } from '../../../test/drilling.js';
 import { askedQuestion, markEach, openInterview } from '../../../test/rehearsing.js';
@@ -96,6 +96,17 @@ test('a question that tells of the story waits for leave to use an online voice'
   expect(device.spoken.filter(({ text }) => text.includes('férj'))).toEqual([]);
   await press('Allow');
   expect(said().text).toContain('férj');
+});
+
+test('an answer can be rewritten during a rehearsal, and its words can be tapped', async () => {
+  await openInterview();
+  await press('Mock interview');
+  await press('Show my answer');
+  await press('Edit: Your answer');
+  await type('Your answer, in Hungarian', 'Kezét csókolom!');
+  await press('Save');
+  fireEvent.press(await screen.findByText('csókolom'));
+  expect(await screen.findByText('csókol')).toBeOnTheScreen();
 });
 
 test('a phone call has no text, and says the answer', async () => {

@@ -3,22 +3,25 @@ import { Fragment } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
+import WordTaps from '../../components/tappable/WordTaps.js';
 import Title from '../../components/Title.js';
 import { cuesIn } from '../../learning/interview/questions.js';
+import { isOwn } from '../../learning/story/rewrites.js';
 import Passage from '../story/Passage.js';
 import Cues from './Cues.js';
 import SpokenWording from './SpokenWording.js';
-import { MARK_LABELS } from './wording.js';
+import { MARK_LABELS, shortestOf } from './wording.js';
 
 /** For a question that was not understood, its key words; for one that was, the answer to learn. */
 function Remedy({ mark, question }) {
   const { wordings, answer } = question;
   if (mark === 'notUnderstood') return <Cues cues={cuesIn(wordings[0], question)} />;
-  const passage = answer.rewrite ? { hu: answer.rewrite.text } : answer.short;
   return (
     <Card tone="sheet">
-      <Passage passage={passage} variant="body" isBundled={answer.isBundled && !answer.rewrite} />
-      {answer.isExample && !answer.rewrite && (
+      <WordTaps>
+        <Passage {...shortestOf(answer)} variant="body" />
+      </WordTaps>
+      {!isOwn(answer) && (
         <AppText variant="small" color="mutedText">
           An example, not your own facts.
         </AppText>
@@ -31,8 +34,8 @@ export default function ToWorkOn({ answers, canRepeat }) {
   const navigation = useNavigation();
   const missed = answers.filter(({ correct }) => !correct);
   const keys = missed.map(({ question }) => question.key);
-  const examples = answers.filter(
-    ({ question: { answer } }) => answer.isExample && !answer.isBundled && !answer.rewrite,
+  const hasExamples = answers.some(
+    ({ question: { answer } }) => !answer.isBundled && !isOwn(answer),
   );
   return (
     <Card>
@@ -61,7 +64,7 @@ export default function ToWorkOn({ answers, canRepeat }) {
           onPress={() => navigation.replace('Rehearsal', { mode: 'again', keys })}
         />
       )}
-      {canRepeat && examples.length > 0 && (
+      {canRepeat && hasExamples && (
         <>
           <AppText>Some of these answers were only examples. My story makes them yours.</AppText>
           <Button

@@ -9,15 +9,17 @@ import { NO_FOCUS_RING } from '../../components/layout.js';
 import Meter from '../../components/Meter.js';
 import Page from '../../components/Page.js';
 import Reaction from '../../components/Reaction.js';
+import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { startReadingAt } from '../../device/focus';
-import { spellOut } from '../../grammar/numbers/index.js';
+import { spokenOf } from '../../learning/story/phrases.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useRecording } from '../../state/useRecording.js';
 import OwnAnswer from '../story/OwnAnswer.js';
 import AskedCard from './AskedCard.js';
 import MarkButtons from './MarkButtons.js';
 import RecordButtons from './RecordButtons.js';
+import { shortestOf } from './wording.js';
 
 const KEPT_ABOVE = 170;
 
@@ -29,7 +31,9 @@ function RevealedAnswer({ answer, onLayout }) {
   return (
     <View onLayout={onLayout}>
       <Card ref={start} tabIndex={-1} testID="own-answer" tone="sheet" style={NO_FOCUS_RING}>
-        <OwnAnswer answer={answer} />
+        <WordTaps>
+          <OwnAnswer answer={answer} />
+        </WordTaps>
       </Card>
     </View>
   );
@@ -46,9 +50,9 @@ export default function TurnPage({ run, isCall, presentation }) {
   const hasNoText = isCall && !isVoiceMissing;
 
   function sayAnswer() {
-    const { rewrite, short, isBundled } = question.answer;
+    const { passage, isBundled } = shortestOf(question.answer);
     recording.hush();
-    speak(spellOut(rewrite?.text ?? short.hu), { isBundled: isBundled && !rewrite });
+    speak(spokenOf(passage), { isBundled });
   }
 
   // The marks and the button that reveals take each other's place under the finger.

@@ -14,3 +14,9 @@ export const titleOf = ({ mode, topicId }) =>
 export const readyText = ({ ready, total }) => `${ready} of ${total} ready`;
 
 export const UNDERSTANDING = { kind: 'interview', way: 'listen' };
+
+/** The learner's own wording or else the short answer, and whether any voice may say it. */
+export const shortestOf = ({ rewrite, short, isBundled }) => ({
+  passage: rewrite ? { hu: rewrite.text } : short,
+  isBundled: Boolean(isBundled) && !rewrite,
+});
