@@ -19,7 +19,7 @@ Hogy van? / Hogy érzi magát? / Hogy van ma, minden rendben?
 
 # purpose | What have you come about? | whyCitizen basis appointment plans
 Milyen ügyben jött? / Miben segíthetek? / Mi járatban van nálunk?
-> ügyben = on (what) business; segíthetek = can I help; mi járatban = what brings you
+> ügyben = on what business; segíthetek = can I help; mi járatban = what brings you
 - Szeretném beadni a honosítási kérelmemet. | I would like to hand in my application for naturalisation.
 + Elhoztam a szükséges iratokat. | I have brought the necessary papers.
 
@@ -130,7 +130,7 @@ Milyen hónap van most? / Melyik hónapban vagyunk? / Melyik hónapban járunk?
 
 # year | What year is it?
 Milyen évet írunk? / Melyik évben vagyunk? / Melyik évben járunk most?
-> évet írunk = the year is (we write); évben = in (which) year
+> évet írunk = the year is; évben = in which year
 - Most {year} van. | It is {year} now.
 + Tavaly {lastYear} volt. | Last year was {lastYear}.
 

@@ -63,7 +63,7 @@ Mit ünneplünk október 23-án? / Mire emlékezünk október 23-án? / Miért �
 
 # stateForm | What is Hungary's form of state?
 Mi Magyarország államformája? / Királyság vagy köztársaság Magyarország? / Milyen államformában működik az ország?
-> államformája = its form of state; államformában = in (what) form of state; köztársaság = republic
+> államformája = its form of state; államformában = in what form of state; köztársaság = republic
 - Magyarország köztársaság. | Hungary is a republic.
 + A törvényeket az Országgyűlés hozza. | The National Assembly makes the laws.
 
@@ -89,7 +89,7 @@ Mi Magyarország fővárosa? / Melyik város a magyar főváros? / Hogy hívják
 
 # location | Where is Hungary? | neighbours
 Hol fekszik Magyarország? / Európa melyik részén van Magyarország? / Hol található Magyarország a térképen?
-> fekszik = lies; részén = in (which) part; található = is found
+> fekszik = lies; részén = in which part; található = is found
 - Közép-Európában, a Kárpát-medencében. | In Central Europe, in the Carpathian Basin.
 + Nincs tengerpartja. | It has no coast.
 

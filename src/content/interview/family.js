@@ -13,7 +13,7 @@ Mikor született {who}? / Mi {who} születési dátuma? / Tudja, melyik évben s
 
 # partnerBirthplace | Where was {who} born?
 Hol született {who}? / Mi {who} születési helye? / Melyik településen született {who}?
-> hol = where; születési helye = place of birth; településen = in (which) town or village
+> hol = where; születési helye = place of birth; településen = in which town or village
 
 # partnerJob | What does {who} do?
 Mivel foglalkozik {who}? / Mi {who} foglalkozása? / Mit dolgozik {who}?

@@ -17,7 +17,7 @@ Mikor született {who}? / Melyik évben született {who}? / Tudja {who} szület�
 
 # ancestorBirthplace | Where was {who} born? | ancestorTownNow
 Hol született {who}? / Honnan [származik|származott] {who}? / Melyik településen született {who}?
-> hol = where; honnan = from where; településen = in (which) town or village
+> hol = where; honnan = from where; településen = in which town or village
 
 # ancestorTownNow | Which country is your ancestor's birthplace in today?
 Melyik országban van ma a felmenője szülőhelye? / Hová tartozik ma az a település, ahol a felmenője született? / A mai Magyarország területén van a felmenője szülőhelye?

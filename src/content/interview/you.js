@@ -17,7 +17,7 @@ Mikor született? / Mi a születési dátuma? / Megmondaná a születési idejé
 
 # birthPlace | Where were you born?
 Hol született? / Mi a születési helye? / Melyik településen született?
-> hol = where; születési helye = your place of birth; településen = in (which) town or village
+> hol = where; születési helye = your place of birth; településen = in which town or village
 
 # age | How old are you? | birthDate
 Hány éves? / Mennyi idős? / Megkérdezhetem az életkorát?

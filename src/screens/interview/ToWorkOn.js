@@ -9,6 +9,7 @@ import { cuesIn } from '../../learning/interview/questions.js';
 import { isOwn } from '../../learning/story/rewrites.js';
 import Passage from '../story/Passage.js';
 import Cues from './Cues.js';
+import ExampleNote from './ExampleNote.js';
 import SpokenWording from './SpokenWording.js';
 import { MARK_LABELS, shortestOf } from './wording.js';
 
@@ -21,11 +22,7 @@ function Remedy({ mark, question }) {
       <WordTaps>
         <Passage {...shortestOf(answer)} variant="body" />
       </WordTaps>
-      {!isOwn(answer) && (
-        <AppText variant="small" color="mutedText">
-          An example, not your own facts.
-        </AppText>
-      )}
+      <ExampleNote answer={answer} />
     </Card>
   );
 }

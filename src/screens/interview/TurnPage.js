@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import { useShield } from '../../components/DoubleTapShield.js';
 import Heading from '../../components/Heading.js';
-import { NO_FOCUS_RING } from '../../components/layout.js';
+import { column, NO_FOCUS_RING } from '../../components/layout.js';
 import Meter from '../../components/Meter.js';
 import Page from '../../components/Page.js';
 import Reaction from '../../components/Reaction.js';
@@ -15,13 +15,13 @@ import { startReadingAt } from '../../device/focus';
 import { spokenOf } from '../../learning/story/phrases.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useRecording } from '../../state/useRecording.js';
+import { useRevealed } from '../drill/useRevealed.js';
 import OwnAnswer from '../story/OwnAnswer.js';
 import AskedCard from './AskedCard.js';
+import ExampleNote from './ExampleNote.js';
 import MarkButtons from './MarkButtons.js';
 import RecordButtons from './RecordButtons.js';
 import { shortestOf } from './wording.js';
-
-const KEPT_ABOVE = 170;
 
 function RevealedAnswer({ answer, onLayout }) {
   const start = useRef(null);
@@ -45,7 +45,7 @@ export default function TurnPage({ run, isCall, presentation }) {
   const { isVoiceMissing, speak } = useSpeech();
   const recording = useRecording();
   const raiseShield = useShield();
-  const scroller = useRef(null);
+  const { scroller, onLayout } = useRevealed(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasNoText = isCall && !isVoiceMissing;
 
@@ -68,13 +68,9 @@ export default function TurnPage({ run, isCall, presentation }) {
     giveMark(given);
   }
 
-  // Only as far as keeps the buttons above it in sight, for comparing.
-  const scrollTo = ({ nativeEvent: { layout } }) =>
-    scroller.current?.scrollTo({ y: Math.max(0, layout.y - KEPT_ABOVE), animated: false });
-
   return (
     <Page
-      scrollRef={scroller}
+      scroll={false}
       footer={
         isRevealed ? (
           <MarkButtons onMark={mark} />
@@ -83,31 +79,43 @@ export default function TurnPage({ run, isCall, presentation }) {
         )
       }
     >
-      <Meter label="Questions answered" done={index} total={total} />
-      {presentation.voice && !hasNoText && (
-        <Card tone="sheet">
-          <Reaction presentation={presentation} isCompact />
-        </Card>
-      )}
-      <Heading>{isVoiceMissing ? 'Read' : 'Listen'}, then answer aloud</Heading>
-      {question.task && <AppText centred>{question.task}.</AppText>}
-      <AskedCard
-        question={question}
-        hasNoText={hasNoText}
-        isRevealed={isRevealed}
-        onSpeak={recording.hush}
-      />
-      <RecordButtons recording={recording} />
-      {isRevealed && !hasNoText && <RevealedAnswer answer={question.answer} onLayout={scrollTo} />}
-      {isRevealed && hasNoText && (
-        <Button kind="light" icon="volume-high" label="Hear my answer again" onPress={sayAnswer} />
-      )}
-      {isVoiceMissing && (
-        <AppText variant="small" centred>
-          There is no Hungarian voice, so the questions are written out.
-        </AppText>
-      )}
-      <VoiceNotice />
+      <ScrollView {...scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={column}>
+        <Meter label="Questions answered" done={index} total={total} />
+        {presentation.voice && !hasNoText && (
+          <Card tone="sheet">
+            <Reaction presentation={presentation} isCompact />
+          </Card>
+        )}
+        <Heading>{isVoiceMissing ? 'Read' : 'Listen'}, then answer aloud</Heading>
+        {question.task && <AppText centred>{question.task}.</AppText>}
+        <AskedCard
+          question={question}
+          hasNoText={hasNoText}
+          isRevealed={isRevealed}
+          onSpeak={recording.hush}
+        />
+        <RecordButtons recording={recording} />
+        {isRevealed && !hasNoText && (
+          <RevealedAnswer answer={question.answer} onLayout={onLayout} />
+        )}
+        {isRevealed && hasNoText && (
+          <>
+            <Button
+              kind="light"
+              icon="volume-high"
+              label="Hear my answer again"
+              onPress={sayAnswer}
+            />
+            <ExampleNote answer={question.answer} />
+          </>
+        )}
+        {isVoiceMissing && (
+          <AppText variant="small" centred>
+            There is no Hungarian voice, so the questions are written out.
+          </AppText>
+        )}
+        <VoiceNotice />
+      </ScrollView>
     </Page>
   );
 }
