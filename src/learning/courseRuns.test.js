@@ -5,7 +5,7 @@ import { grade, prepareQuestions } from './kinds/index.js';
 import { allUnits, lessonQuestions } from './lessons.js';
 import { seededRandom } from './random.js';
 
-const IDS = LESSONS.filter(({ dialogue }) => dialogue).map(({ id }) => id);
+const IDS = LESSONS.map(({ id }) => id);
 const contextOf = (seed, more) => ({
   weights: new Map(),
   canHear: true,

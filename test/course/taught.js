@@ -1,6 +1,6 @@
 // What a learner knows by each lesson, and what a text would ask of them beyond it.
 
-import { SYLLABUS } from '../../src/content/lessons/index.js';
+import { LESSONS } from '../../src/content/lessons/index.js';
 import { entryNamed } from '../../src/learning/lessonWords.js';
 import { expandTables } from '../../src/learning/paradigmTables.js';
 import { tokensOf } from '../../src/learning/search/query.js';
@@ -74,16 +74,29 @@ function routesTo(reading) {
 const unitsOf = (text) =>
   readSentence(tokensOf(text)).units.filter(({ isDoubtful, said }) => !isDoubtful && !said);
 
-/** A card gives the English of its words, and so teaches them. */
+/** Whether a word stands in `text` as part of one of these lessons' set phrases. */
+function inPhrases(lessons, text) {
+  const whole = ` ${withoutMarks(text)} `;
+  const words = lessons
+    .flatMap(({ phrases }) => phrases.map(([hungarian]) => withoutMarks(hungarian)))
+    .filter((phrase) => whole.includes(` ${phrase} `))
+    .flatMap((phrase) => phrase.split(' '));
+  return (typed) =>
+    plain(typed)
+      .split(' ')
+      .every((word) => words.includes(word));
+}
+
+/** A card gives the English of its words, and so teaches them. A set phrase teaches only itself. */
 const lemmasOnCards = (lesson) =>
   [...bodyOf(lesson).flatMap(hungarianIn), ...examplesOf(lesson)]
-    .flatMap(unitsOf)
+    .flatMap((text) => {
+      const isSet = inPhrases(lessonsUpTo(lesson.id), text);
+      return unitsOf(text).filter(({ typed }) => !isSet(typed));
+    })
     .flatMap(({ readings }) => readings.slice(0, 2).map(({ lemma }) => lemma));
 
-const lessonsUpTo = (id) => {
-  const lessons = SYLLABUS.flatMap((unit) => unit.lessons);
-  return lessons.slice(0, lessons.findIndex((lesson) => lesson.id === id) + 1);
-};
+const lessonsUpTo = (id) => LESSONS.slice(0, LESSONS.findIndex((lesson) => lesson.id === id) + 1);
 
 const knownIn = new WeakMap();
 
@@ -102,20 +115,11 @@ export function untaughtBy(id) {
   const listed = new Set(
     lessons.flatMap(({ words }) => words.map((name) => entryNamed(name)?.lemma)),
   );
-  const phrases = lessons.flatMap((lesson) =>
-    lesson.phrases.map(([hungarian]) => withoutMarks(hungarian)),
-  );
 
   return (text, { isGlossed = false } = {}) => {
-    const whole = ` ${withoutMarks(text)} `;
-    const inPhrases = phrases
-      .filter((phrase) => whole.includes(` ${phrase} `))
-      .flatMap((phrase) => phrase.split(' '));
+    const isSet = inPhrases(lessons, text);
     return unitsOf(text).flatMap(({ typed, readings }) => {
-      const isSet = plain(typed)
-        .split(' ')
-        .every((word) => inPhrases.includes(word));
-      if (isSet || listed.has(plain(typed))) return [];
+      if (isSet(typed) || listed.has(plain(typed))) return [];
       const isName = new RegExp(`[\\p{L},] ${typed}`, 'u').test(text) && /^\p{Lu}/u.test(typed);
       const lacks = (route) =>
         route.filter((need) => !known.has(need) && (isEnding(need) || !(isGlossed || isName)));

@@ -64,7 +64,7 @@ import wordOrder from './wordOrder.json' with { type: 'json' };
 import yourName from './yourName.json' with { type: 'json' };
 
 // In teaching order. A learner's progress is stored under these ids, so an id never changes.
-export const SYLLABUS = [
+export const UNITS = [
   {
     id: 'first-words',
     title: 'First words',
@@ -155,14 +155,9 @@ export const SYLLABUS = [
   },
 ];
 
-// A lesson joins the course once it has its cards.
-export const UNITS = SYLLABUS.map((unit) => ({
-  ...unit,
-  lessons: unit.lessons.filter(({ cards }) => cards.length > 0),
-})).filter(({ lessons }) => lessons.length > 0);
-
 export const LESSONS = UNITS.flatMap((unit) => unit.lessons);
 
+// The lessons of release 1.0, in which a pass opened the next of these.
 export const FIRST_RELEASE_ORDER = [
   'vowels',
   'consonants',

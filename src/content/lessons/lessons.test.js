@@ -1,13 +1,39 @@
 import { lessonFaults } from '../../../test/course/faults.js';
 import { untaughtBy } from '../../../test/course/taught.js';
-import { LESSONS } from './index.js';
+import { solversOver } from '../../../test/solvers.js';
+import { lessonQuestions } from '../../learning/lessons.js';
+import { topicPage } from '../../learning/topicPages.js';
+import { LESSONS, UNITS } from './index.js';
 
-test('there are at least 20 lessons, with distinct ids', () => {
-  expect(LESSONS.length).toBeGreaterThanOrEqual(20);
-  expect(new Set(LESSONS.map((lesson) => lesson.id)).size).toBe(LESSONS.length);
+const questionsOf = (lessons) => lessons.flatMap(({ id }) => lessonQuestions(id));
+const distinctIds = (items) => new Set(items.map(({ id }) => id)).size;
+
+test('there are at least 60 lessons, in named units that rise from A1 to B1 and say their goal', () => {
+  expect(LESSONS.length).toBeGreaterThanOrEqual(60);
+  expect(distinctIds(LESSONS)).toBe(LESSONS.length);
+  expect(distinctIds(UNITS)).toBe(UNITS.length);
+  expect(UNITS.map(({ stage }) => stage).join(' ')).toMatch(/^(A1 )+(A2 )+(B1 ?)+$/);
+  expect(UNITS.filter(({ title, goal }) => !title || !goal)).toEqual([]);
 });
 
-test.each(LESSONS.filter(({ dialogue }) => dialogue))(
+test('a beginner has phrases to say from the first lesson on', () => {
+  for (const { phrases } of LESSONS.slice(0, 3)) expect(phrases.length).toBeGreaterThan(1);
+});
+
+test('every page that a lesson or a question names exists', () => {
+  const pageIds = new Set([
+    ...LESSONS.flatMap(({ topicIds }) => topicIds),
+    ...questionsOf(LESSONS).map(({ pageId }) => pageId),
+  ]);
+  expect([...pageIds].filter((id) => id && !topicPage(id))).toEqual([]);
+});
+
+test('no blind solver gets over 33% of the course, or 45% of a unit', () => {
+  expect(solversOver(33, questionsOf(LESSONS))).toEqual([]);
+  expect(UNITS.flatMap(({ lessons }) => solversOver(45, questionsOf(lessons)))).toEqual([]);
+});
+
+test.each(LESSONS)(
   '$id is well formed, well spelt, fair, and uses nothing before it is taught',
   async (lesson) => expect(await lessonFaults(lesson)).toEqual([]),
 );

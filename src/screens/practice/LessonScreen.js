@@ -21,9 +21,7 @@ const cardsOf = (lesson) => [
     view: <LessonCard card={card} />,
   })),
   { title: 'New words', isSpoken: true, view: <LessonWords lesson={lesson} /> },
-  ...(lesson.dialogue
-    ? [{ title: 'Dialogue', isSpoken: true, view: <LessonDialogue {...lesson.dialogue} /> }]
-    : []),
+  { title: 'Dialogue', isSpoken: true, view: <LessonDialogue {...lesson.dialogue} /> },
 ];
 
 export default function LessonScreen({ navigation, route }) {
