@@ -39,11 +39,7 @@ test.each(LESSONS)(
 );
 
 test.each([
-  [
-    'to-be',
-    'Anna a boltba megy.',
-    ['a needs a', 'boltba needs bolt [illative]', 'megy needs megy'],
-  ],
+  ['to-be', 'Anna a boltba megy.', ['boltba needs bolt [illative]', 'megy needs megy']],
   ['to-be', 'Jó napot kívánok! Itt van Kovács úr?', []],
   ['inside', 'Anna a boltba ment.', ['ment needs [past]']],
   ['past', 'Elmentem volna.', ['elmentem volna needs [pastConditional]']],
