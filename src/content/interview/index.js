@@ -10,10 +10,11 @@
 
 import { DATE_AND_TIME, SMALL_TALK } from './arriving.js';
 import { GEOGRAPHY, SYMBOLS } from './country.js';
-import { CLOSING, DOCUMENTS, INSTRUCTIONS, RESCUE, TELEPHONE } from './desk.js';
+import { CLOSING, DOCUMENTS, INSTRUCTIONS, TELEPHONE } from './desk.js';
 import { CHILDREN, PARENTS, PARTNER } from './family.js';
 import { CULTURE, HISTORY } from './history.js';
 import { FREE_TIME, LANGUAGE, WORK } from './life.js';
+import { RESCUE } from './rescue.js';
 import { MOTIVES, ROOTS } from './roots.js';
 import { HOME, YOU } from './you.js';
 
