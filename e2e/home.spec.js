@@ -25,7 +25,10 @@ test('Drill setup offers every topic', async ({ page }) => {
 test('settings survive a reload', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
-  await press(page, '50', 'radio');
+  await page
+    .getByRole('radiogroup', { name: 'Daily goal' })
+    .getByRole('radio', { name: '50' })
+    .click();
   await press(page, 'Reset history');
   await inspect(page, 'reset-history');
   await press(page, 'Reset');

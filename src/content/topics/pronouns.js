@@ -115,7 +115,7 @@ Each stem keeps one shape, so there is nothing to harmonise. “On” has a stem
     body: `
 *ez* is “this” and *az* is “that”. Before a noun they need the article too, and **both** words take the plural and the case: *ezekben a házakban*.
 
-The **z** turns into the first consonant of the ending. It stays in *ezt* and *azt*, and before a vowel. In “with” it is usually the v that gives way.
+The **z** turns into the first consonant of the ending. It stays in *ezt* and *azt*, and before a vowel, except in *eddig* and *addig*. In “with” it is usually the v that gives way.
 
 {{cased: ez, az}}
 

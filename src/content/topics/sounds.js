@@ -10,17 +10,17 @@ Hungarian is read almost as it is written. The stress is always on the **first**
 
 An accent makes a vowel long, never stressed. Hold it steady, without the glide of English “day” and “go”.
 
-| short | long | sound |
-| --- | --- | --- |
-| a | | a very short “aw”, with the lips a little rounded |
-| | á | “ah”, with the mouth wide open |
-| e | | as in “bed” |
-| | é | the start of the vowel in “day” |
-| i | í | as in “see” |
-| o | ó | the start of the vowel in “more” |
-| ö | ő | say é, and round your lips |
-| u | ú | as in “moon” |
-| ü | ű | say “see”, and round your lips |
+| letter | sound |
+| --- | --- |
+| a | a very short “aw”, with the lips a little rounded |
+| á | “ah”, with the mouth wide open |
+| e | as in “bed” |
+| é | the start of the vowel in “day” |
+| i, í | as in “see” |
+| o, ó | the start of the vowel in “more” |
+| ö, ő | say é, and round your lips |
+| u, ú | as in “moon” |
+| ü, ű | say “see”, and round your lips |
 
 ## Consonants
 

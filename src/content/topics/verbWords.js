@@ -28,7 +28,7 @@ The past participle usually looks like the *ő* form of the past. All that belon
     title: 'Having it done',
     summary: '*csináltat* · *olvasgat* · *kezdődik*',
     body: `
-To **have** something done, add *-tat/-tet*. Most verbs of one syllable, and those that end in a consonant plus t, take *-at/-et*.
+To **have** something done, add *-tat/-tet*. Most verbs of one syllable, and those that end in a consonant plus t, take *-at/-et*. After a vowel plus t the ending stays whole: *süttet*.
 
 | does it | has it done |
 | --- | --- |

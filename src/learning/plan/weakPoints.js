@@ -10,7 +10,7 @@ export const MISTAKE_KINDS = {
   definiteness: { title: 'Definite or indefinite', topicId: 'verbs-definite' },
   sibilant: { title: 'Verbs in s, sz and z', topicId: 'verbs-sibilant' },
   ik: { title: 'Verbs in -ik', topicId: 'verbs-ik' },
-  wordOrder: { title: 'Word order', topicId: 'word-order', pageId: 'prefixes-splitting' },
+  wordOrder: { title: 'Word order', topicId: 'word-order', pageId: 'word-order' },
   person: { title: 'Who does it', usual: 'verbs-present' },
   tense: { title: 'Tense and mood', usual: 'verbs-past' },
   case: { title: 'Which case', usual: 'cases-all' },
@@ -20,9 +20,9 @@ export const MISTAKE_KINDS = {
   stem: { title: 'Stems that change', usual: 'declensions' },
   linkingVowel: { title: 'Linking vowels', usual: 'declensions' },
   assimilation: { title: 'Consonants that merge', usual: 'case-instrumental' },
-  accent: { title: 'Accents', usual: 'harmony', pageId: 'harmony', way: 'type' },
+  accent: { title: 'Accents', usual: 'harmony', pageId: 'pronunciation', way: 'type' },
   spelling: { title: 'Spelling', usual: 'harmony', way: 'type' },
-  hearing: { title: 'Listening', usual: 'hear-sounds', pageId: 'harmony', way: 'listen' },
+  hearing: { title: 'Listening', usual: 'hear-sounds', pageId: 'pronunciation', way: 'listen' },
   // With no topic, the vocabulary drill.
   meaning: { title: 'What words mean' },
 };
