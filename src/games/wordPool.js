@@ -24,7 +24,7 @@ let pool;
 
 function bundledPool() {
   if (!pool) {
-    const verbs = commonVerbs().slice(0, VERB_COUNT);
+    const verbs = commonVerbs(VERB_COUNT);
     const words = [
       ...verbs.map((verb) => ({ hu: verb.id, en: verbGloss(verb) })),
       ...sections.flatMap((section) => section.words),

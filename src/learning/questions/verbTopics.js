@@ -33,9 +33,7 @@ const formItem = (verb, cell, topic, level) => ({
 
 /** Evenly spread over the reach, so that each level brings new verbs. */
 function verbsWithin(reach, hasVerb, count) {
-  const verbs = commonVerbs()
-    .slice(0, reach)
-    .filter((verb) => isComplete(verb) && hasVerb(verb));
+  const verbs = commonVerbs(reach).filter((verb) => isComplete(verb) && hasVerb(verb));
   const step = Math.max(1, Math.floor(verbs.length / count));
   return verbs.filter((_, index) => index % step === 0);
 }
