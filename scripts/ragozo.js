@@ -1,9 +1,12 @@
 #!/usr/bin/env node
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { answer } from './commands/answer.js';
 import { InputError } from './commands/InputError.js';
 import { inputIn, inputLines } from './commands/inputLines.js';
+import { createThreads } from './commands/threads.js';
 
 const HELP = `Usage: ragozo COMMAND [OPTION]... [WORD]...
 
@@ -24,6 +27,7 @@ print the questions of every topic.
 Options:
   --tsv       print tab-separated rows with no header, the input first
   --by-rule   conjugate from the word's shape alone, ignoring the lexicon
+  --threads N how many threads analyse and find --tsv may give a long list (up to 4)
   -h, --help  print this help
 
 Exit status: 0 on success, 1 if some input was refused, 2 for a mistake in the command.`;
@@ -41,9 +45,13 @@ const COMMANDS = [
 ];
 // These load only what their rows need.
 const BULK_MODULES = { conjugate: 'conjugateTsv' };
+// These have many inputs and short answers, which are worked out a batch at a time.
+const BATCHED = ['analyse', 'find'];
+const MOST_THREADS = 4;
 const OPTIONS = {
   tsv: { type: 'boolean' },
   'by-rule': { type: 'boolean' },
+  threads: { type: 'string' },
   help: { type: 'boolean', short: 'h' },
 };
 
@@ -62,21 +70,9 @@ function readArguments() {
   if (values['by-rule'] && name !== 'conjugate') {
     throw new InputError('--by-rule belongs to the conjugate command');
   }
-  return { name, words, options: { tsv: !!values.tsv, byRule: !!values['by-rule'] } };
-}
-
-/** Text from a command's `describe` or its `rows` of columns, or its `tsvBytes`, one a character. */
-function answer(command, input, options) {
-  if (!options.tsv) return `${command.describe(input, options)}\n\n`;
-  if (input.includes('\t')) throw new InputError('Give one input per line, with no tabs.');
-  if (command.tsvBytes) return command.tsvBytes(input, options);
-  let text = '';
-  for (const row of command.rows(input, options)) {
-    text += input;
-    for (const column of row) text += `\t${column ?? ''}`;
-    text += '\n';
-  }
-  return text;
+  if (!/^[1-9]\d*$/.test(values.threads ?? 1)) throw new InputError('--threads takes a number');
+  const threads = Math.min(values.threads ?? availableParallelism(), MOST_THREADS);
+  return { name, words, options: { tsv: !!values.tsv, byRule: !!values['by-rule'], threads } };
 }
 
 const quoted = (input) => `"${input.length > 90 ? `${input.slice(0, 80)}…` : input}"`;
@@ -99,27 +95,35 @@ async function run({ name, words: given, options }) {
     if (!hasRoom) await once(process.stdout, 'drain');
   }
 
-  for await (const lines of isPiped ? inputLines(process.stdin) : [words]) {
-    try {
-      for (const line of lines) {
-        number += 1;
-        const input = isPiped ? inputIn(line, number) : line.trim();
-        if (isPiped && input === '') continue;
-        try {
-          output += answer(command, input, options);
-        } catch (error) {
-          if (!(error instanceof InputError)) throw error;
-          await flush();
-          console.error(
-            `ragozo: ${isPiped ? `line ${number}: ` : ''}${quoted(input)}: ${error.message}`,
-          );
-          process.exitCode = 1;
-        }
-        if (output.length >= WRITE_LENGTH) await flush();
+  async function answerLines(lines, answers) {
+    for (const [at, line] of lines.entries()) {
+      number += 1;
+      const input = isPiped ? inputIn(line, number) : line.trim();
+      if (isPiped && input === '') continue;
+      try {
+        output += answers?.[at] ?? answer(command, input, options);
+      } catch (error) {
+        if (!(error instanceof InputError)) throw error;
+        await flush();
+        console.error(
+          `ragozo: ${isPiped ? `line ${number}: ` : ''}${quoted(input)}: ${error.message}`,
+        );
+        process.exitCode = 1;
       }
-    } finally {
+      if (output.length >= WRITE_LENGTH) await flush();
+    }
+  }
+
+  const threads =
+    options.tsv && BATCHED.includes(name) ? createThreads(name, command, options) : null;
+  try {
+    for await (const lines of isPiped ? inputLines(process.stdin) : [words]) {
+      await answerLines(lines, await threads?.answerAll(lines.map((line) => line.trim())));
       await flush();
     }
+  } finally {
+    threads?.stop();
+    await flush();
   }
 }
 

@@ -48,6 +48,15 @@ test('a refused line is named, and the others are still answered', () => {
   });
 });
 
+test('threads keep a long list’s answers in order, and name its refused line', () => {
+  const words = Array(1100).fill(['ment', 'házban', 'a', 'kertek']).flat();
+  const input = words.with(4000, 'x'.repeat(81)).join('\n');
+  const shared = ragozo(['analyse', '--tsv', '--threads', '3'], input);
+  expect([...new Set(shared.lines.map((line) => line.split('\t')[0]))]).toEqual(words.slice(0, 4));
+  expect(shared.stderr).toMatch(/^ragozo: line 4001: [^\n]+\n$/);
+  expect(shared).toEqual(ragozo(['analyse', '--tsv', '--threads', '1'], input));
+});
+
 test.each([
   [['conjugat', 'olvas'], '', /no command "conjugat"/],
   [['find', '--csv'], '', /no option "csv"/],
