@@ -5,7 +5,7 @@ import { lessonQuestions, unitById } from './lessons.js';
 import { sample, shuffle } from './random.js';
 import { selectQuestions } from './selection.js';
 
-export const LESSON_LENGTH = 10;
+const LESSON_LENGTH = 10;
 export const TEST_LENGTH = 20;
 
 const isMade = ({ kind }) => kind === 'type' || kind === 'build';

@@ -57,7 +57,11 @@ test('only a pass from release 1.0 opens a lesson beyond the next', async () => 
 test('a lesson’s stored mistakes are asked again', async () => {
   const db = openSqlite();
   const missed = ['lesson:to-be:vagyok', 'lesson:to-be:q13', 'lesson:to-be:q17'];
-  await playSession(db, { kind: 'lesson', topicId: 'to-be', answers: missed.map((key) => [key, false]) });
+  await playSession(db, {
+    kind: 'lesson',
+    topicId: 'to-be',
+    answers: missed.map((key) => [key, false]),
+  });
   const request = { kind: 'lesson', lessonId: 'to-be' };
   const { questions } = await storeOn(db).read(planRun, request, { random: seededRandom(1) });
   expect(questions.map(({ id }) => id)).toEqual(expect.arrayContaining(missed));
