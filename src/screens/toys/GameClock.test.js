@@ -85,6 +85,15 @@ test.each(['Harmony Sort', 'Paprika Catch'])(
   },
 );
 
+test('a best from release 1.0, which had one for both ways, shows under reduced motion', async () => {
+  await openApp({ gameBests: { harmonySort: 30, paprikaCatch: 12 } });
+  await setReduceMotion(true);
+  await openTab('Toys');
+  for (const name of ['Harmony Sort, 1 token, best 30', 'Paprika Catch, 1 token, best 12']) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
 test('a double tap on a basket sorts one word, and a later tap the next', async () => {
   await start('Harmony Sort', 'Play without the clock · 1 token');
   const sort = async () => {

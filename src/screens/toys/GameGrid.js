@@ -27,7 +27,7 @@ export default function GameGrid() {
             game={game}
             tone={TONES[index % TONES.length]}
             isFree={isFree}
-            best={bests[bestIdOf(game, allowsClock)] ?? bests[bestIdOf(game, false)]}
+            best={bests[bestIdOf(game, allowsClock)] ?? bests[bestIdOf(game, !allowsClock)]}
             onPress={() => navigation.navigate('Game', { gameId: game.id })}
           />
         ))}
