@@ -84,10 +84,10 @@ export function allNounForms(nominal, cell) {
 
 /** The forms that a table shows in a cell, the one to learn first. */
 export function decline(nominal, cell) {
+  const forms = allNounForms(nominal, cell).filter(isShown);
+  if (forms.length < 2) return forms;
   const seen = new Set();
-  return allNounForms(nominal, cell).filter(
-    (form) => isShown(form) && !seen.has(textOf(form)) && seen.add(textOf(form)),
-  );
+  return forms.filter((form) => !seen.has(textOf(form)) && seen.add(textOf(form)));
 }
 
 /** The same as text. */

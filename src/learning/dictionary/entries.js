@@ -10,15 +10,12 @@ import { parseLine, withoutMarks } from './line.js';
 const NONE = [];
 
 let parsed;
-let text;
 let lines;
 let lemmas;
 let byKey;
 
-const wholeText = () => (text ??= FILES.map((file) => file.slice(1)).join(''));
-const toLines = (block) => block.slice(0, -1).split('\n');
-
-export const allLines = () => (lines ??= toLines(wholeText()));
+export const allLines = () =>
+  (lines ??= [].concat(...FILES.map((file) => file.slice(1, -1).split('\n'))));
 
 /** Each entry's lemma, by rank. Cutting it off is far quicker than parsing the line. */
 export const allLemmas = () =>
@@ -26,7 +23,11 @@ export const allLemmas = () =>
 
 /** Each entry's meanings as one text, by rank. */
 export const allMeanings = () =>
-  toLines(withoutMarks(wholeText().replace(/^.*?\|.*?\|([^|\n]*).*/gm, '$1')));
+  allLines().map((line) => {
+    const start = line.indexOf('|', line.indexOf('|') + 1) + 1;
+    const end = line.indexOf('|', start);
+    return withoutMarks(end < 0 ? line.slice(start) : line.slice(start, end));
+  });
 
 /** The commonest entry has rank 0. */
 export const entryAt = (rank) =>

@@ -31,8 +31,9 @@ function parseSense(text) {
   return { meaning, label, takes: takes ? parseTakes(takes) : [] };
 }
 
-/** Senses as the lines have them, any number at once, without their labels and what they take. */
-export const withoutMarks = (senses) => senses.replace(/\[\w+\] | \{.*?\}/g, '');
+/** Senses as a line has them, without their labels and what they take. */
+export const withoutMarks = (senses) =>
+  senses.includes('[') || senses.includes('{') ? senses.replace(/\[\w+\] | \{.*?\}/g, '') : senses;
 
 /**
  * An entry is `{ id, lemma, tag, partOfSpeech, head, rank, level, senses, example }`.

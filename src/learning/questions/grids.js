@@ -1,5 +1,6 @@
 // Topics whose forms lie on a grid, such as a case by a person. The wrong choices are its neighbours.
 
+import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { crossedChoices } from './crossing.js';
 import { makeQuestion } from './question.js';
 import { makeTopic } from './topic.js';
@@ -57,6 +58,12 @@ function gridQuestion(grid, cell, place, random) {
   });
 }
 
+/** One question's rivals are the next one's too, so each cell's forms are made once. */
+function remembering(grid) {
+  const kept = recentCache(1000);
+  return { ...grid, forms: (cell) => kept(JSON.stringify(cell), () => grid.forms(cell)) };
+}
+
 /**
  * A grid gives `cells(level)`, and for a cell its `forms`, what it `says` in English, its `rule` and
  * the `changes` that lead to its rivals. It is asked from the English, unless it says what is `shown` and
@@ -64,7 +71,7 @@ function gridQuestion(grid, cell, place, random) {
  */
 export const gridTopic = (fields, ...grids) =>
   makeTopic(fields, ({ topicId, level }) =>
-    grids.flatMap((grid) =>
+    grids.map(remembering).flatMap((grid) =>
       grid.cells(level).map((cell) => {
         const key = `ask:${topicId}:${Object.values(cell).filter((value) => value !== undefined)}`;
         const place = { id: key, topicId, level, pageId: topicId };
