@@ -30,10 +30,12 @@ export function useRehearsal(request) {
 
   const { questions, answers } = run;
   const index = Math.min(run.index, questions.length - 1);
-  const planned = questions[index];
-  // The answer follows the clock, and any edit made during the run.
-  const { answer } = latest?.find(({ key }) => key === planned?.key) ?? planned ?? {};
-  const question = planned && { ...planned, answer };
+  // An answer follows the clock, and any edit made during the run.
+  const refreshed = (planned) => ({
+    ...planned,
+    answer: (latest?.find(({ key }) => key === planned.key) ?? planned).answer,
+  });
+  const question = questions[index] && refreshed(questions[index]);
   const isFinished = run.index === questions.length && (saved.rewards || saved.saveFailed);
   const runningStatus = isFinished ? 'finished' : 'asking';
 
@@ -49,7 +51,7 @@ export function useRehearsal(request) {
     index,
     total: questions.length,
     question,
-    answers,
+    answers: answers.map((given) => ({ ...given, question: refreshed(given.question) })),
     ...tallyOf(answers),
     ...saved,
     giveMark,
