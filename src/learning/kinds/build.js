@@ -34,7 +34,18 @@ export function buildQuestion({ orders, wrong = [], ...fields }) {
   });
 }
 
-const isAmong = (texts, tiles) => texts.map(comparable).includes(comparable(tiles.join(' ')));
+// A prefix has a tile of its own, and joins its verb in some orders: szeretném meg + nézni.
+const letters = (text) => comparable(text).replaceAll(' ', '');
+
+const orderAmong = (texts, tiles) =>
+  texts.find((text) => letters(text) === letters(tiles.join('')));
+
+const isAmong = (texts, tiles) => Boolean(orderAmong(texts, tiles));
+
+const noteOn = (order, tiles) =>
+  comparable(order) === comparable(tiles.join(' '))
+    ? 'Your order is right too.'
+    : `Your order is right too, with the prefix joined to its verb: *${order}*`;
 
 /** The response is the tiles' texts, in the order in which they were laid. */
 export const build = {
@@ -48,7 +59,8 @@ export const build = {
 
   grade({ answer, accepted, wrong }, tiles) {
     if (isAmong([answer], tiles)) return { correct: true };
-    if (isAmong(accepted, tiles)) return { correct: true, note: 'Your order is right too.' };
+    const other = orderAmong(accepted, tiles);
+    if (other) return { correct: true, note: noteOn(other, tiles) };
     const { note, pageId } = wrong.find(({ text }) => isAmong([text], tiles)) ?? {};
     return { correct: false, mistakeKind: 'wordOrder', note, pageId };
   },

@@ -39,8 +39,17 @@ test('there are at least 80 sentences, each well formed and with a key of its ow
   expect(questions.flatMap(questionFaults)).toEqual([]);
 });
 
-test('every right order has the same words', () => {
-  const words = (text) => comparable(text).split(' ').sort().join(' ');
+test('a prefix laid right before its verb is right where the two are one word', () => {
+  const question = questions.find(({ id }) => id === 'order:meg-szeretnem');
+  expect(build.grade(question, ['szeretném', 'meg', 'nézni', 'a filmet'])).toEqual({
+    correct: true,
+    note: 'Your order is right too, with the prefix joined to its verb: *Szeretném megnézni a filmet.*',
+  });
+});
+
+test('every right order has the same words, a joined prefix apart', () => {
+  const parted = (text) => comparable(text).replace(/(^| )(meg|haza)(?=\S)/g, '$1$2 ');
+  const words = (text) => parted(text).split(' ').sort().join(' ');
   const odd = questions.flatMap(({ answer, accepted }) =>
     accepted.filter((order) => words(order) !== words(answer)),
   );
