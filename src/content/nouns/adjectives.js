@@ -50,10 +50,11 @@ export const ADJECTIVES = {
   szabad: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vastag: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vak: { lowering: false, adverb: '~on' },
-  ...each(
-    'agg álnok amatőr avantgárd bolond hazug saját boldog pimasz pogány rivális vagány vitéz',
-    { lowering: false },
-  ),
+  ...each('amatőr boldog vagány', { lowering: false }),
+  ...each('agg avantgárd', { lowering: false, adverb: '' }),
+  ...each('álnok bolond hazug pimasz pogány', { lowering: false, adverb: '~ul|?~an' }),
+  vitéz: { lowering: false, adverb: '~ül|?~en' },
+  ...each('rivális saját', UNGRADED),
 };
 
 export const QUANTITIES = {
@@ -61,7 +62,12 @@ export const QUANTITIES = {
   több: { lowering: true, his: '~je|~e', adverb: '~en' },
   kevés: { stemClass: 'shortening', comparative: '=ebb', adverb: '=en' },
   elég: { stemClass: 'shortening', adverb: '=en' },
-  ...each('pár egypár egynéhány', { accusative: '~at|~t', lowering: true, adverb: '~an' }),
+  ...each('pár egypár egynéhány', {
+    plural: '',
+    accusative: '~at|~t',
+    lowering: true,
+    adverb: '~an',
+  }),
   számos: { lowering: true, adverb: '~an' },
   legtöbb: { lowering: true, his: '~je|~e', adverb: '~en' },
   mindhárom: { stem: 'mindhárm', lowering: true, plural: '', adverb: '=an' },

@@ -48,7 +48,9 @@ const J_STEMS = {
   erő: { his: 'erej+e|?~je', hisMany: '~i|?erej+ei' },
   esztendő: { his: 'esztendej+e|~je', hisMany: 'esztend+ei|~i' },
   idő: { his: 'idej+e|?~je', hisMany: '~i|?idej+ei' },
+  futamidő: { his: 'futamidej+e|?~je' },
   tető: { his: 'tetej+e|~je' },
+  dombtető: { his: 'dombtetej+e|~je' },
   tüdő: { his: 'tüdej+e|?~je' },
   belső: { his: 'belsej+e|~je' },
   külső: { his: 'külsej+e|~je' },
@@ -139,6 +141,22 @@ const WITH_OR_WITHOUT_J = {
   ügyvéd: { hisMany: '~jei|?~ei' },
   zár: { ...LOWERING, his: '~ja|~a' },
   ...each('karrier műtét segéd zsilip', { his: '~je|~e' }),
+  // Hunspell gives these only the j, which their last members or their like do without.
+  ...each(
+    `antitest égitest egyén fegyőr főpolgármester fűtőtest hadtest hajótest magánember
+    műremek úriember úttest üzletember zöldövezet`,
+    { his: '~e|?~je' },
+  ),
+  ...each(
+    `bölcsészkar csatár évszak forradalmár hangzavar hittan hóhatár magántanár magyartanár vezérkar
+    virágpor vörösbor`,
+    { his: '~a|?~ja' },
+  ),
+  ...each('betyár bognár erőszak kádár kalmár kasznár molnár', { his: '~a|~ja' }),
+  ...each('gólyahír reálbér', { harmony: 'front', his: '~e|?~je' }),
+  főkönyv: { ...LOWERING, his: '~e' },
+  lóhát: { ...LOWERING, his: '~a' },
+  ...each('faliújság hosszúnadrág', { his: '~ja' }),
 };
 
 // "Every day", "every week".

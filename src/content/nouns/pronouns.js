@@ -47,6 +47,15 @@ export const POSTPOSITION_SETS = [
 export const OTHER_POSTPOSITIONS =
   'által ellen felett helyett iránt kívül közt körött miatt nélkül szerint után'.split(' ');
 
+/** az and ez lose their z before a consonant and join the postposition: amögött, efölé. */
+export const POINTING_ADVERBS = each(
+  [...POSTPOSITION_SETS.flat(), 'felett', 'közt']
+    .filter((word) => /^[fkm]/.test(word ?? ''))
+    .flatMap((word) => [`a${word}`, `e${word}`])
+    .join(' '),
+  {},
+);
+
 /** These take the person on another stem, or inside them. */
 export const IRREGULAR_POSTPOSITIONS = {
   körül:
@@ -73,6 +82,8 @@ const self = (start) => ({
 
 // Several things: enyéim.
 const owning = (plural) => ({ harmony: 'front', unowned: true, plural });
+
+const ONE_OF = { harmony: 'front', my: '~em|?~őm', his: '~e|?~ője', hisMany: '' };
 
 export const DECLINED_PRONOUNS = {
   ...Object.fromEntries(
@@ -102,11 +113,10 @@ export const DECLINED_PRONOUNS = {
   ...each('mind csupa eme ama ezen azon e oly ily éppoly egyazon ugyanezen ugyanazon', {
     onlyCases: ['nominative'],
   }),
-  ...each('egyik mindegyik melyik amelyik bármelyik akármelyik némelyik semelyik valamelyik', {
-    harmony: 'front',
-    my: '~em|?~őm',
-    his: '~e|?~ője',
-    hisMany: '',
+  ...each('melyik amelyik', ONE_OF),
+  ...each('egyik mindegyik bármelyik akármelyik némelyik semelyik valamelyik', {
+    ...ONE_OF,
+    plural: '?~ek',
   }),
   ...each(
     `mindannyiunk mindannyiuk mindannyiótok mindnyájunk mindnyájuk mindnyájatok valamennyiünk

@@ -63,6 +63,8 @@ describe.each(
       'egymás egymás+sal',
       'mellett mellett+em',
       'alá alá+juk',
+      'amögött amögött',
+      'efölé efölé',
       'számára szám+unkra',
     ],
     'a derived word inflects as its new class': [

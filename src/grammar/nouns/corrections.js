@@ -1,6 +1,6 @@
 import { ADJECTIVES, QUANTITIES } from '../../content/nouns/adjectives.js';
 import { NAMES, NOUNS } from '../../content/nouns/corrections.js';
-import { DECLINED_PRONOUNS } from '../../content/nouns/pronouns.js';
+import { DECLINED_PRONOUNS, POINTING_ADVERBS } from '../../content/nouns/pronouns.js';
 import { tabledWords } from '../pronouns/tables.js';
 
 const TABLES = {
@@ -9,6 +9,7 @@ const TABLES = {
   adjective: ADJECTIVES,
   numeral: QUANTITIES,
   pronoun: DECLINED_PRONOUNS,
+  adverb: POINTING_ADVERBS,
 };
 
 /** [[id, facts]] for the words that we describe ourselves. Each replaces Hunspell's word. */
