@@ -105,7 +105,7 @@ hősies|adj|heroic
 kicsúszik|v|to slip out {valamiből}
 tavasszal|adv|in spring
 felszállás|n|take-off; boarding
-lefizet|v|to pay down; to bribe
+lefizet|v|to bribe; to pay (a sum) in full
 helyszínelő|n|crime scene investigator
 kering|v|to circulate; to orbit
 beindít|v|to start up (something); to launch

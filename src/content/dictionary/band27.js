@@ -1,7 +1,7 @@
 export default `
 potenciál|n|potential
 fedőnév|n|code name; alias
-asszonyság|n|matron; good woman
+asszonyság|n|matronly woman; [dated] madam
 kismama|n|expectant mother; new mother
 necces|adj|[informal] dicey
 nagyít|v|to enlarge; to magnify

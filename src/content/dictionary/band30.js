@@ -3779,7 +3779,7 @@ kötelességtudó|adj|dutiful
 közbeszéd|n|public discourse
 közélet|n|public life
 közintézmény|n|public institution
-köznyelv|n|standard spoken language
+köznyelv|n|standard language; everyday language
 közoktatás|n|public education
 közszolgálat|n|public service
 köztér|n|public space

@@ -123,7 +123,7 @@ Már öt napja a Balatonnál vagyunk. | We have been at Lake Balaton for five da
 Egy kis fehér házban lakunk, közel a parthoz. | We are staying in a small white house, near the shore.
 Az idő szép, és a víz nem hideg. | The weather is fine, and the water is not cold.
 Délelőtt mindig úszunk, délután pedig kártyázunk a kertben. | In the morning we always swim, and in the afternoon we play cards in the garden.
-Apa minden nap halat eszik, de én csak palacsintát kérek. | Dad eats fish every day, but I ask only for pancakes.
+Apa mindennap halat eszik, de én csak palacsintát kérek. | Dad eats fish every day, but I ask only for pancakes.
 Anya sokat olvas, és végre nem dolgozik. | Mum reads a lot, and at last is not working.
 Este a parton sétálunk, és fagyit eszünk. | In the evening we walk along the shore and eat ice cream.
 

@@ -25,7 +25,7 @@ Igyon sok teát, és maradjon otthon péntekig! | Drink plenty of tea, and stay 
 – Szombaton lesz az öcsém esküvője. | My younger brother's wedding is on Saturday.
 Elmehetek? | May I go?
 
-– Ha addig jobban lesz, igen, de ne énekeljen sokat! | If you are better by then, yes, but do not sing much!`,
+– Ha addigra jobban lesz, igen, de ne énekeljen sokat! | If you are better by then, yes, but do not sing much!`,
     questions: `
 When did Gábor have a temperature? | Last night | This morning | Three days ago | Last week
 How must he take the medicine? | Twice a day, after food | Twice a day, before food | Once a day, after food | Once a day, before food

@@ -30,7 +30,7 @@ When is her Hungarian class? | On Wednesday | On Sunday | On Thursday | On Monda
     english: 'My family',
     body: `
 A családom nem nagy, de nagyon vidám. | My family is not big, but it is very cheerful.
-Az apám hatvan éves, és egy kórházban dolgozik. | My father is sixty, and works in a hospital.
+Az apám hatvanéves, és egy kórházban dolgozik. | My father is sixty, and works in a hospital.
 Nem orvos, hanem szakács. | He is not a doctor but a cook.
 Az anyám már nyugdíjas, és egész nap a kertben van. | My mother is already retired, and is in the garden all day.
 A szüleim egy kis faluban laknak. | My parents live in a small village.

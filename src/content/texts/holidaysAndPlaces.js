@@ -15,7 +15,7 @@ Utána{adverb} gyalog mentünk át a Lánchídon. | Afterwards we crossed the Ch
 Az Országházat is meg akartuk nézni belülről, de már nem volt jegy. | We wanted to see the inside of the Parliament too, but there were no tickets left.
 Ezért inkább a Margitszigeten sétáltunk, és lángost ettünk. | So we walked on Margaret Island instead, and ate lángos.
 
-Este elfáradtunk, és elmentünk egy fürdőbe. | In the evening we were tired, and went to a bathhouse.
+Estére elfáradtunk, ezért elmentünk egy fürdőbe. | By the evening we were tired, so we went to a bathhouse.
 Nekem ez tetszett a legjobban, a lányomnak viszont a sárga villamos. | That is what I liked best, while my daughter liked the yellow tram.
 Jövőre egy egész hétre szeretnénk visszamenni. | Next year we would like to go back for a whole week.`,
     questions: `
