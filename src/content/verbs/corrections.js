@@ -159,8 +159,6 @@ export default [
   [{ stem: 'kétl', alternation: 'hiddenVowel', secondStem: 'kétell', cluster: 'first' }, 'kétell'],
   // Hunspell lists no full stem for these, but their imperatives are in use: hanyatoljon.
   [{ cluster: 'only' }, 'botlik csömörlik gyülemlik hajlik hanyatlik kotlik parázslik sereglik'],
-  // Porol is another verb, so porlik has no full stem.
-  [{ secondStem: null }, 'porlik'],
   [{ cluster: 'second' }, 'fuldoklik haldoklik'],
   [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],
   [{ cluster: 'first' }, 'hangzik visszhangzik burjánzik hullámzik'],
