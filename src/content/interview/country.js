@@ -62,15 +62,15 @@ Mit ünneplünk október 23-án? / Mire emlékezünk október 23-án? / Miért �
 + 1989-ben ezen a napon kiáltották ki a köztársaságot. | In 1989 the republic was proclaimed on this day.
 
 # stateForm | What is Hungary's form of state?
-Mi Magyarország államformája? / Királyság vagy köztársaság Magyarország? / Milyen államformában működik az ország?
-> államformája = its form of state; államformában = in what form of state; köztársaság = republic
+Mi Magyarország államformája? / Királyság vagy köztársaság Magyarország? / Milyen az ország államformája?
+> államformája = its form of state; köztársaság = republic
 - Magyarország köztársaság. | Hungary is a republic.
 + A törvényeket az Országgyűlés hozza. | The National Assembly makes the laws.
 
 # parliament | What is the Hungarian parliament called?
 Hogy hívják a magyar parlamentet? / Mi a parlament hivatalos neve? / Mi a magyar törvényhozás neve?
 > parlament = parliament; törvényhozás = legislature
-- Az Országgyűlés a magyar parlament. | The National Assembly is the Hungarian parliament.
+- A magyar parlament neve Országgyűlés. | The Hungarian parliament is called the National Assembly.
 + Az Országházban ülésezik, a Duna partján. | It sits in the Parliament building, on the bank of the Danube.
 
 # currency | What is Hungary's currency?

@@ -58,8 +58,8 @@ Hogyan tanul magyarul? / Honnan tud magyarul? / Tanárral tanul, vagy egyedül?
 > hogyan = how; honnan tud = how come you know; tanárral = with a teacher
 
 # hungarianOften | How often do you practise? | sport
-Milyen gyakran gyakorolja a magyart? / Hetente hányszor tanul magyarul? / Minden nap foglalkozik a nyelvvel?
-> milyen gyakran = how often; hányszor = how many times; minden nap = every day
+Milyen gyakran gyakorolja a magyart? / Hetente hányszor tanul magyarul? / Mindennap foglalkozik a nyelvvel?
+> milyen gyakran = how often; hányszor = how many times; mindennap = every day
 
 # hungarianHard | What do you find hardest in Hungarian?
 Mi a legnehezebb a magyar nyelvben? / Mit talál nehéznek a magyarban? / Mi okozza a legtöbb gondot a nyelvtanulásban?

@@ -21,7 +21,7 @@ Hall engem az üvegen keresztül? / Elég hangosan beszélek? / Nem vagyok túl 
 Elmondjam még egyszer? / Megismételjem a kérdést? / Mondjam újra?
 > még egyszer = once more; megismételjem = shall I repeat; újra = again
 - El tudná mondani más szavakkal? | Could you say it in other words?
-+ Egyszerűbben biztosan megértem. | I am sure to understand it put more simply.
++ Ha egyszerűbben mondja, biztosan megértem. | If you say it more simply, I am sure to understand.
 
 # askMeaning | Do you know this word? (Ask what it means.) | *
 Ismeri ezt a szót? / Tudja, mit jelent ez? / Hallotta már ezt a kifejezést?

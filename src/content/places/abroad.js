@@ -40,15 +40,15 @@ export const ABROAD = [
   towns(
     'Egyesült Királyság',
     `London; Manchester; Birmingham (börmingem?); Liverpool; Leeds (lídsz); Sheffield (sefild)
-    Bristol; Newcastle- (nyúkászl); Nottingham (notingem?); Leicester; Oxford
+    Bristol; Newcastle- (keszl?); Nottingham (notingem?); Leicester; Oxford
     Cambridge- (kémbridzs); Southampton; Brighton; Reading (reding); Coventry (koventri); York
     Bath (bász); Norwich (norics); Portsmouth (portszmusz); Plymouth (plimusz)
     Bournemouth (bornmusz); Edinburgh- (edinboró); Glasgow- (glázgó); Aberdeen (eberdín); Cardiff
-    Belfast; Northampton; Milton Keynes- (kínz); Swindon; Bolton; Preston; Derby (darbi); Hull
-    Ipswich (ipszvics); Watford; Blackpool; Dover; Canterbury (kenterböri); Swansea- (szvonzi)
+    Belfast; Northampton; Milton Keynes- (kínz); Swindon; Bolton; Preston; Derby (derbi?); Hull
+    Ipswich (ipszvics); Watford; Blackpool; Dover; Canterbury (kenterböri); Swansea- (szí?)
     Dundee- (dandi); Peterborough- (píterboró)`,
   ),
-  towns('Írország', `Dublin (dablin?); Cork; Galway- (gólvéj); Limerick (limerik)`),
+  towns('Írország', `Dublin (dablin?); Cork; Galway- (véj?); Limerick (limerik)`),
   towns(
     'Franciaország',
     `Párizs = Paris; Lyon; Marseille- (márszej); Toulouse- (tulúz); Nizza = Nice
@@ -111,7 +111,7 @@ export const ABROAD = [
   towns('Szlovénia', `Ljubljana; Maribor`),
   towns('Bosznia-Hercegovina', `Szarajevó = Sarajevo`),
   towns('Bulgária', `Szófia = Sofia; Várna = Varna`),
-  towns('Görögország', `Athén (atén?) = Athens; Szaloniki = Thessaloniki`),
+  towns('Görögország', `Athén (atén?) = Athens; Szaloniki (niki?) = Thessaloniki`),
   towns('Törökország', `Isztambul = Istanbul; Ankara; Izmir`),
   towns(
     'Ukrajna',
@@ -120,7 +120,7 @@ export const ABROAD = [
   ),
   towns(
     'Oroszország',
-    `Moszkva = Moscow; Kazany = Kazan; Novoszibirszk = Novosibirsk; Volgográd = Volgograd
+    `Moszkva = Moscow; Kazany = Kazan; Novoszibirszk (birszk) = Novosibirsk; Volgográd = Volgograd
     Szocsi = Sochi`,
   ),
   { kind: 'town', country: 'Oroszország', on: `Szentpétervár = Saint Petersburg` },
@@ -167,7 +167,7 @@ export const ABROAD = [
     'Ausztrália',
     `Sydney- (szidni); Melbourne- (melbörn); Brisbane- (brizben); Perth (pörsz); Canberra; Hobart
     Adelaide- (edeléd); Darwin; Gold Coast (kószt); Geelong; Wollongong; Cairns (kernz)
-    Townsville- (taunzvil); Launceston; Fremantle- (frimentl); Toowoomba; Parramatta`,
+    Townsville- (vil?); Launceston; Fremantle- (frimentl); Toowoomba; Parramatta`,
   ),
   {
     kind: 'state',

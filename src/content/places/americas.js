@@ -7,15 +7,15 @@ export const AMERICAS = [
     San Antonio; San Diego; Dallas (dallasz); San José (hoszé) = San Jose; Austin (ósztin)
     San Francisco; Columbus (kolumbusz); Indianapolis (indianapolisz); Charlotte- (sárlot)
     Seattle- (szietl); Denver; Washington; Boston; Nashville- (nesvil); Detroit (detrojt?)
-    Portland (portlend?); Las Vegas (vegasz); Memphis (memfisz); Louisville- (lúivil); Akron
+    Portland (portlend?); Las Vegas (vegasz); Memphis (memfisz); Louisville- (vil?); Akron
     Baltimore- (baltimór); Milwaukee- (milvóki); Albuquerque- (albukörki); Tucson; Sacramento
     Kansas City (sziti); Atlanta; Miami (majami); Raleigh- (ráli); Minneapolis (minneapolisz)
     Tampa; New Orleans (orleansz); Cleveland (klívlend); Pittsburgh (pitszbörg?); Cincinnati
     Orlando; Saint Louis (lúisz) = St. Louis; Buffalo; Toledo; Youngstown (jangsztaun); Dayton
-    Lorain (lorén); Salt Lake City (sziti); Richmond; Hartford; Bridgeport; New Haven (hévn)
+    Lorain (rén?); Salt Lake City (sziti); Richmond; Hartford; Bridgeport; New Haven (hévn)
     Newark; Trenton; New Brunswick (branzvik); Passaic (paszéik); Princeton; Rochester
     Albany (olbani); Providence- (providensz); Bethlehem; Allentown (elentaun); South Bend
-    Madison; Ann Arbor; Sarasota; Naples (néplsz); Jacksonville- (dzsekszonvil)
+    Madison; Ann Arbor; Sarasota; Naples (néplsz); Jacksonville- (vil?)
     Fort Lauderdale- (lóderdél); Oakland (óklend); Berkeley- (börkli); Palo Alto; Santa Barbara
     Honolulu; Anchorage- (enkoridzs); Brooklyn (bruklin?); Manhattan (menhetn?); Queens (kvínsz)
     Hollywood; Fairfield (ferfíld); Oklahoma City (sziti); Fresno; Pasadena; Reno; El Paso
@@ -23,9 +23,9 @@ export const AMERICAS = [
     Springfield (szpringfíld); Canton; Scranton; Stamford; Norwalk; Flint; Long Beach (bícs)
     Fort Worth (vörsz); Colorado Springs (szpringsz); Jersey City (sziti); Mesa; Aurora; Augusta
     Peoria; Erie- (íri); Utica; Ithaca; Elyria; Anaheim (enehejm); Santa Fe; Santa Cruz (krúz)
-    Santa Rosa; Santa Ana; Pensacola; Daytona Beach (bícs); Tallahassee- (talahaszi)
-    Scottsdale- (szkotszdél); Boise- (bojzi); Des Moines- (dimojn); Lincoln (linkon)
-    Salem (szélem); Eugene- (júdzsín); Duluth (dulút); Saint Paul (pól) = St. Paul
+    Santa Rosa; Santa Ana; Pensacola; Daytona Beach (bícs); Tallahassee- (teleheszi?)
+    Scottsdale- (dél?); Boise- (bojzi); Des Moines- (dimojn); Lincoln (linkon)
+    Salem (szélem); Eugene- (dzsín?); Duluth (dulút); Saint Paul (pól) = St. Paul
     Grand Rapids (repidsz); Lansing (lenszing); Kalamazoo- (kalamazú); Gary (geri)
     Fort Wayne- (vén); Perth Amboy (amboj); Yonkers (jonkersz); Wilmington; Harrisburg
     Johnstown (dzsonsztaun); McKeesport; Little Rock (rok); Chattanooga`,
@@ -53,7 +53,7 @@ export const AMERICAS = [
     Hamilton; Windsor; Kitchener; Mississauga; Halifax (halifaksz); Regina; Saskatoon
     Welland (velend); Kelowna; Oshawa; Brampton; Burlington; Brantford; Lethbridge- (letbridzs)
     Niagara Falls (folsz); Guelph (gvelf); Waterloo- (vaterlú); Sudbury (szadberi)
-    Thunder Bay (béj); Burnaby (börnebi); Surrey- (szári); Laval; Kamloops (kemlupsz); Nanaimo
+    Thunder Bay (béj); Burnaby (börnebi); Surrey- (szöri?); Laval; Kamloops (kemlupsz); Nanaimo
     Fredericton`,
   ),
   {

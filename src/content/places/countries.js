@@ -10,11 +10,11 @@ export const COUNTRIES = [
       a Seychelle-szigetek = Seychelles; a Comore-szigetek = Comoros
       Saint Kitts és Nevis (névisz) = Saint Kitts and Nevis
       Saint Vincent és a Grenadine-szigetek = Saint Vincent and the Grenadines
-      Thaiföld = Thailand; Szváziföld = Eswatini / Swaziland`,
+      Thaiföld = Thailand; Szváziföld = Eswatini / Swaziland
+      Elefántcsontpart = Ivory Coast / Côte d'Ivoire`,
     onOrIn: `Grenada; Antigua és Barbuda = Antigua and Barbuda
       Kelet-Timor = Timor-Leste / East Timor
-      São Tomé és Príncipe (prinszipe) = São Tomé and Príncipe
-      Elefántcsontpart = Ivory Coast / Côte d'Ivoire`,
+      São Tomé és Príncipe (prinszipe) = São Tomé and Príncipe`,
     inOrOn: `Jamaica; Pápua Új-Guinea = Papua New Guinea; Trinidad és Tobago = Trinidad and Tobago`,
     in: `Albánia = Albania; Andorra; Ausztria = Austria; Belgium; Bulgária = Bulgaria
       Bosznia-Hercegovina = Bosnia and Herzegovina; Csehország = Czechia / Czech Republic

@@ -20,7 +20,7 @@ export const SURELY_ON = /(?:[aebcdfgkpstvz]|gy|ty)$/;
 
 /** Last members whose é or i would let an earlier back vowel through, were the name one word. */
 export const FRONT_MEMBER =
-  /(?:[a-zé]szék|vidék|mellék|nyék|kér|kisér|bér|vér|rév|rét|víz|pércs|zsérc|szécs|[bdrv]éd|bél|fény|tétény|hetény|berény|fehér|ség|vég|lőrinc|gyék)$/;
+  /(?:[a-zé]szék|vidék|mellék|nyék|kér|kisér|bér|vér|rév|rét|víz|pércs|zsérc|szécs|vécs|[bdrv]éd|bél|fény|tétény|hetény|berény|fehér|ség|vég|lőrinc|gyék)$/;
 
 /** [end, facts]: the last member's own stem, in place of that end. */
 export const STEMS_BY_END = [

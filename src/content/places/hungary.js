@@ -80,12 +80,14 @@ export const HUNGARY = [
       Fadd; Ozora; Harta; Fajsz; Foktő; Nemesnádudvar; Sükösd; Hercegszántó; Madaras; Kelebia
       Tiszaalpár; Tiszaroff; Cibakháza; Öcsöd; Kengyel; Doboz; Földes; Ököritófülpös; Tiszadada
       Nyírbogát; Tuzsér; Szatmárcseke; Tolcsva; Erdőbénye; Boldva; Jósvafő; Bükkszék; Noszvaj
-      Egerszalók; Sirok; Kál; Ecséd; Hort; Buják; Ipolytarnóc; Apc; Atkár; Besence; Bokod
+      Egerszalók; Ecséd; Hort; Buják; Ipolytarnóc; Apc; Atkár; Besence; Bokod
       Csobánka; Dad; Ecser; Farmos; Gelse; Gyarmat; Halimba; Hernád; Kerta; Kimle; Kislőd
       Kunszállás; Makád; Mecsér; Pilismarót; Pilisszántó; Sarud; Szakcs; Tass; Tiszabábolna; Ugod
       Vaskút; Vál; Zomba; Zsombó; Üröm`,
+    onOrIn: `Pilisszentiván; Nagyvenyim`,
+    inOrOn: `Sirok; Kál`,
     in: `Tihany; Badacsony; Taksony; Úri; Lepsény; Bősárkány; Jászladány; Okány; Sárrétudvari
-      Hosszúpályi; Telki; Pilisszentiván; Tahitótfalu; Dunabogdány; Tarján; Nagyvenyim`,
+      Hosszúpályi; Telki; Tahitótfalu; Dunabogdány; Tarján`,
   },
   {
     ...IN_HUNGARY,

@@ -25,13 +25,14 @@ export const NEIGHBOURS = [
       Mezőlaborc = Medzilaborce; Felsővízköz = Svidník; Gálszécs = Sečovce; Szobránc = Sobrance
       Tiszacsernyő = Čierna nad Tisou; Stomfa = Stupava; Szentgyörgy = Svätý Jur
       Garamszentkereszt = Žiar nad Hronom; Ruttka = Vrútky; Girált = Giraltovce; Mecenzéf = Medzev`,
+    onOrIn: `Verebély = Vráble`,
     inOrOn: `Nagyszombat = Trnava; Rimaszombat = Rimavská Sobota; Nagymihály = Michalovce
       Modor = Modra`,
     in: `Pozsony = Bratislava / Pressburg; Révkomárom = Komárno; Trencsén = Trenčín
       Zólyom = Zvolen; Párkány = Štúrovo; Turócszentmárton = Martin; Pöstyén = Piešťany
       Bazin = Pezinok; Szepsi = Moldava nad Bodvou; Nagytapolcsány = Topoľčany
       Nagysurány = Šurany; Kisszeben = Sabinov; Alsókubin = Dolný Kubín; Podolin = Podolínec
-      Verebély = Vráble; Szepesolaszi = Spišské Vlachy; Simony = Partizánske; Dévény = Devín`,
+      Szepesolaszi = Spišské Vlachy; Simony = Partizánske; Dévény = Devín`,
   }),
   now('Szlovákia', 'village', {
     on: `Krasznahorkaváralja = Krásnohorské Podhradie; Pelsőc = Plešivec; Torna = Turňa nad Bodvou
@@ -39,8 +40,8 @@ export const NEIGHBOURS = [
       Feled = Jesenské; Naszvad = Nesvady; Udvard = Dvory nad Žitavou; Tardoskedd = Tvrdošovce
       Muzsla = Mužla; Köbölkút = Gbelce; Marcelháza = Marcelová; Ekecs = Okoč; Izsa = Iža
       Nagyfödémes = Veľké Úľany; Alsósztregova = Dolná Strehová; Ipolynyék = Vinica`,
-    in: `Borsi = Borša; Deáki = Diakovce; Nagytárkány = Veľké Trakany
-      Bátorkeszi = Bátorove Kosihy`,
+    onOrIn: `Deáki = Diakovce; Bátorkeszi = Bátorove Kosihy`,
+    in: `Borsi = Borša; Nagytárkány = Veľké Trakany`,
   }),
   now('Szlovákia', 'region', {
     on: `a Felvidék = Upper Hungary; a Mátyusföld = Matúšova zem`,
@@ -52,14 +53,16 @@ export const NEIGHBOURS = [
       Nagyszőlős = Vynohradiv / Vinogradov; Técső = Tiachiv; Rahó = Rakhiv; Csap = Chop
       Szolyva = Svaliava; Ilosva = Irshava; Nagyberezna = Velykyi Bereznyi; Volóc = Volovets
       Ökörmező = Mizhhiria; Aknaszlatina = Solotvyno; Kőrösmező = Yasinia; Visk = Vyshkovo
-      Királyháza = Korolevo; Tiszaújlak = Vylok; Nagybocskó = Velykyi Bychkiv; Bátyú = Batiovo
+      Királyháza = Korolevo; Tiszaújlak = Vylok; Nagybocskó = Velykyi Bychkiv
       Bustyaháza = Bushtyno; Taracköz = Teresva; Szerednye = Serednie`,
     onOrIn: `Beregszász = Berehove / Beregovo`,
+    inOrOn: `Bátyú = Batiovo`,
     in: `Perecseny = Perechyn`,
   }),
   now('Ukrajna', 'village', {
     on: `Nagybereg = Velyki Berehy; Salánk = Shalanky; Tiszapéterfalva = Pyiterfolvo; Gát = Hat
-      Beregrákos = Rakoshyno; Szürte = Siurte; Alsóverecke = Nyzhni Vorota`,
+      Beregrákos = Rakoshyno; Alsóverecke = Nyzhni Vorota`,
+    inOrOn: `Szürte = Siurte`,
     in: `Nagydobrony = Velyka Dobron; Mezőkaszony = Koson; Mezővári = Vary; Dercen = Dertsen`,
   }),
   now('Ukrajna', 'region', { on: `Kárpátalja = Transcarpathia / Zakarpattia / Subcarpathia` }),
@@ -81,8 +84,9 @@ export const NEIGHBOURS = [
       Csantavér = Čantavir; Bajmok; Hajdújárás = Hajdukovo; Ómoravica = Stara Moravica
       Pacsér = Pačir; Bajsa = Bajša; Doroszló = Doroslovo; Gombos = Bogojevo; Kupuszina = Kupusina
       Muzslya = Mužlja; Torontálvásárhely = Debeljača; Székelykeve = Skorenovac
-      Magyarcsernye = Nova Crnja; Tóthfalu = Totovo Selo; Oromhegyes = Trešnjevac
+      Magyarcsernye = Nova Crnja; Oromhegyes = Trešnjevac
       Tornyos = Tornjoš; Kevevára = Kovin`,
+    inOrOn: `Tóthfalu = Totovo Selo`,
     in: `Bezdán = Bezdan`,
   }),
   now('Szerbia', 'region', {
@@ -94,8 +98,9 @@ export const NEIGHBOURS = [
     on: `Eszék = Osijek; Varasd = Varaždin; Csáktornya = Čakovec; Kapronca = Koprivnica
       Újlak = Ilok; Belovár = Bjelovar; Verőce = Virovitica; Pozsega = Požega; Sziszek = Sisak
       Vukovár = Vukovar; Pélmonostor = Beli Manastir; Diakovár = Đakovo; Daruvár = Daruvar
-      Perlak = Prelog; Kőrös = Križevci; Valpó = Valpovo; Bród = Slavonski Brod
+      Perlak = Prelog; Kőrös = Križevci; Valpó = Valpovo
       Vinkovce = Vinkovci`,
+    inOrOn: `Bród = Slavonski Brod`,
     in: `Zágráb = Zagreb; Fiume = Rijeka; Károlyváros = Karlovac; Zengg = Senj`,
   }),
   now('Horvátország', 'village', {

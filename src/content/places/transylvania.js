@@ -26,7 +26,7 @@ export const TRANSYLVANIA = [
       Nagysomkút = Șomcuta Mare; Naszód = Năsăud; Óradna = Rodna; Abrudbánya = Abrud
       Zalatna = Zlatna; Topánfalva = Câmpeni; Tövis = Teiuș; Brád = Brad; Hátszeg = Hațeg
       Petrilla = Petrila; Vízakna = Ocna Sibiului; Nagydisznód = Cisnădie; Szentágota = Agnita
-      Kiskapus = Copșa Mică; Kőhalom = Rupea; Feketehalom = Codlea; Barcarozsnyó = Râșnov
+      Kiskapus = Copșa Mică; Feketehalom = Codlea; Barcarozsnyó = Râșnov
       Zernest = Zărnești; Lippa = Lipova; Pécska = Pecica; Nagylak = Nădlac
       Kisjenő = Chișineu-Criș; Borosjenő = Ineu; Pankota = Pâncota; Borossebes = Sebiș
       Kürtös = Curtici; Újszentanna = Sântana; Nagyszentmiklós = Sânnicolau Mare
@@ -34,9 +34,9 @@ export const TRANSYLVANIA = [
       Temesrékas = Recaș; Csák = Ciacova; Orsova = Orșova; Oravicabánya = Oravița
       Herkulesfürdő = Băile Herculane; Boksánbánya = Bocșa; Újmoldova = Moldova Nouă
       Stájerlakanina = Anina; Nándorhegy = Oțelu Roșu`,
-    onOrIn: `Szilágycseh = Cehu Silvaniei; Avasfelsőfalu = Negrești-Oaș`,
     inOrOn: `Csíkszereda = Miercurea Ciuc; Nyárádszereda = Miercurea Nirajului
-      Szászváros = Orăștie; Erzsébetváros = Dumbrăveni; Négyfalu = Săcele; Piski = Simeria`,
+      Szászváros = Orăștie; Erzsébetváros = Dumbrăveni; Négyfalu = Săcele; Piski = Simeria
+      Szilágycseh = Cehu Silvaniei; Avasfelsőfalu = Negrești-Oaș; Kőhalom = Rupea`,
     in: `Brassó = Brașov / Kronstadt; Nagyszeben = Sibiu / Hermannstadt; Nagykároly = Carei
       Szatmárnémeti = Satu Mare; Szászrégen = Reghin; Dicsőszentmárton = Târnăveni
       Petrozsény (zsény?) = Petroșani; Lupény = Lupeni; Vulkán = Vulcan
@@ -55,13 +55,15 @@ export const TRANSYLVANIA = [
       Hadad = Hodod; Érmindszent = Ady Endre; Bihardiószeg = Diosig; Szalacs = Sălacea
       Mezőtelegd = Tileagd; Koltó = Coltău; Aknasugatag = Ocna Șugatag; Világos = Șiria
       Verespatak = Roșia Montană; Törcsvár = Bran; Kisiratos = Dorobanți; Végvár = Tormac
-      Gyalu = Gilău; Székelyderzs = Dârjiu; Csíkszentkirály = Sâncrăieni
+      Székelyderzs = Dârjiu; Csíkszentkirály = Sâncrăieni
       Csíkszentimre = Sântimbru; Csíkszépvíz = Frumoasa; Kézdiszentlélek = Sânzieni
       Illyefalva = Ilieni; Nagygalambfalva = Porumbenii Mari; Marosvécs = Brâncovenești
       Érkeserű = Cheșereu; Szatmárhegy = Viile Satu Mare; Hosszúmező = Câmpulung la Tisa
       Ötvösd = Otvești; Majláthfalva = Mailat; Nagyzerénd = Zerind`,
+    onOrIn: `Mezőfény = Foieni`,
+    inOrOn: `Gyalu = Gilău`,
     in: `Halmi = Halmeu; Lázári = Lazuri; Uzon = Ozun; Csernáton = Cernat
-      Csíkszentmárton = Sânmartin; Mezőfény = Foieni; Érsemjén = Șimian; Kaplony = Căpleni
+      Csíkszentmárton = Sânmartin; Érsemjén = Șimian; Kaplony = Căpleni
       Zágon = Zagon; Ditró = Ditrău; Gyergyóalfalu = Joseni; Magyarigen = Ighiu`,
   },
   {

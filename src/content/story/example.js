@@ -1,8 +1,14 @@
 const CANADA = 'Canada';
 const TORONTO = { name: 'Toronto', country: CANADA };
 
-/** The given names that suit each sex, and each kind of child. */
-export const EXAMPLE_NAMES = { woman: 'Anna', man: 'Péter', daughter: 'Emma', son: 'Dániel' };
+/** The given names that suit each sex. */
+export const EXAMPLE_NAMES = { woman: 'Anna', man: 'Péter' };
+
+/** A name for each place in the longest list of children, so that no two share one. */
+export const EXAMPLE_CHILD_NAMES = {
+  daughter: 'Emma Lili Nóra Zsófia Kata Eszter Júlia Réka Dóra Sára Klára Vera'.split(' '),
+  son: 'Ádám Dániel Márk Bence Gábor Máté Dávid Balázs Zoltán Imre Gergely Áron'.split(' '),
+};
 
 const parent = { birthplace: TORONTO, life: 'alive', died: '2019', retired: true, home: TORONTO };
 

@@ -58,7 +58,7 @@ export const REASONS_TO_LEAVE = options(`
   revolution (The 1956 revolution) | az ötvenhatos forradalom után menekült el | fled after the 1956 revolution
   persecution | az üldöztetés elől menekült el | fled from persecution
   politics | politikai okokból ment el | left for political reasons
-  expelled (Was expelled) | azért ment el, mert kitelepítették | left on being expelled
+  expelled (Was expelled) | a kitelepítés miatt hagyta el a szülőföldjét | left home because of the expulsions
   borders (The borders changed) | a határok megváltozása miatt ment el | left because the borders changed
   parents (As a child, with the parents) | gyerekként, a szüleivel ment el | left as a child, with the family
   family (To join family) | a családja után ment | followed the family
@@ -80,6 +80,6 @@ export const TRADITIONS = options(`
   Easter (Painted eggs at Easter) | húsvétkor tojást festünk | we paint eggs at Easter
   name days | megünnepeljük a névnapokat | we celebrate name days
   St Nicholas | decemberben várjuk a Mikulást | we wait for St Nicholas in December
-  dancing (Folk dancing) | néptáncra járunk | we go folk dancing
+  dancing (Folk dancing) | magyar néptáncot táncolunk | we go folk dancing
   club (A Hungarian club) | magyar klubba járunk | we go to a Hungarian club
   photographs (Old photographs) | őrizzük a régi családi fényképeket | we keep the old family photographs`);

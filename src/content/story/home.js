@@ -10,7 +10,7 @@ export const SETTINGS = options(`
 
 export const HOME_LIKES = options(`
   quiet (It is quiet) | csendes a környék | the area is quiet
-  safe (It is safe) | biztonságos a környék | the area is safe
+  safe (It is safe) | jó a közbiztonság | the area is safe
   people (Kind people) | kedvesek az emberek | the people are kind
   parks (Many parks) | sok a park | there are many parks
   sea (Near the sea) | közel van a tenger | the sea is near

@@ -2,7 +2,7 @@ import { options } from './options.js';
 
 export const LEVELS = options(
   `primary school | általános iskolát végeztem | I finished primary school | általános iskolába | általános iskolai
-  vocational school | szakiskolát végeztem | I finished vocational school | szakiskolába | szakiskolai
+  vocational school | szakképző iskolát végeztem | I finished vocational school | szakképző iskolába | szakmai
   secondary school | középiskolát végeztem | I finished secondary school | középiskolába | középiskolai
   college | főiskolát végeztem | I have a college degree | főiskolára | főiskolai
   university | egyetemet végeztem | I have a university degree | egyetemre | egyetemi
@@ -12,7 +12,7 @@ export const LEVELS = options(
 
 /** Each is an object: jogot tanultam. */
 export const SUBJECTS = options(`
-  accounting | számvitelt; agriculture | mezőgazdaságot; architecture | építészetet
+  accounting | számvitelt; agriculture | mezőgazdasági ismereteket; architecture | építészetet
   art | képzőművészetet; biology | biológiát; business | üzleti ismereteket; carpentry | asztalosmesterséget
   catering | vendéglátást; chemistry | kémiát; communication | kommunikációt
   computing | informatikát; cookery | szakácsmesterséget; dentistry | fogászatot

@@ -3,7 +3,7 @@
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { dateInDigits } from '../../grammar/numbers/index.js';
 import { learningSince, myVisits } from './answers/leisure.js';
-import { isWorking, iWorked, myWork } from './answers/work.js';
+import { iStudiedThere, isWorking, iWorked, myWork, ownBoss } from './answers/work.js';
 import { motherTongue, myCitizenship, otherLanguages } from './answers/you.js';
 import { checkStory } from './check.js';
 import { marriage, offspring, origins, roots } from './cvFamily.js';
@@ -34,6 +34,7 @@ function myself({ me, home }) {
 }
 
 function studies({ level, subject, place, finished }) {
+  if (!level && !finished) return [iStudiedThere({ subject, place })];
   const lead = level ? `${level.adjective} ` : '';
   const clause = event(t`fejeztem be | I finished my studies`, on(finished), at(place));
   const ending = t`${lead}tanulmányaimat ${clause} | ${clause}`;
@@ -55,11 +56,7 @@ function career(work) {
   const verb = t`dolgozom | I ${start ? 'have worked' : 'work'}`;
   const clause = event(verb, asJob(work.job), work.workplace);
   const when = start ?? t`jelenleg | at present`;
-  const isOwnBoss = is(work.status, 'self-employed');
-  return [
-    t`${when} ${clause} | ${clause} ${when}` ?? myWork(work),
-    clause && isOwnBoss && work.status,
-  ];
+  return [t`${when} ${clause} | ${clause} ${when}` ?? myWork(work), clause && ownBoss(work)];
 }
 
 function ties(facts) {

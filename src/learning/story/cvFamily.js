@@ -64,8 +64,18 @@ export function marriage(facts) {
   ];
 }
 
+/** Fiam, Avi, 2015-ben született. */
+function onlyChild(child) {
+  const who = t`${child.bare}, ${named(child.name)}, | ${child.bare}, ${named(child.name)},`;
+  const life = both(event(t`született | was born`, inYear(child.born)), passedAway(child));
+  return of(who ?? child.bare, life);
+}
+
 export function offspring(facts) {
   const children = childrenOf(facts);
+  if (children.length === 1 && children[0].born) {
+    return [childCount(facts, 'gyermekem'), onlyChild(children[0])];
+  }
   const whoIs = (child) => named(child.name) ?? child.bare;
   const births = eachWith(children, whoIs, (child) => inYear(child.born));
   const names = children.every(({ name }) => name) && listed(children.map(whoIs));

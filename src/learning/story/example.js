@@ -1,5 +1,6 @@
 import {
   EXAMPLE_CHILD,
+  EXAMPLE_CHILD_NAMES,
   EXAMPLE_ELDER,
   EXAMPLE_NAMES,
   EXAMPLE_STORY,
@@ -37,7 +38,7 @@ export function exampleFacts(facts) {
     ...EXAMPLE_CHILD,
     key: key ?? at + 1,
     kind: storedAs(kind),
-    name: EXAMPLE_NAMES[storedAs(kind) ?? 'daughter'],
+    name: EXAMPLE_CHILD_NAMES[storedAs(kind) ?? 'daughter'][at],
     born: EXAMPLE_CHILD.born.replace(/^\d+/, (year) => Number(year) + at),
   }));
   const { year, month, day } = facts.today;

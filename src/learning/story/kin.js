@@ -1,11 +1,12 @@
 // A relative is their facts, with the words for them: { ...facts, my, your, they }.
 
-import { FOREBEARS } from '../../content/story/family.js';
+import { FOREBEARS, LIVES } from '../../content/story/family.js';
 import { numberInWords } from '../../grammar/numbers/index.js';
 import { englishOrdinal } from '../../grammar/numbers/numerals.js';
 import { capitalise } from '../../grammar/text.js';
 import { compareDates } from './dates.js';
 import { is, t } from './phrases.js';
+import { tooOld } from './steps/fields.js';
 import { inflected, withArticle } from './words.js';
 
 const PRONOUNS = { man: 'he', woman: 'she' };
@@ -101,12 +102,20 @@ export const LINES = linesFrom([['father'], ['mother']]).map((line) => {
 export const parentsOf = (facts) =>
   ['mother', 'father'].map((key) => ({ ...facts[key], key, ...forebear([key]) }));
 
+const DEAD = LIVES.find((life) => is(life, 'dead'));
+const GENERATIONS_ALIVE = 3;
+
+/** Nobody speaks of a great-great-grandfather, or of one born in 1849, in the present tense. */
+const cannotBeAlive = (line, facts) =>
+  line.length > GENERATIONS_ALIVE || tooOld(facts.ancestor.born, facts);
+
 /** An ancestor who is a parent has that parent's facts. */
 export function ancestorOf(facts) {
   const line = facts.ancestor.line?.line;
   if (!line)
     return { ...facts.ancestor, ...kin('felmenő', 'ancestor', null, ['magyar', 'Hungarian']) };
-  return { ...(line.length === 1 && facts[line[0]]), ...facts.ancestor, line, ...forebear(line) };
+  const known = line.length === 1 ? facts[line[0]] : cannotBeAlive(line, facts) && { life: DEAD };
+  return { ...known, ...facts.ancestor, line, ...forebear(line) };
 }
 
 /** The sections that tell of those between the parents and the ancestor. */

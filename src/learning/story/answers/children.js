@@ -1,4 +1,3 @@
-import { CHILD_KINDS } from '../../../content/story/family.js';
 import { childrenOf } from '../kin.js';
 import { listed, t, withCommas } from '../phrases.js';
 import { age, count, inflected, job, named, on, plural } from '../words.js';
@@ -24,11 +23,13 @@ export const tally = (people, kinds) =>
 export const soManyOfMine = ([{ hu, en }, number]) =>
   t`${count(number)} ${inflected(hu, { owner: '1sg' })} | ${count(number)} ${plural(number, en)}`;
 
-export function childCount({ children: { any, list } }, noun = 'gyerekem') {
+export function childCount(facts, noun = 'gyerekem') {
+  const { any, list } = facts.children;
   if (any === false) return t`nincs ${noun} | I have no children`;
   if (list.length === 0) return any && t`van ${noun} | I have children`;
   const have = list.some(({ died }) => died) ? t`született | I have had` : t`van | I have`;
-  const kinds = tally(list, CHILD_KINDS);
+  // The eldest's kind comes first, as the names that follow do.
+  const kinds = tally(list, [...new Set(childrenOf(facts).map(({ kind }) => kind))]);
   if (kinds.length === 1) {
     return t`${soManyOfMine(kinds[0])} ${have} | ${have} ${soManyOfMine(kinds[0])}`;
   }
@@ -51,7 +52,7 @@ function childNames(facts) {
 
 /** Ben és Sam 3 éves, Anna 7 éves: each child with their `detail`, or null unless all have one. */
 export function eachWith(children, whoIs, detail) {
-  const details = children.map(detail);
+  const details = children.map((child) => detail(child, 1));
   if (!details.every(Boolean)) return null;
   const groups = new Map();
   details.forEach((each, at) => groups.set(each.en, [...(groups.get(each.en) ?? []), at]));
@@ -59,7 +60,7 @@ export function eachWith(children, whoIs, detail) {
     [...groups.values()].map((group) =>
       of(
         listed(group.map((at) => named(children[at].name) ?? whoIs(children[at]))),
-        details[group[0]],
+        detail(children[group[0]], group.length),
       ),
     ),
   );
@@ -69,7 +70,8 @@ const ages = (facts) =>
   eachWith(
     living(facts),
     ({ my }) => my,
-    ({ born }) => age(born, facts.today),
+    ({ born }, number) =>
+      t`${age(born, facts.today)} | ${plural(number, 'is', 'are')} ${age(born, facts.today)}`,
   );
 
 function grandchildren({ grandchildren: number }) {
@@ -88,7 +90,9 @@ export const CHILDREN = [
   answer('children', 'Whether you have children', (facts) => [
     childCount(facts),
     childNames(facts),
-    ...childrenOf(facts).map((child) => person.died(child.my, on(child.died))),
+    ...childrenOf(facts).map((child, _, all) =>
+      person.died(all.length > 1 ? child.my : again(child), on(child.died)),
+    ),
   ]),
   answer('childNames', "Your children's names", (facts) => [childNames(facts), ages(facts)], {
     when: ({ children }) => children.list.length > 1,

@@ -7,7 +7,7 @@ const answersOf = (story, today = TODAY) =>
 test.each([
   ['01', 'name', 'A nevem Miller Sarah Jane. A vezetéknevem Miller, a keresztnevem Sarah Jane.'],
   ['01', 'partnerBorn', 'A férjem 1977. november 1-jén született Seattle-ben.'],
-  ['01', 'children', 'Két gyerekem van: egy fiú és egy lány. A gyerekeim neve Emily és Noah.'],
+  ['01', 'children', 'Két gyerekem van: egy lány és egy fiú. A gyerekeim neve Emily és Noah.'],
   ['01', 'parentDied:father', 'Az édesapám 2015. október 9-én halt meg. 66 éves volt.'],
   ['01', 'parentJob:mother', 'Az édesanyám nyugdíjas. Korábban könyvtáros volt.'],
   [

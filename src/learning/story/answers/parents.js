@@ -93,16 +93,34 @@ function namesOf([{ hu, en }, group]) {
   return t`${mine} neve ${names} | my ${en}s' names are ${names}`;
 }
 
-const homesOf = ([{ hu, en }, group]) =>
-  group.map(({ name, home }, position) => {
-    const one = position === 0 ? ['egyik', 'one'] : ['másik', 'other'];
-    const isTold = group.length === 1 || (group.length === 2 && !name);
-    const who = isTold ? kin(hu, en, null, group.length > 1 ? one : []).my : named(name);
-    return person.lives(who ?? t`az egyik ${kin(hu, en).bare} | one of my ${en}s`, home);
+/** Those with no name to tell them apart are counted: két húgom Corkban él. */
+function countedByHome(kind, group) {
+  const homes = group.map(({ home }) => at(home)).filter(Boolean);
+  return [...new Map(homes.map((home) => [home.en, home])).values()].map((home) => {
+    const number = homes.filter(({ en }) => en === home.en).length;
+    const who = soManyOfMine([kind, number]);
+    return t`${who} ${home} él | ${who} ${plural(number, 'lives', 'live')} ${home}`;
   });
+}
+
+function homesOf([kind, group]) {
+  if (group.length === 1) return [person.lives(kin(kind.hu, kind.en).my, group[0].home)];
+  const unnamed = group.filter(({ name }) => !name);
+  return [
+    ...group.map(({ name, home }) => name && person.lives(named(name), home)),
+    ...countedByHome(kind, unnamed),
+  ];
+}
 
 const siblingNames = (siblings) => withCommas(groupsOf(siblings).map(namesOf));
-const siblingHomes = (siblings) => withCommas(groupsOf(siblings).flatMap(homesOf));
+
+function siblingHomes(siblings) {
+  const [first, ...others] = siblings.list.map(({ home }) => at(home));
+  const areTogether = first && others.length > 0 && others.every((home) => home?.en === first.en);
+  return areTogether
+    ? t`a testvéreim ${first} élnek | my siblings live ${first}`
+    : withCommas(groupsOf(siblings).flatMap(homesOf));
+}
 
 export const PARENTS = [
   answer('parentsAlive', 'Whether your parents are living', (facts) => [

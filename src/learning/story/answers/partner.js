@@ -22,10 +22,11 @@ export const weMarried = ({ wedding, weddingPlace }) =>
 const weMet = ({ metHow, met }) => event(t`ismerkedtünk meg | we met`, metHow, on(met));
 
 function marriedFor({ partner: { wedding }, today }) {
-  const years = elapsed(wedding, today);
-  const span = years
-    ? t`${digits(years)} éve | for ${digits(years)} ${plural(years, 'year')}`
-    : since(wedding);
+  const [years, months] = [elapsed(wedding, today), elapsed(wedding, today, 1)];
+  const lasting = (number, hu, en) =>
+    number && t`${digits(number)} ${hu} | for ${digits(number)} ${plural(number, en)}`;
+  const span =
+    lasting(years, 'éve', 'year') || lasting(months, 'hónapja', 'month') || since(wedding);
   return t`${span} vagyunk házasok | we have been married ${span}`;
 }
 

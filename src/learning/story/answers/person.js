@@ -16,8 +16,13 @@ export const born = (who, ...details) => of(who, event(t`született | was born`,
 
 export const died = (who, ...details) => of(who, event(t`halt meg | died`, ...details));
 
-export const emigration = (who, { left, leftFor }) =>
-  of(who, event(t`vándorolt ki | emigrated`, on(left), to(leftFor)));
+/** Kivándorol is a choice, which the expelled did not have. */
+export function emigration(who, { left, leftFor, why }) {
+  const verb = is(why, 'expelled')
+    ? t`kényszerült áttelepülni | was forced to move`
+    : t`vándorolt ki | emigrated`;
+  return of(who, event(verb, on(left), to(leftFor)));
+}
 
 export const aged = (who, person, today) =>
   of(who, t`${age(person.born, today)} | is ${age(person.born, today)}`);

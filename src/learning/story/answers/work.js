@@ -1,8 +1,8 @@
-import { event, inClauses, is, ofPicked, t } from '../phrases.js';
+import { event, inClauses, is, listed, ofPicked, t } from '../phrases.js';
 import { at } from '../places.js';
 import { NOT_WORKING } from '../steps/life.js';
-import { asJob, digits, job, named, on, plural, since } from '../words.js';
-import { answer, sharing } from './answer.js';
+import { asJob, digits, job, named, on, plural, since, withArticle } from '../words.js';
+import { answer, instead, sharing } from './answer.js';
 
 export const isWorking = ({ status }) => !is(status, 'student', ...NOT_WORKING);
 
@@ -10,8 +10,18 @@ export const myWork = (work) =>
   (isWorking(work) && t`${job(work.job)} vagyok | I am ${job(work.job)}`) || work.status;
 
 const iStudied = ({ subject }) => t`${subject} tanultam | I studied ${subject}`;
-const iFinished = ({ finished }) =>
-  event(t`fejeztem be a tanulmányaimat | I finished my studies`, on(finished));
+
+export const iStudiedThere = ({ subject, place }) =>
+  event(t`tanultam | I studied`, subject, at(place));
+
+/** A student has finished only one stage of their studies. */
+function iFinished({ school: { level, finished }, work }) {
+  const studies = is(work.status, 'student')
+    ? ((level && t`${withArticle(level.adjective)} tanulmányaimat | ${level.value}`) ??
+      t`az előző tanulmányaimat | my earlier studies`)
+    : t`a tanulmányaimat | my studies`;
+  return event(t`fejeztem be ${studies} | I finished ${studies}`, on(finished));
+}
 
 function whereIStudied({ level, place }) {
   return level
@@ -36,10 +46,20 @@ function workingSince({ status, since: year }) {
     : t`${since(year)} dolgozom a mostani munkahelyemen | I have been at my present workplace ${since(year)}`;
 }
 
+/** Önálló vállalkozó vagyok, unless the job has just said so. */
+export const ownBoss = ({ status, job: trade }) =>
+  is(status, 'self-employed') && !is(trade, 'entrepreneur', 'business owner') && status;
+
+/** The adjectives come first, with the job as their subject: érdekes és változatos. */
+function reasonsToLike(likes) {
+  const adjectives = likes?.filter(({ hu }) => !hu.includes(' ')) ?? [];
+  return inClauses([listed(adjectives), ...(likes ?? []).filter((l) => !adjectives.includes(l))]);
+}
+
 function moreOnWork(work) {
   if (is(work.status, 'student')) return [iStudy(work)];
   if (!isWorking(work)) return [iWorked(work)];
-  return [work.job && is(work.status, 'self-employed') && work.status, iWork(work)];
+  return [work.job && ownBoss(work), iWork(work)];
 }
 
 const hasStatus =
@@ -48,27 +68,32 @@ const hasStatus =
     is(work.status, ...statuses);
 
 export const WORK = [
-  answer('education', 'Your schooling', ({ school }) => [
-    school.level,
-    iStudied(school),
-    iFinished(school),
+  answer('education', 'Your schooling', (facts) => [
+    facts.school.level,
+    iStudied(facts.school),
+    iFinished(facts),
   ]),
-  answer('schoolPlace', 'Where you studied', ({ school }) => [
-    whereIStudied(school),
-    iFinished(school),
+  answer('schoolPlace', 'Where you studied', (facts) => [
+    whereIStudied(facts.school),
+    iFinished(facts),
   ]),
   answer(
     'schoolSubject',
     'What you studied',
-    ({ school }) => [iStudied(school), whereIStudied(school)],
+    ({ school }) => [
+      iStudied(school),
+      school.level
+        ? whereIStudied(school)
+        : school.subject && school.place && instead(iStudiedThere(school)),
+    ],
     {
       when: ({ school }) =>
         school.subject || !is(school.level, 'primary school', 'secondary school'),
     },
   ),
-  answer('graduated', 'When you finished', ({ school }) => [
-    iFinished(school),
-    whereIStudied(school),
+  answer('graduated', 'When you finished', (facts) => [
+    iFinished(facts),
+    whereIStudied(facts.school),
   ]),
   answer('job', 'What you do', ({ work }) => [myWork(work), ...moreOnWork(work)]),
   ...sharing({ when: ({ work }) => isWorking(work) }, [
@@ -78,13 +103,13 @@ export const WORK = [
     }),
     answer('workSince', 'How long you have worked there', ({ work }) => [
       workingSince(work),
-      work.job && myWork(work),
+      work.job && !is(work.job, 'entrepreneur') && myWork(work),
     ]),
     answer('workLikes', 'Whether you like it', ({ work }) => [
       ofPicked(
         work.likes,
         (why) => t`szeretem a munkámat, mert ${why} | I like my job because ${why}`,
-        inClauses,
+        reasonsToLike,
       ),
       workingSince(work),
     ]),
