@@ -159,6 +159,8 @@ export default [
   [{ stem: 'kétl', alternation: 'hiddenVowel', secondStem: 'kétell', cluster: 'first' }, 'kétell'],
   // Hunspell lists no full stem for these, but their imperatives are in use: hanyatoljon.
   [{ cluster: 'only' }, 'botlik csömörlik gyülemlik hajlik hanyatlik kotlik parázslik sereglik'],
+  // Porol is another verb, so porlik has no settled imperative.
+  [{ cluster: 'unsettled' }, 'porlik'],
   [{ cluster: 'second' }, 'fuldoklik haldoklik'],
   [{ past: 'mixed' }, 'dohányzik hiányzik lélegzik zuhanyzik'],
   [{ cluster: 'first' }, 'hangzik visszhangzik burjánzik hullámzik'],
