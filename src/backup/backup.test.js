@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
 import { playSession } from '../../test/history.js';
 import { memoryStorage } from '../../test/memoryStorage.js';
+import { databaseOf } from '../../test/releases.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { readWeights, resetHistory } from '../storage/attempts.js';
 import { readBests } from '../storage/bests.js';
@@ -26,8 +26,7 @@ const backupOf = async (device) =>
   readBackupFile(new Blob((await makeBackup(device, Date.now())).pieces));
 
 test('all that release 1.0 stored reaches a new device', async () => {
-  const db = openSqlite();
-  db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+  const db = databaseOf('1.0');
   const [old, fresh] = [await deviceWith(settings, db), await deviceWith()];
   const backup = await backupOf(old);
   expect(backup.contents).toEqual({

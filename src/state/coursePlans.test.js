@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { playSession } from '../../test/history.js';
+import { databaseOf } from '../../test/releases.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { syncAll, twoPhones } from '../../test/syncing.js';
 import {
@@ -27,8 +27,7 @@ async function statusesIn(store, ...ids) {
 }
 
 test('a database of release 1.0 keeps its completed lesson, best score and answers', async () => {
-  const db = openSqlite();
-  db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+  const db = databaseOf('1.0');
   const answers = () => db.sqlite.prepare('SELECT * FROM attempts ORDER BY id').all();
   const before = answers();
   const lessons = lessonsWithStatus(await storeOn(db).read(readLessonScores));

@@ -1,5 +1,5 @@
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
-import { memoryStorage } from '../../test/memoryStorage.js';
+import { settingsStorageOf } from '../../test/releases.js';
 import { storeOn } from '../../test/sqlite.js';
 import { readDownloads } from './downloads.js';
 import { adoptFirstRelease } from './firstRelease.js';
@@ -10,11 +10,7 @@ import { saveWord } from './words.js';
 const [{ wordKey, createdAt, ...proposal }] = settings.proposals;
 
 function oldDevice() {
-  const texts = Object.entries(settings).map(([name, value]) => [
-    `ragozo.${name}`,
-    JSON.stringify(value),
-  ]);
-  const [storage, store] = [memoryStorage(Object.fromEntries(texts)), storeOn()];
+  const [storage, store] = [settingsStorageOf('1.0'), storeOn()];
   return {
     storage,
     store,
