@@ -409,6 +409,7 @@ elhagyatott|adj|deserted
 valahányszor|conj|whenever; every time that
 rajz|n|drawing
 hull|v|to fall (of leaves or snow)
+cowboy|n|cowboy
 kitartó|adj|persistent
 felügyel|v|to supervise {valakire/valamire/valamit}
 görög|adj|Greek

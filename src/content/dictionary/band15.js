@@ -173,6 +173,7 @@ tökfej|n|[informal] blockhead
 megnyugtató|adj|reassuring; soothing
 parancsnokság|n|headquarters; command
 pletykál|v|to gossip {valakiről/valamiről}
+mente|n|area along (a river or border); [dated] braided fur-lined coat
 gyalogos|n|pedestrian
 érvénytelen|adj|invalid
 pardon|interj|pardon me
@@ -570,6 +571,7 @@ agglegény|n|bachelor
 marhahús|n|beef
 szalvéta|n|napkin
 fagyaszt|v|to freeze (something)
+skac|n|[informal] kid; guy
 kápolna|n|chapel
 színjáték|n|play; pretence
 szamuráj|n|samurai

@@ -101,6 +101,7 @@ nóta|n|song (in Hungarian popular style)
 bátyó|n|[informal] big brother
 hazahoz|v|to bring home
 ütős|adj|[informal] striking
+muffin|n|muffin
 kapcsoló|n|switch
 felvisz|v|to take up; to carry up
 randevú|n|date (romantic)
@@ -234,6 +235,7 @@ földrajz|n|geography
 felvált|v|to change (a banknote); to replace
 hadművelet|n|military operation
 kivág|v|to cut out; to fell
+bingó|n|bingo
 tiszteleg|v|to salute {valakinek}; to pay tribute {valaki előtt}
 pucér|adj|[informal] naked
 fincsi|adj|[informal] yummy
@@ -475,6 +477,7 @@ gyógyító|adj|healing
 megkínál|v|to offer (someone) food or drink {valakit, valamivel}
 bankjegy|n|banknote
 fantom|n|phantom
+steak|n|steak
 kereszteződés|n|junction
 eltéveszt|v|to get wrong; to miss
 kitérő|n|detour; digression
@@ -538,6 +541,7 @@ adós|n|debtor
 csábító|adj|tempting; seductive
 koccint|v|to clink glasses {valakivel}; to drink to {valamire}
 radikális|adj|radical
+hall|n|entrance hall; lobby
 darázs|n|wasp
 előrébb|adv|further forward
 huszonöt|num|twenty-five
@@ -550,11 +554,13 @@ vérfarkas|n|werewolf
 gyapjú|n|wool
 elakad|v|to get stuck
 tankol|v|to fill up with fuel
+mindenkorra|adv|for ever; for good
 gránát|n|grenade; garnet
 felhasználható|adj|usable
 mesterlövész|n|sniper
 fahéj|n|cinnamon
 megbecsül|v|to value; to estimate
+punk|n|punk
 kockás|adj|checked
 gombóc|n|dumpling; scoop
 előállít|v|to produce; to take into custody

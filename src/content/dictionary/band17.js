@@ -226,6 +226,7 @@ ikerpár|n|pair of twins
 modernizáció|n|modernisation
 mobilitás|n|mobility
 kitiltás|n|ban; expulsion
+tequila|n|tequila
 villamos energia|nphr|electricity
 fáradozik|v|to take pains {valamin}
 vádirat|n|indictment

@@ -102,6 +102,7 @@ tervező|n|designer; planner
 fájdalomcsillapító|n|painkiller
 kapitányság|n|police headquarters
 körül|prefix|round (körülnéz)
+sodor|n|current (of a river)
 összekötő|adj|connecting
 szitu|n|[informal] situation
 fegyvertelen|adj|unarmed
@@ -130,6 +131,7 @@ lankad|v|to flag; to droop
 ráta|n|rate
 zsugorodik|v|to shrink
 bíboros|n|cardinal
+hacker|n|hacker
 erősség|n|strength; strong point
 öten|num|five (people)
 járulékos|adj|additional; collateral
@@ -138,6 +140,7 @@ meneszt|v|to dismiss; to dispatch
 bűnbak|n|scapegoat
 ősz|adj|grey-haired
 bónusz|n|bonus
+blues|n|blues (music)
 kilét|n|identity (who someone is)
 lézer|n|laser
 bábu|n|puppet; dummy; piece (in a board game)
@@ -302,6 +305,7 @@ agyal|v|[informal] to rack one's brains {valamin}
 buzgó|adj|zealous; eager
 golyóálló|adj|bulletproof
 hordágy|n|stretcher
+western|n|western (a film)
 találka|n|rendezvous
 poloska|n|bedbug; bug (for listening)
 beperel|v|to sue {valakit, valamiért}

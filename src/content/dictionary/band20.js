@@ -1,4 +1,5 @@
 export default `
+brandy|n|brandy
 üstökös|n|comet
 horzsolás|n|graze
 verés|n|beating
@@ -12,6 +13,7 @@ háromezer|num|three thousand
 kretén|n|[vulgar] cretin
 váltás|n|change; shift
 kötődés|n|attachment; bond
+popcorn|n|popcorn
 ropogós|adj|crisp; crunchy
 visszhang|n|echo; response
 kifele|adv|[informal] outwards
@@ -53,6 +55,7 @@ főhadnagy|n|first lieutenant
 rángat|v|to tug at
 szenzáció|n|sensation
 kihat|v|to affect {valamire}
+sherry|n|sherry
 zsoldos|n|mercenary
 próbaidő|n|probation; trial period
 hugi|n|[informal] little sister
@@ -157,6 +160,7 @@ igazgatónő|n|headmistress; director (a woman)
 féltékenység|n|jealousy
 dörgés|n|thunder; rumble
 hormon|n|hormone
+tofu|n|tofu
 ellazul|v|to relax
 babér|n|laurel; bay
 elnyomás|n|oppression
@@ -203,6 +207,12 @@ körülvevő|adj|surrounding
 dűlő|n|field; slope of a vineyard
 gyeplő|n|rein
 megadás|n|surrender; granting
+tiszteletreméltó|adj|respectable; honourable
+les|n|ambush; offside
+eszkimó|n|Eskimo
+graffiti|n|graffiti
+szanitéc|n|army medic
+abszolúte|adv|[informal] absolutely
 tiszteletre méltó|phr|respectable
 izgi|adj|[informal] exciting
 szekta|n|sect

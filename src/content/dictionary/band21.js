@@ -2,6 +2,7 @@ export default `
 kedvezményes|adj|discounted; reduced (in price)
 trónörökös|n|heir to the throne
 mesterkedik|v|to scheme {valamiben}
+karaoke|n|karaoke
 büntetőjogi|adj|criminal (in law)
 napraforgó|n|sunflower
 leél|v|to live out (one's life)
@@ -16,6 +17,7 @@ begörcsöl|v|to get a cramp
 véna|n|vein
 visszakerül|v|to get back {valahova}; to be returned {valahova}
 szupersztár|n|superstar
+torkig|adv|up to the throat; fed up
 időzítő|n|timer
 kikészül|v|[informal] to be worn out {valamitől}
 mészáros|n|butcher
@@ -70,6 +72,8 @@ címez|v|to address (a letter) {valamit, valakinek}
 megfájdul|v|to start to hurt
 bökkenő|n|snag; catch
 hátrább|adv|further back
+hohó|interj|hold on; aha
+halleluja|interj|hallelujah
 viszály|n|strife; feud
 kadét|n|cadet
 kőkemény|adj|rock-hard
@@ -83,7 +87,9 @@ szükségszerű|adj|inevitable; necessary
 stáb|n|crew (of a film); staff
 meglóg|v|[informal] to run off
 elhamarkodott|adj|hasty; rash
+detonátor|n|detonator
 vipera|n|viper
+haha|interj|ha ha
 bak|n|buck; billy goat; trestle
 repedés|n|crack
 csatatér|n|battlefield
@@ -93,6 +99,7 @@ nyalóka|n|lollipop
 átvészel|v|to live through; to weather
 aszteroida|n|asteroid
 inspiráló|adj|inspiring
+troll|n|troll
 rázós|adj|bumpy; [informal] risky
 szégyentelen|adj|shameless
 boszi|n|[informal] witch
@@ -163,7 +170,9 @@ tisztelendő|n|reverend (Catholic)
 zseton|n|chip (in gambling); token
 söpredék|n|scum; rabble
 vándor|n|wanderer
+bowling|n|bowling
 förtelmes|adj|hideous
+szociopata|n|sociopath
 huncut|adj|mischievous
 használatos|adj|in use
 ellenállhatatlan|adj|irresistible
@@ -179,6 +188,7 @@ szétver|v|to smash up
 trópusi|adj|tropical
 tervrajz|n|blueprint
 tervezés|n|planning; design
+boszorka|n|[informal] little witch
 hírnök|n|messenger; herald
 fajankó|n|[informal] dolt
 gyalázatos|adj|disgraceful
@@ -206,6 +216,7 @@ nagyokos|n|know-all; know-it-all
 kapás|n|bite (in fishing)
 taknyos|adj|[informal] snotty
 gyalázat|n|disgrace
+joker|n|joker (a card); wild card
 kétségbeesés|n|despair
 zselé|n|jelly; gel
 sivár|adj|bleak; dreary
@@ -286,6 +297,7 @@ specialista|n|specialist
 felizgat|v|to excite; to upset
 akut|adj|acute
 pech|n|[informal] bad luck
+néne|n|[dated] elder sister; aunt
 kutakodik|v|to rummage; to snoop
 távollét|n|absence
 bikini|n|bikini
@@ -326,6 +338,7 @@ kitervel|v|to plot; to devise
 következetes|adj|consistent
 megállíthatatlan|adj|unstoppable
 hóhér|n|executioner
+curry|n|curry
 elvont|adj|abstract
 lángol|v|to blaze
 ökör|n|ox; [informal] idiot
@@ -336,6 +349,7 @@ komikus|adj|comical
 célszemély|n|target (a person)
 kispad|n|bench (for substitutes)
 kézirat|n|manuscript
+apacs|n|Apache
 nevelkedik|v|to be brought up {valahol}
 gyanánt|postp|[formal] by way of; [formal] as
 ópium|n|opium
@@ -366,6 +380,7 @@ dózis|n|dose
 ezren|num|a thousand (people)
 megszállás|n|occupation (of a country)
 kísérteties|adj|ghostly; uncanny
+szamaritánus|n|Samaritan
 elégszer|adv|often enough
 csontos|adj|bony
 figyelemre méltó|phr|remarkable

@@ -195,6 +195,7 @@ meddő|adj|infertile; fruitless
 tücsök|n|cricket (the insect)
 kollektív|adj|collective
 hárpia|n|shrew; harpy
+rakat|n|[informal] load; heap
 feledékeny|adj|forgetful
 adu|n|trump
 petíció|n|petition

@@ -181,6 +181,7 @@ alkoholszint|n|alcohol level
 csalárd|adj|deceitful; fraudulent
 munkafüzet|n|workbook
 bonyodalom|n|complication
+torreádor|n|bullfighter
 lehagy|v|to outpace; to leave off
 semmittevés|n|idleness
 érzékeltet|v|to convey; to illustrate

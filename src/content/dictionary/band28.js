@@ -14,6 +14,7 @@ utcatábla|n|street sign
 katalán|adj|Catalan
 összeköttetés|n|connection
 nevezetes|adj|notable {valamiről}
+kobalt|n|cobalt
 tünetegyüttes|n|syndrome
 sújtható|adj|punishable {valamivel}
 férőhely|n|place; capacity (for people)
@@ -30,6 +31,7 @@ csúcssebesség|n|top speed
 tömegközlekedés|n|public transport; public transportation
 ellenérték|n|equivalent value; price
 szabás|n|cut (of clothes)
+mangán|n|manganese
 kirendeltség|n|branch office
 kiadvány|n|publication
 érdekvédelem|n|protection of interests
@@ -83,6 +85,7 @@ követés|n|following; tracking
 munkamódszer|n|working method
 megkapó|adj|striking; touching
 csekkfüzet|n|chequebook
+májzsugor|n|cirrhosis of the liver
 szabadságvágy|n|longing for freedom
 tajtékzik|v|to foam; to fume
 utókor|n|posterity
@@ -103,6 +106,7 @@ dobpergés|n|drum roll
 hangulatváltozás|n|change of mood
 áremelés|n|price rise
 lázongás|n|unrest
+textiláru|n|textiles
 partnerség|n|partnership
 irányzat|n|trend; school (of thought)
 kísérőjelenség|n|side effect
@@ -307,6 +311,7 @@ telephely|n|business site
 berendezkedés|n|system; setting up
 csoszog|v|to shuffle
 idillikus|adj|idyllic
+territórium|n|territory
 kinyilvánít|v|to declare
 ásatás|n|excavation
 svindler|n|swindler
@@ -320,6 +325,7 @@ torzít|v|to distort
 fakadó|adj|stemming {valamiből}
 érvényesítés|n|validation; enforcement
 árkategória|n|price bracket
+dikció|n|diction; speech
 hitelfelvétel|n|borrowing
 ingázás|n|commuting
 lappangó|adj|latent
@@ -347,6 +353,7 @@ fejkendő|n|headscarf
 részvénycsomag|n|block of shares
 viselés|n|wearing; bearing
 csorbul|v|to be impaired
+asztmatikus|adj|asthmatic
 számottevő|adj|considerable
 szemellenző|n|blinkers; visor
 könnyedség|n|ease; lightness

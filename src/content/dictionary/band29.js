@@ -195,8 +195,10 @@ foglalkoztatott|n|person in employment
 idegengyűlölő|adj|xenophobic
 túlnyúlik|v|to extend beyond {valamin}
 összefüggéstelen|adj|incoherent
+plénum|n|plenary meeting
 gólpassz|n|assist (in sport)
 meder|n|bed (of a river)
+konglomerátum|n|conglomerate
 relikvia|n|relic
 elővétel|n|advance booking
 megvétóz|v|to veto
@@ -213,6 +215,7 @@ megmozdulás|n|demonstration; stirring
 pontosítás|n|clarification
 megnevezés|n|name; designation
 lejtmenet|n|downhill run; decline
+dzsihád|n|jihad
 turkáló|n|second-hand clothes shop; thrift store
 minimalizál|v|to minimise; to minimize
 választópolgár|n|voter
@@ -240,6 +243,7 @@ cserélhető|adj|replaceable
 mellékutca|n|side street
 tüdőrák|n|lung cancer
 célkitűzés|n|objective
+ramadán|n|Ramadan
 politológus|n|political scientist
 kapkodás|n|haste; flurry
 bebörtönzés|n|imprisonment

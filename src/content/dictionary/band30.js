@@ -20,6 +20,7 @@ könyvkiadás|n|book publishing
 alapdiploma|n|bachelor's degree
 antitest|n|antibody
 lavíroz|v|to manoeuvre; to maneuver
+protektorátus|n|protectorate
 célzat|n|intent
 boldogulás|n|getting on in life; prosperity
 rezonancia|n|resonance
@@ -30,6 +31,7 @@ autóipar|n|car industry
 árpa|n|barley; stye
 mértéktelen|adj|immoderate; excessive
 kislemez|n|single (a record)
+gekkó|n|gecko
 életmű|n|life's work
 elkülönül|v|to be separate {valamitől}
 textília|n|textile
@@ -3883,4 +3885,19 @@ világnézet|n|world view
 visszaemlékezés|n|recollection
 vonzáskörzet|n|catchment area
 zarándoklat|n|pilgrimage
+ezúton|adv|[formal] hereby; by this means
+szélén|adv|on the edge of; on the verge of
+szélére|adv|to the edge of; to the verge of
+másodpercenként|adv|per second; every second
+legfőképp|adv|above all; most of all
+folytatólagos|adj|continuous; serial
+drukker|n|[informal] fan; supporter
+elébe|adv|in front of him, her or it (going there); to meet him or her
+kívülre|adv|to the outside
+későbbre|adv|for later; until later
+másodjára|adv|the second time; for the second time
+milliónyi|adj|millions of; countless
+ej|interj|oh; well now
+áh|interj|ah; oh, never mind
+mondhatni|adv|one might say; so to speak
 `;
