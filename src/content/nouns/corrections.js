@@ -35,6 +35,7 @@ const FAMILY = {
     hisMany: '~jai|~ai',
     myMany: '~jai',
   },
+  felmenő: {},
   barát: { his: '~ja', hisMany: '~ai|?~jai' },
   szomszéd: { his: '~ja|~a', hisMany: '~ai|~jai' },
 };
