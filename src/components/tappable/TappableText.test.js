@@ -6,6 +6,7 @@ import { piecesOf } from '../../learning/reader/layout.js';
 test('a word of an example opens in a sheet with its sentence’s English, and leads to its page', async () => {
   const [hu, en] = topicPage('harmony').examples[0];
   await openApp();
+  await press(/^Sounds and harmony/);
   await press(/^Vowel harmony/);
   fireEvent.press(screen.getAllByText(piecesOf(hu).at(-2).word).at(-1));
   await settle();

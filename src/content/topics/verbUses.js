@@ -147,15 +147,24 @@ For “used to”, take the plain past with *régen*: *Régen sokat úsztam.*`,
     body: `
 Many verbs, and some adjectives, want a certain case. English is no guide, so learn the case with the word.
 
-| case | words |
-| --- | --- |
-| *-tól/-től* | *fél*, is afraid of; *függ*, depends on |
-| *-nak/-nek* | *örül*, is glad of; *segít*, helps |
-| *-ra/-re* | *emlékszik*, remembers; *gondol*, thinks of; *készül*, prepares for; *büszke*, proud of |
-| *-val/-vel* | *találkozik*, meets; *foglalkozik*, deals with |
-| *-ban/-ben* | *hisz*, believes in; *bízik*, trusts |
-| *-ról/-ről* | *beszél*, talks about; *álmodik*, dreams of |
-| *-hoz/-hez/-höz* | *ért*, knows about; *tartozik*, belongs to |
+| word | meaning | case |
+| --- | --- | --- |
+| *fél* | is afraid of | *-tól* |
+| *függ* | depends on | *-tól* |
+| *örül* | is glad of | *-nak* |
+| *segít* | helps | *-nak* |
+| *emlékszik* | remembers | *-ra* |
+| *gondol* | thinks of | *-ra* |
+| *készül* | prepares for | *-ra* |
+| *büszke* | proud of | *-ra* |
+| *találkozik* | meets | *-val* |
+| *foglalkozik* | deals with | *-val* |
+| *hisz* | believes in | *-ban* |
+| *bízik* | trusts | *-ban* |
+| *beszél* | talks about | *-ról* |
+| *álmodik* | dreams of | *-ról* |
+| *ért* | knows about | *-hoz* |
+| *tartozik* | belongs to | *-hoz* |
 
 *részt vesz*, “takes part”, has *-on/-en/-ön* for an event that you attend, and *-ban/-ben* for work that you share in.
 
