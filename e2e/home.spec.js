@@ -18,6 +18,7 @@ test('Drill setup offers every topic', async ({ page }) => {
   await inspect(page, 'drill-setup');
   await page.getByRole('button', { name: /Change topic/ }).click();
   await inspect(page, 'drill-topics');
+  await press(page, 'Verb classes');
   await press(page, 'Sibilant verbs', 'radio');
   await expect(page.getByRole('button', { name: /^Sibilant verbs Change topic/ })).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { CASES, STEM_CLASSES } from '../../grammar/nouns/index.js';
 import { ALL_CELLS, commonVerbs, explain } from '../../grammar/verbs/index.js';
 import { DRILL_TOPICS, topicById } from '../../learning/questions/topics.js';
 import { allTopicPages, topicPage } from '../../learning/topicPages.js';
-import { SYLLABUS } from '../lessons/index.js';
+import { LESSONS } from '../lessons/index.js';
 import { PAGE_KEYWORDS } from './keywords.js';
 
 const IDS = allTopicPages().map((page) => page.id);
@@ -31,7 +31,7 @@ test('every drill, and every rule that explains a verb form, links to a page tha
 });
 
 test('every page that a lesson or a keyword names exists', () => {
-  const named = SYLLABUS.flatMap((unit) => unit.lessons).flatMap((lesson) => lesson.topicIds);
+  const named = LESSONS.flatMap((lesson) => lesson.topicIds);
   expect(withoutPage([...named, ...Object.keys(PAGE_KEYWORDS)])).toEqual([]);
 });
 

@@ -99,7 +99,6 @@ test('changing topic keeps the level and the way of answering', async () => {
   await press('3', 'radio');
   await press('Type', 'radio');
   await press(/Change topic/);
-  await press('Tenses');
   await press('Past', 'radio');
   await press('Start drill');
   expect(shownQuestion()).toMatchObject({ topicId: 'verbs-past', level: 3, kind: 'type' });
