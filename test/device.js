@@ -27,10 +27,12 @@ export async function resetDevice() {
     announced: [],
     clipboard: '',
     printed: null,
+    printError: null,
     isDiskFull: false,
     files: new Map(),
     audio: { answer: true, timesAsked: 0, mode: {}, recorders: [], played: [] },
     fileToPick: null,
+    pickedUri: 'file:///picked',
     shared: [],
     secrets: new Map(),
     notifications: {

@@ -9,7 +9,7 @@ class File {
   /** Cancelling, and any failure of the picker, gives no result. */
   static async pickFileAsync() {
     if (device.fileToPick === null) return { result: null, canceled: true };
-    const result = new File('file:///picked');
+    const result = new File(device.pickedUri);
     device.files.set(result.uri, Buffer.from(device.fileToPick));
     return { result, canceled: false };
   }
@@ -38,7 +38,7 @@ class File {
   }
 
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(new URL(this.uri).pathname).split('/').at(-1);
   }
 
   async arrayBuffer() {

@@ -10,5 +10,18 @@ export async function saveFile({ name, mimeType, pieces }) {
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-/** The file that the learner chooses, with `size`, `text()` and `arrayBuffer()`, or null. */
-export const pickFile = async () => (await File.pickFileAsync({ mimeTypes: ['*/*'] })).result;
+// On Android `name` is a document's id, which ends in its name (primary:Lecke.csv) or not (msf:1042).
+const nameOf = ({ uri, name }) =>
+  uri.startsWith('content:') ? (name.match(/[^:]+\.\w+$/)?.[0] ?? '') : name;
+
+/** The learner's choice as `{ name, size, text(), arrayBuffer() }`, or null. The name may be empty. */
+export async function pickFile() {
+  const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+  if (!file) return null;
+  return {
+    name: nameOf(file),
+    size: file.size,
+    text: () => file.text(),
+    arrayBuffer: () => file.arrayBuffer(),
+  };
+}
