@@ -29,10 +29,14 @@ jest.mock('expo-file-system', () => require('./files.js').fileSystem);
 jest.mock('expo-audio', () => require('./audio.js').audio);
 jest.mock('expo-sharing', () => require('./files.js').sharing);
 jest.mock('expo-print', () => ({
-  printAsync: async ({ html }) => void (mockDevice.printed = html),
+  async printAsync(options) {
+    if (mockDevice.printError) throw mockDevice.printError;
+    mockDevice.printed = options;
+  },
 }));
 jest.mock('expo-notifications', () => require('./notifications.js').notifications);
 jest.mock('expo-clipboard', () => ({
+  getStringAsync: async () => mockDevice.clipboard,
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));
 jest.mock('expo-secure-store', () => ({

@@ -31,6 +31,15 @@ async function finishSpeaking() {
   await settle();
 }
 
+test('a text is read straight from the clipboard, and an empty or refused one says so', async () => {
+  await openReader();
+  await press(/Paste and read/);
+  expect(await screen.findByText(/^Nothing could be taken from the clipboard/)).toBeOnTheScreen();
+  device.clipboard = LETTER;
+  await press(/Paste and read/);
+  expect(await screen.findByText('nyomtatványt')).toBeOnTheScreen();
+});
+
 test('a tapped prefix shows its verb, which becomes a card with its sentence, and is marked', async () => {
   await readLetter();
   await tapWord('ki');

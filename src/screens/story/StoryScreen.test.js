@@ -74,7 +74,7 @@ test("the CV is copied, shared and printed, with the learner's own answers if th
   await press('Share');
   await press('Print');
   await settle();
-  for (const page of [device.shared.at(-1).bytes.toString(), device.printed]) {
+  for (const page of [device.shared.at(-1).bytes.toString(), device.printed.html]) {
     expect(page).toContain('Pék vagyok.');
     expect(page).not.toContain('Minta');
   }
