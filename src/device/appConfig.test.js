@@ -10,10 +10,22 @@ test('iOS backs up the settings, which AsyncStorage leaves out by default', () =
 });
 
 test('the reminder brings neither platform’s right to push', () => {
-  expect(app.expo.plugins).toContain('./scripts/dropPush.cjs');
+  const names = app.expo.plugins.map((plugin) => [plugin].flat()[0]);
+  expect(names.slice(0, names.indexOf('expo-notifications'))).toContain('./scripts/dropPush.cjs');
   expect(app.expo.android.blockedPermissions).toContain(
     'com.google.android.c2dm.permission.RECEIVE',
   );
+});
+
+test('the reminder does not bring the right to ask where the app was installed from', () => {
+  expect(app.expo.android.blockedPermissions).toContain(
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  );
+});
+
+test('the reminder has an icon of its own, since Android draws only an icon’s outline', () => {
+  const [, options] = app.expo.plugins.find(([name]) => name === 'expo-notifications');
+  expect(options.icon).toBe('./assets/splash.png');
 });
 
 test('no sound goes on in the background, which expo-audio asks for by default', () => {
