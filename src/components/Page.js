@@ -46,7 +46,11 @@ export default function Page({ children, header, footer, scroll = true, scrollRe
           children
         )}
         {isSplit ? (
-          <ScrollView style={styles.half} contentContainerStyle={[column, styles.grow]}>
+          <ScrollView
+            style={styles.half}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.grow]}
+          >
             {header}
             <View style={styles.foot}>{footer}</View>
           </ScrollView>
