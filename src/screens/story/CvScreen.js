@@ -77,7 +77,7 @@ export default function CvScreen({ navigation }) {
           <Title style={styles.words}>
             <Hungarian>{CV_TITLE}</Hungarian>
           </Title>
-          <ListenButton text={whole} aria-label="Audio: the whole CV" />
+          <ListenButton text={whole} label="Audio: the whole CV" />
         </Row>
         {cv.paragraphs.map((paragraph, at) => (
           <Paragraph key={`${share} ${at}`} {...{ paragraph, share, hasEnglish }} />
