@@ -10,7 +10,7 @@ When it says what things **are**, it takes the plural, and *van* and *vannak* ar
 
 {{words plural accusative: piros, szép, zöld, régi, olcsó, nehéz, nagy}}
 
-In the plural most adjectives link with **a** or **e**, even after a final i, ú or ű. A few have **o**, such as *nagy*, *fiatal*, *gazdag* and *boldog*, and so do nationalities such as *magyar*.
+In the plural most adjectives link with **a** or **e**, even after a final i, ú or ű. A few have **o**, such as *nagy*, *fiatal*, *gazdag* and *boldog*, and so do *magyar*, *angol*, *olasz* and those in *-tlan*. After a or e, which lengthens, and in *kicsik*, there is just *-k*: *drágák*.
 
 *nagyon* is “very”, *elég* is “quite” or “enough”, and *túl* is “too”. All three stand before the adjective.`,
     examples: [
@@ -52,7 +52,7 @@ Add *-ik* to pick one out of two: *a nagyobbik*, “the bigger one”.`,
     title: 'Adverbs',
     summary: '*gyorsan* · *jól* · *jobban*',
     body: `
-To say **how**, most adjectives add *-an/-en*, and so do their comparatives. After a or e, which lengthens, and in *olcsón*, it is just *-n*: *drágán*.
+To say **how**, most adjectives add *-an/-en*, and so do their comparatives. After a or e, which lengthens, and in *olcsón*, it is just *-n*: *drágán*. A few take *-on*: *fiatalon*, *gazdagon*, *szabadon*.
 
 {{words adverb comparativeAdverb: gyors, szép, pontos, lassú, könnyű, jó, rossz}}
 

@@ -56,7 +56,7 @@ A day takes the ending for “on”, except Sunday, which takes none: *vasárnap
     body: `
 A date goes from large to small: **year, month, day**. The year is read as a plain number, and months have no capital letter.
 
-The day is its ordinal with the ending for “its”: *március tizenötödike* is “March’s fifteenth”. For “on”, add *-n*. The first is irregular.
+The day is its ordinal with the ending for “its”: *március tizenötödike* is “March’s fifteenth”. For “on”, lengthen the last vowel and add *-n*. The first is irregular.
 
 {{numbers day onDay: 1, 2, 3, 4, 5, 10, 15, 20, 23, 31}}
 

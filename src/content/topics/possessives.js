@@ -41,7 +41,7 @@ A case ending goes last: *házamban*, *házában*.`,
     body: `
 When more than one thing is owned, the sign of the plural is **i**, never *-k*.
 
-After a consonant, start from the “his or her” form: *háza*, *házai*, *házaim*. After most vowels, add the i straight to the noun.
+After a consonant, start from the “his or her” form: *háza*, *házai*, *házaim*. After most vowels, add the i straight to the noun. A final a or e lengthens: *szobáim*.
 
 {{possess pl: ház, könyv, autó}}
 

@@ -80,7 +80,7 @@ The prefix alone can answer “yes”: *Megírtad? Meg.*`,
     title: 'Prefixes and helping verbs',
     summary: '*meg akarom nézni*',
     body: `
-In a plain sentence, the prefix of an infinitive jumps **in front of** *akar*, *tud*, *fog*, *kell*, *lehet*, *szeretne* and *szokott*. The three words are written apart.
+In a plain sentence, the prefix of an infinitive jumps **in front of** *akar*, *tud*, *fog*, *kell*, *lehet*, *szeretne* and *szokott*. The three words are written apart. With *szeretne* it may just as well stay: *Szeretném megnézni.*
 
 When *nem*, a question word or a focus takes that place, the prefix stays on its own verb.
 

@@ -119,7 +119,7 @@ The **z** turns into the first consonant of the ending. It stays in *ezt* and *a
 
 {{cased: ez, az}}
 
-A postposition is said twice, and the z drops before a consonant: *ez alatt a híd alatt*, *e mellett a ház mellett*.`,
+A postposition is said twice, and the z drops before a consonant: *ez alatt a híd alatt*, *e mellett a ház mellett*. One that needs a case is said once: *ezzel a házzal szemben*.`,
     examples: [
       ['Ez a vonat Szegedre megy.', 'This train goes to Szeged.'],
       ['Ebben az utcában lakom.', 'I live in this street.'],

@@ -8,7 +8,7 @@ Hungarian is read almost as it is written. The stress is always on the **first**
 
 ## Vowels
 
-One or two strokes over a vowel make it long, never stressed. Hold it steady, without the glide of English “day” and “go”.
+One or two strokes over a vowel make it long, and do not mark stress. Hold it steady, without the glide of English “day” and “go”.
 
 | letter | sound |
 | --- | --- |

@@ -57,7 +57,9 @@ Add *-hat/-het* to the stem to say that something is **allowed** or **possible**
 
 These verbs use another stem.
 
-{{forms potential: van, megy, jön, eszik, iszik, tesz, vesz, visz, alszik}}
+{{forms potential: van, megy, jön, eszik, iszik, tesz, vesz, visz, hisz, alszik}}
+
+So do other verbs with a changing stem: *emlékezhet*, *fürödhet*, *ugorhat*.
 
 For a skill, or for being able, use *tud* with the infinitive: *Tudok úszni* is “I can swim”, and *Úszhatok* is “I may swim”.`,
     examples: [

@@ -8,6 +8,8 @@ Three participles stand before a noun, as adjectives do: *-ó/-ő* for what is d
 
 {{forms presentParticiple pastParticiple futureParticiple: ír, olvas, fizet, kitölt}}
 
+Irregular verbs change their stem: *menő*, *jövő*, *evő*, *alvó*.
+
 The past participle usually looks like the *ő* form of the past. All that belongs to a participle stands before it: *a Szegeden élő testvérem*, “my brother who lives in Szeged”.
 
 ## Open, closed and doable
@@ -38,7 +40,7 @@ To **have** something done, add *-tat/-tet*. Most verbs of one syllable, and tho
 | *mos*, washes | *mosat* |
 | *fest*, paints | *festet* |
 
-Whoever does the work takes *-val/-vel*.
+Whoever does the work takes *-val/-vel*. If the plain verb has no object, that person is the object instead: *Megvárattam Annát*, “I kept Anna waiting”.
 
 ## Two more suffixes
 
