@@ -56,7 +56,7 @@ To say **how**, most adjectives add *-an/-en*, and so do their comparatives. Aft
 
 {{words adverb comparativeAdverb: gyors, szép, pontos, lassú, könnyű, jó, rossz}}
 
-Languages, *rossz* and most adjectives in *-tlan/-tlen* take *-ul/-ül*: *magyarul*, *váratlanul*. Many in *-i* take *-lag/-leg*: *eredetileg*.
+Languages, *rossz* and most adjectives in *-tlan/-tlen* take *-ul/-ül*: *magyarul*, *váratlanul*. So do their comparatives: *rosszabbul*. Many in *-i* take *-lag/-leg*: *eredetileg*.
 
 *nagyon* means “very”, and no longer has anything to do with size.
 

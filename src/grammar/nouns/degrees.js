@@ -2,7 +2,7 @@ import { because, textOf } from '../form.js';
 import { harmonise } from '../sounds.js';
 import { append } from './endings.js';
 import { nominalFrom } from './nominal.js';
-import { principalPart } from './principalParts.js';
+import { principalPart, writtenPart } from './principalParts.js';
 
 export const DEGREES = ['comparative', 'superlative'];
 
@@ -25,6 +25,16 @@ const selectiveFacts = (harmony) => ({
   adverb: '',
 });
 
+// An adverb in -ul keeps it when graded: rosszul, rosszabbul.
+const takesUl = (adjective) =>
+  /^[^|]*[uü]l(?:\||$)/.test(writtenPart(adjective, 'adverb', adjective.harmony));
+
+function gradedFacts(adjective, cell, harmony) {
+  if (cell.selective) return selectiveFacts(harmony);
+  if (cell.case !== 'adverb' || !takesUl(adjective)) return GRADED[harmony];
+  return { ...GRADED[harmony], adverb: harmonise(['~ul|?~an', '~ül|?~en'], harmony) };
+}
+
 function gradedStems(adjective, { degree, selective }) {
   const prefix = DEGREE_PREFIXES[degree];
   const meaning = prefix ? 'goes with leg-' : 'more, -er';
@@ -44,7 +54,7 @@ function gradedStems(adjective, { degree, selective }) {
  */
 export const gradedForms = (adjective, cell, declinePlain) =>
   gradedStems(adjective, cell).flatMap((graded) => {
-    const facts = cell.selective ? selectiveFacts(graded.harmony) : GRADED[graded.harmony];
+    const facts = gradedFacts(adjective, cell, graded.harmony);
     return declinePlain(nominalFrom(textOf(graded), facts), cell).map((form) => ({
       ...because(null, graded, form.label),
       after: [...graded.after, ...form.after],
