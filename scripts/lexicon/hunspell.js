@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-const utf8 = (bytes) => Buffer.from(bytes, 'latin1').toString('utf8');
+export const utf8 = (bytes) => Buffer.from(bytes, 'latin1').toString('utf8');
 
 /**
  * The entries of a Hunspell dictionary as { word, flags, tags }. The .dic file gives flags and tags

@@ -22,7 +22,7 @@ import {
 } from '../grammar/verbs/index.js';
 import { verbGloss } from './dictionary/glosses.js';
 import { NUMBER_TABLES } from './pageTables/numbers.js';
-import { hungarian, lines, required, withMeaning } from './pageTables/text.js';
+import { firstForm, hungarian, lines, required, withMeaning } from './pageTables/text.js';
 import { WORD_TABLES } from './pageTables/words.js';
 import { drillNoun, nounGloss } from './questions/drillNouns.js';
 
@@ -30,7 +30,6 @@ const PLACEHOLDER = /^\{\{(.+): (.+)\}\}$/gm;
 
 const verbNamed = (id) => required(knownVerb(id), `the verb ${id}`);
 const nounNamed = (lemma) => required(drillNoun(lemma), `the noun ${lemma}`);
-const firstForm = (forms, word) => hungarian(required(forms[0], `a form of ${word}`));
 const declined = (lemma, part) => firstForm(nounForms(nounNamed(lemma), nounCell(part)), lemma);
 
 /** The form to learn, and under it any other with its label: kérj, kérjél (long). */

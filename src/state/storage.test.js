@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { openApp, openTab, press, restartApp, setClock, type } from '../../test/app.js';
 import { device } from '../../test/device.js';
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
+import { fixture } from '../../test/releases.js';
 
 test('each mount of the app opens a database connection of its own', async () => {
   const open = jest.spyOn(jest.requireMock('expo-sqlite'), 'openDatabaseAsync');
@@ -14,7 +14,7 @@ test('each mount of the app opens a database connection of its own', async () =>
 describe('the database and the settings that release 1.0 wrote', () => {
   beforeEach(async () => {
     setClock('2027-01-16T15:00:00');
-    device.db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
+    device.db.sqlite.exec(fixture('device-1.0.sql'));
     await openApp(settings);
   });
 

@@ -1,21 +1,8 @@
-import { readFileSync } from 'node:fs';
 import written from '../../test/fixtures/icloud-1.0.json' with { type: 'json' };
-import { createAccount } from '../../test/iCloud.js';
+import { accountOf, databaseOf } from '../../test/releases.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { contentsOf, createPhone, syncAll, wordsOf } from '../../test/syncing.js';
 import { decode, encode } from './format.js';
-
-const oldAccount = () => ({
-  ...createAccount(),
-  values: new Map(Object.entries(written.values)),
-  files: new Map(Object.entries(written.files)),
-});
-
-function oldDatabase() {
-  const db = openSqlite();
-  db.sqlite.exec(readFileSync('test/fixtures/device-1.0.sql', 'utf8'));
-  return db;
-}
 
 async function schemaOf(db) {
   await storeOn(db).opened();
@@ -24,11 +11,11 @@ async function schemaOf(db) {
 }
 
 test('a database from release 1.0 migrates to the schema of a fresh install', async () => {
-  expect(await schemaOf(oldDatabase())).toEqual(await schemaOf(openSqlite()));
+  expect(await schemaOf(databaseOf('1.0'))).toEqual(await schemaOf(openSqlite()));
 });
 
 test('a fresh install reads every kind of record that release 1.0 left in iCloud', async () => {
-  const phone = createPhone(oldAccount());
+  const phone = createPhone(accountOf('1.0'));
   await syncAll(phone);
   const contents = contentsOf(phone);
   const [word] = contents.words.filter(({ deleted }) => !deleted);
@@ -49,8 +36,8 @@ test('a record that uses no later field is written just as release 1.0 wrote it'
 });
 
 test('an updated phone carries on from its cursor, its page and its outbox', async () => {
-  const account = oldAccount();
-  const [updated, fresh] = [createPhone(account, { db: oldDatabase() }), createPhone(account)];
+  const account = accountOf('1.0');
+  const [updated, fresh] = [createPhone(account, { db: databaseOf('1.0') }), createPhone(account)];
   await syncAll(updated, fresh);
   expect(wordsOf(fresh)).toEqual(['alma', 'tűzoltó']);
   expect(contentsOf(fresh)).toEqual(contentsOf(updated));

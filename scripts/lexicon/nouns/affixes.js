@@ -2,7 +2,7 @@
 
 import { readFileSync } from 'node:fs';
 
-import { tagOf } from '../hunspell.js';
+import { tagOf, utf8 } from '../hunspell.js';
 
 const PARTS = {
   PLUR: 'plural',
@@ -20,8 +20,6 @@ const PARTS = {
 };
 const NEEDS_AFFIX = 'u';
 const SUBSTANDARD = '&';
-
-const utf8 = (bytes) => Buffer.from(bytes, 'latin1').toString('utf8');
 
 /** "is:PLUR is:NOM" as ['PLUR'], from the kinds of tag that `kinds` matches. */
 const featuresIn = (tags, kinds) =>

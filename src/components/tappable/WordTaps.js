@@ -1,11 +1,10 @@
-import { createContext, useEffect } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { createContext } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SHEET_RADIUS, themedStyles } from '../../theme.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
-import DoubleTapShield, { useShield } from '../DoubleTapShield.js';
 import { column, useIsSideways } from '../layout.js';
+import Overlay from '../Overlay.js';
 import Sentence from './Sentence.js';
 import { useTappedWord } from './useTappedWord.js';
 import WordCard from './WordCard.js';
@@ -17,47 +16,24 @@ export const PickContext = createContext(null);
 function WordSheet({ tapped, pick }) {
   const styles = useStyles();
   const isSideways = useIsSideways();
-  const raiseShield = useShield();
-  useEffect(() => raiseShield, [raiseShield]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label="Word"
-      onRequestClose={tapped.close}
-    >
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={tapped.close}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={[column, styles.sheet, isSideways && styles.beside]}>
-            {(tapped.previous || tapped.next) && (
-              <Card style={[styles.shrinking, isSideways && styles.half]}>
-                <ScrollView>
-                  <AppText style={styles.sentence}>
-                    <Sentence
-                      sentence={tapped.sentence}
-                      chosen={tapped.lookUp.places}
-                      onPick={pick}
-                    />
-                  </AppText>
-                </ScrollView>
-              </Card>
-            )}
-            <View style={isSideways && styles.half}>
-              <WordCard tapped={tapped} onLeave={tapped.close} />
-            </View>
-          </View>
-          <DoubleTapShield />
-        </SafeAreaView>
-      </SafeAreaProvider>
-    </Modal>
+    <Overlay label="Word" onClose={tapped.close} style={styles.atFoot}>
+      <Pressable aria-hidden tabIndex={-1} onPress={tapped.close} style={StyleSheet.absoluteFill} />
+      <View style={[column, styles.sheet, isSideways && styles.beside]}>
+        {(tapped.previous || tapped.next) && (
+          <Card style={[styles.shrinking, isSideways && styles.half]}>
+            <ScrollView>
+              <AppText style={styles.sentence}>
+                <Sentence sentence={tapped.sentence} chosen={tapped.lookUp.places} onPick={pick} />
+              </AppText>
+            </ScrollView>
+          </Card>
+        )}
+        <View style={isSideways && styles.half}>
+          <WordCard tapped={tapped} onLeave={tapped.close} />
+        </View>
+      </View>
+    </Overlay>
   );
 }
 
@@ -73,7 +49,7 @@ export default function WordTaps({ children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  atFoot: { justifyContent: 'flex-end' },
   beside: { flexDirection: 'row' },
   half: { flex: 1 },
   shrinking: { flexShrink: 1 },

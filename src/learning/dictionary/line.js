@@ -2,7 +2,7 @@
 
 import { parseTakes } from './takes.js';
 
-export const PARTS_OF_SPEECH = {
+const PARTS_OF_SPEECH = {
   n: 'noun',
   v: 'verb',
   adj: 'adjective',

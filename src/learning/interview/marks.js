@@ -12,7 +12,7 @@ const LONGEST_INTERVAL = 30;
 const basisOf = ({ answer }) => answer.rewrite?.text ?? (answer.isBundled ? '' : answer.short.hu);
 
 /** `isDue` and `isReady`. An answer that has changed since it was marked must be learnt again. */
-export function standingOf(question, progress, today) {
+function standingOf(question, progress, today) {
   if (!progress) return { mark: null, isDue: false, isReady: false };
   const isSame = progress.basis === basisOf(question);
   const waited = daysBetween(progress.markedOn, today);

@@ -9,3 +9,5 @@ export function required(value, description) {
   if (!value) throw new Error(`A table asks for ${description}, which does not exist.`);
   return value;
 }
+
+export const firstForm = (forms, word) => hungarian(required(forms[0], `a form of ${word}`));

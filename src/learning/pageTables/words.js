@@ -5,7 +5,7 @@ import { postpositionSet } from '../../grammar/pronouns/tables.js';
 import { PERSONS, PRONOUNS } from '../../grammar/verbs/index.js';
 import { glossFor } from '../dictionary/glosses.js';
 import { personalForms, postpositionForms, wordForms, wordNamed } from '../smallWords.js';
-import { hungarian, required, withMeaning } from './text.js';
+import { firstForm, hungarian, required, withMeaning } from './text.js';
 
 const COLUMNS = {
   plural: ['plural', { number: 'pl' }],
@@ -19,13 +19,11 @@ const COLUMNS = {
 
 const POINTED_CASES = ['accusative', 'dative', 'instrumental', ...Object.values(PLACE_GRID).flat()];
 
-const first = (forms, word) => hungarian(required(forms[0], `a form of ${word}`));
-
 const byPerson = (headings, columns, formsFor) => [
   ['who', ...headings],
   ...PERSONS.map((person) => [
     hungarian(PRONOUNS[person]),
-    ...columns.map((column) => first(formsFor(column, person), column)),
+    ...columns.map((column) => firstForm(formsFor(column, person), column)),
   ]),
 ];
 
@@ -36,7 +34,7 @@ export const WORD_TABLES = {
     ['word', ...names.map((name) => COLUMNS[name][0])],
     ...lemmas.map((lemma) => [
       glossed(lemma, required(wordNamed(lemma), `the word ${lemma}`).partOfSpeech),
-      ...names.map((name) => first(wordForms(lemma, COLUMNS[name][1]), lemma)),
+      ...names.map((name) => firstForm(wordForms(lemma, COLUMNS[name][1]), lemma)),
     ]),
   ],
 
@@ -44,7 +42,7 @@ export const WORD_TABLES = {
     ['case', ...lemmas.map(hungarian)],
     ...POINTED_CASES.map((id) => [
       caseNamed(id).meaning,
-      ...lemmas.map((lemma) => first(wordForms(lemma, { case: id }), lemma)),
+      ...lemmas.map((lemma) => firstForm(wordForms(lemma, { case: id }), lemma)),
     ]),
   ],
 
