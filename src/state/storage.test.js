@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { openApp, openTab, press, restartApp, setClock, type } from '../../test/app.js';
 import { device } from '../../test/device.js';
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
@@ -35,7 +35,8 @@ describe('the database and the settings that release 1.0 wrote', () => {
     expect(screen.getByRole('button', { name: 'Pairs, 1 token, best 240' })).toBeEnabled();
     await openTab('Settings');
     expect(screen.getByRole('radio', { name: 'Slow' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: '30' })).toBeChecked();
+    const goals = within(screen.getByLabelText('Daily goal'));
+    expect(goals.getByRole('radio', { name: '30' })).toBeChecked();
   });
 
   test('give the queued proposal', async () => {
