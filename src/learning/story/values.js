@@ -92,7 +92,11 @@ const READERS = {
 };
 
 /** The parts that a value of each type may have. */
-const PARTS = { date: ['year', 'month', 'day'], year: ['year'], place: ['name', 'country', 'where'] };
+const PARTS = {
+  date: ['year', 'month', 'day'],
+  year: ['year'],
+  place: ['name', 'country', 'where'],
+};
 
 function fitsType(raw, type) {
   const isPlain = (value) => value === null || typeof value !== 'object';

@@ -19,7 +19,10 @@ export default function DateField({ label, name, value = {}, error, isYear, onCh
   // 19 is on its way to 1985, and 0 to 03.
   const isHalfway = focused && (value.year?.length !== 4 || typed === '0');
   return (
-    <Labelled label={isYear ? label : `${label}: year, month, day`} error={isHalfway ? null : error}>
+    <Labelled
+      label={isYear ? label : `${label}: year, month, day`}
+      error={isHalfway ? null : error}
+    >
       <Row>
         {BOXES.slice(0, isYear ? 1 : undefined).map((box) => (
           <TextInput
