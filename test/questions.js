@@ -1,7 +1,8 @@
-import { MOST_TILES } from '../src/learning/kinds/build.js';
 import { choose } from '../src/learning/kinds/choose.js';
 import { canType } from '../src/learning/kinds/type.js';
 import { CHOICE_COUNT } from '../src/learning/questions/question.js';
+
+const MOST_TILES = 7;
 
 const isText = (value) =>
   typeof value === 'string' && value.trim() !== '' && !/undefined|\[object/.test(value);

@@ -4,8 +4,6 @@ import { shuffle } from '../random.js';
 import { ordersOf } from './orders.js';
 import { comparable } from './typedText.js';
 
-export const MOST_TILES = 7;
-
 const SHUFFLES = 20;
 
 const sentenceOf = (order) => capitalise(order.replaceAll('_', ' '));
