@@ -52,10 +52,7 @@ describe.each(VERB_TOPICS)('$title', (topic) => {
   });
 });
 
-// These two are corners of other topics, and have only their share of the sentences.
-const BROAD_TOPICS = VERB_TOPICS.filter(({ id }) => !['verbs-lak', 'verbs-commands'].includes(id));
-
-test.each(BROAD_TOPICS)(
+test.each(VERB_TOPICS)(
   '$title has 40 sentences, which from level 2 are half of a drill',
   (topic) => {
     expect(new Set(sentencesOf(topic).map(({ key }) => key)).size).toBeGreaterThanOrEqual(40);

@@ -43,6 +43,12 @@ Te {mit} [tesz 2sg] a helyemben? | What would you do in my place?
 Ha lenne pénzünk, [vesz 1pl] {egy házat}. | If we had money, we would buy a house.
 Péter azonnal [megvesz 3sg def] {ezt az autót}. | Péter would buy this car at once.
 Te [elvisz 2sg] {engem} az állomásra? | Would you take me to the station?
+
+Ha lenne autóm, [elvisz 1sg you] {téged} az állomásra. | If I had a car, I would take you to the station.
+Ha lenne időm, [meglátogat 1sg you] {titeket}. | If I had time, I would visit you.
+Ha tudnám a számát, [felhív 1sg def] {Annát}. | If I knew her number, I would ring Anna.
+Ha lenne időm, [megnéz 1sg def] {ezt a filmet}. | If I had time, I would watch this film.
+Ha lenne nálam telefon, [hív 1sg] {egy taxit}. | If I had a phone on me, I would call a taxi.
 `;
 
 export const PAST_CONDITIONAL = `

@@ -48,4 +48,37 @@ Péter, [megiszik 2sg def] {a teádat}! | Péter, drink up your tea!
 Kérem, [letesz Ön def] {a táskáját}! | Please put down your bag.
 Gyerekek, [vesz 2pl] {egy almát}! | Children, take an apple!
 Anna, [hisz 2sg] nekem! | Anna, believe me!
+
+Gyerekek, [jön 2pl] ebédelni! | Children, come and have lunch!
+Kérem, [jön Ön] velem! | Please come with me.
+Hölgyeim és uraim, [jön Önök] közelebb! | Ladies and gentlemen, come closer.
+Péter, [megy 2sg] aludni! | Péter, go to bed!
+Gyerekek, [megy 2pl] a kertbe! | Children, go to the garden!
+Kérem, [megy Önök] a másik ablakhoz! | Please go to the other window.
+Anna, [hazajön 2sg] vacsorára! | Anna, come home for dinner!
+Késő van, [hazamegy 1pl]! | It is late, let’s go home!
+Kérem, [visszajön Ön] holnap! | Please come back tomorrow.
+Gyerekek, [bejön 2pl] a házba! | Children, come into the house!
+Kérem, [felmegy Ön] a második emeletre! | Please go up to the second floor.
+Anna, [lesz 2sg] óvatos! | Anna, be careful!
+Kérem, [lesz Ön] türelmes! | Please be patient.
+Gyerekek, [lesz 2pl] jók! | Children, be good!
+[lesz 1pl] barátok! | Let’s be friends!
+[eszik 1pl] {egy fagyit}! | Let’s have an ice cream!
+Gyerekek, [eszik 2pl] {egy kis gyümölcsöt}! | Children, eat some fruit!
+Péter, [megeszik 2sg def] {a levesedet}! | Péter, eat up your soup!
+Anna, [iszik 2sg] {egy pohár vizet}! | Anna, drink a glass of water!
+[iszik 1pl] {egy kávét}! | Let’s have a coffee!
+Kérem, [iszik Ön] {sok vizet}! | Please drink plenty of water.
+Péter, [vesz 2sg] {tejet} is! | Péter, buy some milk too!
+[vesz 1pl] {egy új asztalt}! | Let’s buy a new table!
+Kérem, [levesz Ön def] {a kabátját}! | Please take off your coat.
+Gyerekek, [felvesz 2pl def] {a cipőtöket}! | Children, put on your shoes!
+Kérem, [elővesz Önök def] {az útlevelüket}! | Please take out your passports.
+Anna, [tesz 2sg def] {a tejet} a hűtőbe! | Anna, put the milk in the fridge!
+Kérem, [tesz Ön def] {a táskáját} az asztalra! | Please put your bag on the table.
+Péter, [visz 2sg] magaddal {egy esernyőt}! | Péter, take an umbrella with you!
+[visz 1pl] {virágot} a nagymamának! | Let’s take Grandma some flowers!
+Péter, [kivisz 2sg def] {a szemetet}! | Péter, take out the rubbish!
+Kérem, [hisz Ön] nekem! | Please believe me.
 `;

@@ -48,4 +48,9 @@ Mi <tavaly> [vesz 1pl] {egy lakást}. | We bought a flat last year.
 Te hová [tesz 2sg def] {a kulcsot}? | Where did you put the key?
 Anna <tegnap> [elvisz 3sg def] {az autót}. | Anna took the car yesterday.
 A szüleim nem [hisz 3pl] nekem. | My parents did not believe me.
+
+Én <tegnap> kétszer is [hív 1sg you] {téged}. | I called you twice yesterday.
+Én <tegnap> egy óráig [vár 1sg you] {téged}. | I waited for you for an hour yesterday.
+Én <tegnap> mindenhol [keres 1sg you] {titeket}. | I looked for you everywhere yesterday.
+Én <tegnap> rögtön [felismer 1sg you] {téged}. | I recognised you at once yesterday.
 `;

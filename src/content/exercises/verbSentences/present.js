@@ -144,4 +144,25 @@ Ti nálunk [alszik+hat 2pl]. | You may sleep at our place.
 A fiam nem [eszik+hat 3sg] {diót}. | My son may not eat walnuts.
 Én [használ+hat 1sg def] {a szótárt}? | May I use the dictionary?
 Ön nem [iszik+hat Ön] {alkoholt}. | You may not drink alcohol.
+
+Én nem [hall 1sg you] {téged}. | I cannot hear you.
+Én jól [ismer 1sg you] {téged}. | I know you well.
+Én már egy órája [keres 1sg you] {téged}. | I have been looking for you for an hour.
+Én innen nem [lát 1sg you] {titeket}. | I cannot see you from here.
+Én nagyon [tisztel 1sg you] {téged}. | I respect you very much.
+Remélem, nem [zavar 1sg you] {titeket}. | I hope that I am not disturbing you.
+Én mindenben [támogat 1sg you] {téged}. | I support you in everything.
+Én jól [ismer 1sg def] {a bátyádat}. | I know your elder brother well.
+Én nagyon [szeret 1sg def] {a magyar konyhát}. | I like Hungarian cooking very much.
+Én nem [ért 1sg def] {ezt a szót}. | I do not understand this word.
+Én már tíz perce [vár 1sg def] {a buszt}. | I have been waiting for the bus for ten minutes.
+Én innen nem [lát 1sg def] {a táblát}. | I cannot see the board from here.
+Én {a postát} [keres 1sg def]. | I am looking for the post office.
+Én nem [hall 1sg def] {a tanárt}. | I cannot hear the teacher.
+Én {egy gyógyszertárat} [keres 1sg]. | I am looking for a pharmacy.
+Én {egy fontos levelet} [vár 1sg]. | I am waiting for an important letter.
+Én szemüveg nélkül nem [lát 1sg] {semmit}. | I cannot see anything without glasses.
+Én {matematikát} [tanít 1sg]. | I teach maths.
+Én főzés közben {zenét} [hallgat 1sg]. | I listen to music while cooking.
+Én {minden gyümölcsöt} [szeret 1sg]. | I like every kind of fruit.
 `;
