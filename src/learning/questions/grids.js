@@ -35,6 +35,7 @@ function gridQuestion(grid, cell, place, random) {
       answer,
       prompt: shown.prompt,
       rights: accepted,
+      focus: grid.focus,
       changes: grid.changes(cell),
       formAfter: (change) => grid.forms(after(change))[0],
       noteAfter: (change) => noteOn(after(change)),
@@ -67,7 +68,7 @@ function remembering(grid) {
 /**
  * A grid gives `cells(level)`, and for a cell its `forms`, what it `says` in English, its `rule` and
  * the `changes` that lead to its rivals. It is asked from the English, unless it says what is `shown` and
- * `names` the cell instead. It may add a `detail`, and `mistakes`.
+ * `names` the cell instead. It may add a `detail`, `mistakes`, and the kinds of them in `focus`.
  */
 export const gridTopic = (fields, ...grids) =>
   makeTopic(fields, ({ topicId, level }) =>

@@ -13,6 +13,41 @@ const ADJECTIVES = [
   'boldog szomorú kényelmes udvarias türelmes óvatos világos',
 ];
 
+// What learners say who keep the plain stem, take the plural's vowel, or take the other adverb ending.
+const MISBUILT = {
+  comparative: {
+    jó: 'jóbb',
+    szép: 'szépebb',
+    nehéz: 'nehézebb',
+    drága: 'drágabb',
+    gyors: 'gyorsobb',
+    pontos: 'pontosobb',
+    hangos: 'hangosobb',
+    erős: 'erősöbb',
+    boldog: 'boldogobb',
+  },
+  adverb: {
+    jó: 'jóan',
+    szép: 'szépül',
+    nehéz: 'nehézen',
+    drága: 'drágaan',
+    rossz: 'rosszan',
+    gyors: 'gyorsul',
+    pontos: 'pontosul',
+  },
+};
+
+/** A superlative, plural or adverb that is built on a wrong comparative is wrong in the same way. */
+function misbuiltForms({ word, ...part }) {
+  if (!part.degree && part.case !== 'adverb') return [];
+  const [name, base] = part.degree ? ['comparative', { degree: 'comparative' }] : ['adverb', part];
+  const wrong = MISBUILT[name][word];
+  if (!wrong) return [];
+  const [right] = wordForms(word, base);
+  const text = wordForms(word, part)[0].replace(right, wrong);
+  return [{ text, kind: 'stem', note: `The ${name} of *${word}* is *${right}*.` }];
+}
+
 const DEGREE_WORDS = { comparative: '“more”', superlative: '“most”' };
 
 const termsOf = ({ degree = 'plain', number, case: caseId }) =>
@@ -32,6 +67,8 @@ const adjectiveGrid = (sides, isAsked, rule) => ({
       .join(' · '),
   }),
   changes: (cell) => movesOn(sides, cell),
+  mistakes: misbuiltForms,
+  focus: ['stem'],
   rule,
 });
 
