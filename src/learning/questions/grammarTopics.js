@@ -13,7 +13,7 @@ import { nounFormKey, nounFormQuestion } from './nounForms.js';
 import { nounSentenceItems } from './nounSentences.js';
 import { NUMBER_TOPICS } from './numberTopics.js';
 import { prefixMeaningItems, prefixSplittingItems } from './prefixQuestions.js';
-import { makeTopic, writtenItems } from './topic.js';
+import { makeTopic, writtenTopic } from './topic.js';
 import { VERB_WORD_TOPICS } from './verbWordTopics.js';
 import { WORD_TOPICS } from './wordTopics.js';
 
@@ -104,7 +104,5 @@ export const GRAMMAR_TOPICS = [
   ...VERB_WORD_TOPICS,
   ...WORD_TOPICS,
   ...NUMBER_TOPICS,
-  ...WRITTEN_TOPICS.map(({ questions, ...fields }) =>
-    makeTopic(fields, (place) => writtenItems(questions, place)),
-  ),
+  ...WRITTEN_TOPICS.map(writtenTopic),
 ];

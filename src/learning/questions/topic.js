@@ -24,3 +24,10 @@ export const writtenItems = (questions, { topicId, level }) =>
     const build = () => writtenQuestion(question, { id: key, topicId, level, pageId: topicId });
     return [{ key, build }];
   });
+
+/** Only a question with `accepted` can be typed, so the topic says if `none`, `some` or `all` are. */
+export function writtenTopic({ questions, ...fields }) {
+  const { length } = questions.filter(({ accepted }) => accepted);
+  const typed = { 0: 'none', [questions.length]: 'all' }[length] ?? 'some';
+  return makeTopic({ ...fields, typed }, (place) => writtenItems(questions, place));
+}

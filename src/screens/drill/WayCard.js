@@ -32,6 +32,21 @@ const WAYS = [
   },
 ];
 
+// What a way comes to where only some of a topic's questions can be typed, or none.
+const WHERE_TYPED = {
+  some: { type: { caption: 'Write the Hungarian. Where many wordings would do, you choose.' } },
+  none: {
+    listen: { caption: 'Hear it, and pick it.' },
+    mixed: { silent: WAYS.find(({ value }) => value === 'listen').silent },
+  },
+};
+
+const waysIn = ({ typed }) =>
+  WAYS.filter(({ value }) => value !== 'type' || typed !== 'none').map((way) => ({
+    ...way,
+    ...WHERE_TYPED[typed]?.[way.value],
+  }));
+
 const NO_VOICE = 'This topic is heard, so it needs a Hungarian voice.';
 
 /** Chooses the way of answering, and says what it comes to in this `topic` and on this device. */
@@ -44,11 +59,13 @@ export default function WayCard({ topic = {}, ...choices }) {
       </Card>
     );
   }
-  const { caption, byEar, silent } = WAYS.find(({ value }) => value === choices.value);
+  const ways = waysIn(topic);
+  const { value, caption, byEar, silent } =
+    ways.find((way) => way.value === choices.value) ?? ways[0];
   const whySilent = isVoiceMissing && !canSpeak && (topic.isByEar ? NO_VOICE : silent);
   return (
     <>
-      <ChoiceCard label="Answers" options={WAYS} {...choices}>
+      <ChoiceCard label="Answers" options={ways} {...choices} value={value}>
         <AppText variant="small">{whySilent || (topic.isByEar && byEar) || caption}</AppText>
       </ChoiceCard>
       {Boolean(whySilent) && <VoiceNotice />}

@@ -104,6 +104,14 @@ test('changing topic keeps the level and the way of answering', async () => {
   expect(shownQuestion()).toMatchObject({ topicId: 'verbs-past', level: 3, kind: 'type' });
 });
 
+test('a topic that cannot be typed does not offer Type', async () => {
+  await openApp({ drillSetup: { topicId: 'aspect', way: 'type' } });
+  await openTab('Practice');
+  await press(/^Drill setup/);
+  expect(await screen.findByRole('radio', { name: 'Choose' })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: 'Type' })).toBeNull();
+});
+
 test('a typed vocabulary drill always asks for the Hungarian', async () => {
   await openApp();
   await openTab('Practice');
