@@ -2,6 +2,8 @@
 import { Platform } from 'react-native';
 import { device } from './device.js';
 
+export const RECORDINGS = `file:///cache/${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}`;
+
 const refuseUnless = (condition, message) => {
   if (!condition) throw new Error(message);
 };
@@ -18,7 +20,7 @@ class SharedObject {
 
 class AudioRecorder extends SharedObject {
   #state = 'idle';
-  #file = `file:///cache/ExpoAudio/recording-${device.audio.recorders.length}.m4a`;
+  #file = `${RECORDINGS}/recording-${device.audio.recorders.length}.m4a`;
 
   constructor(options) {
     super();

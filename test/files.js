@@ -51,7 +51,26 @@ class File {
   }
 }
 
-export const fileSystem = { File, Paths: { cache: 'file:///cache' } };
+class Directory {
+  constructor(...parts) {
+    this.uri = parts.join('/');
+  }
+
+  get #files() {
+    return [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  }
+
+  get exists() {
+    return this.#files.length > 0;
+  }
+
+  delete() {
+    if (!this.exists) throw new Error('Unable to delete: it does not exist');
+    for (const uri of this.#files) device.files.delete(uri);
+  }
+}
+
+export const fileSystem = { Directory, File, Paths: { cache: 'file:///cache' } };
 
 /** The share sheet tells nothing of what became of the file. */
 export const sharing = {

@@ -5,12 +5,18 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 // iOS records only in this mode, and plays at full volume only outside it.
 const allowRecording = (allowsRecording) =>
   setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+
+/** Deletes any take that a crash left in the cache, in the folder that expo-audio records to. */
+export function discardLeftovers() {
+  const folder = new Directory(Paths.cache, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
+  if (folder.exists) folder.delete();
+}
 
 function takeAt(uri) {
   let player = null;

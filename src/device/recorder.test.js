@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { press, settle } from '../../test/app.js';
+import { RECORDINGS } from '../../test/audio.js';
 import { device, setAppState } from '../../test/device.js';
 import { askedQuestion, markEach, openInterview } from '../../test/rehearsing.js';
 
@@ -15,8 +16,13 @@ function expectNothingKept() {
 
 beforeEach(async () => {
   await openInterview();
+  device.files.set(`${RECORDINGS}/recording-crashed.m4a`, Buffer.from('sound'));
   await press('Mock interview');
   await askedQuestion();
+});
+
+test('a take that a crash left behind is deleted when a rehearsal opens', () => {
+  expect([...device.files.keys()]).toEqual([]);
 });
 
 test('the microphone is asked for only on Record, and a take is played and then deleted', async () => {

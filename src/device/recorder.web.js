@@ -1,3 +1,6 @@
+/** A browser holds a take in memory, so a crash leaves none. */
+export function discardLeftovers() {}
+
 /** The sound stays in memory, and is gone once its address is revoked. */
 function takeOf(blob) {
   const address = URL.createObjectURL(blob);

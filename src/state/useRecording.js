@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { onForegroundChange } from '../device/foreground.js';
-import { startRecording } from '../device/recorder';
+import { discardLeftovers, startRecording } from '../device/recorder';
 import { useSpeech } from './SpeechProvider.js';
 
 const LONGEST_RECORDING = 120_000;
@@ -41,6 +41,7 @@ function createDeck(setStatus) {
     record: inTurn(record),
     stop: inTurn(stop),
     discard: inTurn(discard),
+    clear: inTurn(discardLeftovers),
     play: inTurn(() => take?.play()),
     hush: () => take?.hush(),
   };
@@ -55,6 +56,7 @@ export function useRecording() {
   const [status, setStatus] = useState('idle');
   const [deck] = useState(() => createDeck(setStatus));
 
+  useEffect(() => deck.clear(), [deck]);
   useFocusEffect(useCallback(() => deck.discard, [deck]));
 
   useEffect(() => {
