@@ -20,25 +20,31 @@ const AS_RELEASE_1 = [
   `delete from kysely_migration where name > '002'`,
 ];
 
-test('a database written by release 1.0 opens with all that it held, and takes more', async () => {
-  const database = await testDatabase('SQLite');
-  copyFileSync('test/fixtures/server-1.0.sqlite', database);
-  const { api } = await testServer(database);
-  const proposed = async (status) => (await api.list(CODE, { status })).proposals;
-  expect(await proposed('approved')).toMatchObject([{ hu: 'körte', en: 'pear' }]);
-  expect(await proposed('rejected')).toMatchObject([{ hu: 'asztal', en: 'table' }]);
+test.each([
+  ['1.0', 2],
+  ['2.0', 3],
+])(
+  'a database written by release %s opens with all that it held, and takes more',
+  async (release, revision) => {
+    const database = await testDatabase('SQLite');
+    copyFileSync(`test/fixtures/server-${release}.sqlite`, database);
+    const { api } = await testServer(database);
+    const proposed = async (status) => (await api.list(CODE, { status })).proposals;
+    expect(await proposed('approved')).toMatchObject([{ hu: 'körte', en: 'pear' }]);
+    expect(await proposed('rejected')).toMatchObject([{ hu: 'asztal', en: 'table' }]);
 
-  const [plum] = await proposed('pending');
-  await api.approve(CODE, plum.id);
-  const { version, sections } = await api.sectionsSince(2);
-  expect(version).toBe(3);
-  expect(sections.map(hungarianOf)).toEqual([['alma', 'kenyér', 'körte', 'szilva']]);
+    const [plum] = await proposed('pending');
+    await api.approve(CODE, plum.id);
+    const { version, sections } = await api.sectionsSince(revision);
+    expect(version).toBe(revision + 1);
+    expect(sections.map(hungarianOf)).toEqual([['alma', 'kenyér', 'körte', 'szilva']]);
 
-  await api.reopen(CODE, (await proposed('approved'))[0].id);
-  expect((await api.sectionsSince(3)).sections.map(hungarianOf)).toEqual([
-    ['alma', 'kenyér', 'szilva'],
-  ]);
-});
+    await api.reopen(CODE, (await proposed('approved'))[0].id);
+    expect((await api.sectionsSince(version)).sections.map(hungarianOf)).toEqual([
+      ['alma', 'kenyér', 'szilva'],
+    ]);
+  },
+);
 
 test('a URL for another kind of database is refused, not taken for a file', async () => {
   await expect(openDatabase('mysql://db/ragozo')).rejects.toThrow('PostgreSQL URL or a file path');

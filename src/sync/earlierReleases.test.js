@@ -10,8 +10,8 @@ async function schemaOf(db) {
   return rows.map(({ sql }) => sql?.replace(/\s/g, ''));
 }
 
-test('a database from release 1.0 migrates to the schema of a fresh install', async () => {
-  expect(await schemaOf(databaseOf('1.0'))).toEqual(await schemaOf(openSqlite()));
+test.each(['1.0', '2.0'])('a database from %s gets the schema of a fresh install', async (id) => {
+  expect(await schemaOf(databaseOf(id))).toEqual(await schemaOf(openSqlite()));
 });
 
 test('a fresh install reads every kind of record that release 1.0 left in iCloud', async () => {
