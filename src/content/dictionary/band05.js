@@ -138,7 +138,6 @@ utal|v|to refer {valakire/valamire}; to transfer (money) {valakinek, valamit}; t
 bevétel|n|revenue; income; takings|B2|Idén nőtt a cég bevétele.|The company's revenue has grown this year.
 elindul|v|to set off {valahova/valahonnan}; to start out; to start (of an engine)|A2|Reggeli után elindulunk.|We'll set off after breakfast.
 tisztel|v|to respect {valakit, valamiért/valami miatt}|B1|Nagyon tisztelem a tanáromat.|I respect my teacher very much.
-hepatitis|n|hepatitis
 hepatitisz|n|hepatitis|B2|Beoltottak hepatitisz ellen.|I have been vaccinated against hepatitis.
 képesség|n|ability; skill|B1|Bízom a képességeidben.|I trust your abilities.
 déli|adj|southern; midday; south|A2|Szerbia Magyarország déli szomszédja.|Serbia is Hungary's southern neighbour.

@@ -28,13 +28,11 @@ vágy|n|desire; longing|B1|Régi vágyam, hogy lássam Erdélyt.|It is an old de
 áld|v|to bless|B1|Isten áldja!|God bless you!
 ken|v|to spread {valamit, valamire}; to smear|B1|Vajat kenek a kenyérre.|I spread butter on the bread.
 havazik|v|to snow|A1|Reggel óta havazik.|It's been snowing since the morning.
-bizonnyal|adv|surely (in "minden bizonnyal")
 akkumulátor|n|rechargeable battery; car battery|B1|Lemerült a telefon akkumulátora.|The phone's battery has run down.
 mutogat|v|to point {valakire/valamire}; to gesture; to show off|B2|Nem illik ujjal mutogatni.|It's rude to point.
 hogyha|conj|if|A2|Hogyha ráérsz, gyere át!|If you have time, come over.
 citrom|n|lemon|A1|Ez a citrom nagyon savanyú.|This lemon is very sour.
 álmos|adj|sleepy|A1|Ebéd után álmos vagyok.|I am sleepy after lunch.
-tudat|v|[formal] to let know; to inform {valakivel, valamit}
 mindenképpen|adv|definitely; in any case; whatever happens|B1|Mindenképpen hívj fel!|Call me whatever happens.
 festmény|n|painting|A2|Ez a festmény a nagyapámé volt.|This painting was my grandfather's.
 jelenlét|n|presence|B2|A tisztviselő jelenlétében írja alá!|Sign it in the presence of the official.
@@ -206,7 +204,6 @@ hazug|adj|lying; untruthful|B1|Nem szeretem a hazug embereket.|I do not like lyi
 köszönet|n|thanks|B1|Köszönet a segítségért!|Thanks for the help!
 errefelé|adv|around here; this way|B1|Van errefelé gyógyszertár?|Is there a pharmacy around here?
 köcsög|n|earthenware jug; [vulgar] bastard (an insult, also a slur for a gay man)|B2|A tejet köcsögben tartották.|They kept the milk in an earthenware jug.
-híja|n|lack; what is missing
 anyakönyv|n|register of births, marriages and deaths|B1|A házasságot bejegyezték az anyakönyvbe.|The marriage was entered in the register.
 bölcs|adj|wise|B1|Ez bölcs döntés volt.|That was a wise decision.
 rémálom|n|nightmare|B1|Éjjel rémálmom volt.|I had a nightmare last night.
@@ -268,7 +265,6 @@ nyomoz|v|to investigate {valaki után/valami után}|B2|A rendőrség még nyomoz
 undorító|adj|disgusting|B1|Undorító szaga van.|It has a disgusting smell.
 boszorkány|n|witch|B1|A mesében a boszorkány az erdőben lakik.|In the tale the witch lives in the forest.
 nyúl|v|to reach for {valamiért/valami után}; to touch {valamihez}|B1|A pohárért nyúlt.|He reached for the glass.
-penny|n|penny
 törvényhozó|n|lawmaker; legislator|B2|A törvényhozók holnap szavaznak.|The lawmakers vote tomorrow.
 elnökjelölt|n|presidential candidate|B2|A két elnökjelölt a tévében vitázott.|The two presidential candidates debated on television.
 pénzügyminiszter|n|finance minister|B2|A pénzügyminiszter bemutatta a költségvetést.|The finance minister presented the budget.

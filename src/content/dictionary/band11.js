@@ -94,7 +94,6 @@ tettes|n|culprit; perpetrator|B2|A rendőrség még keresi a tettest.|The police
 kiemelkedő|adj|outstanding|B2|Kiemelkedő eredményt ért el.|She achieved an outstanding result.
 erkölcs|n|morals; morality|B2|Régen szigorúbbak voltak az erkölcsök.|Morals used to be stricter.
 felkér|v|to ask (formally) {valakit, valamire}; to invite to dance {valakit}|B2|Felkértek egy előadásra.|I have been asked to give a lecture.
-andalúz|adj|Andalusian
 tengerfenék|n|seabed|B2|A hajó a tengerfenéken fekszik.|The ship lies on the seabed.
 háztartás|n|household; housekeeping|B1|Hányan élnek egy háztartásban?|How many people live in the same household?
 takarodik|v|[informal] to clear off (rude) {valahonnan}; [informal] to get out (rude) {valahonnan}|B2|Takarodj a kertemből!|Clear off out of my garden!
@@ -108,7 +107,6 @@ tanácsadás|n|advice (as a service); counselling; counseling; consultancy|B2|A 
 ragyogó|adj|shining; brilliant; bright|B2|Ragyogó napsütésben indultunk el.|We set off in brilliant sunshine.
 egyszemélyes|adj|single (for one person); one-person|B1|Egyszemélyes sátrat vettem.|I bought a one-person tent.
 megbíz|v|to commission {valakit, valamivel}; to put in charge {valakit, valamivel}; to entrust {valakit, valamivel}|B2|Egy ügyvédet bíztam meg az üggyel.|I put a lawyer in charge of the case.
-régebb|adv|longer (in "régebb óta")
 ízlés|n|taste (liking)|B1|Jó ízlésed van.|You have good taste.
 életmód|n|way of life; lifestyle|B1|Fontos az egészséges életmód.|A healthy way of life is important.
 segély|n|aid; benefit (from the state); welfare|B2|Segélyt küldtek az árvíz áldozatainak.|They sent aid to the victims of the flood.

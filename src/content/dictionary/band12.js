@@ -113,7 +113,6 @@ változtatás|n|change (one that is made); alteration
 kiút|n|way out
 áramkör|n|circuit (electrical)
 egyből|adv|straight away
-sms|n|text message
 hülyéskedik|v|[informal] to fool around; [informal] to be kidding
 közvetítő|n|mediator; intermediary; agent
 lenyűgöz|v|to fascinate; to impress
@@ -133,7 +132,6 @@ dumál|v|[informal] to chatter; [informal] to natter
 aggasztó|adj|worrying; alarming
 szabadít|v|to free; to liberate
 kétes|adj|dubious; doubtful
-yard|n|yard (the measure)
 fém|n|metal
 lök|v|to shove; to push
 látomás|n|vision (an apparition)

@@ -530,4 +530,13 @@ lukas|adj|with a hole in it
 leplez|v|to conceal; to disguise
 paranoia|n|paranoia
 mezítláb|adv|barefoot
+hepatitis|n|hepatitis
+bizonnyal|adv|surely (in "minden bizonnyal")
+tudat|v|[formal] to let know; to inform {valakivel, valamit}
+híja|n|lack; what is missing
+penny|n|penny
+andalúz|adj|Andalusian
+régebb|adv|longer (in "régebb óta")
+sms|n|text message
+yard|n|yard (the measure)
 `;
