@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { openApp, openTab, press, restartApp } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
@@ -18,20 +18,21 @@ test('the sample is spoken at the chosen rate', async () => {
 
 test('the daily goal reaches Home and survives a restart', async () => {
   await openSettings();
-  await press('50', 'radio');
+  await press('100', 'radio');
   await restartApp();
-  expect(screen.getByLabelText('Daily goal: 0/50')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Daily goal: 0/100')).toBeOnTheScreen();
 });
 
 test('a setting that cannot be saved says why and goes back, until a retry works', async () => {
   await openSettings();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Setting the value exceeded the quota.'));
-  await press('50', 'radio');
+  await press('100', 'radio');
   expect(
     screen.getByText(/^Could not save. This device’s storage seems to be full/),
   ).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: '20' })).toBeChecked();
-  await press('50', 'radio');
+  const goals = within(screen.getByLabelText('Daily goal'));
+  expect(goals.getByRole('radio', { name: '20' })).toBeChecked();
+  await press('100', 'radio');
   expect(screen.queryByText(/^Could not save/)).toBeNull();
 });
 
