@@ -24,7 +24,7 @@ export const JOBS = options(`
   flight attendant | légiutas-kísérő; florist | virágkötő; forester | erdész; furrier | szűcs
   gardener | kertész; geologist | geológus; graphic designer | grafikus; hairdresser | fodrász
   head teacher | iskolaigazgató; historian | történész; house painter | szobafestő
-  housekeeper | házvezetőnő; HR specialist | személyügyi szakember; innkeeper | fogadós
+  housekeeper | házvezető; HR specialist | személyügyi szakember; innkeeper | fogadós
   insurance agent | biztosítási ügynök; interior designer | lakberendező; interpreter | tolmács
   IT specialist | informatikus; jeweller | ékszerész; joiner | asztalos; journalist | újságíró
   judge | bíró; kindergarten teacher | óvodapedagógus; lab technician | laboráns

@@ -109,6 +109,25 @@ test('a question names the relative, in the right case, number and tense', () =>
   expect(other.siblingNames.wordings[0]).toBe('Hogy hívják a testvérét?');
 });
 
+test.each([
+  [{ line: "father's father" }, 'Hogy hívják a nagyapját?', 'A nagyapám neve Péter.'],
+  [{ line: "father's father's mother" }, 'Hogy hívják a dédanyját?', 'A dédanyám neve Anna.'],
+  [
+    { line: "father's father", life: 'dead' },
+    'Hogy hívták a nagyapját?',
+    'A nagyapám neve Péter volt.',
+  ],
+])(
+  'a question about %j and its example answer share their tense',
+  (ancestor, question, example) => {
+    const { ancestorName, ancestorLanguage } = keyed(askedOf({ ancestor }));
+    expect(ancestorName.wordings[0]).toBe(question);
+    expect(ancestorName.answer.short.hu.replace('Nagy ', '')).toBe(example);
+    const isPast = (text) => /beszélt/i.test(text);
+    expect(isPast(ancestorLanguage.answer.short.hu)).toBe(isPast(ancestorLanguage.wordings[0]));
+  },
+);
+
 test('a question gives the story away unless it is put to everyone', () => {
   const all = writtenStories().flatMap(([, file]) => askedOf(readStoryFile(file, TODAY).story));
   const telling = new Set(all.filter((each) => givesAway(each, TODAY)).map(({ id }) => id));

@@ -6,7 +6,7 @@ import {
   EXAMPLE_STORY,
 } from '../../content/story/example.js';
 import { checkStory } from './check.js';
-import { childrenOf } from './kin.js';
+import { ancestorOf, childrenOf } from './kin.js';
 import { SECTIONS } from './steps/index.js';
 
 const EXAMPLE_YEAR = 2026;
@@ -28,6 +28,8 @@ export function exampleFacts(facts) {
   partner.givenNames = EXAMPLE_NAMES[partner.sex];
   ancestor.givenNames = EXAMPLE_NAMES[ancestor.line.endsWith('father') ? 'man' : 'woman'];
   const parent = story[ancestor.line];
+  // The questions put an ancestor in the present until they are known to have died.
+  if (!parent && facts.ancestor.line && !ancestorOf(facts).life) ancestor.life = 'alive';
   if (parent || ancestor.life === 'alive') {
     Object.assign(ancestor, EXAMPLE_ELDER);
     // The parent's own facts stand for the ancestor's, so they must be there and fit.

@@ -19,11 +19,12 @@ function whoItIs({ line }) {
   return t`a magyar felmenőm ${who} | my Hungarian ancestor is ${who}`;
 }
 
-function language({ my, life, spokeHungarian }) {
+function language({ my, line, life, spokeHungarian }) {
   if (spokeHungarian === undefined) return null;
-  const [yes, no] = is(life, 'alive')
-    ? [t`beszél | speaks`, t`nem beszél | does not speak`]
-    : [t`beszélt | spoke`, t`nem beszélt | did not speak`];
+  const [yes, no] =
+    line && !is(life, 'dead')
+      ? [t`beszél | speaks`, t`nem beszél | does not speak`]
+      : [t`beszélt | spoke`, t`nem beszélt | did not speak`];
   const verb = spokeHungarian ? yes : no;
   return t`${my} ${verb} magyarul | ${my} ${verb} Hungarian`;
 }
