@@ -52,4 +52,35 @@ ill.|conj|or (short for illetve); respectively
 kétharmad|n|two thirds
 országház|n|parliament building
 keresztelési|adj|baptismal
+CD|n|CD; compact disc
+afölé|adv|to above that; over that (going there)
+efölé|adv|to above this; over this (going there)
+afölött|adv|above that
+efölött|adv|above this
+afelett|adv|above that
+efelett|adv|above this
+afölül|adv|from above that
+efölül|adv|from above this
+aközé|adv|to between that; in among that
+eközé|adv|to between this; in among this
+aközött|adv|between that; among that
+eközött|adv|between this; among this
+aközt|adv|between that; among that
+eközt|adv|between this; among this
+aközül|adv|from among that
+eközül|adv|from among this
+amellé|adv|to beside that
+emellé|adv|to beside this
+amellől|adv|from beside that
+emellől|adv|from beside this
+amögé|adv|to behind that
+emögé|adv|to behind this
+amögött|adv|behind that
+amögül|adv|from behind that
+emögül|adv|from behind this
+aköré|adv|to around that
+eköré|adv|to around this
+akörül|adv|around that
+ekörül|adv|around this
+efelé|adv|in this direction
 `;
