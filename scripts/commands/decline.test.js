@@ -21,6 +21,7 @@ test.each([
   ['zsiráf', 'nominative,pl,-', ['zsiráfok']],
   ['konzulátusépület', 'nominative,sg,3sg', ['konzulátusépülete']],
   ['tengervíz', 'accusative,sg,-', ['tengervizet']],
+  ['CD', 'accusative,sg,-', ['CD-t']],
   ['szép', 'superlative,sg,-', ['legszebb']],
   ['gyors', 'adverb,sg,-', ['gyorsan']],
   ['én', 'dative,sg,-', ['nekem']],

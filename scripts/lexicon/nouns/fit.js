@@ -107,14 +107,16 @@ const withoutJFirst = (variants) =>
     ? [...variants].sort((a, b) => /^\?|j/.test(a) - /^\?|j/.test(b))
     : variants;
 
+/** Hunspell files -ul and -lag apart, so it cannot refute them. */
+export const bearsOut = (name, attested) => (form) =>
+  attested.includes(form) || (name === 'adverb' && !form.endsWith('n'));
+
 /** The variants to store for a part, or null if the rule gives them. The rule's come first. */
 function variantsFor(nominal, name, attested) {
   const forms = formsOfPart(nominal, name);
   const all = forms.map(textOf);
   const shown = [...new Set(forms.filter(isShown).map(textOf))];
-  // Hunspell files -ul and -lag apart, so it cannot refute them.
-  const isBorneOut = (form) =>
-    attested.includes(form) || (name === 'adverb' && !form.endsWith('n'));
+  const isBorneOut = bearsOut(name, attested);
   if (shown.every(isBorneOut) && attested.every((form) => all.includes(form))) return null;
   const usual = shown.filter(isBorneOut).map((form) => written(nominal, name, form));
   const others = attested

@@ -1,34 +1,9 @@
-// A compound declines as its last member, its head, does. Hunspell does not always see to that.
+// A compound follows our correction of its last member, its head, where Hunspell bears that out.
 
 import { isShown, textOf } from '../../../src/grammar/form.js';
 import { correctedWords } from '../../../src/grammar/nouns/corrections.js';
 import { nominalFrom, withLead } from '../../../src/grammar/nouns/nominal.js';
-import { formsOfPart, PART_NAMES } from './fit.js';
-
-const SHORTEST_FIRST_MEMBER = 3;
-
-// Heads that a word hardly ends in by chance, with the stem that Hunspell often forgets.
-const SURE_HEADS = [
-  [
-    'díj fej fog föld fül ház héj hely jel könyv láb mell méz olaj öv szög tej tölgy ügy völgy vonal',
-    { lowering: true },
-  ],
-  ['bokor gödör gyomor izom majom ökör selyem tükör vödör', { stemClass: 'dropping' }],
-  ['cserép darázs szén', { stemClass: 'shortening' }],
-  [
-    'álom forradalom jövedelem kereskedelem mozgalom szorgalom társadalom uralom',
-    { stemClass: 'dropping', lowering: true },
-  ],
-].flatMap(([heads, facts]) => heads.split(' ').map((head) => [head, facts]));
-
-/** The facts that a noun has from a sure head, or undefined. */
-export function sureHead(lemma, spellings) {
-  const isHead = ([head]) => {
-    const first = lemma.slice(0, -head.length);
-    return lemma.endsWith(head) && first.length >= SHORTEST_FIRST_MEMBER && spellings.has(first);
-  };
-  return SURE_HEADS.find(isHead)?.[1];
-}
+import { bearsOut, formsOfPart, PART_NAMES } from './fit.js';
 
 /** "lemma partOfSpeech" → nominal, for the nouns and adjectives that we have corrected. */
 export const correctedHeads = () =>
@@ -44,7 +19,7 @@ function agrees(compound, name, attested) {
   const forms = formsOfPart(compound, name);
   const all = forms.map(textOf);
   const hasOthers = name === 'his' && attested.some((form) => !all.includes(form));
-  return forms.filter(isShown).every((form) => attested.includes(textOf(form))) && !hasOthers;
+  return forms.filter(isShown).map(textOf).every(bearsOut(name, attested)) && !hasOthers;
 }
 
 /** The corrected word that a compound is `like`: apa of nagyapa, but not of kapa. Or null. */

@@ -6,8 +6,9 @@ import { numberReadings } from '../../../src/grammar/numbers/readings.js';
 import { tabledWords } from '../../../src/grammar/pronouns/tables.js';
 import { tagOf } from '../hunspell.js';
 import { formsIn } from './affixes.js';
+import { followingHeads } from './compounds.js';
 import { fitFacts } from './fit.js';
-import { correctedHead, correctedHeads, sureHead } from './heads.js';
+import { correctedHead, correctedHeads } from './heads.js';
 
 const DECLINED = {
   noun: 'noun',
@@ -36,8 +37,9 @@ const NO_STEM_FORMS = { plural: [], accusative: [], superessive: [], my: [] };
 const TAKES_LEG = 'D';
 const FORBIDDEN = 'w';
 const TAKES_CASES = /[UVW]/;
-// The Turkish İ is left out, as it grows longer in lower case.
-const WORD = /^(?!İ)\p{L}[\p{L}\d'’.-]*(?<!-)$/u;
+// The Turkish İ is left out, as it grows longer in lower case. So are õ, ô and û, which are
+// read as ő and ű.
+const WORD = /^(?!İ|.*[õôû])\p{L}[\p{L}\d'’.-]*(?<!-)$/u;
 
 const isInflected = ({ tags }) => tags.some((tag) => /^is:(?!NOM|i_|bb_)/.test(tag));
 
@@ -111,10 +113,7 @@ function declinedFacts({ lemma, partOfSpeech }, attested, { spellings, heads }) 
   }
   const like = correctedHead(lemma, partOfSpeech, attested, heads);
   if (like) return { partOfSpeech, like };
-  const head = partOfSpeech === 'noun' && sureHead(lemma, spellings);
-  if (!head) return withoutUnattested(fitFacts(lemma, { partOfSpeech }, attested), attested);
-  const his = head.stemClass ? { his: [], hisMany: [], myMany: [] } : {};
-  return fitFacts(lemma, { partOfSpeech, ...head }, { ...attested, ...NO_STEM_FORMS, ...his });
+  return withoutUnattested(fitFacts(lemma, { partOfSpeech }, attested), attested);
 }
 
 /** [[lemma, facts]] */
@@ -128,7 +127,7 @@ export function deriveWords(dictionary, rules) {
   );
   const isOurs = ({ lemma, partOfSpeech }) =>
     partOfSpeech === 'pronoun' && lemma !== 'mi' && tabled.has(lemma);
-  return groupsOf(entries)
+  const words = groupsOf(entries)
     .filter((group) => !isOurs(group))
     .map((group) => [
       group.lemma,
@@ -136,4 +135,5 @@ export function deriveWords(dictionary, rules) {
         ? { partOfSpeech: group.partOfSpeech }
         : declinedFacts(group, formsIn(group.entries, rules, forbidden), known),
     ]);
+  return followingHeads(words, known);
 }

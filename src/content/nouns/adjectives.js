@@ -24,16 +24,16 @@ export const ADJECTIVES = {
   igaz: { my: '~am', adverb: '~án|?~ul' },
   profi: { lowering: false },
   ...each('drámai kíváncsi pokoli', { adverb: '~an|?~lag' }),
-  ...each('forró olcsó', { adverb: '~n|?~an' }),
+  ...each('buzgó forró frankó olcsó', { adverb: '~n|?~an' }),
   késő: { adverb: '~n' },
-  isteni: { adverb: '~en' },
+  ...each('érzéki isteni', { adverb: '~en' }),
   ...each(
-    `anyagi biológiai fizikai formai földrajzi gazdasági gyakorlati jogi kémiai logikai matematikai
+    `anyagi biológiai fizikai formai földrajzi gazdasági gyakorlati jogi kémiai lélektani logikai matematikai
     nyelvtani orvosi politikai statisztikai szakmai tartalmi társadalmi technikai`,
     { adverb: '~lag' },
   ),
   ...each(
-    'egyéni elméleti elvi eredeti erkölcsi érzelmi lelki pénzügyi szellemi testi történelmi',
+    'átmeneti egyéni elméleti elvi eredeti erkölcsi érzelmi lelki nemzetközi pénzügyi szellemi testi történelmi',
     {
       adverb: '~leg',
     },
@@ -44,6 +44,8 @@ export const ADJECTIVES = {
   ...each('ausztrál bajor brazil brit ezüst iszlám ortodox szovjet', UNGRADED),
   ...each('argentin palesztin', { harmony: 'back', ...UNGRADED }),
   rózsaszín: { harmony: 'front', ...UNGRADED },
+  ...each('angolszász katalán ómagyar porosz ruszin szász tatár', { ...UNGRADED, adverb: '~ul' }),
+  héber: { ...UNGRADED, his: '~je', adverb: '~ül' },
   észt: { ...UNGRADED, adverb: '~ül' },
   fiatal: { lowering: false, adverb: '~on' },
   gazdag: { lowering: false, adverb: '~on' },
@@ -53,6 +55,30 @@ export const ADJECTIVES = {
   ...each('amatőr boldog vagány', { lowering: false }),
   ...each('agg avantgárd', { lowering: false, adverb: '' }),
   ...each('álnok bolond hazug pimasz pogány', { lowering: false, adverb: '~ul|?~an' }),
+  ...each(
+    `aljas átkozott barbár botor csalárd csúf cudar fukar galád gaz gonosz hanyag hitvány huncut
+    józan kaján kancsal klassz komisz konok makacs nyamvadt nyomorult ocsmány pajzán pazar
+    pocsék ravasz rohadt rút silány spontán trágár trehány undok vacak vad`,
+    { adverb: '~ul|?~an' },
+  ),
+  idegen: { accusative: '~t', his: '~je|~e', adverb: '~ül|?~en' },
+  ...each('remek szent', { adverb: '~ül|?~en' }),
+  szuper: { harmony: 'front', vacillates: true, adverb: '~ül|?~en' },
+  keresztény: { adverb: '~ül|~en' },
+  ...each('csupasz kopasz száraz', { adverb: '~on|?~an' }),
+  követelőző: {},
+  pozitív: { harmony: 'back', vacillates: true, his: '~ja' },
+  ...each('kínai koreai', { comparative: '', adverb: '~ul' }),
+  ...each('előző ellenkező', { comparative: '', adverb: '~leg|?~en' }),
+  ...each('bal kedvenc múlt volt', { comparative: '', adverb: '' }),
+  // What tells when or where has no degrees.
+  ...each(
+    `alatti egykori előtti esti évi feletti fölötti hajnali havi heti idei itteni jelenlegi jövőbeli
+    kívüli közötti mostani napi nélküli ottani szerinti tavalyi tegnapi utáni`,
+    { comparative: '' },
+  ),
+  // These tell what something is like, and so keep theirs.
+  ...each('emberfeletti hétköznapi köznapi mindennapi rendkívüli természetfeletti', {}),
   vitéz: { lowering: false, adverb: '~ül|?~en' },
   ...each('rivális saját', UNGRADED),
 };

@@ -49,9 +49,7 @@ const J_STEMS = {
   erő: { his: 'erej+e|?~je', hisMany: '~i|?erej+ei' },
   esztendő: { his: 'esztendej+e|~je', hisMany: 'esztend+ei|~i' },
   idő: { his: 'idej+e|?~je', hisMany: '~i|?idej+ei' },
-  futamidő: { his: 'futamidej+e|?~je' },
   tető: { his: 'tetej+e|~je' },
-  dombtető: { his: 'dombtetej+e|~je' },
   tüdő: { his: 'tüdej+e|?~je' },
   belső: { his: 'belsej+e|~je' },
   külső: { his: 'külsej+e|~je' },
@@ -90,9 +88,12 @@ const OTHER_STEMS = {
   keresztnév: SHORTENING,
   jel: { ...LOWERING, accusative: '~et|?~t' },
   szülött: { ...LOWERING, his: '~e|~je' },
-  dióhéj: { harmony: 'back', ...LOWERING },
-  lánchíd: { ...SHORTENING, his: '~ja' },
   ...each('benzinár devizaár eszközár ezüstár gabonaár', { ...LOWERING, his: '~a' }),
+  ...each('alj hárs', LOWERING),
+  csöpp: { ...LOWERING, his: '~je' },
+  ...each('fonal naptár', { ...LOWERING, accusative: '~at|~t', his: '~a' }),
+  boholy: { stem: 'bolyh', stemClass: 'dropping' },
+  dörgedelem: {},
   hazafi: { plural: '~ak|~k' },
   mag: {
     plural: '~ok|magv+ak',
@@ -141,23 +142,21 @@ const WITH_OR_WITHOUT_J = {
   tál: { ...LOWERING, his: '~a|?~ja' },
   ügyvéd: { hisMany: '~jei|?~ei' },
   zár: { ...LOWERING, his: '~ja|~a' },
-  ...each('karrier műtét segéd zsilip', { his: '~je|~e' }),
-  // Hunspell gives these only the j, which their last members or their like do without.
-  ...each(
-    `antitest égitest egyén fegyőr főpolgármester fűtőtest hadtest hajótest magánember
-    műremek úriember úttest üzletember zöldövezet`,
-    { his: '~e|?~je' },
-  ),
-  ...each(
-    `bölcsészkar csatár évszak forradalmár hangzavar hittan hóhatár magántanár magyartanár vezérkar
-    virágpor vörösbor`,
-    { his: '~a|?~ja' },
-  ),
+  ...each('betét cet cseléd karrier krém műtét net prém segéd skanzen tiszt zsilip', {
+    his: '~je|~e',
+  }),
+  ...each('csillár kánon kommentár lexikon mustár paplan zsandár', { his: '~ja|~a' }),
+  alátét: { harmony: 'front', his: '~je|~e' },
+  babér: { his: '~ja|~a' },
+  // One has the j, and several do without: elődje, elődei.
+  előd: { his: '~je|~e', hisMany: '~ei|~jei' },
+  ...each('korlát utód', { his: '~ja|~a', hisMany: '~ai|~jai' }),
+  ...each('esküdt küldött', { ...LOWERING, his: '~je|~e', hisMany: '~ei|~jei' }),
+  // Hunspell gives these only the j.
+  ...each('bébiszitter drukker', { harmony: 'front', his: '~e|~je' }),
+  ...each('égitest egyén fegyőr úriember', { his: '~e|?~je' }),
+  ...each('bölcsészkar csatár évszak forradalmár hittan vezérkar', { his: '~a|?~ja' }),
   ...each('betyár bognár erőszak kádár kalmár kasznár molnár', { his: '~a|~ja' }),
-  ...each('gólyahír reálbér', { harmony: 'front', his: '~e|?~je' }),
-  főkönyv: { ...LOWERING, his: '~e' },
-  lóhát: { ...LOWERING, his: '~a' },
-  ...each('faliújság hosszúnadrág', { his: '~ja' }),
 };
 
 // "Every day", "every week".
@@ -184,7 +183,10 @@ const UNLISTED = {
   hátul: { ownedOnly: true, his: '~ja' },
   jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
   lakcím: { harmony: 'front' },
-  projekt: {},
+  ...each('CD LCD hátramenet projekt', {}),
+  sherry: { sound: 'seri' },
+  cowboy: { sound: 'kauboj', his: '~ja' },
+  híja: { singularOnly: true, unowned: true },
   pár: { his: '~ja' },
   honvéd: { harmony: 'front' },
 };

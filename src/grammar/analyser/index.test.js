@@ -79,7 +79,7 @@ describe.each(
       'zsiráfkéz zsiráf+kez+et',
       'hitelfelvétel hitel+felvétel',
       'teveidő teve+idej+é+ben',
-      'ökofalu öko+falv+ak',
+      'biofalu bio+falv+ak',
       'kétkerekes két+kerekes',
     ],
     'a hyphen may join words': [

@@ -1,6 +1,6 @@
 import { misspelt } from '../../../test/spelling.js';
 import { correctedWords } from './corrections.js';
-import { knownNoun, nominalFrom, nounCell, nounForms } from './index.js';
+import { knownNoun, listedNominals, nominalFrom, nounCell, nounForms } from './index.js';
 
 const COMMON = [{}, { number: 'pl' }, { case: 'accusative' }, { case: 'instrumental' }];
 const FURTHER = {
@@ -10,9 +10,11 @@ const FURTHER = {
 
 // Here we hold Hunspell to be wrong, or it lacks the word.
 const AGAINST_HUNSPELL = `bátyot báttyal újszülöttem koraszülöttem bennszülöttem nyárja nyárjai
-  égiteste égitestei egyéne egyénei fegyőre fegyőrei úriembere úriemberei zöldövezete zöldövezetei
+  bébiszittere bébiszitterei
+  égiteste égitestei egyéne egyénei fegyőre fegyőrei úriembere úriemberei
   betyára betyárai bognára bognárai kalmára kalmárai kasznára kasznárai molnára molnárai
-  hosszúnadrágja hosszúnadrágjai hívvel közele hátulom vakabb aggabb egynéhányat egynéhánnyal jómaga
+  hívvel közele hátulom sherryk sherryt sherryvel sherrym sherryje sherryjei cowboyja cowboyjai
+  híját vakabb aggabb egynéhányat egynéhánnyal jómaga
   jómagát jómagával egymagával amelyikek`;
 
 test('Hunspell accepts the forms to learn of each corrected word, but for those listed', async () => {
@@ -28,15 +30,57 @@ test('Hunspell accepts the forms to learn of each corrected word, but for those 
   expect((await misspelt(forms)).join(' ')).toBe(AGAINST_HUNSPELL.split(/\s+/).join(' '));
 });
 
-test.each(['molnár molnára', 'üzletember üzletembere', 'égitest égiteste', 'futamidő futamideje'])(
-  '"his" is as speakers have it, where Hunspell has only the j: %s',
-  (pair) => {
-    const [lemma, his] = pair.split(' ');
-    expect(nounForms(knownNoun(lemma), nounCell({ owner: '3sg' }))[0]).toBe(his);
-  },
-);
+const firstForms = (lemmas, part) =>
+  lemmas
+    .split(' ')
+    .map((lemma) => nounForms(knownNoun(lemma), nounCell(part))[0])
+    .join(' ');
 
-test('a manner is told with -ul by the adjectives that take it', () => {
-  const adverb = (lemma) => nounForms(knownNoun(lemma), nounCell({ case: 'adverb' }))[0];
-  expect(['pimasz', 'álnok'].map(adverb)).toEqual(['pimaszul', 'álnokul']);
+const HIS = { owner: '3sg' };
+
+test('"his" is as speakers have it, whichever Hunspell puts first', () => {
+  expect(firstForms('molnár égitest utód tiszt krém mustár', HIS)).toBe(
+    'molnára égiteste utódja tisztje krémje mustárja',
+  );
+});
+
+test('a compound declines as its last member does', () => {
+  expect(firstForms('üzletember dízelmotor gyaloghíd légierő futamidő szervrendszer', HIS)).toBe(
+    'üzletembere dízelmotorja gyaloghídja légiereje futamideje szervrendszere',
+  );
+  expect(firstForms('szemhéj túloldal falinaptár vágyálom légijármű', { number: 'pl' })).toBe(
+    'szemhéjak túloldalak falinaptárak vágyálmok légijárművek',
+  );
+  expect(firstForms('kérdőjel gáztűzhely aludttej', { case: 'accusative' })).toBe(
+    'kérdőjelet gáztűzhelyet aludttejet',
+  );
+});
+
+test('a compound may follow the rarer of two homonyms', () => {
+  expect(firstForms('útszél tánckar passzátszél', HIS)).toBe('útszéle tánckara passzátszele');
+});
+
+test('a word that only looks like a compound keeps its own endings', () => {
+  expect(firstForms('tolvaj sóhaj szarvas lépcső jobbágy kertész', { number: 'pl' })).toBe(
+    'tolvajok sóhajok szarvasok lépcsők jobbágyok kertészek',
+  );
+  expect(firstForms('színpad csavaranya köptető', HIS)).toBe('színpada csavaranyája köptetője');
+});
+
+const adjectiveForms = (lemmas, part) =>
+  lemmas.split(' ').flatMap((lemma) => {
+    const adjective = listedNominals(lemma).find((word) => word.partOfSpeech === 'adjective');
+    return nounForms(adjective, nounCell(part))[0] ?? [];
+  });
+
+test('a manner is told with the ending that the adjective takes', () => {
+  expect(adjectiveForms('pimasz vad remek héber száraz előző', { case: 'adverb' }).join(' ')).toBe(
+    'pimaszul vadul remekül héberül szárazon előzőleg',
+  );
+});
+
+test('an adjective that tells when or where has no comparative', () => {
+  expect(adjectiveForms('tegnapi közötti volt hétköznapi', { degree: 'comparative' })).toEqual([
+    'hétköznapibb',
+  ]);
 });

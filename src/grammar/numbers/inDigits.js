@@ -37,6 +37,8 @@ function readTime(digits) {
 }
 
 function readOrdinal(digits) {
+  // With no dot this is the disc, and not the 400th.
+  if (digits === 'CD') return null;
   const bare = digits.replace(/\.$/, '');
   const value = bare !== digits && /^\d+$/.test(bare) ? Number(bare) : fromRoman(bare);
   if (!isSpellable(value)) return null;
