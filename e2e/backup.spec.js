@@ -16,7 +16,7 @@ test('a backup made in one profile restores in another', async ({ page, browser,
   await answerAll(page, { right: 8, wrong: 2 });
   await press(page, 'Skip');
   await openTab(page, 'Settings');
-  await press(page, '30', 'radio');
+  await press(page, '100', 'radio');
   const downloading = page.waitForEvent('download');
   await press(page, 'Save a backup');
   const backup = await readFile(await (await downloading).path());
@@ -38,7 +38,7 @@ test('a backup made in one profile restores in another', async ({ page, browser,
   await expect(other.getByText('Backup restored').first()).toBeVisible();
 
   await openApp(other);
-  await expect(control(other, 'Daily goal: 10/30', 'img')).toBeVisible();
+  await expect(control(other, 'Daily goal: 10/100', 'img')).toBeVisible();
   await expect(control(other, 'Day streak: 1', 'img')).toBeVisible();
   expect(faults).toEqual([]);
   await profile.close();
