@@ -4,7 +4,8 @@ import { inspect } from './inspect.js';
 const LETTER = `Tisztelt Kérelmező!
 Kérjük, hogy a nyomtatványt nagybetűkkel töltse ki, és hozza magával a születési anyakönyvi kivonatát. Az eskütétel időpontjáról 2027. március 1-jéig értesítjük.`;
 
-const word = (page, text) => page.getByRole('link').getByText(text, { exact: true });
+const word = (page, text) =>
+  page.getByRole('link').locator('span').getByText(text, { exact: true });
 const card = (page) => page.getByRole('region', { name: 'Word' });
 
 async function read(page, text) {
