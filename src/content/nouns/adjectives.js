@@ -83,6 +83,14 @@ export const ADJECTIVES = {
   ...each('rivális saját', UNGRADED),
 };
 
+/** Most adjectives in -i tell what a thing belongs to, and have no degrees in use. These have. */
+export const GRADED_IN_I = new Set(
+  `baráti ciki csini cuki drámai duci egyedi egyéni elemi emberi eredeti érzéki északi déli fincsi
+  gagyi gyakori hétköznapi igazi izgi kapzsi keleti kései késői kíváncsi korai közeli köznapi maradi
+  messzi mindennapi nyugati óriási ósdi ősi örömteli parányi pici piti pokoli profi régimódi
+  rendkívüli sunyi szexi távoli trendi tuti uncsi valódi zsugori`.split(/\s+/),
+);
+
 export const QUANTITIES = {
   sok: { lowering: true, his: '~a', comparative: 'tö+bb', adverb: '~an' },
   több: { lowering: true, his: '~je|~e', adverb: '~en' },

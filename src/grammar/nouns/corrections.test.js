@@ -84,3 +84,16 @@ test('an adjective that tells when or where has no comparative', () => {
     'hétköznapibb',
   ]);
 });
+
+test('an adjective in -i shows a comparative only if it tells what a thing is like', () => {
+  expect(adjectiveForms('megyei orvosi gyakori kíváncsi', { degree: 'comparative' })).toEqual([
+    'gyakoribb',
+    'kíváncsibb',
+  ]);
+});
+
+test('the plural of a comparative has one form', () => {
+  const cell = nounCell({ degree: 'comparative', number: 'pl' });
+  const big = listedNominals('nagy').find((word) => word.partOfSpeech === 'adjective');
+  expect(nounForms(big, cell)).toEqual(['nagyobbak']);
+});

@@ -12,15 +12,16 @@ export const DEGREE_PREFIXES = {
 };
 
 const GRADED = {
-  back: { partOfSpeech: 'adjective', harmony: 'back', his: '~ja' },
+  back: { partOfSpeech: 'adjective', harmony: 'back', his: '~ja', plural: '~ak|?~ok' },
   front: { partOfSpeech: 'adjective', harmony: 'front', his: '~je' },
   // Only több is rounded.
-  rounded: { partOfSpeech: 'adjective', harmony: 'rounded', his: '~je' },
+  rounded: { partOfSpeech: 'adjective', harmony: 'rounded', his: '~je', plural: '~ek|?~ök' },
 };
 
 // nagyobbik, nagyobbikat, nagyobbika
 const selectiveFacts = (harmony) => ({
-  ...GRADED[harmony],
+  partOfSpeech: 'adjective',
+  harmony,
   his: `~${harmonise(['a', 'e'], harmony)}`,
   adverb: '',
 });

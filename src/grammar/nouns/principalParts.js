@@ -2,6 +2,7 @@
 // Each is written as its stem and its ending: ~ is the dictionary form (! if it must not
 // lengthen), = the bound stem, and any other stem is spelt out before a +. A sign in front gives one of LABELS: "=e|?~je", "ap+ja".
 
+import { GRADED_IN_I } from '../../content/nouns/adjectives.js';
 import { formFrom, TOLERATED } from '../form.js';
 import { endsInVowel, harmonise, harmonyOf } from '../sounds.js';
 import { fromEach } from './endings.js';
@@ -100,6 +101,7 @@ const RULES = {
   comparative(nominal, harmony) {
     // korábbi has its -bb already.
     if (nominal.sound.endsWith('bbi')) return '';
+    if (nominal.sound.endsWith('i') && !GRADED_IN_I.has(nominal.lemma)) return '?~bb';
     return hasPlainVowelEnd(nominal) ? '~bb' : `${nominal.stem ? '=' : '~'}${lowLink(harmony)}bb`;
   },
   adverb({ sound, stem }, harmony) {
