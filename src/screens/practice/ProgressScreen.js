@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Heading from '../../components/Heading.js';
 import Message from '../../components/Message.js';
@@ -16,6 +18,7 @@ import TopicCard from './TopicCard.js';
 import WeakPointCard from './WeakPointCard.js';
 
 const MOST_POINTS = 5;
+const FIRST_TOPICS = 8;
 
 export default function ProgressScreen() {
   const today = useToday();
@@ -23,9 +26,11 @@ export default function ProgressScreen() {
   const dates = useStored(['session'], readActiveDates, '', addDays(today, DAYS_AHEAD));
   const points = useWeakPoints();
   const topics = useKnownTopics();
+  const [showsAll, setShowsAll] = useState(false);
   if (!dates || !points || !topics) return <Page />;
 
   const strong = topics.filter(({ isWeak }) => !isWeak);
+  const shown = showsAll ? topics : topics.slice(0, FIRST_TOPICS);
   return (
     <Page>
       <Card tone="banner">
@@ -41,9 +46,16 @@ export default function ProgressScreen() {
         <WeakPointCard key={point.kind} point={point} />
       ))}
       {topics.length > 0 && <Heading>Topics, weakest first</Heading>}
-      {topics.map((topic) => (
+      {shown.map((topic) => (
         <TopicCard key={topic.id} topic={topic} known={topic} />
       ))}
+      {shown.length < topics.length && (
+        <Button
+          kind="secondary"
+          label={`Show all ${topics.length} topics`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       {points.length + topics.length === 0 && (
         <Message
           title="No weak points yet"

@@ -9,6 +9,7 @@ import cheers from '../../content/cheers.json' with { type: 'json' };
 import owlLines from '../../content/owlLines.json' with { type: 'json' };
 import { addDays, localDate } from '../../learning/calendar.js';
 import { lessonsWithStatus } from '../../learning/lessons.js';
+import { DRILL_TOPICS } from '../../learning/questions/topics.js';
 
 const MISSED = ['conj:olvas:present:indef:2sg', 'conj:kér:present:indef:1pl'];
 const YESTERDAY = Date.now() - 24 * 60 * 60 * 1000;
@@ -151,6 +152,16 @@ test('a weak point is one tap from its rule and from a drill, and Progress has t
   const day = Number(localDate(Date.now()).slice(8));
   expect(screen.getByLabelText(`Active days: ${day}`)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Earlier month' })).toBeDisabled();
+});
+
+test('Progress shows the weakest topics, and the others when asked', async () => {
+  for (const { id } of DRILL_TOPICS.slice(0, 9)) await playSession(device.db, { topicId: id });
+  await openApp();
+  await openTab('Practice');
+  await press(/^Progress/);
+  expect(await screen.findAllByText(/answers right$/)).toHaveLength(8);
+  await press('Show all 9 topics');
+  expect(screen.getAllByText(/answers right$/)).toHaveLength(9);
 });
 
 describe('the first launch’s question', () => {
