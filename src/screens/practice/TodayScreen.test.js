@@ -155,7 +155,10 @@ test('a weak point is one tap from its rule and from a drill, and Progress has t
 });
 
 test('Progress shows the weakest topics, and the others when asked', async () => {
-  for (const { id } of DRILL_TOPICS.slice(0, 9)) await playSession(device.db, { topicId: id });
+  const answers = Array(5).fill(['any', true]);
+  for (const { id } of DRILL_TOPICS.slice(0, 9)) {
+    await playSession(device.db, { topicId: id, answers });
+  }
   await openApp();
   await openTab('Practice');
   await press(/^Progress/);
