@@ -45,14 +45,17 @@ async function checkSize(page, name, size) {
   await checkLayout(page, `${name}-${size}`);
 }
 
-async function checkAccess(axe, name) {
+async function seriousFaults(axe) {
   // Without legacy mode, axe opens a second page for each run. The app has no frames that need it.
   const { violations } = await axe.setLegacyMode().analyze();
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
-  expect.soft(serious, name).toEqual([]);
 }
+
+/** Text that is fading in has its contrast only once it has arrived. */
+const checkAccess = (axe, message) =>
+  expect.poll(() => seriousFaults(axe), { message, timeout: 45_000 }).toEqual([]);
 
 async function setSystemTheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
