@@ -1,11 +1,11 @@
 #!/usr/bin/env node
-import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { answer } from './commands/answer.js';
 import { InputError } from './commands/InputError.js';
 import { inputIn, inputLines } from './commands/inputLines.js';
+import { createOutput } from './commands/output.js';
 import { createThreads } from './commands/threads.js';
 
 const HELP = `Usage: ragozo COMMAND [OPTION]... [WORD]...
@@ -77,23 +77,14 @@ function readArguments() {
 
 const quoted = (input) => `"${input.length > 90 ? `${input.slice(0, 80)}…` : input}"`;
 
-// One write for each answer would cost more than the answer.
-const WRITE_LENGTH = 2 ** 16;
-
 async function run({ name, words: given, options }) {
   const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
   if (command.readFiles) return command.readFiles(given, options);
   const words = given.length > 0 ? given : (command.allInputs?.() ?? []);
   const isPiped = words.length === 0;
   if (isPiped && process.stdin.isTTY) throw new InputError(`give ${name} a word`);
-  let output = '';
+  const { add, flush, isFull } = createOutput(process.stdout);
   let number = 0;
-
-  async function flush() {
-    const hasRoom = process.stdout.write(output, command.tsvBytes ? 'latin1' : 'utf8');
-    output = '';
-    if (!hasRoom) await once(process.stdout, 'drain');
-  }
 
   async function answerLines(lines, answers) {
     for (const [at, line] of lines.entries()) {
@@ -101,7 +92,7 @@ async function run({ name, words: given, options }) {
       const input = isPiped ? inputIn(line, number) : line.trim();
       if (isPiped && input === '') continue;
       try {
-        output += answers?.[at] ?? answer(command, input, options);
+        add(answers?.[at] ?? answer(command, input, options));
       } catch (error) {
         if (!(error instanceof InputError)) throw error;
         await flush();
@@ -110,7 +101,7 @@ async function run({ name, words: given, options }) {
         );
         process.exitCode = 1;
       }
-      if (output.length >= WRITE_LENGTH) await flush();
+      if (isFull()) await flush();
     }
   }
 

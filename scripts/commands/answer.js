@@ -1,6 +1,6 @@
 import { InputError } from './InputError.js';
 
-/** Text from a command's `describe` or its `rows` of columns, or its `tsvBytes`, one a character. */
+/** Text from a command's `describe` or its `rows` of columns, or else its `tsvBytes`. */
 export function answer(command, input, options) {
   if (!options.tsv) return `${command.describe(input, options)}\n\n`;
   if (input.includes('\t')) throw new InputError('Give one input per line, with no tabs.');

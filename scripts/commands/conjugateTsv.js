@@ -93,4 +93,5 @@ export function bytesOf(input, verb) {
   return verb.prefix ? rows.split(PREFIX).join(asBytes(verb.prefix)) : rows;
 }
 
-export const tsvBytes = (input, options) => bytesOf(input, verbNamed(input, options));
+export const tsvBytes = (input, options) =>
+  Buffer.from(bytesOf(input, verbNamed(input, options)), 'latin1');
