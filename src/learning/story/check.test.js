@@ -16,6 +16,20 @@ test.each([
   [{ 'me.born': 1885 }, 'Nobody living was born in 1885.'],
   [{ ...BORN, 'mother.born': 1990 }, 'That is after you were born.'],
   [{ ...BORN, 'mother.life': 'dead', 'mother.died': 1984 }, 'That is before you were born.'],
+  [{ ...BORN, 'mother.born': 1984 }, 'That is too soon before you were born.'],
+  [
+    { ...BORN, 'father.life': 'dead', 'father.died': 1983 },
+    'That is over a year before you were born.',
+  ],
+  [
+    {
+      ...GRANDFATHER,
+      'ancestor.born': 1950,
+      'ancestor.birthplace': 'Subotica',
+      'ancestor.wasInHungary': true,
+    },
+    'Hungary has had its present borders since 1947.',
+  ],
   [{ ...BORN, 'children.list.1.born': 1980 }, 'That is before you were born.'],
   [
     { ...GRANDFATHER, 'father.born': 1950, 'ancestor.born': 1960 },
@@ -59,6 +73,17 @@ test('case, spaces and decomposed accents do not count', () => {
   }).facts;
   expect(me).toMatchObject({ familyName: 'Szűcs-Nagy', born: { year: 1985, month: 3, day: 15 } });
   expect([me.citizenships[0].value, work.job.hu]).toEqual(['United States', 'szoftverfejlesztő']);
+});
+
+test.each([
+  ['MCDONALD', 'McDonald'],
+  ['de la CRUZ', 'de la Cruz'],
+  ['Smith III', 'Smith III'],
+  ['van der Berg', 'van der Berg'],
+  ['o’brien', 'O’Brien'],
+  ['LI', 'Li'],
+])('the name %s is written %s', (typed, name) => {
+  expect(check({ 'me.familyName': typed }).facts.me.familyName).toBe(name);
 });
 
 test('what an earlier answer rules out is no fact', () => {

@@ -10,15 +10,14 @@ import { marriage, offspring, origins, roots } from './cvFamily.js';
 import { exampleFacts } from './example.js';
 import * as say from './phrases.js';
 import { at, isCountry, isInHungary, placeName } from './places.js';
-import { asJob, fullName, on, since } from './words.js';
+import { asJob, fullName, on, since, wasRenamed } from './words.js';
 
 const { both, event, inClauses, is, listed, passage, sentence, t, withCommas } = say;
 
 function myself({ me, home }) {
   const birth = event(t`születtem | was born`, on(me.born), at(me.birthplace));
   const name = fullName(me);
-  const wasRenamed = me.birthName && me.birthName !== me.familyName;
-  const former = wasRenamed && fullName({ ...me, familyName: me.birthName });
+  const former = me.birthName && wasRenamed(me) && fullName({ ...me, familyName: me.birthName });
   const when = since(home.since) ?? t`jelenleg | at present`;
   return [
     t`alulírott ${name} ${birth} | I, the undersigned ${name}, ${birth}` ??

@@ -38,6 +38,12 @@ test('each stage of practice hides what the last did, and more', () => {
   });
 });
 
+test('half of the words are hidden even in a short paragraph', () => {
+  expect(withWordsHidden('Jelenleg fogorvosként dolgozom Pécsen.', 0.5).match(/_+/g)).toHaveLength(
+    2,
+  );
+});
+
 test("a learner's text stays text in the printed page", () => {
   const story = { home: { address: '<img src=x> & "Co"' }, work: { job: 'nurse' } };
   const rewrites = { job: { text: '</p><script>alert(1)</script>', basis: '' } };

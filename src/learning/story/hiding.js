@@ -1,4 +1,4 @@
-import { seededRandom } from '../random.js';
+import { seededRandom, shuffle } from '../random.js';
 
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
 const BLANK = '_';
@@ -14,8 +14,12 @@ export const HIDING = [
 
 /** The text with that share of its words cut to their first letter. A larger share hides the same and more. */
 export function withWordsHidden(text, share) {
-  const random = seededRandom(text.length);
-  return text.replace(WORD, (word) =>
-    random() < share ? word[0].replace(/\d/, BLANK) + BLANK.repeat(word.length - 1) : word,
+  const starts = Array.from(text.matchAll(WORD), ({ index }) => index);
+  const hidden = shuffle(starts, seededRandom(text.length)).slice(
+    0,
+    Math.ceil(share * starts.length),
+  );
+  return text.replace(WORD, (word, start) =>
+    hidden.includes(start) ? word[0].replace(/\d/, BLANK) + BLANK.repeat(word.length - 1) : word,
   );
 }

@@ -14,6 +14,8 @@ import { normalise, tidy } from '../../grammar/text.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { fact, t } from './phrases.js';
 
+export const LATIN = /^[\p{Script=Latin}\P{L}]+$/u;
+
 const HUNGARY = 'Magyarország';
 const WITH_THE = /^(?:United|Netherlands|Philippines|Bahamas|Soviet|Kingdom)|Islands$|Republic/;
 const PREPOSITIONS = { where: 'in', to: 'to' };
@@ -69,7 +71,7 @@ function siteOf(name, countryName, where) {
   if (!name && !given) return { value: undefined };
   const named = name ? placeNamed(name, { country: given?.name }) : given;
   if (!named) return { problem: 'Give the name of one place, with no digits or commas.' };
-  if (!/^[\p{Script=Latin}\P{L}]+$/u.test(named.name)) return { problem: 'Use Latin letters.' };
+  if (!LATIN.test(named.name)) return { problem: 'Use Latin letters.' };
   const candidates = isCertain(named) ? [] : placeChoices(named);
   const place = candidates.find((each) => normalise(whereOf(each)) === normalise(where)) ?? named;
   const country = isCountry(place) ? place : (given ?? (place.kingdom && countryOf(place)));
@@ -79,6 +81,12 @@ function siteOf(name, countryName, where) {
 const countryOf = ({ country }) => country && countryNamed(country);
 
 export const isInHungary = (site) => site?.country?.name === HUNGARY;
+
+/** Victoria in Canada is not Victoria in Australia. */
+export const isSamePlace = (one, other) =>
+  Boolean(one) &&
+  one.place.name === other?.place.name &&
+  (!one.country || !other.country || one.country.name === other.country.name);
 
 const englishOf = ({ english }) => (WITH_THE.test(english) ? `the ${english}` : english);
 

@@ -2,12 +2,11 @@
 
 import { capitalise, fold, tidy } from '../../grammar/text.js';
 import { readDate } from './dates.js';
-import { readPlace } from './places.js';
+import { LATIN, readPlace } from './places.js';
 
 export const LONGEST_TEXT = 80;
 
 const NAME = /^\p{L}[\p{L}\p{M} .'’-]*$/u;
-const LATIN = /^[\p{Script=Latin}\P{L}]+$/u;
 const ANSWERS = { true: true, yes: true, false: false, no: false };
 const LISTED_IN_FULL = 12;
 
@@ -22,15 +21,24 @@ function readText(raw) {
     : { value };
 }
 
-/** A name typed all in one case, as a passport has it, gets its capitals. */
+const WORD = /[\p{L}\p{M}]+/gu;
+const NUMERAL = /^(?:II|III|IV)$/;
+
+/** McDonald, Szűcs, III */
+function withCapitals(word) {
+  if (NUMERAL.test(word)) return word;
+  return capitalise(word.toLowerCase()).replace(/^Mc(.)/, (_, next) => `Mc${next.toUpperCase()}`);
+}
+
+/** A name typed in small letters gets its capitals, and a word in a passport's capitals loses the rest. */
 function readName(raw) {
   const { value, problem } = readText(raw);
   if (problem) return { problem };
   if (!NAME.test(value))
     return { problem: 'A name has only letters, spaces, hyphens and apostrophes.' };
   if (!LATIN.test(value)) return { problem: 'Use Latin letters, as your passport does.' };
-  const isOneCase = value === value.toLowerCase() || value === value.toUpperCase();
-  return { value: isOneCase ? value.toLowerCase().replace(/[\p{L}\p{M}]+/gu, capitalise) : value };
+  const needsMending = (word) => value === value.toLowerCase() || word === word.toUpperCase();
+  return { value: value.replace(WORD, (word) => (needsMending(word) ? withCapitals(word) : word)) };
 }
 
 function readNumber(raw, { least, most }) {

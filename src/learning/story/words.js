@@ -40,6 +40,10 @@ export function fullName({ familyName, givenNames }) {
 /** A name to stand beside "my mother", which a family name cannot do alone. */
 export const personalName = (person) => person.givenNames && fullName(person);
 
+/** Whether the family name is not the one at birth. Either may have been typed in capitals. */
+export const wasRenamed = ({ birthName, familyName }) =>
+  birthName?.toLowerCase() !== familyName?.toLowerCase();
+
 const ENGLISH_SIGNS = { ' ': 'space', '.': 'full stop', '-': 'hyphen' };
 
 function letterName(letter) {

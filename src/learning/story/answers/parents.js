@@ -1,7 +1,7 @@
 import { SIBLING_KINDS } from '../../../content/story/family.js';
 import { kin, parentsOf } from '../kin.js';
 import { is, listed, t, withCommas } from '../phrases.js';
-import { at, whereItIs } from '../places.js';
+import { at, isSamePlace, whereItIs } from '../places.js';
 import { count, fullName, inflected, named, on, plural, spelt, withArticle } from '../words.js';
 import { answer, instead, sharing } from './answer.js';
 import { soManyOfMine, tally } from './children.js';
@@ -31,7 +31,7 @@ function parentsAlive(facts) {
 
 function whereParentsAre(facts) {
   const { mother, father } = facts;
-  if (mother.home && mother.home.place.name === father.home?.place.name) {
+  if (isSamePlace(mother.home, father.home)) {
     return t`mindketten ${at(mother.home)} élnek | they both live ${at(mother.home)}`;
   }
   const parents = parentsOf(facts);
@@ -98,7 +98,8 @@ function countedByHome(kind, group) {
   const homes = group.map(({ home }) => at(home)).filter(Boolean);
   return [...new Map(homes.map((home) => [home.en, home])).values()].map((home) => {
     const number = homes.filter(({ en }) => en === home.en).length;
-    const who = soManyOfMine([kind, number]);
+    const mine = inflected(kind.hu, { owner: '1sg' });
+    const who = number > 1 ? soManyOfMine([kind, number]) : t`az egyik ${mine} | one ${kind.en}`;
     return t`${who} ${home} él | ${who} ${plural(number, 'lives', 'live')} ${home}`;
   });
 }
@@ -115,10 +116,10 @@ function homesOf([kind, group]) {
 const siblingNames = (siblings) => withCommas(groupsOf(siblings).map(namesOf));
 
 function siblingHomes(siblings) {
-  const [first, ...others] = siblings.list.map(({ home }) => at(home));
-  const areTogether = first && others.length > 0 && others.every((home) => home?.en === first.en);
+  const [first, ...others] = siblings.list.map(({ home }) => home);
+  const areTogether = others.length > 0 && others.every((home) => isSamePlace(first, home));
   return areTogether
-    ? t`a testvéreim ${first} élnek | my siblings live ${first}`
+    ? t`a testvéreim ${at(first)} élnek | my siblings live ${at(first)}`
     : withCommas(groupsOf(siblings).flatMap(homesOf));
 }
 

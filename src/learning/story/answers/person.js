@@ -35,9 +35,11 @@ export const workedAs = (who, person) =>
   of(who, t`${job(person.job)} volt | was ${job(person.job)}`);
 
 export function isCalled(who, person, name = named(person.name) ?? fullName(person)) {
+  const what =
+    person.familyName && !person.givenNames ? t`vezetékneve | family name` : t`neve | name`;
   return is(person.life, 'dead') || person.died
-    ? t`${who} neve ${name} volt | ${who}'s name was ${name}`
-    : t`${who} neve ${name} | ${who}'s name is ${name}`;
+    ? t`${who} ${what} ${name} volt | ${who}'s ${what} was ${name}`
+    : t`${who} ${what} ${name} | ${who}'s ${what} is ${name}`;
 }
 
 /** What a living relative does, or did before retiring. */

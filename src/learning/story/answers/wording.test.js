@@ -1,4 +1,5 @@
 import { TODAY, writtenStory } from '../../../../test/stories.js';
+import { spellOut } from '../../../grammar/numbers/index.js';
 import { storyAnswers, storyCv } from '../index.js';
 
 const said = (story, key) => storyAnswers(story, TODAY).find((each) => each.key === key).full.hu;
@@ -61,7 +62,7 @@ test('siblings in one town share a sentence', () => {
 test('siblings with no names are counted by town', () => {
   const list = ['Cork', 'Dublin', 'Cork'].map((home) => ({ kind: 'younger sister', home }));
   expect(said({ siblings: { list } }, 'siblingsHome')).toBe(
-    'Két húgom Corkban él, egy húgom Dublinban él.',
+    'Két húgom Corkban él, az egyik húgom Dublinban él.',
   );
 });
 
@@ -101,4 +102,27 @@ test.each([
   ['Vráble', 'Verebélyen'],
 ])('one born in %s says %s', (birthplace, where) => {
   expect(said({ me: { birthplace } }, 'birthPlace').split(' ')[0]).toBe(where);
+});
+
+test('parents in two towns of one name do not live together', () => {
+  const livingIn = (country) => ({ life: 'alive', home: { name: 'Victoria', country } });
+  const parents = (other) => ({ mother: livingIn('Canada'), father: livingIn(other) });
+  expect(said(parents('Canada'), 'parentsAlive')).toContain('Mindketten');
+  expect(said(parents('Australia'), 'parentsAlive')).not.toContain('Mindketten');
+});
+
+test('a name typed in two cases has not changed', () => {
+  const story = { me: { familyName: 'DE LA CRUZ', birthName: 'de la Cruz' } };
+  expect(said(story, 'birthName')).toContain('Nem változott a nevem.');
+  expect(written(story)).not.toContain('Születési');
+});
+
+test('a family name alone is called one', () => {
+  expect(said({ father: { familyName: 'Li' } }, 'fatherName')).toBe('Az édesapám vezetékneve Li.');
+});
+
+test('the slash of an address makes no fraction', () => {
+  expect(spellOut(said({ home: { address: 'Váci utca 5/B, 2/3' } }, 'address'))).toBe(
+    'A lakcímem Váci utca öt per B, kettő per három.',
+  );
 });

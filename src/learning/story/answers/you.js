@@ -39,7 +39,7 @@ function nextBirthday({ me: { born }, today }) {
 
 function birthName(me) {
   const name = me.birthName && fullName({ ...me, familyName: me.birthName });
-  if (me.birthName === me.familyName) {
+  if (!say.wasRenamed(me)) {
     return [
       t`a születési nevem is ${name} | my birth name is also ${name}`,
       t`nem változott a nevem | my name has not changed`,
@@ -60,6 +60,9 @@ const livingSince = (home, where) =>
   t`${since(home.since)} élek ${where} | I have lived ${where} ${since(home.since)}`;
 
 const myDwelling = ({ dwelling }) => t`${dwelling} lakom | I live ${dwelling}`;
+
+/** The slash of 12/B and 2/3 is said as per, and makes no fraction. */
+const asSaid = (address) => named(address?.replace(/(\d) ?\/ ?(?=\w)/g, '$1 per '));
 
 const myHousehold = ({ household }) =>
   ofPicked(household, (people) => t`${people} élek együtt | I live with ${people}`);
@@ -112,7 +115,7 @@ export const HOME = [
     whereItIs(home.place),
   ]),
   answer('address', 'Your address', ({ home }) => [
-    t`a lakcímem ${named(home.address)} | my address is ${named(home.address)}`,
+    t`a lakcímem ${asSaid(home.address)} | my address is ${named(home.address)}`,
     myDwelling(home),
   ]),
   answer('homeSince', 'How long you have lived there', ({ home }) => [

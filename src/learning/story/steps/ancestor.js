@@ -9,6 +9,7 @@ import {
 import { compareDates } from '../dates.js';
 import { ancestorOf, BETWEEN, LINES } from '../kin.js';
 import { is } from '../phrases.js';
+import { isInHungary } from '../places.js';
 import * as ask from './fields.js';
 
 const { all, BEFORE_ME, FRAMES, only, unless } = ask;
@@ -31,6 +32,15 @@ function outsideTheirLife(date, facts) {
   const { born, died } = ancestorOf(facts);
   if (born && compareDates(date, born) < 0) return 'That is before they were born.';
   return died && compareDates(date, died) > 0 && 'That is after they died.';
+}
+
+const LAST_BORDER_CHANGE = 1947;
+
+function bordersConflict(wasInHungary, facts) {
+  const { born, birthplace } = ancestorOf(facts);
+  const isAbroad = birthplace?.country && !isInHungary(birthplace);
+  const isImpossible = wasInHungary && isAbroad && born?.year > LAST_BORDER_CHANGE;
+  return isImpossible && `Hungary has had its present borders since ${LAST_BORDER_CHANGE}.`;
 }
 
 function marriageConflict(basis, { partner: { status } }) {
@@ -59,7 +69,9 @@ export const ancestor = {
     known: ask.yesNo('Did you know them?'),
   }),
   ...all(PICKED, {
-    wasInHungary: ask.yesNo('Was their birthplace in Hungary at the time?'),
+    wasInHungary: ask.yesNo('Was their birthplace in Hungary at the time?', {
+      conflict: bordersConflict,
+    }),
     spokeHungarian: ask.yesNo('Hungarian speaker?'),
     documents: ask.several('Their papers that you have', DOCUMENTS),
     emigrated: ask.yesNo('Did they emigrate?', FRAMES),

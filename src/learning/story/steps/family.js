@@ -63,6 +63,14 @@ export const children = {
   }),
 };
 
+const YOUNGEST_PARENT = 10;
+
+const tooYoung = (born, { me }) =>
+  me.born?.year - born.year < YOUNGEST_PARENT && 'That is too soon before you were born.';
+
+const diedTooEarly = (died, { me }) =>
+  me.born?.year - died.year > 1 && 'That is over a year before you were born.';
+
 export const parent = (familyNameLabel, deathNotBefore) => ({
   life: ask.one('Living?', PARENT_LIVES, FRAMES),
   familyName: ask.name(familyNameLabel),
@@ -70,14 +78,19 @@ export const parent = (familyNameLabel, deathNotBefore) => ({
   ...all(unless('life', 'unknown'), {
     born: ask.date('Born on', {
       ...BEFORE_ME,
-      conflict: (born, facts, { life }) => is(life, 'alive') && ask.tooOld(born, facts),
+      conflict: (born, facts, { life }) =>
+        tooYoung(born, facts) || (is(life, 'alive') && ask.tooOld(born, facts)),
     }),
     birthplace: ask.place('Born in'),
   }),
   job: ask.occupation('Job', only('life', 'alive', 'dead')),
   retired: ask.yesNo('Retired?', only('life', 'alive')),
   home: ask.place('Lives in', only('life', 'alive')),
-  died: ask.date('Died on', { ...only('life', 'dead'), notBefore: deathNotBefore }),
+  died: ask.date('Died on', {
+    ...only('life', 'dead'),
+    notBefore: deathNotBefore,
+    conflict: diedTooEarly,
+  }),
 });
 
 const sibling = {
