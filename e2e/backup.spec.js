@@ -20,6 +20,8 @@ test('a backup made in one profile restores in another', async ({ page, browser,
   const downloading = page.waitForEvent('download');
   await press(page, 'Save a backup');
   const backup = await readFile(await (await downloading).path());
+  await expect(page.getByText('No backup yet')).toBeVisible();
+  await press(page, 'Yes, it was');
   await expect(page.getByText(/^Last backup: /)).toBeVisible();
 
   const profile = await browser.newContext();

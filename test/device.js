@@ -34,6 +34,8 @@ export async function resetDevice() {
     fileToPick: null,
     pickedUri: 'file:///picked',
     shared: [],
+    shareTo: 'com.apple.DocumentManagerUICore.SaveToFiles',
+    decimalSeparator: '.',
     secrets: new Map(),
     notifications: {
       status: 'undetermined',

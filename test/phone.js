@@ -24,10 +24,17 @@ jest.mock('expo-speech', () => ({
   stop: async () => {},
   speak: (text, options) => mockDevice.spoken.push({ text, ...options }),
 }));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: mockDevice.timeZone }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: mockDevice.timeZone }],
+  getLocales: () => [{ decimalSeparator: mockDevice.decimalSeparator }],
+}));
 jest.mock('expo-file-system', () => require('./files.js').fileSystem);
 jest.mock('expo-audio', () => require('./audio.js').audio);
 jest.mock('expo-sharing', () => require('./files.js').sharing);
+jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+  __esModule: true,
+  default: require('./files.js').actionSheets,
+}));
 jest.mock('expo-print', () => ({
   async printAsync(options) {
     if (mockDevice.printError) throw mockDevice.printError;

@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import { device } from '../../test/device.js';
-import { pickFile } from './files.js';
+import { discardCopies, pickFile, saveFile } from './files.js';
 
 const STORAGE = 'content://com.android.externalstorage.documents/document/';
 const DOWNLOADS = 'content://com.android.providers.downloads.documents/document/';
@@ -20,4 +21,31 @@ test.each([
 
 test('a cancelled choice gives no file', async () => {
   expect(await pickFile()).toBeNull();
+});
+
+test('a long file is read in pieces, with a letter across their edge whole, and leaves no copy', async () => {
+  const text = `a${'ő'.repeat(5 * 2 ** 20)}`;
+  device.fileToPick = text;
+  const file = await pickFile();
+  expect((await file.text()) === text).toBe(true);
+  expect(Buffer.from(await file.arrayBuffer()).equals(Buffer.from(text))).toBe(true);
+  expect([...device.files.keys()]).toEqual([device.pickedUri]);
+});
+
+const save = (name) => saveFile({ name, mimeType: 'text/plain', pieces: ['al', 'ma'] });
+
+test.each([
+  ['com.apple.UIKit.activity.Mail', true],
+  ['com.apple.UIKit.activity.CopyToPasteboard', null],
+  [null, false],
+])('only iOS tells whether a file was kept: %s', async (shareTo, isKept) => {
+  device.shareTo = shareTo;
+  expect(await save('a.txt')).toBe(Platform.OS === 'ios' ? isKept : null);
+});
+
+test('only the last file that was handed over stays in the cache, until it is discarded', async () => {
+  for (const name of ['a.txt', 'b.txt', 'b.txt']) await save(name);
+  expect([...device.files.values()].map(String)).toEqual(['alma']);
+  discardCopies();
+  expect(device.files.size).toBe(0);
 });

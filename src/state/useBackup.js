@@ -7,24 +7,34 @@ import { useNotify } from './NoticeProvider.js';
 import { StorageContext } from './storage.js';
 import { usePreference } from './usePreference.js';
 
-/** `backUp()` hands the learner a file. `backedUpAt` is when the last one was made, or null. */
+const SAVED = 'Backup saved. Keep it private: anyone who has it can read it.';
+
+/** `backUp()` hands the learner a file. `backedUpAt` is when the last that they kept was made. */
 export function useBackUp() {
   const storage = useContext(StorageContext);
   const notify = useNotify();
   const [backedUpAt, setBackedUpAt] = usePreference('backedUpAt');
   const [isBusy, setIsBusy] = useState(false);
 
+  async function count(madeAt) {
+    if (await setBackedUpAt(madeAt)) notify({ message: SAVED });
+  }
+
   async function backUp() {
     setIsBusy(true);
     notify(null);
     try {
       const madeAt = Date.now();
-      await saveFile(await makeBackup(storage, madeAt));
-      await setBackedUpAt(madeAt);
+      // Not busy while it is shared: iOS never answers for a sheet that is cancelled halfway.
+      const file = await makeBackup(storage, madeAt).finally(() => setIsBusy(false));
+      const isKept = await saveFile(file);
+      if (isKept) await count(madeAt);
+      if (isKept !== null) return;
+      const action = { label: 'Yes, it was', onPress: () => count(madeAt) };
+      notify({ message: 'Was the backup file saved?', action });
     } catch (error) {
       notify({ isError: true, message: `No backup was made. ${causeOf(error)}` });
     }
-    setIsBusy(false);
   }
 
   return { backedUpAt, isBusy, backUp };

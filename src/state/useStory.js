@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { discardCopies } from '../device/files';
 import { storyFrom } from '../learning/story/paths.js';
 import { eraseStory, readStory, saveFacts, STORY_TYPES } from '../storage/story.js';
 import { useSave, useStored } from './useStored.js';
@@ -36,6 +37,7 @@ export function useStoryForm() {
       if (ok) {
         unsaved.current = {};
         setEdits({});
+        discardCopies();
       }
       return ok;
     }

@@ -34,8 +34,8 @@ function Overview({ onRestore }) {
         {backedUpAt === null ? 'No backup yet' : `Last backup: ${timeOf(backedUpAt)}`}
       </AppText>
       <AppText variant="small">
-        One file holds your words, cards, history, story and settings. Keep it somewhere other than
-        this device, and restore it on any phone or browser.
+        One file holds your words, cards, history, story and settings. It is not encrypted, so keep
+        it somewhere private, off this device. It restores on any phone or browser.
       </AppText>
       {mayEraseUnlessInstalled() && <AppText variant="small">{WHY_INSTALL}</AppText>}
       <ButtonRow>

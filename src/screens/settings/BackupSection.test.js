@@ -74,6 +74,29 @@ test('a backup that could not be written does not count as made', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
+test.each([null, false])(
+  'a cancelled share sheet (%s) counts as no backup, and can be tried again',
+  async (shareTo) => {
+    await openSettings();
+    device.shareTo = shareTo;
+    await press('Save a backup');
+    await screen.findByRole('button', { name: 'Save a backup', disabled: false });
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Was the backup file saved?')).toBeNull();
+  },
+);
+
+test('where the system does not tell, a backup counts only once the learner says so', async () => {
+  await openSettings();
+  device.shareTo = 'com.apple.UIKit.activity.CopyToPasteboard';
+  await press('Save a backup');
+  await screen.findByText('Was the backup file saved?');
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  await press('Yes, it was');
+  expect(screen.getByText(/^Last backup: /)).toBeOnTheScreen();
+  expect(screen.getByText(/anyone who has it can read it/)).toBeOnTheScreen();
+});
+
 test('the file is named by its date, and never holds the curator code', async () => {
   device.secrets.set('ragozo.curatorCode', 'open-sesame');
   await openSettings({ settings: { isCurator: true } });

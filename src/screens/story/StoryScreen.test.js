@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { deviceStore, openApp, press, settle, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
+import { saveFile } from '../../device/files';
 import { readStory, saveFacts, saveRewrite } from '../../storage/story.js';
 
 async function open(path, values = {}) {
@@ -55,13 +56,15 @@ test('a change of fact leaves a rewrite as it is, marked until it has been looke
   expect(screen.queryByText('Look at this again')).toBeNull();
 });
 
-test('one step erases the facts and the rewrites', async () => {
+test('one step erases the facts, the rewrites and the app’s copy of a shared CV', async () => {
+  await saveFile({ name: 'oneletrajz.txt', pieces: ['A nevem Kiss Anna.'] });
   await deviceStore().write(saveRewrite, 'job', { text: 'Pék vagyok.', basis: '' });
   await open('story', { 'me.familyName': 'Kiss' });
   await press('Erase my story');
   await press('Erase');
   await screen.findByText('Your story is erased.');
   expect(await stored()).toEqual({ values: {}, rewrites: {} });
+  expect(device.files.size).toBe(0);
 });
 
 test("the CV is copied, shared and printed, with the learner's own answers if they wish", async () => {
