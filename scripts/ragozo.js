@@ -6,7 +6,6 @@ import { answer } from './commands/answer.js';
 import { InputError } from './commands/InputError.js';
 import { inputIn, inputLines } from './commands/inputLines.js';
 import { createOutput } from './commands/output.js';
-import { createThreads } from './commands/threads.js';
 
 const HELP = `Usage: ragozo COMMAND [OPTION]... [WORD]...
 
@@ -77,7 +76,16 @@ function readArguments() {
 
 const quoted = (input) => `"${input.length > 90 ? `${input.slice(0, 80)}…` : input}"`;
 
-async function run({ name, words: given, options }) {
+async function listFor({ name, words, options }) {
+  if (!options.tsv || !BATCHED.includes(name) || words.length > 0 || process.stdin.isTTY)
+    return null;
+  const { openList } = await import('./commands/threads.js');
+  return openList(process.stdin, name, options);
+}
+
+async function run(request) {
+  const { name, words: given, options } = request;
+  const list = await listFor(request);
   const command = await import(`./commands/${(options.tsv && BULK_MODULES[name]) || name}.js`);
   if (command.readFiles) return command.readFiles(given, options);
   const words = given.length > 0 ? given : (command.allInputs?.() ?? []);
@@ -105,15 +113,13 @@ async function run({ name, words: given, options }) {
     }
   }
 
-  const threads =
-    options.tsv && BATCHED.includes(name) ? createThreads(name, command, options) : null;
   try {
-    for await (const lines of isPiped ? inputLines(process.stdin) : [words]) {
-      await answerLines(lines, await threads?.answerAll(lines.map((line) => line.trim())));
+    for await (const lines of isPiped ? inputLines(list?.stream ?? process.stdin) : [words]) {
+      await answerLines(lines, await list?.answerAll(command, lines));
       await flush();
     }
   } finally {
-    threads?.stop();
+    list?.close();
     await flush();
   }
 }

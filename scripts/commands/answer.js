@@ -13,20 +13,3 @@ export function answer(command, input, options) {
   }
   return text;
 }
-
-/**
- * The answer to each input, or null for one that is refused. They are worked out in alphabetical
- * order, which is a fifth quicker: neighbours need the same rows of the lexicon.
- */
-export function answersTo(command, inputs, options) {
-  const answers = inputs.map(() => null);
-  const order = [...inputs.keys()].sort((a, b) => (inputs[a] < inputs[b] ? -1 : 1));
-  for (const at of order) {
-    try {
-      answers[at] = answer(command, inputs[at], options);
-    } catch (error) {
-      if (!(error instanceof InputError)) throw error;
-    }
-  }
-  return answers;
-}
