@@ -44,9 +44,11 @@ export function listedWords({ section, ownWords, search, limit }) {
 
 export const MAX_TITLE_LENGTH = 40;
 
+export const asTitle = (text = '') => text && [...tidy(text)].slice(0, MAX_TITLE_LENGTH).join('');
+
 /** Lecke_12.xlsx is offered as the list "Lecke 12". */
 export const titleFromFileName = (name = '') =>
-  [...tidy(name.replace(/\.\w+$/, '').replace(/_/g, ' '))].slice(0, MAX_TITLE_LENGTH).join('');
+  asTitle(name.replace(/\.\w+$/, '').replace(/_/g, ' '));
 
 export const FEWEST_DRILL_WORDS = 5;
 

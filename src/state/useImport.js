@@ -9,6 +9,7 @@ import { pairKey } from '../learning/wordRules.js';
 import { importWords } from '../storage/lists.js';
 import { readKeptPairs } from '../storage/words.js';
 import { useStore } from './storage.js';
+import { useSections } from './useSections.js';
 import { useSave } from './useStored.js';
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
@@ -20,6 +21,7 @@ const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 export function useImport() {
   const store = useStore();
   const save = useSave();
+  const sections = useSections();
   const [draft, setDraft] = useState(null);
   const [progress, setProgress] = useState(null);
   const [refusal, setRefusal] = useState(null);
@@ -93,6 +95,9 @@ export function useImport() {
     startOver: () => setDraft(null),
     mend,
     add: (title) =>
-      alone(async () => (await save(importWords, preview.words, title, setProgress)).value),
+      alone(async () => {
+        const options = { sections, onProgress: setProgress };
+        return (await save(importWords, preview.words, title, options)).value;
+      }),
   };
 }

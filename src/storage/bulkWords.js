@@ -5,10 +5,12 @@ import { readKeptPairs } from './words.js';
 
 const WORDS_AT_ONCE = 4000;
 
-async function addNew(tx, offered, sectionId, newIds) {
-  const valid = offered.flatMap(({ source = 'custom', ...fields }) => {
+async function addNew(tx, offered, newIds) {
+  const valid = offered.flatMap(({ source = 'custom', sectionId = null, ...fields }) => {
     const { word, errors } = validateWord(fields, Infinity);
-    return Object.keys(errors).length === 0 ? [{ ...word, source, key: pairKey(word) }] : [];
+    return Object.keys(errors).length === 0
+      ? [{ ...word, source, sectionId, key: pairKey(word) }]
+      : [];
   });
   const taken = await readKeptPairs(
     tx,
@@ -17,7 +19,7 @@ async function addNew(tx, offered, sectionId, newIds) {
   const createdAt = tx.now();
   const words = valid
     .filter(({ key }) => !taken.has(key) && taken.add(key))
-    .map((word, at) => ({ ...word, id: newIds[at], sectionId, createdAt, deleted: false }));
+    .map((word, at) => ({ ...word, id: newIds[at], createdAt, deleted: false }));
   const ids = words.map(({ id }) => id);
   await saveRecords(tx, 'word', words);
   await ensureCards(tx, ids);
@@ -25,10 +27,10 @@ async function addNew(tx, offered, sectionId, newIds) {
 }
 
 /**
- * Adds those of the `{ hu, en, notes, source }` that are valid and not yet among the learner's own,
+ * Adds those of the `{ hu, en, notes, source, sectionId }` that are valid and not yet among the learner's own,
  * and gives their ids. Their cards come in at the daily rate, in this order.
  */
-export async function studyWords(tx, offered, sectionId = null, onProgress = () => {}) {
+export async function studyWords(tx, offered, onProgress = () => {}) {
   // In order, so that each table's index is written front to back.
   const newIds = offered.map(() => tx.newId()).sort();
   const ids = [];
@@ -36,7 +38,7 @@ export async function studyWords(tx, offered, sectionId = null, onProgress = () 
     const [words, theirIds] = [offered, newIds].map((all) =>
       all.slice(start, start + WORDS_AT_ONCE),
     );
-    ids.push(...(await addNew(tx, words, sectionId, theirIds)));
+    ids.push(...(await addNew(tx, words, theirIds)));
     onProgress(Math.min(1, (start + WORDS_AT_ONCE) / offered.length));
   }
   await holdCards(tx, ids, 'queued');

@@ -4,7 +4,7 @@ import { studyWords } from './bulkWords.js';
 import { readMeta, writeMeta } from './meta.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { studySection } from './study.js';
-import { deleteWords, readWordIds, restoreWords } from './words.js';
+import { countWords, deleteWords, restoreWords } from './words.js';
 
 // A list is a section of the learner's own. A word whose list is gone, or has not arrived, has none.
 
@@ -15,12 +15,11 @@ export async function readLists(tx) {
   return lists.sort((a, b) => (keyOf(a) > keyOf(b)) - (keyOf(a) < keyOf(b)));
 }
 
-const listTitled = async (tx, title) =>
-  (await readLists(tx)).find((list) => comparable(list.title) === comparable(title));
-
 /** Makes or renames a list, and gives its id, or null if another list has that title. */
 export async function saveList(tx, { id = tx.newId(), title }) {
-  const namesake = await listTitled(tx, title);
+  const namesake = (await readLists(tx)).find(
+    (list) => comparable(list.title) === comparable(title),
+  );
   if (namesake && namesake.id !== id) return null;
   await saveRecords(tx, 'wordList', [{ id, title, deleted: false }]);
   return id;
@@ -60,25 +59,52 @@ export async function moveWords(tx, ids, sectionId, curatedWords = []) {
   return moved.length;
 }
 
-/**
- * Adds words to the list with this title, which is made if need be, or with no title to none. It gives
- * the `sectionId` that they went to, their `count`, and the `id` that `undoImport` takes.
- */
-export async function importWords(tx, words, title, onProgress) {
-  const existing = title ? await listTitled(tx, title) : { id: null };
-  const sectionId = existing ? existing.id : await saveList(tx, { title });
-  const wordIds = await studyWords(tx, words, sectionId, onProgress);
-  const id = tx.newId();
-  await writeMeta(tx, 'lastImport', { id, listId: existing ? null : sectionId, wordIds });
-  return { id, sectionId, count: wordIds.length };
+/** The words, each with the `sectionId` that its `list` names, and the lists that must be made. */
+async function filed(tx, words, sections) {
+  const byTitle = (all) => new Map(all.map((each) => [comparable(each.title), each]));
+  const [lists, curated] = [byTitle(await readLists(tx)), byTitle(sections)];
+  const newLists = new Map();
+  function homeOf(word) {
+    const key = comparable(word.list);
+    if (lists.has(key)) return lists.get(key);
+    if (curated.has(key) && !isAmong(curated.get(key).words, word)) return curated.get(key);
+    if (!newLists.has(key)) newLists.set(key, { id: tx.newId(), title: word.list, deleted: false });
+    return newLists.get(key);
+  }
+  return {
+    words: words.map((word) => ({ ...word, sectionId: word.list ? homeOf(word).id : null })),
+    newLists: [...newLists.values()],
+  };
 }
 
-/** Undoes the last import, and tells whether a list that it made went too, having no other words. */
+/**
+ * Adds words to the list with this `title`, or with none each to its own `list`, which may be one of
+ * the curated `sections`. A list is made if need be. It gives the `sectionId` that all went to, or
+ * null, their `count`, and the `id` that `undoImport` takes.
+ */
+export async function importWords(tx, offered, title, { sections = [], onProgress } = {}) {
+  const { words, newLists } = title
+    ? await filed(
+        tx,
+        offered.map((word) => ({ ...word, list: title })),
+        [],
+      )
+    : await filed(tx, offered, sections);
+  await saveRecords(tx, 'wordList', newLists);
+  const wordIds = await studyWords(tx, words, onProgress);
+  const id = tx.newId();
+  await writeMeta(tx, 'lastImport', { id, listIds: newLists.map((list) => list.id), wordIds });
+  const [sectionId, ...others] = new Set(words.map((word) => word.sectionId));
+  return { id, sectionId: others.length === 0 ? sectionId : null, count: wordIds.length };
+}
+
+/** Undoes the last import, and gives the lists that it made and that went too, having no other words. */
 export async function undoImport(tx, importId) {
-  const { id, listId, wordIds } = await readMeta(tx, 'lastImport');
+  const { id, listIds, wordIds } = await readMeta(tx, 'lastImport');
   if (id !== importId) throw new Error('Only the last import can be undone.');
   await deleteWords(tx, wordIds);
-  const isListEmpty = listId !== null && (await readWordIds(tx, listId)).length === 0;
-  if (isListEmpty) await markDeleted(tx, listId, true);
-  return isListEmpty;
+  const { bySection } = await countWords(tx);
+  const emptied = listIds.filter((listId) => !bySection.has(listId));
+  for (const listId of emptied) await markDeleted(tx, listId, true);
+  return emptied;
 }

@@ -81,17 +81,42 @@ test('moving leaves a word that the section already has', async () => {
 });
 
 test('undoing an import takes away its own words and list alone', async () => {
-  expect(await a.store.write(undoImport, (await imported()).id)).toBe(true);
+  const { id, sectionId } = await imported();
+  expect(await a.store.write(undoImport, id)).toEqual([sectionId]);
   expect([await titlesOn(a), await totalOn(a), await dueOn(a)]).toEqual([[], 0, 0]);
   await imported('Lecke 1', WORDS.slice(0, 2));
   await a.store.write(undoImport, (await imported('lecke 1')).id);
   expect([await titlesOn(a), await totalOn(a)]).toEqual([['Lecke 1'], 2]);
 });
 
+test('with no title each word goes to its own list or section, and undoing takes all that it made', async () => {
+  const sections = [{ id: 'animals', title: 'Animals', words: [WORDS[4]] }];
+  const old = await a.store.write(saveList, { title: 'Old' });
+  const words = ['', 'old', 'New', 'Animals', 'Animals', 'NEW'].map((list, at) => ({
+    ...WORDS[at],
+    list,
+  }));
+  const { id, sectionId } = await a.store.write(importWords, words, '', { sections });
+  const [animals, fresh] = (await a.store.read(readLists)).map((list) => list.id);
+  expect(sectionId).toBeNull();
+  expect((await a.store.read(countWords)).bySection).toEqual(
+    new Map([null, old, 'animals', animals].map((home) => [home, 1])).set(fresh, 2),
+  );
+  await a.store.write(undoImport, id);
+  expect(await titlesOn(a)).toEqual(['Old']);
+});
+
+test('a title takes every word, whatever list it names', async () => {
+  await imported('Lecke 1', [{ ...WORDS[0], list: 'Other' }]);
+  expect(await titlesOn(a)).toEqual(['Lecke 1']);
+});
+
 test('an import that fails midway leaves nothing', async () => {
   const fail = () => {
     throw new Error('Killed');
   };
-  await expect(a.store.write(importWords, WORDS, 'Lecke 1', fail)).rejects.toThrow('Killed');
+  await expect(a.store.write(importWords, WORDS, 'Lecke 1', { onProgress: fail })).rejects.toThrow(
+    'Killed',
+  );
   expect([await titlesOn(a), await totalOn(a)]).toEqual([[], 0]);
 });

@@ -20,6 +20,7 @@ const HEADINGS = Object.entries({
   en: 'english angol angolul en eng',
   word: 'word words term phrase expression front question vocabulary szo szavak kifejezes kerdes',
   meaning: 'meaning meanings translation definition back answer jelentes forditas valasz',
+  list: 'list lista',
   number: 'no nr number id sorszam ssz szam',
   other: 'tags tag type part of speech pos category lesson level in or szofaj lecke',
 }).map(([role, names]) => [role, names.split(' ')]);
@@ -67,15 +68,8 @@ export function openingOf(rows) {
     const isWord = entriesOf(text).length > 0 && !/^\p{Lu}/u.test(text);
     return !isWord && (isTable || /:$/.test(text) || ['hu', 'word'].includes(roleOf(text)));
   };
-  return {
-    above: opening.slice(
-      0,
-      Math.max(
-        0,
-        opening.findIndex((row) => !isTitle(row)),
-      ),
-    ),
-  };
+  const wordsAt = opening.findIndex((row) => !isTitle(row));
+  return { above: opening.slice(0, Math.max(0, wordsAt)) };
 }
 
 const best = (columns, scoreOf) =>
@@ -86,7 +80,7 @@ const wordiness = (texts) => 0.03 * mean(texts.map((text) => Math.min(8, wordsIn
 
 const isNumeral = (text) => text.length < 80 && Boolean(sayNumber(text)?.digits);
 
-/** Which column is `hu`, which `en` (none in a bare list), and which only `number`s the rows. */
+/** The columns for `hu`, for `en` (none in a bare list), for the rows' `number` and for their `list`. */
 export function columnsOf(rows, header) {
   const step = Math.ceil(rows.length / SAMPLE_ROWS);
   const sample = rows.filter((_, at) => at % step === 0);
@@ -107,8 +101,9 @@ export function columnsOf(rows, header) {
     all.length > 1 && (all[0].role === 'number' || isCounting(all[0])) && !spellsNumbers()
       ? all[0]
       : null;
+  const list = all.find(({ role }) => role === 'list');
   const columns = all.filter(
-    (column) => column !== number && (column.role !== 'notes' || all.length < 2),
+    (column) => ![number, list].includes(column) && (column.role !== 'notes' || all.length < 2),
   );
   const named = (role) => columns.find((column) => column.role === role);
 
@@ -130,5 +125,5 @@ export function columnsOf(rows, header) {
         2 * mean(texts.map((text, at) => isKnownPair(hu?.texts[at] ?? '', text))) -
         wordiness(texts),
     );
-  return { hu: hu?.at, en: en?.at, number: number?.at };
+  return { hu: hu?.at, en: en?.at, number: number?.at, list: list?.at };
 }

@@ -6,24 +6,41 @@ const JOINER = '\u2060';
 export const TEXT_MARK = new RegExp(`^${JOINER}`);
 const asText = (cell) => cell.replace(/^(?=[=+\-@#\u2060])/, JOINER);
 
-// This tells Anki how to read the file.
-export const OPENING = '#separator:comma\n#html:false\n#columns:Hungarian,English,Notes\n';
-// And this tells Excel that it is UTF-8.
+const DELIMITERS = { ',': 'comma', ';': 'semicolon' };
+
+// To Anki the header is a comment. Given the columns' names, it would fill only fields so named.
+export const HEADER_START = '#Hungarian';
+const openingLines = (delimiter) => [
+  `#separator:${DELIMITERS[delimiter]}`,
+  '#html:false',
+  '#deck column:3',
+  [HEADER_START, 'English', 'List', 'Notes'].join(delimiter),
+];
+const opening = (delimiter) => `${openingLines(delimiter).join('\n')}\n`;
+
+// This tells Excel that it is UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Words as a CSV file for Excel and Anki, in the shape that `saveFile` takes. */
-export function exportFile(title, words) {
-  const rows = words.map(({ hu, en, notes }) => [hu, en, notes].map(asText));
+/**
+ * Each `{ hu, en, list, notes }` as a row of a CSV file for Excel and Anki, in the shape that
+ * `saveFile` takes. Where the `decimalMark` is a comma, Excel parts cells at semicolons.
+ */
+export function exportFile(title, words, decimalMark) {
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  const rows = words.map(({ hu, en, list = '', notes }) => [hu, en, list, notes].map(asText));
   const name = title.replace(/[^\p{L}\p{N}]+/gu, ' ').trim() || 'Words';
+  const text = Papa.unparse(rows, { delimiter, quotes: true, newline: '\n' });
   return {
     name: `${name}.csv`,
     mimeType: 'text/csv',
-    pieces: [BYTE_ORDER_MARK + OPENING, `${Papa.unparse(rows, { quotes: true, newline: '\n' })}\n`],
+    pieces: [BYTE_ORDER_MARK + opening(delimiter), `${text}\n`],
   };
 }
 
-/** Such a file's table, in which nothing needs guessing or cleaning. */
+/** The table of such a file, in which nothing needs guessing or cleaning. Null for any other text. */
 export function exportedTable(text) {
-  const { data } = Papa.parse(text, { delimiter: ',', newline: '\n' });
-  return { rows: data.fill([], 0, OPENING.split('\n').length - 1), isPlain: true, isExport: true };
+  const delimiter = Object.keys(DELIMITERS).find((each) => text.startsWith(opening(each)));
+  if (!delimiter) return null;
+  const { data } = Papa.parse(text, { delimiter, newline: '\n' });
+  return { rows: data.fill([], 0, openingLines(delimiter).length), isPlain: true, isExport: true };
 }

@@ -1,3 +1,4 @@
+import { asTitle } from '../wordLists.js';
 import { pairKey, validateWord } from '../wordRules.js';
 import { columnsOf, isHeader, openingOf } from './columns.js';
 import { TEXT_MARK } from './exportFile.js';
@@ -6,7 +7,7 @@ import { checkRowCount, ImportRefusal } from './limits.js';
 import { plainText } from './markup.js';
 import { meaningFor, problemOf } from './remedies.js';
 
-// A row is `{ place, hu, en, notes, isFilledIn, problem }`, where `place` is "Row 17".
+// A row is `{ place, hu, en, notes, list, isFilledIn, problem }`, where `place` is "Row 17".
 
 const ROWS_AT_ONCE = 1000;
 // Ruling a word out takes the analyser longest, and nobody reads more doubts than this.
@@ -54,23 +55,23 @@ function draftsOf(rows, columns) {
     // Windows-1252 has õ and û where Windows-1250 has ő and ű.
     const hu = sideOf(cells[columns.hu]).replace(/[õûÕÛ]/g, (letter) => LEGACY_LETTERS[letter]);
     const notes = cells.filter((cell, at) => cell && !taken.includes(at)).join('\n');
-    if (columns.en !== undefined) return { place, hu, en: sideOf(cells[columns.en]), notes };
-    return wordsOfLine(hu).map((word) => ({ place, hu: word, notes, isBare: true }));
+    const common = { place, notes, list: asTitle(cells[columns.list]) };
+    if (columns.en !== undefined) return { ...common, hu, en: sideOf(cells[columns.en]) };
+    return wordsOfLine(hu).map((word) => ({ ...common, hu: word, isBare: true }));
   });
 }
 
+const exportedDrafts = (rows, isSwapped) =>
+  rows.map(({ place, cells: [hu, en, list, ...notes] }) => ({
+    place,
+    ...(isSwapped ? { hu: en, en: hu } : { hu, en, isVouchedFor: true }),
+    list: asTitle(list),
+    notes: notes.join('\n'),
+  }));
+
 function readTable(table, isOneOfSeveral, isSwapped) {
   const all = filledRows(table, isOneOfSeveral);
-  if (table.isExport && !isSwapped) {
-    const drafts = all.map(({ place, cells: [hu, en, ...notes] }) => ({
-      place,
-      hu,
-      en,
-      notes: notes.join('\n'),
-      isVouchedFor: true,
-    }));
-    return { drafts, remarks: [] };
-  }
+  if (table.isExport) return { drafts: exportedDrafts(all, isSwapped), remarks: [] };
   const { header, above } = openingOf(all);
   const repeatsHeader = (row) =>
     header && isHeader(row) && String(row.cells) === String(header.cells);
@@ -88,13 +89,15 @@ function readTable(table, isOneOfSeveral, isSwapped) {
 }
 
 /** A draft, or a row that the learner has mended, tidied and checked unless it `isVouchedFor`. */
-export function checkedRow({ place, isBare, isVouchedFor, ...fields }, checks = {}) {
+export function checkedRow({ place, list, isBare, isVouchedFor, ...fields }, checks = {}) {
   const { word, errors } = validateWord(fields, Infinity);
-  if (isVouchedFor && Object.keys(errors).length === 0) return { place, ...word, problem: null };
+  if (isVouchedFor && Object.keys(errors).length === 0)
+    return { place, list, ...word, problem: null };
   const meaning = isBare && word.en === '' ? meaningFor(word.hu) : '';
   const whole = { ...word, en: meaning || word.en };
   return {
     place,
+    list,
     ...whole,
     isBare,
     isFilledIn: meaning !== '',
@@ -142,7 +145,7 @@ export function sortRows(rows, kept) {
   const firsts = new Map();
   rows.forEach((row, index) => {
     if (!row) return;
-    const { place, hu, en, notes, problem } = row;
+    const { place, hu, en, notes, list, problem } = row;
     const key = pairKey(row);
     const first = firsts.get(key);
     if (kept.has(key))
@@ -160,7 +163,7 @@ export function sortRows(rows, kept) {
       });
     }
     sorted[problem ? 'toLookAt' : 'fresh'].push({ ...row, index });
-    if (!problem?.isBlocking) firsts.set(key, { place, hu, en, notes });
+    if (!problem?.isBlocking) firsts.set(key, { place, hu, en, notes, list });
   });
   sorted.toLookAt.sort((a, b) => Boolean(b.problem.isBlocking) - Boolean(a.problem.isBlocking));
   return { ...sorted, words: [...firsts.values()] };

@@ -159,34 +159,57 @@ test.each([
 });
 
 describe('an export', () => {
-  const textOf = (words) => exportFile('Lecke 1/2', words).pieces.join('');
+  const textOf = (words, decimalMark) =>
+    exportFile('Lecke 1/2', words, decimalMark).pieces.join('');
 
   test('starts no cell as a formula', () => {
     expect(textOf([{ hu: '=1+1', en: '-ban', notes: '@x' }])).not.toMatch(/(^|,)"?[=+\-@]/m);
   });
 
-  test('is imported as the very same words', async () => {
-    const piece = fc.constantFrom(
-      ...'=+-@#"\',;\n ?őûa',
-      '1. ',
-      '<b>',
-      '&amp;',
-      '[sound:a]',
-      'magyar',
-      'English',
-      '---',
-      '🌶',
-    );
-    const text = fc.string({ unit: piece, maxLength: 5 });
-    const word = fc
-      .record({ hu: text, en: text, notes: text })
-      .map((fields) => validateWord(fields))
-      .filter(({ errors }) => Object.keys(errors).length === 0)
-      .map((checked) => checked.word);
-    await fc.assert(
-      fc.asyncProperty(fc.uniqueArray(word, { minLength: 1, selector: pairKey }), async (words) => {
-        expect(await linesIn(textOf(words))).toEqual(words.map(lineOf));
-      }),
-    );
+  test('names no columns to Anki, which would leave the back of a basic card empty', () => {
+    expect(textOf([])).not.toContain('#columns');
   });
+
+  test.each([
+    '#separator:comma,,,\r\n#html:false,,,\r\n#deck column:3,,,\r\n#Hungarian,English,List,Notes\r\nalma,apple,Piac,red\r\nhíd,bridge,,',
+    'Lista;Angol;Magyar;Megjegyzés\nPiac;apple;alma;red\n;bridge;híd;',
+  ])('keeps its lists once a spreadsheet has saved it: %j', async (text) => {
+    expect((await read(text)).words).toMatchObject([
+      { hu: 'alma', en: 'apple', list: 'Piac', notes: 'red' },
+      { hu: 'híd', en: 'bridge', list: '', notes: '' },
+    ]);
+  });
+
+  test.each(['.', ','])(
+    'is imported as the very same words, with the decimal mark %s',
+    async (mark) => {
+      const piece = fc.constantFrom(
+        ...'=+-@#"\',;\n ?őûa',
+        '1. ',
+        '<b>',
+        '&amp;',
+        '[sound:a]',
+        'magyar',
+        'English',
+        '---',
+        '🌶',
+      );
+      const text = fc.string({ unit: piece, maxLength: 5 });
+      const word = fc
+        .record({ hu: text, en: text, notes: text })
+        .map((fields) => validateWord(fields))
+        .filter(({ errors }) => Object.keys(errors).length === 0)
+        .chain(({ word }) =>
+          fc.constantFrom('', '=1; 2', 'Lecke, "1"').map((list) => ({ ...word, list })),
+        );
+      await fc.assert(
+        fc.asyncProperty(
+          fc.uniqueArray(word, { minLength: 1, selector: pairKey }),
+          async (words) => {
+            expect((await read(textOf(words, mark))).words).toMatchObject(words);
+          },
+        ),
+      );
+    },
+  );
 });

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { exportedTable, OPENING } from './exportFile.js';
+import { exportedTable, HEADER_START } from './exportFile.js';
 import { hungarianShare, isKnownPair, isPure } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
@@ -101,7 +101,8 @@ function splitterFor(text) {
 export function textTable(typed) {
   checkUnpackedSize(typed.length);
   const text = typed.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
-  if (text.startsWith(OPENING)) return exportedTable(text);
+  const exported = exportedTable(text);
+  if (exported) return exported;
   if (isHtmlTable(text)) return { rows: htmlTableRows(text), isPlain: true };
   const opening = text.split('\n', 10);
   const directives = opening.slice(
@@ -113,7 +114,11 @@ export function textTable(typed) {
   // Notes may run over several lines, so this only spares parsing what is far too long.
   checkRowCount((body.match(/\S\n/g)?.length ?? 0) / 5);
   const rows = splitterFor(body)(body);
-  const unwanted = [...said.matchAll(/column:(\d+)/g)].map(([, number]) => number - 1);
+  // In our own export, saved again by Excel, the column of decks is the one of lists.
+  const isOurs = body.replace(/^"/, '').startsWith(HEADER_START);
+  const unwanted = isOurs
+    ? []
+    : [...said.matchAll(/column:(\d+)/g)].map(([, number]) => number - 1);
   return {
     rows: [
       ...directives.map(() => []),

@@ -33,8 +33,10 @@ const VIEWS = [
 export default function ImportPreview({ job, listTitle, meter }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fresh, known, toLookAt, words, remarks, fileName } = job.preview;
-  const [title, setTitle] = useState(listTitle ?? titleFromFileName(fileName));
+  const { fresh, known, toLookAt, words, remarks, fileName, tables } = job.preview;
+  const namesLists = words.some(({ list }) => list);
+  const isFiled = namesLists || tables[0].isExport;
+  const [title, setTitle] = useState(listTitle ?? (isFiled ? '' : titleFromFileName(fileName)));
   const [view, setView] = useState('all');
   const [shown, setShown] = useState(FIRST_ROWS);
   const [mending, setMending] = useState(null);
@@ -62,7 +64,7 @@ export default function ImportPreview({ job, listTitle, meter }) {
       <Card>
         <TextField
           label="List"
-          placeholder="No list"
+          placeholder={namesLists ? 'As in the file' : 'No list'}
           maxLength={MAX_TITLE_LENGTH}
           value={title}
           onChangeText={setTitle}

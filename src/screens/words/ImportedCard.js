@@ -15,9 +15,9 @@ export default function ImportedCard({ imported }) {
   const save = useSave();
 
   async function undo() {
-    const { ok, value: isListGone } = await save(undoImport, imported.id);
+    const { ok, value: goneLists } = await save(undoImport, imported.id);
     if (!ok) return;
-    if (isListGone) navigation.goBack();
+    if (goneLists.includes(imported.sectionId)) navigation.goBack();
     else navigation.setParams({ imported: undefined });
     notify({ message: 'Import undone' });
   }

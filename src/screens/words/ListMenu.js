@@ -6,10 +6,12 @@ import { counted } from '../../components/counted.js';
 import Dialog from '../../components/Dialog.js';
 import MenuCard from '../../components/MenuCard.js';
 import { saveFile } from '../../device/files';
+import { decimalMark } from '../../device/region.js';
 import { exportFile } from '../../learning/wordFiles/exportFile.js';
 import { listedWords } from '../../learning/wordLists.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useStore } from '../../state/storage.js';
+import { useListsAndSections } from '../../state/useLists.js';
 import { useRemoval } from '../../state/useRemoval.js';
 import { causeOf } from '../../storage/failures.js';
 import { ALL, readWordIds, readWords } from '../../storage/words.js';
@@ -21,6 +23,7 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
   const store = useStore();
   const notify = useNotify();
   const removeWithUndo = useRemoval();
+  const homes = useListsAndSections();
   const [step, setStep] = useState('menu');
   const isList = section?.group === 'own';
   const closing = (action) => () => {
@@ -32,10 +35,17 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
     try {
       const request = { search: '', limit: ALL };
       const ownWords = await store.read(readWords, { ...request, sectionId: section?.id ?? null });
-      await saveFile(exportFile(title, listedWords({ ...request, section, ownWords })));
+      const titles = new Map(homes.map((home) => [home.id, home.title]));
+      const words = listedWords({ ...request, section, ownWords }).map((word) => ({
+        ...word,
+        list: titles.get(word.sectionId),
+      }));
+      await saveFile(exportFile(title, words, decimalMark()));
     } catch (error) {
       notify({ isError: true, message: `Could not export. ${causeOf(error)}` });
     }
+    // Only now, since iOS cannot open its share sheet over a dialog that is closing.
+    onClose();
   }
 
   async function deleteList(withWords) {
@@ -66,12 +76,7 @@ export default function ListMenu({ section, title, size, onSelect, onClose }) {
         <MenuCard icon="download" title="Import words" onPress={closing(importHere)} />
       )}
       {size > 0 && (
-        <MenuCard
-          icon="share"
-          title="Export"
-          subtitle="For Excel and Anki"
-          onPress={closing(exportWords)}
-        />
+        <MenuCard icon="share" title="Export" subtitle="For Excel and Anki" onPress={exportWords} />
       )}
       {onSelect && (
         <MenuCard icon="checkbox" title="Move or delete words" onPress={closing(onSelect)} />

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
-import { device } from '../../../test/device.js';
+import { device, resetDevice } from '../../../test/device.js';
 import { FIVE_WORDS, keepWords } from '../../../test/words.js';
 import { importWords } from '../../storage/lists.js';
 
@@ -106,4 +106,29 @@ test('a list that is exported and imported again adds nothing', async () => {
   await press('Choose a file');
   expect(await screen.findByLabelText('Already yours: 5')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add 0 words' })).toBeDisabled();
+});
+
+test('My words keeps its lists through an export, whose cells Excel parts in this region', async () => {
+  device.decimalSeparator = ',';
+  await deviceStore().write(importWords, [{ hu: 'kert', en: 'garden' }], 'Lecke 1/2');
+  await keepWords(deviceStore(), [['alma', 'apple']]);
+  await openWords(/^My words/);
+  await press('More');
+  await press(/^Export/);
+  const [{ bytes }] = device.shared;
+  expect(bytes.toString()).toContain('"kert";"garden";"Lecke 1/2";""');
+
+  screen.unmount();
+  await resetDevice();
+  Object.assign(device, { fileToPick: bytes, pickedUri: 'file:///My%20words.csv' });
+  await openWords('Import');
+  await press('Choose a file');
+  await press('Add 2 words');
+  await see('Added 2 words');
+  const filed =
+    'SELECT hu, title FROM words LEFT JOIN wordLists ON wordLists.id = sectionId ORDER BY hu';
+  expect(device.db.sqlite.prepare(filed).raw().all()).toEqual([
+    ['alma', null],
+    ['kert', 'Lecke 1/2'],
+  ]);
 });
