@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useReducer, useState } from 'react';
-import { NEW_RUN, runReducer, tallyOf } from '../learning/drillRun.js';
+import { useCallback, useEffect, useState } from 'react';
 import { canAsk, grade, prepareQuestions, warmUp } from '../learning/kinds/index.js';
 import { planRun } from './drillPlans.js';
 import { useSpeech } from './SpeechProvider.js';
@@ -18,65 +17,38 @@ function useVoiceAtStart() {
   return canHear;
 }
 
-/**
- * A drill, lesson or vocabulary run. `status` is loading, empty, asking or finished; `answer` is set once
- * the current question is answered; `rewards` arrive when the finished session is saved.
- */
+/** A drill, lesson or vocabulary run: what useSavedRun gives, and the ways to go on. */
 export function useDrillRun(request) {
   const store = useStore();
   // As they were at the start, so that a download never restarts a run.
   const [sections] = useState(useSections());
   const canHear = useVoiceAtStart();
-  const [run, dispatch] = useReducer(runReducer, NEW_RUN);
-  const [error, setError] = useState(null);
-  const saved = useSavedRun(run);
-
-  useEffect(() => {
-    if (canHear === undefined) return;
-    store
-      .read(planRun, request, { random: Math.random, sections, canHear })
-      .then((plan) => dispatch({ type: 'start', plan }), setError);
+  const readPlan = useCallback(() => {
+    const context = { random: Math.random, sections, canHear };
+    return canHear === undefined ? null : store.read(planRun, request, context);
   }, [store, request, sections, canHear]);
+  const [run, dispatch] = useSavedRun(readPlan);
+  const { question } = run;
 
-  const asked = run.questions[run.index];
   useEffect(() => {
     // Once the question is drawn, while the learner reads it.
-    const timer = asked && setTimeout(warmUp, WARM_UP_DELAY, asked);
+    const timer = question && setTimeout(warmUp, WARM_UP_DELAY, question);
     return () => clearTimeout(timer);
-  }, [asked]);
-
-  if (error) throw error;
-
-  const { session, title, level, questions, answers } = run;
-  // The last question stays until the result is saved, so that no pass is shown and then lost.
-  const isFinished = run.index === questions.length && (saved.rewards || saved.saveFailed);
-  const index = Math.min(run.index, questions.length - 1);
-  const question = questions[index];
-  const runningStatus = isFinished ? 'finished' : 'asking';
-  const emptyStatus = session ? 'empty' : 'loading';
+  }, [question]);
 
   function respond(response) {
     const answer = { id: randomUUID(), response, ...grade(question, response) };
     dispatch({ type: 'answer', answer });
   }
 
-  const rest = questions.slice(index).map(({ written }) => written);
+  const rest = run.questions.slice(run.index).map(({ written }) => written);
   function stopListening() {
     const options = { way: request.way, canHear: false, random: Math.random };
     dispatch({ type: 'replaceRest', questions: prepareQuestions(rest, options) });
   }
 
   return {
-    status: question ? runningStatus : emptyStatus,
-    title,
-    level,
-    index,
-    total: questions.length,
-    question,
-    answer: answers[index],
-    answers,
-    ...tallyOf(answers),
-    ...saved,
+    ...run,
     respond,
     // Asks the rest by eye, if any of it can be.
     stopListening: rest.some((each) => canAsk(each, { canHear: false })) ? stopListening : null,

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { onForegroundChange } from '../device/foreground.js';
 import { discardLeftovers, startRecording } from '../device/recorder';
+import { takeTurns } from '../storage/turns.js';
 import { useSpeech } from './SpeechProvider.js';
 
 const LONGEST_RECORDING = 120_000;
@@ -10,9 +11,9 @@ const LONGEST_RECORDING = 120_000;
 function createDeck(setStatus) {
   let stopRecording = null;
   let take = null;
-  let turn = Promise.resolve();
+  const queue = takeTurns();
   const inTurn = (step) => () => {
-    turn = turn.then(step).catch(() => setStatus('failed'));
+    queue(step).catch(() => setStatus('failed'));
   };
 
   async function stop() {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useReducer, useState } from 'react';
-import { NEW_RUN, runReducer, tallyOf } from '../learning/drillRun.js';
+import { useCallback } from 'react';
 import { marked } from '../learning/interview/marks.js';
 import { saveMarks } from '../storage/interviewMarks.js';
 import { planRehearsal } from './interviewPlans.js';
@@ -10,34 +9,24 @@ import { useAim } from './useAim.js';
 import { useSavedRun } from './useSavedRun.js';
 import { useToday } from './useToday.js';
 
-/** A run that the learner marks. `status` is loading, asking or finished; the rest is as in a drill. */
+/** A run that the learner marks: what useSavedRun gives, and `giveMark`. */
 export function useRehearsal(request) {
   const store = useStore();
   const today = useToday();
   const [{ interviewDate }] = useAim();
-  const [run, dispatch] = useReducer(runReducer, NEW_RUN);
-  const [error, setError] = useState(null);
-  const saved = useSavedRun(run, saveMarks);
-  const latest = useAsked(run.index);
+  const readPlan = useCallback(
+    () => store.read(planRehearsal, request, Math.random),
+    [store, request],
+  );
+  const [run, dispatch] = useSavedRun(readPlan, saveMarks);
+  const latest = useAsked(run.answers.length);
 
-  useEffect(() => {
-    store
-      .read(planRehearsal, request, Math.random)
-      .then((plan) => dispatch({ type: 'start', plan }), setError);
-  }, [store, request]);
-
-  if (error) throw error;
-
-  const { questions, answers } = run;
-  const index = Math.min(run.index, questions.length - 1);
   // An answer follows the clock, and any edit made during the run.
   const refreshed = (planned) => ({
     ...planned,
     answer: (latest?.find(({ key }) => key === planned.key) ?? planned).answer,
   });
-  const question = questions[index] && refreshed(questions[index]);
-  const isFinished = run.index === questions.length && (saved.rewards || saved.saveFailed);
-  const runningStatus = isFinished ? 'finished' : 'asking';
+  const question = run.question && refreshed(run.question);
 
   function giveMark(mark) {
     const progress = marked(question, mark, today, interviewDate);
@@ -47,13 +36,9 @@ export function useRehearsal(request) {
   }
 
   return {
-    status: question ? runningStatus : 'loading',
-    index,
-    total: questions.length,
+    ...run,
     question,
-    answers: answers.map((given) => ({ ...given, question: refreshed(given.question) })),
-    ...tallyOf(answers),
-    ...saved,
+    answers: run.answers.map((given) => ({ ...given, question: refreshed(given.question) })),
     giveMark,
   };
 }
