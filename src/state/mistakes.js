@@ -14,6 +14,7 @@ import { mistakesInTurn } from '../learning/selection.js';
 import { readWeights } from '../storage/attempts.js';
 import { readMissedKeys } from '../storage/progress.js';
 import { getRecord } from '../storage/records.js';
+import { remembered } from '../storage/remembered.js';
 
 // Building a question is slow, and only these sorts can need a voice.
 const canAskByEye = ({ key, build }) =>
@@ -47,7 +48,7 @@ async function findAskable(tx, found, keys, limit, { sections, canHear }) {
 }
 
 /** How many mistakes there are to review. Counting stops one past the most that a review takes. */
-export async function countMistakes(tx, context) {
+export const countMistakes = remembered(async (tx, context) => {
   const found = new Map();
   let keys = [''];
   while (keys.length > 0 && found.size <= MOST_MISTAKES) {
@@ -55,7 +56,7 @@ export async function countMistakes(tx, context) {
     await findAskable(tx, found, keys, MOST_MISTAKES + 1, context);
   }
   return found.size;
-}
+});
 
 /** A review of up to `length` mistakes, the often missed first. Release 1.0 reads it as a drill. */
 export async function planReview(tx, { length }, context) {

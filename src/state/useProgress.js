@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useReducer, useRef } from 'react';
 import { countMistakes } from './mistakes.js';
 import { readKnownTopics, readWeakPoints } from './progress.js';
 import { useSpeech } from './SpeechProvider.js';
@@ -7,14 +7,17 @@ import { useSections } from './useSections.js';
 import { useStored } from './useStored.js';
 import { useToday } from './useToday.js';
 
-/** How many times the screen has come back into view. */
+/** How many times the screen has come back into view. Leaving it draws nothing again. */
 function useReturns() {
-  const isFocused = useIsFocused();
-  const [seen, setSeen] = useState({ isFocused, returns: 0 });
-  if (seen.isFocused !== isFocused) {
-    setSeen({ isFocused, returns: seen.returns + Number(isFocused) });
-  }
-  return seen.returns;
+  const [returns, countReturn] = useReducer((count) => count + 1, 0);
+  const hasLeft = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasLeft.current) countReturn();
+      return () => (hasLeft.current = true);
+    }, []),
+  );
+  return returns;
 }
 
 /** Reads again on each return and not at each answer, which would slow the drill on top. */

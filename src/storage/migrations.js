@@ -1,5 +1,3 @@
-import { inTransaction } from './transaction.js';
-
 // A released migration never changes: add the next one. Instants are epoch milliseconds.
 const MIGRATIONS = [
   `
@@ -155,15 +153,12 @@ const MIGRATIONS = [
   `,
 ];
 
-/** Brings the database up to date, each step whole or not at all. */
-export async function migrate(db, migrations = MIGRATIONS) {
+export async function migrate(db) {
   const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
-  if (version > migrations.length) {
+  if (version > MIGRATIONS.length) {
     throw new Error('It was saved by a newer version of Ragozó. Update the app.');
   }
-  for (let next = version; next < migrations.length; next++) {
-    await inTransaction(db, () =>
-      db.execAsync(`${migrations[next]}; PRAGMA user_version = ${next + 1}`),
-    );
-  }
+  if (version === MIGRATIONS.length) return;
+  const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  await db.execAsync(steps.join(';'));
 }

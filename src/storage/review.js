@@ -2,6 +2,7 @@ import { dayBounds } from '../learning/calendar.js';
 import { DAYS_AHEAD } from '../learning/streak.js';
 import { PACE, readSharers } from './deck.js';
 import { getRecord, getRecords } from './records.js';
+import { remembered } from './remembered.js';
 
 // A `day` is `{ today, newPerDay }`. It may be narrowed to a `sectionId` or to some `wordIds`.
 
@@ -14,11 +15,12 @@ const IS_DUE = `(${IS_SCHEDULED} AND ${HAS_COME})`;
 const IS_AHEAD = `(${IS_SCHEDULED} AND NOT ${HAS_COME})`;
 const IS_REPEAT = `(lastRating IS 'again' AND dueDate = ?1)`;
 
-// It names ?1 too, since every value that is bound must be used.
-const CARDS = `deck WHERE ?1 IS NOT NULL
-  AND (?2 IS NULL OR sectionId = ?2
-    OR wordId IN (SELECT leadId FROM deck WHERE sectionId = ?2 AND leadId != wordId))
-  AND (?3 IS NULL OR wordId IN (SELECT value FROM json_each(?3)))`;
+// A value that narrows nothing is still named, since every value that is bound must be used.
+const IN_SECTION = `(sectionId = ?2
+  OR wordId IN (SELECT leadId FROM deck WHERE sectionId = ?2 AND leadId != wordId))`;
+const cardsOf = ({ sectionId, wordIds }) => `deck WHERE ?1 IS NOT NULL
+  AND ${sectionId ? IN_SECTION : '?2 IS NULL'}
+  AND ${wordIds ? 'wordId IN (SELECT value FROM json_each(?3))' : '?3 IS NULL'}`;
 
 const BY_DATE = 'dueDate, updatedAt, position';
 // The latest batch goes first, or a lesson's words would wait behind a long import.
@@ -33,7 +35,7 @@ const valuesOf = ({ today, sectionId = null, wordIds }) => [
 async function readIds(tx, day, condition, order, limit) {
   if (limit <= 0) return [];
   const rows = await tx.all(
-    `SELECT wordId FROM ${CARDS} AND ${condition} ORDER BY ${order} LIMIT ?4`,
+    `SELECT wordId FROM ${cardsOf(day)} AND ${condition} ORDER BY ${order} LIMIT ?4`,
     ...valuesOf(day),
     limit,
   );
@@ -53,15 +55,15 @@ export async function countStarted(tx, today) {
 }
 
 /** Cards that are `due` today, the `fresh` among them that start now, and those still `waiting`. */
-async function readCounts(tx, day) {
+const readCounts = remembered(async (tx, day) => {
   const { scheduled, queued } = await tx.first(
-    `SELECT total(${IS_DUE}) AS scheduled, total(${IS_WAITING}) AS queued FROM ${CARDS}`,
+    `SELECT total(${IS_DUE}) AS scheduled, total(${IS_WAITING}) AS queued FROM ${cardsOf(day)}`,
     ...valuesOf(day),
   );
   const room = queued > 0 ? day.newPerDay - (await countStarted(tx, day.today)) : 0;
   const fresh = Math.min(queued, Math.max(0, room));
   return { due: scheduled + fresh, fresh, waiting: queued - fresh };
-}
+});
 
 export const countDue = async (tx, day) => (await readCounts(tx, day)).due;
 

@@ -3,6 +3,7 @@ import { tallyOf } from '../learning/drillRun.js';
 import { isFreePlay, streakOf, tokenBalance } from '../learning/streak.js';
 import { saveAttempt } from './attempts.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
+import { remembered } from './remembered.js';
 
 /** A query for each token earned (+1) or spent (−1), in order. Its `id` makes it slower. */
 export const tokenEvents = (
@@ -11,7 +12,7 @@ export const tokenEvents = (
   UNION ALL SELECT ${id}, spentAt, -1 FROM tokenSpends ORDER BY at, change DESC`;
 
 /** The streak and the game tokens, worked out from passes and plays on every device. */
-export async function readStreak(tx, today) {
+export const readStreak = remembered(async (tx, today) => {
   const { dates, changes } = await tx.first(
     `SELECT
        (SELECT json_group_array(activeDate)
@@ -19,7 +20,7 @@ export async function readStreak(tx, today) {
        (SELECT json_group_array(change) FROM (${tokenEvents()})) AS changes`,
   );
   return { ...streakOf(JSON.parse(dates), today), gameTokens: tokenBalance(JSON.parse(changes)) };
-}
+});
 
 // Earning and spending must keep their order under a clock set back, or the balance would change.
 async function nextTokenTime(tx) {
@@ -86,7 +87,7 @@ const LAST_RESET = '(SELECT coalesce(max(resetAt), -1) FROM historyResets)';
  * `{ runs, meanScore }` by topic, over the drills since history was last reset. One that seems older
  * counts if it still has answers: a clock was wrong, or a backup has brought them back.
  */
-export const readDrillScores = async (tx) =>
+export const readDrillScores = remembered(async (tx) =>
   byTopic(
     await tx.all(
       `SELECT topicId, ${RUNS_AND_MEAN} FROM sessions
@@ -94,7 +95,8 @@ export const readDrillScores = async (tx) =>
          OR id IN (SELECT sessionId FROM attempts WHERE answeredAt <= ${LAST_RESET}))
        GROUP BY topicId`,
     ),
-  );
+  ),
+);
 
 // It tells our lesson runs from those of release 1.0, whose ids are bare.
 const COURSE_MARK = 'c2-';
@@ -114,7 +116,7 @@ export const savePlacement = (tx, topicId) =>
   ]);
 
 /** `{ bestScore, passed, passedInFirstRelease, runs, meanScore }` by lesson, test and placement. */
-export async function readLessonScores(tx) {
+export const readLessonScores = remembered(async (tx) => {
   const rows = await tx.all(
     `SELECT topicId, max(score) AS bestScore, max(passed) AS passed, ${RUNS_AND_MEAN},
        max(passed AND id NOT LIKE '${COURSE_MARK}%') AS passedInFirstRelease
@@ -127,7 +129,7 @@ export async function readLessonScores(tx) {
       passedInFirstRelease: Boolean(row.passedInFirstRelease),
     })),
   );
-}
+});
 
 /**
  * Answers and card ratings on a local day: what the daily goal counts. An answer is stamped after its

@@ -5,6 +5,34 @@ import { migrate } from './migrations.js';
 import { inTransaction } from './transaction.js';
 import { takeTurns } from './turns.js';
 
+function queriesOn(db) {
+  // What remembered.js keeps.
+  const memory = new Map();
+  return {
+    memory,
+    all: (sql, ...values) => db.getAllAsync(sql, values),
+    first: (sql, ...values) => db.getFirstAsync(sql, values),
+    async run(sql, ...values) {
+      const result = await db.runAsync(sql, values);
+      if (result.changes > 0) memory.clear();
+      return result;
+    },
+  };
+}
+
+/** Brings the database up to date, whole or not at all, and gives this device's id. */
+async function setUp(db, queries, newId) {
+  // Up to 48 MB, so that the indexes of a long history are read or restored in one pass.
+  await db.execAsync('PRAGMA cache_size = -48000');
+  return inTransaction(db, async () => {
+    await migrate(db);
+    await refreshDeck(queries);
+    let deviceId = await readMeta(queries, 'deviceId');
+    if (!deviceId) await writeMeta(queries, 'deviceId', (deviceId = newId()));
+    return deviceId;
+  });
+}
+
 /**
  * The one way to the device database. Work runs in turn on one connection, since other queries
  * would otherwise slip into an open transaction, and waits until `openDatabase` has answered.
@@ -14,18 +42,8 @@ export function createStore({ openDatabase, now, newId }) {
 
   const opening = (async () => {
     const db = await openDatabase();
-    // Up to 48 MB, so that the indexes of a long history are read or restored in one pass.
-    await db.execAsync('PRAGMA cache_size = -48000');
-    await migrate(db);
-    const queries = {
-      all: (sql, ...values) => db.getAllAsync(sql, values),
-      first: (sql, ...values) => db.getFirstAsync(sql, values),
-      run: (sql, ...values) => db.runAsync(sql, values),
-    };
-    let deviceId = await readMeta(queries, 'deviceId');
-    if (!deviceId) await writeMeta(queries, 'deviceId', (deviceId = newId()));
-    await inTransaction(db, () => refreshDeck(queries));
-    return { db, tx: { ...queries, deviceId, now, newId } };
+    const queries = queriesOn(db);
+    return { db, tx: { ...queries, deviceId: await setUp(db, queries, newId), now, newId } };
   })();
 
   // A refusal reaches each caller in its turn, however late the first one comes.
@@ -47,6 +65,9 @@ export function createStore({ openDatabase, now, newId }) {
           const value = await change({ ...tx, changed }, ...values);
           if (DECK_TYPES.some((type) => changed.has(type))) await refreshDeck(tx);
           return value;
+        }).catch((error) => {
+          tx.memory.clear();
+          throw error;
         }),
       );
       if (changed.size > 0) notify(changed);

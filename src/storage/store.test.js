@@ -1,6 +1,7 @@
+import { fixture } from '../../test/releases.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { causeOf } from './failures.js';
-import { migrate } from './migrations.js';
+import { readPastedTexts } from './pastedTexts.js';
 import { getRecord, saveRecords } from './records.js';
 
 const spend = (tx, id) => saveRecords(tx, 'tokenSpend', [{ id, spentAt: 1 }]);
@@ -58,12 +59,12 @@ test('a database from a newer release is refused and left as it was', async () =
   expect(db.sqlite.serialize().equals(before)).toBe(true);
 });
 
-test('a migration that fails is undone, and runs from its start next time', async () => {
+test('an upgrade that fails is undone, and runs from its start next time', async () => {
   const db = openSqlite();
-  const first = 'CREATE TABLE a (x); INSERT INTO a VALUES (1)';
-  await expect(migrate(db, [first, 'INSERT INTO a VALUES (2); NOT SQL'])).rejects.toMatchObject({
-    code: 'SQLITE_ERROR',
-  });
-  await migrate(db, [first, 'INSERT INTO a VALUES (2)']);
-  expect(await db.getAllAsync('SELECT x FROM a')).toEqual([{ x: 1 }, { x: 2 }]);
+  await db.execAsync(`${fixture('device-1.0.sql')}; CREATE TABLE pastedTexts (inTheWay)`);
+  const before = db.sqlite.serialize();
+  await expect(storeOn(db).opened()).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
+  expect(db.sqlite.serialize().equals(before)).toBe(true);
+  await db.execAsync('DROP TABLE pastedTexts');
+  expect(await storeOn(db).read(readPastedTexts)).toEqual([]);
 });
