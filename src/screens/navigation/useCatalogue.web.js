@@ -14,9 +14,9 @@ export function useCatalogue() {
   return catalogue;
 }
 
-/** The first touch or key starts the download. If it fails, the screen that needs it asks again. */
+/** The first touch, key or move of a mouse starts the download. If it fails, the screen that needs it asks again. */
 export function fetchCatalogueEarly() {
-  for (const event of ['pointerdown', 'keydown']) {
+  for (const event of ['pointermove', 'pointerdown', 'keydown']) {
     addEventListener(event, () => fetchCatalogue().catch(() => {}), { once: true, capture: true });
   }
 }
