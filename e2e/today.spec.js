@@ -12,7 +12,7 @@ test('the first question shapes Today, and is asked once', async ({ page }) => {
   await page.getByLabel('Interview date, day').fill('15');
   await inspect(page, 'first-question-date');
   await openTab(page, 'Practice');
-  await expect(page.getByText('5 interview questions · 1 lesson')).toBeVisible();
+  await expect(page.getByText('10 interview questions · placement test')).toBeVisible();
   await expect(page.getByText(/^In \d+ days/)).toBeVisible();
   await inspect(page, 'practice-interview');
 });

@@ -9,7 +9,7 @@ import { useToday } from './useToday.js';
 /** The learner's questions, whose answers read the clock again whenever `moment` changes. */
 export const useAsked = (moment) => useStored(STORY_TYPES, readAsked, moment);
 
-/** `{ questions, total, ready, due, unseen }`, or undefined until they are read. */
+/** `{ questions, total, ready, due, hasStory }`, or undefined until they are read. */
 export function useInterview() {
   const today = useToday();
   const asked = useAsked(today);

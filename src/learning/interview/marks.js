@@ -1,6 +1,7 @@
 // A learner's own marks. The progress of a question is `{ id, mark, markedOn, intervalDays, basis }`.
 
 import { daysBetween } from '../calendar.js';
+import { isOwn } from '../story/rewrites.js';
 
 export const MARKS = ['notUnderstood', 'couldNotSay', 'done'];
 
@@ -52,5 +53,5 @@ export const countsOf = (questions) => ({
   total: questions.length,
   ready: questions.filter(({ isReady }) => isReady).length,
   due: questions.filter(({ isDue }) => isDue).length,
-  unseen: questions.filter(({ mark }) => mark === null).length,
+  hasStory: questions.some(({ answer }) => !answer.isBundled && isOwn(answer)),
 });

@@ -17,11 +17,8 @@ function worded({ written, ...entry }, subject, isOther) {
   const { hu: who, accusative: whom, dative: toWhom, instrumental: withWhom } = subject ?? {};
   const say = (text, words) =>
     capitalise(filled(text.replace(EITHER, isOther ? '$2' : '$1'), words));
-  return {
-    ...entry,
-    wordings: entry.wordings.map((text) => say(text, { who, whom, toWhom, withWhom })),
-    en: say(entry.en, { who: subject?.en }),
-  };
+  const wordings = entry.wordings.map((text) => say(text, { who, whom, toWhom, withWhom }));
+  return { ...entry, wordings, hu: wordings[0], en: say(entry.en, { who: subject?.en }) };
 }
 
 function writtenQuestion(entry, clock) {
@@ -46,9 +43,9 @@ function storyQuestions(story, today) {
   // A parent may be the Hungarian ancestor too, and is then asked about once.
   const byWording = new Map();
   for (const question of questions) {
-    const earlier = byWording.get(question.wordings[0]);
+    const earlier = byWording.get(question.hu);
     if (!earlier || (earlier.answer.isExample && !question.answer.isExample)) {
-      byWording.set(question.wordings[0], question);
+      byWording.set(question.hu, question);
     }
   }
   return [...byWording.values()];
@@ -65,8 +62,8 @@ function keptStoryQuestions(story, today) {
 
 /**
  * What this learner may be asked at an `instant`, in the order of the topics:
- * `{ id, key, topicId, wordings, en, task, cues, alsoFit, answer }`. An `id` is asked under a `key` for each
- * relative. The `answer` is as withRewrite gives it.
+ * `{ id, key, topicId, wordings, hu, en, task, cues, alsoFit, answer }`. An `id` is asked under a `key`
+ * for each relative, `hu` is the one wording that `en` translates, and `answer` is from withRewrite.
  */
 export function interviewQuestions({ story, rewrites }, instant, zone) {
   const clock = clockWords(instant, zone);
@@ -96,6 +93,13 @@ function anyRelative(id) {
 /** Every question that anyone may be asked, with no answers. */
 export const allQuestions = () =>
   questionBank().map((entry) => worded(entry, anyRelative(entry.id), true));
+
+/** The English, if it translates this wording. */
+export const translationOf = (wording, { hu, en }) => (wording === hu ? en : undefined);
+
+/** What a wording asks, in English that does not pass for a translation unless it is one. */
+export const gistOf = (wording, question) =>
+  translationOf(wording, question) ?? `Another way to say “${question.en}”`;
 
 /** The words to listen for that this wording has. */
 export const cuesIn = (wording, { cues }) =>

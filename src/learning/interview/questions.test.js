@@ -5,7 +5,7 @@ import { seededRandom } from '../random.js';
 import { readStoryFile } from '../story/file.js';
 import { ANSWER_IDS } from '../story/index.js';
 import { questionBank } from './bank.js';
-import { allQuestions, cuesIn, givesAway, interviewQuestions } from './questions.js';
+import { allQuestions, cuesIn, gistOf, givesAway, interviewQuestions } from './questions.js';
 import { HUNGARY_TOPICS } from './rehearsals.js';
 
 const NOON = Date.parse(`${TODAY}T12:00Z`);
@@ -127,6 +127,16 @@ test.each([
     expect(isPast(ancestorLanguage.answer.short.hu)).toBe(isPast(ancestorLanguage.wordings[0]));
   },
 );
+
+test('only the wording that the English translates is given it as its meaning', () => {
+  const { askLouder } = keyed(askedOf({}));
+  expect(
+    [askLouder.hu, 'Nem vagyok túl halk?'].map((wording) => gistOf(wording, askLouder)),
+  ).toEqual([
+    'Can you hear me through the glass?',
+    'Another way to say “Can you hear me through the glass?”',
+  ]);
+});
 
 test('a question gives the story away unless it is put to everyone', () => {
   const all = writtenStories().flatMap(([, file]) => askedOf(readStoryFile(file, TODAY).story));

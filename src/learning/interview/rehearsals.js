@@ -1,5 +1,6 @@
 // Which questions a rehearsal asks. They are from withStanding.
 
+import { daysBetween } from '../calendar.js';
 import { shuffle } from '../random.js';
 import { MARKS } from './marks.js';
 
@@ -66,24 +67,38 @@ function conversation(parts, questions, random) {
   });
 }
 
-/** Those due, the worst marked first; then the unseen, the learner's own facts first; then the rest. */
-function round(questions, length, random) {
+const byMark = (a, b) => MARKS.indexOf(a.mark) - MARKS.indexOf(b.mark);
+const byWait = (a, b) => daysBetween(b.progress.markedOn, a.progress.markedOn);
+
+/**
+ * Those due, the worst marked and longest waiting first; then the unseen, the learner's own facts
+ * first; then the rest. Up to `newPlaces` go to the unseen however many are due.
+ */
+function round(questions, length, random, newPlaces = 0) {
   const due = shuffle(
     questions.filter(({ isDue }) => isDue),
     random,
   );
-  due.sort((a, b) => MARKS.indexOf(a.mark) - MARKS.indexOf(b.mark));
+  due.sort((a, b) => byMark(a, b) || byWait(a, b));
   const unseen = questions.filter(({ mark }) => mark === null);
   unseen.sort((a, b) => a.answer.isExample - b.answer.isExample);
   const rest = questions.filter(({ mark, isDue }) => mark !== null && !isDue);
-  const asked = [...due, ...unseen, ...neediestFirst(rest, random)].slice(0, length);
+  const sure = unseen.splice(0, newPlaces);
+  const asked = [...sure, ...due, ...unseen, ...neediestFirst(rest, random)].slice(0, length);
   return shuffle(asked, random);
 }
 
 const MODES = {
   mock: (questions, _, random) => conversation(MOCK_INTERVIEW, questions, random),
   phone: (questions, _, random) => conversation(PHONE_CALL, questions, random),
-  due: (questions, { limit = ROUND_LENGTH }, random) => round(questions, limit, random),
+  // Reviews alone would soon fill every day, and most topics would never be reached.
+  today: (questions, { limit }, random) => round(questions, limit, random, Math.ceil(limit / 2)),
+  due: (questions, _, random) =>
+    round(
+      questions.filter(({ isDue }) => isDue),
+      ROUND_LENGTH,
+      random,
+    ),
   topic: (questions, { topicId }, random) =>
     round(
       questions.filter((question) => question.topicId === topicId),

@@ -1,4 +1,5 @@
-import { randomStory, TODAY } from '../../../test/stories.js';
+import { randomStory, TODAY, writtenStory } from '../../../test/stories.js';
+import { addDays } from '../calendar.js';
 import { seededRandom } from '../random.js';
 import { marked, withStanding } from './marks.js';
 import { interviewQuestions } from './questions.js';
@@ -36,12 +37,28 @@ test('no two mock interviews are alike, in their questions or their wordings', (
   expect(new Set(runs.map(([greeting]) => greeting.wordings[0])).size).toBe(3);
 });
 
-test('what is due is asked first, the worst marked before the rest, and then what is unseen', () => {
+test('what is due is asked the worst marked first, and in Today beside what is unseen', () => {
   const questions = withMarks({ name: 'done', lake: 'couldNotSay', wine: 'notUnderstood' });
-  expect(keysOf(questions, { mode: 'due', limit: 1 })).toEqual(['wine']);
-  const five = keysOf(questions, { mode: 'due', limit: 5 });
+  expect(keysOf(questions, { mode: 'due' }).sort()).toEqual(['lake', 'wine']);
+  expect(keysOf(questions, { mode: 'today', limit: 2 }).sort()).toEqual(['askRepeat', 'wine']);
+  const five = keysOf(questions, { mode: 'today', limit: 5 });
   expect(five).toEqual(expect.arrayContaining(['wine', 'lake']));
   expect([five.length, five.includes('name')]).toEqual([5, false]);
+});
+
+test('ten a day reach every question in six weeks, though none is ever learnt', () => {
+  const all = askedOf(writtenStory('01'));
+  const progress = {};
+  for (let day = 0; day < 42; day++) {
+    const date = addDays(TODAY, day);
+    const run = rehearsalOf(
+      withStanding(all, progress, date),
+      { mode: 'today', limit: 10 },
+      seededRandom(day),
+    );
+    for (const question of run) progress[question.key] = marked(question, 'couldNotSay', date);
+  }
+  expect(Object.keys(progress)).toHaveLength(all.length);
 });
 
 test('rounds of a long topic reach what has not been seen before they repeat', () => {

@@ -1,7 +1,7 @@
 import { fairestOf, threesOf } from '../questions/fairness.js';
 import { makeQuestion } from '../questions/question.js';
 import { sample, shuffle } from '../random.js';
-import { cuesIn, cuesText } from './questions.js';
+import { cuesIn, cuesText, gistOf, translationOf } from './questions.js';
 import { HISTORY_KEY, HUNGARY_TOPICS, neediestFirst, ROUND_LENGTH } from './rehearsals.js';
 
 const LONGEST_CHOICE = 120;
@@ -73,10 +73,13 @@ function setsFor(question, ranked, random) {
 }
 
 function noteOn(question, prompt) {
-  const { en, answer, reply } = question;
+  const { answer, reply } = question;
   const isExample = answer.isExample && reply === answer.short.hu;
   const caution = isExample ? ' The answer is an example, not your own facts.' : '';
-  return `You were asked: “${en}” ${cuesText(cuesIn(prompt, question))}.${caution}`;
+  const asked = translationOf(prompt, question)
+    ? `You were asked: “${question.en}”`
+    : gistOf(prompt, question);
+  return `${asked} ${cuesText(cuesIn(prompt, question))}.${caution}`;
 }
 
 /** A question of the interview for the drill screen, with three answers to others as wrong choices. */

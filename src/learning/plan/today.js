@@ -12,6 +12,8 @@ const RUN_LENGTH = 10;
 const MOST_LESSONS = 2;
 const MISTAKES_SHARE = 0.4;
 const LAST_DAYS = 14;
+const MORE_IN_LAST_DAYS = 5;
+const PLACEMENT = { kind: 'placement', count: RUN_LENGTH };
 
 const isRun = (kind, topicId) => (session) => session.kind === kind && session.topicId === topicId;
 
@@ -20,8 +22,8 @@ const isRun = (kind, topicId) => (session) => session.kind === kind && session.t
 const KINDS = {
   cards: { seconds: 10 },
   mistakes: { seconds: 15, isOf: () => isRun('drill', MISTAKES_TOPIC) },
-  placement: { seconds: 24, isOf: () => (session) => session.topicId.startsWith('placement:') },
   interview: { seconds: 45, isOf: () => isRun('drill', INTERVIEW_TOPIC) },
+  placement: { seconds: 24, isOf: () => (session) => session.topicId.startsWith('placement:') },
   lesson: {
     seconds: 36,
     isOf: () => (session) => session.kind === 'lesson' && !session.topicId.includes(':'),
@@ -34,11 +36,12 @@ const clamp = (value, least, most) => Math.min(most, Math.max(least, Math.round(
 const sizeOf = (parts) => parts.reduce((sum, { count }) => sum + count, 0);
 const drillOn = (topicId) => ({ kind: 'drill', count: RUN_LENGTH, topicId });
 
-function interviewPart({ aim: { start, interviewDate }, today, goal }) {
+/** A candidate's questions, and then placement, since few candidates start from nothing. */
+function interviewParts({ aim: { start, interviewDate }, today, goal, hasPlace }) {
   const days = interviewDate ? daysBetween(today, interviewDate) : Infinity;
   if (start !== 'interview' || days < 0) return [];
-  const count = days <= LAST_DAYS ? clamp(goal / 2, 8, 30) : clamp(goal / 4, 5, 15);
-  return [{ kind: 'interview', count }];
+  const count = clamp(goal / 2, 5, 25) + (days <= LAST_DAYS ? MORE_IN_LAST_DAYS : 0);
+  return [{ kind: 'interview', count }, ...(hasPlace ? [] : [PLACEMENT])];
 }
 
 /** Cards and mistakes share the room, and either takes what the other leaves. */
@@ -69,9 +72,9 @@ function runsOnOffer({ lessonsLeft, topics, lastTopicId }) {
  */
 export function planParts(facts) {
   const { goal, aim, hasPlace } = facts;
-  const [main, ...spare] = [...interviewPart(facts), ...runsOnOffer(facts)];
+  const [main, ...spare] = [...interviewParts(facts), ...runsOnOffer(facts)];
   const parts = [main, ...revisionParts(facts, Math.max(goal - main.count, Math.ceil(goal / 2)))];
-  if (aim.start === 'some' && !hasPlace) parts.push({ kind: 'placement', count: RUN_LENGTH });
+  if (aim.start === 'some' && !hasPlace) parts.push(PLACEMENT);
   for (const run of spare) if (goal - sizeOf(parts) > run.count / 2) parts.push(run);
   return PART_KINDS.flatMap((kind) => parts.filter((part) => part.kind === kind));
 }

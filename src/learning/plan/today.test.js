@@ -18,7 +18,10 @@ const plan = (facts) =>
   planParts({ ...FACTS, ...facts }).map(
     ({ kind, count, topicId }) => `${topicId ?? kind} ${count}`,
   );
-const interviewOn = (interviewDate) => ({ aim: { start: 'interview', interviewDate } });
+const interviewOn = (interviewDate) => ({
+  aim: { start: 'interview', interviewDate },
+  hasPlace: true,
+});
 
 test.each([
   [
@@ -46,14 +49,15 @@ test.each([
   [
     'a candidate gets interview questions',
     { ...interviewOn(null), due: 50 },
-    ['cards 15', 'interview 5'],
+    ['cards 10', 'interview 10'],
   ],
-  ['and a lesson if there is room', interviewOn('2026-09-01'), ['interview 5', 'lesson 10']],
+  ['and a lesson if there is room', interviewOn('2026-09-01'), ['interview 10', 'lesson 10']],
   [
-    'and more of them in the last two weeks',
-    interviewOn('2026-06-24'),
-    ['interview 10', 'lesson 10'],
+    'which is placement at first',
+    { ...interviewOn(null), hasPlace: false },
+    ['interview 10', 'placement 10'],
   ],
+  ['and more of them in the last two weeks', interviewOn('2026-06-24'), ['interview 15']],
   ['and none once the interview is over', interviewOn('2026-06-09'), ['lesson 10', 'lesson 10']],
   ['who knows some is placed first', { aim: { start: 'some' } }, ['placement 10', 'lesson 10']],
   ['but only once', { aim: { start: 'some' }, hasPlace: true }, ['lesson 10', 'lesson 10']],

@@ -25,7 +25,7 @@ const en = (text) => ({ tag: 'p', lang: 'en', text });
 export const tutorAnswers = (story, rewrites, today) =>
   interviewQuestions({ story, rewrites }, dayBounds(today)[0])
     .filter(({ answer }) => !answer.isBundled || answer.rewrite)
-    .map(({ wordings, en, answer }) => ({ ...answer, question: { hu: wordings[0], en } }));
+    .map(({ hu, en, answer }) => ({ ...answer, question: { hu, en } }));
 
 function answerLines({ question, short, full, rewrite, isExample }) {
   const heading = [hu(question.hu, 'h2'), en(question.en)];

@@ -9,7 +9,7 @@ import Tap from '../../components/Tap.js';
 import TappableText from '../../components/tappable/TappableText.js';
 import { startReadingAt } from '../../device/focus';
 import { spellOut } from '../../grammar/numbers/index.js';
-import { cuesIn, givesAway } from '../../learning/interview/questions.js';
+import { cuesIn, gistOf, givesAway, translationOf } from '../../learning/interview/questions.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useToday } from '../../state/useToday.js';
 import { RADIUS, shadow, themedStyles } from '../../theme.js';
@@ -73,13 +73,18 @@ export default function AskedCard({ question, hasNoText, isRevealed, onSpeak }) 
       </Row>
       {hasText && (
         <View testID="asked" style={styles.text}>
-          <TappableText variant="heading" centred en={question.en} isOwn={isOwn}>
+          <TappableText
+            variant="heading"
+            centred
+            en={translationOf(wording, question)}
+            isOwn={isOwn}
+          >
             {wording}
           </TappableText>
           {isRevealed && (
             <>
               <AppText color="mutedText" centred>
-                {question.en}
+                {gistOf(wording, question)}
               </AppText>
               <Cues cues={cuesIn(wording, question)} centred />
             </>

@@ -3,7 +3,6 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
-import { counted } from '../../components/counted.js';
 import Heading from '../../components/Heading.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
@@ -13,15 +12,19 @@ import VoiceNotice from '../../components/VoiceNotice.js';
 import { INTERVIEW_TOPICS } from '../../content/interview/index.js';
 import { daysBetween } from '../../learning/calendar.js';
 import { countsOf } from '../../learning/interview/marks.js';
-import { ROUND_LENGTH } from '../../learning/interview/rehearsals.js';
-import { useInterview } from '../../state/useInterview.js';
 import { useAim } from '../../state/useAim.js';
+import { useInterview } from '../../state/useInterview.js';
 import { useToday } from '../../state/useToday.js';
 import InterviewDate from '../practice/InterviewDate.js';
-import { readyText, UNDERSTANDING } from './wording.js';
+import { dueText, readyText, UNDERSTANDING } from './wording.js';
 
-const PAGES = [
-  ['Story', 'person', 'My story', 'Your facts, in right Hungarian'],
+const pagesFor = (hasStory) => [
+  [
+    'Story',
+    'person',
+    'My story',
+    hasStory ? 'Your facts, in right Hungarian' : 'Start here, to make the answers yours',
+  ],
   ['Cv', 'document-text', 'My CV', 'Read it, hear it, learn it by heart'],
   ['WhatToExpect', 'information-circle', 'What to expect', 'The conversation and the form'],
 ];
@@ -74,7 +77,7 @@ export default function InterviewScreen({ navigation }) {
   return (
     <Page>
       <Banner interview={interview} onRehearse={rehearse} />
-      {PAGES.map(([route, icon, title, subtitle]) => (
+      {pagesFor(interview?.hasStory ?? true).map(([route, icon, title, subtitle]) => (
         <MenuCard
           key={route}
           tone="feature"
@@ -94,8 +97,8 @@ export default function InterviewScreen({ navigation }) {
           tone="feature"
           icon="refresh"
           title="Due again"
-          subtitle={counted(interview.due, 'question')}
-          onPress={() => rehearse({ mode: 'due', limit: Math.min(interview.due, ROUND_LENGTH) })}
+          subtitle={dueText(interview.due)}
+          onPress={() => rehearse({ mode: 'due' })}
         />
       )}
       <VoiceNotice />

@@ -19,13 +19,13 @@ import SpokenWording from './SpokenWording.js';
 import { titleOf, UNDERSTANDING } from './wording.js';
 
 function QuestionCard({ question, isOpen, onToggle }) {
-  const { wordings, en, task, cues, answer, isReady, isDue } = question;
+  const { wordings, hu, en, task, cues, answer, isReady, isDue } = question;
   const standing = (isDue && 'Due again') || (isReady && 'Ready');
   return (
     <Card>
       <Tap aria-expanded={isOpen} style={styles.top} onPress={onToggle}>
         <View style={styles.words}>
-          {!isOpen && <Hungarian variant="strong">{wordings[0]}</Hungarian>}
+          {!isOpen && <Hungarian variant="strong">{hu}</Hungarian>}
           <AppText variant={isOpen ? 'strong' : 'small'} color={isOpen ? 'heading' : 'mutedText'}>
             {en}
             {task && ` ${task}.`}

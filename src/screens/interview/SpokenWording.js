@@ -4,7 +4,7 @@ import ListenButton from '../../components/ListenButton.js';
 import Row from '../../components/Row.js';
 import TappableText from '../../components/tappable/TappableText.js';
 import { spellOut } from '../../grammar/numbers/index.js';
-import { givesAway } from '../../learning/interview/questions.js';
+import { gistOf, givesAway, translationOf } from '../../learning/interview/questions.js';
 import { useToday } from '../../state/useToday.js';
 
 /** One wording of a question with its speaker, over its English if it `hasEnglish`. */
@@ -13,12 +13,12 @@ export default function SpokenWording({ question, wording, hasEnglish }) {
   return (
     <Row>
       <View style={styles.words}>
-        <TappableText variant="strong" en={question.en} isOwn={isOwn}>
+        <TappableText variant="strong" en={translationOf(wording, question)} isOwn={isOwn}>
           {wording}
         </TappableText>
         {hasEnglish && (
           <AppText variant="small" color="mutedText">
-            {question.en}
+            {gistOf(wording, question)}
           </AppText>
         )}
       </View>

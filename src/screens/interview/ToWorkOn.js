@@ -7,6 +7,7 @@ import WordTaps from '../../components/tappable/WordTaps.js';
 import Title from '../../components/Title.js';
 import { cuesIn } from '../../learning/interview/questions.js';
 import { isOwn } from '../../learning/story/rewrites.js';
+import { useInterview } from '../../state/useInterview.js';
 import Passage from '../story/Passage.js';
 import Cues from './Cues.js';
 import ExampleNote from './ExampleNote.js';
@@ -31,6 +32,7 @@ export default function ToWorkOn({ answers, canRepeat }) {
   const navigation = useNavigation();
   const missed = answers.filter(({ correct }) => !correct);
   const keys = missed.map(({ question }) => question.key);
+  const lacksStory = useInterview()?.hasStory === false;
   const hasExamples = answers.some(
     ({ question: { answer } }) => !answer.isBundled && !isOwn(answer),
   );
@@ -61,14 +63,13 @@ export default function ToWorkOn({ answers, canRepeat }) {
           onPress={() => navigation.replace('Rehearsal', { mode: 'again', keys })}
         />
       )}
-      {canRepeat && hasExamples && (
+      {(lacksStory || hasExamples) && (
         <>
-          <AppText>Some of these answers were only examples. My story makes them yours.</AppText>
-          <Button
-            kind="secondary"
-            label="Open My story"
-            onPress={() => navigation.replace('Story')}
-          />
+          <AppText>
+            Where you have given no facts, an answer about you is only an example. My story makes it
+            yours.
+          </AppText>
+          <Button kind="secondary" label="Open My story" onPress={() => navigation.push('Story')} />
         </>
       )}
       <AppText variant="small" color="mutedText">

@@ -87,7 +87,7 @@ export default function TurnPage({ run, isCall, presentation }) {
           </Card>
         )}
         <Heading>{isVoiceMissing ? 'Read' : 'Listen'}, then answer aloud</Heading>
-        {question.task && <AppText centred>{question.task}.</AppText>}
+        {question.task && <AppText centred>{question.task}, in Hungarian.</AppText>}
         <AskedCard
           question={question}
           hasNoText={hasNoText}

@@ -1,4 +1,6 @@
+import { counted } from '../../components/counted.js';
 import { interviewTopic } from '../../learning/interview/bank.js';
+import { ROUND_LENGTH } from '../../learning/interview/rehearsals.js';
 
 export const MARK_LABELS = {
   notUnderstood: 'Did not understand',
@@ -12,6 +14,9 @@ export const titleOf = ({ mode, topicId }) =>
   TITLES[mode] ?? interviewTopic(topicId)?.title ?? 'Rehearsal';
 
 export const readyText = ({ ready, total }) => `${ready} of ${total} ready`;
+
+export const dueText = (due) =>
+  `${counted(due, 'question')}${due > ROUND_LENGTH ? `, ${ROUND_LENGTH} at a time` : ''}`;
 
 export const UNDERSTANDING = { kind: 'interview', way: 'listen' };
 

@@ -11,9 +11,10 @@ export default function InterviewCard() {
   const navigation = useNavigation();
   const today = useToday();
   const [{ interviewDate }] = useAim();
-  const { ready, total } = useInterview() ?? {};
+  const { ready, total, hasStory = true } = useInterview() ?? {};
   const when = interviewDate && whenIn(daysBetween(today, interviewDate));
-  const standing = ready ? `${ready} of ${total} answers ready` : 'Your story, and rehearsals';
+  const learnt = ready ? `${ready} of ${total} answers ready` : 'Your story, and rehearsals';
+  const standing = hasStory ? learnt : 'Start with your story';
   return (
     <MenuCard
       tone="feature"

@@ -20,7 +20,7 @@ const ROUTES = {
     { kind: 'mistakes', length: count, way },
   ],
   placement: () => ['Placement'],
-  interview: ({ count }) => ['Rehearsal', { mode: 'due', limit: count }],
+  interview: ({ count }) => ['Rehearsal', { mode: 'today', limit: count }],
   lesson: () => ['Lesson'],
   drill: ({ topicId, count }, { levelOf, lastSetup: { way } }) => [
     'Drill',

@@ -202,7 +202,7 @@ describe('the first launch’s question', () => {
     await type('Interview date, month', month);
 
     await openTab('Practice');
-    expect(await screen.findByText('10 interview questions · 1 lesson')).toBeOnTheScreen();
+    expect(await screen.findByText('15 interview questions')).toBeOnTheScreen();
     expect(screen.getByText(/^In 10 days/)).toBeOnTheScreen();
     await openTab('Settings');
     await press('Starting from nothing', 'radio');
