@@ -9,19 +9,24 @@ async function start(env) {
   return stdout;
 }
 
-test('the server runs on loopback for as long as Expo, which is given the arguments', async () => {
-  const output = await start();
+let output;
+
+beforeAll(async () => {
+  output = await start();
+});
+
+test('the server runs on loopback for as long as Expo, which is given the arguments', () => {
   expect(output).toMatch(/Proposals server: http:\/\/127\.0\.0\.1:[1-9]/);
   expect(output).toContain('expo start');
 });
 
 test('each start prints a new curator code', async () => {
-  const codeIn = (output) => /Curator code: ([0-9a-f]{16})\n/.exec(output)[1];
-  expect(codeIn(await start())).not.toBe(codeIn(await start()));
+  const codeIn = (printed) => /Curator code: ([0-9a-f]{16})\n/.exec(printed)[1];
+  expect(codeIn(await start())).not.toBe(codeIn(output));
 });
 
 test('a code that was set is not printed', async () => {
-  const output = await start({ CURATOR_CODE: 'my-own-secret' });
-  expect(output).toContain('as set in CURATOR_CODE');
-  expect(output).not.toContain('my-own-secret');
+  const printed = await start({ CURATOR_CODE: 'my-own-secret' });
+  expect(printed).toContain('as set in CURATOR_CODE');
+  expect(printed).not.toContain('my-own-secret');
 });

@@ -1,5 +1,6 @@
 // Solvers that know no Hungarian. On fair questions each is right about one time in four.
 
+import { recentCache } from '../src/grammar/verbs/recentCache.js';
 import { isChosenByEye, looksOf, placesOf } from '../src/learning/questions/fairness.js';
 
 const sumOver = (list, valueOf) => list.reduce((sum, each) => sum + valueOf(each), 0);
@@ -11,7 +12,9 @@ const least = (look) => (choices, prompt, looks) => looks[look].map((score) => -
 const byScore = (scoreOf) => (choices, prompt) =>
   choices.map((text) => scoreOf(text, choices, prompt));
 
-const pairsIn = (text) => [...` ${text}`].map((letter, at) => letter + (text[at] ?? ' '));
+const knownPairs = recentCache(1000);
+const pairsIn = (text) =>
+  knownPairs(text, () => [...` ${text}`].map((letter, at) => letter + (text[at] ?? ' ')));
 
 function sharedPairs(text, other) {
   const [pairs, others] = [pairsIn(text), pairsIn(other)];
@@ -46,16 +49,23 @@ const SOLVERS = {
   ),
 };
 
-/** The percentage of the four-choice questions that each solver gets right, ties broken at random. */
-export function solverScores(questions) {
-  const asked = questions.filter(isChosenByEye).map(({ answer, choices, prompt }) => {
-    const answerFirst = [answer, ...choices.filter((text) => text !== answer)];
-    return [answerFirst, prompt, looksOf(answerFirst, prompt)];
+const knownChances = recentCache(100_000);
+
+/** Each solver's chance of being right, with ties broken at random. */
+function chancesAt({ answer, choices, prompt }) {
+  const answerFirst = [answer, ...choices.filter((text) => text !== answer)];
+  return knownChances([prompt, ...answerFirst].join('\n'), () => {
+    const looks = looksOf(answerFirst, prompt);
+    return Object.values(SOLVERS).map((solver) => placesOf(solver(answerFirst, prompt, looks))[0]);
   });
-  const scoreOf = (solver) => sumOver(asked, (seen) => placesOf(solver(...seen))[0]);
-  return Object.entries(SOLVERS).map(([name, solver]) => ({
+}
+
+/** The percentage of the four-choice questions that each solver gets right. */
+export function solverScores(questions) {
+  const asked = questions.filter(isChosenByEye).map(chancesAt);
+  return Object.keys(SOLVERS).map((name, at) => ({
     name,
-    percent: (100 * scoreOf(solver)) / asked.length,
+    percent: (100 * sumOver(asked, (chances) => chances[at])) / asked.length,
   }));
 }
 

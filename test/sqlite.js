@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
+import { recentCache } from '../src/grammar/verbs/recentCache.js';
 import { createStore } from '../src/storage/store.js';
 
 // better-sqlite3 treats ?1 as a name.
@@ -9,10 +10,12 @@ const bound = (sql, values) =>
 /** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
 export function openSqlite(source = ':memory:') {
   const sqlite = new Database(source);
+  // Compiling a statement takes longer than running most.
+  const compiled = recentCache(500);
   const statement =
     (method) =>
     async (sql, values = []) =>
-      sqlite.prepare(sql)[method](...bound(sql, values)) ?? null;
+      compiled(sql, () => sqlite.prepare(sql))[method](...bound(sql, values)) ?? null;
   return {
     sqlite,
     getAllAsync: statement('all'),

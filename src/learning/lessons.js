@@ -33,18 +33,19 @@ export function lessonAfter(id) {
   return place < LESSONS.length ? lessonAt(place) : undefined;
 }
 
+let units;
+
 export const allUnits = () =>
-  UNITS.map(({ lessons, ...unit }, at) => ({
+  (units ??= UNITS.map(({ lessons, ...unit }, at) => ({
     ...unit,
     number: at + 1,
     level: LEVELS[unit.stage],
     lessonIds: lessons.map(({ id }) => id),
-  }));
+  })));
 
 export const unitById = (id) => allUnits().find((unit) => unit.id === id);
 
-/** All of a lesson's questions. A run draws from them. */
-export function lessonQuestions(id) {
+function readQuestions(id) {
   const lesson = LESSONS[placeOf(id)];
   const place = {
     topicId: `lesson-${id}`,
@@ -55,6 +56,11 @@ export function lessonQuestions(id) {
     writtenQuestion({ ...question, id: questionId(lesson, question) }, place),
   );
 }
+
+const questionsByLesson = {};
+
+/** All of a lesson's questions. A run draws from them. */
+export const lessonQuestions = (id) => (questionsByLesson[id] ??= readQuestions(id));
 
 /** The furthest unit in which a placement has put the learner. */
 export const placedUnit = (scores) => allUnits().findLast(({ id }) => scores[placementTopicId(id)]);

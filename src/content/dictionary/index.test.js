@@ -1,14 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { rulesBrokenBy } from '../../../test/dictionary.js';
-import { misspelt } from '../../../test/spelling.js';
+import { trulyMisspelt } from '../../../test/spelling.js';
+import { analyse } from '../../grammar/analyser/index.js';
 import { allEntries, allLines, entriesFor } from '../../learning/dictionary/entries.js';
 import { glossFor, isVulgar } from '../../learning/dictionary/glosses.js';
 import { tokensOf } from '../../learning/search/query.js';
 import { readSentence } from '../../learning/search/sentences.js';
 import FILES from './index.js';
-
-// Right words that npm's Hunspell dictionary rejects.
-const BEYOND_HUNSPELL = readFileSync('test/beyondHunspell.txt', 'utf8').split('\n');
 
 const entries = allEntries();
 const examples = entries.flatMap(({ example }) => example?.hu ?? []);
@@ -45,11 +43,16 @@ test('every example holds its headword, as it stands or by the analyser’s read
     const tokens = tokensOf(example.hu);
     const spelling = lemma.toLowerCase();
     if (` ${tokens.join(' ').toLowerCase()} `.includes(` ${spelling} `)) return true;
+    const isOfIt = (reading) =>
+      reading.lemma.split('#')[0].toLowerCase() === spelling || reading.verb?.id === spelling;
+    // Most have it in one word that begins as it does, which spares reading the rest.
+    const alike = tokens.filter((token) => token.toLowerCase().startsWith(spelling.slice(0, 2)));
+    if (alike.some((token) => analyse(token).some(isOfIt))) return true;
     const { units, phrases } = readSentence(tokens);
-    const lemmas = units.flatMap(({ readings = [] }) =>
-      readings.flatMap((reading) => [reading.lemma.split('#')[0].toLowerCase(), reading.verb?.id]),
+    return (
+      units.some(({ readings = [] }) => readings.some(isOfIt)) ||
+      phrases.some(({ entry }) => entry.id === id)
     );
-    return lemmas.includes(spelling) || phrases.some(({ entry }) => entry.id === id);
   }
   const without = entries.filter((entry) => entry.example && !holdsHeadword(entry));
   expect(without.map(({ id }) => id)).toEqual([]);
@@ -73,8 +76,7 @@ test.each([
 });
 
 test('every lemma and example is spelt correctly', async () => {
-  const rejected = await misspelt([...entries.map(({ lemma }) => lemma), ...examples]);
-  expect(rejected.filter((word) => !BEYOND_HUNSPELL.includes(word))).toEqual([]);
+  expect(await trulyMisspelt([...entries.map(({ lemma }) => lemma), ...examples])).toEqual([]);
 });
 
 test.each([

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { solversOver } from '../../../test/solvers.js';
-import { misspelt } from '../../../test/spelling.js';
+import { trulyMisspelt } from '../../../test/spelling.js';
 import { piecesOf, sentencesOf } from '../../learning/reader/layout.js';
 import { fitsPin, lookUpsAt } from '../../learning/reader/lookUps.js';
 import { bundledText } from '../../learning/reader/texts.js';
@@ -10,11 +9,13 @@ const texts = TEXTS.map(({ id }) => bundledText(id));
 const sentences = texts.flatMap(({ paragraphs }) => paragraphs.flat());
 const wordsOf = (sentence) =>
   piecesOf(sentence.hu).flatMap(({ word, place }) => (word ? { sentence, word, place } : []));
+const taps = sentences.flatMap(wordsOf).map(({ sentence, word, place }) => ({
+  name: `${word} in ${sentence.hu}`,
+  first: lookUpsAt(sentence, place)[0],
+  pin: sentence.pins[place],
+}));
 const faults = (isFaulty) =>
-  sentences
-    .flatMap(wordsOf)
-    .filter(({ sentence, place }) => isFaulty(lookUpsAt(sentence, place)[0], sentence.pins[place]))
-    .map(({ sentence, word }) => `${word} in ${sentence.hu}`);
+  taps.filter(({ first, pin }) => isFaulty(first, pin)).map(({ name }) => name);
 
 test('there are ten texts or more at each level, of 80 to 300 words, each with its own id', () => {
   for (const level of ['A1', 'A2', 'B1'])
@@ -32,9 +33,7 @@ test('a line is one sentence, with its English', () => {
 
 test('the Hungarian is spelt rightly', async () => {
   const titles = texts.map(({ title }) => title);
-  const rejected = await misspelt([...titles, ...sentences.map(({ hu }) => hu)]);
-  const known = readFileSync('test/beyondHunspell.txt', 'utf8').split('\n');
-  expect(rejected.filter((word) => !known.includes(word))).toEqual([]);
+  expect(await trulyMisspelt([...titles, ...sentences.map(({ hu }) => hu)])).toEqual([]);
 });
 
 test('every word has a meaning', () => {

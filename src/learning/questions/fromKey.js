@@ -1,12 +1,12 @@
 // A question made again from the key in a learner's history.
 
-import { allNounCells } from '../../grammar/nouns/index.js';
+import { CASES, nounCell, NUMBERS, OWNERS } from '../../grammar/nouns/index.js';
 import { ALL_CELLS, formsOf, verbFor } from '../../grammar/verbs/index.js';
 import { lessonById, lessonQuestions } from '../lessons.js';
 import { nounPageId } from '../topicPages.js';
 import { drillNoun } from './drillNouns.js';
 import { isSayable } from './nounCells.js';
-import { nounFormKey, nounFormQuestion } from './nounForms.js';
+import { nounFormQuestion } from './nounForms.js';
 import { nounSentenceTopicId } from './nounSentences.js';
 import { LEVELS } from './topic.js';
 import { topicById } from './topics.js';
@@ -34,6 +34,11 @@ function pooled(key, topicId) {
   return item && { key, topicId, build: item.build };
 }
 
+const isTabled = ({ case: caseId, number, owner }) =>
+  CASES.some(({ id }) => id === caseId) &&
+  NUMBERS.includes(number) &&
+  (owner === null || OWNERS.includes(owner));
+
 // By the key's first part. A bare form needs no pool, so it outlives a change of the pools.
 const FINDERS = {
   conj(key, id, tense) {
@@ -48,11 +53,10 @@ const FINDERS = {
     return { key, topicId: topic.id, build };
   },
 
-  decl(key, lemma, caseId) {
+  decl(key, lemma, caseId, number, owner = null) {
     const noun = drillNoun(lemma);
-    const isKeyed = (cell) => cell.case === caseId && nounFormKey(noun, cell) === key;
-    const cell = noun && allNounCells().find(isKeyed);
-    if (!cell || !isSayable(noun, cell)) return undefined;
+    const cell = nounCell({ case: caseId, number, owner });
+    if (!noun || !isTabled(cell) || !isSayable(noun, cell)) return undefined;
     const topicId = nounPageId(cell);
     const build = (random) => nounFormQuestion(noun, cell, { topicId, level: 1 }, random);
     return { key, topicId, build };

@@ -27,6 +27,8 @@ test.each([
   'conj:születik:imperative:indef:1sg',
   'conj:zubrikol:past:indef:1sg',
   'decl:könyvelő:translative:sg:3pl',
+  'decl:ház:gone:sg',
+  'decl:ház:dative:sg:4sg',
   'decl:zsiráf:dative:sg',
   'gap:gone-1:ház',
   'ask:gone:ház',

@@ -17,7 +17,7 @@ export function makeTopic(fields, itemsFor) {
  * Items for questions that are written out as a lesson's are. Each is asked from its `level` on. Its
  * key is its answer, or the `name` that it needs where two have the same.
  */
-export const writtenItems = (questions, { topicId, level }) =>
+const writtenItems = (questions, { topicId, level }) =>
   questions.flatMap(({ level: from = 1, name, ...question }) => {
     if (from > level) return [];
     const key = `ask:${topicId}:${name ?? question.answer ?? question.orders[0]}`;
