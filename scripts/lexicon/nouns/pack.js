@@ -1,5 +1,6 @@
+import { keyOf } from '../../../src/grammar/keys.js';
 import { factsBehind } from '../../../src/grammar/nouns/corrections.js';
-import { filedStems, keyOf, shelfKeyOf, shelfName } from '../../../src/grammar/nouns/shelves.js';
+import { filedStems, shelfKeyOf, shelfName } from '../../../src/grammar/nouns/shelves.js';
 import { withoutAccents } from '../../../src/grammar/text.js';
 
 const inOrder = (a, b) => (a < b ? -1 : +(a > b));

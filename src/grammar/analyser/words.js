@@ -1,10 +1,11 @@
 // Reading a word as one listed or derived word with its endings.
 
 import { formFrom, textOf } from '../form.js';
+import { keyOf, lettersOf } from '../keys.js';
 import { derivedForms } from '../nouns/derivations.js';
 import { isDeclined, isListed, shelfAt, wordsAt } from '../nouns/lexicon.js';
 import { nominalFrom } from '../nouns/nominal.js';
-import { keyWith, SHELF_LETTERS } from '../nouns/shelves.js';
+import { SHELF_LETTERS } from '../nouns/shelves.js';
 import { wordsFromVerbs } from '../verbs/readings.js';
 import { partsOfForm, readingOf, spells } from './confirm.js';
 import { cellsAfter, derivationsAfter } from './propose.js';
@@ -56,11 +57,10 @@ function readDerived(search, base, end, derivations) {
 
 /** Most words that share a key differ in their accents, and need not be declined to see it. */
 function hasOtherAccents({ word }, { lemma, stem, facts }, end) {
-  if (stem || lemma.length !== end) return false;
+  if (stem || lemma.length !== end || word.startsWith(lemma)) return false;
   for (let at = 0; at < end - 1; at += 1) {
-    const code = lemma.charCodeAt(at);
-    const typed = word.charCodeAt(at);
-    if (code === typed || keyWith(0, code) !== keyWith(0, typed)) continue;
+    if (lemma.charCodeAt(at) === word.charCodeAt(at)) continue;
+    if (keyOf(lemma, at, at + 1) !== keyOf(word, at, at + 1)) continue;
     // The last vowel may be short in an irregular form: derék, derekabb.
     const mayBeShortened = at >= end - 3 && (facts.comparative ?? facts.accusative)?.includes('+');
     if (lemma[at].toLowerCase() !== word[at] && !mayBeShortened) return true;
@@ -92,10 +92,10 @@ function readStems(search, words, end, cells, derivations) {
 function readListed(search, text) {
   const { tables } = search;
   const extraWords = search.options?.extraWords;
+  const { keys } = lettersOf(text);
   let shelf;
-  let key = 0;
   for (let end = 1; end <= text.length; end += 1) {
-    key = keyWith(key, text.charCodeAt(end - 1));
+    const key = keys[end];
     if (end <= SHELF_LETTERS) shelf = shelfAt(key);
     const words = wordsAt(shelf, key);
     const extras = extraWords?.(key);

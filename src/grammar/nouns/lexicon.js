@@ -4,9 +4,10 @@
 // reaches it, and a row is parsed when its stem is met.
 
 import lexicon from '../../content/nouns/lexicon.json' with { type: 'json' };
+import { keyOf } from '../keys.js';
 import { correctedWords, factsBehind } from './corrections.js';
 import { nominalFrom, withLead, withoutTag } from './nominal.js';
-import { filedStems, keyOf, keyWith, shelfKeyOf, shelfName } from './shelves.js';
+import { filedStems, shelfKeyOf, shelfName } from './shelves.js';
 
 const DECLINED = ['noun', 'adjective', 'pronoun', 'numeral', 'name', 'abbreviation'];
 const [SPACE, COLON, EQUALS] = [' ', ':', '='].map((sign) => sign.charCodeAt(0));
@@ -37,17 +38,16 @@ function openShelf(shelfKey) {
   const stems = new Map();
   for (let start = 0, last = -1; start < packed.length;) {
     // Every stem here begins with the shelf's name.
-    let key = shelfKey;
-    let at = start + name.length;
-    for (; at < packed.length; at += 1) {
-      const code = packed.charCodeAt(at);
+    let end = start + name.length;
+    for (; end < packed.length; end += 1) {
+      const code = packed.charCodeAt(end);
       if (code === SPACE || code === COLON || code === EQUALS) break;
-      key = keyWith(key, code);
     }
+    const key = keyOf(packed, start + name.length, end, shelfKey);
     // Rows with one key stand together.
     if (key !== last) stems.set(key, start);
     last = key;
-    start = packed.indexOf(' ', at) + 1 || packed.length;
+    start = packed.indexOf(' ', end) + 1 || packed.length;
   }
   const corrected = (corrections ??= fileCorrections()).get(shelfKey) ?? NONE;
   for (const row of corrected) if (!stems.has(row.key)) stems.set(row.key, packed.length);

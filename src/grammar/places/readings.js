@@ -1,11 +1,10 @@
 // Listed places for the analyser. These readings also have `place`, and `meaning`, its English.
 
 import { readAs } from '../analyser/readAs.js';
+import { keyOf, lettersOf } from '../keys.js';
 import { PLACE_GRID } from '../nouns/cases.js';
 import { nominalFrom } from '../nouns/nominal.js';
-import { keyOf, SHELF_LETTERS, shelfKeyOf } from '../nouns/shelves.js';
-import { lengthen } from '../nouns/stems.js';
-import { withoutAccents } from '../text.js';
+import { SHELF_LETTERS, shelfKeyOf } from '../nouns/shelves.js';
 import { boundStemOf, placeAdjective, placeNominal } from './forms.js';
 import { allPlaces } from './listed.js';
 
@@ -14,23 +13,19 @@ const DIRECTION_MEANINGS = ['in', 'to', 'from'];
 
 const NONE = [];
 
-const lowerCase = (text) => text.toLowerCase();
-const plain = (text) => withoutAccents(text.toLowerCase());
-
-/** Every way that the place's forms begin: Kassa, Kassá-, kassai; Szigethalm-. */
-const startsOf = (place) => ({
-  name: [place.name, lengthen(place.name), boundStemOf(place.name) ?? place.name],
-  adjective: [placeAdjective(place)],
-});
-
-const initialOf = (text) => keyOf(text, 0, 1);
+/** The ways that a place's forms begin, accents aside: Kassa, kassai; Szigethalm-. */
+const startsOf = (place) => [
+  place.name,
+  boundStemOf(place.name) ?? place.name,
+  placeAdjective(place),
+];
 
 let byInitial;
 
 function groupByInitial() {
   const groups = new Map();
   for (const place of allPlaces()) {
-    const initial = initialOf(place.name);
+    const initial = keyOf(place.name, 0, 1);
     if (groups.has(initial)) groups.get(initial).places.push(place);
     else groups.set(initial, { places: [place], shelves: null });
   }
@@ -40,39 +35,34 @@ function groupByInitial() {
 /** The places by the key of their first letters. A shelf is unpacked when first opened. */
 function shelvePlaces(places) {
   const byStart = new Map();
-  const shelve = (text, place) => {
-    const start = shelfKeyOf(text);
-    if (!byStart.has(start)) byStart.set(start, { places: new Set(), exact: null, blind: null });
-    byStart.get(start).places.add(place);
-  };
   for (const place of places) {
-    // Only a short name's forms can begin in more than one way: Ada, Adán; Eger, egri.
+    // Only a short name's forms can begin in more than one way: Eger, egri.
     const isShort = place.name.length <= SHELF_LETTERS + 1;
-    for (const text of isShort ? Object.values(startsOf(place)).flat() : [place.name])
-      shelve(text, place);
+    for (const text of isShort ? startsOf(place) : [place.name]) {
+      const start = shelfKeyOf(text);
+      if (!byStart.has(start)) byStart.set(start, { places: new Set(), entries: null });
+      byStart.get(start).places.add(place);
+    }
   }
   return byStart;
 }
 
-function entryFor(place, spelt) {
-  const { name, adjective } = startsOf(place);
-  return {
-    place,
-    adjective: adjective[0],
-    stems: [...new Set(name.map(spelt))],
-    start: spelt(adjective[0]),
-    nominal: null,
-    asAdjective: null,
-  };
+function entryFor(place) {
+  const [name, bound, adjective] = startsOf(place).map((text) => ({
+    text,
+    end: text.length,
+    key: keyOf(text),
+  }));
+  return { place, name, bound, adjective, nominal: null, asAdjective: null };
 }
 
-/** The places whose forms may begin as the word does. */
-function entriesLike(word, blind) {
-  const group = (byInitial ??= groupByInitial()).get(initialOf(word));
-  const shelf = group && (group.shelves ??= shelvePlaces(group.places)).get(shelfKeyOf(word));
-  if (!shelf) return NONE;
-  const unpack = (spelt) => [...shelf.places].map((place) => entryFor(place, spelt));
-  return blind ? (shelf.blind ??= unpack(plain)) : (shelf.exact ??= unpack(lowerCase));
+/** The places whose forms may begin as the word with these keys does. */
+function entriesLike(keys) {
+  const group = (byInitial ??= groupByInitial()).get(keys[1]);
+  if (!group) return NONE;
+  group.shelves ??= shelvePlaces(group.places);
+  const shelf = group.shelves.get(keys[Math.min(SHELF_LETTERS, keys.length - 1)]);
+  return shelf ? (shelf.entries ??= [...shelf.places].map(entryFor)) : NONE;
 }
 
 function nameReadings(word, entry, options) {
@@ -93,7 +83,8 @@ function nameReadings(word, entry, options) {
 }
 
 function adjectiveReadings(word, entry, options) {
-  const { place, adjective } = entry;
+  const { place } = entry;
+  const adjective = entry.adjective.text;
   entry.asAdjective ??= nominalFrom(adjective, {
     partOfSpeech: 'adjective',
     comparative: '',
@@ -118,16 +109,21 @@ function adjectiveReadings(word, entry, options) {
   });
 }
 
+const begins = (keys, { end, key }) => end < keys.length && keys[end] === key;
+
 /** Every reading of a word, or of several, as a listed place or its adjective. */
 export function placeReadings(word, options) {
-  const entries = entriesLike(word, options?.blind);
-  if (entries.length === 0) return NONE;
-  const text = options?.blind ? plain(word) : lowerCase(word);
-  const begins = (stem) => text.startsWith(stem);
-  const readings = [];
-  for (const entry of entries) {
-    if (entry.stems.some(begins)) readings.push(...nameReadings(word, entry, options));
-    if (begins(entry.start)) readings.push(...adjectiveReadings(word, entry, options));
+  const { keys } = lettersOf(word);
+  const entries = entriesLike(keys);
+  let readings = NONE;
+  for (let at = 0; at < entries.length; at += 1) {
+    const entry = entries[at];
+    if (begins(keys, entry.name) || begins(keys, entry.bound)) {
+      readings = readings.concat(nameReadings(word, entry, options));
+    }
+    if (begins(keys, entry.adjective)) {
+      readings = readings.concat(adjectiveReadings(word, entry, options));
+    }
   }
   return readings;
 }

@@ -1,7 +1,7 @@
 // The verbs that have a given stem: listed ones, and those that a prefix or a suffix makes of them.
 
+import { KEY_BASE, keyOf } from '../keys.js';
 import { isListed } from './entries.js';
-import { codeAt, keyOf } from './letterCodes.js';
 import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
 import { recentCache } from './recentCache.js';
@@ -11,7 +11,8 @@ import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';
 
 const NONE = [];
 const POTENTIAL_SPELLINGS = /.h[ae]t$/;
-const [T, D] = [codeAt('t', 0), codeAt('d', 0)];
+// Every suffix ends in one of these, accents aside.
+const [AT, ET, OD] = ['at', 'et', 'od'].map((end) => keyOf(end));
 
 const kept = recentCache(12000);
 
@@ -67,15 +68,18 @@ function findVerbs(prefix, stem) {
 
 const mayHaveSuffix = (stem) => POTENTIAL_SPELLINGS.test(stem) || stemsUnderSuffix(stem).length > 0;
 
-/**
- * The verbs with this prefix ('' for none) that may have a stem, accents aside. The stem is a
- * stretch of the text, and then whatever a tail has `lost` of it.
- */
-export function verbsByStem(prefix, text, from = 0, to = text.length, lost = '') {
-  const isFiled = isStem(keyOf(lost, 0, lost.length, keyOf(text, from, to)));
-  const last = lost ? codeAt(lost, lost.length - 1) : codeAt(text, to - 1);
-  if (!isFiled && last !== T && last !== D) return NONE;
-  const stem = text.slice(from, to) + lost;
-  if (!isFiled && !mayHaveSuffix(stem)) return NONE;
+/** The quick test that most guesses fail, for letters up to `end` with this key, and then `lost`. */
+export function mayBeStem(key, codes, end, lost) {
+  if (isStem(lost ? keyOf(lost, 0, lost.length, key) : key)) return true;
+  if (lost.length > 1 || end < 2) return false;
+  const lastTwo = lost
+    ? keyOf(lost, 0, 1, codes[end - 1])
+    : codes[end - 2] * KEY_BASE + codes[end - 1];
+  return lastTwo === AT || lastTwo === ET || lastTwo === OD;
+}
+
+/** The verbs with this prefix ('' for none) that may have a stem, accents aside. */
+export function verbsByStem(prefix, stem) {
+  if (!isStem(keyOf(stem)) && !mayHaveSuffix(stem)) return NONE;
   return kept(prefix ? `${prefix} ${stem}` : stem, () => findVerbs(prefix, stem));
 }

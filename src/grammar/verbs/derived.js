@@ -10,7 +10,7 @@ import { withoutIk } from './shape.js';
 function verbWithSuffix(key) {
   const stem = withoutIk(key.split('#')[0]);
   return prefixesStarting(stem)
-    .flatMap((prefix) => verbsByStem(prefix, stem, prefix.length))
+    .flatMap((prefix) => verbsByStem(prefix, stem.slice(prefix.length)))
     .filter((verb) => verb.id === key || verb.key === key)
     .sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
 }

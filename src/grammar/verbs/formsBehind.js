@@ -1,55 +1,69 @@
 // From a word to the forms that spell it. Its tail proposes cells and its stem verbs, and the
-// engine confirms each by generating that one cell.
+// engine confirms each by generating that one cell. The loops are counted, because an interpreter
+// makes an iterator for each "of", and every word comes here.
 
 import { coreOf, textOf } from '../form.js';
+import { keyOf, keysFrom, lettersOf } from '../keys.js';
+import { BRANCH } from '../letterTree.js';
 import { withoutAccents } from '../text.js';
-import { verbsByStem } from './byStem.js';
+import { mayBeStem, verbsByStem } from './byStem.js';
 import { allForms } from './conjugate.js';
-import { codeAt, keyOf } from './letterCodes.js';
 import { prefixesStarting } from './prefixSpellings.js';
 import { inTableOrder, tailTrees } from './tails.js';
 
-const spellsBlindly = (word, text) =>
-  keyOf(word, 0, text.length) === keyOf(text) &&
-  withoutAccents(word).startsWith(withoutAccents(text));
+const spellsBlindly = ({ word, keys }, text) =>
+  keys[text.length] === keyOf(text) && withoutAccents(word).startsWith(withoutAccents(text));
+
+const isFound = (found, verb, cell, text) =>
+  found.some((hit) => hit.cell === cell && hit.text === text && hit.verb.key === verb.key);
 
 /** Adds { verb, cell, form, text } if the verb has the word, as far as `end`, in the cell. */
-function confirm({ word, blind, loosePrefix, found }, end, verb, cell) {
-  for (const form of allForms(verb, cell)) {
+function confirm(search, end, verb, cell) {
+  const { word, blind, loosePrefix, found } = search;
+  const forms = allForms(verb, cell);
+  for (let at = 0; at < forms.length; at += 1) {
+    const form = forms[at];
     const text = loosePrefix ? coreOf(form) : textOf(form);
     if (text.length !== end) continue;
-    if (!word.startsWith(text) && !(blind && spellsBlindly(word, text))) continue;
-    const isSame = (hit) => hit.cell === cell && hit.text === text && hit.verb.key === verb.key;
-    if (!found.some(isSame)) found.push({ verb, cell, form, text });
+    if (!word.startsWith(text) && !(blind && spellsBlindly(search, text))) continue;
+    if (!isFound(found, verb, cell, text)) found.push({ verb, cell, form, text });
   }
 }
 
 function tryTail(search, end, { text, lost, cells }) {
-  const { word, blind, loosePrefix, prefixes } = search;
+  const { word, codes, starts } = search;
   const cut = end - text.length;
-  if (!blind && !word.startsWith(text, cut)) return;
-  for (let each = 0; each < prefixes.length; each += 1) {
-    const start = loosePrefix ? 0 : prefixes[each].length;
-    if (start > cut) continue;
-    const verbs = verbsByStem(prefixes[each], word, start, cut, lost);
-    for (let at = 0; at < verbs.length; at += 1) {
-      for (const cell of cells) search.propose(search, end, verbs[at], cell);
+  for (let each = 0; each < starts.length; each += 1) {
+    const { prefix, at, keys } = starts[each];
+    if (at > cut || !mayBeStem(keys[cut], codes, cut, lost)) continue;
+    if (!search.blind && !word.startsWith(text, cut)) return;
+    const verbs = verbsByStem(prefix, word.slice(at, cut) + lost);
+    for (let verb = 0; verb < verbs.length; verb += 1) {
+      for (let cell = 0; cell < cells.length; cell += 1) {
+        search.propose(search, end, verbs[verb], cells[cell]);
+      }
     }
   }
 }
 
-// Counted loops, because an interpreter makes an iterator for each "of", and every word comes here.
 function tryTails(search, end, tree) {
-  let node = tree;
-  for (let at = end - 1; node; at -= 1) {
+  for (let at = end - 1, node = tree; node; at -= 1) {
     for (let each = 0; each < node.filed.length; each += 1) tryTail(search, end, node.filed[each]);
-    node = node.next[codeAt(search.word, at)];
+    node = at < 0 ? null : node.next[search.codes[at] & BRANCH];
   }
 }
 
-function searchFor(word, { blind = false, loosePrefix = null } = {}) {
+/** `starts` are the places where a stem may start, each with its prefix and its stretches' keys. */
+function searchFor(word, options, propose = confirm) {
+  const { codes, keys } = lettersOf(word);
+  const loosePrefix = options?.loosePrefix;
   const prefixes = loosePrefix ? [loosePrefix] : prefixesStarting(word);
-  return { word, blind, loosePrefix, prefixes, propose: confirm, found: [] };
+  const starts = [];
+  for (let each = 0; each < prefixes.length; each += 1) {
+    const at = loosePrefix ? 0 : prefixes[each].length;
+    starts.push({ prefix: prefixes[each], at, keys: at === 0 ? keys : keysFrom(codes, at) });
+  }
+  return { word, codes, keys, blind: !!options?.blind, loosePrefix, starts, propose, found: [] };
 }
 
 /**
@@ -66,7 +80,7 @@ export function formsBehind(word, options) {
 export function proposalsFor(word) {
   const propose = ({ found }, _, verb, cell) =>
     found.some((each) => each.verb === verb && each.cell === cell) || found.push({ verb, cell });
-  const search = { ...searchFor(word, { blind: true }), propose };
+  const search = searchFor(word, { blind: true }, propose);
   tryTails(search, word.length, tailTrees().forms);
   return search.found;
 }
@@ -75,6 +89,8 @@ export function proposalsFor(word) {
 export function wordsBeginning(word, options) {
   const search = searchFor(word, options);
   const { words } = tailTrees();
-  for (let end = word.length; end > 2; end -= 1) tryTails(search, end, words);
+  for (let end = word.length; end > 2; end -= 1) {
+    if (words.next[search.codes[end - 1] & BRANCH]) tryTails(search, end, words);
+  }
   return search.found;
 }

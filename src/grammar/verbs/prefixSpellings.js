@@ -1,32 +1,22 @@
 // Prefixes, looked up without their accents.
 
 import { OUTER_PREFIXES } from '../../content/verbs/prefixes.js';
+import { lettersOf } from '../keys.js';
+import { filedAlong, filedUnder, newNode } from '../letterTree.js';
 import { withoutAccents } from '../text.js';
 import { allPrefixes } from './entries.js';
-import { codeAt, newNode, nodeAfter } from './letterCodes.js';
 
 let tree;
 
 function buildTree() {
   const root = newNode();
-  for (const prefix of allPrefixes()) {
-    let node = root;
-    for (let at = 0; at < prefix.length; at += 1) node = nodeAfter(node, codeAt(prefix, at));
-    node.filed.push(prefix);
-  }
+  for (const prefix of allPrefixes()) filedUnder(root, prefix).push(prefix);
   return root;
 }
 
 /** The prefixes that a word may have from this place on, the shortest first. */
-export function prefixesAt(word, start = 0) {
-  const found = [];
-  let node = (tree ??= buildTree());
-  for (let at = start; node; at += 1) {
-    for (let each = 0; each < node.filed.length; each += 1) found.push(node.filed[each]);
-    node = node.next[codeAt(word, at)];
-  }
-  return found;
-}
+export const prefixesAt = (word, start = 0) =>
+  filedAlong((tree ??= buildTree()), lettersOf(word).codes, start);
 
 /** The prefixes with which a word may begin, double ones too (újra·be-, meg-meg-), and '' for none. */
 export function prefixesStarting(word) {

@@ -1,8 +1,8 @@
 // The lexicon's verbs by their stems, without prefix or accents: érez under erez and erz.
 
 import { createKeyIndex } from '../keyIndex.js';
+import { keyOf } from '../keys.js';
 import { allEntries } from './entries.js';
-import { keyOf } from './letterCodes.js';
 import { classOf, mayChangeStem } from './shape.js';
 
 let index;
@@ -39,4 +39,4 @@ export const idsByStem = (key) =>
   (index ??= buildIndex())
     .all(key)
     .map((at) => index.ids[at])
-    .filter((id, at, ids) => id !== ids[at - 1]);
+    .filter((id, at, ids) => at === 0 || id !== ids[at - 1]);

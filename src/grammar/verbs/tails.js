@@ -2,10 +2,10 @@
 // the tail "ssen" where the stem had "t". So no ending or sound rule is written a second time.
 
 import { coreOf } from '../form.js';
+import { filedUnder, newNode } from '../letterTree.js';
 import { HARMONIES } from '../sounds.js';
 import { ALL_CELLS, cellKey, ONE_WORD_CELLS, PARTICIPLES, WORD_CELLS } from './cells.js';
 import { allEntries } from './entries.js';
-import { codeAt, newNode, nodeAfter } from './letterCodes.js';
 import { entryVerb } from './lexicon.js';
 import { classOf } from './shape.js';
 import { inflect } from './tenses.js';
@@ -53,10 +53,9 @@ function eachExample(visit) {
 
 /** Files a tail under its letters, the last one first. */
 function file(root, text, lost, cell) {
-  let node = root;
-  for (let at = text.length - 1; at >= 0; at -= 1) node = nodeAfter(node, codeAt(text, at));
-  let tail = node.filed.find((each) => each.text === text && each.lost === lost);
-  if (!tail) node.filed.push((tail = { text, lost, cells: [] }));
+  const tails = filedUnder(root, text, -1);
+  let tail = tails.find((each) => each.text === text && each.lost === lost);
+  if (!tail) tails.push((tail = { text, lost, cells: [] }));
   if (!tail.cells.includes(cell)) tail.cells.push(cell);
 }
 

@@ -2,8 +2,8 @@
 
 import FILES from '../../content/dictionary/index.js';
 import { createKeyIndex } from '../../grammar/keyIndex.js';
+import { keyOf } from '../../grammar/keys.js';
 import { withoutTag } from '../../grammar/nouns/nominal.js';
-import { keyOf } from '../../grammar/nouns/shelves.js';
 import { normalise } from '../../grammar/text.js';
 import { parseLine, withoutMarks } from './line.js';
 

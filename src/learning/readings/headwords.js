@@ -2,9 +2,9 @@
 
 import { analyse } from '../../grammar/analyser/index.js';
 import { compoundBehind, nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
+import { keyOf } from '../../grammar/keys.js';
 import { isDeclined, isListed, listedWords } from '../../grammar/nouns/lexicon.js';
 import { asPartOfSpeech, nominalFrom } from '../../grammar/nouns/nominal.js';
-import { keyOf } from '../../grammar/nouns/shelves.js';
 import { allLemmas, entriesByKey, rankByKey } from '../dictionary/entries.js';
 
 const NONE = [];
