@@ -47,8 +47,19 @@ test('a prefix laid right before its verb is right where the two are one word', 
   });
 });
 
+test.each([
+  ['csukd-be', 'csukd|az ajtót|be'],
+  ['haza-kell', 'most|mennem|kell|haza'],
+  ['ki-kell', 'az űrlapot|kell|ki|tölteni'],
+  ['meg-fogom', 'holnap|a levelet|fogom|meg|írni'],
+  ['nem-tudom-mikor', 'a vonat|nem|tudom|hogy|mikor|indul'],
+])('a less usual order that means the prompt is right: %s', (name, tiles) => {
+  const question = questions.find(({ id }) => id === `order:${name}`);
+  expect(build.grade(question, tiles.split('|')).correct).toBe(true);
+});
+
 test('every right order has the same words, a joined prefix apart', () => {
-  const parted = (text) => comparable(text).replace(/(^| )(meg|haza)(?=\S)/g, '$1$2 ');
+  const parted = (text) => comparable(text).replace(/(^| )(meg|haza|ki)(?=\S)/g, '$1$2 ');
   const words = (text) => parted(text).split(' ').sort().join(' ');
   const odd = questions.flatMap(({ answer, accepted }) =>
     accepted.filter((order) => words(order) !== words(answer)),

@@ -1,3 +1,4 @@
+import { lettersOf } from '../../grammar/alphabet.js';
 import { hasGap } from '../questions/question.js';
 import { diagnose } from './diagnosis.js';
 import { rightForms, shownForms } from './forms.js';
@@ -28,15 +29,31 @@ function isOtherWordFor(text, question, rights) {
   return headwordsOf(text).some((word) => rights.includes(word) || isSynonym(word, question));
 }
 
+const SENTENCE = /^\p{Lu}\S* \S+( |[.!?]$)/u;
+
+/** A sentence has many right wordings and orders, and its initials say which is meant: H… v… a p…? */
+const initialsOf = (sentence) =>
+  sentence.replace(
+    /\p{L}[\p{L}-]+\.?/gu,
+    (word) => `${word.slice(0, lettersOf(word.toLowerCase())[0].length)}…`,
+  );
+
+function cueFor(question) {
+  const { verb, noun } = question.asks ?? {};
+  if (hasGap(question)) return verb?.id.split('#')[0] ?? noun?.lemma;
+  const isSentence = question.promptLanguage === 'en' && SENTENCE.test(question.answer);
+  return isSentence ? initialsOf(question.answer) : undefined;
+}
+
 /** The response is the text typed, which is empty if the learner does not know. */
 export const type = {
   suits: canType,
 
-  prepare(question) {
-    const { verb, noun } = question.asks ?? {};
-    const lemma = hasGap(question) ? (verb?.id.split('#')[0] ?? noun?.lemma) : undefined;
-    return { ...question, instruction: instructionFor(question), cue: question.cue ?? lemma };
-  },
+  prepare: (question) => ({
+    ...question,
+    instruction: instructionFor(question),
+    cue: question.cue ?? cueFor(question),
+  }),
 
   grade(question, response) {
     const text = comparable(response);

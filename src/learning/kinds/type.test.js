@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { knownNoun, nounCell, nounForms } from '../../grammar/nouns/index.js';
 import { formsOf, knownVerb } from '../../grammar/verbs/index.js';
+import { itemForKey } from '../questions/fromKey.js';
 import { makeQuestion } from '../questions/question.js';
 import { DRILL_TOPICS, LEVELS } from '../questions/topics.js';
 import { pick, seededRandom } from '../random.js';
@@ -98,6 +99,18 @@ test.each([
   expect(type.grade(translating(prompt, answer), typed).correct).toBe(correct);
 });
 
+test.each([
+  ['Hol van a pályaudvar?', 'H… v… a p…?'],
+  ['Köszönöm szépen.', 'K… sz…'],
+  ['Kérem, beszéljen lassabban!', 'K…, b… l…!'],
+  ['Szeretek a Duna-parton sétálni', 'Sz… a D… s…'],
+  ['Európai Unió', undefined],
+  ['ennek a háznak', undefined],
+  ['Szia!', undefined],
+])('initials say which of a sentence’s wordings is meant: %s', (answer, cue) => {
+  expect(type.prepare(translating('…', answer)).cue).toBe(cue);
+});
+
 test('a slip in another right form is compared with that form', () => {
   const question = asking('kér imperative indefinite 2sg');
   expect(type.grade(question, 'kérjel')).toMatchObject({
@@ -105,6 +118,17 @@ test('a slip in another right form is compared with that form', () => {
     expected: 'kérjél',
   });
 });
+
+test.each([
+  ['prefix:kitölt:auxiliary', 'kell kitölteni', false],
+  ['prefix:megtanul:auxiliary', 'szeretnék megtanulni', true],
+  ['prefix:elad:auxiliary', 'akarja eladni', true],
+])(
+  'a prefix stays on its infinitive only where that is plain Hungarian: %s',
+  (key, typed, correct) => {
+    expect(type.grade(itemForKey(key).build(seededRandom(1)), typed).correct).toBe(correct);
+  },
+);
 
 test('only the differing letters are marked, and a text keeps its capitals', () => {
   const marked = (text, other) =>

@@ -105,9 +105,11 @@ function sentenceQuestion(sentence, { focus, ...fields }, random) {
   const phrases = (choice) =>
     formsOf(verb, choice).map((form) => ORDERS[choice.order][0](choice.prefix, form, infinitive));
   const [answer, ...accepted] = phrases(right);
-  if (auxiliary) accepted.push(`${formsOf(verb, right)[0]} ${prefix}${infinitive}`);
+  // Akarom megnézni is never offered as wrong, but only szeretném megnézni opens a plain sentence.
+  const joined = auxiliary ? [`${formsOf(verb, right)[0]} ${prefix}${infinitive}`] : [];
+  if (auxiliary === 'szeret' || !sentence.hu.startsWith('___')) accepted.push(...joined);
   const rivals = {
-    rights: accepted,
+    rights: [...accepted, ...joined],
     changes: [
       ...others.map((other) => ({ prefix: other })),
       ...(focus === 'wordOrder' ? wrongOrders.map((other) => ({ order: other })) : []),
