@@ -1,3 +1,5 @@
+import { isLessonRun } from '../learning/courseIds.js';
+
 /** Counts what a learner knows a backup by, from its records. */
 export function createTally() {
   const counts = { word: 0, flashcard: 0, attempt: 0, storyFact: 0, storyRewrite: 0 };
@@ -8,8 +10,7 @@ export function createTally() {
       if (type in counts && !record.deleted) counts[type]++;
       if (type !== 'session' || !record.passed) return;
       days.add(record.activeDate);
-      // A unit's test is stored as a lesson, under an id with a colon.
-      if (record.kind === 'lesson' && !record.topicId.includes(':')) lessons.add(record.topicId);
+      if (isLessonRun(record)) lessons.add(record.topicId);
     },
     totals: () => ({
       words: counts.word,

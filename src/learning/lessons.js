@@ -1,13 +1,10 @@
 // The course, and how far a learner has come in it. `scores` is what readLessonScores gives.
 
 import { FIRST_RELEASE_ORDER, LESSONS, UNITS } from '../content/lessons/index.js';
+import { placementTopicId, testTopicId } from './courseIds.js';
 import { writtenQuestion } from './questions/written.js';
 
 const LEVELS = { A1: 1, A2: 2, B1: 3 };
-
-// A unit's test and a placement are stored as runs of a lesson with these ids.
-export const testTopicId = (unitId) => `unit:${unitId}`;
-export const placementTopicId = (unitId) => `placement:${unitId}`;
 
 const questionId = (lesson, question) => `lesson:${lesson.id}:${question.id}`;
 const unitOf = (lesson) => UNITS.find(({ lessons }) => lessons.includes(lesson));

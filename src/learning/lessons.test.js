@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import FIRST_RELEASE_IDS from '../../test/course/firstReleaseIds.json' with { type: 'json' };
+import { placementTopicId, testTopicId } from './courseIds.js';
 import {
   allUnits,
   lessonAfter,
@@ -7,8 +8,6 @@ import {
   lessonQuestions,
   lessonsWithStatus,
   nextLesson,
-  placementTopicId,
-  testTopicId,
 } from './lessons.js';
 
 const IDS = lessonsWithStatus({}).map((lesson) => lesson.id);

@@ -1,5 +1,6 @@
 import { drawLesson, drawTest } from '../learning/courseRuns.js';
-import { lessonById, testTopicId, unitById } from '../learning/lessons.js';
+import { testTopicId } from '../learning/courseIds.js';
+import { lessonById, unitById } from '../learning/lessons.js';
 import { readWeights } from '../storage/attempts.js';
 import { courseSession } from '../storage/sessions.js';
 

@@ -3,13 +3,8 @@ import { playSession } from '../../test/history.js';
 import { databaseOf } from '../../test/releases.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
 import { syncAll, twoPhones } from '../../test/syncing.js';
-import {
-  lessonsWithStatus,
-  nextLesson,
-  placedUnit,
-  placementTopicId,
-  unitById,
-} from '../learning/lessons.js';
+import { placementTopicId } from '../learning/courseIds.js';
+import { lessonsWithStatus, nextLesson, placedUnit, unitById } from '../learning/lessons.js';
 import { seededRandom } from '../learning/random.js';
 import { finishSession, readLessonScores, readStreak, savePlacement } from '../storage/sessions.js';
 import { readAllLines } from '../sync/restore.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { tallyOf } from '../learning/drillRun.js';
 import { grade, prepareQuestions } from '../learning/kinds/index.js';
 import { BLANK } from '../learning/kinds/type.js';
-import { placementTopicId } from '../learning/lessons.js';
+import { placementTopicId } from '../learning/courseIds.js';
 import { MOST_QUESTIONS, nextPlacementQuestion, placementOf } from '../learning/placement.js';
 import { savePlacement } from '../storage/sessions.js';
 import { useSave } from './useStored.js';
