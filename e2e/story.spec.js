@@ -56,7 +56,7 @@ test('a story is typed, survives a reload, becomes a CV, and never leaves the de
 
   await page.goto('/#/cv');
   await expect(
-    page.getByText(/^Alulírott Okafor Chidi 1988\. február 1-jén születtem/),
+    page.getByText(/^Alulírott Okafor Chidi 1988\. február 1-\u2060jén születtem/),
   ).toBeVisible();
   await inspect(page, 'cv');
   await press(page, 'All', 'radio');

@@ -6,7 +6,10 @@ import Tap from './Tap.js';
 const HALVES = [[...'áéíóö'], [...'őúüű']];
 const KEY_GAP = 2;
 
-/** The accented vowels, in one row where nine full-size keys fit and otherwise in two. With `isOneRow` they narrow instead, as a keyboard's do. */
+/**
+ * The accented vowels, in one row where nine full-size keys fit and otherwise in two. With
+ * `isOneRow` they narrow instead, as a keyboard's do.
+ */
 export default function AccentKeys({ onKey, isOneRow }) {
   const styles = useStyles();
   return (

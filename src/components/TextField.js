@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { TextInput, View } from 'react-native';
 import { fieldBox, themedStyles, typography, useColors } from '../theme.js';
 import AccentKeys from './AccentKeys.js';
-import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
+import Labelled from './Labelled.js';
 import { useCaret } from './useCaret.js';
 
 /**
@@ -35,49 +35,42 @@ export default function TextField({
 
   return (
     <View style={styles.field}>
-      {!search && !isCompact && (
-        <AppText aria-hidden variant="label" color="heading">
-          {label}
-        </AppText>
-      )}
-      <View>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint={search ? 'search' : undefined}
-          placeholderTextColor={colors.mutedText}
-          style={[
-            styles.input,
-            search && styles.searchInput,
-            action && styles.clearOfAction,
-            error && styles.invalid,
-          ]}
-          {...inputProps}
-          {...props}
-        />
-        {search && (
-          <View style={[styles.overlay, styles.lens]}>
-            <Icon name="search" size={20} />
-          </View>
-        )}
-        {search && value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label="Clear"
-            onPress={() => inputProps.onChangeText('')}
-            style={[styles.overlay, styles.clear]}
+      <Labelled label={!search && !isCompact && label} error={error}>
+        {' '}
+        <View>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint={search ? 'search' : undefined}
+            placeholderTextColor={colors.mutedText}
+            style={[
+              styles.input,
+              search && styles.searchInput,
+              action && styles.clearOfAction,
+              error && styles.invalid,
+            ]}
+            {...inputProps}
+            {...props}
           />
-        )}
-        {action && <View style={[styles.overlay, styles.clear]}>{action}</View>}
-      </View>
-      {Boolean(error) && (
-        <AppText role="alert" variant="small" color="wrong" style={styles.error}>
-          {error}
-        </AppText>
-      )}
+          {search && (
+            <View style={[styles.overlay, styles.lens]}>
+              <Icon name="search" size={20} />
+            </View>
+          )}
+          {search && value !== '' && (
+            <IconButton
+              icon="close-circle"
+              label="Clear"
+              onPress={() => inputProps.onChangeText('')}
+              style={[styles.overlay, styles.clear]}
+            />
+          )}
+          {action && <View style={[styles.overlay, styles.clear]}>{action}</View>}
+        </View>
+      </Labelled>
       {accents && <AccentKeys onKey={insert} isOneRow={isCompact} />}
     </View>
   );
@@ -92,5 +85,4 @@ const useStyles = themedStyles((colors) => ({
   overlay: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   lens: { left: 12, pointerEvents: 'none' },
   clear: { right: 0 },
-  error: { fontWeight: 'bold' },
 }));

@@ -21,6 +21,7 @@ export const spokenText = (markedText) =>
 
 /** A word joiner keeps a line from breaking between a suffix and its hyphen: -ban. */
 export const keepSuffixesWhole = (text) => text.replace(/(^|[\s/(])-(?=\S)/g, '$1-\u2060');
+
 /** The Owl's line or a cheer, if there is one, for an English voice. */
 export const spokenLine = (line) =>
   line ? (line.meaning ?? `The Owl says: ${spokenText(line.text)}`) : '';

@@ -37,6 +37,7 @@ function bundledPool() {
   }
   return pool;
 }
+
 // A learner's meaning is shown inside marked text, and their word is played only if it is a real one.
 const playable = (words) =>
   words

@@ -3,6 +3,7 @@ import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display
 import { GAP } from '../../theme.js';
 import AppText from '../AppText.js';
 import { keepSuffixesWhole } from '../markedText.js';
+import Title from '../Title.js';
 import WrongForm from '../WrongForm.js';
 import HungarianSpan from './HungarianSpan.js';
 import Table from './Table.js';
@@ -26,11 +27,7 @@ const list = (node, items) => (
 // The marks mean what they do in RichText: *Hungarian*, **bold** and ~~a wrong form~~.
 const RULES = {
   body: (_, blocks) => <View style={styles.body}>{blocks}</View>,
-  heading2: (node, words) => (
-    <AppText key={node.key} role="heading" aria-level={2} variant="heading" color="heading">
-      {words}
-    </AppText>
-  ),
+  heading2: (node, words) => <Title key={node.key}>{words}</Title>,
   paragraph: (node, words) => <AppText key={node.key}>{words}</AppText>,
   bullet_list: list,
   ordered_list: list,

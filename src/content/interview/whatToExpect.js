@@ -1,7 +1,10 @@
+export const UNCHECKED =
+  'No native speaker has checked these sentences. If you know one, ask them to.';
+
 export const PLAIN_STATEMENTS = [
   'There is no official list of questions. Ours are the kind that applicants report.',
   'Practice differs between offices, and between officials.',
-  'No native speaker has checked these sentences. If you know one, ask them to.',
+  UNCHECKED,
 ];
 
 export const WHAT_TO_EXPECT = `

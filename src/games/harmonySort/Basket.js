@@ -2,7 +2,7 @@ import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Tap from '../../components/Tap.js';
 import { GAP, RADIUS, shadow, themedStyles, useColors } from '../../theme.js';
-import { ON_BOARD } from '../parts/board.js';
+import { ON_BOARD, VERDICT_LOOKS } from '../parts/board.js';
 import { pop } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 
@@ -12,16 +12,11 @@ const BASKETS = {
   rounded: { name: 'Rounded', vowels: 'ö ő ü ű', tone: 'banner' },
 };
 
-const MARKS = {
-  right: { icon: 'checkmark-circle', tone: 'rightTile', ink: 'right' },
-  wrong: { icon: 'close-circle', tone: 'wrongTile', ink: 'wrong' },
-};
-
 /** It bounces for each new `lastCatch`. After a miss, `mark` is right or wrong. */
 export default function Basket({ harmony, mark, lastCatch, isAimedAt, ...props }) {
   const colors = useColors();
   const styles = useStyles();
-  const look = { ...BASKETS[harmony], ...MARKS[mark] };
+  const look = { ...BASKETS[harmony], ...VERDICT_LOOKS[mark] };
   const { name, vowels, tone, icon = 'basket', ink = 'onFill' } = look;
   return (
     <Tap

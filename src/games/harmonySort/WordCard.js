@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Hungarian from '../../components/Hungarian.js';
-
 import { GAP, SHEET_RADIUS } from '../../theme.js';
 import { clamp, ON_BOARD, useBoardFontSize, useSpareHeight } from '../parts/board.js';
 
@@ -34,7 +33,6 @@ export default function WordCard({ word }) {
 const styles = StyleSheet.create({
   card: {
     width: WIDTH,
-
     justifyContent: 'center',
     gap: 4,
     padding: GAP,

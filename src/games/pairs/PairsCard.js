@@ -2,10 +2,9 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-
 import Tap from '../../components/Tap.js';
 import { RADIUS, shadow, themedStyles, useColors } from '../../theme.js';
-import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
+import { ON_BOARD, useBoardFontSize, VERDICT_LOOKS } from '../parts/board.js';
 import { flip } from '../parts/effects.js';
 import Motion from '../parts/Motion.js';
 
@@ -16,8 +15,8 @@ const BACKS = {
 
 const FACES = {
   up: { tone: 'card' },
-  matched: { tone: 'rightTile', icon: 'checkmark-circle', ink: 'right' },
-  missed: { tone: 'wrongTile', icon: 'close-circle', ink: 'wrong' },
+  matched: VERDICT_LOOKS.right,
+  missed: VERDICT_LOOKS.wrong,
 };
 
 /** `face` is down, up, matched or missed. */

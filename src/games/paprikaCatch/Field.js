@@ -4,7 +4,6 @@ import { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
 import { useColumnWidth } from '../../components/layout.js';
 import Tap from '../../components/Tap.js';
-
 import { useReduceMotion } from '../../state/DeviceProvider.js';
 import { RADIUS, themedStyles } from '../../theme.js';
 import { clamp } from '../parts/board.js';

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Hungarian from '../../components/Hungarian.js';
 import Icon from '../../components/Icon.js';
-
 import { shadow, themedStyles, useColors } from '../../theme.js';
 import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 

@@ -10,11 +10,7 @@ import { LIVES, playPaprikaCatch, startPaprikaCatch } from './rules.js';
 function verdictOn({ last }, wave, isTimed) {
   if (last?.isRight)
     return { kind: 'right', text: `**Caught, +${last.points}:** *${wave.answer}*.` };
-  if (last)
-    return {
-      kind: 'wrong',
-      text: `**Too hot!** It is *${wave.answer}*.`,
-    };
+  if (last) return { kind: 'wrong', text: `**Too hot!** It is *${wave.answer}*.` };
   return {
     text: isTimed
       ? 'Tap the right paprika, or slide the basket under it.'

@@ -9,12 +9,12 @@ import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
 import { moveKeyboardTo } from '../../device/focus';
 import { GAP } from '../../theme.js';
+import { VERDICT_LOOKS } from './board.js';
 import Commentary from './Commentary.js';
 
 const KINDS = {
-  right: { tone: 'rightTile', icon: 'checkmark-circle', color: 'right' },
-  wrong: { tone: 'wrongTile', icon: 'close-circle', color: 'wrong' },
-  hint: { tone: 'sheet', icon: 'bulb-outline', color: 'heading' },
+  ...VERDICT_LOOKS,
+  hint: { tone: 'sheet', icon: 'bulb-outline', ink: 'heading' },
 };
 
 /**
@@ -31,7 +31,7 @@ export default function Verdict({
   answers,
   isLast,
 }) {
-  const { tone, icon, color } = KINDS[kind];
+  const { tone, icon, ink } = KINDS[kind];
   const next = useRef(null);
   const isWaiting = Boolean(onNext);
   useEffect(() => {
@@ -43,7 +43,7 @@ export default function Verdict({
     <Card tone={tone} style={styles.card}>
       <Commentary answers={answers} announcement={onNext ? text : `${text} ${upNext}`.trim()} />
       <Row style={styles.line}>
-        <Icon name={icon} size={24} color={color} />
+        <Icon name={icon} size={24} color={ink} />
         <RichText variant="small" maxFontSizeMultiplier={1.5} style={styles.text}>
           {text}
         </RichText>

@@ -5,6 +5,12 @@ import { fittedFontSize } from '../../components/layout.js';
 /** For text on a board, whose cells cannot grow as far as text can. */
 export const ON_BOARD = { maxFontSizeMultiplier: 1.3, selectable: false };
 
+/** How a right and a wrong answer look, wherever a game marks one. */
+export const VERDICT_LOOKS = {
+  right: { tone: 'rightTile', icon: 'checkmark-circle', ink: 'right' },
+  wrong: { tone: 'wrongTile', icon: 'close-circle', ink: 'wrong' },
+};
+
 /** The size at which such text fits a width, once the system has enlarged it. */
 export function useBoardFontSize(text, width, largest) {
   const scale = Math.min(useWindowDimensions().fontScale, ON_BOARD.maxFontSizeMultiplier);

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import AppText from '../../components/AppText.js';
+import HeaderPlace from '../../components/HeaderPlace.js';
 import Page from '../../components/Page.js';
 import { answerEvents } from '../../learning/presentation.js';
 import { useLeaveGuard } from '../../state/useLeaveGuard.js';
@@ -18,24 +18,19 @@ export default function RehearsalScreen({ navigation, route: { params } }) {
   const guard = useLeaveGuard(answers.length > 0 && !run.rewards);
   const presentation = usePresentation([{ type: 'interviewStart' }, ...answerEvents(answers)]);
   const title = titleOf(params);
-  const place = status === 'asking' && `${index + 1} of ${total}`;
+  const isAsking = status === 'asking';
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerRight: () =>
-        place && (
-          <AppText variant="small" color="onFill" maxFontSizeMultiplier={1.3}>
-            {place}
-          </AppText>
-        ),
+      headerRight: () => isAsking && <HeaderPlace index={index} total={total} />,
     });
-  }, [navigation, title, place]);
+  }, [navigation, title, isAsking, index, total]);
 
   return (
     <>
       {status === 'loading' && <Page />}
-      {status === 'asking' && (
+      {isAsking && (
         <TurnPage
           key={index}
           run={run}

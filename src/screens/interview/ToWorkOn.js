@@ -8,9 +8,9 @@ import Title from '../../components/Title.js';
 import { cuesIn } from '../../learning/interview/questions.js';
 import { isOwn } from '../../learning/story/rewrites.js';
 import { useInterview } from '../../state/useInterview.js';
+import ExampleBadge from '../story/ExampleBadge.js';
 import Passage from '../story/Passage.js';
 import Cues from './Cues.js';
-import ExampleNote from './ExampleNote.js';
 import SpokenWording from './SpokenWording.js';
 import { MARK_LABELS, shortestOf } from './wording.js';
 
@@ -23,7 +23,7 @@ function Remedy({ mark, question }) {
       <WordTaps>
         <Passage {...shortestOf(answer)} variant="body" />
       </WordTaps>
-      <ExampleNote answer={answer} />
+      {!isOwn(answer) && <ExampleBadge />}
     </Card>
   );
 }

@@ -13,12 +13,13 @@ import WordTaps from '../../components/tappable/WordTaps.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
 import { startReadingAt } from '../../device/focus';
 import { spokenOf } from '../../learning/story/phrases.js';
+import { isOwn } from '../../learning/story/rewrites.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useRecording } from '../../state/useRecording.js';
 import { useRevealed } from '../drill/useRevealed.js';
+import ExampleBadge from '../story/ExampleBadge.js';
 import OwnAnswer from '../story/OwnAnswer.js';
 import AskedCard from './AskedCard.js';
-import ExampleNote from './ExampleNote.js';
 import MarkButtons from './MarkButtons.js';
 import RecordButtons from './RecordButtons.js';
 import { shortestOf } from './wording.js';
@@ -106,7 +107,7 @@ export default function TurnPage({ run, isCall, presentation }) {
               label="Hear my answer again"
               onPress={sayAnswer}
             />
-            <ExampleNote answer={question.answer} />
+            {!isOwn(question.answer) && <ExampleBadge />}
           </>
         )}
         {isVoiceMissing && (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
+import DateField from '../../components/DateField.js';
 import { dateText } from '../../learning/calendar.js';
 import { readInterviewDate } from '../../learning/plan/aim.js';
 import { useAim } from '../../state/useAim.js';
 import { useToday } from '../../state/useToday.js';
-import DateField from '../story/DateField.js';
 
 const LABEL = 'Interview date';
 

@@ -7,6 +7,7 @@ import { counted } from '../../components/counted.js';
 import Heading from '../../components/Heading.js';
 import Hungarian from '../../components/Hungarian.js';
 import IconButton from '../../components/IconButton.js';
+import KeptHere from '../../components/KeptHere.js';
 import Row from '../../components/Row.js';
 import Tap from '../../components/Tap.js';
 import TextLink from '../../components/TextLink.js';
@@ -54,9 +55,7 @@ export default function PastedTexts({ onOpen }) {
             />
           </Row>
         ))}
-        <AppText variant="small" color="mutedText">
-          Kept on this device and in your own backups.
-        </AppText>
+        <KeptHere color="mutedText" />
         {texts.length > 1 && (
           <Row wrap style={styles.links}>
             <TextLink label="Delete all" onPress={() => setDoomed(texts)} />

@@ -3,11 +3,11 @@ import { Linking } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import SelectField from '../../components/SelectField.js';
+import SwitchRow from '../../components/SwitchRow.js';
 import TextLink from '../../components/TextLink.js';
 import { onForeground } from '../../device/foreground.js';
 import { askToRemind, CAN_REMIND, mayRemind } from '../../device/reminders';
 import { usePreference } from '../../state/usePreference.js';
-import SwitchRow from '../toys/SwitchRow.js';
 
 const HOURS = Array.from({ length: 24 }, (_, value) => ({ value, label: `${value}:00` }));
 

@@ -1,26 +1,27 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
-import Badge from '../../components/Badge.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Choices from '../../components/Choices.js';
 import Hungarian from '../../components/Hungarian.js';
+import Labelled from '../../components/Labelled.js';
 import ListenButton from '../../components/ListenButton.js';
 import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
+import TappableText from '../../components/tappable/TappableText.js';
 import TextLink from '../../components/TextLink.js';
 import Title from '../../components/Title.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
+import { storyCv } from '../../learning/story/cv.js';
 import { CV_TITLE } from '../../learning/story/handout.js';
 import { HIDING, withWordsHidden } from '../../learning/story/hiding.js';
-import { storyCv } from '../../learning/story/index.js';
 import { spokenOf } from '../../learning/story/phrases.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useStory } from '../../state/useStory.js';
 import { useToday } from '../../state/useToday.js';
+import ExampleBadge from './ExampleBadge.js';
 import Handout from './Handout.js';
-import Labelled from './Labelled.js';
 
 function Paragraph({ paragraph, share, hasEnglish }) {
   const { hu, en } = paragraph;
@@ -28,7 +29,15 @@ function Paragraph({ paragraph, share, hasEnglish }) {
   return (
     <Row style={styles.paragraph}>
       <View style={styles.words}>
-        <Hungarian variant="body">{isShown ? hu : withWordsHidden(hu, share)}</Hungarian>
+        {share === 0 || isShown ? (
+          <TappableText isOwn style={styles.prose}>
+            {hu}
+          </TappableText>
+        ) : (
+          <Hungarian variant="body" style={styles.prose}>
+            {withWordsHidden(hu, share)}
+          </Hungarian>
+        )}
         {hasEnglish && (
           <AppText variant="small" color="mutedText">
             {en}
@@ -60,9 +69,7 @@ export default function CvScreen({ navigation }) {
     <Page>
       {cv.isExample && (
         <Card tone="sheet">
-          <Row wrap>
-            <Badge label="Example, not your own facts" />
-          </Row>
+          <ExampleBadge />
           <AppText>Your own CV is written from your story.</AppText>
           <Button label="Start my story" onPress={openStory} />
         </Card>
@@ -100,5 +107,6 @@ export default function CvScreen({ navigation }) {
 const styles = StyleSheet.create({
   paragraph: { alignItems: 'flex-start' },
   words: { flex: 1, gap: 2 },
+  prose: { lineHeight: 24 },
   links: { justifyContent: 'space-between' },
 });

@@ -1,8 +1,8 @@
 import Choices from '../../components/Choices.js';
+import DateField from '../../components/DateField.js';
+import Labelled from '../../components/Labelled.js';
 import TextField from '../../components/TextField.js';
 import { LONGEST_TEXT } from '../../learning/story/values.js';
-import DateField from './DateField.js';
-import Labelled from './Labelled.js';
 import PickField from './PickField.js';
 import PlaceField from './PlaceField.js';
 

@@ -6,6 +6,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import Choices from '../../components/Choices.js';
 import Title from '../../components/Title.js';
+import { UNCHECKED } from '../../content/interview/whatToExpect.js';
 import { saveFile } from '../../device/files';
 import { printPage } from '../../device/printing';
 import { handoutHtml, handoutText, tutorAnswers } from '../../learning/story/handout.js';
@@ -42,9 +43,7 @@ export default function Handout({ cv, story, rewrites, today }) {
   return (
     <Card>
       <Title>For a tutor</Title>
-      <AppText variant="small">
-        No native speaker has checked these sentences. If you know one, ask them to.
-      </AppText>
+      <AppText variant="small">{UNCHECKED}</AppText>
       <Choices
         label="What to include"
         options={CONTENTS}

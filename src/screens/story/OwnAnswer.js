@@ -7,6 +7,7 @@ import TextLink from '../../components/TextLink.js';
 import { basisOf } from '../../learning/story/rewrites.js';
 import { useSave } from '../../state/useStored.js';
 import { saveRewrite } from '../../storage/story.js';
+import ExampleBadge from './ExampleBadge.js';
 import Passage from './Passage.js';
 import RewriteDialog from './RewriteDialog.js';
 
@@ -40,11 +41,7 @@ function Made({ answer: { short, full, isExample, isBundled }, more }) {
         </AppText>
       )}
       {(fuller || more) && <Passage passage={more ?? full} variant="body" isBundled={isBundled} />}
-      {isExample && (
-        <Row wrap>
-          <Badge label="Example, not your own facts" />
-        </Row>
-      )}
+      {isExample && <ExampleBadge />}
     </>
   );
 }

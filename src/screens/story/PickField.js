@@ -94,7 +94,11 @@ function Picker({ label, options, picked, most, onChange, onClose }) {
           />
         )}
         {picked.length > 0 && (
-          <Button label="Clear" kind="secondary" onPress={() => onChange([])} />
+          <Button
+            label={most > 1 ? 'Unpick all' : 'Unpick'}
+            kind="secondary"
+            onPress={() => onChange([])}
+          />
         )}
         {most > 1 && <Button label="Done" onPress={onClose} />}
       </ButtonRow>

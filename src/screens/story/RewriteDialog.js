@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Dialog from '../../components/Dialog.js';
+import DoubleTapShield from '../../components/DoubleTapShield.js';
 import Hungarian, { IN_HUNGARIAN } from '../../components/Hungarian.js';
 import TextField from '../../components/TextField.js';
 import TextLink from '../../components/TextLink.js';
@@ -88,6 +89,7 @@ export default function RewriteDialog({ answer, onClose }) {
         <Button label="Save" disabled={excess > 0} onPress={keep} />
       </ButtonRow>
       {answer.rewrite && <TextLink label="Go back to the app's wording" onPress={remove} />}
+      {isLeaving && <DoubleTapShield />}
     </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import KeptHere from '../../components/KeptHere.js';
 import MenuCard from '../../components/MenuCard.js';
 import Page from '../../components/Page.js';
 import { checkStory } from '../../learning/story/check.js';
@@ -13,7 +14,7 @@ import { STEPS } from '../../learning/story/steps/index.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useStoryForm } from '../../state/useStory.js';
 import { useToday } from '../../state/useToday.js';
-import StoryStep, { KEPT_HERE } from './StoryStep.js';
+import StoryStep from './StoryStep.js';
 
 function progressText({ own, all, toLookAt }) {
   const answered = own > 0 ? `${own} of ${all} answers are your own` : 'Not answered yet';
@@ -53,9 +54,7 @@ const Contents = memo(function Contents({ form, navigation }) {
           Give your facts in English, and get them back in Hungarian. Every question is optional,
           and all is saved as you type.
         </AppText>
-        <AppText variant="small" color="mutedText">
-          {KEPT_HERE}
-        </AppText>
+        <KeptHere color="mutedText" />
       </Card>
       {STEPS.map((step) => (
         <MenuCard
@@ -65,7 +64,6 @@ const Contents = memo(function Contents({ form, navigation }) {
           onPress={() => navigation.push('Story', { stepId: step.id })}
         />
       ))}
-      <MenuCard title="My CV" tone="feature" onPress={() => navigation.navigate('Cv')} />
       {hasStory && <Erase form={form} />}
     </Page>
   );

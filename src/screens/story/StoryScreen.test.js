@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { deviceStore, openApp, press, settle, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
@@ -81,4 +81,13 @@ test("the CV is copied, shared and printed, with the learner's own answers if th
     expect(page).toContain('Pék vagyok.');
     expect(page).not.toContain('Minta');
   }
+});
+
+test('a word of the CV can be tapped, unless words are hidden', async () => {
+  await open('cv', { 'work.job': 'baker' });
+  fireEvent.press(await screen.findByText('pékként'));
+  await screen.findByRole('heading', { name: 'pék noun' });
+  await press('Close word');
+  await press('All', 'radio');
+  expect(screen.getByText('J_______ p______ d_______.')).toBeOnTheScreen();
 });

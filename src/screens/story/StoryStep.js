@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import HeaderPlace from '../../components/HeaderPlace.js';
 import Heading from '../../components/Heading.js';
+import KeptHere from '../../components/KeptHere.js';
 import Page from '../../components/Page.js';
 import Title from '../../components/Title.js';
 import VoiceNotice from '../../components/VoiceNotice.js';
@@ -16,8 +17,6 @@ import { STEPS } from '../../learning/story/steps/index.js';
 import { GAP } from '../../theme.js';
 import OwnAnswer from './OwnAnswer.js';
 import Section from './Section.js';
-
-export const KEPT_HERE = 'Kept on this device and in your own backups.';
 
 function Preview({ stepId, facts, rewrites }) {
   const answers = answersTo(facts, stepId).map((answer) => withRewrite(answer, rewrites));
@@ -42,11 +41,7 @@ export default function StoryStep({ stepId, form }) {
   const open = ({ id }) => navigation.setParams({ stepId: id });
 
   useLayoutEffect(() => {
-    const headerRight = () => (
-      <AppText color="onFill" maxFontSizeMultiplier={1.5}>
-        {at + 1} of {STEPS.length}
-      </AppText>
-    );
+    const headerRight = () => <HeaderPlace index={at} total={STEPS.length} />;
     navigation.setOptions({ headerRight });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, at]);
@@ -70,9 +65,7 @@ export default function StoryStep({ stepId, form }) {
       ))}
       <Preview stepId={stepId} facts={form.facts} rewrites={form.rewrites} />
       <VoiceNotice />
-      <AppText variant="small" centred>
-        {KEPT_HERE}
-      </AppText>
+      <KeptHere centred />
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import Card from '../../components/Card.js';
 import Page from '../../components/Page.js';
+import SwitchRow from '../../components/SwitchRow.js';
 import { useSettings } from '../../state/useSettings.js';
 import FeedbackPreview from './FeedbackPreview.js';
 import GameGrid from './GameGrid.js';
-import SwitchRow from './SwitchRow.js';
 
 const SWITCHES = [
   { name: 'miniGames', label: 'Mini games', caption: 'Offer one after a passed session' },

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import Row from '../../components/Row.js';
-import { fieldBox, themedStyles, typography, useColors } from '../../theme.js';
+import Row from './Row.js';
+import { fieldBox, themedStyles, typography, useColors } from '../theme.js';
 import Labelled from './Labelled.js';
 
 const BOXES = [
-  { unit: 'year', label: 'Year', length: 4 },
-  { unit: 'month', label: 'Month', length: 2 },
-  { unit: 'day', label: 'Day', length: 2 },
+  { unit: 'year', hint: 'YYYY' },
+  { unit: 'month', hint: 'MM' },
+  { unit: 'day', hint: 'DD' },
 ];
 
 /** A date in the Hungarian order, or with `isYear` its year alone. Month and day may stay empty. */
@@ -29,16 +29,20 @@ export default function DateField({ label, name, value = {}, error, isYear, onCh
             key={box.unit}
             aria-label={isYear ? name : `${name}, ${box.unit}`}
             aria-invalid={Boolean(error) && !isHalfway}
-            placeholder={box.label}
+            placeholder={box.hint}
             placeholderTextColor={colors.mutedText}
             inputMode="numeric"
             autoComplete="off"
-            maxLength={box.length}
+            maxLength={box.hint.length}
             value={String(value[box.unit] ?? '')}
             onChangeText={(text) => onChange({ ...value, [box.unit]: text })}
             onFocus={() => setFocused(box)}
             onBlur={() => setFocused(null)}
-            style={[styles.box, error && !isHalfway && styles.invalid]}
+            style={[
+              styles.box,
+              { flex: 2 + box.hint.length },
+              error && !isHalfway && styles.invalid,
+            ]}
           />
         ))}
       </Row>
@@ -47,6 +51,6 @@ export default function DateField({ label, name, value = {}, error, isYear, onCh
 }
 
 const useStyles = themedStyles((colors) => ({
-  box: { ...fieldBox(colors), ...typography.body, color: colors.text, flex: 1, minWidth: 0 },
+  box: { ...fieldBox(colors), ...typography.body, color: colors.text, minWidth: 0 },
   invalid: { borderColor: colors.wrong },
 }));

@@ -1,8 +1,8 @@
 import { Platform, StyleSheet, Switch } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Row from '../../components/Row.js';
-import Tap from '../../components/Tap.js';
-import { useColors } from '../../theme.js';
+import AppText from './AppText.js';
+import Row from './Row.js';
+import Tap from './Tap.js';
+import { useColors } from '../theme.js';
 
 /** The words flip the switch too, for a thumb; a keyboard or screen reader meets the switch alone. */
 export default function SwitchRow({ label, caption, value, onChange }) {

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText.js';
+import AppText from './AppText.js';
 
-/** A label over controls that are no single text box, and their error under them. */
+/** A label, if there is one, over a field's controls, and their error under them. */
 export default function Labelled({ label, error, children }) {
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" color="heading">
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <AppText aria-hidden variant="label" color="heading">
+          {label}
+        </AppText>
+      )}
       {children}
       {Boolean(error) && (
         <AppText role="alert" variant="small" color="wrong" style={styles.error}>
