@@ -1,30 +1,39 @@
-// What the search must know of English to find a word from any of its forms.
+// What the app must know of English: to find a word from any of its forms, and to say "I went".
 
-/** Each row is a dictionary form, and then its forms that no rule gives. */
+/** Each row is a dictionary form, and then its forms that no rule gives, a verb's past first. */
 export const IRREGULAR = {
-  verb: `arise arose arisen; awake awoke awoken; be am is are was were been being; bear bore borne;
-  beat beaten; become became; begin began begun; bend bent; bind bound; bite bit bitten; bleed bled;
-  blow blew blown; break broke broken; breed bred; bring brought; build built; burn burnt;
-  buy bought; can could cannot; catch caught; choose chose chosen; cling clung; come came;
-  creep crept; deal dealt; die dying; dig dug; do does did done; draw drew drawn; dream dreamt;
-  drink drank drunk; drive drove driven; eat ate eaten; fall fell fallen; feed fed; feel felt;
-  fight fought; find found; flee fled; fling flung; fly flew flown; forbid forbade forbidden;
-  forget forgot forgotten; forgive forgave forgiven; freeze froze frozen; get got gotten;
-  give gave given; go goes went gone; grind ground; grow grew grown; hang hung; have has had;
-  hear heard; hide hid hidden; hold held; keep kept; kneel knelt; know knew known; lay laid;
-  lead led; lean leant; leap leapt; learn learnt; leave left; lend lent; lie lay lain lying;
-  light lit; lose lost; make made; may might; mean meant; meet met; mistake mistook mistaken;
-  overcome overcame; overtake overtook overtaken; pay paid; prove proven; ride rode ridden;
-  ring rang rung; rise rose risen; run ran; say said; see saw seen; seek sought; sell sold;
-  send sent; sew sewn; shake shook shaken; shine shone; shoot shot; show shown; shrink shrank shrunk;
-  sing sang sung; sink sank sunk; sit sat; sleep slept; slide slid; smell smelt; sow sown;
-  speak spoke spoken; speed sped; spell spelt; spend spent; spill spilt; spin spun; spit spat;
-  spoil spoilt; spring sprang sprung; stand stood; steal stole stolen; stick stuck; sting stung;
-  stink stank stunk; strike struck; strive strove striven; swear swore sworn; sweep swept;
-  swell swollen; swim swam swum; swing swung; take took taken; teach taught; tear tore torn;
-  tell told; think thought; throw threw thrown; tie tying; tread trod trodden;
-  understand understood; undertake undertook undertaken; wake woke woken; wear wore worn;
-  weave wove woven; weep wept; win won; wind wound; withdraw withdrew withdrawn; write wrote written`,
+  verb: `admit admitted; arise arose arisen; awake awoke awoken; be was were am is are been being;
+  bear bore borne; beat beat beaten; become became; begin began begun; bend bent; bet bet;
+  bind bound; bite bit bitten; bleed bled; blow blew blown; break broke broken; breed bred;
+  bring brought; broadcast broadcast; build built; burn burnt; burst burst; buy bought;
+  can could cannot; cast cast; catch caught; choose chose chosen; cling clung; come came;
+  commit committed; control controlled; cost cost; creep crept; cut cut; deal dealt;
+  die died dying; dig dug; do did does done; draw drew drawn; dream dreamt; drink drank drunk;
+  drive drove driven; eat ate eaten; fall fell fallen; feed fed; feel felt; fight fought;
+  find found; flee fled; fling flung; fly flew flown; forbid forbade forbidden;
+  foresee foresaw foreseen; forget forgot forgotten; forgive forgave forgiven; freeze froze frozen;
+  get got gotten; give gave given; go went goes gone; grind ground; grow grew grown; hang hung;
+  have had has; hear heard; hide hid hidden; hit hit; hold held; hurt hurt; keep kept; kneel knelt;
+  know knew known; lay laid; lead led; lean leant; leap leapt; learn learnt; leave left; lend lent;
+  let let; lie lay lain lying; light lit; lose lost; make made; may might; mean meant; meet met;
+  mislead misled; mistake mistook mistaken; misunderstand misunderstood; occur occurred;
+  omit omitted; outgrow outgrew outgrown; overcome overcame; overhear overheard;
+  oversleep overslept; overtake overtook overtaken; pay paid; permit permitted; prefer preferred;
+  prove proved proven; put put; quit quit; read read; rebuild rebuilt; refer referred;
+  regret regretted; repay repaid; rewrite rewrote rewritten; ride rode ridden; ring rang rung;
+  rise rose risen; run ran; say said; see saw seen; seek sought; sell sold; send sent; set set;
+  sew sewed sewn; shake shook shaken; shed shed; shine shone; shoot shot; show showed shown;
+  shrink shrank shrunk; shut shut; sing sang sung; sink sank sunk; sit sat; sleep slept;
+  slide slid; smell smelt; sow sowed sown; speak spoke spoken; speed sped; spell spelt;
+  spend spent; spill spilt; spin spun; spit spat; split split; spoil spoilt; spread spread;
+  spring sprang sprung; stand stood; steal stole stolen; stick stuck; sting stung;
+  stink stank stunk; strike struck; strive strove striven; submit submitted; swear swore sworn;
+  sweep swept; swell swelled swollen; swim swam swum; swing swung; take took taken; teach taught;
+  tear tore torn; tell told; think thought; throw threw thrown; tie tied tying;
+  transfer transferred; tread trod trodden; undergo underwent undergone; understand understood;
+  undertake undertook undertaken; undo undid undone; upset upset; wake woke woken; wear wore worn;
+  weave wove woven; weep wept; win won; wind wound; withdraw withdrew withdrawn;
+  withstand withstood; wring wrung; write wrote written`,
   noun: `child children; crisis crises; criterion criteria; foot feet; goose geese;
   grandchild grandchildren; louse lice; mouse mice; ox oxen; person people; tooth teeth`,
   adjective: `bad worse worst; far farther farthest further furthest; good better best`,

@@ -1,6 +1,6 @@
 // A verb's cell in a beginner's English: "I read (it)", "you (polite) went".
 
-import englishPasts from '../../content/exercises/englishPasts.js';
+import { IRREGULAR } from '../../content/english.js';
 import { OF_THINGS } from '../../content/exercises/verbUse.js';
 import { verbGloss } from '../dictionary/glosses.js';
 
@@ -28,8 +28,8 @@ function presentOf(verb, pronoun) {
 
 function pastOf(verb, pronoun) {
   if (verb === 'be') return pronoun === 'én' || pronoun === 'ő' ? 'was' : 'were';
-  const listed = englishPasts.split(/\s/).find((pair) => pair.startsWith(`${verb}:`));
-  if (listed) return listed.slice(verb.length + 1);
+  const listed = new RegExp(`(?:^|;\\s+)${verb} (\\w+)`).exec(IRREGULAR.verb);
+  if (listed) return listed[1];
   // stop, travel
   if (/^[^aeiou]*[aeiou][^aeiouwxy]$|[^aeiou]el$/.test(verb)) return `${verb}${verb.at(-1)}ed`;
   return `${verb.replace(/([^aeiou])y$/, '$1i').replace(/e$/, '')}ed`;
