@@ -26,7 +26,7 @@ helyet foglal|vphr|to take a seat
 hiteles másolat|nphr|certified copy
 honosítási kérelem|nphr|application for naturalisation
 igaza van|vphr|to be right
-igénybe vesz|vphr|to make use of {valamit}
+igénybe vesz|vphr|to make use of {valamit}; to take (time) {valamit}
 jelen idő|nphr|present tense
 jól érzi magát|vphr|to feel well; to have a good time
 jövő idő|nphr|future tense

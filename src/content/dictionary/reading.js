@@ -83,4 +83,10 @@ eköré|adv|to around this
 akörül|adv|around that
 ekörül|adv|around this
 efelé|adv|in this direction
+záródik|v|to close (by itself); to end {valamivel}
+jogerős|adj|final (of a decision); legally binding
+idősotthon|n|old people's home; care home
+zárva tart|vphr|to be closed (of a shop or office)
+nyitva tart|vphr|to be open (of a shop or office)
+módjában áll|vphr|[formal] to be in a position to {-ni}
 `;

@@ -25,6 +25,8 @@ test.each([
   ],
   ['Tegnap Kovács Jánossal beszéltem.', 'Kovács', 'Kovács János', 'Kovács Jánossal'],
   ['Aláírta dr. Nagy Ilona konzul.', 'Nagy', 'Nagy Ilona', 'Nagy Ilona'],
+  ['A Himnuszt Kölcsey Ferenc írta.', 'Kölcsey', 'Kölcsey Ferenc', 'Kölcsey Ferenc'],
+  ['Tegnap Annával Kiss Pál beszélt.', 'Pál', 'Kiss Pál', 'Kiss Pál'],
   ['Tisztelt Szabó Úr!', 'Szabó', 'Szabó', 'Szabó'],
 ])('words that belong together are read together: %s', (hu, word, lemma, words) => {
   const [first] = tap(hu, word);

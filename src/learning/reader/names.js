@@ -6,7 +6,7 @@ import { capitalise } from '../../grammar/text.js';
 const SURNAMES =
   `Nagy Kis Kovács Szabó Varga Molnár Farkas Takács Juhász Mészáros Fekete Fehér Vörös
   Szőke Király Katona Pásztor Kocsis Pintér Szűcs Lakatos Bíró Hegedűs Sipos Boros Fazekas Halász
-  Kerekes Bognár Pap Vas Török Lengyel Orosz`.split(/\s+/);
+  Kerekes Bognár Pap Vas Török Lengyel Orosz Marton`.split(/\s+/);
 const GREETINGS = ['Kedves', 'Drága', 'Tisztelt', 'Szia'];
 const TITLE = /^(?:dr|id|ifj|özv|prof)$/i;
 
@@ -26,9 +26,9 @@ const mayBeName = (unit) =>
 
 /** Any word may open a sentence with a capital, and only the last word of a name takes an ending. */
 function mayLead(unit) {
-  const [first] = unit.readings;
-  const isInflectedPlace = first?.place && first.cell.case !== 'nominative';
-  return !isInflectedPlace && (!isOpening(unit) || mayBeName(unit));
+  const { cell } = asName(unit) ?? unit.readings[0] ?? {};
+  const hasEnding = cell?.case && cell.case !== 'nominative' && !SURNAMES.includes(unit.typed);
+  return !hasEnding && (!isOpening(unit) || mayBeName(unit));
 }
 
 function nameOf(run) {
