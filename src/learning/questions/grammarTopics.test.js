@@ -2,12 +2,15 @@ import { questionFaults, unexplainedChoices } from '../../../test/questions.js';
 import { solversOver } from '../../../test/solvers.js';
 import { hungarianIn, misspelt } from '../../../test/spelling.js';
 import frames from '../../content/exercises/nounSentences.json' with { type: 'json' };
+import prefixSentences from '../../content/exercises/prefixSentences.json' with { type: 'json' };
 import { allNounCells, CASES, nounForms } from '../../grammar/nouns/index.js';
+import { grade } from '../kinds/index.js';
 import { pick, seededRandom } from '../random.js';
 import { drillNoun } from './drillNouns.js';
 import { GRAMMAR_TOPICS } from './grammarTopics.js';
+import { hasGap } from './question.js';
+import { LEVELS } from './topic.js';
 
-const LEVELS = [1, 2, 3];
 const MISBUILT = ['harmony', 'assimilation', 'linkingVowel', 'stem'];
 
 // The topics of several cases only repeat the questions of each.
@@ -21,8 +24,6 @@ const built = GRAMMAR_TOPICS.flatMap((topic) =>
   ),
 );
 const questions = built.map(({ question }) => question);
-const answerOf = ({ choices, correctIndex }) => choices[correctIndex];
-const isSentence = ({ prompt }) => prompt.includes('___');
 const questionKeyed = (key) => questions.find(({ id }) => id === key);
 const idsOf = (list) => list.map(({ id }) => id);
 
@@ -94,15 +95,14 @@ test('every question is well formed, and carries its key, topic and level', () =
 
 test('every rule note names its answer', () => {
   const silent = questions.filter(
-    (question) =>
-      !question.ruleNote.toLowerCase().includes(`*${answerOf(question).toLowerCase()}*`),
+    (question) => !question.ruleNote.toLowerCase().includes(`*${question.answer.toLowerCase()}*`),
   );
   expect(idsOf(silent)).toEqual([]);
 });
 
 test('every sentence has one gap, its English, and no placeholder left', () => {
   const faulty = questions
-    .filter(isSentence)
+    .filter(hasGap)
     .filter(({ prompt, gloss }) => prompt.split('___').length !== 2 || /[{}]/.test(prompt + gloss));
   expect(idsOf(faulty)).toEqual([]);
 });
@@ -111,7 +111,7 @@ test('all Hungarian that is presented as correct is spelt right', async () => {
   // The names of letters are not in the spelling dictionary.
   const inWords = questions.filter(({ topicId }) => topicId !== 'alphabet');
   const texts = inWords.flatMap((question) => [
-    answerOf(question),
+    question.answer,
     question.promptLanguage === 'hu' ? question.prompt : '',
     ...hungarianIn(`${question.ruleNote} ${question.detail ?? ''}`),
   ]);
@@ -124,19 +124,22 @@ describe('exactly one choice is acceptable', () => {
     ({ id, topicId }) => /^(decl|gap):/.test(id) && !topicId.startsWith('cases-'),
   );
   const nounOf = ({ id }) => drillNoun(id.split(':')[id.startsWith('decl:') ? 1 : 2]);
-  const formsByNoun = new Map();
+  const cellsByNoun = new Map();
+
+  function cellsByForm(noun) {
+    const cells = new Map();
+    for (const cell of allNounCells()) {
+      for (const form of nounForms(noun, cell).map((each) => each.toLowerCase()))
+        cells.set(form, [...(cells.get(form) ?? []), cell]);
+    }
+    return cells;
+  }
 
   /** Every cell of the question's noun that a choice spells. */
   function cellsSpelt(question, choice) {
     const noun = nounOf(question);
-    if (!formsByNoun.has(noun)) {
-      const forms = allNounCells().flatMap((cell) =>
-        nounForms(noun, cell).map((form) => ({ form: form.toLowerCase(), cell })),
-      );
-      formsByNoun.set(noun, forms);
-    }
-    const spelt = formsByNoun.get(noun).filter(({ form }) => form === choice.toLowerCase());
-    return spelt.map(({ cell }) => cell);
+    if (!cellsByNoun.has(noun)) cellsByNoun.set(noun, cellsByForm(noun));
+    return cellsByNoun.get(noun).get(choice.toLowerCase()) ?? [];
   }
 
   const offering = (isAcceptable) =>
@@ -149,7 +152,7 @@ describe('exactly one choice is acceptable', () => {
   test('no wrong choice shares a cell with the answer', () => {
     const sharesCell = (question, choice) =>
       cellsSpelt(question, choice).some((cell) =>
-        cellsSpelt(question, answerOf(question)).includes(cell),
+        cellsSpelt(question, question.answer).includes(cell),
       );
     expect(offering(sharesCell)).toEqual([]);
   });
@@ -158,6 +161,12 @@ describe('exactly one choice is acceptable', () => {
     const isRealForm = (question, choice, at) =>
       MISBUILT.includes(question.wrong[at - 1]?.kind) && cellsSpelt(question, choice).length > 0;
     expect(offering(isRealForm)).toEqual([]);
+  });
+
+  test('nor is one a form that its sentence accepts', () => {
+    expect(offering(({ accepted }, choice) => accepted?.includes(choice.toLowerCase()))).toEqual(
+      [],
+    );
   });
 
   test('"my" and "your" may drop the accusative -t, so that is never offered as wrong', () => {
@@ -172,6 +181,27 @@ describe('exactly one choice is acceptable', () => {
     expect(commands.length).toBeGreaterThan(0);
     expect(commands.flatMap(({ choices }) => choices)).not.toContain('Visszaadd');
   });
+});
+
+test.each([
+  ['gap:translative-7:elnök', 'elnöknek'],
+  ['gap:terminative-4:hét', 'hetet'],
+  ['gap:essive-5:ajándék', 'ajándékba'],
+])('%s may also be typed as %s', (key, text) => {
+  expect(grade({ ...questionKeyed(key), kind: 'type' }, text).correct).toBe(true);
+});
+
+test('a gap that is filled for te says so, since its English "you" could be Ön', () => {
+  const keys = [
+    ...frames.flatMap(({ id, cell }) => (cell.includes('2sg') ? `gap:${id}:` : [])),
+    ...prefixSentences.flatMap(({ prefix, verb, pattern, cell }) =>
+      cell.includes('2sg') ? `prefix:${prefix}${verb}:${pattern}` : [],
+    ),
+  ];
+  const unclear = keys
+    .map((key) => questions.find(({ id }) => id.startsWith(key)))
+    .filter(({ prompt, gloss }) => !/\bte\b|\(informal\)/.test(`${prompt} ${gloss}`));
+  expect(idsOf(unclear)).toEqual([]);
 });
 
 test('mass nouns and place names are never asked in the plural', () => {
@@ -209,5 +239,5 @@ test.each([
   ['prefix:bejön:command', 'Gyere be'],
   ['prefix:megír:auxiliary', 'Meg fogom írni'],
 ])('%s puts the prefix as in “%s”', (key, answer) => {
-  expect(answerOf(questionKeyed(key))).toBe(answer);
+  expect(questionKeyed(key).answer).toBe(answer);
 });

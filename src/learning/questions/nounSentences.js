@@ -42,6 +42,10 @@ function changesFor(frame, noun, cell, english) {
   return changes;
 }
 
+/** What else the sentence may have, and so may be typed: Annát elnöknek választották. */
+const otherRightForms = ({ also = [] }, noun, cell) =>
+  also.flatMap((words) => nounForms(noun, { ...cell, ...featuresOf(words) }));
+
 function sentenceQuestion(frame, entry, { focus, ...fields }, random) {
   const [lemma, english] = readEntry(entry);
   const noun = drillNoun(lemma);
@@ -52,6 +56,7 @@ function sentenceQuestion(frame, entry, { focus, ...fields }, random) {
     ...shown,
     gloss: englishFor(frame, english),
     asks: { noun, cell },
+    accepted: otherRightForms(frame, noun, cell),
     wrong: wrongNounForms({ noun, cell, ...shown, changes, focus }, random),
     ruleNote: [frame.why, nounNote(noun, cell)].filter(Boolean).join(' '),
     pageId: nounPageId(cell),
