@@ -1,7 +1,7 @@
 // Scores the engine and the search against an answer key; accuracy/key.js gives its format.
 import { isHeldBack, readKey } from './accuracy/key.js';
 import { describeNounMiss, scoreNouns, scoreWords } from './accuracy/nouns.js';
-import { describeMiss, score } from './accuracy/score.js';
+import { describeVerbMiss, scoreVerbs } from './accuracy/verbs.js';
 import { InputError } from './commands/InputError.js';
 
 const USAGE = 'Usage: npm run accuracy -- FILE [--misses] [--held-back | --tuning]';
@@ -12,16 +12,12 @@ const lemmasIn = (rows) => new Set(rows.map((row) => row.lemma)).size;
 // Each kind of key → { heading, measures: [{ name, misses, rows }], describe }.
 const SCORERS = {
   verbs(key) {
-    const { cells, apart, measures } = score(key);
+    const { cells, apart, measures } = scoreVerbs(key);
     const heading = [
       `${cells.length} cells of ${lemmasIn(cells)} verbs`,
       `Counted apart: ${apart.length} definite cells of ${lemmasIn(apart)} verbs that take no object`,
     ].join('\n');
-    return {
-      heading,
-      measures: measures.map((each) => ({ ...each, rows: cells })),
-      describe: describeMiss,
-    };
+    return { heading, measures, describe: describeVerbMiss };
   },
   nouns: (key) => ({
     heading: `${key.length} cells of ${lemmasIn(key)} words`,

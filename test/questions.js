@@ -4,7 +4,7 @@ import { CHOICE_COUNT } from '../src/learning/questions/question.js';
 
 const MOST_TILES = 7;
 
-const isText = (value) =>
+export const isText = (value) =>
   typeof value === 'string' && value.trim() !== '' && !/undefined|\[object/.test(value);
 
 // Words that sound alike may be fewer, and what is only typed or built needs none.

@@ -1,6 +1,7 @@
 import { caseNamed, describeNounCell, nounForms } from '../../src/grammar/nouns/index.js';
 import { rankedRows } from '../../src/learning/readings/index.js';
 import { nominalsToDecline } from '../../src/learning/readings/nominals.js';
+import { measure } from './measure.js';
 
 const OTHER_VOWEL = {
   a: 'e',
@@ -30,15 +31,9 @@ function withWrongHarmony({ lemma, cell, accepted: [form] }) {
     : null;
 }
 
-const measure = (name, rows, isRight) => ({
-  name,
-  rows,
-  misses: rows.filter((row) => !isRight(row)),
-});
-
 const lemmasOf = (form) => rankedRows(form).map(({ reading }) => reading.lemma.toLowerCase());
 
-/** [{ name, rows, misses }] for a key of noun cells. The forms shown are those of `decline`. */
+/** The measures for a key of noun cells. The forms shown are those of `decline`. */
 export function scoreNouns(key) {
   const rows = key.map((row) => {
     const forms = nominalsToDecline(row.lemma).flatMap((nominal) => nounForms(nominal, row.cell));

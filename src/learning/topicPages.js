@@ -1,7 +1,7 @@
 import { TOPIC_KINDS } from '../content/topics/index.js';
 import { CASES } from '../grammar/nouns/index.js';
 import { capitalise } from '../grammar/text.js';
-import { expandTables } from './paradigmTables.js';
+import { expandTables } from './pageTables/index.js';
 
 function caseFields(pageId) {
   const found = CASES.find(({ id }) => pageId === `case-${id}`);
@@ -28,7 +28,6 @@ export const kindTitle = (kind) => TOPIC_KINDS[kind].title;
 export const topicPagesOf = (kind) =>
   TOPIC_KINDS[kind].pages.map((page) => ({
     kind,
-    drillTopicId: page.id,
     ...caseFields(page.id),
     ...page,
   }));

@@ -7,7 +7,7 @@ import { allTopicPages, topicPage } from './topicPages.js';
 const random = seededRandom(1);
 const PAGES = allTopicPages();
 
-const drilled = ({ drillTopicId }, level) => topicById(drillTopicId).pool(level);
+const drilled = ({ id }, level) => topicById(id).pool(level);
 
 const followsRuleOf = ({ verb, cell }, pageId) =>
   explain(verb, cell)[0].rules.some((rule) => rule.pageId === pageId);

@@ -2,7 +2,7 @@
 
 import { LESSONS } from '../../src/content/lessons/index.js';
 import { entryNamed } from '../../src/learning/lessonWords.js';
-import { expandTables } from '../../src/learning/paradigmTables.js';
+import { expandTables } from '../../src/learning/pageTables/index.js';
 import { tokensOf } from '../../src/learning/search/query.js';
 import { readSentence } from '../../src/learning/search/sentences.js';
 import { hungarianIn } from '../spelling.js';

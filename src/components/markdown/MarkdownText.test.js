@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { LESSONS } from '../../content/lessons/index.js';
 import { TOPIC_KINDS } from '../../content/topics/index.js';
-import { expandTables } from '../../learning/paradigmTables.js';
+import { expandTables } from '../../learning/pageTables/index.js';
 import MarkdownText from './MarkdownText.js';
 
 const show = (markdown) =>

@@ -1,12 +1,10 @@
 import { allUnits, lessonById } from '../lessons.js';
-import { DRILL_TOPICS } from '../questions/topics.js';
+import { DRILL_TOPICS, drillTopic } from '../questions/topics.js';
 import { isPass, percent } from '../scoring.js';
 
 const RECENT_ANSWERS = 20;
 // Fewer answers than this say nothing about a topic.
 const FEWEST_ANSWERS = 5;
-
-export const drillTopic = (id) => DRILL_TOPICS.find((topic) => topic.id === id);
 
 /** The topic that a session practised: a drill's own, or that of a lesson's first page. */
 export function topicPractised({ kind, topicId }) {

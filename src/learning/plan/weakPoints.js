@@ -1,4 +1,5 @@
-import { drillTopic, topicPractised } from './knowledge.js';
+import { drillTopic } from '../questions/topics.js';
+import { topicPractised } from './knowledge.js';
 
 export const RECENT_MISTAKES = 50;
 export const RECENT_DAYS = 30;

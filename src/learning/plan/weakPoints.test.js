@@ -4,8 +4,9 @@ import { resetHistory } from '../../storage/attempts.js';
 import { readRecentAnswers, readRecentMistakes } from '../../storage/progress.js';
 import { finishSession, saveAnswers } from '../../storage/sessions.js';
 import { lessonsWithStatus } from '../lessons.js';
+import { drillTopic } from '../questions/topics.js';
 import { topicPage } from '../topicPages.js';
-import { allSources, drillTopic, knownTopics } from './knowledge.js';
+import { allSources, knownTopics } from './knowledge.js';
 import { MISTAKE_KINDS, weakPoints } from './weakPoints.js';
 
 const HOUR = 3_600_000;

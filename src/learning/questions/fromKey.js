@@ -9,7 +9,7 @@ import { isSayable } from './nounCells.js';
 import { nounFormQuestion } from './nounForms.js';
 import { nounSentenceTopicId } from './nounSentences.js';
 import { LEVELS } from './topic.js';
-import { topicById } from './topics.js';
+import { drillTopic } from './topics.js';
 import { conjugationKey, conjugationQuestion } from './verbQuestions.js';
 import { isAsked } from './verbTopics.js';
 
@@ -24,7 +24,7 @@ const itemsByTopic = new Map();
 
 /** The item at the lowest level that has it. */
 function pooled(key, topicId) {
-  const topic = topicById(topicId ?? '');
+  const topic = drillTopic(topicId);
   if (!topic) return undefined;
   if (!itemsByTopic.has(topicId)) {
     const items = LEVELS.flatMap((level) => topic.pool(level)).reverse();
@@ -48,7 +48,7 @@ const FINDERS = {
       (each) => each.tense === tense && conjugationKey(verb, each) === key,
     );
     if (!cell || !isAsked(verb, cell) || formsOf(verb, cell).length === 0) return undefined;
-    const topic = topicById(tenseTopicId(tense));
+    const topic = drillTopic(tenseTopicId(tense));
     const build = (random) => conjugationQuestion({ verb, cell, topic, level: 1 }, random);
     return { key, topicId: topic.id, build };
   },

@@ -1,7 +1,7 @@
 import prefixMeanings from '../../content/exercises/prefixMeanings.json' with { type: 'json' };
 import sentences from '../../content/exercises/prefixSentences.json' with { type: 'json' };
 import families from '../../content/exercises/prefixedVerbs.json' with { type: 'json' };
-import { formsOf, knownVerb, PRONOUNS } from '../../grammar/verbs/index.js';
+import { formsOf, knownVerb, PERSONS, PRONOUNS } from '../../grammar/verbs/index.js';
 import { crossedChoices } from './crossing.js';
 import { gapQuestion } from './gaps.js';
 import { makeQuestion } from './question.js';
@@ -80,7 +80,7 @@ const PATTERNS = {
 
 /** Changes of person and tense that the English rules out. Its "you" might be any of four. */
 function verbChanges({ auxiliary }, { tense, person }) {
-  const persons = person.startsWith('1') ? Object.keys(PRONOUNS) : ['1sg', '1pl'];
+  const persons = person.startsWith('1') ? PERSONS : ['1sg', '1pl'];
   const other = { present: 'past', past: 'present' }[tense];
   return [
     ...(auxiliary === 'kell' ? [] : persons.map((each) => ({ person: each }))),

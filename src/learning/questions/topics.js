@@ -17,10 +17,11 @@ export const TOPIC_GROUPS = [...GROUPS].map((title) => ({
   topics: DRILL_TOPICS.filter((topic) => topic.group === title),
 }));
 
+export const drillTopic = (id) => DRILL_TOPICS.find((topic) => topic.id === id);
+
+/** Any of those, or the drill on one verb. */
 export const topicById = (id) =>
-  id.startsWith(ONE_VERB)
-    ? oneVerbTopic(id.slice(ONE_VERB.length))
-    : DRILL_TOPICS.find((topic) => topic.id === id);
+  id.startsWith(ONE_VERB) ? oneVerbTopic(id.slice(ONE_VERB.length)) : drillTopic(id);
 
 /** A remembered topic may be damaged, or come from the backup of a release with more topics. */
 export const topicOrFirst = (id) => topicById(id) ?? DRILL_TOPICS[0];

@@ -49,6 +49,7 @@ function verbTopic({ hasVerb = always, hasCell = always, hasSentence, changes, .
     tenses = (level) => TENSES[level],
     reach = REACH,
     sentencesFrom = 2,
+    moreSentences = () => [],
     ...fields
   } = options;
   const topic = makeTopic({ focus: changes && [changes], ...fields }, ({ level }) => {
@@ -69,10 +70,7 @@ function verbTopic({ hasVerb = always, hasCell = always, hasSentence, changes, .
       hasCell(cell, level) &&
       showsClass(verb, cell) &&
       (hasSentence?.(clues) ?? true);
-    const sentences = [
-      ...tenses(level).flatMap(sentencesIn).filter(isOnTopic),
-      ...(fields.moreSentences?.(level) ?? []),
-    ];
+    const sentences = [...tenses(level).flatMap(sentencesIn).filter(isOnTopic), ...moreSentences()];
     return [...forms, ...sentences.map((sentence) => verbSentenceItem(sentence, topic, level))];
   });
   return topic;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DateTime, Info } from 'luxon';
-import { misspelt } from '../../../test/spelling.js';
+import { misspelt, wordsIn } from '../../../test/spelling.js';
 import { randomStory, TODAY } from '../../../test/stories.js';
 import { sayNumber, spellOut } from '../../grammar/numbers/index.js';
 import { seededRandom } from '../random.js';
@@ -35,10 +35,6 @@ beforeAll(() => {
 /** The sentence with a word standing in for each name, which is the learner's own text. */
 const withoutNames = ({ parts }, standIn, kinds = ['name']) =>
   parts.map(({ text, kind }) => (kinds.includes(kind) ? standIn : text)).join('');
-
-const wordsIn = (texts) => [
-  ...new Set(texts.flatMap((text) => text.match(/[\p{L}\d]+(?:-[\p{L}\d]+)*/gu) ?? [])),
-];
 
 test('the stories reach every answer, both from facts and as an example', () => {
   const answers = lives.flatMap((life) => life.answers);

@@ -1,7 +1,7 @@
 import ExampleList from '../../components/ExampleList.js';
 import MarkdownText from '../../components/markdown/MarkdownText.js';
 import WordTaps from '../../components/tappable/WordTaps.js';
-import { expandTables } from '../../learning/paradigmTables.js';
+import { expandTables } from '../../learning/pageTables/index.js';
 
 export default function LessonCard({ card: { title, body, examples } }) {
   return (

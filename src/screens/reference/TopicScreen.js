@@ -20,7 +20,7 @@ export default function TopicScreen({ navigation, route }) {
   const footer = isOverDrill ? (
     <Button label="Back to the questions" onPress={() => navigation.goBack()} />
   ) : (
-    <Button label="Drill this" onPress={() => drill(page.drillTopicId)} />
+    <Button label="Drill this" onPress={() => drill(page.id)} />
   );
 
   return (

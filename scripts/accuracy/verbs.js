@@ -3,6 +3,7 @@ import { cellKey } from '../../src/grammar/verbs/cells.js';
 import { gapIn } from '../../src/grammar/verbs/gaps.js';
 import { formsOf, guessVerb, verbFor } from '../../src/grammar/verbs/index.js';
 import { search } from '../../src/learning/search/index.js';
+import { measure } from './measure.js';
 
 /** A key gives a prefixed command as one word. */
 function shownFor(verb, { cell, accepted }) {
@@ -27,10 +28,10 @@ const MEASURES = {
 };
 
 /**
- * { cells, apart, measures: [{ name, misses }] }. The definite cells of a verb that takes no object
+ * { cells, apart, measures }. The definite cells of a verb that takes no object
  * are set `apart`: a key's tables list them mechanically.
  */
-export function score(key) {
+export function scoreVerbs(key) {
   const rows = key.map((row) => {
     const verb = verbFor(row.lemma);
     const isApart = gapIn(verb, row.cell) === 'object';
@@ -42,14 +43,11 @@ export function score(key) {
     };
   });
   const cells = rows.filter((row) => !row.isApart);
-  const measures = Object.entries(MEASURES).map(([name, isRight]) => ({
-    name,
-    misses: cells.filter((row) => !isRight(row)),
-  }));
+  const measures = Object.entries(MEASURES).map(([name, isRight]) => measure(name, cells, isRight));
   return { cells, apart: rows.filter((row) => row.isApart), measures };
 }
 
-export const describeMiss = ({ lemma, cell, accepted, shown, byRule }) =>
+export const describeVerbMiss = ({ lemma, cell, accepted, shown, byRule }) =>
   [
     lemma,
     cellKey(cell),

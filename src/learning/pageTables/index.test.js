@@ -1,4 +1,4 @@
-import { expandTables } from './paradigmTables.js';
+import { expandTables } from './index.js';
 
 const rowsOf = (request) =>
   expandTables(`{{${request}}}`)

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { readKey } from './key.js';
-import { score } from './score.js';
+import { scoreVerbs } from './verbs.js';
 
 const HEADER = 'lemma\ttense\tobject\tperson\taccepted';
 
@@ -18,7 +18,7 @@ function keyOf(lines, encoding = 'utf8') {
 }
 
 test('a variant counts as shown but not first, and the definite cells of megy count apart', () => {
-  const { cells, apart, measures } = score(
+  const { cells, apart, measures } = scoreVerbs(
     keyOf([
       HEADER,
       'megír\timperative\tdefinite\t2sg\tmegírd',
