@@ -1,8 +1,3 @@
-import { normalise, tidy } from '../../grammar/text.js';
-import { rankedReadings } from '../readings/index.js';
-
-const WORD = /[\p{L}\d]+(?:[-'’][\p{L}\d]+)*/gu;
-
 /** What a rewrite was written against. A model answer has no facts, and so no basis. */
 export const basisOf = (answer) => answer.basis ?? (answer.isExample ? '' : answer.full.hu);
 
@@ -15,12 +10,3 @@ export function withRewrite(answer, rewrites) {
 
 /** Whether an answer from withRewrite tells of the learner, by their facts or in their words. */
 export const isOwn = ({ isExample, rewrite }) => !isExample || rewrite !== null;
-
-/** The words of a text that the analyser cannot read, but for those in the `given` text. */
-export function unknownWords(text, given = '') {
-  const known = new Set(normalise(given).match(WORD));
-  const words = new Set(tidy(text).match(WORD));
-  return [...words].filter(
-    (word) => !known.has(normalise(word)) && rankedReadings(word).length === 0,
-  );
-}

@@ -10,7 +10,8 @@ import TextField from '../../components/TextField.js';
 import TextLink from '../../components/TextLink.js';
 import { tidy } from '../../grammar/text.js';
 import { LONGEST_REWRITE } from '../../learning/story/paths.js';
-import { basisOf, unknownWords } from '../../learning/story/rewrites.js';
+import { basisOf } from '../../learning/story/rewrites.js';
+import { unknownWords } from '../../learning/story/unknownWords.js';
 import { useSave } from '../../state/useStored.js';
 import { removeRewrite, saveRewrite } from '../../storage/story.js';
 
