@@ -1,5 +1,5 @@
 import { localDate } from '../learning/calendar.js';
-import { withStanding } from '../learning/interview/marks.js';
+import { countsOf, withStanding } from '../learning/interview/marks.js';
 import { interviewQuestions } from '../learning/interview/questions.js';
 import { rehearsalOf } from '../learning/interview/rehearsals.js';
 import { understandingQuestions } from '../learning/interview/understanding.js';
@@ -14,6 +14,13 @@ export async function readAsked(tx) {
 
 const readWithStanding = async (tx) =>
   withStanding(await readAsked(tx), await readMarks(tx), localDate(tx.now()));
+
+/** `{ ready, total, hasStory }`. Wording the answers is slow, and none is ready before one is marked. */
+export async function readReadiness(tx) {
+  if (Object.keys(await readMarks(tx)).length > 0) return countsOf(await readWithStanding(tx));
+  const { values, rewrites } = await readStory(tx);
+  return { ready: 0, hasStory: Object.keys({ ...values, ...rewrites }).length > 0 };
+}
 
 // Both are stored as drills, a kind of session that every release counts towards the streak.
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MenuCard from '../../components/MenuCard.js';
 import { daysBetween } from '../../learning/calendar.js';
 import { useAim } from '../../state/useAim.js';
-import { useInterview } from '../../state/useInterview.js';
+import { useReadiness } from '../../state/useInterview.js';
 import { useToday } from '../../state/useToday.js';
 
 const whenIn = (days) => ['Today', 'Tomorrow'][days] ?? (days > 0 && `In ${days} days`);
@@ -11,7 +11,7 @@ export default function InterviewCard() {
   const navigation = useNavigation();
   const today = useToday();
   const [{ interviewDate }] = useAim();
-  const { ready, total, hasStory = true } = useInterview() ?? {};
+  const { ready, total, hasStory = true } = useReadiness() ?? {};
   const when = interviewDate && whenIn(daysBetween(today, interviewDate));
   const learnt = ready ? `${ready} of ${total} answers ready` : 'Your story, and rehearsals';
   const standing = hasStory ? learnt : 'Start with your story';
