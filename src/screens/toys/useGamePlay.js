@@ -7,13 +7,18 @@ import { isFreePlay } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
 import { useCardDay } from '../../state/useFlashcards.js';
 import { useSections } from '../../state/useSections.js';
-import { useSave } from '../../state/useStored.js';
+import { useSave, useStored } from '../../state/useStored.js';
+import { remembered } from '../../storage/remembered.js';
 import { readRevision } from '../../storage/revision.js';
 import { payForPlay } from '../../storage/sessions.js';
 
-async function payAndDeal(tx, playId, day, sections) {
-  const mayPlay = await payForPlay(tx, playId);
-  return mayPlay && wordPool(await readRevision(tx, day, sections));
+const readPool = remembered(async (tx, day, sections) =>
+  wordPool(await readRevision(tx, day, sections)),
+);
+
+async function dealAndPay(tx, playId, day, sections) {
+  const pool = await readPool(tx, day, sections);
+  return (await payForPlay(tx, playId)) && pool;
 }
 
 /**
@@ -30,6 +35,8 @@ export function useGamePlay(game) {
   const [playId, setPlayId] = useState(randomUUID);
   const [play, setPlay] = useState(null);
   const [result, setResult] = useState(null);
+  // Made ready while the learner reads the instructions.
+  useStored([], readPool, day, sections);
   const bestOf = (isTimed) => bests[bestIdOf(game, isTimed)] ?? 0;
 
   return {
@@ -37,7 +44,7 @@ export function useGamePlay(game) {
     result,
     bestOf,
     async start(isTimed) {
-      const { value: pool } = await save(payAndDeal, playId, day, sections);
+      const { value: pool } = await save(dealAndPay, playId, day, sections);
       if (!pool) return;
       setPlay({ pool, isTimed, isPaid: !isFree });
       setResult(null);
