@@ -1,4 +1,5 @@
 /** A phone keeps an app's files until the app is removed, so there is nothing to arrange. */
-export const prepareStorage = async () => {};
+export const keepStorage = () => {};
+export const repairStorage = async () => {};
 
 export const mayEraseUnlessInstalled = () => false;

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+const DAY = 24 * 60 * 60 * 1000;
+
 // Naming a locale keeps Luxon from asking the system for one, which is slow on first use.
 const options = (zone) => ({ zone, locale: 'en' });
 
@@ -10,8 +12,7 @@ export const localDate = (instant, zone) => DateTime.fromMillis(instant, options
 export const timeOf = (instant) =>
   DateTime.fromMillis(instant, options()).toFormat("d LLL yyyy 'at' HH:mm");
 
-export const addDays = (date, days) =>
-  DateTime.fromISO(date, options('utc')).plus({ days }).toISODate();
+export const addDays = (date, days) => localDate(Date.parse(date) + days * DAY, 'utc');
 
 /** The instants at which a local day starts and the next one does: 23 to 25 hours apart. */
 export const dayBounds = (date, zone) =>
@@ -29,8 +30,6 @@ export const dateText = (date, format = 'd LLLL yyyy') =>
 
 /** The date with this year, month and day, or null if there is none. */
 export const dateFrom = (parts) => DateTime.fromObject(parts, options('utc')).toISODate();
-
-const DAY = 24 * 60 * 60 * 1000;
 
 /** Dates parse as UTC midnights, so clock changes cannot shorten the distance. */
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;

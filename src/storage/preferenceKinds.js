@@ -20,7 +20,7 @@ const mapValues = (object, change) =>
 /** One value. A backup fills it in only where the learner has not changed it on this device. */
 export const single = (shape, initial) => ({
   initial,
-  read: (stored) => (fits(stored, shape) ? stored : initial),
+  read: (stored) => (stored !== undefined && fits(stored, shape) ? stored : initial),
   restore: (here, backedUp) => (isSame(here, initial) ? backedUp : here),
 });
 

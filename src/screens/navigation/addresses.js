@@ -8,13 +8,18 @@ const PATHS = {
   screens: Object.fromEntries(Object.entries(PLACES).map(([name, { path }]) => [name, path])),
 };
 
+// Home is where nearly every visit starts, and need not wait for all the paths to be compiled.
+const HOME = { name: 'Reference', address: '/' };
+
 export function addressOf({ name, params = {} }) {
+  if (name === HOME.name) return HOME.address;
   const ids = Object.entries(params).filter(([, value]) => typeof value === 'string');
   const routes = [{ name, params: Object.fromEntries(ids) }];
   return getPathFromState({ routes }, PATHS).split('?')[0];
 }
 
 function routeAt(address) {
+  if (address === HOME.address) return HOME;
   try {
     return getStateFromPath(address, PATHS)?.routes[0];
   } catch {
