@@ -2,6 +2,7 @@ import { derivedVerb } from '../../src/grammar/verbs/derived.js';
 import { formsBehind } from '../../src/grammar/verbs/formsBehind.js';
 import { guessVerb, looksLikeWord } from '../../src/grammar/verbs/guess.js';
 import { verbPhrases } from '../../src/grammar/verbs/phrases.js';
+import { likeliestVerb } from '../../src/grammar/verbs/verb.js';
 import { readQuery } from '../../src/learning/search/query.js';
 import { InputError } from './InputError.js';
 
@@ -23,9 +24,8 @@ function verbBehind(text) {
   const words = text.split(' ');
   const [phrase] = verbPhrases(words);
   const hits = phrase?.readings ?? words.flatMap((word) => formsBehind(word));
-  const verbs = [
+  return likeliestVerb([
     ...hits.map(({ verb }) => verb),
     ...formsBehind(`${text}ik`).flatMap(({ verb }) => (verb.stem === text ? verb : [])),
-  ];
-  return verbs.sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
+  ]);
 }
