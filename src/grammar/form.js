@@ -35,6 +35,17 @@ const copyOf = (form) => ({
   rules: form.rules,
 });
 
+/**
+ * As `forms.map(step)`, for lists that mostly hold one form. The built-in gives arrays of two kinds,
+ * and each change of kind makes V8 compile the grammar again.
+ */
+export function mapped(forms, step) {
+  if (forms.length === 1) return [step(forms[0])];
+  const next = [];
+  for (let at = 0; at < forms.length; at += 1) next.push(step(forms[at]));
+  return next;
+}
+
 /** Fills the link, mark or ending with the variant that suits the form's harmony. */
 export function add(form, slot, variants) {
   const next = copyOf(form);

@@ -10,6 +10,5 @@ test('a key has just its own places, in order, also among keys that end alike', 
       expect(first(wanted)).toBe(keys.indexOf(wanted));
       expect(all(wanted)).toEqual([...keys.keys()].filter((at) => keys[at] === wanted));
     }),
-    { seed: 1 },
   );
 });

@@ -1,17 +1,21 @@
 // The sound and spelling rules that verbs and nouns share. Words are lower case and NFC.
 
-const VOWELS = 'aáeéiíoóöőuúüű';
-const LONG_VOWELS = 'áéíóőúű';
-const BACK_VOWELS = 'aáoóuú';
-const ROUNDED_VOWELS = 'öőüű';
-const NEUTRAL_VOWELS = 'iíé';
+/** A test for one of these letters. A table is far quicker than a search, and every word comes here. */
+function oneOf(letters) {
+  const codes = new Uint8Array(2 ** 9);
+  for (const letter of letters) codes[letter.charCodeAt(0)] = 1;
+  return (letter) => letter?.length === 1 && codes[letter.charCodeAt(0)] === 1;
+}
+
+export const isVowel = oneOf('aáeéiíoóöőuúüű');
+export const isLongVowel = oneOf('áéíóőúű');
+const isBack = oneOf('aáoóuú');
+const isRounded = oneOf('öőüű');
+const isNeutral = oneOf('iíé');
+
 const FINAL_CONSONANT = /(?:dzs|cs|dz|gy|ly|ny|sz|ty|zs|[^aáeéiíoóöőuúüű])$/;
 
 export const HARMONIES = ['back', 'front', 'rounded'];
-
-export const isVowel = (letter) => letter?.length === 1 && VOWELS.includes(letter);
-
-export const isLongVowel = (letter) => letter?.length === 1 && LONG_VOWELS.includes(letter);
 
 export const endsInVowel = (word) => isVowel(word[word.length - 1]);
 
@@ -20,7 +24,7 @@ export const vowelsOf = (word) => [...word].filter(isVowel);
 /** The last vowel other than i, í and é, which let harmony through: the a of tanít. */
 export function decidingVowel(word) {
   for (let at = word.length - 1; at >= 0; at -= 1) {
-    if (isVowel(word[at]) && !NEUTRAL_VOWELS.includes(word[at])) return word[at];
+    if (isVowel(word[at]) && !isNeutral(word[at])) return word[at];
   }
   return null;
 }
@@ -32,9 +36,8 @@ export function decidingVowel(word) {
 export function harmonyOf(word) {
   let last = word.length - 1;
   while (last > 0 && !isVowel(word[last])) last -= 1;
-  if (last >= 0 && ROUNDED_VOWELS.includes(word[last])) return 'rounded';
-  const vowel = decidingVowel(word);
-  return vowel && BACK_VOWELS.includes(vowel) ? 'back' : 'front';
+  if (isRounded(word[last])) return 'rounded';
+  return isBack(decidingVowel(word)) ? 'back' : 'front';
 }
 
 /** Picks from [back, front, rounded], [back, front] or a single unchanging variant. */

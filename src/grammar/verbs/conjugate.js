@@ -1,14 +1,15 @@
 // Every form of a cell, tolerated ones too: the one-word forms, with prefix and auxiliary put in place.
 
 import { DIRECTIONS } from '../../content/verbs/prefixes.js';
+import { because, isShown, mapped, TOLERATED, tolerated } from '../form.js';
 import { INFINITIVE } from './cells.js';
-import { because, isShown, TOLERATED, tolerated } from '../form.js';
 import { gapIn, isMarginal } from './gaps.js';
 import { classOf } from './shape.js';
 import { inflect, listedForms } from './tenses.js';
 
-const SPACE = { role: 'space', text: ' ' };
+export const SPACE = { role: 'space', text: ' ' };
 const VOLNA = { role: 'auxiliary', text: 'volna' };
+const CALL_STEMS = ['gyere', 'gyer'];
 
 let fog;
 
@@ -25,7 +26,7 @@ const prefixPart = (verb) => ({ role: 'prefix', text: verb.prefix });
 function joinPrefix(forms, verb) {
   if (!verb.prefix) return forms;
   const before = [prefixPart(verb)];
-  return forms.map((form) => placed('prefixStays', before, form));
+  return mapped(forms, (form) => placed('prefixStays', before, form));
 }
 
 /** írd meg, then (hogy) megírd. Gyere is only ever a call to move: gyere be, but jöjj rá. */
@@ -35,7 +36,7 @@ function splitCommand(forms, verb) {
   const split = [];
   const joined = [];
   for (const form of forms) {
-    const isCall = form.stem.startsWith('gyer');
+    const isCall = CALL_STEMS.includes(form.stem);
     if (!isCall || DIRECTIONS.includes(verb.prefix)) {
       split.push(placed('prefixFollows', null, form, after));
     }
@@ -65,7 +66,7 @@ function future(verb, cell) {
       ? placed('prefixBeforeFog', [...prefix, SPACE, ...auxiliary, SPACE], form)
       : placed(null, prefix, form, [SPACE, ...auxiliary]);
   const afterNem = placed(null, [...auxiliary, SPACE, ...prefix], infinitives[0], null, TOLERATED);
-  return [...infinitives.map(neutral), afterNem];
+  return [...mapped(infinitives, neutral), afterNem];
 }
 
 /** olvastam volna */
@@ -74,7 +75,7 @@ function pastConditional(verb, cell) {
   const past =
     listedForms(verb.inflection, cell) ??
     inflect(verb.inflection, { tense: 'past', object, person });
-  return joinPrefix(past, verb).map((form) => placed(null, null, form, [SPACE, VOLNA]));
+  return mapped(joinPrefix(past, verb), (form) => placed(null, null, form, [SPACE, VOLNA]));
 }
 
 /** Builds a cell whether or not the verb uses it. */
@@ -93,7 +94,7 @@ export function buildForms(verb, cell) {
 export function allForms(verb, cell) {
   if (gapIn(verb, cell)) return [];
   const forms = buildForms(verb, cell);
-  return isMarginal(verb, cell) ? forms.map(tolerated) : forms;
+  return isMarginal(verb, cell) ? mapped(forms, tolerated) : forms;
 }
 
 export const shownForms = (verb, cell) => allForms(verb, cell).filter(isShown);

@@ -5,14 +5,15 @@ import { guessVerb } from './guess.js';
 import { plainVerb } from './lexicon.js';
 import { prefixesStarting } from './prefixSpellings.js';
 import { withoutIk } from './shape.js';
+import { likeliestVerb } from './verb.js';
 
-/** olvashat, megcsináltat. Of twins, the known comes before the rest, and the commoner first. */
+/** olvashat, megcsináltat. */
 function verbWithSuffix(key) {
   const stem = withoutIk(key.split('#')[0]);
-  return prefixesStarting(stem)
-    .flatMap((prefix) => verbsByStem(prefix, stem.slice(prefix.length)))
-    .filter((verb) => verb.id === key || verb.key === key)
-    .sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
+  const verbs = prefixesStarting(stem).flatMap((prefix) =>
+    verbsByStem(prefix, stem.slice(prefix.length)),
+  );
+  return likeliestVerb(verbs.filter((verb) => verb.id === key || verb.key === key));
 }
 
 /** A known verb, or one made from a known verb with a prefix or a suffix, by its id or its key. */

@@ -1,6 +1,7 @@
 // The cells that a verb does not use.
 
 import { looksIntransitive } from './shape.js';
+import { rootVerb } from './verb.js';
 
 /** Why the verb leaves this cell empty: 'object', 'tense' or 'person'. Null if it does not. */
 export function gapIn({ transitivity, tenses, persons }, { tense, object, person }) {
@@ -21,7 +22,7 @@ const lacksYou = ({ transitivity, byRule, inflection }, { object }) =>
 export function isMarginal(verb, cell) {
   if (cell.tense === 'undone') return true;
   if (verb.transitivity === 'normal' || verb.objectBySense) return false;
-  return cell.object ? lacksYou(verb.derivation?.root ?? verb, cell) : PASSIVE.includes(cell.tense);
+  return cell.object ? lacksYou(rootVerb(verb), cell) : PASSIVE.includes(cell.tense);
 }
 
 /** Marked text on a verb's definite forms, unless it takes an object as most do. */

@@ -200,6 +200,7 @@ test('a prefix splits off in a command and in the future', () => {
     'bejöjjél',
   ]);
   expect(first('rájön', 'imperative indefinite 2sg')).toBe('jöjj rá');
+  expect(first('meggyerekesít', 'imperative definite 2sg')).toBe('gyerekesítsd meg');
   expect(first('megír', 'future definite 1sg')).toBe('meg fogom írni');
   expect(first('egyetért', 'future indefinite 1sg')).toBe('egyet fogok érteni');
   expect(first('meggyullad', 'past indefinite 3sg')).toBe('meggyulladt');

@@ -1,5 +1,5 @@
+import { isShown, mapped, textOf } from '../form.js';
 import { allForms } from './conjugate.js';
-import { isShown, textOf } from '../form.js';
 
 export {
   ALL_CELLS,
@@ -25,9 +25,8 @@ export { badgesOf, BY_RULE_MARK } from './verb.js';
 
 /** The forms to show, the one to learn first. */
 export function formsOf(verb, cell) {
-  const texts = [];
-  for (const form of allForms(verb, cell)) if (isShown(form)) texts.push(textOf(form));
-  return texts;
+  const forms = allForms(verb, cell);
+  return mapped(forms.every(isShown) ? forms : forms.filter(isShown), textOf);
 }
 
 /** The shown forms, and the dated or marginal ones that are never marked wrong. */

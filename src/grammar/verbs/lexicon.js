@@ -6,7 +6,7 @@ import {
   POSTPOSITION_PREFIXES,
   PREFIX_VARIANTS,
 } from '../../content/verbs/prefixes.js';
-import { allEntries, commonIds, commonUsage, isListed, rankOf } from './entries.js';
+import { allEntries, commonIds, commonUsage, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
 import { recentCache } from './recentCache.js';
@@ -18,7 +18,8 @@ const BY_RULE = { byRule: true };
 const VARIANTS = Object.keys(PREFIX_VARIANTS);
 
 const commonKept = recentCache(Infinity);
-const rareKept = recentCache(4000);
+// Loading a verb again costs less than keeping thousands from the garbage collector.
+const rareKept = recentCache(200);
 
 /** What the entry says about objects, before the list of common verbs has its say. */
 const listedTransitivity = (lemma, facts) =>
@@ -107,12 +108,15 @@ function variantVerb(id) {
   );
 }
 
+// Being common is all that a prefixed verb needs to be an entry.
+const loadCommon = (id) =>
+  allEntries().has(id) ? loadEntry(id) : prefixedVerb(id, commonUsage(id));
+
 /** The lexicon's verb with this dictionary form, if it has one. */
 export function knownVerb(id) {
-  if (!isListed(id)) return variantVerb(id);
-  if (allEntries().has(id)) return entryVerb(id);
-  // Being common is all that a prefixed verb needs to be an entry.
-  return kept(id, () => prefixedVerb(id, commonUsage(id)));
+  if (rankOf(id) !== Infinity) return commonKept(id, loadCommon);
+  const facts = allEntries().get(id);
+  return facts && !facts.bound ? rareKept(id, loadEntry) : variantVerb(id);
 }
 
 /** újrabekapcsol, meg-megáll */

@@ -12,9 +12,10 @@ import {
   POSTPOSITIONS,
   PREDICATES,
 } from '../../content/verbs/phraseWords.js';
+import { rootVerb } from './verb.js';
 
 const inTenses = (pattern) => (hit) => pattern.test(hit.cell.tense);
-const isAmong = (ids) => (hit) => ids.has((hit.verb.derivation?.root ?? hit.verb).id);
+const isAmong = (ids) => (hit) => ids.has(rootVerb(hit.verb).id);
 
 const isFinite = ({ cell }) => cell.object !== null;
 const isCommand = inTenses(/^imperative/);

@@ -1,8 +1,8 @@
 // Wrong forms as learners make them: the same rules, run on a wrong belief about the verb or the cell.
 
+import { textOf } from '../form.js';
 import { ALL_CELLS, cellsOf } from './cells.js';
 import { allForms, buildForms } from './conjugate.js';
-import { textOf } from '../form.js';
 import { gapIn } from './gaps.js';
 import { knownVerb } from './lexicon.js';
 import { classOf } from './shape.js';

@@ -2,6 +2,7 @@
 
 import PREFIX_MEANINGS from '../../content/verbs/prefixMeanings.js';
 import { isListed } from './entries.js';
+import { rootVerb } from './verb.js';
 
 const WHO = {
   '1sg': 'I',
@@ -53,7 +54,7 @@ export const prefixPart = (text) => ({
 
 /** The stem, and the suffixes that have become part of it: olvas·gat·hat. */
 function stemParts({ stem }, verb) {
-  const root = verb.derivation?.root ?? verb;
+  const root = rootVerb(verb);
   // Some bases are no word without their prefix: kidolgoz.
   const lemma = !root.prefix || isListed(root.inflection.lemma) ? root.inflection.lemma : root.id;
   const suffixes = verb.derivation?.suffixes ?? [];

@@ -2,6 +2,7 @@
 
 import { formFrom, tolerated } from '../form.js';
 import { DATED_ADVERBIAL, WORD_ENDINGS } from './endings.js';
+import { otherStems, pastStems, potentialStems } from './principalParts.js';
 import { replaceSzWithV } from './soundRules.js';
 import { ended, secondForm } from './stems.js';
 
@@ -36,34 +37,26 @@ function shortStemFirst(forms, { alternation, participle, secondStem }) {
 
 /** [the stems before -ó, those before the other endings that start with a vowel] */
 function vowelStems(verb) {
-  const { irregularStems, alternation, stem, parts } = verb;
+  const { irregularStems, alternation, stem } = verb;
   if (alternation === 'szStem') {
     const withV = formFrom(
       stem.endsWith('sz') ? replaceSzWithV(stem) : stem,
       verb.harmony,
       'szBecomesV',
     );
-    return SZ_STEMS[verb.participle](withV, parts.other.full[0]);
+    return SZ_STEMS[verb.participle](withV, otherStems(verb).full[0]);
   }
   const forms = irregularStems
     ? [secondForm(irregularStems.beforeVowel, verb, 'irregularStem')]
-    : shortStemFirst(parts.other.beforeVowel, verb);
+    : shortStemFirst(otherStems(verb).beforeVowel, verb);
   return [forms, forms];
 }
 
 /** tev-ődik, érz-ődik */
 export const stemsBeforeVowel = (verb) => vowelStems(verb)[1];
 
-/** al-ható, e-hető, ugor-ható */
-const potentialStems = (verb) =>
-  verb.parts.potential.map((stem) => {
-    const regular =
-      !verb.irregularStems && verb.parts.other.full.find((form) => form.stem === stem);
-    return regular || secondForm(stem, verb, 'potentialStem');
-  });
-
 function adverbialParticiple(verb) {
-  const stems = verb.irregularStems ? stemsBeforeVowel(verb) : verb.parts.other.full;
+  const stems = verb.irregularStems ? stemsBeforeVowel(verb) : otherStems(verb).full;
   return [
     ...ended(stems, WORD_ENDINGS.adverbialParticiple),
     ...ended(stems, DATED_ADVERBIAL).map(tolerated),
@@ -73,7 +66,7 @@ function adverbialParticiple(verb) {
 /** These endings keep a vowel that may drop, unless it must: ellenőrizetlen, javasolandó. */
 function onFullStem(verb, cell) {
   if (verb.alternation !== 'dropping') return beforeVowel(verb, cell);
-  const { full, beforeVowel: usual } = verb.parts.other;
+  const { full, beforeVowel: usual } = otherStems(verb);
   const keepsVowel =
     verb.dropping !== 'always' && (cell.tense === 'undone' || verb.dropping !== 'normally');
   const short = usual.filter(({ stem }) => stem !== full[0].stem);
@@ -86,7 +79,7 @@ const onPotential = (verb, { tense }) => ended(potentialStems(verb), WORD_ENDING
 
 export const WORD_RULES = {
   presentParticiple: (verb) => ended(vowelStems(verb)[0], WORD_ENDINGS.presentParticiple),
-  pastParticiple: (verb) => shortStemFirst(verb.parts.past3sg, verb),
+  pastParticiple: (verb) => shortStemFirst(pastStems(verb)[0], verb),
   futureParticiple: onFullStem,
   adverbialParticiple,
   possible: onPotential,

@@ -3,13 +3,12 @@
 import { coreOf } from '../form.js';
 import { verbsByStem } from './byStem.js';
 import { ALL_CELLS } from './cells.js';
-import { allForms } from './conjugate.js';
+import { allForms, SPACE } from './conjugate.js';
 import { hostOfPrefix } from './loosePrefixes.js';
 import { coreParts, personMeaning, prefixPart } from './partMeanings.js';
 import { readingOf } from './readings.js';
 import { sentenceOf } from './sentenceWords.js';
 
-const SPACE = { text: ' ', role: 'space' };
 const VOLNA = [{ text: 'volna', role: 'auxiliary', meaning: 'would have' }];
 
 const isFog = ({ verb, cell }) => verb.id === 'fog' && cell.tense === 'present';

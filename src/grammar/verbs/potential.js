@@ -2,7 +2,7 @@
 
 import { harmonise } from '../sounds.js';
 import { POTENTIAL } from './endings.js';
-import { principalPartsOf } from './principalParts.js';
+import { potentialStems } from './principalParts.js';
 import { classOf } from './shape.js';
 import { harmonyOfStem } from './stems.js';
 import { derivationOf, makeVerb } from './verb.js';
@@ -27,8 +27,6 @@ function potentialOn(stem, verb) {
 
 /** The usual one first: alhat, aludhat. A defective verb has none. */
 export const potentialsOf = (verb) =>
-  verb.tenses
-    ? []
-    : principalPartsOf(verb.inflection).potential.map((stem) => potentialOn(stem, verb));
+  verb.tenses ? [] : potentialStems(verb.inflection).map(({ stem }) => potentialOn(stem, verb));
 
 export const potentialOf = (verb) => potentialsOf(verb)[0] ?? null;

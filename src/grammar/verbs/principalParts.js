@@ -1,8 +1,8 @@
 // The principal parts of a verb: its stem with each tense mark, ready for the personal endings.
 
+import { add, because, coreOf, isShown, labelled, mapped, tolerated } from '../form.js';
 import { endsInVowel } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because, coreOf, isShown, labelled, tolerated } from '../form.js';
 import { addLinkingVowel, IMPERATIVE_MARKS } from './soundRules.js';
 import { secondForm, stemsBefore, stemsOf } from './stems.js';
 
@@ -29,7 +29,7 @@ const PAST_CLASSES = {
   long: (short, long) => [long, long],
   // furcsállta or furcsállotta
   shortOrLong: (short, long) => {
-    const forms = [...short, ...long.map((form) => labelled('literary', form))];
+    const forms = [...short, ...mapped(long, (form) => labelled('literary', form))];
     return [forms, forms];
   },
   // hullottak or hulltak
@@ -43,31 +43,40 @@ const PAST_CLASSES = {
   mixedOrLong: (short, long) => [long, [...short, ...long]],
 };
 
-const tolerating = (forms, others) => [
-  ...forms,
-  ...others.filter((other) => forms.every((form) => coreOf(form) !== coreOf(other))).map(tolerated),
-];
+function tolerating(forms, others) {
+  const isNew = (other) => forms.every((form) => coreOf(form) !== coreOf(other));
+  return [...forms, ...mapped(others.filter(isNew), tolerated)];
+}
 
 /** ugrott, ugrottam; hiányzott, hiányoztam */
 function pastOfHiddenVowel(verb, { beforeVowel, beforeConsonant, full }) {
-  const long = beforeVowel.map(longPast);
-  const onFullStem = full.filter(isShown).map(/[lr]$/.test(verb.stem) ? shortPast : longPast);
-  const inOrder = beforeConsonant.map(({ form, linking }) => {
+  const long = mapped(beforeVowel, longPast);
+  const onFullStem = mapped(full.filter(isShown), /[lr]$/.test(verb.stem) ? shortPast : longPast);
+  const inOrder = mapped(beforeConsonant, ({ form, linking }) => {
     if (linking === 'never') return shortPast(form);
     return verb.past === 'mixed' ? tolerated(long[0]) : long[0];
   });
   return [tolerating(long, onFullStem), inOrder];
 }
 
-function pastStems(verb, stems) {
+/** "te-tt" is the stem te with the mark tt. */
+function irregularPart(name, verb) {
+  if (!verb.irregularStems) return null;
+  const [stem, mark = ''] = verb.irregularStems[name].split('-');
+  return [add(secondForm(stem, verb, 'irregularStem'), 'mark', [mark])];
+}
+
+function withPastMark(verb, stems) {
+  const irregular = irregularPart('past', verb);
+  if (irregular) return [irregular, irregular];
   if (verb.alternation === 'hiddenVowel') return pastOfHiddenVowel(verb, stems);
   const { stem } = stems.full[0];
   if (endsInVowel(stem)) {
     const forms = [because('pastAfterVowel', add(stems.full[0], 'mark', TT))];
     return [forms, forms];
   }
-  const short = stems.full.map(shortPast);
-  const long = stems.beforeVowel.map(longPast);
+  const short = mapped(stems.full, shortPast);
+  const long = mapped(stems.beforeVowel, longPast);
   const [third, others] = PAST_CLASSES[verb.past](short, long);
   // Where usage has shifted, the other mark is dated or regional: maradott, tagadt, mondottam, oldtam,
   // nyílottak, mozgottak.
@@ -88,25 +97,40 @@ function addImperativeMark(form, rule) {
   return command;
 }
 
-/** "te-tt" is the stem te with the mark tt. */
-function irregularPart(written, verb) {
-  const [stem, mark = ''] = written.split('-');
-  return [add(secondForm(stem, verb, 'irregularStem'), 'mark', [mark])];
-}
-
-function buildParts(verb) {
-  const { present, other } = stemsOf(verb);
-  const { irregularStems, potentialStems } = verb;
-  const potential = potentialStems ?? other.full.filter(isShown).map((form) => form.stem);
-  if (irregularStems) {
-    const past = irregularPart(irregularStems.past, verb);
-    const beforeN = irregularPart(irregularStems.beforeN, verb);
-    const imperative = irregularPart(irregularStems.imperative, verb);
-    return { present, other, past3sg: past, past, beforeN, imperative, potential };
+/** Each part is worked out when a form first needs it. */
+function principalParts(verb) {
+  if (!verb.parts) {
+    const { present, other } = stemsOf(verb);
+    verb.parts = { present, other, past: null, beforeN: null, imperative: null };
   }
-  const [past3sg, past] = pastStems(verb, other);
-  const imperative = other.full.map((form) => addImperativeMark(form, verb.imperative));
-  return { present, other, past3sg, past, beforeN: stemsBefore('n', other), imperative, potential };
+  return verb.parts;
 }
 
-export const principalPartsOf = (verb) => (verb.parts ??= buildParts(verb));
+export const presentStems = (verb) => principalParts(verb).present;
+
+/** The stems outside the present. */
+export const otherStems = (verb) => principalParts(verb).other;
+
+/** [olvasott, olvast-]: the indefinite third singular, and the stem of every other cell. */
+export const pastStems = (verb) =>
+  (principalParts(verb).past ??= withPastMark(verb, otherStems(verb)));
+
+/** olvas-ni, tanít-a-na */
+export const stemsBeforeN = (verb) =>
+  (principalParts(verb).beforeN ??=
+    irregularPart('beforeN', verb) ?? stemsBefore('n', otherStems(verb)));
+
+/** kérj-, olvass- */
+export const imperativeStems = (verb) =>
+  (principalParts(verb).imperative ??=
+    irregularPart('imperative', verb) ??
+    mapped(otherStems(verb).full, (form) => addImperativeMark(form, verb.imperative)));
+
+/** al-hat, e-het, ugor-hat */
+export function potentialStems(verb) {
+  const { full } = otherStems(verb);
+  const formOf = (stem) =>
+    (!verb.irregularStems && full.find((form) => form.stem === stem)) ||
+    secondForm(stem, verb, 'potentialStem');
+  return verb.potentialStems?.map(formOf) ?? full.filter(isShown);
+}

@@ -1,5 +1,6 @@
 // What happens where a verb's stem meets its ending.
 
+import { add, because } from '../form.js';
 import {
   doubleFinalConsonant,
   endsInLongConsonant,
@@ -10,7 +11,6 @@ import {
   isVowel,
 } from '../sounds.js';
 import { MID_LINK } from './endings.js';
-import { add, because } from '../form.js';
 
 const SHORTENED = { ó: 'o', ő: 'ö', ű: 'ü' };
 

@@ -4,9 +4,9 @@
 //   beforeConsonant  érez-ni, ugr-a-ni, tanít-a-sz: each with its own way of linking
 //   full             érez-zük, ugor-j, ugor-hat: before j and h, which take no linking vowel
 
+import { add, formFrom, labelled, mapped, TOLERATED, tolerated } from '../form.js';
 import { decidingVowel, harmonyOf } from '../sounds.js';
 import { LOW_LINK, MID_LINK } from './endings.js';
-import { add, formFrom, labelled, TOLERATED, tolerated } from '../form.js';
 import { linkingOf } from './shape.js';
 import { addLinkingVowel } from './soundRules.js';
 
@@ -66,7 +66,7 @@ export const harmonyOfStem = (stem, verb) => (decidingVowel(stem) ? harmonyOf(st
 
 export const secondForm = (stem, verb, rule) => formFrom(stem, harmonyOfStem(stem, verb), rule);
 
-export const ended = (forms, ending) => forms.map((form) => add(form, 'ending', ending));
+export const ended = (forms, ending) => mapped(forms, (form) => add(form, 'ending', ending));
 
 const single = (form, linking) => ({
   beforeVowel: [form],
@@ -75,7 +75,7 @@ const single = (form, linking) => ({
 });
 
 const clusterOrSecond = (verb, own, second, linking) =>
-  CLUSTER[verb.cluster](own, second).map((form) => ({
+  mapped(CLUSTER[verb.cluster](own, second), (form) => ({
     form,
     linking: form === own ? linking : 'never',
   }));

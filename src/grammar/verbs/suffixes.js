@@ -3,7 +3,7 @@
 import { harmonise } from '../sounds.js';
 import { MID_LINK } from './endings.js';
 import { stemsBeforeVowel } from './participles.js';
-import { principalPartsOf } from './principalParts.js';
+import { otherStems } from './principalParts.js';
 import { classOf, syllablesIn } from './shape.js';
 import { endsInCluster } from './soundRules.js';
 import { secondForm } from './stems.js';
@@ -20,14 +20,15 @@ const [GAT, AT, TAT, ODIK] = [
 export const SUFFIX_SPELLINGS = /(?:[oeö]?g[ae]t|t?[ae]t|[oóöő]d)$/;
 
 /** These keep their short stem before a suffix, and so need a vowel: ugrat, mozgat, lövet. */
-function boundStem({ alternation, dropping, isSibilant, parts }) {
+function boundStem(inflection) {
+  const { alternation, dropping, isSibilant } = inflection;
   const isBound = alternation === 'hiddenVowel' ? !isSibilant : dropping === 'always';
-  return isBound || alternation === 'vStem' ? parts.other.beforeVowel[0] : null;
+  return isBound || alternation === 'vStem' ? otherStems(inflection).beforeVowel[0] : null;
 }
 
 /** "now and then": olvasgat, írogat, eszeget, lövöget */
 function frequentatives({ inflection }) {
-  const form = boundStem(inflection) ?? inflection.parts.other.full[0];
+  const form = boundStem(inflection) ?? otherStems(inflection).full[0];
   if (!form || (inflection.irregularStems && !inflection.isSibilant)) return [];
   const links = syllablesIn(form.stem) === 1 || endsInCluster(form.stem);
   return [links ? [form, MID_LINK, GAT] : [form, GAT]];
@@ -35,11 +36,11 @@ function frequentatives({ inflection }) {
 
 /** "have it done": csináltat, festet, mosat, etet, altat */
 function causatives({ inflection, transitivity }) {
-  const { potentialStems, irregularStems, parts } = inflection;
+  const { potentialStems, irregularStems } = inflection;
   if (irregularStems && transitivity === 'none') return [];
   if (potentialStems) return potentialStems.map((stem) => [secondForm(stem, inflection), TAT]);
   if (boundStem(inflection)) return [[boundStem(inflection), AT]];
-  return parts.other.full.flatMap((form) => {
+  return otherStems(inflection).full.flatMap((form) => {
     if (form.stem.endsWith('t')) return [[form, endsInCluster(form.stem) ? AT : TAT]];
     const mayBeShort = syllablesIn(form.stem) === 1 && transitivity === 'normal';
     return mayBeShort ? [AT, TAT].map((suffix) => [form, suffix]) : [[form, TAT]];
@@ -56,7 +57,6 @@ const KINDS = Object.keys(SUFFIXES);
 /** [{ kind, stem, lemma }]: what the suffixes can make of a verb, without its prefix. */
 export function suffixesOn(verb) {
   const made = [];
-  principalPartsOf(verb.inflection);
   for (const kind of verb.tenses ? [] : KINDS) {
     for (const [{ stem, harmony }, ...suffixes] of SUFFIXES[kind](verb)) {
       let lemma = stem;

@@ -1,5 +1,15 @@
-// The one-word forms of a verb without its prefix. Here a verb is its class with its principal parts.
+// The one-word forms of a verb without its prefix. Here a verb is its class.
 
+import {
+  add,
+  because,
+  formFrom,
+  labelled,
+  mapped,
+  parseForm,
+  TOLERATED,
+  tolerated,
+} from '../form.js';
 import { harmonise, isVowel } from '../sounds.js';
 import { cellKey } from './cells.js';
 import {
@@ -15,24 +25,23 @@ import {
   PRESENT_IK,
   PRESENT_L,
 } from './endings.js';
-import { add, because, formFrom, labelled, parseForm, TOLERATED, tolerated } from '../form.js';
 import { WORD_RULES } from './participles.js';
-import { principalPartsOf } from './principalParts.js';
+import { imperativeStems, pastStems, presentStems, stemsBeforeN } from './principalParts.js';
 import { addShortD, assimilateEnding, avoidThreeLs, endsInSibilant } from './soundRules.js';
 import { ended, stemsBefore } from './stems.js';
 
 const N = ['n'];
 
-const allBecause = (rule, forms, label) => forms.map((form) => because(rule, form, label));
+const allBecause = (rule, forms, label) => mapped(forms, (form) => because(rule, form, label));
 
 /** The first sound of a present ending chooses the stem. */
 function presentWith(ending, verb) {
-  const stems = verb.parts.present;
+  const stems = presentStems(verb);
   const letter = harmonise(ending, verb.harmony)[0];
   if (isVowel(letter)) return ended(stems.beforeVowel, ending);
-  if (letter !== 'j') return ended(stemsBefore(letter, stems), ending).map(avoidThreeLs);
+  if (letter !== 'j') return mapped(ended(stemsBefore(letter, stems), ending), avoidThreeLs);
   const assimilates = (form) => verb.isSibilant && endsInSibilant(form.stem);
-  return ended(stems.full, ending).map((form) =>
+  return mapped(ended(stems.full, ending), (form) =>
     assimilates(form) ? assimilateEnding(form) : form,
   );
 }
@@ -44,7 +53,7 @@ const IK_FIRST_PERSON = {
   // hajlok, and in writing hajlom
   either: (m, k) => [...allBecause('ikWithK', k), ...allBecause('ikLiterary', m, 'literary')],
   // születek
-  k: (m, k) => [...allBecause('ikWithK', k), ...m.map(tolerated)],
+  k: (m, k) => [...allBecause('ikWithK', k), ...mapped(m, tolerated)],
 };
 
 const firstPersonOfIkVerb = (verb) =>
@@ -57,7 +66,7 @@ const firstPersonOfIkVerb = (verb) =>
 function secondPerson(verb) {
   if (verb.isSibilant) return allBecause('sibilantL', presentWith(PRESENT_L, verb));
   const withSz = presentWith(PRESENT.indefinite['2sg'], verb);
-  return verb.isIk ? [...withSz, ...presentWith(PRESENT_L, verb).map(tolerated)] : withSz;
+  return verb.isIk ? [...withSz, ...mapped(presentWith(PRESENT_L, verb), tolerated)] : withSz;
 }
 
 /** lakik; and zongoráz, which older books have for zongorázik. */
@@ -77,9 +86,10 @@ function present(verb, { object, person }) {
   return object === 'definite' && verb.dropping === 'withObject' ? forms.reverse() : forms;
 }
 
-function past({ parts }, { object, person }) {
+function past(verb, { object, person }) {
+  const [third, others] = pastStems(verb);
   const isBare = object === 'indefinite' && person === '3sg';
-  return isBare ? parts.past3sg : ended(parts.past, PAST[object][person]);
+  return isBare ? third : ended(others, PAST[object][person]);
 }
 
 /** laknám, lakjék: still written, by those verbs that also say lakom. */
@@ -89,8 +99,8 @@ const literary = (forms, verb) =>
 const hasIkEnding = (verb, { object, person }) =>
   verb.isIk && object === 'indefinite' && (person === '1sg' || person === '3sg');
 
-const conditionalWith = ([mark, ending], { parts }) =>
-  parts.beforeN.map((form) => add(add(form, 'mark', mark), 'ending', ending));
+const conditionalWith = ([mark, ending], verb) =>
+  mapped(stemsBeforeN(verb), (form) => add(add(form, 'mark', mark), 'ending', ending));
 
 function conditional(verb, cell) {
   const { object, person } = cell;
@@ -98,28 +108,30 @@ function conditional(verb, cell) {
   if (hasIkEnding(verb, cell)) {
     const older = conditionalWith(CONDITIONAL_IK[person], verb);
     // Today laknék is heard only as "I would live", so it is not shown for ő.
-    return [...forms, ...(person === '3sg' ? older.map(tolerated) : literary(older, verb))];
+    return [...forms, ...(person === '3sg' ? mapped(older, tolerated) : literary(older, verb))];
   }
   if (object !== 'definite' || person !== '1pl') return forms;
-  return [...forms, ...conditionalWith(DATED_CONDITIONAL_1PL, verb).map(tolerated)];
+  return [...forms, ...mapped(conditionalWith(DATED_CONDITIONAL_1PL, verb), tolerated)];
 }
 
 function imperative(verb, cell) {
   const { object, person } = cell;
-  const stems = verb.parts.imperative;
+  const stems = imperativeStems(verb);
   const forms = ended(stems, IMPERATIVE[object][person]);
   if (hasIkEnding(verb, cell)) {
     return [...forms, ...literary(ended(stems, IMPERATIVE_IK[person]), verb)];
   }
   if (person !== '2sg') return forms;
-  const short = object === 'definite' ? stems.map(addShortD) : stems;
+  const short = object === 'definite' ? mapped(stems, addShortD) : stems;
   return [...short, ...allBecause('longCommand', forms, 'long')];
 }
 
-const infinitive = ({ parts }) => ended(parts.beforeN, INFINITIVE_NI);
+const infinitive = (verb) => ended(stemsBeforeN(verb), INFINITIVE_NI);
 
-const personalInfinitive = ({ parts }, { person }) =>
-  parts.beforeN.map((form) => add(add(form, 'mark', N), 'ending', PERSONAL_INFINITIVE[person]));
+const personalInfinitive = (verb, { person }) =>
+  mapped(stemsBeforeN(verb), (form) =>
+    add(add(form, 'mark', N), 'ending', PERSONAL_INFINITIVE[person]),
+  );
 
 const TENSE_RULES = {
   present,
@@ -131,17 +143,14 @@ const TENSE_RULES = {
   ...WORD_RULES,
 };
 
-function regularForms(verb, cell) {
-  principalPartsOf(verb);
-  return TENSE_RULES[cell.tense](verb, cell);
-}
+const regularForms = (verb, cell) => TENSE_RULES[cell.tense](verb, cell);
 
 /** The forms that the verb lists for this cell, if it does. "…" stands for the regular ones. */
 export function listedForms(verb, cell) {
   return verb.forms?.[cellKey(cell)]?.flatMap((written) => {
     if (!written.startsWith('…')) return parseForm(written, verb.harmony, 'irregularForm');
     const { label } = parseForm(written);
-    return regularForms(verb, cell).map((form) => labelled(label, form));
+    return mapped(regularForms(verb, cell), (form) => labelled(label, form));
   });
 }
 

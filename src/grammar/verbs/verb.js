@@ -1,7 +1,7 @@
 // A Verb is an inflection (its base's class and principal parts) with a prefix and a way of use.
 
-import { INFINITIVE } from './cells.js';
 import { coreOf } from '../form.js';
+import { INFINITIVE } from './cells.js';
 import { inflect } from './tenses.js';
 
 /** The same class with other facts, whose principal parts are then worked out anew. */
@@ -48,9 +48,16 @@ class Verb {
 
 export const makeVerb = (inflection, usage) => new Verb(inflection, usage);
 
-/** { root, suffixes: [{ kind, at }] }: the verb under all suffixes, and where in the stem each starts. */
+/** The verb under all suffixes: olvas for olvasgathat. */
+export const rootVerb = (verb) => verb.derivation?.root ?? verb;
+
+/** Of verbs that are spelt alike, the known comes before the rest, and the commoner first. */
+export const likeliestVerb = (verbs) =>
+  [...verbs].sort((a, b) => a.byRule - b.byRule || a.rank - b.rank || 0)[0];
+
+/** { root, suffixes: [{ kind, at }] }: the root verb, and where in the stem each suffix starts. */
 export const derivationOf = (base, kind, stem) => ({
-  root: base.derivation?.root ?? base,
+  root: rootVerb(base),
   suffixes: [...(base.derivation?.suffixes ?? []), { kind, at: stem.length }],
 });
 

@@ -1,11 +1,11 @@
 // English to Hungarian, the everyday word first.
 
+import { createLineIndex } from '../../grammar/lineIndex.js';
 import { fold } from '../../grammar/text.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { allMeanings, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
 import { sensesFor } from './englishForms.js';
-import { createLineIndex } from '../../grammar/lineIndex.js';
 import { byCost, distinct, entryMatch } from './matches.js';
 
 const NOT_ENGLISH = /[áíóöőúüű\d]/;

@@ -1,5 +1,6 @@
 // One Hungarian word or name: its forms, its headwords, and the places and numbers that it may be.
 
+import { createLineIndex } from '../../grammar/lineIndex.js';
 import { sayNumber } from '../../grammar/numbers/index.js';
 import { findPlaces, placeReadings } from '../../grammar/places/index.js';
 import { endsInVowel } from '../../grammar/sounds.js';
@@ -9,7 +10,6 @@ import { recentCache } from '../../grammar/verbs/recentCache.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
 import { rankedReadings, rankedRows } from '../readings/index.js';
-import { createLineIndex } from '../../grammar/lineIndex.js';
 import { byCost, entryMatch, formMatches, readingMatches, verbMatch } from './matches.js';
 
 const BLIND = { blind: true };

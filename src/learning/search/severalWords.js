@@ -1,7 +1,7 @@
 // A phrase or a short sentence, word by word, in whichever language it is.
 
-import { normalise } from '../../grammar/text.js';
 import { AUXILIARIES } from '../../content/verbs/phraseWords.js';
+import { normalise } from '../../grammar/text.js';
 import { englishMatches, mayBeEnglish } from './english.js';
 import { isLeadIn } from './englishForms.js';
 import { entryMatch, formMatches, numberMatch } from './matches.js';
