@@ -9,12 +9,12 @@ const asText = (cell) => cell.replace(/^(?=[=+\-@#\u2060])/, JOINER);
 const DELIMITERS = { ',': 'comma', ';': 'semicolon' };
 
 // To Anki the header is a comment. Given the columns' names, it would fill only fields so named.
-export const HEADER_START = '#Hungarian';
+export const FIRST_HEADING = '#Hungarian';
 const openingLines = (delimiter) => [
   `#separator:${DELIMITERS[delimiter]}`,
   '#html:false',
   '#deck column:3',
-  [HEADER_START, 'English', 'List', 'Notes'].join(delimiter),
+  [FIRST_HEADING, 'English', 'List', 'Notes'].join(delimiter),
 ];
 const opening = (delimiter) => `${openingLines(delimiter).join('\n')}\n`;
 

@@ -172,6 +172,8 @@ describe('an export', () => {
 
   test.each([
     '#separator:comma,,,\r\n#html:false,,,\r\n#deck column:3,,,\r\n#Hungarian,English,List,Notes\r\nalma,apple,Piac,red\r\nhíd,bridge,,',
+    '#separator:comma\n#deck column:3\nSzavak\nList,English,#HUNGARIAN,Notes\nPiac,apple,alma,red\n,bridge,híd,',
+    'Magyar,English,List,Notes\nalma,apple, Piac,red\nhíd,bridge,,',
     'Lista;Angol;Magyar;Megjegyzés\nPiac;apple;alma;red\n;bridge;híd;',
   ])('keeps its lists once a spreadsheet has saved it: %j', async (text) => {
     expect((await read(text)).words).toMatchObject([

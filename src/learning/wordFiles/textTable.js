@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { exportedTable, HEADER_START } from './exportFile.js';
+import { exportedTable, FIRST_HEADING } from './exportFile.js';
 import { hungarianShare, isKnownPair, isPure } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
@@ -29,7 +29,7 @@ const byDelimiter = (delimiter) => (text) => {
   const parse = (part, more) => Papa.parse(part, { delimiter, newline: '\n', ...more });
   const snug = text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
   const { data, errors } = parse(snug);
-  if (errors.length === 0) return data.map((cells) => rejoin(cells, delimiter));
+  if (errors.length === 0) return rejoined(data, delimiter);
   // A stray quote must not swallow the rows after it.
   return snug.split('\n').map((line) => {
     const row = parse(line);
@@ -45,6 +45,17 @@ function rejoin(cells, delimiter) {
     joined.push(joined.length > 0 && /^ \S/.test(cell) ? joined.pop() + delimiter + cell : cell);
   }
   return joined;
+}
+
+/** A row that is as wide as the usual one has only a stray space after its comma. */
+function rejoined(rows, delimiter) {
+  const joined = rows.map((cells) => rejoin(cells, delimiter));
+  const widths = joined
+    .slice(0, SAMPLE_LINES)
+    .filter((cells) => cells.some(Boolean))
+    .map((cells) => cells.length);
+  const usual = widths.sort((a, b) => a - b)[Math.floor((widths.length - 1) / 2)];
+  return rows.map((cells, at) => (cells.length === usual ? cells : joined[at]));
 }
 
 /** "jó reggelt good morning" parts where the dictionary agrees, or else where the language changes. */
@@ -115,7 +126,7 @@ export function textTable(typed) {
   checkRowCount((body.match(/\S\n/g)?.length ?? 0) / 5);
   const rows = splitterFor(body)(body);
   // In our own export, saved again by Excel, the column of decks is the one of lists.
-  const isOurs = body.replace(/^"/, '').startsWith(HEADER_START);
+  const isOurs = body.slice(0, SAMPLE_LENGTH).toLowerCase().includes(FIRST_HEADING.toLowerCase());
   const unwanted = isOurs
     ? []
     : [...said.matchAll(/column:(\d+)/g)].map(([, number]) => number - 1);
