@@ -7,7 +7,7 @@ export const AIMS = [
   {
     value: 'nothing',
     label: 'Starting from nothing',
-    effect: 'Today follows the lessons in order.',
+    effect: 'Today, on the Practice tab, plans each day: the next lesson, and what to revise.',
     firstStep: 'Start the first lesson',
   },
   {
@@ -19,7 +19,8 @@ export const AIMS = [
   {
     value: 'interview',
     label: 'Preparing for the interview',
-    effect: 'Today has interview questions, and more of them in the last two weeks.',
+    effect:
+      'Today, on the Practice tab, has interview questions, and more of them in the last two weeks.',
     firstStep: 'Try the first questions',
   },
 ];

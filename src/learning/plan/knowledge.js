@@ -22,7 +22,7 @@ export const allSources = () => [
 
 /**
  * How well each practised topic is known by its latest answers, the weakest first, as
- * `{ id, title, isByEar, right, asked, isWeak }`. The `sources` are what readRecentAnswers gives.
+ * `{ id, title, isByEar, right, asked, isWeak, isDrilled }`. The `sources` are what readRecentAnswers gives.
  */
 export function knownTopics(sources) {
   const answersByTopic = new Map();
@@ -30,13 +30,22 @@ export function knownTopics(sources) {
     const topic = topicPractised(source);
     if (topic) answersByTopic.set(topic, [...(answersByTopic.get(topic) ?? []), ...source.answers]);
   }
+  const drilled = sources.filter(({ kind }) => kind === 'drill').map(({ topicId }) => topicId);
   return [...answersByTopic]
     .filter(([, answers]) => answers.length >= FEWEST_ANSWERS)
     .map(([{ id, title, isByEar }, answers]) => {
       const recent = answers.sort(([a], [b]) => b - a).slice(0, RECENT_ANSWERS);
       const right = recent.filter(([, correct]) => correct).length;
       const asked = recent.length;
-      return { id, title, isByEar, right, asked, isWeak: !isPass(right, asked) };
+      return {
+        id,
+        title,
+        isByEar,
+        right,
+        asked,
+        isWeak: !isPass(right, asked),
+        isDrilled: drilled.includes(id),
+      };
     })
     .sort((a, b) => percent(a.right, a.asked) - percent(b.right, b.asked));
 }

@@ -54,14 +54,16 @@ function revisionParts({ due, missed }, room) {
   ].filter(({ count }) => count > 0);
 }
 
-/** The runs that could fill a day, the most wanted first. Only a practised topic is drilled unasked. */
+/** The runs that could fill a day, the most wanted first. */
 function runsOnOffer({ lessonsLeft, topics, lastTopicId }) {
   const lessons = Array(Math.min(lessonsLeft, MOST_LESSONS)).fill({
     kind: 'lesson',
     count: RUN_LENGTH,
   });
+  // A topic goes past what its first lesson taught: after "I am", Irregular verbs asks for the past.
+  const met = topics.filter(({ isDrilled }) => isDrilled || lessonsLeft === 0);
   const drills = (isWeak) =>
-    topics.filter((topic) => topic.isWeak === isWeak).map(({ id }) => drillOn(id));
+    met.filter((topic) => topic.isWeak === isWeak).map(({ id }) => drillOn(id));
   const runs = [...lessons.slice(0, 1), ...drills(true), ...lessons.slice(1), ...drills(false)];
   return runs.length > 0 ? runs : [drillOn(lastTopicId)];
 }

@@ -12,7 +12,12 @@ const FACTS = {
   topics: [],
   lastTopicId: 'harmony',
 };
-const TOPICS = Array.from({ length: 12 }, (_, at) => ({ id: `topic-${at}`, isWeak: at === 0 }));
+const TOPICS = Array.from({ length: 12 }, (_, at) => ({
+  id: `topic-${at}`,
+  isWeak: at === 0,
+  isDrilled: true,
+}));
+const FROM_A_LESSON = [{ id: 'verbs-irregular', isWeak: true, isDrilled: false }];
 
 const plan = (facts) =>
   planParts({ ...FACTS, ...facts }).map(
@@ -45,6 +50,12 @@ test.each([
     ['cards 2', 'mistakes 8', 'lesson 10'],
   ],
   ['a weak topic goes before a second lesson', { topics: TOPICS }, ['lesson 10', 'topic-0 10']],
+  [
+    'a topic met only in a lesson is not drilled',
+    { topics: FROM_A_LESSON },
+    ['lesson 10', 'lesson 10'],
+  ],
+  ['until the course is done', { topics: FROM_A_LESSON, lessonsLeft: 0 }, ['verbs-irregular 10']],
   ['after the course there is still a drill', { lessonsLeft: 0 }, ['harmony 10']],
   [
     'a candidate gets interview questions',

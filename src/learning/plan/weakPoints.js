@@ -22,7 +22,12 @@ export const MISTAKE_KINDS = {
   linkingVowel: { title: 'Linking vowels', usual: 'declensions' },
   assimilation: { title: 'Consonants that merge', usual: 'case-instrumental' },
   accent: { title: 'Accents', usual: 'harmony', pageId: 'pronunciation', way: 'type' },
-  spelling: { title: 'Spelling', usual: 'harmony', way: 'type' },
+  spelling: {
+    title: 'Spelling and sounds',
+    usual: 'harmony',
+    pageId: 'pronunciation',
+    way: 'type',
+  },
   hearing: { title: 'Listening', usual: 'hear-sounds', pageId: 'pronunciation', way: 'listen' },
   // With no topic, the vocabulary drill.
   meaning: { title: 'What words mean' },
@@ -35,23 +40,33 @@ function byCount(values) {
   return [...counts].sort(([, a], [, b]) => b - a);
 }
 
-function placeOf({ topicId, usual }, mistakes) {
-  if (topicId) return drillTopic(topicId);
-  const [[commonest]] = byCount(mistakes.map(topicPractised));
-  return commonest ?? drillTopic(usual);
+const sourceOf = ({ kind, topicId }) => (kind === 'vocab' ? kind : `${kind} ${topicId}`);
+
+/** A mistake from where most were made. A review or a test asks from all over, so it is no place. */
+function typicalOf(mistakes) {
+  const placed = mistakes.filter((each) => each.kind === 'vocab' || topicPractised(each));
+  const [commonest] = byCount(placed.map(sourceOf))[0] ?? [];
+  return placed.find((each) => sourceOf(each) === commonest) ?? {};
+}
+
+function remedyFor(kind, typical) {
+  const { topicId, usual, pageId, way } = MISTAKE_KINDS[kind];
+  const topic = drillTopic(topicId) ?? topicPractised(typical) ?? drillTopic(usual);
+  const rule = pageId ?? topic?.pageId;
+  if (typical.kind !== 'lesson') return { pageId: rule, topicId: topic?.id, way };
+  // A topic goes past what its first lesson taught, and its page does not teach the lesson's words.
+  return { pageId: kind === 'meaning' ? undefined : rule, lessonId: typical.topicId };
 }
 
 /**
  * The kinds among these mistakes, the commonest first, as `{ kind, title, count, total }` with the
- * `pageId` of the rule and the `topicId` and `way` of a drill.
+ * `pageId` of the rule, and the `lessonId` to ask again or the `topicId` and `way` of a drill.
  */
 export function weakPoints(mistakes) {
   const named = mistakes.filter(({ mistakeKind }) => Object.hasOwn(MISTAKE_KINDS, mistakeKind));
   return byCount(named.map(({ mistakeKind }) => mistakeKind)).map(([kind, count]) => {
-    const { title, pageId, way } = MISTAKE_KINDS[kind];
-    const own = named.filter(({ mistakeKind }) => mistakeKind === kind);
-    const topic = placeOf(MISTAKE_KINDS[kind], own);
-    const drill = { topicId: topic?.id, pageId: pageId ?? topic?.pageId, way };
-    return { kind, title, count, total: mistakes.length, ...drill };
+    const typical = typicalOf(named.filter(({ mistakeKind }) => mistakeKind === kind));
+    const { title } = MISTAKE_KINDS[kind];
+    return { kind, title, count, total: mistakes.length, ...remedyFor(kind, typical) };
   });
 }

@@ -46,14 +46,19 @@ test('a topic is known by its last 20 answers, from drills that were left too', 
     { id: 'harmony', right: 10, asked: 20, isWeak: true },
   ]);
   await play('harmony', times(8, true), { save: saveAnswers });
-  expect((await topics())[1]).toMatchObject({ id: 'harmony', right: 18, isWeak: false });
+  expect((await topics())[1]).toMatchObject({
+    id: 'harmony',
+    right: 18,
+    isWeak: false,
+    isDrilled: true,
+  });
 });
 
 test('a lesson’s answers count for its topic', async () => {
   const { play, topics } = history();
   const lesson = lessonsWithStatus({}).find(({ topicIds }) => drillTopic(topicIds[0]));
   await play(lesson.id, times(10, true), { kind: 'lesson' });
-  expect(await topics()).toMatchObject([{ id: lesson.topicIds[0], right: 10 }]);
+  expect(await topics()).toMatchObject([{ id: lesson.topicIds[0], right: 10, isDrilled: false }]);
 });
 
 test('the commonest kind of mistake comes first, and is drilled where it was made', async () => {
@@ -67,6 +72,26 @@ test('the commonest kind of mistake comes first, and is drilled where it was mad
     { kind: 'definiteness', count: 1, topicId: 'verbs-definite', pageId: 'verbs-definite' },
   ]);
   expect(await points('2026-06-12')).toEqual([]);
+});
+
+test('mistakes made in a lesson are drilled with its questions, however often a review repeats them', async () => {
+  const { play, points } = history();
+  await play('to-be', ['person', 'meaning'], { kind: 'lesson' });
+  await play('mistakes', ['person', 'person', 'meaning']);
+  expect(await points()).toEqual([
+    expect.objectContaining({ kind: 'person', lessonId: 'to-be', pageId: 'verbs-irregular' }),
+    expect.objectContaining({ kind: 'meaning', lessonId: 'to-be', pageId: undefined }),
+  ]);
+});
+
+test('meanings missed most in vocabulary drills have no rule, lesson or topic', async () => {
+  const { play, points } = history();
+  await play('animals', ['meaning'], { kind: 'vocab' });
+  await play('food', ['meaning'], { kind: 'vocab' });
+  await play('to-be', ['meaning'], { kind: 'lesson' });
+  expect(await points()).toEqual([
+    { kind: 'meaning', title: 'What words mean', count: 3, total: 3 },
+  ]);
 });
 
 test('a reset clears both', async () => {

@@ -53,7 +53,7 @@ test('Quick drill is 10 questions on the last setup, whose scores Practice shows
   await press('Done');
   await openTab('Practice');
   await press('Tenses');
-  expect(screen.getByRole('button', { name: /^Past/ })).toHaveTextContent(/1 run · mean 60%/);
+  expect(screen.getByRole('button', { name: /^Past/ })).toHaveTextContent(/1 run · average 60%/);
   expect(screen.getByLabelText('Daily goal: 10/20')).toBeOnTheScreen();
 });
 

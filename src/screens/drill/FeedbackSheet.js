@@ -13,7 +13,7 @@ export default function FeedbackSheet({ answer, presentation, style, onLayout, c
   const colors = useColors();
   const { question, correct } = answer;
   const verdict = correct ? 'right' : 'wrong';
-  const { before, after } = aroundAnswer(question);
+  const { before, after } = aroundAnswer(answer);
   return (
     <View testID="feedback" onLayout={onLayout}>
       <Card tone="sheet" style={[styles.sheet, style]}>

@@ -14,6 +14,7 @@ import GameButton from './GameButton.js';
 import MistakeList from './MistakeList.js';
 import ResultSheet from './ResultSheet.js';
 import Rewards from './Rewards.js';
+import SaveAgain from './SaveAgain.js';
 
 const RUN_NAMES = { lesson: 'Lesson', unit: 'Test', interview: 'Rehearsal', mistakes: 'Review' };
 
@@ -58,14 +59,7 @@ export default function SummaryPage({ run, request, children }) {
       >
         {presentation && <Reaction presentation={presentation} />}
         {passed && rewards && <Rewards rewards={rewards} offer={offer} />}
-        {saveFailed && (
-          <>
-            <AppText variant="strong" color="wrong" centred>
-              This result is not saved yet.
-            </AppText>
-            <Button label="Save again" onPress={run.retrySave} />
-          </>
-        )}
+        {saveFailed && <SaveAgain onPress={run.retrySave} />}
         {!passed && rewards && (
           <Button label="Try again" onPress={() => navigation.replace(routeName, request)} />
         )}

@@ -91,7 +91,7 @@ test('a tile can be taken back, and another order is only “not the order we ex
   expect(screen.getByTestId('rule-note')).toHaveTextContent(ruleNote.replaceAll('*', ''));
   await press('Next');
   await answer(true);
-  expect(screen.getByTestId('verdict')).toHaveTextContent(/^Right/);
+  expect(screen.getByTestId('verdict')).toHaveTextContent(/^Right. Answer: /);
 });
 
 test('changing topic keeps the level and the way of answering', async () => {

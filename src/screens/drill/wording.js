@@ -26,10 +26,10 @@ export function verdictOf({ question, correct, mistakeKind }) {
 }
 
 /** The words on either side of the right answer. "It is" reads well only before a Hungarian form. */
-export function aroundAnswer({ answer, choiceLanguage, kind }) {
+export function aroundAnswer({ question: { answer, choiceLanguage, kind }, correct }) {
   const isSentence = /[.!?…]$/.test(answer);
   const isForm = choiceLanguage === 'hu' && !isSentence;
-  const before = kind === 'build' ? ' Ours: ' : ' Answer: ';
+  const before = kind === 'build' && !correct ? ' Ours: ' : ' Answer: ';
   return { before: isForm ? ' It is ' : before, after: isSentence ? '' : '.' };
 }
 
@@ -41,7 +41,7 @@ export const englishOf = ({ prompt, promptLanguage, gloss }) =>
 
 /** All the feedback in one announcement, with what matters first. An English voice reads it. */
 export function spokenFeedback(answer, line) {
-  const { before, after } = aroundAnswer(answer.question);
+  const { before, after } = aroundAnswer(answer);
   return [
     `${verdictOf(answer)}${before}${rightAnswer(answer)}${after}`,
     spokenText(answer.note ?? ''),

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openTab, press, restartApp, setClock } from '../../../test/app.js';
+import { openApp, openTab, press, restartApp, setClock, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
-import { passOnDaysAgo } from '../../../test/history.js';
+import { passOnDaysAgo, playSession } from '../../../test/history.js';
+import { addDays, localDate } from '../../learning/calendar.js';
 
 jest.mock('../reference/VerbLookupScreen.js', () => () => {
   throw new Error('Broken');
@@ -67,3 +68,48 @@ test.each([
     expect(screen.queryAllByTestId('owl-line')).toHaveLength(count);
   },
 );
+
+describe('the first launch’s question', () => {
+  const isAsked = () => screen.queryByText('Where are you starting?') !== null;
+
+  test('stands in nobody’s way, and once skipped stays away', async () => {
+    await openApp();
+    expect(isAsked()).toBe(true);
+    expect(screen.getByRole('button', { name: 'Verb lookup' })).toBeEnabled();
+    await press('Skip this question');
+    await restartApp();
+    expect(isAsked()).toBe(false);
+  });
+
+  test('is not put to a learner with progress', async () => {
+    await playSession(device.db, {});
+    await openApp();
+    expect(isAsked()).toBe(false);
+  });
+
+  test('leads one who knows some to the placement', async () => {
+    await openApp();
+    await press('I know some already');
+    await press('Take the placement test');
+    expect(await screen.findByText('Where should you start?')).toBeOnTheScreen();
+  });
+
+  test('takes the interview’s date, which shapes Today until Settings says otherwise', async () => {
+    const [year, month, day] = addDays(localDate(Date.now()), 10).split('-');
+    await openApp();
+    await press('Preparing for the interview');
+    await type('Interview date, year', year);
+    await type('Interview date, month', '13');
+    await type('Interview date, day', day);
+    expect(screen.getByText('There is no such date.')).toBeOnTheScreen();
+    await type('Interview date, month', month);
+
+    await openTab('Practice');
+    expect(await screen.findByText('15 interview questions')).toBeOnTheScreen();
+    expect(screen.getByText(/^In 10 days/)).toBeOnTheScreen();
+    await openTab('Settings');
+    await press('Starting from nothing', 'radio');
+    await openTab('Practice');
+    expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
+  });
+});

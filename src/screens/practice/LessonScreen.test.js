@@ -74,7 +74,7 @@ test('70% unlocks the next lesson, and a failed retake takes nothing away', asyn
 
   await restartApp();
   await openLessons();
-  expect(button(/^1\. Vowels.*completed, Best 70% · 2 runs · mean 50%/)).toBeEnabled();
+  expect(button(/^1\. Vowels.*completed, Best 70% · 2 runs · average 50%/)).toBeEnabled();
   expect(button(/^2\. Consonants.*available/)).toBeEnabled();
   expect(button(/^3\. .*locked/)).toBeDisabled();
 });

@@ -22,7 +22,7 @@ export default function LessonWords({ lesson }) {
       />
       {isKept && (
         <AppText variant="small" color="mutedText" centred>
-          They come up in Words, a few new ones each day.
+          They come up in Today and in Flashcards, a few new ones each day.
         </AppText>
       )}
       <ExampleList examples={words.map(({ hu, en }) => [hu, en])} />

@@ -31,7 +31,7 @@ export default function LessonsScreen({ navigation }) {
       <Card tone="banner">
         <Row wrap>
           <Total icon="school" value={`${completed.length}/${lessons.length}`} label="Completed" />
-          <Total icon="trophy" value={mean} label="Mean best" />
+          <Total icon="trophy" value={mean} label="Average score" />
         </Row>
         <AppText variant="small" color="onFill" centred>
           Score {PASS_MARK}% in a lesson to unlock the next, or in a unit’s test to skip the unit.

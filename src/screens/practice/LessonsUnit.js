@@ -11,7 +11,8 @@ import { describeRuns } from './describeRuns.js';
 
 const ICONS = { completed: 'checkmark-circle', available: 'play-circle', locked: 'lock-closed' };
 
-const recordOf = (scores) => scores && `Best ${scores.bestScore}% · ${describeRuns(scores)}`;
+const recordOf = (scores) =>
+  scores && `Best ${scores.bestScore}%${scores.runs > 1 ? ` · ${describeRuns(scores)}` : ''}`;
 
 function LessonLine({ lesson: { id, order, title, sample, level, status }, scores, isNext }) {
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import Reaction from '../../components/Reaction.js';
 import { lessonById } from '../../learning/lessons.js';
 import { usePresentation } from '../../state/usePresentation.js';
 import ResultSheet from '../drill/ResultSheet.js';
+import SaveAgain from '../drill/SaveAgain.js';
 import TodayButton from './TodayButton.js';
 
 function WaysOn({ lesson: { id, order } }) {
@@ -38,12 +39,7 @@ export default function PlacementResult({ run: { unit, saving, retrySave } }) {
         </AppText>
         <Reaction presentation={presentation} />
         {saving === 'failed' ? (
-          <>
-            <AppText variant="strong" color="wrong" centred>
-              This result is not saved yet.
-            </AppText>
-            <Button label="Save again" onPress={retrySave} />
-          </>
+          <SaveAgain onPress={retrySave} />
         ) : (
           <>
             {order > 1 && (

@@ -41,7 +41,7 @@ export default function PracticeScreen({ navigation }) {
               onPress={() => navigation.navigate('VocabSetup')}
             />
           </ButtonRow>
-          <Heading>Weak points</Heading>
+          {points.length + plan.facts.missed > 0 && <Heading>Weak points</Heading>}
           {points.slice(0, MOST_POINTS).map((point) => (
             <WeakPointCard key={point.kind} point={point} />
           ))}

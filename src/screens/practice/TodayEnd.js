@@ -12,6 +12,7 @@ import GameButton from '../drill/GameButton.js';
 import ResultSheet from '../drill/ResultSheet.js';
 import Rewards from '../drill/Rewards.js';
 import TodayParts from './TodayParts.js';
+import { whatIsLeft } from './todayWording.js';
 
 /** What was done today, and the one place in the plan where a game is offered. */
 export default function TodayEnd({ plan, atRest }) {
@@ -39,14 +40,17 @@ export default function TodayEnd({ plan, atRest }) {
         )}
         {offer && <GameButton />}
         <Button
-          label="Another round"
-          kind={isActive ? 'secondary' : 'primary'}
-          onPress={plan.planAgain}
-        />
-        <Button
           label={offer ? 'Skip' : 'Done'}
           kind={isActive && !offer ? 'primary' : 'secondary'}
           onPress={() => navigation.popToTop()}
+        />
+        <AppText variant="small" color="mutedText" centred>
+          {whatIsLeft(plan.facts)}
+        </AppText>
+        <Button
+          label="Another round"
+          kind={isActive ? 'secondary' : 'primary'}
+          onPress={plan.planAgain}
         />
       </ResultSheet>
     </Page>

@@ -9,8 +9,16 @@ const ICONS = {
   open: { name: 'ellipse-outline', color: 'idle' },
   current: { name: 'play-circle', color: 'primary' },
   done: { name: 'checkmark-circle', color: 'right' },
+  failed: { name: 'close-circle', color: 'wrong' },
   skipped: { name: 'remove-circle-outline', color: 'idle' },
 };
+
+function iconOf(part, current) {
+  if (part === current) return ICONS.current;
+  // A placement has no pass mark.
+  const isFailed = part.kind !== 'placement' && part.session && !part.session.passed;
+  return isFailed ? ICONS.failed : ICONS[part.status];
+}
 
 /** The plan's parts, each with what came of it. */
 export default function TodayParts({ plan: { parts, current, facts } }) {
@@ -22,7 +30,7 @@ export default function TodayParts({ plan: { parts, current, facts } }) {
         const outcome = outcomeOf(part) ?? (part === current ? 'Next' : null);
         return (
           <Row key={at} role="listitem">
-            <Icon {...ICONS[part === current ? 'current' : part.status]} />
+            <Icon {...iconOf(part, current)} />
             <View style={styles.words}>
               <AppText variant="strong">
                 {titleOf(part, part === nextLesson && !isPlacing ? facts.lesson : undefined)}

@@ -5,20 +5,21 @@ import Card from '../../components/Card.js';
 import Meter from '../../components/Meter.js';
 import Row from '../../components/Row.js';
 import TextLink from '../../components/TextLink.js';
+import { LENGTHS } from '../../learning/questions/topics.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
 import { GAP } from '../../theme.js';
 
-const DRILL_LENGTH = 10;
-
 /** A kind of mistake, one tap from its rule and from a drill. */
-export default function WeakPointCard({ point: { title, count, total, pageId, topicId, way } }) {
+export default function WeakPointCard({ point }) {
+  const { title, count, total, pageId, lessonId, topicId, way } = point;
   const navigation = useNavigation();
   const { levelOf, lastSetup } = useDrillSetup();
 
   function drill() {
+    if (lessonId) return navigation.navigate('Drill', { kind: 'lesson', lessonId });
     if (!topicId) return navigation.navigate('VocabSetup');
     const setup = { topicId, level: levelOf(topicId), way: way ?? lastSetup.way };
-    navigation.navigate('Drill', { kind: 'drill', ...setup, length: DRILL_LENGTH });
+    navigation.navigate('Drill', { kind: 'drill', ...setup, length: LENGTHS[0] });
   }
 
   return (

@@ -1,4 +1,4 @@
 import { counted } from '../../components/counted.js';
 
 export const describeRuns = (scores) =>
-  scores ? `${counted(scores.runs, 'run')} · mean ${scores.meanScore}%` : 'Not tried yet';
+  scores ? `${counted(scores.runs, 'run')} · average ${scores.meanScore}%` : 'Not tried yet';

@@ -46,3 +46,11 @@ export function outcomeOf({ kind, status, isSkipped, done, session }) {
   if (kind === 'placement') return 'Done';
   return `${session.passed ? 'Passed' : 'Not passed'}, ${session.score}%`;
 }
+
+/** A plan keeps to the daily goal, so it can end while Home still shows cards as due. */
+export function whatIsLeft({ due }) {
+  const tomorrow = 'Tomorrow’s plan will be on the Practice tab.';
+  return due > 0
+    ? `${tomorrow} Flashcards, in Words, still has ${counted(due, 'card')} due.`
+    : tomorrow;
+}
