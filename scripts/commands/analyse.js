@@ -1,7 +1,7 @@
 import { LONGEST_WORD } from '../../src/grammar/analyser/index.js';
 import { readingsByRule } from '../../src/grammar/analyser/lemmas.js';
 import { tidy } from '../../src/grammar/text.js';
-import { rankedReadings, rankedRows } from '../../src/learning/readings/index.js';
+import { likeliestRows, rankedReadings } from '../../src/learning/readings/index.js';
 import { meaningOf } from '../../src/learning/readings/meanings.js';
 import { InputError } from './InputError.js';
 
@@ -15,22 +15,23 @@ function spelt(parts) {
   return text;
 }
 
+const columnsOf = ({ reading, entry }) => [
+  reading.lemma,
+  reading.partOfSpeech,
+  spelt(reading.parts),
+  meaningOf(reading, entry),
+];
+
+const isFirstOfItsKind = (row, at, all) =>
+  all.findIndex((other) => other.every((column, each) => column === row[each])) === at;
+
 /** Lemma, part of speech, parts and meaning. Cells that differ in none of these are one row. */
 export function rows(input) {
   if (input.length > LONGEST_WORD && tidy(input.slice(0, 4 * LONGEST_WORD)).length > LONGEST_WORD) {
     throw new InputError(`Give one word of up to ${LONGEST_WORD} letters.`);
   }
-  const found = [];
-  for (const { reading, entry } of rankedRows(input)) {
-    const row = [
-      reading.lemma,
-      reading.partOfSpeech,
-      spelt(reading.parts),
-      meaningOf(reading, entry),
-    ];
-    if (!found.some((other) => other.every((field, at) => field === row[at]))) found.push(row);
-  }
-  return found;
+  const found = likeliestRows(input).map(columnsOf);
+  return found.length < 2 ? found : found.filter(isFirstOfItsKind);
 }
 
 function gloss(word) {

@@ -2,6 +2,7 @@
 
 import { textOf } from '../form.js';
 import { allNounForms } from '../nouns/decline.js';
+import { newReading } from '../reading.js';
 import { withoutAccents } from '../text.js';
 import { tablesFor, withDigraphsApart } from './propose.js';
 
@@ -32,42 +33,41 @@ export function spells({ word, spelt, blind }, text, length = word.length) {
   return spelt.startsWith(blind ? withoutAccents(lowerCase) : lowerCase);
 }
 
-/** A form's parts, its stem cut into the word's members if it has any. */
-export function partsOfForm({ lemma, partOfSpeech, members }, { before, stem, after }) {
-  if (stem === '') return [...before, ...after];
-  const parts = before.slice();
-  if (!members) parts.push({ text: stem, role: 'stem', lemma, partOfSpeech });
-  let at = 0;
-  members?.forEach((member, index) => {
+/** A stem cut as its word's members are. The last one may have changed: zsiráf + kez. */
+function cutInto(members, stem) {
+  const parts = [];
+  for (let index = 0, at = 0; index < members.length; index += 1) {
+    const member = members[index];
     const end = index === members.length - 1 ? stem.length : at + member.text.length;
     const text = stem.slice(at, end);
     if (text !== '') parts.push(text === member.text ? member : { ...member, text });
     at = end;
-  });
-  for (let index = 0; index < after.length; index += 1) parts.push(after[index]);
+  }
   return parts;
+}
+
+/** A form's parts, its stem cut into the word's members if it has any. */
+export function partsOfForm({ lemma, partOfSpeech, members }, { before, stem, after }) {
+  if (stem === '') return [...before, ...after];
+  const parts = members
+    ? cutInto(members, stem)
+    : [{ text: stem, role: 'stem', lemma, partOfSpeech }];
+  for (let at = 0; at < after.length; at += 1) parts.push(after[at]);
+  return before.length > 0 ? [...before, ...parts] : parts;
 }
 
 /** The parts of a nominal's dictionary form: barát + ság. */
 export const membersOf = ({ lemma, partOfSpeech, members }) =>
   members ?? [{ text: lemma, role: 'stem', lemma, partOfSpeech }];
 
-/**
- * A reading is one thing that a word may be. `text` is the form rightly spelt, and `parts` join up
- * to it: a part that is a word has its `lemma`, and any other its `meaning`. `source` is 'listed',
- * 'derived', 'compound' or 'rule'. A word that takes no endings has no cell.
- */
-export const readingOf = (nominal, cell, form, text) => ({
-  lemma: nominal.lemma,
-  partOfSpeech: nominal.partOfSpeech,
-  cell,
-  text,
-  parts: partsOfForm(nominal, form),
-  label: form.label ?? nominal.label,
-  source: nominal.source,
-  nominal,
-  form,
-});
+export function readingOf(nominal, cell, form, text) {
+  const { lemma, partOfSpeech, source } = nominal;
+  const parts = partsOfForm(nominal, form);
+  const reading = newReading(lemma, partOfSpeech, source, cell, form, text, parts);
+  reading.label = form.label ?? nominal.label;
+  reading.nominal = nominal;
+  return reading;
+}
 
 const isSameCell = (a, b) =>
   a.case === b.case &&

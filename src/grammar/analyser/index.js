@@ -9,12 +9,14 @@ import { readCompounds } from './compounds.js';
 import { searchFor } from './confirm.js';
 import { readHyphenated } from './hyphens.js';
 import { intendedReadings } from './misbuilt.js';
+import { both } from './propose.js';
 import { readSuperlatives } from './readAs.js';
 import { readWord } from './words.js';
 
 /** No word is longer, so longer text has no readings. */
 export const LONGEST_WORD = 80;
 
+const NONE = [];
 const MOST_HYPHENS = 4;
 const OTHER_HYPHENS = /[‐‑]/g;
 
@@ -28,26 +30,29 @@ const isSolid = ({ partOfSpeech, label, source, verb, cell }) =>
   !(verb && source === 'derived') &&
   !hasRareEnding(cell);
 
-function readNominals(search, others) {
-  readWord(search);
-  const settles = (reading) => isSolid(reading) && (!search.blind || reading.text === search.word);
-  if (search.options?.takesApart || !(search.found.some(settles) || others.some(settles))) {
-    readCompounds(search);
+function isSettled({ blind, word }, readings) {
+  for (let at = 0; at < readings.length; at += 1) {
+    if (isSolid(readings[at]) && (!blind || readings[at].text === word)) return true;
   }
+  return false;
+}
+
+function readNominals(search, others = NONE) {
+  readWord(search);
+  const isRead = isSettled(search, others) || isSettled(search, search.found);
+  if (!isRead || search.options?.takesApart) readCompounds(search);
 }
 
 function readingsOf(typed, word, options) {
   const search = searchFor(word, options);
-  const others = verbReadings(word, options);
-  for (const reading of numberReadings(typed, options)) others.push(reading);
-  for (const reading of placeReadings(word, options)) others.push(reading);
-  readSuperlatives(search, (rest) => readNominals(rest, []));
+  const verbs = verbReadings(word, options);
+  const others = both(both(verbs, numberReadings(typed, options)), placeReadings(word, options));
+  readSuperlatives(search, readNominals);
   readNominals(search, others);
   if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
     readHyphenated(search, typed, (side) => analyse(side, options));
   }
-  for (const reading of search.found) others.push(reading);
-  return others;
+  return others.length > 0 ? both(others, search.found) : search.found;
 }
 
 /**

@@ -127,9 +127,10 @@ export function cellsAt(tables, text, at) {
   return cells;
 }
 
-const both = (a, b) => (b.length === 0 ? a : a.concat(b));
+/** Two lists as one. The second is mostly empty, and then nothing is copied. */
+export const both = (a, b) => (b.length === 0 ? a : a.concat(b));
 
-const pastHyphen = (text, at) => (text[at] === '-' ? at + 1 : at);
+const pastHyphen = (text, at) => (at < text.length && text[at] === '-' ? at + 1 : at);
 
 /** A long consonant may hide one more, which begins the ending: toll-al, meggy-el, nagyobb-an. */
 function plainCellsAfter(tables, text, end) {
@@ -143,7 +144,7 @@ function plainCellsAfter(tables, text, end) {
 /** The cells that a word may be in, if its stem ends at `end`. */
 export function cellsAfter(tables, text, end) {
   const cells = plainCellsAfter(tables, text, end);
-  if (text[end + 1] !== 'b' || (text[end] !== 'b' && text[end + 2] !== 'b')) return cells;
+  if (end + 1 >= text.length || text[end + 1] !== 'b') return cells;
   const graded = COMPARATIVES.flatMap((pattern) => {
     pattern.lastIndex = end;
     const [marker, ik] = pattern.exec(text) ?? NONE;

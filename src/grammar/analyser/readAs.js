@@ -1,9 +1,9 @@
 // Reading a word as a form of a nominal that is already known.
 
 import { textOf } from '../form.js';
+import { keyOf } from '../keys.js';
 import { DEGREE_PREFIXES } from '../nouns/degrees.js';
 import { otherStems } from '../nouns/shelves.js';
-import { withoutAccents } from '../text.js';
 import { confirm, readingOf, searchFor, spells } from './confirm.js';
 import { cellsAfter } from './propose.js';
 
@@ -58,15 +58,16 @@ export function readSuperlatives(search, read) {
   }
 }
 
+const begins = (text, stem) =>
+  stem.length <= text.length && keyOf(text, 0, stem.length) === keyOf(stem);
+
 /** Adds the readings of the search's word as this nominal, whichever of its stems it has. */
 function readNominal(search, nominal) {
   if (nominal.facts.table) return readTable(search, nominal);
-  const plain = withoutAccents(search.apart ?? search.word);
   for (const stem of [nominal.lemma, ...otherStems(nominal.lemma, nominal)]) {
-    const start = withoutAccents(stem.toLowerCase());
-    const begins =
-      plain.startsWith(start) || (search.apart && withoutAccents(search.word).startsWith(start));
-    if (begins) readFrom(search, nominal, stem.length);
+    if (begins(search.word, stem) || (search.apart && begins(search.apart, stem))) {
+      readFrom(search, nominal, stem.length);
+    }
   }
 }
 

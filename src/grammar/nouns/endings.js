@@ -4,7 +4,7 @@ import { because } from '../form.js';
 import { harmonise } from '../sounds.js';
 import { harmonyAfter, lengthen } from './stems.js';
 
-export const lastPartOf = (form) => form.after[form.after.length - 1];
+export const lastPartOf = ({ after }) => (after.length > 0 ? after[after.length - 1] : undefined);
 
 /** The form with one more ending, and the rule that shaped it. */
 export function append(form, text, role, meaning, rule = null) {
@@ -37,7 +37,7 @@ export const lengthened = (form) => rewriteEnd(form, lengthen, 'lengthening');
 export function fromEach(forms, make) {
   if (forms.length === 1) return make(forms[0]);
   const made = [];
-  for (const form of forms) made.push(...make(form));
+  for (let at = 0; at < forms.length; at += 1) made.push(...make(forms[at]));
   return made;
 }
 

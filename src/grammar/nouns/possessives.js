@@ -33,8 +33,9 @@ function oneThing(nominal, owner) {
   const name = isThirdPerson(owner) ? 'his' : 'my';
   const forms = principalPart(nominal, name, 'owner', OWNER_MEANINGS[owner]);
   if (!ONE_THING[owner]) return forms;
-  for (const form of forms) {
-    const [part] = form.after;
+  for (let at = 0; at < forms.length; at += 1) {
+    const form = forms[at];
+    const part = form.after[0];
     part.text = ONE_THING[owner](part.text.slice(0, -1), form.harmony);
     form.harmony = harmonyAfter(form.harmony, part.text);
   }

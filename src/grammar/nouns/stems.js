@@ -10,12 +10,12 @@ export const STEM_CLASSES = [
   'v-stem',
 ];
 
-const LONG = { a: 'á', e: 'é', o: 'ó', ö: 'ő' };
+const LONG = new Map(Object.entries({ a: 'á', e: 'é', o: 'ó', ö: 'ő' }));
 const SHORT = { á: 'a', é: 'e', í: 'i', ú: 'u', ű: 'ü' };
 
 /** alma → almá-, háza → házá-, Chicago → Chicagó-. Other words are left as they are. */
 export function lengthen(word) {
-  const long = LONG[word[word.length - 1]];
+  const long = LONG.get(word[word.length - 1]);
   // Two letters for one vowel stay as they are: Waterloo, vitae.
   return long && !/(?:[ae]e|oo)$/.test(word) ? word.slice(0, -1) + long : word;
 }

@@ -1,6 +1,8 @@
 // From words to numbers: the pieces propose a value, and its spelling confirms it.
 
 import { readAs } from '../analyser/readAs.js';
+import { lettersOf } from '../keys.js';
+import { filedAlong, filedUnder, newNode } from '../letterTree.js';
 import { isBare } from '../nouns/cells.js';
 import { withoutAccents } from '../text.js';
 import { allLeads, beforeNoun, counting, isSpellable, splitCardinal, VALUES } from './cardinals.js';
@@ -18,7 +20,7 @@ const VOWELS = { a: '[aá]', e: '[eé]', i: '[ií]', o: '[oóöő]', u: '[uú]' 
 
 let known;
 
-/** The stems without accents as [stem, value], longest first, and a pattern for any of them. */
+/** A tree of the stems as { stem, value }, and a pattern for any of them. */
 function listStems() {
   const stems = new Map([...VALUES, ...Object.entries(OTHER_STEMS)]);
   for (const { word, label, fraction } of numberWords()) {
@@ -26,10 +28,9 @@ function listStems() {
   }
   const plain = new Map([...stems].map(([stem, value]) => [withoutAccents(stem), value]));
   const anyStem = [...plain.keys()].join('|').replace(/[aeiou]/g, (vowel) => VOWELS[vowel]);
-  return {
-    stems: [...plain].sort(([a], [b]) => b.length - a.length),
-    start: new RegExp(`^(?:${anyStem})`),
-  };
+  const tree = newNode();
+  for (const [stem, value] of plain) filedUnder(tree, stem).push({ stem, value });
+  return { tree, start: new RegExp(`^(?:${anyStem})`, 'i') };
 }
 
 /** One test, which nearly every other word fails. */
@@ -47,22 +48,20 @@ function add({ total, group }, value) {
  */
 function proposals(word) {
   if (word.length > LONGEST || !mayBeNumber(word)) return [];
-  const plain = withoutAccents(word);
+  const { codes } = lettersOf(word);
   const found = [];
   let sum = { total: 0, group: 0 };
   for (let at = 0; ;) {
-    const fits = known.stems.filter(
-      ([stem]) => stem[0] === plain[at] && plain.startsWith(stem, at),
-    );
+    const fits = filedAlong(known.tree, codes, at).reverse();
     if (fits.length === 0) return found.slice(0, MOST_PROPOSALS);
-    for (const own of new Set(fits.map(([, value]) => value))) {
+    for (const own of new Set(fits.map(({ value }) => value))) {
       const { total, group } = add(sum, own);
       const number = total + group;
       if (isSpellable(number)) found.unshift({ number, at, before: sum.total + sum.group, own });
     }
-    sum = add(sum, fits[0][1]);
-    at += fits[0][0].length;
-    if (plain[at] === '-') at += 1;
+    sum = add(sum, fits[0].value);
+    at += fits[0].stem.length;
+    if (word[at] === '-') at += 1;
   }
 }
 

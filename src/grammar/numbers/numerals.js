@@ -148,9 +148,10 @@ const made = new Map();
 export function numeral(word, kind, number = null) {
   if (!makes(number, kind)) return null;
   const isAlone = !!KINDS[kind].isRank && (number === 1 || number === 2);
-  const key = `${word} ${kind} ${isAlone}`;
-  if (!made.has(key)) made.set(key, makeNumeral(word, kind, isAlone));
-  return made.get(key);
+  if (!made.has(word)) made.set(word, { alone: {}, last: {} });
+  const kinds = made.get(word)[isAlone ? 'alone' : 'last'];
+  if (kinds[kind] === undefined) kinds[kind] = makeNumeral(word, kind, isAlone);
+  return kinds[kind];
 }
 
 /** "14th", "3 times". `number` may be any text in digits. */

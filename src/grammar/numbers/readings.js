@@ -31,8 +31,7 @@ function fromWord(found) {
   const meaning = numerator ? `${numerator}/${number}` : englishFor(number, kind);
   const lemma = lead + numeral.word;
   const stem = { lemma: kind === 'cardinal' ? lemma : cardinal(number), meaning: String(number) };
-  return {
-    ...reading,
+  return Object.assign(reading, {
     lemma,
     text,
     meaning,
@@ -47,7 +46,7 @@ function fromWord(found) {
       },
       words: [text],
     },
-  };
+  });
 }
 
 function fromDigits(text, options) {
@@ -84,15 +83,15 @@ function beforeNounReadings(word, options) {
       const parts = [{ ...reading.parts[0], text, lemma: text }];
       const nominal = nominalFrom(text, { partOfSpeech: 'numeral', onlyCases: ['nominative'] });
       const number = { ...reading.number, words: [text] };
-      return { ...reading, lemma: text, text, parts, nominal, number };
+      return Object.assign(reading, { lemma: text, text, parts, nominal, number });
     });
 }
 
 /** Every reading of one word as a number, in digits, Roman numerals or words. */
 export function numberReadings(word, options) {
   if (MAY_BE_DIGITS.test(word)) return fromDigits(word, options);
+  if (!mayBeNumber(word)) return NONE;
   const lowerCase = word.toLowerCase();
-  if (!mayBeNumber(lowerCase)) return NONE;
   return [
     ...beforeNounReadings(lowerCase, options),
     ...readNumberWord(lowerCase, options).map(fromWord),

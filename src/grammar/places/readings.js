@@ -78,7 +78,7 @@ function nameReadings(word, entry, options) {
         ? { ...part, meaning: DIRECTION_MEANINGS[direction] }
         : part;
     });
-    return { ...reading, parts, place, meaning: place.english };
+    return Object.assign(reading, { parts, place, meaning: place.english });
   });
 }
 
@@ -105,7 +105,7 @@ function adjectiveReadings(word, entry, options) {
     const parts = place.name.endsWith('i')
       ? [{ ...stem, text }, ...endings]
       : [stem, { text: text.slice(at), role: 'derivation', meaning: 'of, from' }, ...endings];
-    return { ...reading, parts, place, meaning };
+    return Object.assign(reading, { parts, place, meaning });
   });
 }
 

@@ -57,8 +57,9 @@ function stemParts({ stem }, verb) {
   const root = rootVerb(verb);
   // Some bases are no word without their prefix: kidolgoz.
   const lemma = !root.prefix || isListed(root.inflection.lemma) ? root.inflection.lemma : root.id;
-  const suffixes = verb.derivation?.suffixes ?? [];
-  const parts = [{ text: stem.slice(0, suffixes[0]?.at), role: 'stem', lemma }];
+  if (!verb.derivation) return [{ text: stem, role: 'stem', lemma }];
+  const { suffixes } = verb.derivation;
+  const parts = [{ text: stem.slice(0, suffixes[0].at), role: 'stem', lemma }];
   suffixes.forEach(({ kind, at }, index) => {
     const text = stem.slice(at, suffixes[index + 1]?.at);
     parts.push({ text, role: 'suffix', meaning: SUFFIXES[kind] });
@@ -73,7 +74,8 @@ function stemParts({ stem }, verb) {
 export function coreParts(form, verb, cell) {
   const parts = stemParts(form, verb);
   const { link, mark, ending } = form;
-  const [tense, person] = [tenseMeaning(cell), personMeaning(cell)];
+  const tense = tenseMeaning(cell);
+  const person = personMeaning(cell);
   if (mark && ending) {
     parts.push({ text: link + mark, role: 'tense', meaning: tense });
     parts.push({ text: ending, role: 'ending', meaning: person });

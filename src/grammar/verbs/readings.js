@@ -1,28 +1,32 @@
 // What a word may be as a verb, in the shape that the analyser gives every reading.
 
 import { isShown } from '../form.js';
+import { newReading } from '../reading.js';
 import { harmonyOf } from '../sounds.js';
 import { formsBehind, wordsBeginning } from './formsBehind.js';
 import { coreParts, prefixPart } from './partMeanings.js';
 
 function partsOf({ verb, cell, form }) {
   const parts = coreParts(form, verb, cell);
-  if (verb.prefix) parts.unshift(prefixPart(verb.prefix));
-  return parts;
+  return verb.prefix ? [prefixPart(verb.prefix), ...parts] : parts;
 }
 
 /** The lemma is the verb under any suffix that the lexicon does not list: olvas for olvashatok. */
-export const readingOf = ({ verb, cell, form }, text, parts) => ({
-  lemma: (verb.derivation?.root ?? verb).id,
-  partOfSpeech: 'verb',
-  cell,
-  text,
-  parts,
-  label: form.label?.replace(/(?:, )?one word$/, '') || null,
-  source: verb.byRule ? 'derived' : 'listed',
-  verb,
-  form,
-});
+export function readingOf({ verb, cell, form }, text, parts) {
+  const source = verb.byRule ? 'derived' : 'listed';
+  const reading = newReading(
+    (verb.derivation?.root ?? verb).id,
+    'verb',
+    source,
+    cell,
+    form,
+    text,
+    parts,
+  );
+  reading.label = form.label?.replace(/(?:, )?one word$/, '') || null;
+  reading.verb = verb;
+  return reading;
+}
 
 export const readingOfHit = (hit) => readingOf(hit, hit.text, partsOf(hit));
 

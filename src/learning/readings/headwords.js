@@ -16,8 +16,14 @@ export const isHeadword = (text) => rankByKey(keyOf(text)) >= 0;
 const NAMES = ['name', 'abbreviation'];
 const kindOf = (partOfSpeech) => (NAMES.includes(partOfSpeech) ? 'noun' : partOfSpeech);
 
+// Ön is written with and without its capital.
+const isEntryOf = (entry, lemma, kind) =>
+  entry.partOfSpeech === kind &&
+  (entry.lemma === lemma || (kind === 'pronoun' && entry.lemma.toLowerCase() === lemma));
+
 /** A tagged homonym has the entry with its tag, and the other any entry that no such word has. */
-function homonymEntry(entries, id, lemma) {
+function homonymEntry(lemma, kind, id) {
+  const entries = entriesByKey(keyOf(lemma)).filter((entry) => isEntryOf(entry, lemma, kind));
   const idOf = ({ tag }) => `${lemma}#${tag}`;
   if (id !== lemma) return entries.find((entry) => idOf(entry) === id) ?? entries[0];
   const tagged = listedWords(lemma).map((word) => word.id);
@@ -28,14 +34,11 @@ function homonymEntry(entries, id, lemma) {
 export function entryFor(lemma, partOfSpeech, id = lemma) {
   const entries = entriesByKey(keyOf(lemma));
   const kind = kindOf(partOfSpeech);
-  // Ön is written with and without its capital.
-  const isIts = (entry) =>
-    entry.partOfSpeech === kind &&
-    (entry.lemma === lemma || (kind === 'pronoun' && entry.lemma.toLowerCase() === lemma));
-  const first = entries.find(isIts);
-  return first && (first.tag || id !== lemma)
-    ? homonymEntry(entries.filter(isIts), id, lemma)
-    : first;
+  for (let at = 0; at < entries.length; at += 1) {
+    if (!isEntryOf(entries[at], lemma, kind)) continue;
+    return entries[at].tag || id !== lemma ? homonymEntry(lemma, kind, id) : entries[at];
+  }
+  return undefined;
 }
 
 /** The commonest entry with this lemma that is no verb, whatever its part of speech. */

@@ -60,26 +60,34 @@ function preferOwnLemmas(rows) {
   }
 }
 
-/** [{ reading, entry, cost }], the likeliest first. The cheap way in, for callers with many words. */
-export function rankedRows(
-  typed,
-  { blind = false, readings = analyse(typed, blind ? BLIND : EXACT) } = {},
-) {
-  const rows = withoutNamesakes(readings).map((reading) => ({
-    reading,
-    entry: entryFor(reading.lemma, reading.partOfSpeech, reading.nominal?.id),
-    cost: 0,
-  }));
-  if (rows.length === 0) return rows;
+const rowOf = (reading) => ({
+  reading,
+  entry: entryFor(reading.lemma, reading.partOfSpeech, reading.nominal?.id),
+  cost: 0,
+});
+
+function inOrder(rows, typed, blind) {
   const word = normalise(typed);
   const input = { typed: typed.trim(), word, hasAccents: blind && hasAccents(word) };
   for (const row of rows) row.cost = costOf(row.reading, row.entry, input);
-  if (rows.length === 1) return rows;
+  if (rows.length < 2) return rows;
   preferOwnLemmas(rows);
   rows.sort((a, b) => a.cost - b.cost);
   return rows.filter(
     (row, at) => !rows.some((earlier, before) => before < at && isRepeat(row, earlier)),
   );
+}
+
+/** [{ reading, entry, cost }], the likeliest first. */
+export const rankedRows = (
+  typed,
+  { blind = false, readings = analyse(typed, blind ? BLIND : EXACT) } = {},
+) => (readings.length === 0 ? [] : inOrder(withoutNamesakes(readings).map(rowOf), typed, blind));
+
+/** The cheap way in, for a long list of words: most have one reading, which needs no cost. */
+export function likeliestRows(typed) {
+  const readings = analyse(typed, EXACT);
+  return readings.length === 1 ? [rowOf(readings[0])] : rankedRows(typed, { readings });
 }
 
 /**
