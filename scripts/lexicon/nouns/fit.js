@@ -2,10 +2,10 @@
 
 import { isShown, textOf } from '../../../src/grammar/form.js';
 import { nounCell } from '../../../src/grammar/nouns/cells.js';
-import { allNounForms } from '../../../src/grammar/nouns/decline.js';
+import { builtForms } from '../../../src/grammar/nouns/decline.js';
 import { fullStemOf, nominalFrom } from '../../../src/grammar/nouns/nominal.js';
 import { BOUND_STEMS } from '../../../src/grammar/nouns/stems.js';
-import { endsInVowel, finalConsonant, harmonise, vowelsOf } from '../../../src/grammar/sounds.js';
+import { finalConsonant, harmonise, vowelsOf } from '../../../src/grammar/sounds.js';
 
 // Each part with its cell, and the ending that it may have. A part may follow from an earlier one.
 const PARTS = {
@@ -19,11 +19,12 @@ const PARTS = {
   comparative: [{ degree: 'comparative' }, '[aeo]?bb'],
   adverb: [{ case: 'adverb' }, '[aeo]?n|[uü]?l|l[ae]g'],
 };
+const NEEDS_LINK = /(?:ksz|jz|nny|h)$/;
 const HARMONY_IN = { hoz: 'back', hez: 'front', höz: 'rounded' };
 
 export const PART_NAMES = Object.keys(PARTS);
 
-export const formsOfPart = (nominal, name) => allNounForms(nominal, nounCell(PARTS[name][0]));
+export const formsOfPart = (nominal, name) => builtForms(nominal, nounCell(PARTS[name][0]));
 
 /** házaim, házai → the notation of principalParts.js. */
 function written(nominal, name, form) {
@@ -61,7 +62,7 @@ function soundFacts(lemma, facts, { inessive, instrumental }) {
   const hyphen = inessive.length > 0 && inessive.every((form) => form.startsWith(`${lemma}-`));
   const spelling = inessive.length > 0 && hyphen !== byRule.hyphen ? { hyphen } : {};
   const cell = nounCell({ case: 'instrumental' });
-  const [predicted] = allNounForms(nominalFrom(lemma, { ...facts, ...spelling }), cell).map(textOf);
+  const [predicted] = builtForms(nominalFrom(lemma, { ...facts, ...spelling }), cell).map(textOf);
   const saysV = instrumental.some((form) => /v[ae]l$/.test(form));
   if (lemma.endsWith('h') && saysV && !hyphen) return { ...spelling, silentH: true };
   if (instrumental.length === 0 || instrumental.includes(predicted)) return spelling;
@@ -89,15 +90,16 @@ function stemChoices(lemma, facts, { plural, accusative }) {
 
 /**
  * Whether a second form that Hunspell allows belongs in a table. It is lax with adjectives, and
- * keeps older usage beside a changed stem: kézt, lón, fűk, vödörje.
+ * keeps older usage beside a changed stem (kézt, lón, távcsőt) or after a cluster (faxt, rajzt).
  */
 function isStandard(nominal, name, variant) {
   const { partOfSpeech, stem, sound, stemClass } = nominal;
   if (partOfSpeech === 'adjective') return false;
   if (variant.includes('+'))
     return name === 'his' || (name === 'plural' && sound.length > 3 && /ak$/.test(variant));
-  if (stem && variant.startsWith('~')) return endsInVowel(sound) && vowelsOf(sound).length > 1;
-  if (name === 'accusative' && variant === '~t') return stemClass === 'regular';
+  if (stem && variant.startsWith('~')) return /[uú]$/.test(sound);
+  if (name === 'accusative' && variant === '~t')
+    return stemClass === 'regular' && !NEEDS_LINK.test(sound);
   return name !== 'superessive' || variant.endsWith('tt');
 }
 
@@ -106,6 +108,11 @@ const withoutJFirst = (variants) =>
   variants.includes('~a') || variants.includes('~e')
     ? [...variants].sort((a, b) => /^\?|j/.test(a) - /^\?|j/.test(b))
     : variants;
+
+const ownHarmonyFirst = (variants, { harmony }) => {
+  const isOther = (variant) => variant.endsWith('a') !== (harmony === 'back');
+  return [...variants].sort((a, b) => isOther(a) - isOther(b));
+};
 
 /** Hunspell files -ul and -lag apart, so it cannot refute them. */
 export const bearsOut = (name, attested) => (form) =>
@@ -127,7 +134,8 @@ function variantsFor(nominal, name, attested) {
       usual.length === 0 || isStandard(nominal, name, variant) ? variant : `?${variant}`,
     );
   const variants = [...usual, ...others];
-  return name === 'his' && !nominal.vacillates ? withoutJFirst(variants) : variants;
+  if (name !== 'his') return variants;
+  return nominal.vacillates ? ownHarmonyFirst(variants, nominal) : withoutJFirst(variants);
 }
 
 function withParts(lemma, start, attested) {

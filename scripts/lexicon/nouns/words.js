@@ -1,7 +1,8 @@
 // Magyar Ispell's words other than verbs and numbers, each with its facts.
 
+import { peopleFacts } from '../../../src/content/nouns/adjectives.js';
 import { textOf } from '../../../src/grammar/form.js';
-import { nominalFrom } from '../../../src/grammar/nouns/nominal.js';
+import { lowersAsNoun, nominalFrom } from '../../../src/grammar/nouns/nominal.js';
 import { numberReadings } from '../../../src/grammar/numbers/readings.js';
 import { tabledWords } from '../../../src/grammar/pronouns/tables.js';
 import { tagOf } from '../hunspell.js';
@@ -33,7 +34,10 @@ const UNCHANGING = {
 };
 // Hunspell gives many such words front endings by mistake: külországi, Trócsányi.
 const BACK_BEFORE_I = /[aáoóuú][^aáeéiíoóöőuúüű]*i$/;
+const PLACE_IN_I = /(?:bb|nt|tt|ül|ul|ny)i$/;
 const NO_STEM_FORMS = { plural: [], accusative: [], superessive: [], my: [] };
+// Filed as adjectives by mistake: jojózik, vonakodva.
+const NO_ADJECTIVE = /(?:ózik|tlanul|[dl]v[ae]|ítve|lhet|ékben|ával|sesen)$/;
 const TAKES_LEG = 'D';
 const FORBIDDEN = 'w';
 const TAKES_CASES = /[UVW]/;
@@ -75,6 +79,7 @@ function groupsOf(entries) {
     const isOwnWord = UNCHANGING[kind] && !entry.flags.includes('u') && !isFormOfNoun(entry);
     const lemma = (!isOwnWord && tagOf(entry, 'st')) || entry.word;
     const partOfSpeech = DECLINED[kind] ?? UNCHANGING[kind];
+    if (kind === 'adj' && NO_ADJECTIVE.test(lemma)) continue;
     if (!partOfSpeech || !WORD.test(lemma) || (kind === 'adj_num' && isNumber(lemma))) continue;
     const key = `${lemma} ${partOfSpeech}`;
     if (!groups.has(key)) groups.set(key, { lemma, partOfSpeech, kind, entries: [] });
@@ -86,14 +91,13 @@ function groupsOf(entries) {
 }
 
 /** Each people has an entry such as kazahnyelv-. Its adjective has kazahok and kazahul. */
-function peopleFacts(lemma, attested) {
+function fitPeople(lemma, attested) {
   const facts = fitFacts(
     lemma,
     { partOfSpeech: 'adjective' },
     { ...attested, ...NO_STEM_FORMS, adverb: [] },
   );
-  const adverb = nominalFrom(lemma, facts).harmony === 'back' ? '~ul' : '~ül';
-  return { ...facts, lowering: false, adverb };
+  return { ...facts, ...peopleFacts(nominalFrom(lemma, facts).harmony) };
 }
 
 /** An adjective such as utolsó has no degrees, and no adverb. */
@@ -102,14 +106,23 @@ const withoutUnattested = (facts, { comparative, adverb }) =>
     ? { ...facts, comparative: '', ...(adverb.length === 0 && { adverb: '' }) }
     : facts;
 
-function declinedFacts({ lemma, partOfSpeech }, attested, { spellings, heads }) {
+/** Hunspell links some adjectives as it would a noun: kintik, zártom. */
+const withoutNounLinks = (lemma, attested) => ({
+  ...attested,
+  ...(PLACE_IN_I.test(lemma) && { plural: [] }),
+  ...(lowersAsNoun({ lemma }) && { my: [] }),
+});
+
+function declinedFacts({ lemma, partOfSpeech }, found, { spellings, heads }) {
+  const attested = partOfSpeech === 'adjective' ? withoutNounLinks(lemma, found) : found;
   if (/pronoun|numeral|abbreviation/.test(partOfSpeech) && attested.inessive.length === 0) {
     return { partOfSpeech, onlyCases: ['nominative'] };
   }
-  const isFrontByMistake = BACK_BEFORE_I.test(lemma) && attested.allative[0]?.endsWith('hez');
+  const isFrontByMistake =
+    BACK_BEFORE_I.test(lemma) && attested.allative.some((form) => form.endsWith('hez'));
   if (isFrontByMistake && /name|adjective/.test(partOfSpeech)) return { partOfSpeech };
   if (partOfSpeech === 'adjective' && spellings.has(`${lemma}nyelv-`)) {
-    return peopleFacts(lemma, attested);
+    return fitPeople(lemma, attested);
   }
   const like = correctedHead(lemma, partOfSpeech, attested, heads);
   if (like) return { partOfSpeech, like };

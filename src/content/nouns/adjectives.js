@@ -1,13 +1,29 @@
 // Adjectives and words of quantity, corrected as corrections.js corrects nouns.
 
-import { each } from './corrections.js';
+import { each } from './words.js';
 
-const UNGRADED = { lowering: false, comparative: '', adverb: '' };
+const LIKE_A_NOUN = { lowering: false };
+const UNGRADED = { ...LIKE_A_NOUN, comparative: '', adverb: '' };
+
+/** A people's adverb names its language: oroszok, oroszul. */
+export const peopleFacts = (harmony) => ({
+  ...LIKE_A_NOUN,
+  harmony,
+  absolute: true,
+  adverb: harmony === 'back' ? '~ul' : '~ül',
+});
 
 export const ADJECTIVES = {
   jó: { plural: '~k', comparative: 'jo+bb', adverb: '~l' },
-  rossz: { adverb: '~ul' },
-  nagy: { lowering: false, plural: '~ok', his: '~ja', comparative: '~obb', adverb: '~on' },
+  rossz: { plural: '~ak|?~ok', adverb: '~ul' },
+  nagy: {
+    lowering: false,
+    plural: '~ok',
+    his: '~ja',
+    comparative: '~obb',
+    adverb: '~on',
+    plainAdverb: true,
+  },
   kicsi: { harmony: 'front', lowering: false, comparative: 'kis+ebb', adverb: '' },
   // It stands only before a noun.
   kis: { onlyCases: ['nominative'], comparative: '' },
@@ -20,12 +36,25 @@ export const ADJECTIVES = {
   szörnyű: { plural: '~ek|~k', comparative: '~bb|?szörny+ebb', adverb: 'szörny+en|~en' },
   bő: { plural: 'bőv+ek|~k', comparative: 'bőv+ebb', adverb: 'bőv+en' },
   hű: { plural: '~ek|~k', comparative: '~bb|hív+ebb', adverb: '~en|hív+en' },
-  régi: { adverb: 'rég+en', comparative: 'rég+ebbi|~bb' },
+  régi: { adverb: 'rég+en', comparative: 'rég+ebbi|~bb', plainAdverb: true },
   igaz: { my: '~am', adverb: '~án|?~ul' },
-  profi: { lowering: false },
+  ...each('hideg meleg', { his: '~e|?~je' }),
+  új: { adverb: '?~an' },
+  bátor: { stemClass: 'dropping' },
+  derék: { harmony: 'back', stemClass: 'shortening', adverb: '' },
+  ...each('szamár szemét', { stemClass: 'shortening', adverb: '' }),
+  ...each('alsó felső oldalsó túlsó végső', { plural: '~k', adverb: '' }),
+  ...each('belső külső', { plural: '~k', adverb: '~leg' }),
+  // Pet forms take a bare -k.
+  ...each('cuki gagyi profi sunyi szexi', { ...LIKE_A_NOUN, adverb: '~n' }),
+  ...each(
+    'bazi ciki csini dagi duci fincsi icipici izgi pici piti pufi spéci trendi tuti uncsi',
+    LIKE_A_NOUN,
+  ),
   ...each('drámai kíváncsi pokoli', { adverb: '~an|?~lag' }),
-  ...each('buzgó forró frankó olcsó', { adverb: '~n|?~an' }),
-  késő: { adverb: '~n' },
+  ...each('bohó buzgó fakó forró frankó hiú mohó olcsó', { adverb: '~n|?~an' }),
+  méltó: { adverb: '~an|~n' },
+  ...each('bunkó dicső késő', { adverb: '~n' }),
   ...each('érzéki isteni', { adverb: '~en' }),
   ...each(
     `anyagi biológiai fizikai formai földrajzi gazdasági gyakorlati jogi kémiai lélektani logikai matematikai
@@ -44,21 +73,40 @@ export const ADJECTIVES = {
   ...each('ausztrál bajor brazil brit ezüst iszlám ortodox szovjet', UNGRADED),
   ...each('argentin palesztin', { harmony: 'back', ...UNGRADED }),
   rózsaszín: { harmony: 'front', ...UNGRADED },
-  ...each('angolszász katalán ómagyar porosz ruszin szász tatár', { ...UNGRADED, adverb: '~ul' }),
-  héber: { ...UNGRADED, his: '~je', adverb: '~ül' },
-  észt: { ...UNGRADED, adverb: '~ül' },
+  ...each(
+    `abház angolszász asszír azték baskír búr csehszlovák drúz hindu hucul kabar katalán kazár
+    mameluk mandzsu mongol mordvin ómagyar oszét porosz ruszin szárd szász tatár vogul votják`,
+    peopleFacts('back'),
+  ),
+  ...each('berber cseremisz észt hellén irokéz lett szír zürjén', peopleFacts('front')),
+  héber: { ...peopleFacts('front'), his: '~je' },
+  szlovén: { ...peopleFacts('front'), vacillates: true, adverb: '~ul|~ül' },
+  // These name people as often as not.
+  ...each(
+    `anglikán barokk evangélikus germán görögkatolikus hajadon junior katolikus különc leszbikus
+    muzulmán nagydarab nemtörődöm nomád nyomorék nyugdíjas öngyilkos pedofil protestáns református
+    republikánus skandináv tálib vegán barát környezetbarát zsarnok`,
+    LIKE_A_NOUN,
+  ),
+  örök: { plural: '~ök|~ek', accusative: '~öt|~et' },
+  ...each('jópofa karakán morbid rusnya', {}),
+  obszcén: { harmony: 'front', vacillates: true },
+  ...each('ádáz jámbor mord torz zord', { adverb: '~ul|~an' }),
+  kibaszott: { adverb: '~ul' },
+  ...each('eszeveszett veszett', { adverb: '~ül|~en' }),
+  őrült: { adverb: '~en|~ül' },
   fiatal: { lowering: false, adverb: '~on' },
   gazdag: { lowering: false, adverb: '~on' },
   szabad: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vastag: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vak: { lowering: false, adverb: '~on' },
-  ...each('amatőr boldog vagány', { lowering: false }),
+  ...each('amatőr boldog vagány', LIKE_A_NOUN),
   ...each('agg avantgárd', { lowering: false, adverb: '' }),
-  ...each('álnok bolond hazug pimasz pogány', { lowering: false, adverb: '~ul|?~an' }),
+  ...each('álnok barbár bolond hazug pimasz pogány vacak', { lowering: false, adverb: '~ul|?~an' }),
   ...each(
-    `aljas átkozott barbár botor csalárd csúf cudar fukar galád gaz gonosz hanyag hitvány huncut
+    `aljas átkozott botor csalárd csúf cudar fukar galád gaz gonosz hanyag hitvány huncut
     józan kaján kancsal klassz komisz konok makacs nyamvadt nyomorult ocsmány pajzán pazar
-    pocsék ravasz rohadt rút silány spontán trágár trehány undok vacak vad`,
+    pocsék ravasz rohadt rút silány spontán trágár trehány undok vad`,
     { adverb: '~ul|?~an' },
   ),
   idegen: { accusative: '~t', his: '~je|~e', adverb: '~ül|?~en' },
@@ -71,40 +119,26 @@ export const ADJECTIVES = {
   ...each('kínai koreai', { comparative: '', adverb: '~ul' }),
   ...each('előző ellenkező', { comparative: '', adverb: '~leg|?~en' }),
   ...each('bal kedvenc múlt volt', { comparative: '', adverb: '' }),
-  // What tells when or where has no degrees.
-  ...each(
-    `alatti egykori előtti esti évi feletti fölötti hajnali havi heti idei itteni jelenlegi jövőbeli
-    kívüli közötti mostani napi nélküli ottani szerinti tavalyi tegnapi utáni`,
-    { comparative: '' },
-  ),
-  // These tell what something is like, and so keep theirs.
-  ...each('emberfeletti hétköznapi köznapi mindennapi rendkívüli természetfeletti', {}),
   vitéz: { lowering: false, adverb: '~ül|?~en' },
   ...each('rivális saját', UNGRADED),
 };
-
-/** Most adjectives in -i tell what a thing belongs to, and have no degrees in use. These have. */
-export const GRADED_IN_I = new Set(
-  `baráti ciki csini cuki drámai duci egyedi egyéni elemi emberi eredeti érzéki északi déli fincsi
-  gagyi gyakori hétköznapi igazi izgi kapzsi keleti kései késői kíváncsi korai közeli köznapi maradi
-  messzi mindennapi nyugati óriási ósdi ősi örömteli parányi pici piti pokoli profi régimódi
-  rendkívüli sunyi szexi távoli trendi tuti uncsi valódi zsugori`.split(/\s+/),
-);
 
 export const QUANTITIES = {
   sok: { lowering: true, his: '~a', comparative: 'tö+bb', adverb: '~an' },
   több: { lowering: true, his: '~je|~e', adverb: '~en' },
   kevés: { stemClass: 'shortening', comparative: '=ebb', adverb: '=en' },
-  elég: { stemClass: 'shortening', adverb: '=en' },
+  elég: { stemClass: 'shortening', his: '=e', adverb: '=en' },
   ...each('pár egypár egynéhány', {
     plural: '',
     accusative: '~at|~t',
     lowering: true,
     adverb: '~an',
   }),
-  számos: { lowering: true, adverb: '~an' },
+  számos: { lowering: true, plural: '?~ak', adverb: '~an' },
+  fél: { stemClass: 'shortening', accusative: '=et|?~t', his: '=e' },
+  másfél: { stemClass: 'shortening', harmony: 'front', accusative: '=et|~t', plural: '' },
   legtöbb: { lowering: true, his: '~je|~e', adverb: '~en' },
   mindhárom: { stem: 'mindhárm', lowering: true, plural: '', adverb: '=an' },
-  mindkettő: { his: 'mindkettej+e|~je', adverb: 'mindkett+en' },
-  összes: {},
+  mindkettő: { plural: '', his: 'mindkettej+e|~je', adverb: 'mindkett+en' },
+  összes: { accusative: '~et|~t', plural: '?~ek' },
 };

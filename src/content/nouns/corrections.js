@@ -1,19 +1,22 @@
 // Nouns and names that Hunspell lacks, gets wrong or cannot put in order. An entry replaces
 // Hunspell's word, and the word's compounds follow it. docs/nouns.md explains the facts.
 
-/** The same facts for each of these words. */
-export const each = (words, facts) =>
-  Object.fromEntries(words.split(/\s+/).map((word) => [word, facts]));
+import { OWNED } from './owned.js';
+import { each } from './words.js';
 
 const LOWERING = { lowering: true };
+const BACK_FIRST = { harmony: 'back', vacillates: true };
 const SHORTENING = { stemClass: 'shortening' };
 
 const FAMILY = {
   apa: { his: 'ap+ja|?~ja', hisMany: '~i|?ap+jai' },
   anya: { his: 'any+ja|?~ja', hisMany: '~i|?any+jai' },
   atya: { his: 'aty+ja|?~ja', hisMany: '~i|?aty+jai' },
-  szülő: { hisMany: 'szül+ei|?~i' },
-  fiú: { my: 'fi+am|~m', his: 'fi+a|~ja', hisMany: 'fi+ai|~i' },
+  ...each('szülő ükszülő', (word) => ({ hisMany: `${word.slice(0, -1)}+ei|?~i` })),
+  ...each('fiú kisfiú nagyfiú', (word) => {
+    const stem = word.slice(0, -1);
+    return { my: `${stem}+am|~m`, his: `${stem}+a|~ja`, hisMany: `${stem}+ai|~i` };
+  }),
   báty: { plural: 'bátyá+k', my: 'bátyá+m', his: '~ja', myMany: 'bátyá+i' },
   bátya: { his: 'báty+ja', hisMany: 'báty+jai', myMany: '~i' },
   öcs: { my: 'öcsé+m', his: 'öccs+e|?~e', myMany: 'öcsé+i' },
@@ -32,12 +35,10 @@ const FAMILY = {
     vacillates: true,
     plural: '~ak|?~k',
     his: '~ja|?~a',
-    hisMany: '~jai|~ai',
+    hisMany: '~ai|~jai',
     myMany: '~jai',
   },
   felmenő: {},
-  barát: { his: '~ja', hisMany: '~ai|?~jai' },
-  szomszéd: { his: '~ja|~a', hisMany: '~ai|~jai' },
 };
 
 // The final vowel gives way to -aj- or -ej- before "his".
@@ -94,7 +95,26 @@ const OTHER_STEMS = {
   ...each('fonal naptár', { ...LOWERING, accusative: '~at|~t', his: '~a' }),
   boholy: { stem: 'bolyh', stemClass: 'dropping' },
   dörgedelem: {},
-  hazafi: { plural: '~ak|~k' },
+  ...each('atyafi hazafi honfi', { plural: '~ak|~k' }),
+  ifjú: { plural: 'ifj+ak|~k', his: '~ja', hisMany: 'ifj+ai|~i' },
+  odú: { plural: '~k|odv+ak', accusative: '~t|?odv+at', his: '~ja|odv+a', hisMany: '~i|odv+ai' },
+  tetű: {
+    plural: 'tetv+ek|~k',
+    accusative: '~t|tetv+et',
+    his: '~je|tetv+e',
+    hisMany: 'tetv+ei|~i',
+  },
+  fattyú: { plural: '~k|fatty+ak', accusative: '~t|fatty+at', his: '~ja|fatty+a' },
+  ...each('atomerőmű szélerőmű vízerőmű', (word) => ({ stem: `${word}v`, accusative: '=et|?~t' })),
+  jármű: { stem: 'járműv', accusative: '=et|~t', his: '=e|?~je' },
+  szemét: { ...SHORTENING, his: '=e|~je' },
+  ...each('seprű szegfű', {}),
+  ...each('egész meny', { ...LOWERING, accusative: '~et|~t' }),
+  bronz: { accusative: '~ot|~t' },
+  ...each('reneszánsz spájz', { accusative: '~t|~ot' }),
+  ...each('nonszensz spejz', { accusative: '~t|~et' }),
+  erdőszél: { his: '~e' },
+  tyúkól: LOWERING,
   mag: {
     plural: '~ok|magv+ak',
     accusative: '~ot|?magv+at',
@@ -125,39 +145,42 @@ const HOMONYMS = {
   'szél#edge': { accusative: '~t|~et', his: '~e' },
 };
 
-const WITH_OR_WITHOUT_J = {
-  ...each('állat csapat csillag paradicsom sógor szappan tanár titkár udvar vihar', {
-    his: '~a|?~ja',
-  }),
-  ...each(`bélyeg bőr cég füzet gép november október polgármester szeptember szín szőnyeg üveg`, {
-    his: '~e|?~je',
-  }),
-  ...each('boríték tányér', { his: '~ja|?~a' }),
-  ...each('énekkar zenekar', { his: '~a' }),
-  ...each('fotel hotel', { vacillates: true, his: '~je|~e|~ja' }),
-  citrom: { his: '~ja|~a' },
-  pék: { his: '~je|?~e' },
-  sál: { ...LOWERING, his: '~ja|?~a' },
-  számítógép: { harmony: 'front', his: '~e|?~je' },
-  tál: { ...LOWERING, his: '~a|?~ja' },
-  ügyvéd: { hisMany: '~jei|?~ei' },
-  zár: { ...LOWERING, his: '~ja|~a' },
-  ...each('betét cet cseléd karrier krém műtét net prém segéd skanzen tiszt zsilip', {
-    his: '~je|~e',
-  }),
-  ...each('csillár kánon kommentár lexikon mustár paplan zsandár', { his: '~ja|~a' }),
-  alátét: { harmony: 'front', his: '~je|~e' },
-  babér: { his: '~ja|~a' },
-  // One has the j, and several do without: elődje, elődei.
-  előd: { his: '~je|~e', hisMany: '~ei|~jei' },
-  ...each('korlát utód', { his: '~ja|~a', hisMany: '~ai|~jai' }),
-  ...each('esküdt küldött', { ...LOWERING, his: '~je|~e', hisMany: '~ei|~jei' }),
-  // Hunspell gives these only the j.
-  ...each('bébiszitter drukker', { harmony: 'front', his: '~e|~je' }),
-  ...each('égitest egyén fegyőr úriember', { his: '~e|?~je' }),
-  ...each('bölcsészkar csatár évszak forradalmár hittan vezérkar', { his: '~a|?~ja' }),
-  ...each('betyár bognár erőszak kádár kalmár kasznár molnár', { his: '~a|~ja' }),
+// Hunspell allows these either harmony, or gives them the wrong one.
+const HARMONIES = {
+  ...each(
+    'adapter blogger hamburger hardver kábel púder roller rubel sláger szoftver szupermarket',
+    { his: '~e|~je' },
+  ),
+  ...each('advent ádvent amulett bankett ellipszoid kartell krokett omlett szonett', {}),
+  ...each('karate klarinét kolesz macesz pajesz', BACK_FIRST),
+  ...each('fater krapek muter pancser', { ...BACK_FIRST, his: '~ja|~je' }),
+  ...each('honvéd lakcím', { harmony: 'front' }),
+  cowboy: { sound: 'kauboj', his: '~ja' },
+  jazz: { harmony: 'front', accusative: '~t', instrumental: 'jazz-+zel', translative: 'jazz-+zé' },
+  sherry: { sound: 'seri' },
+  spray: { sound: 'szpré', hyphen: true },
 };
+
+// A noun that was an adjective may link as it did, or not: hajótöröttek, indiaiak, but nácik.
+const FROM_ADJECTIVES = {
+  ...each(
+    `derivált hajótörött sebesült sugárfertőzött tört transzformált transzponált választott
+    bernáthegyi burmai földönkívüli hollandiai idevalósi indiai izlandi jénai józsefvárosi
+    kisalföldi kubai kunsági londoni marokkói mexikói munkanélküli pekingi tokaji újfundlandi`,
+    LOWERING,
+  ),
+  ...each('amcsi ezres fagyi milliárdos náci zárthelyi', {}),
+};
+
+// These are plural already, or have their owner in them.
+const WITHOUT_PLURAL = each(
+  `alkáliák aprófalvak aprószentek egytestvérek háromkirályok javak kisállamok léptek mindenszentek
+  nehézásványok nejek üzelmek vejek anyjuk apjuk apádurad apámuram bátyámuram fiamuram gazduram
+  ipamuram kiskomám kiskorod kiskorotok kiskoruk kiskorunk komámuram öcsémuram urambátyám belseje
+  eleje föle híja szélte tojássárgája világvége őexcellenciája őfelsége őfensége
+  őkegyelmessége őlordsága őméltósága őszentsége`,
+  (word) => ({ singularOnly: true, lowering: !/[ae]$/.test(word) }),
+);
 
 // "Every day", "every week".
 const TIMES = {
@@ -179,16 +202,15 @@ const UNLISTED = {
   // These are met mostly with an owner: a közelében, a hívei, a javára.
   ...each('hív mély', { his: '~e' }),
   ...each('közel veszt', { ownedOnly: true, his: '~e', hisMany: '' }),
+  ...each('tudta volta', (word) => {
+    const stem = word.slice(0, -1);
+    return { plural: '', my: `${stem}+om`, his: `${stem}+a`, hisMany: '' };
+  }),
   mivolt: { ownedOnly: true, his: '~a', hisMany: '' },
   hátul: { ownedOnly: true, his: '~ja' },
   jó: { plural: 'jav+ak|~k', my: 'jav+am', his: 'jav+a', hisMany: 'jav+ai' },
-  lakcím: { harmony: 'front' },
   ...each('CD LCD hátramenet projekt', {}),
-  sherry: { sound: 'seri' },
-  cowboy: { sound: 'kauboj', his: '~ja' },
-  híja: { singularOnly: true, unowned: true },
   pár: { his: '~ja' },
-  honvéd: { harmony: 'front' },
 };
 
 export const NOUNS = {
@@ -196,12 +218,17 @@ export const NOUNS = {
   ...J_STEMS,
   ...OTHER_STEMS,
   ...HOMONYMS,
-  ...WITH_OR_WITHOUT_J,
+  ...OWNED,
+  ...HARMONIES,
+  ...FROM_ADJECTIVES,
+  ...WITHOUT_PLURAL,
   ...TIMES,
   ...UNLISTED,
 };
 
 export const NAMES = {
-  ...each('Alpok Kárpátok', LOWERING),
+  ...each('Alpok Gellért-hegy Kárpátok Országház', LOWERING),
+  ...each('Halászbástya Kúria Szózat', {}),
+  Lánchíd: { harmony: 'back', ...SHORTENING },
   Győr: { superessive: '~ön|?~ött' },
 };

@@ -1,7 +1,7 @@
 // Pronouns and postpositions. In the tables a hyphen comes before the person's ending, a | parts
 // variants and a ? marks a tolerated one.
 
-import { each } from './corrections.js';
+import { each } from './words.js';
 
 export const PERSONAL_PRONOUNS = ['én', 'te', 'ő', 'mi#we', 'ti', 'ők'];
 
@@ -104,15 +104,38 @@ export const DECLINED_PRONOUNS = {
   tiétek: owning('tie+itek|tié+itek'),
   tietek: owning('tie+itek'),
   övék: owning('övé+ik'),
-  valamennyi: { harmony: 'front', adverb: '~en' },
+  ...each('ki mi aki ami bármi semmi senki valaki valami', { harmony: 'front', his: '~je' }),
+  ...each(
+    `ilyen milyen olyan akármilyen amilyen amolyan bármilyen emilyen éppilyen éppolyan másmilyen
+    semmilyen ugyanilyen ugyanolyan valamilyen`,
+    // olyat, olyant
+    (word) => ({ accusative: `${word.slice(0, -2)}+${word.slice(-2, -1)}t|~t` }),
+  ),
+  ...each('mely amely akármely bármely némely valamely', { accusative: '~et|?~t' }),
+  ...each('hány ahány akárhány mindahány néhány sehány valahány', {
+    lowering: true,
+    plural: '?~ak',
+    accusative: '~at|?~t',
+    adverb: '~an',
+  }),
+  ...each('annyi ugyanannyi', { plural: '?~k', adverb: '~an' }),
+  ...each('ennyi mennyi akármennyi amennyi bármennyi semennyi ugyanennyi valamennyi', {
+    plural: '?~k',
+    adverb: '~en',
+  }),
+  másik: { lowering: true, his: '~a|?~ja' },
+  hányadik: { lowering: true },
+  hányadika: { singularOnly: true },
   ön: { unowned: true },
   egymás: { singularOnly: true },
   más: { his: '~a' },
   minden: { his: '~e' },
-  mindenki: { harmony: 'front' },
-  ...each('mind csupa eme ama ezen azon e oly ily éppoly egyazon ugyanezen ugyanazon', {
-    onlyCases: ['nominative'],
-  }),
+  mindenki: { harmony: 'front', plural: '?~k' },
+  ...each(
+    `mind csupa eme ama ezen azon amin e oly ily éppoly egyazon ugyanezen ugyanazon megannyi
+    mindkét némi nuku`,
+    { onlyCases: ['nominative'] },
+  ),
   ...each('melyik amelyik', ONE_OF),
   ...each('egyik mindegyik bármelyik akármelyik némelyik semelyik valamelyik', {
     ...ONE_OF,

@@ -1,4 +1,5 @@
 import { misspelt } from '../../../test/spelling.js';
+import { wordsIn } from '../../content/nouns/words.js';
 import { correctedWords } from './corrections.js';
 import { knownNoun, listedNominals, nominalFrom, nounCell, nounForms } from './index.js';
 
@@ -9,13 +10,16 @@ const FURTHER = {
 };
 
 // Here we hold Hunspell to be wrong, or it lacks the word.
-const AGAINST_HUNSPELL = `bátyot báttyal újszülöttem koraszülöttem bennszülöttem nyárja nyárjai
-  bébiszittere bébiszitterei
-  égiteste égitestei egyéne egyénei fegyőre fegyőrei úriembere úriemberei
-  betyára betyárai bognára bognárai kalmára kalmárai kasznára kasznárai molnára molnárai
-  hívvel közele hátulom sherryk sherryt sherryvel sherrym sherryje sherryjei cowboyja cowboyjai
-  híját vakabb aggabb egynéhányat egynéhánnyal jómaga
-  jómagát jómagával egymagával amelyikek`;
+const AGAINST_HUNSPELL = wordsIn(`aggabb amelyikek amolyat bazik bazit bazival bébiszittere
+  bébiszitterei bennszülöttem bernáthegyiek betyára betyárai bognára bognárai bátyot báttyal bunkóbb
+  cowboyja cowboyjai égiteste égitestei egyéne egyénei egymagával egynéhányat egynéhánnyal emilyet
+  éppilyet éppolyat fagyik fagyim fegyőre fegyőrei hajótöröttem hátulom híját hívvel idevalósiak
+  jazzek jazzem
+  jómaga jómagát jómagával jópofább kalmára kalmárai kasznára kasznárai kolesza koleszai
+  koraszülöttem közele különcöt másmilyet menyet modemje modemjei molnára molnárai nagyfia nagyfiai
+  nagyfiam nemtörődömöt nyárja nyárjai obszcénet örököt rusnyább semmilyet sherryje sherryjei
+  sherryk sherrym sherryt sherryvel sugárfertőzöttem szamarabb újfundlandiak újszülöttem úriembere
+  úriemberei vakabb valamilyet`);
 
 test('Hunspell accepts the forms to learn of each corrected word, but for those listed', async () => {
   const forms = correctedWords()
@@ -27,7 +31,7 @@ test('Hunspell accepts the forms to learn of each corrected word, but for those 
         (part) => nounForms(nominalFrom(id, facts), nounCell(part))[0] ?? [],
       ),
     );
-  expect((await misspelt(forms)).join(' ')).toBe(AGAINST_HUNSPELL.split(/\s+/).join(' '));
+  expect(new Set(await misspelt(forms))).toEqual(new Set(AGAINST_HUNSPELL));
 });
 
 const firstForms = (lemmas, part) =>
@@ -39,8 +43,8 @@ const firstForms = (lemmas, part) =>
 const HIS = { owner: '3sg' };
 
 test('"his" is as speakers have it, whichever Hunspell puts first', () => {
-  expect(firstForms('molnár égitest utód tiszt krém mustár', HIS)).toBe(
-    'molnára égiteste utódja tisztje krémje mustárja',
+  expect(firstForms('molnár égitest utód tiszt krém mustár meleg liter', HIS)).toBe(
+    'molnára égiteste utódja tisztje krémje mustárja melege literje',
   );
 });
 
@@ -67,6 +71,37 @@ test('a word that only looks like a compound keeps its own endings', () => {
   expect(firstForms('színpad csavaranya köptető', HIS)).toBe('színpada csavaranyája köptetője');
 });
 
+test('a compound is known by a long last member or a changed stem, whatever comes first', () => {
+  expect(firstForms('óvóhely menhely ábécéskönyv kötőszó', { case: 'accusative' })).toBe(
+    'óvóhelyet menhelyet ábécéskönyvet kötőszót',
+  );
+  expect(firstForms('altér kisdolog', { case: 'superessive' })).toBe('altéren kisdolgon');
+  expect(firstForms('arkangyal kisfiú erdőszél', HIS)).toBe('arkangyala kisfia erdőszéle');
+});
+
+test.each([
+  ['távcső', { case: 'accusative' }, 'távcsövet'],
+  ['víziló', { case: 'superessive' }, 'vízilovon'],
+  ['fax', { case: 'accusative' }, 'faxot'],
+  ['életrajz', { case: 'accusative' }, 'életrajzot'],
+  ['öregember', HIS, 'öregembere'],
+  ['műanyag', HIS, 'műanyaga'],
+  ['szoftver', { number: 'pl' }, 'szoftverek'],
+])('a variant that is not standard is not shown: %s %j is only %s', (lemma, part, only) => {
+  expect(nounForms(knownNoun(lemma), nounCell(part))).toEqual([only]);
+});
+
+test('a plural is as speakers have it', () => {
+  expect(firstForms('szegfű tetű fagyi náci indiai fater klarinét tyúkól', { number: 'pl' })).toBe(
+    'szegfűk tetvek fagyik nácik indiaiak faterok klarinétok tyúkólak',
+  );
+});
+
+test('a word that is plural or owned already takes no second ending', () => {
+  expect(firstForms('javak mindenszentek eleje őfelsége', { number: 'pl' }).trim()).toBe('');
+  expect(firstForms('javak léptek eleje', { case: 'accusative' })).toBe('javakat lépteket elejét');
+});
+
 const adjectiveForms = (lemmas, part) =>
   lemmas.split(' ').flatMap((lemma) => {
     const adjective = listedNominals(lemma).find((word) => word.partOfSpeech === 'adjective');
@@ -74,22 +109,49 @@ const adjectiveForms = (lemmas, part) =>
   });
 
 test('a manner is told with the ending that the adjective takes', () => {
-  expect(adjectiveForms('pimasz vad remek héber száraz előző', { case: 'adverb' }).join(' ')).toBe(
-    'pimaszul vadul remekül héberül szárazon előzőleg',
-  );
+  expect(
+    adjectiveForms('pimasz vad remek héber száraz előző mohó belső', { case: 'adverb' }).join(' '),
+  ).toBe('pimaszul vadul remekül héberül szárazon előzőleg mohón belsőleg');
 });
 
-test('an adjective that tells when or where has no comparative', () => {
-  expect(adjectiveForms('tegnapi közötti volt hétköznapi', { degree: 'comparative' })).toEqual([
-    'hétköznapibb',
+test('a compound adjective declines as its last member does', () => {
+  expect(adjectiveForms('ősmagyar dúsgazdag', { number: 'pl' })).toEqual([
+    'ősmagyarok',
+    'dúsgazdagok',
+  ]);
+  expect(adjectiveForms('csontszáraz fejlett', { case: 'adverb' })).toEqual([
+    'csontszárazon',
+    'fejletten',
   ]);
 });
 
-test('an adjective in -i shows a comparative only if it tells what a thing is like', () => {
-  expect(adjectiveForms('megyei orvosi gyakori kíváncsi', { degree: 'comparative' })).toEqual([
-    'gyakoribb',
-    'kíváncsibb',
-  ]);
+test.each([
+  [
+    'names people',
+    'katolikus református tálib baskír',
+    'katolikusok reformátusok tálibok baskírok',
+  ],
+  ['is a pet form', 'pici cuki szexi', 'picik cukik szexik'],
+  ['tells where', 'kinti legközelebbi', 'kintiek legközelebbiek'],
+  ['has two stems', 'derék bátor', 'derekak bátrak'],
+])('an adjective that %s has its own plural', (_, lemmas, expected) => {
+  expect(adjectiveForms(lemmas, { number: 'pl' }).join(' ')).toBe(expected);
+});
+
+test('a participle links with a or e even as a noun', () => {
+  const tired = listedNominals('fáradt').find((word) => word.partOfSpeech === 'adjective');
+  expect(nounForms(tired, nounCell({ number: 'pl' }))).toEqual(['fáradtak']);
+  expect(adjectiveForms('sérült zárt', { owner: '1sg' })).toEqual(['sérültem', 'zártam']);
+  expect(firstForms('sebesült hajótörött', { case: 'accusative' })).toBe('sebesültet hajótöröttet');
+});
+
+test.each([
+  ['olyan ilyen milyen', 'olyat ilyet milyet'],
+  ['amely mely bármely', 'amelyet melyet bármelyet'],
+  ['hány néhány összes másfél', 'hányat néhányat összeset másfelet'],
+  ['hányadik', 'hányadikat'],
+])('%s are objects as %s', (lemmas, expected) => {
+  expect(firstForms(lemmas, { case: 'accusative' })).toBe(expected);
 });
 
 test('the plural of a comparative has one form', () => {

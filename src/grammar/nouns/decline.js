@@ -7,6 +7,7 @@ import { append, fromEach } from './endings.js';
 import { harmoniesOf } from './nominal.js';
 import { possessedForms } from './possessives.js';
 import { isPrincipalPart, principalPart, writtenPart } from './principalParts.js';
+import { isInUse } from './usage.js';
 
 const NONE = [];
 
@@ -18,7 +19,7 @@ const POSSESSEES = {
 // These go on the stem or nowhere: there is no ~~házaimanként~~.
 const ON_STEM_ONLY = ['distributive', 'recurring', 'sociative', 'adverb'];
 
-export const isGradable = (nominal) =>
+const isGradable = (nominal) =>
   (nominal.partOfSpeech === 'adjective' || nominal.facts.comparative !== undefined) &&
   writtenPart(nominal, 'comparative', nominal.harmony) !== '';
 
@@ -68,18 +69,22 @@ const tabledForms = (table, cell) =>
     )
     .map(({ form }) => form);
 
-/** Every form of a cell, the one to learn first and tolerated ones too. A text may come twice. */
-export function allNounForms(nominal, cell) {
+/** What the rules and the word's facts give, whether or not anyone uses it. */
+export function builtForms(nominal, cell) {
   const { facts } = nominal;
-  if (facts.table) return tabledForms(facts.table, cell);
   if (facts.onlyCases && (!isBare(cell) || !facts.onlyCases.includes(cell.case))) return NONE;
   if (facts.ownedOnly && !cell.owner) return NONE;
   if (cell.degree) return isGradable(nominal) ? gradedForms(nominal, cell, plainForms) : NONE;
-  if (cell.number !== 'pl' && !cell.owner) return plainForms(nominal, cell);
-  if (facts.singularOnly || (facts.unowned && cell.owner)) return NONE;
-  // "The Kovácses" and "my Budapest" can be read, but do not belong in a table.
-  const forms = plainForms(nominal, cell);
-  return nominal.partOfSpeech === 'name' ? forms.map(tolerated) : forms;
+  if (facts.singularOnly && (cell.number === 'pl' || cell.owner)) return NONE;
+  if (facts.unowned && cell.owner) return NONE;
+  return plainForms(nominal, cell);
+}
+
+/** Every form of a cell, the one to learn first and tolerated ones too. A text may come twice. */
+export function allNounForms(nominal, cell) {
+  if (nominal.facts.table) return tabledForms(nominal.facts.table, cell);
+  const forms = builtForms(nominal, cell);
+  return forms.length === 0 || isInUse(nominal, cell) ? forms : forms.map(tolerated);
 }
 
 /** The forms that a table shows in a cell, the one to learn first. */

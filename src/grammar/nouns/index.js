@@ -1,6 +1,6 @@
 export { CASES, caseNamed, FURTHER_CASES, PLACE_GRID } from './cases.js';
 export { allNounCells, describeNounCell, nounCell, NUMBERS, OWNER_WORDS, OWNERS } from './cells.js';
-export { decline, isGradable, nounForms } from './decline.js';
+export { decline, nounForms } from './decline.js';
 export { DEGREES } from './degrees.js';
 export { knownNoun, listedNominals } from './lexicon.js';
 export { nounMistakes } from './mistakes.js';

@@ -6,8 +6,8 @@ import { BOUND_STEMS, classOfStem, lengthen } from './stems.js';
 const DROPS_AND_LOWERS = /..(?:alom|elem)$/;
 // Adjectives link with a or e, except those in -tlan and those in a vowel other than i, ú and ű.
 const ADJECTIVE_THAT_DOES_NOT_LOWER = /(?:t[ae]?l[ae]n|[aáeéíoóöőuü])$/;
-// vádlottak, helyiek
-const LOWERS_AS_NOUN = /(?:[eoö]tt|i|[úű])$/;
+// Participles, comparatives and those in -i, -ú or -ű: vádlottak, sérültek, jobbak, helyiek.
+const LOWERS_AS_NOUN = /(?:[dlnrt]t|bb|[iúű])$/;
 
 function boundStemOf(lemma, { stem, stemClass }, partOfSpeech) {
   if (stem) return stem;
@@ -75,10 +75,13 @@ export const withLead = (lead, head, source, members) => ({
   stem: head.stem && lead + head.stem,
 });
 
+/** Whether an adjective that links with a or e still does when it is used as a noun. */
+export const lowersAsNoun = ({ lemma }) => LOWERS_AS_NOUN.test(lemma);
+
 /** A word used in another class. An adjective that becomes a noun links as nouns do. */
 export function asPartOfSpeech(nominal, partOfSpeech) {
   const facts = { ...nominal.facts, partOfSpeech, comparative: '', adverb: '' };
-  if (partOfSpeech !== 'noun' || !nominal.lowering || LOWERS_AS_NOUN.test(nominal.lemma)) {
+  if (partOfSpeech !== 'noun' || !nominal.lowering || lowersAsNoun(nominal)) {
     return { ...nominal, partOfSpeech, facts };
   }
   const stemClass = nominal.stem ? nominal.stemClass : 'regular';

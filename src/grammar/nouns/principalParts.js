@@ -2,11 +2,10 @@
 // Each is written as its stem and its ending: ~ is the dictionary form (! if it must not
 // lengthen), = the bound stem, and any other stem is spelt out before a +. A sign in front gives one of LABELS: "=e|?~je", "ap+ja".
 
-import { GRADED_IN_I } from '../../content/nouns/adjectives.js';
 import { formFrom, TOLERATED } from '../form.js';
 import { endsInVowel, harmonise, harmonyOf } from '../sounds.js';
 import { fromEach } from './endings.js';
-import { fullStemOf, harmoniesOf } from './nominal.js';
+import { fullStemOf, harmoniesOf, lowersAsNoun } from './nominal.js';
 import { harmonyAfter } from './stems.js';
 
 const LABELS = { '?': TOLERATED, '*': 'as a noun' };
@@ -43,11 +42,13 @@ const RULES = {
     if (!hasPlainVowelEnd(nominal)) {
       if (!isAdjective(nominal) || nominal.stem) return linked(nominal, harmony, 'k');
       const either = eitherLink(nominal, harmony, 'k');
-      return nominal.lowering ? either.replace('?', '*') : either;
+      return nominal.lowering && !lowersAsNoun(nominal) ? either.replace('?', '*') : either;
     }
     // Adjectives link even after a vowel: régiek. One in -ó may: olcsók, olcsóak.
-    if (nominal.lowering)
-      return `~${lowLink(harmony)}k|${nominal.sound.endsWith('i') ? '?' : '*'}~k`;
+    if (nominal.lowering) {
+      const isNounToo = nominal.source === 'listed' && !nominal.sound.endsWith('i');
+      return `~${lowLink(harmony)}k|${isNounToo ? '*' : '?'}~k`;
+    }
     return isAdjective(nominal) && /[óő]$/.test(nominal.sound) ? `~k|~${lowLink(harmony)}k` : '~k';
   },
   accusative(nominal, harmony) {
@@ -69,12 +70,10 @@ const RULES = {
     return stem && stemClass === 'dropping' ? `=${ending}|?~${ending}` : `~${ending}`;
   },
   // What is owned is a noun, so an adjective does not lower here: pirosom.
-  my: (nominal, harmony) =>
-    linked(
-      isAdjective(nominal) && !nominal.stem ? { ...nominal, lowering: false } : nominal,
-      harmony,
-      'm',
-    ),
+  my(nominal, harmony) {
+    const stopsLowering = isAdjective(nominal) && !nominal.stem && !lowersAsNoun(nominal);
+    return linked(stopsLowering ? { ...nominal, lowering: false } : nominal, harmony, 'm');
+  },
   his(nominal, harmony) {
     const { sound, stem } = nominal;
     const vowel = lowLink(harmony);
@@ -101,7 +100,6 @@ const RULES = {
   comparative(nominal, harmony) {
     // korábbi has its -bb already.
     if (nominal.sound.endsWith('bbi')) return '';
-    if (nominal.sound.endsWith('i') && !GRADED_IN_I.has(nominal.lemma)) return '?~bb';
     return hasPlainVowelEnd(nominal) ? '~bb' : `${nominal.stem ? '=' : '~'}${lowLink(harmony)}bb`;
   },
   adverb({ sound, stem }, harmony) {

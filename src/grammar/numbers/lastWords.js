@@ -37,7 +37,12 @@ const MEASURES = `fel-es:fél órá-s:óra perc-es:perc százalék-os:százalék
 
 const OWN_FACTS = {
   kettő: { his: 'kette+je|~je' },
-  fél: { superessive: '~en' },
+  fél: { superessive: '~en', his: '=e' },
+  // emberek százai, ezrei
+  száz: { his: '~a' },
+  ezer: { his: '=e' },
+  millió: { his: '~ja' },
+  milliárd: { his: '~ja' },
   százalék: { his: '~a' },
 };
 

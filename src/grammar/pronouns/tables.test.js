@@ -20,7 +20,7 @@ test.each([
   ],
   [
     'az',
-    'az azt annak azzal azért azzá addig akként azul abban abba abból azon arra arról annál ahhoz attól',
+    'az azt annak azzal azért azzá addig akként abban abba abból azon arra arról annál ahhoz attól',
   ],
 ])('%s has its cases', (id, expected) => {
   expect(inEachCase(id)).toBe(expected);

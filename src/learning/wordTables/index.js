@@ -1,7 +1,7 @@
 // The tables on the page of any word but a verb, and which of them shows a given cell.
 
-import { isGradable, nounCell } from '../../grammar/nouns/index.js';
-import { withLead } from '../../grammar/nouns/nominal.js';
+import { decline, nounCell } from '../../grammar/nouns/index.js';
+import { nominalFrom, withLead } from '../../grammar/nouns/nominal.js';
 import { numeral } from '../../grammar/numbers/numerals.js';
 import { wayFor } from '../../grammar/numbers/ways.js';
 import { isCertain, placeChoices, placeNominal } from '../../grammar/places/index.js';
@@ -15,17 +15,20 @@ import { nominalParadigm } from './paradigm.js';
 
 const WHOLE_NUMBER = /^\d{1,9}$/;
 
-/** A phrase such as anyakönyvi kivonat declines as its last word does. */
+/** A phrase declines as its last word does: anyakönyvi kivonat. With a capital it is a name. */
+function phraseNominal(phrase) {
+  const at = phrase.lastIndexOf(' ') + 1;
+  const word = phrase.slice(at);
+  const last = nominalsToDecline(word).find(({ partOfSpeech }) => partOfSpeech === 'noun');
+  if (!last || last.source === 'rule') return undefined;
+  const head =
+    last.lemma === word ? last : nominalFrom(word, { ...last.facts, partOfSpeech: 'name' });
+  return withLead(phrase.slice(0, at), head, 'listed', null);
+}
+
 function nominalOf({ entry, lemma, readings }) {
-  if (entry?.head !== 'noun')
-    return readings.find(({ cell, nominal }) => cell && nominal)?.nominal ?? readings[0]?.nominal;
-  const at = lemma.lastIndexOf(' ') + 1;
-  const last = nominalsToDecline(lemma.slice(at)).find(
-    ({ partOfSpeech }) => partOfSpeech === 'noun',
-  );
-  return last && last.source !== 'rule'
-    ? withLead(lemma.slice(0, at), last, 'listed', null)
-    : undefined;
+  if (entry?.head === 'noun') return phraseNominal(lemma);
+  return readings.find(({ cell, nominal }) => cell && nominal)?.nominal ?? readings[0]?.nominal;
 }
 
 function placeViews(place) {
@@ -69,7 +72,11 @@ function declinedViews(nominal, { readings: [reading] }) {
   const variants = WHOLE_NUMBER.test(digits) ? numeralsOf(digits) : {};
   const kinds = Object.keys(variants);
   const isNoun = nominal.partOfSpeech === 'noun' && !reading?.number;
-  const varies = isGradable(nominal) ? 'degree' : isNoun ? 'owner' : undefined;
+  const has = (part) => decline(nominal, nounCell(part)).length > 0;
+  const isOwned = isNoun && has({ owner: '3sg' });
+  const varies = has({ degree: 'comparative' }) ? 'degree' : isOwned ? 'owner' : undefined;
+  // With no table of degrees, an adjective's adverb goes with its cases.
+  const further = nominal.partOfSpeech === 'adjective' && varies !== 'degree' ? ['adverb'] : [];
   // Years and amounts are hardly ever plural.
   const isCounted = reading?.number && reading.cell?.number !== 'pl';
   const narrowed = (table) => (isCounted ? layouts.inSingular(table) : table);
@@ -88,7 +95,7 @@ function declinedViews(nominal, { readings: [reading] }) {
       id: 'cases',
       label: 'Cases',
       varies,
-      tables: (base, first) => [narrowed(layouts.caseTable(base, first))],
+      tables: (base, first) => [narrowed(layouts.caseTable(base, first, further))],
     },
     varies === 'owner' && { id: 'owners', label: 'Owners', tables: () => [layouts.ownerTable()] },
   ];
@@ -112,13 +119,15 @@ export function tablesOf(match) {
       ? postpositionViews(nominal)
       : declinedViews(nominal, match);
   const paradigm = nominalParadigm(nominal, { variants, isByRule: isByRule(match) });
+  const withForms = (tables) =>
+    tables.map((table) => withoutGaps(table, paradigm)).filter(({ rows }) => rows.length > 0);
   const filled = (view) => ({
     ...view,
-    tables: (base, first) =>
-      view
-        .tables(base, first)
-        .map((table) => withoutGaps(table, paradigm))
-        .filter(({ rows }) => rows.length > 0),
+    tables(base, first) {
+      const own = withForms(view.tables(base, first));
+      // A form that is only read, such as megyeibb, opens on the word's plain table.
+      return own.length > 0 ? own : withForms(view.tables({}, first));
+    },
   });
   const shown = views
     .map(filled)

@@ -43,6 +43,29 @@ test.each([
   expect(page.rows.slice(0, 5).join('\n')).toContain(row);
 });
 
+test('an adjective with no degrees offers none, and shows its adverb with its cases', () => {
+  const { views } = tablesOf(wordPage({ text: 'megyei' }).match);
+  expect(views.map(({ id, varies }) => [id, varies])).toEqual([['cases', undefined]]);
+  expect(opened('ingyenes').rows).toContain('in that way, -ly: ingyenesen –');
+});
+
+test.each([
+  ['megyeibb', 'subject: megyei megyeiek'],
+  ['kétágyasabbat', 'object: kétágyasat kétágyasakat'],
+])('%s is read but not in use, and so opens on the plain table', (text, row) => {
+  expect(opened(text).rows).toContain(row);
+});
+
+test('a noun has owners and no degrees, unless it cannot be owned', () => {
+  const varying = (text) =>
+    tablesOf(wordPage({ text, wordId: `noun:${text}` }).match).views[0].varies;
+  expect(['forma', 'javak'].map(varying)).toEqual(['owner', undefined]);
+});
+
+test('a phrase that is a name keeps its capitals, and has no plural', () => {
+  expect(opened('Európai Unió').rows).toContain('object: Európai Uniót');
+});
+
 test('a personal pronoun has one column', () => {
   expect(opened('velem', 'pronoun:én').rows).toContain('with, by: [velem]');
 });

@@ -33,20 +33,21 @@ export const DEGREE_LABELS = { comparative: 'more', superlative: 'the most' };
 const inBothNumbers = (cell) => ['sg', 'pl'].map((number) => nounCell({ ...cell, number }));
 
 /** The `first` case's group follows the subject and the object, so that it shows without scrolling. */
-function caseLabels(first) {
+function caseLabels(first, last) {
+  const meanings = (ids) => Object.fromEntries(ids.map((id) => [id, caseNamed(id).meaning]));
   const own = GROUPS.find((group) => first in group);
-  const further = !first || own || first in CORE ? {} : { [first]: caseNamed(first).meaning };
-  return Object.entries(Object.assign({ ...CORE, ...own, ...further }, ...GROUPS));
+  const further = !first || own || first in CORE ? {} : meanings([first]);
+  return Object.entries(Object.assign({ ...CORE, ...own, ...further }, ...GROUPS, meanings(last)));
 }
 
-/** Every case of `base`, a cell's owner, degree and the like. */
-export function caseTable(base, first) {
+/** Every case of `base`, a cell's owner, degree and the like, and then any `further` cases. */
+export function caseTable(base, first, further = []) {
   const stacked = Object.keys(STACKED).filter((feature) => base[feature]);
   return {
     title:
       stacked.length > 0 ? `With ${stacked.map((each) => STACKED[each]).join(' and ')}` : undefined,
     headings: NUMBER_HEADINGS,
-    rows: caseLabels(first).map(([id, subject]) => ({
+    rows: caseLabels(first, further).map(([id, subject]) => ({
       subject,
       cells: inBothNumbers({ ...base, case: id }),
     })),
@@ -99,7 +100,7 @@ export const directionTable = (sets, variant, title) => ({
 
 /** A place's cases but those of where, to and from, of which it takes only its own set. */
 export function otherPlaceCases(base, first) {
-  const directions = [...PLACE_GRID.in, ...PLACE_GRID.on, 'essive'];
+  const directions = [...PLACE_GRID.in, ...PLACE_GRID.on];
   const { rows } = inSingular(caseTable(base, first));
   return {
     title: 'Other endings',
