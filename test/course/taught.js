@@ -14,7 +14,14 @@ const isEnding = (need) => need.startsWith('[');
 const plain = (text) => tokensOf(text.toLowerCase()).join(' ');
 const withoutMarks = (text) => plain(text.replace(/[.,;:!?]/g, ''));
 
-export const bodyOf = (lesson) => lesson.cards.flatMap((card) => card.body).map(expandTables);
+function oncePerLesson(make) {
+  const made = {};
+  return (lesson) => (made[lesson.id] ??= make(lesson));
+}
+
+export const bodyOf = oncePerLesson(({ cards }) =>
+  cards.flatMap((card) => card.body).map(expandTables),
+);
 export const examplesOf = (lesson) =>
   lesson.cards.flatMap((card) => card.examples.map(([hungarian]) => hungarian));
 
@@ -74,13 +81,14 @@ function routesTo(reading) {
 const unitsOf = (text) =>
   readSentence(tokensOf(text)).units.filter(({ isDoubtful, said }) => !isDoubtful && !said);
 
+const phrasesOf = oncePerLesson(({ phrases }) => phrases.map(([hu]) => ` ${withoutMarks(hu)} `));
+
 /** Whether a word stands in `text` as part of one of these lessons' set phrases. */
 function inPhrases(lessons, text) {
   const whole = ` ${withoutMarks(text)} `;
   const words = lessons
-    .flatMap(({ phrases }) => phrases.map(([hungarian]) => withoutMarks(hungarian)))
-    .filter((phrase) => whole.includes(` ${phrase} `))
-    .flatMap((phrase) => phrase.split(' '));
+    .flatMap((lesson) => phrasesOf(lesson).filter((phrase) => whole.includes(phrase)))
+    .flatMap((phrase) => phrase.trim().split(' '));
   return (typed) =>
     plain(typed)
       .split(' ')
@@ -98,29 +106,25 @@ const lemmasOnCards = (lesson) =>
 
 const lessonsUpTo = (id) => LESSONS.slice(0, LESSONS.findIndex((lesson) => lesson.id === id) + 1);
 
-const knownIn = new WeakMap();
+const listedIn = oncePerLesson(({ words }) => words.map((name) => entryNamed(name)?.lemma));
 
-function taughtBy(lesson) {
-  if (!knownIn.has(lesson)) {
-    const words = lesson.words.map((name) => entryNamed(name)?.lemma);
-    knownIn.set(lesson, [...lesson.teaches.map(ending), ...words, ...lemmasOnCards(lesson)]);
-  }
-  return knownIn.get(lesson);
-}
+const taughtBy = oncePerLesson((lesson) => [
+  ...lesson.teaches.map(ending),
+  ...listedIn(lesson),
+  ...lemmasOnCards(lesson),
+]);
 
 /** Gives the words of a text that need more than the course has taught by this lesson, and what. */
 export function untaughtBy(id) {
   const lessons = lessonsUpTo(id);
   const known = new Set(lessons.flatMap(taughtBy));
-  const listed = new Set(
-    lessons.flatMap(({ words }) => words.map((name) => entryNamed(name)?.lemma)),
-  );
+  const listed = new Set(lessons.flatMap(listedIn));
 
   return (text, { isGlossed = false } = {}) => {
     const isSet = inPhrases(lessons, text);
     return unitsOf(text).flatMap(({ typed, readings }) => {
       if (isSet(typed) || listed.has(plain(typed))) return [];
-      const isName = new RegExp(`[\\p{L},] ${typed}`, 'u').test(text) && /^\p{Lu}/u.test(typed);
+      const isName = /^\p{Lu}/u.test(typed) && new RegExp(`[\\p{L},] ${typed}`, 'u').test(text);
       const lacks = (route) =>
         route.filter((need) => !known.has(need) && (isEnding(need) || !(isGlossed || isName)));
       const missing = readings.flatMap(routesTo).map(lacks);

@@ -18,16 +18,22 @@ let sentences;
 beforeAll(() => {
   const distinct = new Map();
   // Most sentences come again and again, and keeping each once spares the memory.
-  function share(passage) {
-    for (const each of passage.sentences) if (!distinct.has(each.hu)) distinct.set(each.hu, each);
-    passage.sentences = passage.sentences.map(({ hu }) => distinct.get(hu));
-  }
+  const shared = (passage) =>
+    passage.sentences.map(
+      (each) => distinct.get(each.hu) ?? distinct.set(each.hu, each).get(each.hu),
+    );
   lives = fc.sample(fc.integer(), STORIES).map((seed) => {
     const story = randomStory(seededRandom(seed));
     const { facts } = checkStory(story, TODAY);
-    const [answers, cv] = [answersTo(facts), storyCv(story, TODAY)];
-    [...answers.flatMap(({ short, full }) => [short, full]), ...cv.paragraphs].forEach(share);
-    return { facts, answers, cv };
+    const { isExample, paragraphs } = storyCv(story, TODAY);
+    const answers = answersTo(facts).map(({ id, key, isExample, short, full }) => ({
+      id,
+      key,
+      isExample,
+      short: shared(short)[0],
+      full: shared(full),
+    }));
+    return { facts, answers, cv: { isExample, paragraphs: paragraphs.map(shared) } };
   });
   sentences = [...distinct.values()];
 });
@@ -44,7 +50,9 @@ test('the stories reach every answer, both from facts and as an example', () => 
 });
 
 test('every answer can be fuller, and no key comes twice', () => {
-  const fuller = lives.flatMap(({ answers }) => answers.filter((a) => a.full.hu !== a.short.hu));
+  const fuller = lives.flatMap(({ answers }) =>
+    answers.filter(({ short, full }) => full.some((each) => each !== short)),
+  );
   expect(new Set(fuller.map(({ id }) => id))).toEqual(new Set(ANSWER_IDS));
   const keysOf = ({ answers }) => answers.map(({ key }) => key);
   expect(lives.map(keysOf).filter((keys) => new Set(keys).size < keys.length)).toEqual([]);
@@ -130,7 +138,7 @@ test.each(Object.keys(FACT_OF))('%s, heard in words, gives back its fact', (key)
   const pairs = lives.flatMap(({ facts, answers }) => {
     const answer = answers.find((each) => each.key === key && !each.isExample);
     const fact = answer && FACT_OF[key](facts);
-    return fact ? [[heard(numbersIn(answer.short.sentences[0])[0]), figuresOf(fact)]] : [];
+    return fact ? [[heard(numbersIn(answer.short)[0]), figuresOf(fact)]] : [];
   });
   expect(pairs.length).toBeGreaterThan(20);
   expect(pairs.filter(([said, fact]) => String(said) !== String(fact)).slice(0, 10)).toEqual([]);
@@ -148,13 +156,19 @@ test('every date and number, heard in words, is the one that its English has', (
 test("a learner's own answers and CV hold no name of the model's", () => {
   const OF_THE_MODEL = /Minta|Bodri|Dániel|Park School/;
   const own = lives.flatMap(({ answers, cv }) => [
-    ...answers.filter(({ isExample }) => !isExample).map(({ full }) => full.hu),
-    ...(cv.isExample ? [] : cv.paragraphs.map(({ hu }) => hu)),
+    ...answers.filter(({ isExample }) => !isExample).flatMap(({ full }) => full),
+    ...(cv.isExample ? [] : cv.paragraphs.flat()),
   ]);
-  expect(own.filter((text) => OF_THE_MODEL.test(text))).toEqual([]);
+  expect([...new Set(own)].filter(({ hu }) => OF_THE_MODEL.test(hu))).toEqual([]);
 });
 
 test('the CV keeps to one page', () => {
-  const lengths = lives.map(({ cv }) => cv.paragraphs.reduce((sum, { hu }) => sum + hu.length, 0));
+  const lengths = lives.map(
+    ({ cv }) =>
+      cv.paragraphs
+        .flat()
+        .map(({ hu }) => hu)
+        .join(' ').length,
+  );
   expect(Math.max(...lengths)).toBeLessThan(ONE_PAGE);
 });
