@@ -49,9 +49,15 @@ export const marked = (question, mark, today, interviewDate) => ({
   basis: basisOf(question),
 });
 
+/** Whether at least half of the answers about the learner are their own. */
+function hasStory(questions) {
+  const answers = questions.map(({ answer }) => answer).filter(({ isBundled }) => !isBundled);
+  return 2 * answers.filter(isOwn).length >= answers.length;
+}
+
 export const countsOf = (questions) => ({
   total: questions.length,
   ready: questions.filter(({ isReady }) => isReady).length,
   due: questions.filter(({ isDue }) => isDue).length,
-  hasStory: questions.some(({ answer }) => !answer.isBundled && isOwn(answer)),
+  hasStory: hasStory(questions),
 });

@@ -99,7 +99,7 @@ export const translationOf = (wording, { hu, en }) => (wording === hu ? en : und
 
 /** What a wording asks, in English that does not pass for a translation unless it is one. */
 export const gistOf = (wording, question) =>
-  translationOf(wording, question) ?? `Another way to say “${question.en}”`;
+  translationOf(wording, question) ?? `Much the same as “${question.en}”`;
 
 /** The words to listen for that this wording has. */
 export const cuesIn = (wording, { cues }) =>

@@ -134,7 +134,7 @@ test('only the wording that the English translates is given it as its meaning', 
     [askLouder.hu, 'Nem vagyok túl halk?'].map((wording) => gistOf(wording, askLouder)),
   ).toEqual([
     'Can you hear me through the glass?',
-    'Another way to say “Can you hear me through the glass?”',
+    'Much the same as “Can you hear me through the glass?”',
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { randomStory, TODAY, writtenStory } from '../../../test/stories.js';
 import { addDays } from '../calendar.js';
 import { seededRandom } from '../random.js';
-import { marked, withStanding } from './marks.js';
+import { countsOf, marked, withStanding } from './marks.js';
 import { interviewQuestions } from './questions.js';
 import { rehearsalOf } from './rehearsals.js';
 
@@ -69,4 +69,9 @@ test('rounds of a long topic reach what has not been seen before they repeat', (
     request,
   );
   expect(new Set([...firstRound, ...next]).size).toBe(20);
+});
+
+test('a name alone is not yet a story', () => {
+  const stories = [writtenStory('10'), writtenStory('01')];
+  expect(stories.map((story) => countsOf(askedOf(story)).hasStory)).toEqual([false, true]);
 });

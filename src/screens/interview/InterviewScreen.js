@@ -23,7 +23,7 @@ const pagesFor = (hasStory) => [
     'Story',
     'person',
     'My story',
-    hasStory ? 'Your facts, in right Hungarian' : 'Start here, to make the answers yours',
+    hasStory ? 'Your facts, in right Hungarian' : 'Fill it in, to make the answers yours',
   ],
   ['Cv', 'document-text', 'My CV', 'Read it, hear it, learn it by heart'],
   ['WhatToExpect', 'information-circle', 'What to expect', 'The conversation and the form'],
@@ -36,7 +36,11 @@ function Banner({ interview, onRehearse }) {
   return (
     <Card tone="banner">
       <Row wrap>
-        <Total icon="calendar" value={days < 0 ? '–' : days} label="Days to go" />
+        <Total
+          icon="calendar"
+          value={days < 0 ? '–' : days}
+          label={days === 1 ? 'Day to go' : 'Days to go'}
+        />
         <Total
           icon="checkmark-circle"
           value={interview ? `${interview.ready}/${interview.total}` : '–'}

@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, setClock, type } from '../../../test/app.js';
+import { openApp, openTab, press, setClock, type } from '../../../test/app.js';
 import { markEach, openInterview } from '../../../test/rehearsing.js';
-import { saveFacts } from '../../storage/story.js';
 
 test('a date given here puts the questions into Today', async () => {
   setClock('2027-01-06T12:00Z');
-  await deviceStore().write(saveFacts, { 'me.familyName': 'Kiss' });
   await openInterview();
   for (const [unit, text] of Object.entries({ year: '2027', month: '3', day: '2' })) {
     await type(`Interview date, ${unit}`, text);
   }
   await press('Back');
   expect(await screen.findByText(/^10 interview questions/)).toBeOnTheScreen();
-  expect(screen.getByText('In 55 days · Your story, and rehearsals')).toBeOnTheScreen();
+  expect(screen.getByText('In 55 days · Fill in My story')).toBeOnTheScreen();
 });
 
 test('the day after the interview, its date is no error', async () => {
@@ -23,11 +21,24 @@ test('the day after the interview, its date is no error', async () => {
 test('one who only follows Today is led to My story, and back', async () => {
   await openApp({ aim: { start: 'interview' }, settings: { dailyGoal: 10 } });
   await openTab('Practice');
-  await screen.findByText('Start with your story');
+  await screen.findByText('Fill in My story');
   await press('Start Today');
   await markEach(Array(5).fill('done'));
   await press('Open My story');
   await screen.findByText(/^Give your facts in English/);
   await press('Back');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('trying a round again asks the same questions', async () => {
+  await openApp({ aim: { start: 'interview' }, settings: { dailyGoal: 10 } });
+  await openTab('Practice');
+  await press('Start Today');
+  const keysAfter = async (mark) =>
+    (await markEach(Array(5).fill(mark))).map(({ key }) => key).sort();
+  const missed = await keysAfter('couldNotSay');
+  await press('Try again');
+  expect(await keysAfter('done')).toEqual(missed);
+  await press('Continue');
+  expect(await screen.findByText('Passed, 100%')).toBeOnTheScreen();
 });

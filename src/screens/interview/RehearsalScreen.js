@@ -11,6 +11,19 @@ import ToWorkOn from './ToWorkOn.js';
 import TurnPage from './TurnPage.js';
 import { titleOf } from './wording.js';
 
+/** Trying again repeats a round, but a conversation is different each time. */
+function Summary({ run, request }) {
+  const { answers, passed, rewards } = run;
+  const isRound = !['mock', 'phone'].includes(request.mode);
+  const same = isRound && { mode: 'again', keys: answers.map(({ question }) => question.key) };
+  const canRepeat = Boolean(rewards) && !request.inToday && (passed || !isRound);
+  return (
+    <SummaryPage run={run} request={{ ...request, ...same, kind: 'interview' }}>
+      <ToWorkOn answers={answers} canRepeat={canRepeat} />
+    </SummaryPage>
+  );
+}
+
 /** A topic's rehearsal, the questions that are due, the mock interview and the phone call. */
 export default function RehearsalScreen({ navigation, route: { params } }) {
   const run = useRehearsal(params);
@@ -38,11 +51,7 @@ export default function RehearsalScreen({ navigation, route: { params } }) {
           presentation={presentation}
         />
       )}
-      {status === 'finished' && (
-        <SummaryPage run={run} request={{ ...params, kind: 'interview' }}>
-          <ToWorkOn answers={answers} canRepeat={Boolean(run.rewards) && !params.inToday} />
-        </SummaryPage>
-      )}
+      {status === 'finished' && <Summary run={run} request={params} />}
       <ExitDialog guard={guard} saveFailed={run.saveFailed} />
     </>
   );

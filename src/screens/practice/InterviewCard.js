@@ -14,7 +14,7 @@ export default function InterviewCard() {
   const { ready, total, hasStory = true } = useReadiness() ?? {};
   const when = interviewDate && whenIn(daysBetween(today, interviewDate));
   const learnt = ready ? `${ready} of ${total} answers ready` : 'Your story, and rehearsals';
-  const standing = hasStory ? learnt : 'Start with your story';
+  const standing = hasStory ? learnt : 'Fill in My story';
   return (
     <MenuCard
       tone="feature"

@@ -89,7 +89,9 @@ export default function CvScreen({ navigation }) {
         {cv.paragraphs.map((paragraph, at) => (
           <Paragraph key={`${share} ${at}`} {...{ paragraph, share, hasEnglish }} />
         ))}
-        <Hungarian variant="body">{cv.closing.map(({ hu }) => hu).join('\n')}</Hungarian>
+        <Hungarian variant="body" style={styles.prose}>
+          {cv.closing.map(({ hu }) => hu).join('\n')}
+        </Hungarian>
         <Row wrap style={styles.links}>
           <TextLink
             label={hasEnglish ? 'Hide the English' : 'Show the English'}
