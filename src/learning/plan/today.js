@@ -3,6 +3,7 @@
 // done of it is always worked out from the sessions and ratings since.
 
 import { daysBetween } from '../calendar.js';
+import { isLessonRun, isPlacement } from '../courseIds.js';
 
 export const MOST_MISTAKES = 30;
 export const MISTAKES_TOPIC = 'mistakes';
@@ -23,11 +24,8 @@ const KINDS = {
   cards: { seconds: 10 },
   mistakes: { seconds: 15, isOf: () => isRun('drill', MISTAKES_TOPIC) },
   interview: { seconds: 45, isOf: () => isRun('drill', INTERVIEW_TOPIC) },
-  placement: { seconds: 24, isOf: () => (session) => session.topicId.startsWith('placement:') },
-  lesson: {
-    seconds: 36,
-    isOf: () => (session) => session.kind === 'lesson' && !session.topicId.includes(':'),
-  },
+  placement: { seconds: 24, isOf: () => isPlacement },
+  lesson: { seconds: 36, isOf: () => isLessonRun },
   drill: { seconds: 12, isOf: ({ topicId }) => isRun('drill', topicId) },
 };
 export const PART_KINDS = Object.keys(KINDS);
