@@ -96,8 +96,11 @@ export function useImport() {
     mend,
     add: (title) =>
       alone(async () => {
+        // In one list, a pair that the file has in two is a repeat.
+        const rows = title ? draft.rows.map((row) => row && { ...row, list: title }) : draft.rows;
+        const { words } = sortRows(rows, draft.kept);
         const options = { sections, onProgress: setProgress };
-        return (await save(importWords, preview.words, title, options)).value;
+        return (await save(importWords, words, title, options)).value;
       }),
   };
 }

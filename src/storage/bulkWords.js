@@ -5,41 +5,38 @@ import { readKeptPairs } from './words.js';
 
 const WORDS_AT_ONCE = 4000;
 
-async function addNew(tx, offered, newIds) {
+/** The valid words that the learner lacks, each once in a section. */
+async function newAmong(tx, offered) {
   const valid = offered.flatMap(({ source = 'custom', sectionId = null, ...fields }) => {
     const { word, errors } = validateWord(fields, Infinity);
     return Object.keys(errors).length === 0
       ? [{ ...word, source, sectionId, key: pairKey(word) }]
       : [];
   });
-  const taken = await readKeptPairs(
+  const kept = await readKeptPairs(
     tx,
     valid.map(({ key }) => key),
   );
-  const createdAt = tx.now();
-  const words = valid
-    .filter(({ key }) => !taken.has(key) && taken.add(key))
-    .map((word, at) => ({ ...word, id: newIds[at], createdAt, deleted: false }));
-  const ids = words.map(({ id }) => id);
-  await saveRecords(tx, 'word', words);
-  await ensureCards(tx, ids);
-  return ids;
+  const places = new Set();
+  const isFirstIn = (place) => !places.has(place) && places.add(place);
+  return valid.filter(({ key, sectionId }) => !kept.has(key) && isFirstIn(`${sectionId} ${key}`));
 }
 
 /**
- * Adds those of the `{ hu, en, notes, source, sectionId }` that are valid and not yet among the learner's own,
- * and gives their ids. Their cards come in at the daily rate, in this order.
+ * Adds those of the `{ hu, en, notes, source, sectionId }` that are valid and not yet among the
+ * learner's own, and gives their ids. Their cards come in at the daily rate, in this order.
  */
 export async function studyWords(tx, offered, onProgress = () => {}) {
+  const fresh = await newAmong(tx, offered);
   // In order, so that each table's index is written front to back.
-  const newIds = offered.map(() => tx.newId()).sort();
-  const ids = [];
-  for (let start = 0; start < offered.length; start += WORDS_AT_ONCE) {
-    const [words, theirIds] = [offered, newIds].map((all) =>
-      all.slice(start, start + WORDS_AT_ONCE),
-    );
-    ids.push(...(await addNew(tx, words, theirIds)));
-    onProgress(Math.min(1, (start + WORDS_AT_ONCE) / offered.length));
+  const ids = fresh.map(() => tx.newId()).sort();
+  const createdAt = tx.now();
+  const words = fresh.map((word, at) => ({ ...word, id: ids[at], createdAt, deleted: false }));
+  for (let start = 0; start < words.length; start += WORDS_AT_ONCE) {
+    const end = Math.min(start + WORDS_AT_ONCE, words.length);
+    await saveRecords(tx, 'word', words.slice(start, end));
+    await ensureCards(tx, ids.slice(start, end));
+    onProgress(end / words.length);
   }
   await holdCards(tx, ids, 'queued');
   return ids;

@@ -106,6 +106,14 @@ test('with no title each word goes to its own list or section, and undoing takes
   expect(await titlesOn(a)).toEqual(['Old']);
 });
 
+test('a pair may go to two lists, and has one card', async () => {
+  await imported(
+    '',
+    ['A', 'B', 'b'].map((list) => ({ ...WORDS[0], list })),
+  );
+  expect([await totalOn(a), await dueOn(a)]).toEqual([2, 1]);
+});
+
 test('a title takes every word, whatever list it names', async () => {
   await imported('Lecke 1', [{ ...WORDS[0], list: 'Other' }]);
   expect(await titlesOn(a)).toEqual(['Lecke 1']);

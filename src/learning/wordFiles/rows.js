@@ -1,5 +1,5 @@
 import { asTitle } from '../wordLists.js';
-import { pairKey, validateWord } from '../wordRules.js';
+import { comparable, pairKey, validateWord } from '../wordRules.js';
 import { columnsOf, isHeader, openingOf } from './columns.js';
 import { TEXT_MARK } from './exportFile.js';
 import { entriesOf } from './languages.js';
@@ -137,8 +137,8 @@ export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
 
 /**
  * Sorts rows, each with its `index`, into the `fresh`, the `known` and those `toLookAt`, and gives the
- * `words` to add. `kept` has the pair keys of the learner's words. A repeat gives its notes to the
- * first, and a row that the learner has left out is null.
+ * `words` to add. `kept` has the pair keys of the learner's words. A repeat in one list gives its notes
+ * to the first, and a row that the learner has left out is null.
  */
 export function sortRows(rows, kept) {
   const sorted = { fresh: [], known: [], toLookAt: [] };
@@ -147,7 +147,8 @@ export function sortRows(rows, kept) {
     if (!row) return;
     const { place, hu, en, notes, list, problem } = row;
     const key = pairKey(row);
-    const first = firsts.get(key);
+    const filedKey = `${comparable(list)}\n${key}`;
+    const first = firsts.get(filedKey);
     if (kept.has(key))
       return sorted.known.push({
         ...row,
@@ -163,7 +164,7 @@ export function sortRows(rows, kept) {
       });
     }
     sorted[problem ? 'toLookAt' : 'fresh'].push({ ...row, index });
-    if (!problem?.isBlocking) firsts.set(key, { place, hu, en, notes, list });
+    if (!problem?.isBlocking) firsts.set(filedKey, { place, hu, en, notes, list });
   });
   sorted.toLookAt.sort((a, b) => Boolean(b.problem.isBlocking) - Boolean(a.problem.isBlocking));
   return { ...sorted, words: [...firsts.values()] };

@@ -166,6 +166,11 @@ describe('an export', () => {
     expect(textOf([{ hu: '=1+1', en: '-ban', notes: '@x' }])).not.toMatch(/(^|,)"?[=+\-@]/m);
   });
 
+  test('keeps a pair that is in two lists in both', async () => {
+    const words = ['A', 'B'].map((list) => ({ hu: 'alma', en: 'apple', list, notes: list }));
+    expect((await read(textOf(words))).words).toMatchObject(words);
+  });
+
   test('names no columns to Anki, which would leave the back of a basic card empty', () => {
     expect(textOf([])).not.toContain('#columns');
   });

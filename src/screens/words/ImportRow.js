@@ -41,6 +41,11 @@ export default function ImportRow({ row, onFix, onEdit }) {
           {shown(row.notes)}
         </AppText>
       )}
+      {row.list !== '' && (
+        <AppText variant="label" color="mutedText">
+          {row.list}
+        </AppText>
+      )}
       {remark && <AppText variant="small">{remark}</AppText>}
       {needsLook && (
         <Row wrap style={styles.links}>
