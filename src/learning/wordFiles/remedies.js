@@ -5,7 +5,7 @@ import { MAX_WORD_LENGTH, validateWord } from '../wordRules.js';
 import { englishShare, entriesOf, hungarianShare, isHungarianWord, wordsIn } from './languages.js';
 
 // A problem is `{ reason, isBlocking, fix }`. A row with one that `isBlocking` is not added as it is.
-// A `fix` holds the fields that would put it right.
+// A `fix` holds the fields that would put it right, which for one that `isReversed` change places.
 
 const MOST_LOST_LETTERS = 4;
 // What UTF-8 looks like once it has been read as a Windows code page, or could not be read at all.
@@ -84,7 +84,11 @@ function doubtAbout({ hu, en }) {
       : null;
   }
   if (englishShare(hu) === 1 && hungarianShare(en) === 1) {
-    return { reason: 'seems to have its English first.', fix: { hu: en, en: hu } };
+    return {
+      reason: 'seems to have its English first.',
+      isReversed: true,
+      fix: { hu: en, en: hu },
+    };
   }
   return { reason: `has “${unknown[0]}”, which is not a word that we know.`, unknown: unknown[0] };
 }

@@ -13,6 +13,7 @@ const ROWS_AT_ONCE = 1000;
 // Ruling a word out takes the analyser longest, and nobody reads more doubts than this.
 const MOST_DOUBTS = 500;
 const LIST_MARK = /^(\d{1,5}[.)]\s*(?=\D)|[-–•*·]\s+)/;
+const SURE_MARK = /^(\d{1,5}\)\s*(?=\D)|•\s+)/;
 // A line under a header, a chat's code fence, or only separators.
 const RULE = /^(:?-{2,}:?|={3,}|```\w*|[;,|]+)$/;
 const LEGACY_LETTERS = { õ: 'ő', û: 'ű', Õ: 'Ő', Û: 'Ű' };
@@ -27,13 +28,13 @@ function filledRows({ name, rows, isPlain, isExport }, isOneOfSeveral) {
   });
 }
 
-/** "1. alma" and "• alma" lose their marks where most rows have one. "1848. március" keeps its year. */
+/** "1) alma" always loses its mark, and "1. alma" where most rows have one: "3. emelet" is a floor. */
 function withoutListMarks(rows) {
   const marked = rows.filter(({ cells }) => LIST_MARK.test(cells[0]));
-  if (marked.length <= rows.length / 2 || /^\d{4}/.test(marked[0].cells[0])) return rows;
+  const isMarked = marked.length > rows.length / 2 && !/^\d{4}/.test(marked[0].cells[0]);
   return rows.map(({ place, cells: [first, ...others] }) => ({
     place,
-    cells: [first.replace(LIST_MARK, ''), ...others],
+    cells: [first.replace(isMarked ? LIST_MARK : SURE_MARK, ''), ...others],
   }));
 }
 
@@ -124,7 +125,11 @@ export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
   const remarks = read.flatMap((table) => table.remarks);
   let doubts = 0;
   for (const draft of drafts) {
-    const row = checkedRow(draft, { hasLongVowels, checksSpelling: doubts < MOST_DOUBTS });
+    const checks = { hasLongVowels, checksSpelling: doubts < MOST_DOUBTS };
+    let row = checkedRow(draft, checks);
+    // Columns that the learner has swapped stay so.
+    if (row.problem?.isReversed && !isSwapped)
+      row = checkedRow({ ...row, ...row.problem.fix }, checks);
     if (row.problem && !row.problem.isBlocking && ++doubts === MOST_DOUBTS) {
       remarks.unshift(
         `${row.place} is the ${MOST_DOUBTS}th in doubt, so spelling is not checked past it.`,

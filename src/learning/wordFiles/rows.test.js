@@ -115,7 +115,6 @@ test.each([
   ['#NAME?\tin', /error from Excel/, true],
   [`nagy\t${'big, '.repeat(20)}large`, /at most 80/, true],
   ['hatosag\tauthority', /not a word that we know/, false],
-  ['bridge\thíd', /English first/, false],
   ['március tizenötödike\t46096', /date/, false],
 ])('%j needs a look, with its row and reason', async (row, reason, isLeftOut) => {
   const { words, toLookAt } = await read(`alma\tapple\n\nkörte\tpear\n${row}\nház\thouse`);
@@ -123,6 +122,19 @@ test.each([
     { place: 'Row 4', problem: { reason: expect.stringMatching(reason) } },
   ]);
   expect(words).toHaveLength(isLeftOut ? 3 : 4);
+});
+
+test('in a page of class notes, a row with its English first is turned, and stray numbers go', async () => {
+  const notes =
+    '1) kenyér = bread\nsajt - cheese\nwater - víz\n3. emelet - third floor\n• bor - wine\ntej - milk';
+  expect(await linesIn(notes)).toEqual([
+    ['kenyér', 'bread'],
+    ['sajt', 'cheese'],
+    ['víz', 'water'],
+    ['3. emelet', 'third floor'],
+    ['bor', 'wine'],
+    ['tej', 'milk'],
+  ]);
 });
 
 test('a file full of unknown words is added whole, and says where the checking stopped', async () => {
