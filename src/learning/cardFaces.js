@@ -1,7 +1,7 @@
 import { sensesText } from './dictionary/glosses.js';
 import { sensesOf, shareMeaning, withoutClosingMarks } from './meanings.js';
 import { pick, seededRandom } from './random.js';
-import { entryOfWord } from './wordLists.js';
+import { entryOfWord, wordFromEntry } from './wordLists.js';
 
 /** What a card shows first: hu, en or ear. With no voice nothing is asked by ear. */
 export function frontOf(setting, { wordId, updatedAt }, canHear) {
@@ -28,8 +28,11 @@ export function faceOf(words) {
     if (sensesOf(en).every((sense) => known.includes(sense)) && all.length > 0) return all;
     return [...all, ...en.split('; ').filter((part) => !shareMeaning(part, all.join(';')))];
   }, []);
-  const notes = [...new Set(words.map((each) => each.notes).filter(Boolean))].join('\n');
   const entry = entryOf(word);
+  // A word from the dictionary keeps its example as notes, where no screen reader knows its language.
+  const copied = entry && wordFromEntry(entry).notes;
+  const own = words.map((each) => each.notes).filter((each) => each && each !== copied);
+  const notes = [...new Set(own)].join('\n');
   const text = entry?.lemma ?? withoutClosingMarks(word.hu);
   return {
     ...word,

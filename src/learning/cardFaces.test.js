@@ -29,3 +29,9 @@ test('an example that the notes already have is not shown twice', () => {
   const { example } = faceOf([{ hu: 'vár', en: 'castle' }]);
   expect(faceOf([{ hu: 'vár', en: 'castle', notes: example.hu }]).example).toBeNull();
 });
+
+test('an example that came with the word is shown as one, and not as notes', () => {
+  const { example } = faceOf([{ hu: 'vár', en: 'castle' }]);
+  const notes = `${example.hu}\n${example.en}`;
+  expect(faceOf([{ hu: 'vár', en: 'castle', notes }])).toMatchObject({ notes: '', example });
+});

@@ -1,27 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import RichText from '../../components/RichText.js';
 import Row from '../../components/Row.js';
 import ListenButton from '../../components/ListenButton.js';
-import TextLink from '../../components/TextLink.js';
+import RuleLink from '../reference/RuleLink.js';
 import { hungarianOf } from './wording.js';
 
 /** What the learner did and why the answer is what it is, with its sound and the way to its reference page. */
 export default function RuleNote({ answer }) {
-  const navigation = useNavigation();
   const { question, pageId = question.pageId } = answer;
   const note = (
     <RichText testID="rule-note" style={styles.note}>
       {question.ruleNote}
     </RichText>
   );
-  const link = pageId && (
-    <TextLink
-      role="link"
-      label="Read the rule"
-      onPress={() => navigation.push('Topic', { pageId, isOverDrill: true })}
-    />
-  );
+  const link = pageId && <RuleLink pageId={pageId} isOverDrill />;
   return (
     <View>
       {Boolean(answer.note) && (

@@ -10,8 +10,7 @@ import { fieldBox, GAP, themedStyles } from '../../theme.js';
 import FirstQuestion from '../home/FirstQuestion.js';
 import HomeBanner from '../home/HomeBanner.js';
 import SafetyHint from '../home/SafetyHint.js';
-
-const list = (kind) => ['TopicList', { kind }];
+import { SEARCH_EXAMPLES } from './lookup/examples.js';
 
 const TOOLS = [
   ['Verb lookup', 'VerbLookup'],
@@ -20,14 +19,14 @@ const TOOLS = [
 ];
 
 const TOPICS = [
-  ['Sounds and harmony', '*házban* · *kertben* · *tükörhöz*', 'musical-notes', list('sound')],
-  ['Verbs', 'definite or not, tenses, commands', 'git-branch', list('verb')],
-  ['Cases', '*-ban*, *-ra*, *-hoz* and 15 more', 'location', list('case')],
-  ['Nouns and adjectives', '*házak*, *nagyobb*, *szépen*', 'grid', list('declension')],
-  ['Verbal prefixes', '*meg-*, *el-*, *ki-*, *be-*', 'arrow-redo', list('prefix')],
-  ['Possessives and pronouns', '*anyám*, *enyém*, *nálam*', 'people', list('possessive')],
-  ['Numbers and time', '*három*, *fél három*, *harmadikán*', 'time', list('number')],
-  ['Sentences', 'questions, word order, clauses', 'chatbubbles', list('sentence')],
+  ['Sounds and harmony', '*házban* · *kertben* · *tükörhöz*', 'musical-notes', 'sound'],
+  ['Verbs', 'definite or not, tenses, commands', 'git-branch', 'verb'],
+  ['Cases', '*-ban*, *-ra*, *-hoz* and 15 more', 'location', 'case'],
+  ['Nouns and adjectives', '*házak*, *nagyobb*, *szépen*', 'grid', 'declension'],
+  ['Verbal prefixes', '*meg-*, *el-*, *ki-*, *be-*', 'arrow-redo', 'prefix'],
+  ['Possessives and pronouns', '*anyám*, *enyém*, *nálam*', 'people', 'possessive'],
+  ['Numbers and time', '*három*, *fél három*, *harmadikán*', 'time', 'number'],
+  ['Sentences', 'questions, word order, clauses', 'chatbubbles', 'sentence'],
 ];
 
 export default function ReferenceScreen({ navigation }) {
@@ -43,7 +42,7 @@ export default function ReferenceScreen({ navigation }) {
       >
         <Icon name="search" size={20} />
         <AppText color="mutedText" style={styles.examples}>
-          házban, írd meg, 1921-ben, went
+          {SEARCH_EXAMPLES}
         </AppText>
       </Tap>
       <ButtonRow>
@@ -59,13 +58,13 @@ export default function ReferenceScreen({ navigation }) {
       <FirstQuestion />
       <SafetyHint />
       <Heading>Grammar</Heading>
-      {TOPICS.map(([title, subtitle, icon, route]) => (
+      {TOPICS.map(([title, subtitle, icon, kind]) => (
         <MenuCard
           key={title}
           title={title}
           subtitle={subtitle}
           icon={icon}
-          onPress={() => navigation.navigate(...route)}
+          onPress={() => navigation.navigate('TopicList', { kind })}
         />
       ))}
     </Page>

@@ -2,6 +2,7 @@ import AppText from '../../components/AppText.js';
 import Heading from '../../components/Heading.js';
 import { recentVerbs } from '../../learning/search/recent.js';
 import { usePreference } from '../../state/usePreference.js';
+import { useIsKeyboardUp } from '../drill/useIsKeyboardUp.js';
 import LookupPage from './lookup/LookupPage.js';
 import MatchList from './lookup/MatchList.js';
 
@@ -23,6 +24,7 @@ export default function VerbLookupScreen() {
       verbs="first"
       Idle={RecentVerbs}
       accents
+      isCompact={useIsKeyboardUp()}
       autoFocus
       label="Verb"
       placeholder="olvas, ettem, írd meg, to read"

@@ -1,3 +1,4 @@
+import { SEARCH_EXAMPLES } from '../reference/lookup/examples.js';
 import LookupPage from '../reference/lookup/LookupPage.js';
 import WordsToLearn from './WordsToLearn.js';
 
@@ -9,7 +10,7 @@ export default function DictionaryScreen({ route }) {
       autoFocus={route.params?.isTyping}
       Idle={WordsToLearn}
       label="Search the dictionary"
-      placeholder="házban, írd meg, 1921-ben, went"
+      placeholder={SEARCH_EXAMPLES}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -52,8 +51,25 @@ export default function ImportPreview({ job, listTitle, meter }) {
     if (imported) navigation.popTo('WordList', { sectionId: imported.sectionId, imported });
   }
 
-  const header = (
-    <View style={styles.header}>
+  return (
+    <Page
+      footer={
+        meter || (
+          <>
+            {blocked.length > 0 && (
+              <AppText variant="small" centred>
+                Left out unless mended: {counted(blocked.length, 'row')}
+              </AppText>
+            )}
+            <Button
+              label={`Add ${counted(words.length, 'word')}`}
+              disabled={words.length === 0}
+              onPress={add}
+            />
+          </>
+        )
+      }
+    >
       <Card tone="banner">
         <Row wrap>
           <Total icon="add-circle" value={fresh.length} label="New" />
@@ -101,29 +117,6 @@ export default function ImportPreview({ job, listTitle, meter }) {
           English
         </AppText>
       </Row>
-    </View>
-  );
-
-  return (
-    <Page
-      footer={
-        meter || (
-          <>
-            {blocked.length > 0 && (
-              <AppText variant="small" centred>
-                Left out unless mended: {counted(blocked.length, 'row')}
-              </AppText>
-            )}
-            <Button
-              label={`Add ${counted(words.length, 'word')}`}
-              disabled={words.length === 0}
-              onPress={add}
-            />
-          </>
-        )
-      }
-    >
-      {header}
       {!meter &&
         rows
           .slice(0, shown)
@@ -154,7 +147,6 @@ export default function ImportPreview({ job, listTitle, meter }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  header: { gap: GAP },
   links: { justifyContent: 'space-between', marginVertical: -GAP / 2 },
   side: { flex: 1 },
   swap: { borderRadius: RADIUS, backgroundColor: colors.tile },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
 import { device, resetDevice } from '../../../test/device.js';
 import { FIVE_WORDS, keepWords } from '../../../test/words.js';
@@ -39,6 +40,7 @@ test('a list can be renamed, stopped, studied and drilled', async () => {
   await press('Rename');
   await press('Stop studying');
   await see('Stopped');
+  expect(screen.queryByText('Resume')).toBeNull();
   await press('Study this list');
   await see('5 left · 0 rated');
   await press('Back');
@@ -93,6 +95,18 @@ test('a word just saved is not hidden by the search', async () => {
   await press('Save');
   await see('garden');
   expect(screen.queryByText('bridge')).toBeNull();
+});
+
+test('a list that was scrolled starts at its top again, where an import is reported', async () => {
+  await openList();
+  const scrolled = screen.UNSAFE_getByType(FlatList).instance;
+  await press('More');
+  await press('Import words');
+  await type('Paste your words', 'kert – garden');
+  await press('Preview');
+  await press('Add 1 word');
+  await see('Added 1 word');
+  expect(screen.UNSAFE_getByType(FlatList).instance === scrolled).toBe(false);
 });
 
 test('a list that is exported and imported again adds nothing', async () => {

@@ -4,15 +4,17 @@ import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Dialog from '../../components/Dialog.js';
 import Hungarian from '../../components/Hungarian.js';
+import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
 import { announce } from '../../device/screenReader';
 import { validateWord } from '../../learning/wordRules.js';
 import { useSections } from '../../state/useSections.js';
-import SectionField from './SectionField.js';
+
+const NONE_CHOSEN = { value: null, label: 'Not chosen yet' };
 
 /**
- * Asks which section a word is offered to, and with `editable` for its text too. Mount it to show
- * it. `onSubmit(offer)` resolves to null, or to the fault that keeps the dialog open.
+ * Asks which curated section a word is offered to, and with `editable` for its text too. Mount it
+ * to show it. `onSubmit(offer)` resolves to null, or to the fault that keeps the dialog open.
  */
 export default function ProposalDialog({
   title,
@@ -72,7 +74,13 @@ export default function ProposalDialog({
           <Hungarian variant="strong">{word.hu}</Hungarian> · {word.en}
         </AppText>
       )}
-      <SectionField sectionId={fields.sectionId} onChange={setField('sectionId')} />
+      <SelectField
+        label="Section"
+        title="Choose a section"
+        options={[NONE_CHOSEN, ...sections.map(({ id, title }) => ({ value: id, label: title }))]}
+        value={fields.sectionId}
+        onChange={setField('sectionId')}
+      />
       {Boolean(errors.general) && (
         <AppText role="alert" variant="strong" color="wrong" centred>
           {errors.general}

@@ -7,6 +7,8 @@ import { useProposalActions, useProposals } from '../../state/useProposals.js';
 import ProposalCard, { NO_SERVER } from './ProposalCard.js';
 import ProposalDialog from './ProposalDialog.js';
 
+const ALREADY_KEPT = 'You have this word already. Open it in My words to propose it.';
+
 /**
  * Offers the form's word to a curated section, and shows what has become of each offer. `isValid()`
  * checks the form first, and `saveWord()` saves it when the offer is made.
@@ -17,6 +19,12 @@ export default function ProposalPanel({ word, isValid, saveWord }) {
   const { propose } = useProposalActions();
   const [isAsking, setIsAsking] = useState(false);
   const key = pairKey(word);
+
+  async function saveFirst() {
+    const saved = await saveWord();
+    // In the dialog, "this section" would mean the one that the word is offered to.
+    return saved.isDuplicate ? { message: ALREADY_KEPT } : saved;
+  }
 
   return (
     <>
@@ -42,7 +50,7 @@ export default function ProposalPanel({ word, isValid, saveWord }) {
         <ProposalDialog
           title="Propose to section"
           word={word}
-          onSubmit={(offer) => propose(word.id, offer, saveWord)}
+          onSubmit={(offer) => propose(word.id, offer, saveFirst)}
           onClose={() => setIsAsking(false)}
         />
       )}

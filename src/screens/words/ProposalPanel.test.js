@@ -167,6 +167,21 @@ test('a proposal needs a section that does not have the word yet', async () => {
   expect(await pendingOnServer()).toEqual([]);
 });
 
+test('only curated sections are offered, and a word already kept is not said to be in one', async () => {
+  await deviceStore().write(saveWord, { ...DUMPLING, sectionId: null });
+  await openApp();
+  await openWords(/^My words/);
+  await press('Add a word');
+  await type('Hungarian', DUMPLING.hu);
+  await type('English', DUMPLING.en);
+  await press('Propose to section');
+  await press('Section: Not chosen yet');
+  expect(await screen.findAllByRole('radio')).toHaveLength(1 + sections.length);
+  await press('Food and drink', 'radio');
+  await press('Propose');
+  await expectText(/^You have this word already/);
+});
+
 test('a proposal that cannot be saved stays in its dialog, unsent', async () => {
   await openSavedWord();
   setDiskFull(true);

@@ -12,6 +12,7 @@ import { useStudies } from '../../state/useFlashcards.js';
 import { usePreference } from '../../state/usePreference.js';
 import { useSave } from '../../state/useStored.js';
 import { stopSection, studySection } from '../../storage/study.js';
+import { TARGET } from '../../theme.js';
 import { studyText } from './studyWording.js';
 
 /** A list's count, and the ways to learn it. */
@@ -52,14 +53,12 @@ export default function WordListBanner({ section, size }) {
           <AppText variant="small" color="onFill">
             {studyText(study)}
           </AppText>
-          {study.active > 0 ? (
+          {study.active > 0 && (
             <TextLink
               label="Stop studying"
               color="onFill"
               onPress={() => save(stopSection, sectionId)}
             />
-          ) : (
-            <TextLink label="Resume" color="onFill" onPress={() => save(studySection, section)} />
           )}
         </Row>
       )}
@@ -68,5 +67,5 @@ export default function WordListBanner({ section, size }) {
 }
 
 const styles = StyleSheet.create({
-  study: { justifyContent: 'space-between', rowGap: 0, marginVertical: -6 },
+  study: { minHeight: TARGET, justifyContent: 'space-between', rowGap: 0, marginVertical: -6 },
 });

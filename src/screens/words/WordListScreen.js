@@ -14,6 +14,7 @@ import { useSections } from '../../state/useSections.js';
 import { useWordList } from '../../state/useWordList.js';
 import { GAP } from '../../theme.js';
 import NotFoundScreen from '../navigation/NotFoundScreen.js';
+import EmptyList from './EmptyList.js';
 import ImportedCard from './ImportedCard.js';
 import ListMenu from './ListMenu.js';
 import SelectionBar from './SelectionBar.js';
@@ -81,22 +82,7 @@ export default function WordListScreen({ navigation, route }) {
 
   const whenEmpty =
     size === 0 ? (
-      <Message
-        icon="bookmark"
-        title="Add your first word"
-        text="Type in a word of your own, or pick one from the dictionary. Each gets a flashcard."
-      >
-        <Button
-          label="Open the dictionary"
-          kind="secondary"
-          onPress={() => navigation.navigate('Dictionary')}
-        />
-        <Button
-          label="Import words"
-          kind="secondary"
-          onPress={() => navigation.navigate('Import', { title: section?.title })}
-        />
-      </Message>
+      <EmptyList title={section?.title} />
     ) : (
       search !== '' && (
         <Message icon="search" title="No word matches" text="Try fewer letters, or add the word." />
@@ -123,6 +109,8 @@ export default function WordListScreen({ navigation, route }) {
       }
     >
       <FlatList
+        // A new list starts at its top, where an import is reported.
+        key={imported?.id}
         data={words}
         renderItem={renderWord}
         ListHeaderComponent={header}

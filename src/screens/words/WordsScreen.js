@@ -18,7 +18,6 @@ import { studyText } from './studyWording.js';
 export default function WordsScreen({ navigation }) {
   const due = useDueCount();
   const sizes = useListSizes(useSections());
-
   const studies = useStudies();
   const [isNaming, setIsNaming] = useState(false);
   const open = (sectionId) => navigation.navigate('WordList', { sectionId });

@@ -49,7 +49,7 @@ export default function WordsToLearn({ onOpen }) {
       <AppText variant="small" centred>
         {matches?.length === 0
           ? 'Every word of this level is in My words.'
-          : 'The commonest first. The levels are our own estimate.'}
+          : 'Tap + to keep a word as a flashcard. The commonest come first, and the levels are our own estimate.'}
       </AppText>
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
@@ -6,11 +5,10 @@ import Hungarian from '../../../components/Hungarian.js';
 import RichText from '../../../components/RichText.js';
 import Row from '../../../components/Row.js';
 import Tap from '../../../components/Tap.js';
-import TextLink from '../../../components/TextLink.js';
+import RuleLink from '../RuleLink.js';
 
 /** "Did you mean", with the rule of the likeliest correction. */
 export default function Corrections({ corrections, onChoose }) {
-  const navigation = useNavigation();
   const [{ note, pageId }] = corrections;
   return (
     <Card tone="sheet" style={styles.card}>
@@ -41,13 +39,7 @@ export default function Corrections({ corrections, onChoose }) {
           {note}
         </RichText>
       )}
-      {Boolean(pageId) && (
-        <TextLink
-          role="link"
-          label="Read the rule"
-          onPress={() => navigation.push('Topic', { pageId })}
-        />
-      )}
+      {Boolean(pageId) && <RuleLink pageId={pageId} />}
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export default function Results({ result, forLearning, onOpen, onOpenPage, onCor
   // What names a page is no misspelling, and no unknown word to guess at.
   const corrections = pages.length > 0 ? [] : result.corrections;
   const matches = result.matches.filter((match) => pages.length === 0 || !isGuess(match));
-  // Once the mistake is named, a table built on it is no answer.
+  // Once the mistake is named, a table built on it is no answer, and it is no word to keep.
   const isMistake = corrections.some(({ kind }) => kind);
   const shown = isMistake ? matches.filter((match) => !isGuess(match)) : matches;
   const isSettled = Boolean(problem) || pages.length > 0;
@@ -78,7 +78,7 @@ export default function Results({ result, forLearning, onOpen, onOpenPage, onCor
       ].map((match) => (
         <TextLink key={match.id} label={lastResortLabel(match)} onPress={() => onOpen(match)} />
       ))}
-      {forLearning && isUnknown && !isEmpty && addOwn}
+      {forLearning && isUnknown && !isEmpty && !isMistake && addOwn}
     </>
   );
 

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import IconButton from '../../../components/IconButton.js';
 import RichText from '../../../components/RichText.js';
-import TextLink from '../../../components/TextLink.js';
 import { GAP, TARGET, themedStyles } from '../../../theme.js';
+import RuleLink from '../RuleLink.js';
 import FormText from './FormText.js';
 
 /** The selected cell taken apart. It stays under the page, so a tap never moves the table. */
 export default function CellSheet({ form, caption, notes, pageId, onClose }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { height } = useWindowDimensions();
 
   return (
@@ -32,13 +30,7 @@ export default function CellSheet({ form, caption, notes, pageId, onClose }) {
             {note}
           </RichText>
         ))}
-        {pageId && (
-          <TextLink
-            role="link"
-            label="Read the rule"
-            onPress={() => navigation.push('Topic', { pageId })}
-          />
-        )}
+        {pageId && <RuleLink pageId={pageId} />}
       </ScrollView>
       <IconButton icon="close" label="Close explanation" onPress={onClose} style={styles.close} />
     </Card>

@@ -16,8 +16,12 @@ export default function FormTable({ table, paradigm, marked, onSelect, onPlace }
   const { title, headings, rows, hasPronouns } = table;
   const { fontScale } = useWindowDimensions();
   const [Subject, plainWidth] = hasPronouns ? [Hungarian, PRONOUN_WIDTH] : [AppText, LABEL_WIDTH];
-  const subjectWidth = plainWidth * fontScale;
-  const width = useColumnWidth() - subjectWidth;
+  const whole = useColumnWidth();
+  // Large text would leave the forms no room beside their label, so it goes above them.
+  const isStacked = plainWidth * fontScale > whole / 3;
+  const subjectWidth = isStacked ? whole : plainWidth * fontScale;
+  const indent = isStacked ? 0 : subjectWidth + SPACE;
+  const width = whole - indent + SPACE;
   const roomIn = (cells) => width / cells.length - SPACE - 2 * TILE_INSET;
   const sizeFor = ({ cells }) => {
     const shown = cells.map((cell) => paradigm.formsIn(cell)[0]?.text ?? '');
@@ -30,7 +34,7 @@ export default function FormTable({ table, paradigm, marked, onSelect, onPlace }
     <>
       {title && <Heading>{title}</Heading>}
       {headings && (
-        <View style={[styles.row, { paddingLeft: subjectWidth + SPACE }]}>
+        <View style={[styles.row, { paddingLeft: indent }]}>
           {headings.map((heading) => (
             <AppText key={heading} variant="label" color="heading" centred style={styles.heading}>
               {heading}
@@ -41,7 +45,7 @@ export default function FormTable({ table, paradigm, marked, onSelect, onPlace }
       {rows.map(({ subject, cells }) => (
         <View
           key={subject}
-          style={styles.row}
+          style={[styles.row, isStacked && styles.stacked]}
           onLayout={({ nativeEvent }) =>
             cells.some((cell) => isSameCell(cell, marked)) && onPlace(nativeEvent.layout)
           }
@@ -72,6 +76,7 @@ export default function FormTable({ table, paradigm, marked, onSelect, onPlace }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE, marginBottom: SPACE - 10 },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
   heading: { flex: 1 },
   subject: { alignSelf: 'center', fontWeight: 'bold' },
 });
