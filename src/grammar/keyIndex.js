@@ -1,30 +1,31 @@
-// Every beginning of every word is looked up, and most are in no list. Typed arrays say so from far
-// less memory than a Map, and are several times quicker to fill.
+// Items by the keys of their texts. Those of one initial are indexed when a word first begins so,
+// which spares the first word nearly all of the work.
 
-const SLOTS = 2 ** 16;
+import { KEY_BASE, keyOf } from './keys.js';
 
-/** For a list of whole-number keys: `first(key)` is its first place or -1, and `all(key)` each. */
-export function createKeyIndex(keys) {
-  // The places whose keys end alike form a chain, in order.
-  const starts = new Int32Array(SLOTS).fill(-1);
-  const nexts = new Int32Array(keys.length);
-  for (let at = keys.length - 1; at >= 0; at -= 1) {
-    const slot = keys[at] & (SLOTS - 1);
-    nexts[at] = starts[slot];
-    starts[slot] = at;
+/** `keysOf(item)` gives the keys under which an item is found. */
+export function createKeyIndex(keysOf) {
+  const waiting = Array(KEY_BASE).fill(null);
+  const opened = Array(KEY_BASE).fill(null);
+
+  /** Files an item among the texts that begin as this one does. All are added before any is sought. */
+  const add = (text, item) => (waiting[keyOf(text, 0, 1)] ??= []).push(item);
+
+  function open(initial) {
+    const byKey = new Map();
+    waiting[initial]?.forEach((item) =>
+      keysOf(item).forEach((key) => {
+        const items = byKey.get(key);
+        if (!items) byKey.set(key, [item]);
+        else if (!items.includes(item)) items.push(item);
+      }),
+    );
+    waiting[initial] = null;
+    return (opened[initial] = byKey);
   }
 
-  function first(key) {
-    let at = starts[key & (SLOTS - 1)];
-    while (at >= 0 && keys[at] !== key) at = nexts[at];
-    return at;
-  }
+  /** The items with this key, in the order of adding, or undefined. `initial` is a letter's code. */
+  const find = (initial, key) => (opened[initial] ?? open(initial)).get(key);
 
-  function all(key) {
-    const places = [];
-    for (let at = first(key); at >= 0; at = nexts[at]) if (keys[at] === key) places.push(at);
-    return places;
-  }
-
-  return { first, all };
+  return { add, find };
 }

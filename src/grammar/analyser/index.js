@@ -8,7 +8,6 @@ import { verbReadings } from '../verbs/readings.js';
 import { readCompounds } from './compounds.js';
 import { searchFor } from './confirm.js';
 import { readHyphenated } from './hyphens.js';
-import { intendedReadings } from './misbuilt.js';
 import { both } from './propose.js';
 import { readSuperlatives } from './readAs.js';
 import { readWord } from './words.js';
@@ -58,7 +57,7 @@ function readingsOf(typed, word, options) {
 /**
  * Every reading of a word, in no order of likelihood. Letter case does not count. Options:
  * - `blind`: nor do accents.
- * - `extraWords(key)`: words that the lexicon lacks, by their key (see keys.js).
+ * - `extraWords(initial, key)`: words that the lexicon lacks, by their stem (see keys.js).
  * - `takesApart`: listed words are also read as the derived words and compounds that they are.
  */
 export function analyse(text, options) {
@@ -66,12 +65,4 @@ export function analyse(text, options) {
   const typed = tidy(text).replace(OTHER_HYPHENS, '-');
   if (typed === '' || typed.length > LONGEST_WORD) return [];
   return readingsOf(typed, normalise(typed), options);
-}
-
-/** For a word with no readings: those of the right forms, each with the kind of its `mistake`. */
-export function analyseMisbuilt(text, options) {
-  if (text.length > LONGEST_WORD) return [];
-  const search = searchFor(normalise(text), options);
-  readWord(search);
-  return intendedReadings(search);
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { listedLemmas } from '../../../test/nouns.js';
 import { textOf } from '../form.js';
+import { keyOf } from '../keys.js';
 import { allNounForms } from '../nouns/decline.js';
 import {
   allNounCells,
@@ -10,8 +11,10 @@ import {
   listedNominals,
   nounCell,
 } from '../nouns/index.js';
+import { withLead } from '../nouns/nominal.js';
 import { fold } from '../text.js';
-import { analyse, analyseMisbuilt } from './index.js';
+import { analyse } from './index.js';
+import { analyseMisbuilt } from './intended.js';
 import { readingsByRule } from './lemmas.js';
 
 const summary = ({ lemma, parts }) => `${lemma} ${parts.map(({ text }) => text).join('+')}`;
@@ -96,7 +99,7 @@ describe.each(
 });
 
 test.each(
-  'házben meglévőval kertok kertokban könyvot almaban buszval kézek EU-ben hídhez szépabb'.split(
+  'házben meglévőval kertok kertokban könyvot almaban buszval kézek EU-ben hídhez szépabb fogalmatek'.split(
     ' ',
   ),
 )('the wrong form %s has no reading, not even as a compound', (word) => {
@@ -112,6 +115,12 @@ test.each([
   ['kézek', 'kezek', 'stem'],
 ])('the wrong form %s leads to %s, by a mistake of %s', (word, text, mistake) => {
   expect(analyseMisbuilt(word)).toContainEqual(expect.objectContaining({ text, mistake }));
+});
+
+test('an extra word is read in its other stem too', () => {
+  const word = withLead('zsiráf', listedNominals('mű')[0], 'compound', null);
+  const extraWords = (_, key) => (key === keyOf(word.lemma) ? [word] : null);
+  expect(summaries('zsiráfművet', { extraWords })).toContain('zsiráfmű zsiráf+műv+et');
 });
 
 test('accents count unless the search is blind to them, and letter case never does', () => {

@@ -98,7 +98,7 @@ function readListed(search, text) {
     const key = keys[end];
     if (end <= SHELF_LETTERS) shelf = shelfAt(key);
     const words = wordsAt(shelf, key);
-    const extras = extraWords?.(key);
+    const extras = extraWords?.(keys[1], key);
     if (!words && !extras) continue;
     const cells = cellsAfter(tables, text, end);
     const derivations = derivationsAfter(tables, text, end);

@@ -1,6 +1,6 @@
 // The clock. A quarter is named by the hour that it leads to: fél három is 2:30.
 
-import { nounCell } from '../nouns/index.js';
+import { nounCell } from '../nouns/cells.js';
 import { counting } from './cardinals.js';
 import { spoken, wayFor } from './ways.js';
 

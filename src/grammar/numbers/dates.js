@@ -1,6 +1,8 @@
 // A date is { year, month, day }, of which any part may be missing. It is said from the year down.
 
-import { nominalFrom, nounCell, nounForms } from '../nouns/index.js';
+import { nounCell } from '../nouns/cells.js';
+import { nounForms } from '../nouns/decline.js';
+import { nominalFrom } from '../nouns/nominal.js';
 import { fold } from '../text.js';
 import { cardinal } from './cardinals.js';
 import { englishOrdinal } from './numerals.js';

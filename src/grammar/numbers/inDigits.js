@@ -3,7 +3,7 @@
 // 'ordinal' (with `value`), 'time' (with `time`) or 'date' (with `date`), and `uses` are the
 // readings of its ending, likeliest first. What cannot be right is { problem, mended }.
 
-import { nounCell } from '../nouns/index.js';
+import { nounCell } from '../nouns/cells.js';
 import { readAmount } from './amounts.js';
 import { cardinal, isSpellable, LARGEST } from './cardinals.js';
 import { isTime, timeInDigits, timeWays } from './clock.js';

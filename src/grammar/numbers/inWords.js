@@ -1,7 +1,7 @@
 // From a number, a date or a time in words to its digits. The words propose, and saying confirms.
 
 import { readAs } from '../analyser/readAs.js';
-import { nounCell } from '../nouns/index.js';
+import { nounCell } from '../nouns/cells.js';
 import { fold, withoutAccents } from '../text.js';
 import { readAmount } from './amounts.js';
 import { isTime, timeInDigits, timeWays } from './clock.js';

@@ -1,6 +1,6 @@
 // The kinds of word that a number makes. Each then takes its endings from the nominal generator.
 
-import { nominalFrom } from '../nouns/index.js';
+import { nominalFrom } from '../nouns/nominal.js';
 import { harmonise, harmonyOf } from '../sounds.js';
 import { lastWord } from './lastWords.js';
 

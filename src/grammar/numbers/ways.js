@@ -3,7 +3,9 @@
 // their place is a phrase that has only the cases listed there.
 
 import { readAs } from '../analyser/readAs.js';
-import { nominalFrom, nounCell, nounForms } from '../nouns/index.js';
+import { nounCell } from '../nouns/cells.js';
+import { nounForms } from '../nouns/decline.js';
+import { nominalFrom } from '../nouns/nominal.js';
 import { splitCardinal, usualLeads, VALUES } from './cardinals.js';
 import { KIND_NAMES, numeral } from './numerals.js';
 

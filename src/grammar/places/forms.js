@@ -4,7 +4,10 @@ import {
   LOCATIVES,
   STEMS_BY_END,
 } from '../../content/places/endings.js';
-import { nominalFrom, nounCell, nounForms, PLACE_GRID } from '../nouns/index.js';
+import { PLACE_GRID } from '../nouns/cases.js';
+import { nounCell } from '../nouns/cells.js';
+import { nounForms } from '../nouns/decline.js';
+import { nominalFrom } from '../nouns/nominal.js';
 import { soundOf } from '../nouns/spoken.js';
 import { harmonyOf } from '../sounds.js';
 

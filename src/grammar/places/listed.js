@@ -33,14 +33,23 @@ function placeFrom(row, { kind, country = null, kingdom = false }, sets) {
   };
 }
 
-const placesIn = (group) =>
+const rowsIn = (group) =>
   Object.entries(SETS).flatMap(([list, sets]) =>
-    (group[list]?.match(/[^;\s][^;\n]*/g) ?? []).map((row) => placeFrom(row, group, sets)),
+    (group[list]?.match(/[^;\s][^;\n]*/g) ?? []).map((row) => ({ row, group, sets, place: null })),
   );
 
+let rows;
 let places;
 
-export const allPlaces = () => (places ??= PLACE_GROUPS.flatMap(placesIn));
+/** The lists' rows, which `placeIn` parses. Most words are read without a place being needed. */
+export const placeRows = () => (rows ??= [].concat(...PLACE_GROUPS.map(rowsIn)));
+
+/** A row's text from its name on. */
+export const fromName = ({ row }) => (row[0] === 'a' ? row.replace(/^az? /, '') : row);
+
+export const placeIn = (each) => (each.place ??= placeFrom(each.row, each.group, each.sets));
+
+export const allPlaces = () => (places ??= placeRows().map(placeIn));
 
 /** Lower-case names, one to a line, as they are searched: with no accents, article or punctuation. */
 const keysOf = (lines) =>

@@ -1,12 +1,13 @@
 // Listed places for the analyser. These readings also have `place`, and `meaning`, its English.
 
 import { readAs } from '../analyser/readAs.js';
+import { createKeyIndex } from '../keyIndex.js';
 import { keyOf, lettersOf } from '../keys.js';
 import { PLACE_GRID } from '../nouns/cases.js';
 import { nominalFrom } from '../nouns/nominal.js';
 import { SHELF_LETTERS, shelfKeyOf } from '../nouns/shelves.js';
 import { boundStemOf, placeAdjective, placeNominal } from './forms.js';
-import { allPlaces } from './listed.js';
+import { fromName, placeIn, placeRows } from './listed.js';
 
 // Whichever set a place takes, it says the same: Szegeden is in Szeged, not on it.
 const DIRECTION_MEANINGS = ['in', 'to', 'from'];
@@ -20,32 +21,21 @@ const startsOf = (place) => [
   placeAdjective(place),
 ];
 
-let byInitial;
-
-function groupByInitial() {
-  const groups = new Map();
-  for (const place of allPlaces()) {
-    const initial = keyOf(place.name, 0, 1);
-    if (groups.has(initial)) groups.get(initial).places.push(place);
-    else groups.set(initial, { places: [place], shelves: null });
-  }
-  return groups;
+function shelvesOf(row) {
+  const place = placeIn(row);
+  // Only a short name's forms can begin in more than one way: Eger, egri.
+  const isShort = place.name.length <= SHELF_LETTERS + 1;
+  return (isShort ? startsOf(place) : [place.name]).map(shelfKeyOf);
 }
 
-/** The places by the key of their first letters. A shelf is unpacked when first opened. */
-function shelvePlaces(places) {
-  const byStart = new Map();
-  for (const place of places) {
-    // Only a short name's forms can begin in more than one way: Eger, egri.
-    const isShort = place.name.length <= SHELF_LETTERS + 1;
-    for (const text of isShort ? startsOf(place) : [place.name]) {
-      const start = shelfKeyOf(text);
-      if (!byStart.has(start)) byStart.set(start, { places: new Set(), entries: null });
-      byStart.get(start).places.add(place);
-    }
-  }
-  return byStart;
+function shelvePlaces() {
+  const { add, find } = createKeyIndex(shelvesOf);
+  placeRows().forEach((row) => add(fromName(row), row));
+  return find;
 }
+
+let rowsOnShelf;
+const unpacked = new Map();
 
 function entryFor(place) {
   const [name, bound, adjective] = startsOf(place).map((text) => ({
@@ -58,11 +48,11 @@ function entryFor(place) {
 
 /** The places whose forms may begin as the word with these keys does. */
 function entriesLike(keys) {
-  const group = (byInitial ??= groupByInitial()).get(keys[1]);
-  if (!group) return NONE;
-  group.shelves ??= shelvePlaces(group.places);
-  const shelf = group.shelves.get(keys[Math.min(SHELF_LETTERS, keys.length - 1)]);
-  return shelf ? (shelf.entries ??= [...shelf.places].map(entryFor)) : NONE;
+  const shelf = keys[Math.min(SHELF_LETTERS, keys.length - 1)];
+  const rows = shelf && (rowsOnShelf ??= shelvePlaces())(keys[1], shelf);
+  if (!rows) return NONE;
+  if (!unpacked.has(shelf)) unpacked.set(shelf, rows.map(placeIn).map(entryFor));
+  return unpacked.get(shelf);
 }
 
 function nameReadings(word, entry, options) {

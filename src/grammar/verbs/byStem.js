@@ -6,7 +6,7 @@ import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
 import { recentCache } from './recentCache.js';
 import { withoutIk } from './shape.js';
-import { idsByStem, isStem } from './stemIndex.js';
+import { idsByKey, idsByStem } from './stemIndex.js';
 import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';
 
 const NONE = [];
@@ -26,7 +26,7 @@ function verbsOn(prefix, id) {
 
 function plainVerbsOn(prefix, stem) {
   const verbs = [];
-  for (const id of idsByStem(keyOf(stem))) verbs.push(...verbsOn(prefix, id));
+  for (const id of idsByStem(stem) ?? NONE) verbs.push(...verbsOn(prefix, id));
   return verbs;
 }
 
@@ -35,7 +35,7 @@ function stemsUnderSuffix(stem) {
   const longest = SUFFIX_SPELLINGS.exec(stem)?.index ?? stem.length;
   const stems = [];
   for (let cut = longest; cut <= stem.length - 2; cut += 1) {
-    if (isStem(keyOf(stem, 0, cut))) stems.push(stem.slice(0, cut));
+    if (idsByStem(stem, cut)) stems.push(stem.slice(0, cut));
   }
   return stems;
 }
@@ -68,9 +68,13 @@ function findVerbs(prefix, stem) {
 
 const mayHaveSuffix = (stem) => POTENTIAL_SPELLINGS.test(stem) || stemsUnderSuffix(stem).length > 0;
 
-/** The quick test that most guesses fail, for letters up to `end` with this key, and then `lost`. */
-export function mayBeStem(key, codes, end, lost) {
-  if (isStem(lost ? keyOf(lost, 0, lost.length, key) : key)) return true;
+/**
+ * The quick test that most guesses fail. The stem is the letters from `at` to `end`, whose `keys`
+ * are known, and then whatever a tail has `lost` of it.
+ */
+export function mayBeStem(codes, { at, keys }, end, lost) {
+  if (end === at) return !!idsByStem(lost);
+  if (idsByKey(codes[at], lost ? keyOf(lost, 0, lost.length, keys[end]) : keys[end])) return true;
   if (lost.length > 1 || end < 2) return false;
   const lastTwo = lost
     ? keyOf(lost, 0, 1, codes[end - 1])
@@ -80,6 +84,6 @@ export function mayBeStem(key, codes, end, lost) {
 
 /** The verbs with this prefix ('' for none) that may have a stem, accents aside. */
 export function verbsByStem(prefix, stem) {
-  if (!isStem(keyOf(stem)) && !mayHaveSuffix(stem)) return NONE;
+  if (!idsByStem(stem) && !mayHaveSuffix(stem)) return NONE;
   return kept(prefix ? `${prefix} ${stem}` : stem, () => findVerbs(prefix, stem));
 }

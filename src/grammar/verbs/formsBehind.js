@@ -34,10 +34,10 @@ function tryTail(search, end, { text, lost, cells }) {
   const { word, codes, starts } = search;
   const cut = end - text.length;
   for (let each = 0; each < starts.length; each += 1) {
-    const { prefix, at, keys } = starts[each];
-    if (at > cut || !mayBeStem(keys[cut], codes, cut, lost)) continue;
+    const start = starts[each];
+    if (start.at > cut || !mayBeStem(codes, start, cut, lost)) continue;
     if (!search.blind && !word.startsWith(text, cut)) return;
-    const verbs = verbsByStem(prefix, word.slice(at, cut) + lost);
+    const verbs = verbsByStem(start.prefix, word.slice(start.at, cut) + lost);
     for (let verb = 0; verb < verbs.length; verb += 1) {
       for (let cell = 0; cell < cells.length; cell += 1) {
         search.propose(search, end, verbs[verb], cells[cell]);

@@ -7,36 +7,38 @@ import { classOf, mayChangeStem } from './shape.js';
 
 let index;
 
+const lemmaOf = (id, { prefix }) => (prefix ? id.slice(prefix.length) : id);
+
 function stemsOf(lemma, facts) {
   const { stem, secondStem, irregularStems, potentialStems } = classOf(lemma, facts);
-  return [stem, secondStem, irregularStems?.beforeVowel, ...(potentialStems ?? [])];
+  return [stem, secondStem, irregularStems?.beforeVowel, ...(potentialStems ?? [])].filter(Boolean);
+}
+
+function stemKeys(id) {
+  const facts = allEntries().get(id);
+  const lemma = lemmaOf(id, facts);
+  // A prefixed verb is reached through its base, unless that never stands alone: eltökél.
+  if (facts.prefix && allEntries().has(lemma)) return [];
+  const { stem, secondStem, dropping, irregularStems } = facts;
+  return stem || secondStem || dropping || irregularStems || mayChangeStem(lemma)
+    ? stemsOf(lemma, facts).map((each) => keyOf(each))
+    : [keyOf(lemma, 0, lemma.length - (lemma.endsWith('ik') ? 2 : 0))];
 }
 
 function buildIndex() {
-  const entries = allEntries();
-  const [keys, ids] = [[], []];
-  const file = (key, id) => {
-    keys.push(key);
-    ids.push(id);
-  };
-  entries.forEach((facts, id) => {
-    const lemma = facts.prefix ? id.slice(facts.prefix.length) : id;
-    // A prefixed verb is reached through its base, unless that never stands alone: eltökél.
-    if (facts.prefix && entries.has(lemma)) return;
-    const { stem, secondStem, dropping, irregularStems } = facts;
-    if (stem || secondStem || dropping || irregularStems || mayChangeStem(lemma)) {
-      for (const each of stemsOf(lemma, facts)) if (each) file(keyOf(each), id);
-    } else file(keyOf(lemma, 0, lemma.length - (lemma.endsWith('ik') ? 2 : 0)), id);
+  const { add, find } = createKeyIndex(stemKeys);
+  allEntries().forEach((facts, id) => {
+    const lemma = lemmaOf(id, facts);
+    // An irregular stem may begin otherwise: van, lehet.
+    if (facts.irregularStems) stemsOf(lemma, facts).forEach((stem) => add(stem, id));
+    else add(lemma, id);
   });
-  return { ...createKeyIndex(keys), ids };
+  return find;
 }
 
-/** Whether any verb may have the stem with this key. */
-export const isStem = (key) => (index ??= buildIndex()).first(key) >= 0;
+/** The ids of the verbs that may have a stem with this initial and key, or undefined. */
+export const idsByKey = (initial, key) => (index ??= buildIndex())(initial, key);
 
-/** The ids of those verbs. */
-export const idsByStem = (key) =>
-  (index ??= buildIndex())
-    .all(key)
-    .map((at) => index.ids[at])
-    .filter((id, at, ids) => at === 0 || id !== ids[at - 1]);
+/** The same for the text, or its beginning. */
+export const idsByStem = (text, end = text.length) =>
+  end > 0 ? idsByKey(keyOf(text, 0, 1), keyOf(text, 0, end)) : undefined;

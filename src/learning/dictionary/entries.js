@@ -17,9 +17,11 @@ let byKey;
 export const allLines = () =>
   (lines ??= [].concat(...FILES.map((file) => file.slice(1, -1).split('\n'))));
 
-/** Each entry's lemma, by rank. Cutting it off is far quicker than parsing the line. */
-export const allLemmas = () =>
-  (lemmas ??= allLines().map((line) => withoutTag(line.slice(0, line.indexOf('|')))));
+/** Cutting it off is far quicker than parsing the line. */
+const lemmaIn = (line) => withoutTag(line.slice(0, line.indexOf('|')));
+
+/** Each entry's lemma, by rank. */
+export const allLemmas = () => (lemmas ??= allLines().map(lemmaIn));
 
 /** Each entry's meanings as one text, by rank. */
 export const allMeanings = () =>
@@ -37,30 +39,29 @@ export const entryAt = (rank) =>
 export const allEntries = () => allLines().map((_, rank) => entryAt(rank));
 
 function indexLemmas() {
-  const keys = new Int32Array(allLemmas().length);
-  allLemmas().forEach((lemma, rank) => (keys[rank] = keyOf(lemma)));
-  return { ...createKeyIndex(keys), entries: Array(keys.length) };
+  const { add, find } = createKeyIndex((rank) => [keyOf(lemmaIn(allLines()[rank]))]);
+  allLines().forEach(add);
+  return find;
 }
 
-/** The rank of the commonest lemma with this key, for which case and accents do not count; or -1. */
-export const rankByKey = (key) => (byKey ??= indexLemmas()).first(key);
+/** The ranks of the lemmas with this initial and key, the commonest first; or undefined. */
+export const ranksByKey = (initial, key) => (byKey ??= indexLemmas())(initial, key);
 
-/** The entries of all such lemmas, the commonest first. */
-export function entriesByKey(key) {
-  const rank = rankByKey(key);
-  return rank < 0 ? NONE : (byKey.entries[rank] ??= byKey.all(key).map(entryAt));
-}
+/** The same for a text, in which case and accents do not count. */
+export const ranksLike = (text) => (text && ranksByKey(keyOf(text, 0, 1), keyOf(text))) || NONE;
+
+export const entriesLike = (text) => ranksLike(text).map(entryAt);
 
 /** The entries with this lemma, whatever its letter case: vár is a verb and a castle. */
 export function entriesSpelt(typed) {
   const spelling = normalise(typed);
-  return entriesByKey(keyOf(spelling)).filter(({ lemma }) => lemma.toLowerCase() === spelling);
+  return entriesLike(spelling).filter(({ lemma }) => lemma.toLowerCase() === spelling);
 }
 
 /** The entries of this very lemma, the commonest first: both for szél, and one for szél#edge. */
 export function entriesFor(name, partOfSpeech) {
   const [lemma, tag] = name.includes('#') ? name.split('#') : [name];
-  return entriesByKey(keyOf(lemma)).filter(
+  return entriesLike(lemma).filter(
     (entry) =>
       entry.lemma === lemma && entry.partOfSpeech === partOfSpeech && (!tag || entry.tag === tag),
   );

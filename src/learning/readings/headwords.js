@@ -2,15 +2,12 @@
 
 import { analyse } from '../../grammar/analyser/index.js';
 import { compoundBehind, nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
-import { keyOf } from '../../grammar/keys.js';
 import { isDeclined, isListed, listedWords } from '../../grammar/nouns/lexicon.js';
 import { asPartOfSpeech, nominalFrom } from '../../grammar/nouns/nominal.js';
-import { allLemmas, entriesByKey, rankByKey } from '../dictionary/entries.js';
-
-const NONE = [];
+import { allLines, entriesLike, entryAt, ranksByKey, ranksLike } from '../dictionary/entries.js';
 
 /** Whether a headword may be spelt so, accents aside. */
-export const isHeadword = (text) => rankByKey(keyOf(text)) >= 0;
+export const isHeadword = (text) => ranksLike(text).length > 0;
 
 // The dictionary has no names or abbreviations apart from its nouns.
 const NAMES = ['name', 'abbreviation'];
@@ -23,7 +20,7 @@ const isEntryOf = (entry, lemma, kind) =>
 
 /** A tagged homonym has the entry with its tag, and the other any entry that no such word has. */
 function homonymEntry(lemma, kind, id) {
-  const entries = entriesByKey(keyOf(lemma)).filter((entry) => isEntryOf(entry, lemma, kind));
+  const entries = entriesLike(lemma).filter((entry) => isEntryOf(entry, lemma, kind));
   const idOf = ({ tag }) => `${lemma}#${tag}`;
   if (id !== lemma) return entries.find((entry) => idOf(entry) === id) ?? entries[0];
   const tagged = listedWords(lemma).map((word) => word.id);
@@ -32,20 +29,19 @@ function homonymEntry(lemma, kind, id) {
 
 /** The entry of a word, or undefined. */
 export function entryFor(lemma, partOfSpeech, id = lemma) {
-  const entries = entriesByKey(keyOf(lemma));
+  const ranks = ranksLike(lemma);
   const kind = kindOf(partOfSpeech);
-  for (let at = 0; at < entries.length; at += 1) {
-    if (!isEntryOf(entries[at], lemma, kind)) continue;
-    return entries[at].tag || id !== lemma ? homonymEntry(lemma, kind, id) : entries[at];
+  for (let at = 0; at < ranks.length; at += 1) {
+    const entry = entryAt(ranks[at]);
+    if (!isEntryOf(entry, lemma, kind)) continue;
+    return entry.tag || id !== lemma ? homonymEntry(lemma, kind, id) : entry;
   }
   return undefined;
 }
 
 /** The commonest entry with this lemma that is no verb, whatever its part of speech. */
 export const namesakeEntry = (lemma) =>
-  entriesByKey(keyOf(lemma)).find(
-    (entry) => entry.lemma === lemma && entry.partOfSpeech !== 'verb',
-  );
+  entriesLike(lemma).find((entry) => entry.lemma === lemma && entry.partOfSpeech !== 'verb');
 
 export const entryOf = ({ lemma, partOfSpeech, id }) => entryFor(lemma, partOfSpeech, id);
 
@@ -58,7 +54,7 @@ const isFormOfAnother = ({ source, nominal, cell, partOfSpeech }) =>
 function unknownWord({ lemma, partOfSpeech }) {
   if (partOfSpeech === 'noun') return compoundBehind(lemma) ?? nominalByRule(lemma, partOfSpeech);
   const readings = analyse(lemma);
-  if (readings.some((reading) => reading.number || isFormOfAnother(reading))) return NONE;
+  if (readings.some((reading) => reading.number || isFormOfAnother(reading))) return null;
   // mindnyájan already has its ending.
   const facts = /[ae]n$/.test(lemma) ? { onlyCases: ['nominative'] } : {};
   return nominalFrom(lemma, { partOfSpeech, ...facts }, 'rule');
@@ -67,29 +63,29 @@ function unknownWord({ lemma, partOfSpeech }) {
 /** The nominal that declines an entry, if the analyser would not come upon it by itself. */
 function extraWordFor(entry) {
   const { lemma, partOfSpeech } = entry;
-  if (partOfSpeech === 'verb' || partOfSpeech === 'phrase' || /[\s!?]/.test(lemma)) return NONE;
-  if (isListed(lemma, partOfSpeech)) return NONE;
-  if (partOfSpeech === 'noun' && NAMES.some((kind) => isListed(lemma, kind))) return NONE;
+  if (partOfSpeech === 'verb' || partOfSpeech === 'phrase' || /[\s!?]/.test(lemma)) return null;
+  if (isListed(lemma, partOfSpeech)) return null;
+  if (partOfSpeech === 'noun' && NAMES.some((kind) => isListed(lemma, kind))) return null;
   if (!isDeclined(entry)) return nominalFrom(lemma, { partOfSpeech });
   const readings = readingsAsLemma(lemma).filter((reading) => reading.lemma === lemma);
   const twin =
     readings.find((reading) => kindOf(reading.partOfSpeech) === partOfSpeech) ?? readings[0];
   if (!twin) return unknownWord(entry);
-  if (twin.number || twin.place) return NONE;
+  if (twin.number || twin.place) return null;
   if (kindOf(twin.partOfSpeech) !== partOfSpeech) return asPartOfSpeech(twin.nominal, partOfSpeech);
-  return twin.source === 'compound' ? twin.nominal : NONE;
+  return twin.source === 'compound' ? twin.nominal : null;
 }
 
 let extrasByRank;
 
 /** For the analyser's option of this name: the dictionary's words with this stem that it lacks. */
-export function extraWords(key) {
-  const rank = rankByKey(key);
-  if (rank < 0) return null;
-  extrasByRank ??= Array(allLemmas().length);
-  if (extrasByRank[rank] === undefined) {
-    const extras = entriesByKey(key).flatMap(extraWordFor);
-    extrasByRank[rank] = extras.length > 0 ? extras : null;
+export function extraWords(initial, key) {
+  const ranks = ranksByKey(initial, key);
+  if (!ranks) return null;
+  extrasByRank ??= Array(allLines().length);
+  if (extrasByRank[ranks[0]] === undefined) {
+    const extras = ranks.map((rank) => extraWordFor(entryAt(rank))).filter(Boolean);
+    extrasByRank[ranks[0]] = extras.length > 0 ? extras : null;
   }
-  return extrasByRank[rank];
+  return extrasByRank[ranks[0]];
 }

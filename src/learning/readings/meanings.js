@@ -2,7 +2,7 @@
 
 import { analyse } from '../../grammar/analyser/index.js';
 import { recentCache } from '../../grammar/verbs/recentCache.js';
-import { allLemmas } from '../dictionary/entries.js';
+import { allLines } from '../dictionary/entries.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';
 import { entryFor, namesakeEntry } from './headwords.js';
@@ -16,7 +16,7 @@ let glosses;
 const takenApart = recentCache(4000);
 
 const glossOfEntry = (entry) =>
-  ((glosses ??= Array(allLemmas().length))[entry.rank] ??= glossOf(entry));
+  ((glosses ??= Array(allLines().length))[entry.rank] ??= glossOf(entry));
 
 /** The dictionary may have as an adverb or adjective what is here a noun: közelében. */
 const looseEntryOf = ({ lemma, partOfSpeech = 'verb' }) =>

@@ -1,6 +1,6 @@
 // What a wrongly built word was meant to be, and the rule that it broke.
 
-import { analyseMisbuilt } from '../../grammar/analyser/index.js';
+import { analyseMisbuilt } from '../../grammar/analyser/intended.js';
 import { readAs } from '../../grammar/analyser/readAs.js';
 import { nounNote, PLACE_GRID } from '../../grammar/nouns/index.js';
 import { sayNumber } from '../../grammar/numbers/index.js';
