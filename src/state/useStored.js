@@ -47,6 +47,23 @@ export function useStored(types, query, ...values) {
   return result;
 }
 
+/** Turns true once the reads that were under way when `isWanted` did have all been shown. */
+export function useCaughtUp(isWanted) {
+  const store = useStore();
+  const [hasCaughtUp, setHasCaughtUp] = useState(false);
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    let wanted = true;
+    // A database that does not open is reported at the start.
+    store.opened().then(
+      () => setHasCaughtUp(wanted),
+      () => {},
+    );
+    return () => setHasCaughtUp((wanted = false));
+  }, [store, isWanted]);
+  return isWanted && hasCaughtUp;
+}
+
 /** `await save(change, ...values)` runs `change(tx, ...values)` and gives `{ ok, value }`. */
 export function useSave() {
   const store = useStore();

@@ -7,6 +7,7 @@ import Card from '../../components/Card.js';
 import { useShield } from '../../components/DoubleTapShield.js';
 import Page from '../../components/Page.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useCaughtUp } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
 import { useTodayPlan } from '../../state/useTodayPlan.js';
 import TodayEnd from './TodayEnd.js';
@@ -50,7 +51,8 @@ export default function TodayScreen({ navigation, route }) {
     plan.skip();
   }
 
-  const leadsOn = Boolean(plan && route.params?.leadsOn);
+  // The part that has just ended is still the current one until its session has been read back.
+  const leadsOn = useCaughtUp(Boolean(route.params?.leadsOn)) && Boolean(plan);
   const leadOn = useEffectEvent(() => {
     navigation.setParams({ leadsOn: undefined });
     if (plan.current) openPart();

@@ -192,3 +192,22 @@ test('Progress shows the weakest topics, and the others when asked', async () =>
   await press('Show all 9 topics');
   expect(screen.getAllByText(/answers right$/)).toHaveLength(9);
 });
+
+test('Continue leads to the next part, however late the last one is read back', async () => {
+  await miss(MISSED);
+  await openApp();
+  await openTab('Practice');
+  await press('Start Today');
+  await answerAll({ right: 1 });
+  const { getAllAsync } = device.db;
+  let resume;
+  const stalled = new Promise((resolve) => (resume = resolve));
+  device.db.getAllAsync = async (sql, values) => {
+    if (sql.includes('ORDER BY endedAt')) await stalled;
+    return getAllAsync(sql, values);
+  };
+  await answerAll({ right: 1 });
+  await press('Continue');
+  resume();
+  expect(await screen.findByText(/card 1 of/)).toBeOnTheScreen();
+});
