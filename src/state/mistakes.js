@@ -18,7 +18,7 @@ import { remembered } from '../storage/remembered.js';
 
 // Building a question is slow, and only these sorts can need a voice.
 const canAskByEye = ({ key, build }) =>
-  !/^(hear|lesson|ask):/.test(key) || canAsk(build(Math.random), { canHear: false });
+  !/^(hear|lesson):/.test(key) || canAsk(build(Math.random), { canHear: false });
 
 async function readWord(tx, wordId, sections) {
   const own = await getRecord(tx, 'word', wordId);

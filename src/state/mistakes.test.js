@@ -1,6 +1,7 @@
 import { playSession } from '../../test/history.js';
 import { openSqlite, storeOn } from '../../test/sqlite.js';
-import { topicById } from '../learning/questions/topics.js';
+import { canAsk } from '../learning/kinds/index.js';
+import { DRILL_TOPICS, topicById } from '../learning/questions/topics.js';
 import { seededRandom } from '../learning/random.js';
 import { countMistakes, planReview } from './mistakes.js';
 
@@ -51,4 +52,12 @@ test('with no voice, what must be heard is neither counted nor asked', async () 
   expect(await count()).toBe(5);
   expect(await count({ canHear: false })).toBe(2);
   expect(await review(10, { canHear: false })).toEqual(seen.sort());
+});
+
+test('no written drill question needs a voice, so none has to be built to be counted', () => {
+  const written = DRILL_TOPICS.flatMap((topic) => topic.pool(3)).filter(
+    ({ key, build }) => key.startsWith('ask:') && build.length === 0,
+  );
+  expect(written.length).toBeGreaterThan(100);
+  expect(written.filter(({ build }) => !canAsk(build(), { canHear: false }))).toEqual([]);
 });

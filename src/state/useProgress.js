@@ -20,9 +20,11 @@ function useReturns() {
   return returns;
 }
 
+const ask = (tx, query, value) => query(tx, value);
+
 /** Reads again on each return and not at each answer, which would slow the drill on top. */
 function useHistory(query, value) {
-  return useStored(['session', 'historyReset'], query, value, useReturns());
+  return useStored(['session', 'historyReset'], ask, query, value, useReturns());
 }
 
 /** What knownTopics gives. Like the others here, it is undefined until it is read. */

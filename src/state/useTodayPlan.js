@@ -2,6 +2,7 @@ import { lessonsWithStatus, nextLesson, placedUnit } from '../learning/lessons.j
 import { drillTopicsOf, planParts, withProgress } from '../learning/plan/today.js';
 import { topicOrFirst } from '../learning/questions/topics.js';
 import { readDoneSince } from '../storage/progress.js';
+import { remembered } from '../storage/remembered.js';
 import { readLessonScores } from '../storage/sessions.js';
 import { useSpeech } from './SpeechProvider.js';
 import { useAim } from './useAim.js';
@@ -14,11 +15,11 @@ import { useStored } from './useStored.js';
 
 const NOTHING_DONE = { sessions: [], cards: 0 };
 
-async function readDone(tx, started) {
+const readDone = remembered(async (tx, started) => {
   if (!started) return NOTHING_DONE;
   const done = await readDoneSince(tx, { ...started, topicIds: drillTopicsOf(started.parts) });
   return { ...done, startedAt: started.startedAt };
-}
+});
 
 /** What planParts needs to know, or undefined until it is read. */
 function useFacts(today) {

@@ -1,15 +1,15 @@
 import isEqual from 'fast-deep-equal';
 
 /**
- * A slow query that several screens ask, which gives its last result again until a row changes.
- * It must not read the clock, and its result is shared, so no caller may change it.
+ * A slow query that several screens ask, which gives its results again until a row changes.
+ * It must not read the clock, and a result is shared, so no caller may change it.
  */
 export const remembered =
   (query) =>
   async (tx, ...values) => {
-    const last = tx.memory.get(query);
-    if (last && isEqual(last.values, values)) return last.result;
+    const earlier = tx.memory.find((each) => each.query === query && isEqual(each.values, values));
+    if (earlier) return earlier.result;
     const result = await query(tx, ...values);
-    tx.memory.set(query, { values, result });
+    tx.memory.push({ query, values, result });
     return result;
   };

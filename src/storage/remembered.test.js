@@ -15,9 +15,8 @@ test('a query runs again only for other values or after a row has changed', asyn
   await store.write(spend, 'a');
   expect([await count('a'), await count('a')]).toEqual([1, 1]);
   await store.write((tx) => tx.run('DELETE FROM bests'));
-  expect(await count('a')).toBe(1);
-  expect(query).toHaveBeenCalledTimes(1);
-  expect(await count('b')).toBe(0);
+  expect([await count('b'), await count('a')]).toEqual([0, 1]);
+  expect(query).toHaveBeenCalledTimes(2);
   await store.write(spend, 'b');
   expect(await count('b')).toBe(1);
 });

@@ -55,7 +55,7 @@ export async function countStarted(tx, today) {
 }
 
 /** Cards that are `due` today, the `fresh` among them that start now, and those still `waiting`. */
-const readCounts = remembered(async (tx, day) => {
+const countCards = remembered(async (tx, day) => {
   const { scheduled, queued } = await tx.first(
     `SELECT total(${IS_DUE}) AS scheduled, total(${IS_WAITING}) AS queued FROM ${cardsOf(day)}`,
     ...valuesOf(day),
@@ -64,6 +64,9 @@ const readCounts = remembered(async (tx, day) => {
   const fresh = Math.min(queued, Math.max(0, room));
   return { due: scheduled + fresh, fresh, waiting: queued - fresh };
 });
+
+const readCounts = (tx, { today, newPerDay, sectionId, wordIds }) =>
+  countCards(tx, { today, newPerDay, sectionId, wordIds });
 
 export const countDue = async (tx, day) => (await readCounts(tx, day)).due;
 

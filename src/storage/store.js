@@ -7,14 +7,14 @@ import { takeTurns } from './turns.js';
 
 function queriesOn(db) {
   // What remembered.js keeps.
-  const memory = new Map();
+  const memory = [];
   return {
     memory,
     all: (sql, ...values) => db.getAllAsync(sql, values),
     first: (sql, ...values) => db.getFirstAsync(sql, values),
     async run(sql, ...values) {
       const result = await db.runAsync(sql, values);
-      if (result.changes > 0) memory.clear();
+      if (result.changes > 0) memory.length = 0;
       return result;
     },
   };
@@ -66,7 +66,7 @@ export function createStore({ openDatabase, now, newId }) {
           if (DECK_TYPES.some((type) => changed.has(type))) await refreshDeck(tx);
           return value;
         }).catch((error) => {
-          tx.memory.clear();
+          tx.memory.length = 0;
           throw error;
         }),
       );
