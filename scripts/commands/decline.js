@@ -39,28 +39,30 @@ function wordsFor(input) {
   throw new InputError(`This is not the dictionary form of a noun, adjective or pronoun.${hint}`);
 }
 
+const TSV_CELLS = [
+  ...allNounCells().map((cell) => [cell.case, cell]),
+  ...Object.entries(ADJECTIVE_CELLS),
+];
+
 /** Words of one spelling share the rows, the commonest first: szelek (winds), szélek (edges). */
+const sharedForms = (words, formsOf) =>
+  words.length === 1 ? formsOf(words[0]) : new Set(words.flatMap(formsOf));
+
+/** case, number, owner, form */
 export function rows(input) {
   const { nominals, places } = wordsFor(input);
-  const placeRows = (direction) =>
-    [...new Set(places.flatMap((place) => placeForms(place)[direction]))].map((form) => [
-      direction,
-      'sg',
-      '-',
-      form,
-    ]);
-  const rowsOf = (name, cell) =>
-    [...new Set(nominals.flatMap((nominal) => nounForms(nominal, cell)))].map((form) => [
-      name,
-      cell.number,
-      cell.owner ?? '-',
-      form,
-    ]);
-  return [
-    ...allNounCells().flatMap((cell) => rowsOf(cell.case, cell)),
-    ...Object.entries(ADJECTIVE_CELLS).flatMap(([name, cell]) => rowsOf(name, cell)),
-    ...DIRECTIONS.flatMap(placeRows),
-  ];
+  const table = [];
+  for (const [name, cell] of TSV_CELLS) {
+    for (const form of sharedForms(nominals, (nominal) => nounForms(nominal, cell))) {
+      table.push([name, cell.number, cell.owner ?? '-', form]);
+    }
+  }
+  for (const direction of DIRECTIONS) {
+    for (const form of sharedForms(places, (place) => placeForms(place)[direction])) {
+      table.push([direction, 'sg', '-', form]);
+    }
+  }
+  return table;
 }
 
 function headingOf(nominal, place) {
