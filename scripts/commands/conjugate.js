@@ -1,3 +1,5 @@
+import { textOf } from '../../src/grammar/form.js';
+import { shownForms, standsAlone } from '../../src/grammar/verbs/conjugate.js';
 import {
   badgesOf,
   BY_RULE_MARK,
@@ -8,28 +10,19 @@ import {
   PERSONS,
   potentialOf,
   PRONOUNS,
-  tableForms,
   TENSE_NAMES,
   TENSES,
   WORD_CELLS,
 } from '../../src/grammar/verbs/index.js';
 import { verbGloss } from '../../src/learning/dictionary/glosses.js';
+import { aligned, unmarked } from './plainText.js';
 import { verbNamed } from './verbNamed.js';
 
 const cellText = (verb, cell) =>
-  tableForms(verb, cell)
-    .map(({ text, label }) => (label ? `${text} (${label})` : text))
+  shownForms(verb, cell)
+    .filter(standsAlone)
+    .map((form) => textOf(form) + (form.label ? ` (${form.label})` : ''))
     .join(', ') || '–';
-
-function aligned(table) {
-  const width = (column) => Math.max(...table.map((row) => row[column]?.length ?? 0));
-  return table.map((row) =>
-    row
-      .map((text, column) => text.padEnd(width(column)))
-      .join('   ')
-      .trimEnd(),
-  );
-}
 
 function tableOf(verb, tense) {
   const cells = cellsOf(tense).filter((cell) => formsOf(verb, cell).length > 0);
@@ -44,7 +37,7 @@ function tableOf(verb, tense) {
   const heading = [TENSE_NAMES[tense], ...objects.filter(Boolean)];
   return [
     '',
-    ...aligned([heading, ...body, ...(you ? [['  én → téged', cellText(verb, you)]] : [])]),
+    ...aligned([heading, ...body, ...(you ? [['  én → téged', cellText(verb, you)]] : [])], 3),
   ];
 }
 
@@ -61,8 +54,8 @@ export function describe(input, options) {
     [verb.id, verbGloss(verb)].filter(Boolean).join(': '),
     badgesOf(verb).join(', '),
     verb.byRule && BY_RULE_MARK,
-    objectNote(verb)?.replaceAll('*', ''),
-    verb.note?.replaceAll('*', ''),
+    unmarked(objectNote(verb)),
+    unmarked(verb.note),
   ];
   return [
     ...heading.filter(Boolean),

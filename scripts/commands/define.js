@@ -2,6 +2,7 @@ import { sensesText } from '../../src/learning/dictionary/glosses.js';
 import { didYouMean } from '../../src/learning/search/didYouMean.js';
 import { formsIn, kindOf, meaningOf, wordsOf } from '../../src/learning/search/wording.js';
 import { matchesFor } from './matchesFor.js';
+import { unmarked } from './plainText.js';
 
 const glossOf = (match) => (match.entry ? sensesText(match.entry) : meaningOf(match));
 
@@ -32,7 +33,7 @@ function linesFor(match) {
 }
 
 const correctionLine = ({ text, note = '' }) =>
-  `  Did you mean ${text}? ${note.replaceAll('*', '')}`.trimEnd();
+  `  Did you mean ${text}? ${unmarked(note)}`.trimEnd();
 
 export function describe(input) {
   const lines = [...didYouMean(input).map(correctionLine), ...definedBy(input).flatMap(linesFor)];

@@ -7,6 +7,7 @@ import { DRILL_TOPICS, LEVELS, topicById } from '../../src/learning/questions/to
 import { vocabQuestions } from '../../src/learning/questions/vocabQuestions.js';
 import { seededRandom } from '../../src/learning/random.js';
 import { InputError } from './InputError.js';
+import { unmarked } from './plainText.js';
 
 const lessonName = ({ id }) => `lesson-${id}`;
 
@@ -36,7 +37,7 @@ function questionsIn(name, random) {
 const choiceQuestions = (name) => questionsIn(name, seededRandom(1)).filter(isChosenByEye);
 
 const wholePrompt = ({ prompt, gloss, detail }) =>
-  [prompt, gloss, detail?.replaceAll('*', '')].filter(Boolean).join(' | ');
+  [prompt, gloss, unmarked(detail)].filter(Boolean).join(' | ');
 
 /** level, prompt, right answer, three wrong choices */
 export const rows = (name) =>

@@ -2,7 +2,6 @@ import { readFile, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { fileTables } from '../../src/learning/wordFiles/fileTables.js';
 import { checkFileSize, ImportRefusal } from '../../src/learning/wordFiles/limits.js';
-import { fixFor } from '../../src/learning/wordFiles/remedies.js';
 import { readRows, sortRows } from '../../src/learning/wordFiles/rows.js';
 
 export async function queryDatabase(bytes, sql) {
@@ -28,15 +27,22 @@ function lineFor({ hu, en, notes }, tsv) {
   return `${hu} – ${en}${notes && `  (${oneLine(notes)})`}\n`;
 }
 
-// Looking for what a misspelt word meant takes a while, so only the first few get it.
-const MOST_SUGGESTIONS = 20;
-
-function complaintAbout(row, at) {
+function complaintAbout(row, fix) {
   const { place, hu, en, problem } = row;
-  const fix = at < MOST_SUGGESTIONS ? fixFor(row) : problem.fix;
   const advice = fix ? ` Did you mean “${[fix.hu, fix.en].filter(Boolean).join(' – ')}”?` : '';
   const outcome = problem.isBlocking ? 'Left out' : 'Kept';
   return `${place} ${problem.reason}${advice} ${outcome}: ${JSON.stringify((hu || en).slice(0, 80))}`;
+}
+
+// Looking for what a misspelt word meant loads the search and takes a while, so few rows get it.
+const MOST_SUGGESTIONS = 20;
+
+async function complaintsAbout(rows) {
+  if (rows.length === 0) return [];
+  const { fixFor } = await import('../../src/learning/wordFiles/remedies.js');
+  return rows.map((row, at) =>
+    complaintAbout(row, at < MOST_SUGGESTIONS ? fixFor(row) : row.problem.fix),
+  );
 }
 
 async function printFile(path, tsv) {
@@ -45,7 +51,7 @@ async function printFile(path, tsv) {
   process.stdout.write(words.map((word) => lineFor(word, tsv)).join(''));
   const lines = [
     ...remarks,
-    ...toLookAt.map(complaintAbout),
+    ...(await complaintsAbout(toLookAt)),
     ...known.map(({ place, remark }) => `${place} ${remark}`),
   ];
   process.stderr.write(lines.map((line) => `ragozo: ${path}: ${line}\n`).join(''));

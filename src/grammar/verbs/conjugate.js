@@ -46,6 +46,9 @@ function splitCommand(forms, verb) {
   return split.concat(joined);
 }
 
+/** Not a one-word command, which makes sense only after hogy. */
+export const standsAlone = ({ label }) => !label?.endsWith('one word');
+
 /** fog·ok, fog·ja */
 function auxiliaryFor({ object, person }) {
   fog ??= classOf('fog');

@@ -1,7 +1,7 @@
 // A cell's forms with their parts and rules, all read from the forms as they were built.
 
 import { partsOf, textOf } from '../form.js';
-import { buildForms, shownForms } from './conjugate.js';
+import { buildForms, shownForms, standsAlone } from './conjugate.js';
 import { harmonyRule } from './harmonyNotes.js';
 import { COMMONPLACE, LABELLING, noteOn } from './notes.js';
 import { tenseRule } from './tenseNotes.js';
@@ -44,6 +44,5 @@ export const explain = (verb, cell) =>
     return { text: textOf(form), label: shown.label, parts: partsOf(form), rules };
   });
 
-/** The same without a prefixed verb's one-word commands, which make sense only after hogy. */
-export const tableForms = (verb, cell) =>
-  explain(verb, cell).filter(({ label }) => !label?.includes('one word'));
+/** The same without a prefixed verb's one-word commands. */
+export const tableForms = (verb, cell) => explain(verb, cell).filter(standsAlone);

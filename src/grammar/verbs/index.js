@@ -20,7 +20,7 @@ export { commonVerbs, knownVerb } from './lexicon.js';
 export { mistakesFor } from './mistakes.js';
 export { verbPhrases } from './phrases.js';
 export { potentialOf } from './potential.js';
-export { verbReadings, wordsFromVerbs } from './readings.js';
+export { verbReadings } from './readings.js';
 export { badgesOf, BY_RULE_MARK } from './verb.js';
 
 /** The forms to show, the one to learn first. */

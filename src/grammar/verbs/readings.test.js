@@ -7,7 +7,7 @@ import { withoutAccents } from '../text.js';
 import { ONE_WORD_CELLS, PARTICIPLES, WORD_CELLS } from './cells.js';
 import { allForms } from './conjugate.js';
 import { allPrefixes } from './entries.js';
-import { verbReadings, wordsFromVerbs } from './index.js';
+import { verbReadings, wordsFromVerbs } from './readings.js';
 
 const spelt = ({ parts }) => parts.map(({ text }) => text).join('+');
 const read = (word, options) =>

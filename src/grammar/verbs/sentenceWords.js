@@ -1,7 +1,7 @@
 // A sentence's words as the verb phrases see them: each in its clause, and read only when asked.
 
 import { ARTICLES, CONJUNCTIONS } from '../../content/verbs/phraseWords.js';
-import { withoutAccents } from '../text.js';
+import { hasAccents } from '../text.js';
 import { formsBehind, wordsBeginning } from './formsBehind.js';
 import { prefixSpeltBy } from './prefixSpellings.js';
 
@@ -9,6 +9,13 @@ import { prefixSpeltBy } from './prefixSpellings.js';
 const REACH = 8;
 
 const isWord = (token) => /[a-záéíóöőúüű\d]/.test(token);
+
+/** The places of the clause's words on one side (-1 or 1) of a place, the nearest first. */
+export function placesBeside(at, step, endsClause) {
+  const places = [];
+  for (let to = at + step; !endsClause(to) && places.length < REACH; to += step) places.push(to);
+  return places;
+}
 
 export function sentenceOf(tokens, blind) {
   // The -e of a question is no part of the verb: meg tudod-e csinálni?
@@ -20,7 +27,7 @@ export function sentenceOf(tokens, blind) {
     const hits = formsBehind(words[at], { blind, loosePrefix });
     const exact = hits.filter(({ text }) => text === words[at]);
     // Text with no accents may be missing them; an accent that was typed is meant.
-    return exact.length > 0 && words[at] !== withoutAccents(words[at]) ? exact : hits;
+    return exact.length > 0 && hasAccents(words[at]) ? exact : hits;
   }
 
   /** The word's forms with a loose prefix, and its adjective in -ható, which may have a `plural`. */
@@ -46,12 +53,7 @@ export function sentenceOf(tokens, blind) {
     return known.get(at);
   }
 
-  /** The places of the clause's words on one side (-1 or 1) of a place, the nearest first. */
-  function beside(at, step) {
-    const places = [];
-    for (let to = at + step; !endsClause(to) && places.length < REACH; to += step) places.push(to);
-    return places;
-  }
+  const beside = (at, step) => placesBeside(at, step, endsClause);
 
   /** What ends the clause. */
   const markAfter = (at) => words[at + beside(at, 1).length + 1] ?? '';

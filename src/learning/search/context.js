@@ -2,12 +2,12 @@
 
 import { ARTICLES, CONJUNCTIONS } from '../../content/verbs/phraseWords.js';
 import { articleFor } from '../../grammar/numbers/index.js';
+import { placesBeside } from '../../grammar/verbs/sentenceWords.js';
 import { isWord } from './query.js';
 
 const SURE = 4;
 const LIKELY = 2;
 const RATHER = 1;
-const REACH = 8;
 const NEGATIONS = ['nem', 'ne', 'sem', 'se'];
 const MEASURE = /^(?:éves|hónapos|hetes|napos|órás|perces)/;
 const ASKING = /^kér(?:em|jük|lek)$/;
@@ -23,11 +23,7 @@ export function surroundingsOf({ tokens, words, read }, at) {
   const isArticle = (place) =>
     ARTICLES.has(words[place]) ||
     (words[place] === 'az' && articleFor(tokens[place + 1] ?? '.') === 'az');
-  const clause = [-1, 1].flatMap((step) => {
-    const places = [];
-    for (let to = at + step; !endsClause(to) && places.length < REACH; to += step) places.push(to);
-    return places;
-  });
+  const clause = [-1, 1].flatMap((step) => placesBeside(at, step, endsClause));
   // What is a verb only in doubt, as vár or nyomtatott is, tells nothing of the others.
   const isSureVerb = (place) =>
     !isArticle(place - 1) &&

@@ -13,7 +13,7 @@ import { readingMatches, verbMatch } from './matches.js';
 const SHORTEST = 3;
 const MOST_NOMINALS = 2;
 
-const guessMatches = (typed, readings) =>
+const rankedAlone = (typed, readings) =>
   readings.flatMap((reading) => rankedReadings(typed, { readings: [reading] }));
 
 /** The word as the name of a place that is not listed. */
@@ -22,7 +22,7 @@ function placeGuesses(name) {
   if (!place || place.isListed) return [];
   const [reading] = readAs(place.name, placeNominal(place));
   const matches = reading
-    ? readingMatches(guessMatches(name, [{ ...reading, place }]), 'guess')
+    ? readingMatches(rankedAlone(name, [{ ...reading, place }]), 'guess')
     : [];
   return matches.map((match) => ({ ...match, id: `place:${place.name}`, entry: undefined }));
 }
@@ -33,7 +33,7 @@ const isCapitalised = (word) => word === capitalise(word);
 export function guessesFor({ words, text }, wantsVerbs) {
   const typed = words.join(' ');
   if (text.length < SHORTEST) return [];
-  const verbs = readingMatches(guessMatches(text, guessedReadings(text)), 'guess');
+  const verbs = readingMatches(rankedAlone(text, guessedReadings(text)), 'guess');
   const guessed = rankedReadings(typed, { readings: readingsByRule(typed) });
   const nominals = readingMatches(guessed, 'guess').slice(0, MOST_NOMINALS);
   const others = isCapitalised(typed)

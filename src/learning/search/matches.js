@@ -50,6 +50,9 @@ export const verbOf = ({ id, partOfSpeech, readings }) =>
 export const placeOf = ({ readings: [first] }) =>
   first?.partOfSpeech === 'name' ? first.place : undefined;
 
+/** Whether a reading is of a word of the dictionary, or of a place. */
+export const isKnown = ({ entry, place }) => Boolean(entry || place);
+
 export const isExact = ({ readings }) => readings.some((reading) => reading.isExact);
 
 export function isByRule(match) {

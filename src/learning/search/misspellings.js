@@ -5,6 +5,7 @@ import { withoutAccents } from '../../grammar/text.js';
 import { isHeadword } from '../readings/headwords.js';
 import { englishMatches, mayBeEnglish, meaningsText } from './english.js';
 import { readingsOf } from './hungarian.js';
+import { isKnown } from './matches.js';
 
 const LETTERS = [...'abcdefghijklmnoprstuvwxyz'];
 const [SHORTEST, LONGEST] = [4, 24];
@@ -85,7 +86,7 @@ function bySlip(word) {
 
 function hungarianSpellings(word) {
   return [...byEar(word), ...bySlip(word)].flatMap(({ text, note, cost }) => {
-    const reading = text !== word && readingsOf(text).find(({ entry, place }) => entry || place);
+    const reading = text !== word && readingsOf(text).find(isKnown);
     return reading
       ? [{ text: reading.text, note, cost: cost + reading.cost - (reading.isExact ? 0 : 2) }]
       : [];

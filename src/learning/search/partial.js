@@ -4,7 +4,7 @@ import { allPlaces } from '../../grammar/places/index.js';
 import { knownVerb, verbIds } from '../../grammar/verbs/index.js';
 import { mayBeEnglish, meaningsWith } from './english.js';
 import { asHeadword, headwordsWith, indexOfNames, placeMatches, readingsOf } from './hungarian.js';
-import { entryMatch, readingMatches, verbMatch } from './matches.js';
+import { entryMatch, isKnown, readingMatches, verbMatch } from './matches.js';
 
 const SHORTEST = 3;
 const FEW = 4;
@@ -47,7 +47,7 @@ function wordsUnderWay(text) {
     end >= Math.max(SHORTEST, text.length - UNFINISHED_ENDING);
     end -= 1
   ) {
-    const known = readingsOf(text.slice(0, end)).filter(({ entry, place }) => entry || place);
+    const known = readingsOf(text.slice(0, end)).filter(isKnown);
     if (known.length > 0)
       return readingMatches(known.slice(0, 2), 'partial').map((match) => ({
         ...match,

@@ -4,7 +4,7 @@ import { AUXILIARIES } from '../../content/verbs/phraseWords.js';
 import { normalise } from '../../grammar/text.js';
 import { englishMatches, mayBeEnglish } from './english.js';
 import { isLeadIn } from './englishForms.js';
-import { entryMatch, formMatches, numberMatch } from './matches.js';
+import { entryMatch, formMatches, isKnown, numberMatch } from './matches.js';
 import { readSentence } from './sentences.js';
 
 const SMALL_WORDS = ['article', 'particle', 'conjunction'];
@@ -61,7 +61,7 @@ function englishWordMatches(words) {
 function looksEnglish({ text, words }, read) {
   if (!mayBeEnglish(text.replace(/\d/g, ''))) return false;
   const isEnglish = (word) => isLeadIn(word) || englishMatches(word).length > 0;
-  const isHungarian = (word) => read(word).some(({ entry, place }) => entry || place);
+  const isHungarian = (word) => read(word).some(isKnown);
   return words.map(normalise).filter(isEnglish).length > words.filter(isHungarian).length;
 }
 

@@ -5,6 +5,7 @@ import { readAs } from '../../grammar/analyser/readAs.js';
 import { nounNote, PLACE_GRID } from '../../grammar/nouns/index.js';
 import { sayNumber } from '../../grammar/numbers/index.js';
 import { DIRECTIONS, placeForms, placeNominal } from '../../grammar/places/index.js';
+import { HARMONIES } from '../../grammar/sounds.js';
 import { normalise } from '../../grammar/text.js';
 import { explain } from '../../grammar/verbs/index.js';
 import { intendedVerbReadings } from '../../grammar/verbs/misbuilt.js';
@@ -61,8 +62,9 @@ function misbuiltWords(word) {
 /** Which of where, to and from the word's ending asks of the place, in whatever set or harmony. */
 function directionOf(word, place) {
   const nominal = placeNominal(place);
-  const cases = ['back', 'front', 'rounded']
-    .flatMap((harmony) => [true, false].map((hyphen) => ({ ...nominal, harmony, hyphen })))
+  const cases = HARMONIES.flatMap((harmony) =>
+    [true, false].map((hyphen) => ({ ...nominal, harmony, hyphen })),
+  )
     .flatMap((other) => readAs(word, other, { blind: true }))
     .map(({ cell }) => !cell.owner && !cell.possessee && cell.number === 'sg' && cell.case);
   return DIRECTIONS.find(
