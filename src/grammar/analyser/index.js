@@ -8,7 +8,6 @@ import { verbReadings } from '../verbs/readings.js';
 import { readCompounds } from './compounds.js';
 import { searchFor } from './confirm.js';
 import { readHyphenated } from './hyphens.js';
-import { both } from './propose.js';
 import { readSuperlatives } from './readAs.js';
 import { readWord } from './words.js';
 
@@ -20,14 +19,14 @@ const MOST_HYPHENS = 4;
 const OTHER_HYPHENS = /[‐‑]/g;
 
 /** gyerekkor is childhood, not "at child time". */
-const hasRareEnding = (cell) => cell?.case === 'temporal' || cell?.family;
+const hasRareEnding = ({ cell, number }) => (cell?.case === 'temporal' && !number) || cell?.family;
 
 /** Whether a reading leaves no need to look for a compound. A name or a dated form may be chance. */
-const isSolid = ({ partOfSpeech, label, source, verb, cell }) =>
-  partOfSpeech !== 'name' &&
-  label !== TOLERATED &&
-  !(verb && source === 'derived') &&
-  !hasRareEnding(cell);
+const isSolid = (reading) =>
+  reading.partOfSpeech !== 'name' &&
+  reading.label !== TOLERATED &&
+  !(reading.verb && reading.source === 'derived') &&
+  !hasRareEnding(reading);
 
 function isSettled({ blind, word }, readings) {
   for (let at = 0; at < readings.length; at += 1) {
@@ -44,14 +43,14 @@ function readNominals(search, others = NONE) {
 
 function readingsOf(typed, word, options) {
   const search = searchFor(word, options);
-  const verbs = verbReadings(word, options);
-  const others = both(both(verbs, numberReadings(typed, options)), placeReadings(word, options));
+  const others = verbReadings(word, options);
+  others.push(...numberReadings(typed, options), ...placeReadings(word, options));
   readSuperlatives(search, readNominals);
   readNominals(search, others);
   if (search.found.length + others.length === 0 && word.split('-').length <= MOST_HYPHENS + 1) {
     readHyphenated(search, typed, (side) => analyse(side, options));
   }
-  return others.length > 0 ? both(others, search.found) : search.found;
+  return others.length > 0 ? [...others, ...search.found] : search.found;
 }
 
 /**

@@ -10,7 +10,7 @@ import { cellsAfter } from './propose.js';
 const ONE_WORD = /^\p{L}[\p{L}'’.-]*$/u;
 const SHORTEST_GUESS = 3;
 
-const isDictionaryForm = ({ nominal, cell, text, lemma }) =>
+export const isDictionaryForm = ({ nominal, cell, text, lemma }) =>
   nominal && text === lemma && cell?.case === 'nominative' && !cell.owner && !cell.degree;
 
 /** The readings of a lemma as itself, with fewest members first. */

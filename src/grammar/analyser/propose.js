@@ -127,8 +127,7 @@ export function cellsAt(tables, text, at) {
   return cells;
 }
 
-/** Two lists as one. The second is mostly empty, and then nothing is copied. */
-export const both = (a, b) => (b.length === 0 ? a : a.concat(b));
+const both = (a, b) => (b.length === 0 ? a : a.concat(b));
 
 const pastHyphen = (text, at) => (at < text.length && text[at] === '-' ? at + 1 : at);
 

@@ -7,6 +7,7 @@ import { isDeclined, isListed, shelfAt, wordsAt } from '../nouns/lexicon.js';
 import { nominalFrom } from '../nouns/nominal.js';
 import { SHELF_LETTERS } from '../nouns/shelves.js';
 import { wordsFromVerbs } from '../verbs/readings.js';
+import { rootVerb } from '../verbs/verb.js';
 import { partsOfForm, readingOf, spells } from './confirm.js';
 import { cellsAfter, derivationsAfter } from './propose.js';
 import { readAfterStem, readFrom, readTable } from './readAs.js';
@@ -109,7 +110,7 @@ function readListed(search, text) {
 
 /** A prefix and its verb mean one thing, so they are one member: elfogad + ás. */
 function withWholeVerb(parts, verb) {
-  const root = verb.derivation?.root ?? verb;
+  const root = rootVerb(verb);
   if (!root.prefix || root.byRule) return parts;
   const [prefix, stem, ...suffixes] = parts;
   return [{ text: prefix.text + stem.text, role: 'stem', lemma: root.id }, ...suffixes];

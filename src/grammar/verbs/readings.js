@@ -5,6 +5,7 @@ import { newReading } from '../reading.js';
 import { harmonyOf } from '../sounds.js';
 import { formsBehind, wordsBeginning } from './formsBehind.js';
 import { coreParts, prefixPart } from './partMeanings.js';
+import { rootVerb } from './verb.js';
 
 function partsOf({ verb, cell, form }) {
   const parts = coreParts(form, verb, cell);
@@ -14,15 +15,7 @@ function partsOf({ verb, cell, form }) {
 /** The lemma is the verb under any suffix that the lexicon does not list: olvas for olvashatok. */
 export function readingOf({ verb, cell, form }, text, parts) {
   const source = verb.byRule ? 'derived' : 'listed';
-  const reading = newReading(
-    (verb.derivation?.root ?? verb).id,
-    'verb',
-    source,
-    cell,
-    form,
-    text,
-    parts,
-  );
+  const reading = newReading(rootVerb(verb).id, 'verb', source, cell, form, text, parts);
   reading.label = form.label?.replace(/(?:, )?one word$/, '') || null;
   reading.verb = verb;
   return reading;

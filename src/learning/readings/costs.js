@@ -27,6 +27,7 @@ const CASES = {
   accusative: 1.2,
   adverb: 1.5,
   recurring: 1.5,
+  adessive: 3.5,
   terminative: 3.5,
   causal: 3.5,
   translative: 4.5,
@@ -38,6 +39,8 @@ const CASES = {
   sociative: 7,
 };
 const OTHER_CASE = 2;
+// Few nouns take -kor, but every hour does: hétkor.
+const HOUR = 1;
 const OWNERS = { '3sg': 1.2, '1sg': 2.6, '1pl': 3, '3pl': 3, '2sg': 3.4, '2pl': 5.5 };
 const PLURAL = 1.3;
 const DEGREE = 2;
@@ -123,7 +126,8 @@ function wordCost(reading, entry) {
   );
 }
 
-function nominalCost({ partOfSpeech, cell, lemma }) {
+function nominalCost({ partOfSpeech, cell, lemma, number }) {
+  if (number && cell.case === 'temporal') return HOUR;
   const isNoun = partOfSpeech === 'noun';
   const isInCase = cell.case !== 'nominative' && cell.case !== 'adverb';
   return (

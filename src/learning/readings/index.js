@@ -42,12 +42,15 @@ function withoutNamesakes(readings) {
   return readings.filter((reading) => reading.place || !isPlace(reading));
 }
 
-/** The word that a verb's participle or suffix makes: vezető of vezet, lehet of van. */
-function wordMadeBy({ verb, cell, text }) {
+/** The word that a form has become: vezető of vezet, lehet of van, egyre of egy. */
+function wordMadeBy({ verb, number, cell, text }) {
+  if (number) return text;
   if (!verb) return null;
   if (!cell.person && cell.tense !== 'infinitive') return text;
   return verb.derivation ? verb.id : null;
 }
+
+const isAdverb = ({ entry }) => entry?.partOfSpeech === 'adverb';
 
 /** Where that word is a lemma in its own right, it leads, as a treebank would have it. */
 function preferOwnLemmas(rows) {
@@ -55,7 +58,8 @@ function preferOwnLemmas(rows) {
     const made = wordMadeBy(reading);
     if (!made || made === reading.lemma) continue;
     for (const own of rows) {
-      if (own.reading.lemma === made) own.cost = Math.min(own.cost, cost - 0.1);
+      const isIt = own.reading.lemma === made && (reading.verb || isAdverb(own));
+      if (isIt) own.cost = Math.min(own.cost, cost - 0.1);
     }
   }
 }

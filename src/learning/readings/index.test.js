@@ -20,6 +20,8 @@ test.each([
   ['a noun beats a made-up causative', 'áramlatok', 'áramlat'],
   ['a degree belongs to its adjective', 'magasabb', 'magas'],
   ['a family word has its own stem', 'nagybátyám', 'nagybácsi'],
+  ['an adverb beats a case of a number', 'egyre', 'egyre'],
+  ['a conjunction beats a rare case', 'minél', 'minél'],
   ['a word of quantity takes an object', 'eleget', 'elég'],
 ])('%s: %s is %s', (_, word, lemma) => {
   expect(first(word).lemma).toBe(lemma);
@@ -33,6 +35,10 @@ test.each([
   ['szélét', 'szélét'],
 ])('blind to accents, %s is first taken for %s', (typed, text) => {
   expect(first(typed, { blind: true })).toMatchObject({ text, isExact: text === typed });
+});
+
+test('a number in -kor is an hour', () => {
+  expect(first('hétkor').partOfSpeech).toBe('numeral');
 });
 
 test('a homonym is known by how it declines', () => {

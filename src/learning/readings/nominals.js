@@ -1,12 +1,14 @@
-import { looksLikeLemma, nominalByRule, compoundBehind } from '../../grammar/analyser/lemmas.js';
+import {
+  compoundBehind,
+  isDictionaryForm,
+  looksLikeLemma,
+  nominalByRule,
+} from '../../grammar/analyser/lemmas.js';
 import { listedNominals } from '../../grammar/nouns/index.js';
 import { rankedRows } from './index.js';
 
 const OPEN_CLASSES = ['noun', 'adjective', 'numeral'];
 const NEVER_DECLINED = ['postposition', 'conjunction', 'article', 'particle', 'prefix'];
-
-const isOwnLemma = ({ reading: { nominal, cell, text, lemma } }) =>
-  nominal && text === lemma && cell?.case === 'nominative' && !cell.owner;
 
 /** Ház is the common noun, Sütő the surname, and sütő no name while it can be anything else. */
 function lemmaMeant(text, rows) {
@@ -37,7 +39,7 @@ function withTwins(nominals) {
 export function nominalsToDecline(text) {
   if (text.includes('#')) return listedNominals(text);
   const rows = rankedRows(text);
-  const own = rows.filter(isOwnLemma);
+  const own = rows.filter(({ reading }) => isDictionaryForm(reading));
   if (own.length > 0) {
     const lemma = lemmaMeant(text, own);
     return withTwins(
