@@ -30,7 +30,7 @@ test('a pasted letter is tapped through, makes a card, and is there after a relo
   await expect(page.getByRole('button', { name: /^Delete: Tisztelt/ })).toBeVisible();
   await inspect(page, 'reader');
   await page.getByRole('button', { name: /^My family/ }).click();
-  await press(page, 'Show English');
+  await press(page, 'Show the English');
   await inspect(page, 'reader-english');
   await page.goto('/#/rule/harmony');
   await page.getByRole('listitem').getByRole('link').last().click();

@@ -3,9 +3,9 @@ import { INTERVIEW_TOPICS } from '../../src/content/interview/index.js';
 import { localDate } from '../../src/learning/calendar.js';
 import { interviewTopic } from '../../src/learning/interview/bank.js';
 import { allQuestions } from '../../src/learning/interview/questions.js';
+import { storyCv } from '../../src/learning/story/cv.js';
 import { readStoryFile } from '../../src/learning/story/file.js';
 import { handoutText, tutorAnswers } from '../../src/learning/story/handout.js';
-import { storyCv } from '../../src/learning/story/index.js';
 import { InputError } from './InputError.js';
 
 const LARGEST_FILE = 200_000;

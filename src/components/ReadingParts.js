@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { partPageId } from '../learning/partPages.js';
 import { RADIUS, themedStyles } from '../theme.js';
 import AppText from './AppText.js';
@@ -7,9 +7,12 @@ import Hungarian from './Hungarian.js';
 import Row from './Row.js';
 import Tap from './Tap.js';
 
+const WIDEST_MEANING = 110;
+
 /** A part that has a page to open is underlined. */
 function Part({ part: { text, role, meaning }, onOpen }) {
   const styles = useStyles();
+  const maxWidth = WIDEST_MEANING * useWindowDimensions().fontScale;
   const words = (
     <>
       <Hungarian
@@ -21,7 +24,7 @@ function Part({ part: { text, role, meaning }, onOpen }) {
         {text}
       </Hungarian>
       {Boolean(meaning) && `${meaning}-` !== text && (
-        <AppText centred style={styles.meaning}>
+        <AppText centred style={[styles.meaning, { maxWidth }]}>
           {meaning}
         </AppText>
       )}
@@ -81,5 +84,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.tile,
   },
   link: { textDecorationLine: 'underline' },
-  meaning: { alignSelf: 'center', maxWidth: 110, fontSize: 13 },
+  meaning: { alignSelf: 'center', fontSize: 13 },
 }));

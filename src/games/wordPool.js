@@ -4,6 +4,7 @@ import { entriesSpelt } from '../learning/dictionary/entries.js';
 import { isVulgar, verbGloss } from '../learning/dictionary/glosses.js';
 import { drillNouns } from '../learning/questions/drillNouns.js';
 import { shareMeaning } from '../learning/meanings.js';
+import { asClue } from './clues.js';
 
 // Further down the list, verbs are too rare to be recalled from their meaning.
 const VERB_COUNT = 600;
@@ -12,7 +13,7 @@ const SINGLE_WORD = /^[a-záéíóöőúüű]+$/;
 /** One entry per spelling, so that vár is both "to wait" and "castle". */
 export function mergeHomographs(words) {
   const bySpelling = new Map();
-  for (const { hu, en } of words) {
+  for (const { hu, en } of words.map(asClue)) {
     const known = bySpelling.get(hu);
     if (!known) bySpelling.set(hu, { hu, en });
     else if (!shareMeaning(known.en, en)) known.en += `; ${en}`;

@@ -10,6 +10,7 @@ function difference({ id, meaning, parts }, shown) {
     ({ role, meaning: own }) => own && role !== 'stem' && role !== 'prefix',
   );
   const isOtherForm = id === shown.id && endings.length > 0;
+  if (meaning === 'a name') return '';
   return isOtherForm ? endings.map((part) => part.meaning).join(' + ') : meaning.split('; ')[0];
 }
 

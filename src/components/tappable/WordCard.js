@@ -4,13 +4,13 @@ import { moveKeyboardTo, startReadingAt } from '../../device/focus';
 import { announce } from '../../device/screenReader';
 import { spellOut } from '../../grammar/numbers/index.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
-import { GAP, themedStyles } from '../../theme.js';
+import { GAP, TARGET, themedStyles } from '../../theme.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import Hungarian from '../Hungarian.js';
 import IconButton from '../IconButton.js';
 import { placeKeyboard } from '../keyboard';
-import { NO_FOCUS_RING, useIsSideways } from '../layout.js';
+import { fittedFontSize, NO_FOCUS_RING, useColumnWidth, useIsSideways } from '../layout.js';
 import ListenButton from '../ListenButton.js';
 import ReadingParts from '../ReadingParts.js';
 import Row from '../Row.js';
@@ -20,6 +20,8 @@ import WordActions from './WordActions.js';
 
 // The rest of the window is left to the text, which on a phone held sideways is beside the card.
 const SHARE_OF_WINDOW = { upright: 0.58, sideways: 0.78 };
+// Large text would otherwise break the word, and leave no room for its meaning.
+const LEMMA = { size: 22, mostScale: 1.3, beside: 2 * (TARGET + 2 * GAP) };
 const KEYS = { ArrowLeft: 'previous', ArrowRight: 'next', Escape: 'close' };
 
 const meaningOf = ({ meaning, isGuess }) =>
@@ -28,13 +30,15 @@ const meaningOf = ({ meaning, isGuess }) =>
 /** The word of `useTappedWord`: its meaning and parts, its other readings, and what to do with it. */
 export default function WordCard({ tapped, onLeave }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const share = SHARE_OF_WINDOW[useIsSideways() ? 'sideways' : 'upright'];
   const { canSpeak, speak } = useSpeech();
   const heading = useRef(null);
   const { sentence, place, lookUp } = tapped;
   const { lemma, partOfSpeech, parts, words, reading } = lookUp;
   const isBundled = !sentence.isOwn;
+  const scale = Math.min(fontScale, LEMMA.mostScale);
+  const fontSize = fittedFontSize(lemma, useColumnWidth() - LEMMA.beside, LEMMA.size, scale);
   const summary = `${lemma}: ${meaningOf(lookUp)}`;
 
   // A step leaves the focus on its button, to be pressed again.
@@ -71,7 +75,8 @@ export default function WordCard({ tapped, onLeave }) {
           aria-level={2}
           tabIndex={-1}
           variant="heading"
-          style={styles.lemma}
+          maxFontSizeMultiplier={LEMMA.mostScale}
+          style={[styles.lemma, { fontSize }]}
         >
           <Hungarian>{lemma}</Hungarian> <Text style={styles.kind}>{partOfSpeech}</Text>
         </AppText>
@@ -124,7 +129,7 @@ export default function WordCard({ tapped, onLeave }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: 6, paddingTop: 6, paddingBottom: 0 },
-  lemma: { ...NO_FOCUS_RING, flex: 1, fontSize: 22 },
+  lemma: { ...NO_FOCUS_RING, flex: 1 },
   kind: { fontSize: 14, fontWeight: 'normal', fontStyle: 'italic', color: colors.mutedText },
   body: { gap: GAP - 2 },
   steps: { justifyContent: 'space-between' },

@@ -4,6 +4,7 @@ import { acceptableForms, formsOf } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { nounGloss } from '../../learning/questions/drillNouns.js';
 import { shuffle } from '../../learning/random.js';
+import { briefly } from '../clues.js';
 import { dueFirst } from '../dueFirst.js';
 
 export const DECK_SIZE = 30;
@@ -21,7 +22,9 @@ function verbCard(verb) {
     allEndIn(acceptableForms(verb, present('1sg')), new RegExp(`${vowel}[km]$`)) &&
     allEndIn(acceptableForms(verb, present('2pl')), new RegExp(`t${vowel}k$`));
   const [proof] = formsOf(verb, present('2pl'));
-  return isCertain ? { hu: verb.id, en: verbGloss(verb), harmony: verb.harmony, proof } : null;
+  return isCertain
+    ? { hu: verb.id, en: briefly(verbGloss(verb)), harmony: verb.harmony, proof }
+    : null;
 }
 
 function nounCard(noun) {
@@ -32,7 +35,7 @@ function nounCard(noun) {
     noun.tolerated.length === 0 &&
     !noun.tags.includes('owned');
   return isCertain
-    ? { hu: noun.lemma, en: nounGloss(noun), harmony: noun.harmony, proof: forms[0] }
+    ? { hu: noun.lemma, en: briefly(nounGloss(noun)), harmony: noun.harmony, proof: forms[0] }
     : null;
 }
 

@@ -7,11 +7,12 @@ import Row from '../../components/Row.js';
 import { describeCell, PRONOUNS, TENSE_NAMES } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../../learning/dictionary/glosses.js';
 import { GAP } from '../../theme.js';
+import { briefly } from '../clues.js';
 import { pop } from './effects.js';
 import Motion from './Motion.js';
 
 export const describeOrder = ({ verb, cell }) =>
-  `*${verb.id}*, ${verbGloss(verb)}: ${describeCell(cell)}.`;
+  `*${verb.id}*, ${briefly(verbGloss(verb))}: ${describeCell(cell)}.`;
 
 /** The verb and the form of it that is wanted. */
 export default function VerbOrder({ verb, cell }) {
@@ -22,7 +23,7 @@ export default function VerbOrder({ verb, cell }) {
           {verb.id}
         </Hungarian>
         {'  '}
-        {verbGloss(verb)}
+        {briefly(verbGloss(verb))}
       </AppText>
       <Motion effect={pop} cue={cell}>
         <Row wrap accessible role="img" aria-label={describeCell(cell)} style={styles.cell}>

@@ -5,9 +5,9 @@ import { randomStory, TODAY } from '../../../test/stories.js';
 import { sayNumber, spellOut } from '../../grammar/numbers/index.js';
 import { seededRandom } from '../random.js';
 import { rankedReadings } from '../readings/index.js';
-import { answersTo } from './answers/index.js';
+import { ANSWER_IDS, answersTo } from './answers/index.js';
 import { checkStory } from './check.js';
-import { ANSWER_IDS, storyCv } from './index.js';
+import { storyCv } from './cv.js';
 
 const STORIES = 2000;
 const ONE_PAGE = 2200;

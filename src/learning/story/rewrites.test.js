@@ -1,5 +1,5 @@
 import { TODAY } from '../../../test/stories.js';
-import { storyAnswers } from './index.js';
+import { storyAnswers } from './answers/index.js';
 import { basisOf, withRewrite } from './rewrites.js';
 
 const answerTo = (key, story, today = TODAY) =>

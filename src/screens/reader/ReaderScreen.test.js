@@ -114,6 +114,6 @@ test('a bundled text can be heard and answered before it is seen, and then shows
   await press('Doctor');
   await press('Show the text');
   expect(screen.getByRole('button', { name: 'Cook' })).toHaveTextContent(/Right$/);
-  await press('Show English');
+  await press('Show the English');
   expect(screen.getByText('He is not a doctor but a cook.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
+import AppText from '../../components/AppText.js';
 import Hungarian from '../../components/Hungarian.js';
 import { column } from '../../components/layout.js';
 import Row from '../../components/Row.js';
@@ -62,20 +63,25 @@ export default function TextBody({ text, tapped, heard, showsEnglish, top, foot,
         windowSize={5}
         contentContainerStyle={[column, styles.content]}
         ListHeaderComponent={
-          <Row wrap style={[styles.edge, styles.top, text.title && styles.titled]}>
-            {text.title && (
-              <Hungarian
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                color="heading"
-                style={styles.title}
-              >
-                {text.title}
-              </Hungarian>
-            )}
-            {top}
-          </Row>
+          <>
+            <AppText variant="small" style={styles.hint}>
+              Tap any word. Underlined ones have cards.
+            </AppText>
+            <Row wrap style={[styles.edge, styles.top, text.title && styles.titled]}>
+              {text.title && (
+                <Hungarian
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  color="heading"
+                  style={styles.title}
+                >
+                  {text.title}
+                </Hungarian>
+              )}
+              {top}
+            </Row>
+          </>
         }
         ListFooterComponent={
           <View style={styles.foot}>
@@ -91,6 +97,7 @@ export default function TextBody({ text, tapped, heard, showsEnglish, top, foot,
 const useStyles = themedStyles((colors) => ({
   frame: { flex: 1 },
   content: { gap: 0 },
+  hint: { marginBottom: GAP / 2 },
   edge: { minHeight: GAP, paddingHorizontal: GAP + 2, backgroundColor: colors.card },
   top: {
     justifyContent: 'space-between',

@@ -75,14 +75,13 @@ export default function TextScreen({ navigation, route, text }) {
   const top = text.questions && (
     <View style={styles.english}>
       <TextLink
-        label={showsEnglish ? 'Hide English' : 'Show English'}
+        label={showsEnglish ? 'Hide the English' : 'Show the English'}
         onPress={() => setShowsEnglish(!showsEnglish)}
       />
     </View>
   );
   const foot = (
     <>
-      <AppText variant="small">Tap any word. Underlined words are among your cards.</AppText>
       <VoiceNotice />
       {questions}
     </>

@@ -6,7 +6,7 @@ import Title from '../../components/Title.js';
 const CREDITS = {
   'Who wrote this':
     'The lessons, meanings, sentences and pictures were written by AI models. The Hungarian is checked with a spelling checker and against published tables, but no native speaker has reviewed it. There is no official exam syllabus, and Ragozó claims none.',
-  'Verb classes':
+  'Words and their classes':
     'Derived from Magyar Ispell, the Hungarian Hunspell dictionary by László Németh and Ferenc Godó, under the Mozilla Public License.',
   'Checking and choosing':
     'Forms were measured against English Wiktionary, by its contributors, through UniMorph and SIGMORPHON (CC BY-SA 3.0). Words were chosen with FrequencyWords by Hermit Dave, from OpenSubtitles (CC BY-SA 4.0). Neither is included in the app.',

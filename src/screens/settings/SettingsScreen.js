@@ -93,7 +93,7 @@ export default function SettingsScreen({ navigation }) {
       <ConfirmDialog
         visible={isAskingToReset}
         title="Reset history?"
-        message={`This clears your answers, today’s included, so they leave the daily goal. It also clears the priority of missed questions and your drill scores${isSyncing ? ', on all your devices' : ''}. It keeps your words, cards, lessons, streak and tokens.`}
+        message={`This clears your answers, today’s included, so they leave the daily goal. It also clears the priority of missed questions and your drill scores${isSyncing ? ', on all your devices' : ''}. It keeps your words, cards, lessons, streak and tokens, and your story and interview marks.`}
         confirmLabel="Reset"
         onConfirm={reset}
         onCancel={() => setIsAskingToReset(false)}

@@ -50,7 +50,7 @@ export default function TokenBanner() {
 
 const styles = StyleSheet.create({
   banner: { gap: 6, paddingHorizontal: 10 },
-  figures: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 2 },
+  figures: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
   tokens: { flexShrink: 1, gap: 5 },
   count: { flexShrink: 1 },
   streak: { flexShrink: 1, alignItems: 'flex-end', gap: 2 },

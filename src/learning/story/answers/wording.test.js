@@ -1,6 +1,7 @@
 import { TODAY, writtenStory } from '../../../../test/stories.js';
 import { spellOut } from '../../../grammar/numbers/index.js';
-import { storyAnswers, storyCv } from '../index.js';
+import { storyCv } from '../cv.js';
+import { storyAnswers } from './index.js';
 
 const said = (story, key) => storyAnswers(story, TODAY).find((each) => each.key === key).full.hu;
 
