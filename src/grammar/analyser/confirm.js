@@ -83,7 +83,8 @@ const isSameWord = (a, b) =>
 function isFound({ found }, nominal, cell, text) {
   for (let at = 0; at < found.length; at += 1) {
     const other = found[at];
-    const isIt = isSameWord(other.nominal, nominal) && other.text === text;
+    // Around a hyphen, verbs are among what is found.
+    const isIt = other.text === text && other.nominal && isSameWord(other.nominal, nominal);
     if (isIt && isSameCell(other.cell, cell)) return true;
   }
   return false;

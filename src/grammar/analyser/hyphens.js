@@ -16,6 +16,14 @@ const followedBy = (part) => (reading) => ({
   parts: [...reading.parts, part],
 });
 
+const joined = (first, head) => ({
+  ...head,
+  lemma: `${first.lemma}-${head.lemma}`,
+  text: `${first.text}-${head.text}`,
+  parts: [...first.parts, HYPHEN, ...head.parts],
+  source: 'compound',
+});
+
 function readAround(search, typed, at, read) {
   const firsts = read(typed.slice(0, at));
   const particle = PARTICLES[search.word.slice(at)];
@@ -23,17 +31,15 @@ function readAround(search, typed, at, read) {
   // EU-ben is a misbuilt ending, and no compound.
   if (firsts.length === 0 || cellsAt(search.tables, search.spelt, at + 1).length > 0) return;
   const first = firsts.find(({ text }) => typed.startsWith(text)) ?? firsts[0];
-  const lead = `${first.text}-`;
   for (const head of read(typed.slice(at + 1))) {
     if (head.nominal && head.cell?.case && !head.nominal.facts.table) {
       const members = [...first.parts, HYPHEN, ...membersOf(head.nominal)];
-      confirm(search, withLead(lead, head.nominal, 'compound', members), head.cell);
-    } else if (!head.verb || first.verb) {
-      // Twin words inflect twice: sír-rí, sírt-rítt.
-      const parts = [...first.parts, HYPHEN, ...head.parts];
-      const lemma = `${first.lemma}-${head.lemma}`;
-      search.found.push({ ...head, lemma, text: lead + head.text, parts, source: 'compound' });
+      confirm(search, withLead(`${first.text}-`, head.nominal, 'compound', members), head.cell);
+      continue;
     }
+    // Twin verbs inflect twice, and alike: jön-megy, jött-ment.
+    const twin = head.verb ? firsts.find(({ cell }) => cell === head.cell) : first;
+    if (twin) search.found.push(joined(twin, head));
   }
 }
 

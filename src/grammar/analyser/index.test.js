@@ -89,6 +89,7 @@ describe.each(
       'EU-tagság EU+-+tagság+ot',
       'tud tud+ja+-e',
       'adó adó+-',
+      'eszik-iszik ev+ett+-+iv+ott',
       '1998-99 1998+-+99-+ben',
     ],
   }),
@@ -170,9 +171,8 @@ test('every form is read back to its lemma and cell, also without its accents', 
 });
 
 test('no text throws, and the parts of any reading join up to it, each with a meaning or a lemma', () => {
-  const pieces = 'ház kert leg el ír ás ó tt i s ság bb ban ek é ja at - 1 ő EU . kor eb'.split(
-    ' ',
-  );
+  const pieces =
+    'ház kert leg el ír ás ó tt i s ság bb ban ek é ja at - 1 ő EU . kor eb ment vett-'.split(' ');
   const words = fc.array(fc.constantFrom(...pieces), { maxLength: 6 }).map((each) => each.join(''));
   fc.assert(
     fc.property(fc.oneof(words, fc.string({ unit: 'binary' })), fc.boolean(), (word, blind) => {

@@ -64,6 +64,12 @@ test('a word with no entry has its members’ meanings, listed or not', () => {
   expect(membersOfReading(first('pihenőház')).map(({ text }) => text)).toEqual(['pihenő', 'ház']);
 });
 
+test('twin verbs agree with each other, and have both meanings', () => {
+  const verbs = rankedReadings('jött-ment').filter(({ verb }) => verb);
+  expect(new Set(verbs.map(({ lemma }) => lemma))).toEqual(new Set(['jön-megy']));
+  expect(verbs[0].meaning).toBe('to come + to go');
+});
+
 test('a noun that the lexicon has only as a participle is not chopped into a compound', () => {
   const [wizard] = nominalsToDecline('varázsló');
   expect(decline(wizard, nounCell({ case: 'accusative' })).map(textOf)).toEqual(['varázslót']);

@@ -52,6 +52,8 @@ export function membersOfReading({ nominal, parts, source }) {
   return MAY_HAVE_MEMBERS.includes(nominal.partOfSpeech) ? knownMembers(nominal.lemma) : null;
 }
 
+const isOneVerb = ({ verb, source }) => verb && source !== 'compound';
+
 export function meaningOf(reading, entry) {
   // The dictionary has the commonest forms of pronouns: nekem is "to me", which "I" is not.
   const ofForm =
@@ -60,7 +62,7 @@ export function meaningOf(reading, entry) {
     entryFor(reading.text, 'pronoun');
   if (ofForm) return glossOfEntry(ofForm);
   if (entry && !reading.verb?.derivation) return glossOfEntry(entry);
-  const own = reading.meaning ?? (reading.verb && verbGloss(reading.verb));
+  const own = reading.meaning ?? (isOneVerb(reading) && verbGloss(reading.verb));
   if (own) return own;
   const twin = entry ?? looseEntryOf(reading);
   if (twin) return glossOfEntry(twin);
