@@ -34,6 +34,8 @@ const UNCHANGING = {
 };
 // Hunspell gives many such words front endings by mistake: külországi, Trócsányi.
 const BACK_BEFORE_I = /[aáoóuú][^aáeéiíoóöőuúüű]*i$/;
+// And some loans: ellipszoid, klorózis, karitatív, Martinovics.
+const BACK_LOAN = /(?:oid|ózis|ális|áris|atív|ofil|ovis|[aáoóuú][dv]ics)$/;
 const PLACE_IN_I = /(?:bb|nt|tt|ül|ul|ny)i$/;
 const NO_STEM_FORMS = { plural: [], accusative: [], superessive: [], my: [] };
 // Filed as adjectives by mistake: jojózik, vonakodva.
@@ -113,14 +115,18 @@ const withoutNounLinks = (lemma, attested) => ({
   ...(lowersAsNoun({ lemma }) && { my: [] }),
 });
 
+function isFrontByMistake(lemma, partOfSpeech, { allative }) {
+  const isFront = (form) => form.endsWith('hez');
+  if (BACK_LOAN.test(lemma)) return allative.length > 0 && allative.every(isFront);
+  return BACK_BEFORE_I.test(lemma) && /name|adjective/.test(partOfSpeech) && allative.some(isFront);
+}
+
 function declinedFacts({ lemma, partOfSpeech }, found, { spellings, heads }) {
   const attested = partOfSpeech === 'adjective' ? withoutNounLinks(lemma, found) : found;
   if (/pronoun|numeral|abbreviation/.test(partOfSpeech) && attested.inessive.length === 0) {
     return { partOfSpeech, onlyCases: ['nominative'] };
   }
-  const isFrontByMistake =
-    BACK_BEFORE_I.test(lemma) && attested.allative.some((form) => form.endsWith('hez'));
-  if (isFrontByMistake && /name|adjective/.test(partOfSpeech)) return { partOfSpeech };
+  if (isFrontByMistake(lemma, partOfSpeech, attested)) return { partOfSpeech };
   if (partOfSpeech === 'adjective' && spellings.has(`${lemma}nyelv-`)) {
     return fitPeople(lemma, attested);
   }

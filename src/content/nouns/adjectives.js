@@ -70,11 +70,11 @@ export const ADJECTIVES = {
   sűrű: { adverb: '~n|~en' },
   fő: { adverb: '~leg' },
   valószínű: { adverb: '~leg|~en' },
-  ...each('ausztrál bajor brazil brit ezüst iszlám ortodox szovjet', UNGRADED),
+  ...each('ausztrál bajor brazil brit ezüst hindu iszlám ortodox szovjet', UNGRADED),
   ...each('argentin palesztin', { harmony: 'back', ...UNGRADED }),
   rózsaszín: { harmony: 'front', ...UNGRADED },
   ...each(
-    `abház angolszász asszír azték baskír búr csehszlovák drúz hindu hucul kabar katalán kazár
+    `abház angolszász asszír azték baskír búr csehszlovák drúz hucul kabar katalán kazár
     mameluk mandzsu mongol mordvin ómagyar oszét porosz ruszin szárd szász tatár vogul votják`,
     peopleFacts('back'),
   ),

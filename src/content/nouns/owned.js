@@ -1,5 +1,6 @@
 // Whether "his" has a j, where Hunspell allows both or has it wrong. corrections.js takes these in.
 
+import { LOWERING } from './stems.js';
 import { each } from './words.js';
 
 const WITHOUT_J = {
@@ -20,12 +21,12 @@ const WITHOUT_J = {
   ),
   ...each('énekkar zenekar', { his: '~a' }),
   számítógép: { harmony: 'front', his: '~e|?~je' },
-  tál: { lowering: true, his: '~a|?~ja' },
+  tál: { ...LOWERING, his: '~a|?~ja' },
 };
 
 const WITH_J = {
   ...each('boríték tányér', { his: '~ja|?~a' }),
-  ...each('kád sál', { lowering: true, his: '~ja|?~a' }),
+  ...each('kád sál', { ...LOWERING, his: '~ja|?~a' }),
   pék: { his: '~je|?~e' },
 };
 
@@ -47,7 +48,7 @@ const EITHER = {
   ...each('alátét áttét', { harmony: 'front', his: '~je|~e' }),
   ...each('bunker fotel hotel motel panel', { vacillates: true, his: '~je|~e|~ja' }),
   ...each('farmer pajszer', { vacillates: true, his: '~je|~ja|~e' }),
-  zár: { lowering: true, his: '~ja|~a' },
+  zár: { ...LOWERING, his: '~ja|~a' },
 };
 
 // One has the j, and several do without: elődje, elődei.
@@ -56,8 +57,8 @@ const WITH_J_IF_ONE = {
   ...each('korlát szomszéd utód', { his: '~ja|~a', hisMany: '~ai|~jai' }),
   előd: { his: '~je|~e', hisMany: '~ei|~jei' },
   ügyvéd: { hisMany: '~ei|~jei' },
-  ...each('esküdt küldött', { lowering: true, his: '~je|~e', hisMany: '~ei|~jei' }),
-  ...each('alkalmazott halott leszármazott', { lowering: true, hisMany: '~ai|~jai' }),
+  ...each('esküdt küldött', { ...LOWERING, his: '~je|~e', hisMany: '~ei|~jei' }),
+  ...each('alkalmazott halott leszármazott', { ...LOWERING, hisMany: '~ai|~jai' }),
 };
 
 export const OWNED = { ...WITHOUT_J, ...WITH_J, ...EITHER, ...WITH_J_IF_ONE };

@@ -104,7 +104,11 @@ export const DECLINED_PRONOUNS = {
   tiétek: owning('tie+itek|tié+itek'),
   tietek: owning('tie+itek'),
   övék: owning('övé+ik'),
-  ...each('ki mi aki ami bármi semmi senki valaki valami', { harmony: 'front', his: '~je' }),
+  ...each('ki aki bármi semmi senki valaki valami', { harmony: 'front', his: '~je' }),
+  mi: { his: '~je', terminative: 'medd+ig|?~ig' },
+  // People say ameddig, which is a word of its own.
+  ami: { harmony: 'front', his: '~je', terminative: '?~ig' },
+  bárminemű: { lowering: true, plural: '~ek' },
   ...each(
     `ilyen milyen olyan akármilyen amilyen amolyan bármilyen emilyen éppilyen éppolyan másmilyen
     semmilyen ugyanilyen ugyanolyan valamilyen`,

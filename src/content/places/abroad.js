@@ -1,5 +1,7 @@
 // Cities and regions outside the old Kingdom and the Americas. All take the endings of "in".
-const towns = (country, names) => ({ kind: 'town', country, in: names });
+
+import { towns } from './towns.js';
+
 const regions = (country, names) => ({ kind: 'region', country, in: names });
 
 export const ABROAD = [
@@ -44,7 +46,7 @@ export const ABROAD = [
     Cambridge- (kémbridzs); Southampton; Brighton; Reading (reding); Coventry (koventri); York
     Bath (bász); Norwich (norics); Portsmouth (portszmusz); Plymouth (plimusz)
     Bournemouth (bornmusz); Edinburgh- (edinboró); Glasgow- (glázgó); Aberdeen (eberdín); Cardiff
-    Belfast; Northampton; Milton Keynes- (kínz); Swindon; Bolton; Preston; Derby (derbi?); Hull
+    Belfast; Northampton; Milton Keynes (kínz); Swindon; Bolton; Preston; Derby (derbi?); Hull
     Ipswich (ipszvics); Watford; Blackpool; Dover; Canterbury (kenterböri); Swansea- (szí?)
     Dundee- (dandi); Peterborough- (píterboró)`,
   ),

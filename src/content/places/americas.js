@@ -1,4 +1,4 @@
-const towns = (country, names) => ({ kind: 'town', country, in: names });
+import { towns } from './towns.js';
 
 export const AMERICAS = [
   towns(
@@ -52,7 +52,7 @@ export const AMERICAS = [
     `Toronto; Montréal = Montreal; Vancouver; Calgary (kalgari); Edmonton; Ottawa; Winnipeg
     Hamilton; Windsor; Kitchener; Mississauga; Halifax (halifaksz); Regina; Saskatoon
     Welland (velend); Kelowna; Oshawa; Brampton; Burlington; Brantford; Lethbridge- (letbridzs)
-    Niagara Falls (folsz); Guelph (gvelf); Waterloo- (vaterlú); Sudbury (szadberi)
+    Niagara Falls (folsz); Guelph (gvelf); Waterloo (vaterlú); Sudbury (szadberi)
     Thunder Bay (béj); Burnaby (börnebi); Surrey- (szöri?); Laval; Kamloops (kemlupsz); Nanaimo
     Fredericton`,
   ),

@@ -97,6 +97,13 @@ test('a plural is as speakers have it', () => {
   );
 });
 
+test('a loan with a back vowel before its i is back, and a recent one in -er is front', () => {
+  expect(firstForms('ellipszoid klorózis ovis', { case: 'inessive' })).toBe(
+    'ellipszoidban klorózisban ovisban',
+  );
+  expect(nounForms(knownNoun('sajtburger'), nounCell({ number: 'pl' }))).toEqual(['sajtburgerek']);
+});
+
 test('a word that is plural or owned already takes no second ending', () => {
   expect(firstForms('javak mindenszentek eleje őfelsége', { number: 'pl' }).trim()).toBe('');
   expect(firstForms('javak léptek eleje', { case: 'accusative' })).toBe('javakat lépteket elejét');
@@ -152,6 +159,13 @@ test.each([
   ['hányadik', 'hányadikat'],
 ])('%s are objects as %s', (lemmas, expected) => {
   expect(firstForms(lemmas, { case: 'accusative' })).toBe(expected);
+});
+
+test('"as far as what" has a stem of its own', () => {
+  const what = listedNominals('mi').find(
+    ({ id, partOfSpeech }) => id === 'mi' && partOfSpeech === 'pronoun',
+  );
+  expect(nounForms(what, nounCell({ case: 'terminative' }))).toEqual(['meddig']);
 });
 
 test('the plural of a comparative has one form', () => {

@@ -49,6 +49,8 @@ test('every note ends on the very form that it explains', () => {
   expect(faulty).toEqual([]);
 });
 
+const withoutPrefix = (form) => textOf({ ...form, before: [] });
+
 // Each claim that a note can make, with what must then be so.
 const CLAIMS = [
   [
@@ -60,11 +62,11 @@ const CLAIMS = [
   [/: \*\*(.+?)-\*\*/g, (form, stem) => form.stem === stem],
   [
     /of \*([^*]+).\* lengthens to \*\*(.)\*\*/g,
-    (form, start, vowel) => textOf(form).startsWith(start + vowel),
+    (form, start, vowel) => withoutPrefix(form).startsWith(start + vowel),
   ],
   [
     /\*([^*]+)\* (?:stays short|keeps its full stem)/g,
-    (form, word) => textOf(form).startsWith(word),
+    (form, word) => withoutPrefix(form).startsWith(word),
   ],
   [
     /links with \*\*(.)\*\*|linked by \*\*(.)\*\*/g,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { misspelt } from '../../../test/spelling.js';
-import { LARGEST } from './cardinals.js';
-import { cardinal, counted, numberInWords } from './index.js';
+import { cardinal, counted, LARGEST } from './cardinals.js';
+import { numberInWords } from './index.js';
 import { KIND_NAMES } from './numerals.js';
 import { fromRoman, toRoman } from './roman.js';
 

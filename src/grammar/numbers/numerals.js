@@ -63,7 +63,7 @@ const KINDS = {
   },
   label: {
     make: ({ label }) => label,
-    facts: () => ({ ...ADJECTIVE, lowering: false }),
+    facts: () => ({ ...ADJECTIVE, lowering: false, adverb: '' }),
     says: 'numbered, of that year or size',
     english: (number) => `number ${number}; of ${number}`,
   },

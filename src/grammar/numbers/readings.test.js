@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { analyse } from '../analyser/index.js';
 import { CASES } from '../nouns/index.js';
 import { LARGEST } from './cardinals.js';
-import { numberInWords, numberReadings } from './index.js';
+import { numberInWords } from './index.js';
+import { numberReadings } from './readings.js';
 import { englishFor, KIND_NAMES } from './numerals.js';
 
 const summary = ({ lemma, meaning, parts }) =>

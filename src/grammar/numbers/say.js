@@ -1,6 +1,7 @@
 import { nounCell } from '../nouns/index.js';
 import { normalise, tidy } from '../text.js';
 import { beforeNoun } from './cardinals.js';
+import { dateProblem, monthNamed, MONTHS } from './dates.js';
 import { readDigits } from './inDigits.js';
 import { wordsToDigits } from './inWords.js';
 import { spellOut } from './speech.js';
@@ -8,6 +9,7 @@ import { allSpoken, spoken, wayFor } from './ways.js';
 
 const LONGEST = 2000;
 const WITH_ENDING = /\d[.%]?-\p{L}+/u;
+const MONTH_AND_DAY = /^(\d{1,2}|[IVX]{1,4})\. ?(\d{1,2})(\.|-j?[áé]n)$/;
 
 /** A number as a kind of numeral in a case: (1921, { case: 'inessive' }), (3, { kind: 'times' }). */
 export const numberInWords = (number, { kind = 'cardinal', ...cell } = {}) =>
@@ -29,6 +31,14 @@ function digitsFor(text) {
     wordsToDigits(words.replaceAll(' ', ''), { blind: true })
   );
 }
+
+/** Alone, 10.23. and 10.23-án are a date, though 10.23 is a time. */
+const withMonthNamed = (text) =>
+  text.replace(MONTH_AND_DAY, (all, written, day, ending) => {
+    const month = monthNamed(written);
+    const isDate = month && !dateProblem({ month, day: Number(day) });
+    return isDate ? `${MONTHS[month - 1]} ${Number(day)}${ending}` : all;
+  });
 
 function refusal({ problem, mended }) {
   return { problem: mended ? `${problem} Write ${mended}.` : problem, mended: mended ?? null };
@@ -57,7 +67,7 @@ export function sayNumber(input) {
   const text = tidy(input).replace(/^(\d+)(?: ?[-–‑] ?)?(\p{L}{1,3})$/u, (all, number, ending) =>
     readDigits(all)?.uses ? all : `${number}-${ending}`,
   );
-  const digits = /\d|^[IVXLCDM]+(?:\.|$)/.test(text) ? text : digitsFor(text);
+  const digits = /\d|^[IVXLCDM]+(?:\.|$)/.test(text) ? withMonthNamed(text) : digitsFor(text);
   const expression = digits && readDigits(digits);
   if (!expression) return saySentence(digits ?? text);
   if (expression.problem) return refusal(expression);

@@ -9,6 +9,7 @@ import { nounCell } from '../nouns/cells.js';
 import { nounForms } from '../nouns/decline.js';
 import { nominalFrom } from '../nouns/nominal.js';
 import { soundOf } from '../nouns/spoken.js';
+import { lengthen } from '../nouns/stems.js';
 import { harmonyOf } from '../sounds.js';
 
 /** The three questions that a place answers, in the order of the cases in PLACE_GRID. */
@@ -96,7 +97,7 @@ export function placeAdjective({ name, hyphen }) {
   const isPhrase = HUNGARIAN_PHRASE.test(name);
   const endsInCommonNoun = /[ -]\p{Ll}+$/u.test(name);
   const isForeignPhrase = name.includes(' ') && !isPhrase && !endsInCommonNoun;
-  const stem = name.replace(/o$/, 'ó').replace(/ö$/, 'ő');
+  const stem = /[oö]$/.test(name) ? lengthen(name) : name;
   if (isForeignPhrase) return name.endsWith('i') ? name : `${stem}-i`;
   const byRule = name.endsWith('i') ? name : stem + (hyphen ? '-i' : 'i');
   const adjective = own ? withEnd(name, end, own) : byRule;

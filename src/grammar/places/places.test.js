@@ -54,6 +54,12 @@ test.each([
   expect([placePhrase(place, 'where'), placeAdjective(place)]).toEqual(forms);
 });
 
+test('a final o lengthens, but not a double one', () => {
+  const places = ['Oslo', 'Waterloo'].map(placeNamed);
+  expect(places.map((place) => placePhrase(place, 'where'))).toEqual(['Oslóban', 'Waterlooban']);
+  expect(places.map(placeAdjective)).toEqual(['oslói', 'waterlooi']);
+});
+
 test('a few towns keep an old "where" beside the usual one', () => {
   expect(placeForms(knownPlace('Pécs')).where).toEqual(['Pécsen', 'Pécsett']);
 });
