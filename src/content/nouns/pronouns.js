@@ -112,8 +112,11 @@ export const DECLINED_PRONOUNS = {
   ...each(
     `ilyen milyen olyan akármilyen amilyen amolyan bármilyen emilyen éppilyen éppolyan másmilyen
     semmilyen ugyanilyen ugyanolyan valamilyen`,
-    // olyat, olyant
-    (word) => ({ accusative: `${word.slice(0, -2)}+${word.slice(-2, -1)}t|~t` }),
+    // olyat or olyant, olyanja
+    (word) => {
+      const [stem, vowel] = [word.slice(0, -2), word[word.length - 2]];
+      return { accusative: `${stem}+${vowel}t|~t`, his: `~j${vowel}` };
+    },
   ),
   ...each('mely amely akármely bármely némely valamely', { accusative: '~et|?~t' }),
   ...each('hány ahány akárhány mindahány néhány sehány valahány', {

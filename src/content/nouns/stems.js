@@ -102,7 +102,6 @@ const OTHER_STEMS = {
     hisMany: 'tetv+ei|~i',
   },
   fattyú: { plural: '~k|fatty+ak', accusative: '~t|fatty+at', his: '~ja|fatty+a' },
-  ...each('atomerőmű szélerőmű vízerőmű', (word) => ({ stem: `${word}v`, accusative: '=et|?~t' })),
   jármű: { stem: 'járműv', accusative: '=et|~t', his: '=e|?~je' },
   szemét: { ...SHORTENING, his: '=e|~je' },
   ...each('seprű szegfű', {}),

@@ -4,13 +4,8 @@ import { listedLemmas } from '../../../test/nouns.js';
 import { textOf } from '../form.js';
 import { keyOf } from '../keys.js';
 import { allNounForms } from '../nouns/decline.js';
-import {
-  allNounCells,
-  describeNounCell,
-  FURTHER_CASES,
-  listedNominals,
-  nounCell,
-} from '../nouns/index.js';
+import { FURTHER_CASES } from '../nouns/cases.js';
+import { allNounCells, describeNounCell, listedNominals, nounCell } from '../nouns/index.js';
 import { withLead } from '../nouns/nominal.js';
 import { fold } from '../text.js';
 import { analyse } from './index.js';

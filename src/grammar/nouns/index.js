@@ -1,4 +1,4 @@
-export { CASES, caseNamed, FURTHER_CASES, PLACE_GRID } from './cases.js';
+export { CASES, caseNamed, PLACE_GRID } from './cases.js';
 export { allNounCells, describeNounCell, nounCell, NUMBERS, OWNER_WORDS, OWNERS } from './cells.js';
 export { decline, nounForms } from './decline.js';
 export { DEGREES } from './degrees.js';

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { keyNouns, listedLemmas } from '../../../test/nouns.js';
 import { textOf } from '../form.js';
 import { vowelsOf } from '../sounds.js';
+import { FURTHER_CASES } from './cases.js';
 import {
   allNounCells,
   decline,
   DEGREES,
-  FURTHER_CASES,
   knownNoun,
   listedNominals,
   nounCell,
