@@ -41,7 +41,7 @@ Biztos benne? / Biztos ez? A kérelemben más szerepel. / Jól értettem? Az el�
 - Bocsánat, rosszul mondtam. | Sorry, I said it wrong.
 + Hadd mondjam el még egyszer! | Let me say it once more.
 
-# notSure | Do you know exactly? (Say that you do not.) | *
+# notSure | Do you know exactly? (Say that you do not know exactly.) | *
 Pontosan tudja? / Emlékszik a pontos dátumra? / Meg tudja mondani pontosan?
 > pontos = exact; emlékszik = you remember
 - Sajnos nem tudom pontosan. | I am afraid I do not know exactly.

@@ -88,7 +88,7 @@ export default function TurnPage({ run, isCall, presentation }) {
           </Card>
         )}
         <Heading>{isVoiceMissing ? 'Read' : 'Listen'}, then answer aloud</Heading>
-        {question.task && <AppText centred>{question.task}, in Hungarian.</AppText>}
+        {question.task && <AppText centred>Your reply: {question.task}.</AppText>}
         <AskedCard
           question={question}
           hasNoText={hasNoText}
