@@ -28,6 +28,11 @@ export async function press(name, role = 'button') {
 
 export const openTab = (name) => press(name, 'tab');
 
+/** The button with this name, or null. */
+export const button = (name) => screen.queryByRole('button', { name });
+
+export const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();

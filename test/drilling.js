@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import QuestionView from '../src/screens/drill/QuestionView.js';
-import { press, settle, type } from './app.js';
+import { button, press, settle, type } from './app.js';
 
 /** The question on the Drill screen, with its `correctIndex`. */
 export const shownQuestion = () => screen.UNSAFE_getByType(QuestionView).props.run.question;
@@ -48,4 +48,12 @@ export async function answerAll({ right = 0, wrong = 0 }) {
     await press('Next');
   }
   return questions;
+}
+
+/** Reads the cards of the lesson that is open, and answers its questions as `answerAll` does. */
+export async function takeLesson(results) {
+  await screen.findByText(/card 1 of/);
+  while (!button('Questions')) await press('Next');
+  await press('Questions');
+  await answerAll(results);
 }

@@ -10,6 +10,7 @@ import { spellOut } from '../../grammar/numbers/index.js';
 import { GAP_MARK } from '../../learning/questions/question.js';
 import { GAP, TARGET, typography } from '../../theme.js';
 import InLanguage from './InLanguage.js';
+import { briefGloss } from './wording.js';
 
 const SENTENCE_LENGTH = 18;
 const SENTENCE_SIZE = 22;
@@ -65,7 +66,7 @@ export default function PromptCard({ question, isCramped }) {
           )}
           {Boolean(gloss) && (
             <AppText variant="strong" color="ending" centred>
-              {gloss}
+              {isCramped ? briefGloss(question) : gloss}
             </AppText>
           )}
           {Boolean(detail) && (

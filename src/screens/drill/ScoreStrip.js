@@ -30,13 +30,15 @@ export default function ScoreStrip({ right, wrong, left, score }) {
           </Row>
         ))}
       </View>
-      {pills.map((text, index) => (
-        <View key={index} style={styles.pill}>
-          <AppText variant="heading" color="onFill" centred>
-            {text}
-          </AppText>
-        </View>
-      ))}
+      <Row wrap style={styles.pills}>
+        {pills.map((text, index) => (
+          <View key={index} style={styles.pill}>
+            <AppText variant="heading" color="onFill" centred>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </Row>
     </Card>
   );
 }
@@ -45,6 +47,7 @@ const useStyles = themedStyles((colors) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 8, gap: 8 },
   counts: { flexGrow: 1, gap: 2 },
   count: { gap: 4 },
+  pills: { flexShrink: 1, gap: 8 },
   pill: {
     minWidth: 68,
     borderRadius: 8,

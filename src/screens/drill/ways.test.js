@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, openTab, press, type } from '../../../test/app.js';
+import { button, openApp, openTab, press, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { answer, answerAll, layTiles, shownQuestion, typeAnswer } from '../../../test/drilling.js';
 import owlLines from '../../content/owlLines.json' with { type: 'json' };
 
 const storedKinds = () => device.db.sqlite.prepare('SELECT kind FROM mistakes').pluck().all();
-const button = (name) => screen.getByRole('button', { name });
 
 async function start(topicId, way, settings = {}) {
   await openApp({ settings, drillSetup: { topicId, way } });

@@ -39,6 +39,10 @@ export const hungarianOf = (question) => spellOut(solvedText(question.written ??
 export const englishOf = ({ prompt, promptLanguage, gloss }) =>
   promptLanguage === 'en' ? prompt : gloss;
 
+/** A word's first sense, for where there is little room. A sentence's English stays whole. */
+export const briefGloss = ({ prompt, gloss }) =>
+  prompt.includes(' ') ? gloss : gloss.split('; ')[0];
+
 /** All the feedback in one announcement, with what matters first. An English voice reads it. */
 export function spokenFeedback(answer, line) {
   const { before, after } = aroundAnswer(answer);

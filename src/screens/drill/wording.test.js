@@ -1,4 +1,4 @@
-import { freePlayNote, hungarianOf, spokenFeedback } from './wording.js';
+import { briefGloss, freePlayNote, hungarianOf, spokenFeedback } from './wording.js';
 
 const asking = (answer, choiceLanguage) => ({
   prompt: 'gyerek',
@@ -31,4 +31,11 @@ test.each([
   [5, 'Every game is free while your streak lasts.'],
 ])('a streak of %i is told how far free play is', (current, note) => {
   expect(freePlayNote({ current })).toBe(note);
+});
+
+test.each([
+  ['megy', 'to go; to be on (of a film)', 'to go'],
+  ['Én ___, te nem.', 'I am going; you are not.', 'I am going; you are not.'],
+])('over a keyboard, %s keeps the English that it needs', (prompt, gloss, brief) => {
+  expect(briefGloss({ prompt, gloss })).toBe(brief);
 });

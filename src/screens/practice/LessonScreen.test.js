@@ -1,12 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
-import { answerAll } from '../../../test/drilling.js';
+import { takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
 import { lessonById, lessonsWithStatus } from '../../learning/lessons.js';
 import { wordsOfLesson } from '../../learning/lessonWords.js';
-
-const button = (name) => screen.queryByRole('button', { name });
 
 async function openLessons() {
   await openTab('Practice');
@@ -15,14 +13,6 @@ async function openLessons() {
 
 async function turnTo(title) {
   while (!screen.queryByRole('heading', { name: title })) await press('Next');
-}
-
-/** Reads the lesson that is open, and answers it with this many answers right. */
-async function takeLesson(right) {
-  await screen.findByText(/card 1 of/);
-  while (!button('Questions')) await press('Next');
-  await press('Questions');
-  await answerAll({ right, wrong: 10 - right });
 }
 
 async function openToBe() {
@@ -34,7 +24,7 @@ async function openToBe() {
 test('check 8: with mini games off, passing a lesson offers no game', async () => {
   await openApp({ settings: { miniGames: false } });
   await press('Continue lesson');
-  await takeLesson(10);
+  await takeLesson({ right: 10 });
   expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   expect(screen.getByText('Lesson passed!')).toBeOnTheScreen();
   expect(button('Play a mini game')).toBeNull();
@@ -44,7 +34,7 @@ test('check 8: with mini games off, passing a lesson offers no game', async () =
 test('with mini games on, the same pass offers one, and the next lesson', async () => {
   await openApp({ settings: { miniGames: true } });
   await press('Continue lesson');
-  await takeLesson(10);
+  await takeLesson({ right: 10 });
   expect(await screen.findByRole('button', { name: 'Play a mini game' })).toBeOnTheScreen();
   await press('Next: Consonants');
   expect(screen.getByText(/^Lesson 2 · card 1/)).toBeOnTheScreen();
@@ -53,7 +43,7 @@ test('with mini games on, the same pass offers one, and the next lesson', async 
 test('60% offers the cards again, and unlocks nothing', async () => {
   await openApp();
   await press('Continue lesson');
-  await takeLesson(6);
+  await takeLesson({ right: 6, wrong: 4 });
   expect(button(/^Next:/)).toBeNull();
   await press('Read the cards again');
   expect(screen.getByText(/^Lesson 1 · card 1/)).toBeOnTheScreen();
@@ -66,11 +56,11 @@ test('60% offers the cards again, and unlocks nothing', async () => {
 test('70% unlocks the next lesson, and a failed retake takes nothing away', async () => {
   await openApp({ settings: { miniGames: false } });
   await press('Continue lesson');
-  await takeLesson(7);
+  await takeLesson({ right: 7, wrong: 3 });
   await press('Done');
   await openLessons();
   await press(/^1\. Vowels/);
-  await takeLesson(3);
+  await takeLesson({ right: 3, wrong: 7 });
 
   await restartApp();
   await openLessons();

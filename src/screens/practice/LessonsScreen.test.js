@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press } from '../../../test/app.js';
+import { device } from '../../../test/device.js';
 import { answer, answerAll, shownQuestion } from '../../../test/drilling.js';
+import { playSession } from '../../../test/history.js';
 import { allUnits, lessonById } from '../../learning/lessons.js';
 
-const button = (name) => screen.queryByRole('button', { name });
 const startOf = (number) => lessonById(allUnits()[number - 1].lessonIds[0]);
 const lineOf = ({ order }, status) => button(new RegExp(`^${order}\\. .*${status}`));
 const rowsIn = (table) => deviceStore().read((tx) => tx.all(`SELECT * FROM ${table}`));
@@ -65,6 +66,14 @@ test('placement opens the course up to the learner’s level, and earns and keep
   expect(await rowsIn('attempts')).toEqual([]);
   await press(`Start lesson ${startOf(5).order}`);
   expect(screen.getByText(/card 1 of/)).toBeOnTheScreen();
+});
+
+test('a placement below the lessons passed does not send the learner back to them', async () => {
+  await playSession(device.db, { kind: 'lesson', topicId: 'harmony' });
+  await openLessons();
+  await press('Find my level');
+  await takePlacement(0);
+  expect(button(`Start lesson ${lessonById('harmony').order + 1}`)).toBeOnTheScreen();
 });
 
 test.each([

@@ -4,15 +4,20 @@ import Finale from '../../components/artwork/Finale.js';
 import Button from '../../components/Button.js';
 import Page from '../../components/Page.js';
 import Reaction from '../../components/Reaction.js';
-import { lessonById } from '../../learning/lessons.js';
+import { lessonById, nextLesson } from '../../learning/lessons.js';
 import { usePresentation } from '../../state/usePresentation.js';
+import { useStored } from '../../state/useStored.js';
+import { readLessonScores } from '../../storage/sessions.js';
 import ResultSheet from '../drill/ResultSheet.js';
 import SaveAgain from '../drill/SaveAgain.js';
 import TodayButton from './TodayButton.js';
 
-function WaysOn({ lesson: { id, order } }) {
+/** A learner who is already past the placed `lesson` goes on from where they are. */
+function WaysOn({ lesson }) {
   const navigation = useNavigation();
   const { params } = useRoute();
+  const next = nextLesson(useStored(['session'], readLessonScores) ?? {});
+  const { id, order } = next?.order > lesson.order ? next : lesson;
   if (params?.inToday) return <TodayButton />;
   return (
     <>

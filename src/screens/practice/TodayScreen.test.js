@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
-import { answer, answerAll } from '../../../test/drilling.js';
+import { answer, answerAll, takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
 import { markEach } from '../../../test/rehearsing.js';
 import { FIVE_WORDS, keepWords } from '../../../test/words.js';
@@ -23,14 +23,7 @@ async function rateGood() {
   await press(/^Good/);
 }
 
-async function takeLesson(results) {
-  while (!screen.queryByRole('button', { name: 'Questions' })) await press('Next');
-  await press('Questions');
-  await answerAll(results);
-}
-
 const iconsShown = () => screen.UNSAFE_getAllByType(Icon).map(({ props }) => props.name);
-const hasButton = (name) => screen.queryByRole('button', { name }) !== null;
 
 test('Today leads through cards, mistakes and a lesson, over a restart, and offers a game at its end', async () => {
   await keepWords(deviceStore(), FIVE_WORDS.slice(0, 3));
@@ -52,21 +45,21 @@ test('Today leads through cards, mistakes and a lesson, over a restart, and offe
   const asked = await answerAll({ right: 2 });
   expect(asked.map(({ id }) => id).sort()).toEqual([...MISSED].sort());
   expect(await screen.findByText('Review passed!')).toBeOnTheScreen();
-  expect(hasButton('Play a mini game')).toBe(false);
+  expect(button('Play a mini game')).toBeNull();
   await press('Continue');
 
   await takeLesson({ right: 8, wrong: 2 });
-  expect(hasButton('Play a mini game')).toBe(false);
+  expect(button('Play a mini game')).toBeNull();
   await press('Continue');
 
   expect(await screen.findByText('Done for today!')).toBeOnTheScreen();
   for (const said of ['3 reviewed', 'Passed, 100%', 'Passed, 80%'])
     expect(screen.getByText(said)).toBeOnTheScreen();
-  expect(hasButton('Play a mini game')).toBe(true);
+  expect(button('Play a mini game')).toBeOnTheScreen();
   expect([screen.queryByTestId('owl-line'), screen.queryByTestId('cheer')]).toEqual([null, null]);
   await press('Skip');
   expect(await screen.findByText('3 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
-  expect(hasButton('See what you did')).toBe(true);
+  expect(button('See what you did')).toBeOnTheScreen();
 });
 
 test.each([
@@ -85,7 +78,7 @@ test.each([
     await press('Skip this part');
     expect(await screen.findByTestId(id)).toHaveTextContent(new RegExp(lines.join('|')));
     expect(screen.getByText('Skipped')).toBeOnTheScreen();
-    expect(hasButton('Play a mini game')).toBe(modes.miniGames !== false);
+    expect(Boolean(button('Play a mini game'))).toBe(modes.miniGames !== false);
   },
 );
 
@@ -96,11 +89,11 @@ test('a plan with no pass says that the day is still open, and another round can
   await takeLesson({ wrong: 10 });
   await press('Continue');
   expect(await screen.findByText(/will still make the day count/)).toBeOnTheScreen();
-  expect(hasButton('Play a mini game')).toBe(false);
+  expect(button('Play a mini game')).toBeNull();
   expect(iconsShown()).toContain('close-circle');
   await press('Another round');
   expect(await screen.findByText('5 mistakes')).toBeOnTheScreen();
-  expect(hasButton('Start')).toBe(true);
+  expect(button('Start')).toBeOnTheScreen();
 });
 
 test('a candidate’s interview questions earn the day', async () => {
@@ -130,7 +123,7 @@ test('yesterday’s plan is not resumed', async () => {
   await openApp({ today: { date: localDate(YESTERDAY), startedAt: YESTERDAY, parts } });
   await openTab('Practice');
   expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
-  expect(hasButton('Start Today')).toBe(true);
+  expect(button('Start Today')).toBeOnTheScreen();
 });
 
 test('a review takes drills, lessons and words, each word once, and nothing that is gone', async () => {

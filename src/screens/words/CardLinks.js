@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import TextLink from '../../components/TextLink.js';
 import { useNotify } from '../../state/NoticeProvider.js';
 import { useSave } from '../../state/useStored.js';
@@ -23,8 +24,12 @@ export default function CardLinks({ face }) {
   return (
     <>
       {page && <TextLink label="Open word" onPress={() => navigation.push('Word', page)} />}
-      <TextLink label="Edit" onPress={edit} />
+      <TextLink label="Edit" onPress={edit} style={styles.short} />
       <TextLink label="Set aside" onPress={putAside} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  short: { alignItems: 'center' },
+});

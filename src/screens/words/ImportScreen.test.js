@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
+import { deviceStore, openApp, openTab, press, see, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { keepWords } from '../../../test/words.js';
 
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const stored = () =>
   device.db.sqlite.prepare('SELECT hu, en FROM words WHERE NOT deleted ORDER BY hu').raw().all();
 

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
+import { deviceStore, openApp, openTab, press, see, type } from '../../../test/app.js';
 import { device, resetDevice } from '../../../test/device.js';
 import { FIVE_WORDS, keepWords } from '../../../test/words.js';
 import { importWords } from '../../storage/lists.js';
-
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openWords(entry) {
   await openApp();

@@ -6,6 +6,7 @@ import {
   openTab,
   press,
   restartApp,
+  see,
   setClock,
   type,
 } from '../../../test/app.js';
@@ -23,7 +24,6 @@ beforeEach(() => {
 });
 
 const pendingOnServer = async () => (await network.server.list(CODE)).proposals;
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openWords(card) {
   await openTab('Words');
@@ -56,11 +56,11 @@ test('check 11: a word proposed in airplane mode shows "Queued", and is pending 
   await type('English', DUMPLING.en);
   await chooseSection('Food and drink');
   await propose();
-  await expectText('Queued');
-  await expectText(/The server cannot be reached/);
+  await see('Queued');
+  await see(/The server cannot be reached/);
 
   await setAirplaneMode(false);
-  await expectText('Pending');
+  await see('Pending');
   const { contributorId } = JSON.parse(await AsyncStorage.getItem('ragozo.settings'));
   expect(await pendingOnServer()).toMatchObject([
     { ...DUMPLING, status: 'pending', contributorId },
@@ -73,7 +73,7 @@ test('proposing an unfinished word shows the form’s fault, and no dialog', asy
   await openSavedWord();
   await type('English', '');
   await press('Propose to section');
-  await expectText('Enter the English');
+  await see('Enter the English');
   expect(screen.queryByRole('button', { name: 'Propose' })).toBeNull();
 });
 
@@ -81,7 +81,7 @@ test('the queue is sent at the next start, under one contributor id', async () =
   network.server.behave({ refuse: 503 });
   await openSavedWord();
   await propose();
-  await expectText('Queued');
+  await see('Queued');
   await press('Propose to section');
   await chooseSection('Fruit and vegetables');
   await press('Propose');
@@ -102,7 +102,7 @@ test.each([
   await propose();
   await network.server[decision](CODE, (await pendingOnServer())[0].id);
   await setAppState('active');
-  await expectText(label);
+  await see(label);
 });
 
 test('a server slower than 10 seconds leaves the proposal queued, until "Check now"', async () => {
@@ -111,24 +111,24 @@ test('a server slower than 10 seconds leaves the proposal queued, until "Check n
   network.server.behave({ delayMs: 11_000 });
   await propose();
   await act(() => jest.advanceTimersByTimeAsync(10_000));
-  await expectText(/The server took too long/);
+  await see(/The server took too long/);
 
   network.server.behave({ fail: true });
   await restartApp();
   await openWords(/^My proposals/);
-  await expectText('Queued');
+  await see('Queued');
   await press('Check now');
-  await expectText('Could not check. The server cannot be reached.');
+  await see('Could not check. The server cannot be reached.');
   network.server.behave();
   await press('Check now');
   expect(screen.queryByText(/^Could not check/)).toBeNull();
-  await expectText('Pending');
+  await see('Pending');
 });
 
 test('a build with no server says so before anything is proposed', async () => {
   network.server = null;
   await openSavedWord();
-  await expectText(/built without a server address/);
+  await see(/built without a server address/);
   expect(screen.getByRole('button', { name: 'Propose to section' })).toBeDisabled();
 });
 
@@ -136,12 +136,12 @@ test('proposing again says that it is under way, and after a rejection sends it 
   await openSavedWord();
   await propose();
   await propose();
-  await expectText('You have already proposed it for this section');
+  await see('You have already proposed it for this section');
   await network.server.reject(CODE, (await pendingOnServer())[0].id);
   await setAppState('active');
-  await expectText('Rejected');
+  await see('Rejected');
   await press('Propose');
-  await expectText('Pending');
+  await see('Pending');
   expect(await pendingOnServer()).toMatchObject([DUMPLING]);
 });
 
@@ -151,7 +151,7 @@ test('a proposal rejected as a duplicate says that the word is there', async () 
   await network.server.reject(CODE, (await pendingOnServer())[0].id);
   await approveNew(network.server, DUMPLING);
   await setAppState('active');
-  await expectText('Already there');
+  await see('Already there');
   expect(screen.queryByText(/left it out/)).toBeNull();
 });
 
@@ -159,11 +159,11 @@ test('a proposal needs a section that does not have the word yet', async () => {
   const [{ title, words }] = sections;
   await openSavedWord({ hu: words[0].hu, en: words[0].en });
   await propose();
-  await expectText('Choose a section');
+  await see('Choose a section');
   expect(device.announced).toContain('Choose a section');
   await chooseSection(title);
   await press('Propose');
-  await expectText('Already in this section');
+  await see('Already in this section');
   expect(await pendingOnServer()).toEqual([]);
 });
 
@@ -179,7 +179,7 @@ test('only curated sections are offered, and a word already kept is not said to 
   expect(await screen.findAllByRole('radio')).toHaveLength(1 + sections.length);
   await press('Food and drink', 'radio');
   await press('Propose');
-  await expectText(/^You have this word already/);
+  await see(/^You have this word already/);
 });
 
 test('a proposal that cannot be saved stays in its dialog, unsent', async () => {
@@ -191,15 +191,15 @@ test('a proposal that cannot be saved stays in its dialog, unsent', async () => 
   expect(await pendingOnServer()).toEqual([]);
   setDiskFull(false);
   await press('Propose');
-  await expectText('Pending');
+  await see('Pending');
 });
 
 test('a proposal that the server refuses shows why', async () => {
   await openSavedWord();
   await approveNew(network.server, DUMPLING);
   await propose();
-  await expectText('Queued');
-  await expectText(/refused it: Already in this section/);
+  await see('Queued');
+  await see(/refused it: Already in this section/);
 });
 
 describe('a queued proposal', () => {
@@ -207,7 +207,7 @@ describe('a queued proposal', () => {
     await openSavedWord();
     await setAirplaneMode(true);
     await propose();
-    await expectText('Queued');
+    await see('Queued');
   });
 
   test('is corrected with its word', async () => {
@@ -215,7 +215,7 @@ describe('a queued proposal', () => {
     await press('Save');
     await press(`Edit ${DUMPLING.hu}`);
     await setAirplaneMode(false);
-    await expectText('Pending');
+    await see('Pending');
     expect(await pendingOnServer()).toMatchObject([{ en: 'plum dumplings' }]);
   });
 
@@ -225,11 +225,11 @@ describe('a queued proposal', () => {
       fireEvent.changeText(screen.getAllByLabelText('English').at(-1), text);
     typeEnglish(' ');
     await press('Propose');
-    await expectText('Enter the English');
+    await see('Enter the English');
     typeEnglish('potato dumpling with a plum inside');
     await press('Propose');
     await setAirplaneMode(false);
-    await expectText('Pending');
+    await see('Pending');
     expect(await pendingOnServer()).toMatchObject([{ en: 'potato dumpling with a plum inside' }]);
   });
 
@@ -237,7 +237,7 @@ describe('a queued proposal', () => {
     await press('Withdraw');
     await restartApp();
     await openWords(/^My proposals/);
-    await expectText('No proposals yet');
+    await see('No proposals yet');
   });
 });
 
@@ -248,5 +248,5 @@ test('an approved word arrives in its section, and stays when the server is out 
   await restartApp();
   await openWords(/^Food and drink/);
   await type('Search this list', 'gomboc');
-  await expectText(DUMPLING.hu);
+  await see(DUMPLING.hu);
 });

@@ -10,6 +10,7 @@ import FormTile, { TILE_INSET } from './FormTile.js';
 const PRONOUN_WIDTH = 44;
 const LABEL_WIDTH = 76;
 const SPACE = 6;
+const LARGE_TEXT = 1.4;
 
 /** The rows are the page's own children, so `onPlace` gets a marked row's layout in the page. */
 export default function FormTable({ table, paradigm, marked, onSelect, onPlace }) {
@@ -18,7 +19,7 @@ export default function FormTable({ table, paradigm, marked, onSelect, onPlace }
   const [Subject, plainWidth] = hasPronouns ? [Hungarian, PRONOUN_WIDTH] : [AppText, LABEL_WIDTH];
   const whole = useColumnWidth();
   // Large text would leave the forms no room beside their label, so it goes above them.
-  const isStacked = plainWidth * fontScale > whole / 3;
+  const isStacked = fontScale >= LARGE_TEXT;
   const subjectWidth = isStacked ? whole : plainWidth * fontScale;
   const indent = isStacked ? 0 : subjectWidth + SPACE;
   const width = whole - indent + SPACE;
