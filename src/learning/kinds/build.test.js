@@ -48,7 +48,7 @@ test('a prefix laid right before its verb is right where the two are one word', 
 });
 
 test.each([
-  ['csukd-be', 'csukd|az ajtót|be'],
+  ['hivd-fel', 'hívd|holnap|fel|az orvost'],
   ['haza-kell', 'most|mennem|kell|haza'],
   ['ki-kell', 'az űrlapot|kell|ki|tölteni'],
   ['meg-fogom', 'holnap|a levelet|fogom|meg|írni'],
@@ -56,6 +56,15 @@ test.each([
 ])('a less usual order that means the prompt is right: %s', (name, tiles) => {
   const question = questions.find(({ id }) => id === `order:${name}`);
   expect(build.grade(question, tiles.split('|')).correct).toBe(true);
+});
+
+test.each([
+  ['nem-csukta-be', 'nem|csukta|az ablakot|Anna|be'],
+  ['mikor-vandorolt', 'mikor|vándorolt|a nagyapja|ki'],
+  ['csak-peter', 'Péter|jött|el|tegnap|csak'],
+])('a prefix or csak stranded behind a phrase is not the order to learn: %s', (name, tiles) => {
+  const question = questions.find(({ id }) => id === `order:${name}`);
+  expect(build.grade(question, tiles.split('|')).mistakeKind).toBe('wordOrder');
 });
 
 test('every right order has the same words, a joined prefix apart', () => {
