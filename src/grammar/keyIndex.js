@@ -1,7 +1,7 @@
 // Items by the keys of their texts. Those of one initial are indexed when a word first begins so,
 // which spares the first word nearly all of the work.
 
-import { KEY_BASE, keyOf } from './keys.js';
+import { codeAt, KEY_BASE } from './keys.js';
 
 /** `keysOf(item)` gives the keys under which an item is found. */
 export function createKeyIndex(keysOf) {
@@ -9,7 +9,7 @@ export function createKeyIndex(keysOf) {
   const opened = Array(KEY_BASE).fill(null);
 
   /** Files an item among the texts that begin as this one does. All are added before any is sought. */
-  const add = (text, item) => (waiting[keyOf(text, 0, 1)] ??= []).push(item);
+  const add = (text, item) => (waiting[codeAt(text, 0)] ??= []).push(item);
 
   function open(initial) {
     const byKey = new Map();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createKeyIndex } from './keyIndex.js';
-import { keyOf } from './keys.js';
+import { codeAt, keyOf } from './keys.js';
 import { fold } from './text.js';
 
 test('a text finds just the items spelt so, case and accents aside, in order and once each', () => {
@@ -10,7 +10,7 @@ test('a text finds just the items spelt so, case and accents aside, in order and
     fc.property(fc.array(text), text, (texts, wanted) => {
       const { add, find } = createKeyIndex((at) => [keyOf(texts[at]), keyOf(texts[at])]);
       texts.forEach(add);
-      expect(find(keyOf(wanted, 0, 1), keyOf(wanted)) ?? []).toEqual(
+      expect(find(codeAt(wanted, 0), keyOf(wanted)) ?? []).toEqual(
         [...texts.keys()].filter((at) => fold(texts[at]) === fold(wanted)),
       );
     }),

@@ -19,9 +19,16 @@ const plainCode = (code) =>
         KEY_BASE - 1,
       ));
 
-/** The key of a stretch of text, after any text that `key` stands for. A letter's is its code. */
+/** A letter's code, which is also its key. */
+export function codeAt(text, at) {
+  const code = text.charCodeAt(at);
+  return plainCodes[code] || plainCode(code);
+}
+
+/** The key of a stretch of text, after any text that `key` stands for. */
 export function keyOf(text, from = 0, to = text.length, key = 0) {
   for (let at = from; at < to; at += 1) {
+    // `codeAt` written out, since a call for each letter would double the time to index a list.
     const code = text.charCodeAt(at);
     key = (Math.imul(key, KEY_BASE) + (plainCodes[code] || plainCode(code))) & SMALL_INTEGER;
   }
@@ -45,9 +52,6 @@ let latest = { word: null, codes: null, keys: null };
 export function lettersOf(word) {
   if (word === latest.word) return latest;
   const codes = Array(word.length);
-  for (let at = 0; at < word.length; at += 1) {
-    const code = word.charCodeAt(at);
-    codes[at] = plainCodes[code] || plainCode(code);
-  }
+  for (let at = 0; at < word.length; at += 1) codes[at] = codeAt(word, at);
   return (latest = { word, codes, keys: keysFrom(codes, 0) });
 }

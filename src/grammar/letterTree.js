@@ -1,6 +1,6 @@
 // A tree of letters, accents aside. A sign may share a letter's branch, so a find is only a proposal.
 
-import { keyOf } from './keys.js';
+import { codeAt } from './keys.js';
 
 /** A letter's branch is `code & BRANCH`, which runs from 1 for a to 26 for z. */
 export const BRANCH = 31;
@@ -12,7 +12,7 @@ export const newNode = () => ({ filed: [], next: Array(BRANCH + 1).fill(null) })
 export function filedUnder(root, text, step = 1) {
   let node = root;
   for (let at = step > 0 ? 0 : text.length - 1; at >= 0 && at < text.length; at += step) {
-    node = node.next[keyOf(text, at, at + 1) & BRANCH] ??= newNode();
+    node = node.next[codeAt(text, at) & BRANCH] ??= newNode();
   }
   return node.filed;
 }

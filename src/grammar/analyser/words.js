@@ -1,7 +1,7 @@
 // Reading a word as one listed or derived word with its endings.
 
 import { formFrom, textOf } from '../form.js';
-import { keyOf, lettersOf } from '../keys.js';
+import { codeAt, lettersOf } from '../keys.js';
 import { derivedForms } from '../nouns/derivations.js';
 import { isDeclined, isListed, shelfAt, wordsAt } from '../nouns/lexicon.js';
 import { nominalFrom } from '../nouns/nominal.js';
@@ -61,7 +61,7 @@ function hasOtherAccents({ word }, { lemma, stem, facts }, end) {
   if (stem || lemma.length !== end || word.startsWith(lemma)) return false;
   for (let at = 0; at < end - 1; at += 1) {
     if (lemma.charCodeAt(at) === word.charCodeAt(at)) continue;
-    if (keyOf(lemma, at, at + 1) !== keyOf(word, at, at + 1)) continue;
+    if (codeAt(lemma, at) !== codeAt(word, at)) continue;
     // The last vowel may be short in an irregular form: derék, derekabb.
     const mayBeShortened = at >= end - 3 && (facts.comparative ?? facts.accusative)?.includes('+');
     if (lemma[at].toLowerCase() !== word[at] && !mayBeShortened) return true;

@@ -50,22 +50,25 @@ function personalTable(pronoun, at) {
 }
 
 /** A postposition takes its person as a lowering noun takes its owner: alattam, mögé-jük. */
-function formsWithPerson(postposition, at) {
-  const irregular = IRREGULAR_POSTPOSITIONS[postposition];
-  if (irregular) return formsIn(irregular.split(' ')[at], 'person', PERSON_MEANINGS[at]);
+function formsByPerson(postposition) {
+  const irregular = IRREGULAR_POSTPOSITIONS[postposition]?.split(' ');
+  if (irregular)
+    return irregular.map((written, at) => formsIn(written, 'person', PERSON_MEANINGS[at]));
   const vowel = harmonyOf(postposition) === 'back' ? 'a' : 'e';
   const his = endsInVowel(postposition) ? `~j${vowel}` : `~${vowel}`;
   const nominal = nominalFrom(postposition, { lowering: true, his });
-  return possessedForms(nominal, 'sg', OWNERS[at]).map((form) => ({
-    ...form,
-    after: [{ text: form.after[0].text, role: 'person', meaning: PERSON_MEANINGS[at] }],
-  }));
+  return OWNERS.map((person, at) =>
+    possessedForms(nominal, 'sg', person).map((form) => {
+      form.after = [{ text: form.after[0].text, role: 'person', meaning: PERSON_MEANINGS[at] }];
+      return form;
+    }),
+  );
 }
 
 const postpositionTable = (postposition) => [
   { cell: null, form: wordForm(postposition) },
-  ...OWNERS.flatMap((person, at) =>
-    formsWithPerson(postposition, at).map((form) => ({ cell: { person }, form })),
+  ...formsByPerson(postposition).flatMap((forms, at) =>
+    forms.map((form) => ({ cell: { person: OWNERS[at] }, form })),
   ),
 ];
 

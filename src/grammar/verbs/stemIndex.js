@@ -1,7 +1,7 @@
 // The lexicon's verbs by their stems, without prefix or accents: érez under erez and erz.
 
 import { createKeyIndex } from '../keyIndex.js';
-import { keyOf } from '../keys.js';
+import { codeAt, keyOf } from '../keys.js';
 import { allEntries } from './entries.js';
 import { classOf, mayChangeStem } from './shape.js';
 
@@ -41,4 +41,4 @@ export const idsByKey = (initial, key) => (index ??= buildIndex())(initial, key)
 
 /** The same for the text, or its beginning. */
 export const idsByStem = (text, end = text.length) =>
-  end > 0 ? idsByKey(keyOf(text, 0, 1), keyOf(text, 0, end)) : undefined;
+  end > 0 ? idsByKey(codeAt(text, 0), keyOf(text, 0, end)) : undefined;

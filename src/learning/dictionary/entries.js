@@ -2,7 +2,7 @@
 
 import FILES from '../../content/dictionary/index.js';
 import { createKeyIndex } from '../../grammar/keyIndex.js';
-import { keyOf } from '../../grammar/keys.js';
+import { codeAt, keyOf } from '../../grammar/keys.js';
 import { withoutTag } from '../../grammar/nouns/nominal.js';
 import { normalise } from '../../grammar/text.js';
 import { parseLine, withoutMarks } from './line.js';
@@ -48,7 +48,7 @@ function indexLemmas() {
 export const ranksByKey = (initial, key) => (byKey ??= indexLemmas())(initial, key);
 
 /** The same for a text, in which case and accents do not count. */
-export const ranksLike = (text) => (text && ranksByKey(keyOf(text, 0, 1), keyOf(text))) || NONE;
+export const ranksLike = (text) => (text && ranksByKey(codeAt(text, 0), keyOf(text))) || NONE;
 
 export const entriesLike = (text) => ranksLike(text).map(entryAt);
 
