@@ -46,12 +46,12 @@ export function usePlacement() {
     ...tallyOf(answers),
     unit,
     saving,
-    isFinished: Boolean(unit && saving && !question),
+    isFinished: Boolean(run.isOver && saving),
     respond: (response) => mark({ response, ...grade(question, response) }),
     giveUp: () => mark(BLANK),
     next() {
-      if (answer && (following || saving))
-        setRun({ ...run, index: index + 1, question: following });
+      if (following && answer) setRun({ ...run, index: index + 1, question: following });
+      else if (unit) setRun({ ...run, isOver: true });
     },
     retrySave: () => store(unit),
   };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { button, deviceStore, openApp, openTab, press } from '../../../test/app.js';
-import { device } from '../../../test/device.js';
+import { device, stallDisk } from '../../../test/device.js';
 import { answer, answerAll, shownQuestion } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
 import { allUnits, lessonById } from '../../learning/lessons.js';
@@ -97,4 +97,13 @@ test('leaving a placement midway asks, and stores nothing', async () => {
   await press('Leave');
   expect(button('Find my level')).toBeOnTheScreen();
   expect(await rowsIn('sessions')).toEqual([]);
+});
+
+test('the last Next of a placement counts, though the place is still being saved', async () => {
+  await openLessons();
+  await press(/Find my level/);
+  const resume = stallDisk();
+  await takePlacement(0);
+  resume();
+  expect(await screen.findByText(/^Start at unit 1/)).toBeOnTheScreen();
 });
