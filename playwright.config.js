@@ -6,6 +6,9 @@ const port = process.env.WEB_PORT ?? '8173';
 const folder = process.env.WEB_DIR ?? 'dist/test';
 const build = process.env.WEB_DIR ? '' : `node scripts/buildWeb.js ${folder} && `;
 
+// A test's page is closed before optimising its code has paid off.
+const SHORT_LIVED = '--js-flags=--max-opt=1 --liftoff-only --single-threaded-gc';
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${port}`,
@@ -19,7 +22,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
     serviceWorkers: 'block',
-    launchOptions,
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, SHORT_LIVED] },
     webBuild: folder,
   },
   webServer: {

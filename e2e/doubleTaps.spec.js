@@ -1,12 +1,12 @@
 import { answer, answerAll } from './drilling.js';
-import { control, expect, openApp, openTab, press, test } from './fixtures.js';
+import { control, expect, openApp, openTab, press, stopClock, test } from './fixtures.js';
 
 const starting = (page, text) => page.getByRole('button', { name: new RegExp(`^${text}`) });
 
-/** Taps, and taps again on whatever has come up. The page's timers wait, however slow the machine. */
+/** Taps, and at the same instant taps again on whatever has come up. */
 async function doubleTap(page, first, second) {
   await first.click({ trial: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await stopClock(page);
   await first.click();
   await expect(second).toBeVisible();
   await second.click({ force: true });

@@ -8,7 +8,7 @@ import {
   TENSES,
 } from '../src/grammar/verbs/index.js';
 import { POLITE_PRONOUNS } from '../src/learning/questions/verbQuestions.js';
-import { control, expect, openTab, press } from './fixtures.js';
+import { control, expect, openTab } from './fixtures.js';
 
 const textOf = async (locator) => (await locator.textContent()).replaceAll('\u2060', '');
 
@@ -28,17 +28,22 @@ export async function rightTile(page) {
   return (await page.getByTestId('choice').allTextContents()).indexOf(form);
 }
 
-export async function answer(page, correct) {
+async function choose(page, correct, activate) {
   const place = ((await rightTile(page)) + (correct ? 0 : 1)) % 4;
-  await page.getByTestId('choice').nth(place).click();
+  await activate(page.getByTestId('choice').nth(place));
   await expect(page.getByTestId('verdict').last()).toContainText(correct ? 'Right.' : 'Wrong.');
 }
 
-/** Answers `right` verb questions rightly and then `wrong` wrongly, pressing Next after each. */
+export const answer = (page, correct) => choose(page, correct, (tile) => tile.click());
+
+/**
+ * Answers `right` verb questions rightly and then `wrong` wrongly, pressing Next after each.
+ * It uses the keyboard, which has no shield against double taps to wait out.
+ */
 export async function answerAll(page, { right = 0, wrong = 0 }) {
   for (let count = 0; count < right + wrong; count++) {
-    await answer(page, count < right);
-    await press(page, 'Next');
+    await choose(page, count < right, (tile) => tile.press('Enter'));
+    await control(page, 'Next').press('Enter');
   }
 }
 

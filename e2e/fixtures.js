@@ -1,4 +1,7 @@
 import { test as base, expect } from '@playwright/test';
+import { seededRandom } from '../src/learning/random.js';
+
+const SEED = Number(process.env.SEED ?? 1848);
 
 /** Collects what must never happen in a profile: an uncaught error, or a request to another origin. */
 export function watchForFaults(context, baseURL) {
@@ -15,6 +18,8 @@ export const test = base.extend({
   webBuild: ['', { option: true }],
   async context({ context, baseURL }, provide) {
     const faults = watchForFaults(context, baseURL);
+    // The screens deal questions and games with Math.random.
+    await context.addInitScript(`Math.random = (${seededRandom})(${SEED})`);
     await provide(context);
     expect(faults).toEqual([]);
   },
@@ -26,6 +31,11 @@ export { expect };
 export async function openApp(page) {
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Reference' })).toBeVisible();
+}
+
+/** Stops the timers of a page that has Playwright's clock, so that a slow machine loses no race. */
+export async function stopClock(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 }
 
 export const control = (page, name, role = 'button') => page.getByRole(role, { name, exact: true });

@@ -51,13 +51,16 @@ test('at 360 × 640 with no voice, a swipe up rates Easy', async ({ page }) => {
   await press(page, 'Study this section');
   await shown(page, 'Hungarian voice not installed');
   await press(page, 'Show answer');
-  await inspect(page, 'card-back');
+  // The browser is told to leave every drag to the card once that is known to fit the screen.
+  await page.locator('[style*="touch-action: none"]').last().hover();
   await page.mouse.move(180, 300);
   await page.mouse.down();
   await page.mouse.move(180, 160, { steps: 8 });
-  await shown(page, 'Easy');
+  await expect(page.getByText('Easy', { exact: true })).toHaveCount(2);
   await page.mouse.up();
   await shown(page, '19 left · 1 rated');
+  await press(page, 'Show answer');
+  await inspect(page, 'card-back');
   await press(page, 'Back');
   await press(page, 'Back');
   await inspect(page, 'words-studying');

@@ -1,6 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
+import { fileURLToPath } from 'node:url';
 import { expect } from '@playwright/test';
 
+const AXE = fileURLToPath(import.meta.resolve('axe-core/axe.min.js'));
 const SIZES = { 390: [390, 844], 320: [320, 568], tablet: [820, 1180] };
 
 /** Text that runs past the side of the window, outside anything that scrolls sideways. */
@@ -31,6 +32,14 @@ function doubleText() {
   window.restoreText = () => nodes.forEach((node, at) => (node.style.fontSize = before[at]));
 }
 
+/** The app measures its views after a frame, and redraws to suit them in the frames after. */
+async function untilStill() {
+  for (let frame = 0; frame < 3; frame++) {
+    await new Promise(requestAnimationFrame);
+    await new Promise(setTimeout);
+  }
+}
+
 async function checkLayout(page, name) {
   await expect.poll(() => page.evaluate(textOffScreen), { message: name }).toEqual([]);
   if (process.env.SHOTS) {
@@ -45,32 +54,29 @@ async function checkSize(page, name, size) {
   await checkLayout(page, `${name}-${size}`);
 }
 
-async function seriousFaults(axe) {
-  // Without legacy mode, axe opens a second page for each run. The app has no frames that need it.
-  const { violations } = await axe.setLegacyMode().analyze();
+/** Runs in the page, and gives what breaks these rules of axe's, or any, seriously. */
+async function seriousFaults(runOnly) {
+  const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
 }
 
-/** Text that is fading in has its contrast only once it has arrived. */
-const checkAccess = (axe, message) =>
-  expect.poll(() => seriousFaults(axe), { message, timeout: 45_000 }).toEqual([]);
-
-async function setSystemTheme(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  // The page hears of it before its next frame, and has drawn it by the one after.
-  await page.evaluate(
-    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-  );
+async function checkAccess(page, message, rules) {
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE });
+  // Text that is fading in has its contrast only once it has arrived.
+  await expect
+    .poll(() => page.evaluate(seriousFaults, rules), { message, timeout: 45_000 })
+    .toEqual([]);
 }
 
 /** Only colours differ in the dark, so only contrast is checked again. */
 async function checkDark(page, name) {
-  await setSystemTheme(page, 'dark');
-  await checkAccess(new AxeBuilder({ page }).withRules('color-contrast'), name);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.evaluate(untilStill);
+  await checkAccess(page, name, ['color-contrast']);
   for (const size of process.env.SHOTS ? [320, 390] : []) await checkSize(page, name, size);
-  await setSystemTheme(page, 'light');
+  await page.emulateMedia({ colorScheme: 'light' });
 }
 
 /**
@@ -79,7 +85,7 @@ async function checkDark(page, name) {
  */
 export async function inspect(page, name) {
   const original = page.viewportSize();
-  await checkAccess(new AxeBuilder({ page }), name);
+  await checkAccess(page, name);
   await checkDark(page, `${name}-dark`);
   for (const size of Object.keys(SIZES)) await checkSize(page, name, size);
   await page.setViewportSize(original);
@@ -87,4 +93,5 @@ export async function inspect(page, name) {
   await page.evaluate(doubleText);
   await checkLayout(page, `${name}-large`);
   await page.evaluate(() => window.restoreText());
+  await page.evaluate(untilStill);
 }

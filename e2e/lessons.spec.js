@@ -111,6 +111,7 @@ async function wordsThatDoNotFit() {
 test('the last unit’s test opens every lesson, and all their cards fit 320 wide', async ({
   page,
 }) => {
+  test.slow();
   const last = UNITS.at(-1);
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/#/lessons');

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { chromium } from '@playwright/test';
 import { CODE, newProposal } from '../test/proposals.js';
 import { launchOptions } from './chromium.js';
@@ -93,14 +94,15 @@ test('a proposal shown as Queued survives a killed browser, and can be edited', 
 
   const killed = await launchOffline();
   const session = await killed.browser().newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   await openWords(killed.pages()[0], /^My words/);
   await offerNewWord(killed.pages()[0], { hu: 'megszentségteleníthetetlen', en: 'undesecratable' });
   await press(killed.pages()[0], 'Propose');
   await expect(shown(killed.pages()[0], 'Queued')).toBeVisible();
-  // The browser leads a process group, which has its storage service too.
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
-  await killed.waitForEvent('close');
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const closed = killed.waitForEvent('close');
+  // One command, so that the storage service has no time to tidy up after the browser.
+  spawnSync('kill', ['-KILL', ...processInfo.map(({ id }) => String(id))]);
+  await closed;
 
   const profile = await launchOffline();
   const [page] = profile.pages();

@@ -11,6 +11,7 @@ export const test = base.extend({
         ...launchOptions.args,
         '--enable-speech-dispatcher',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
       ];
       const browser = await playwright.chromium.launch({ ...launchOptions, args, env });
       await provide(browser);

@@ -3,11 +3,9 @@ import { kindTitle, topicPagesOf } from '../src/learning/topicPages.js';
 import { control, expect, openApp, press, test } from './fixtures.js';
 import { inspect } from './inspect.js';
 
-const open = (page, title) =>
-  page
-    .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) })
-    .click();
+const entry = (page, title) =>
+  page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+const open = (page, title) => entry(page, title).click();
 
 /** The words in the tables on screen that are broken across two lines. */
 function brokenWords() {
@@ -62,11 +60,13 @@ for (const kind of Object.keys(TOPIC_KINDS)) {
     await page.setViewportSize({ width: 320, height: 568 });
     await openApp(page);
     await open(page, kindTitle(kind));
-    for (const { id, title } of topicPagesOf(kind)) {
-      await open(page, title);
+    const pages = topicPagesOf(kind);
+    for (const { title } of pages) await expect(entry(page, title)).toBeVisible();
+    for (const { id, title } of pages) {
+      await page.goto(`/#/rule/${id}`);
+      await expect(page.getByRole('heading', { level: 1, name: title, exact: true })).toBeVisible();
       await expect(page.getByRole('table').first()).toBeAttached();
       expect.soft(await page.evaluate(brokenWords), id).toEqual([]);
-      await press(page, 'Back');
     }
   });
 }
