@@ -12,15 +12,23 @@ const IOS_ONLY = '**/*.ios.test.js';
 const ANDROID_ONLY = '**/*.android.test.js';
 const not = (pattern) => `!${pattern}`;
 
+// Reading a global through Jest's sandbox is many times slower than reading a local.
+const sandboxInjectedGlobals =
+  'Array Boolean Infinity JSON Map Math Number Object Set String Symbol WeakMap'.split(' ');
+
+const setUp = (...names) =>
+  ['seed', 'quickNode', ...names].map((name) => `<rootDir>/test/${name}.js`);
+
 const phone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch,
+  sandboxInjectedGlobals,
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${COMPILED_PACKAGE}|`),
   ),
-  setupFilesAfterEnv: ['seed', 'quickReact', 'phone'].map((name) => `<rootDir>/test/${name}.js`),
+  setupFilesAfterEnv: setUp('quickReact', 'phone'),
 });
 
 // Node runs this code as it is, so only its imports are compiled.
@@ -39,9 +47,8 @@ export default {
       testMatch: ['**/*.test.js', ...[...RENDERED, IOS_ONLY, ANDROID_ONLY].map(not)],
       transform: { '\\.js$': ['babel-jest', IMPORTS_ONLY] },
       transformIgnorePatterns: [`/node_modules/(?!${COMPILED_PACKAGE})`],
-      // Reading a global through Jest's sandbox is many times slower than reading a local.
-      sandboxInjectedGlobals: 'Array Infinity JSON Map Math Number Object Set String'.split(' '),
-      setupFilesAfterEnv: ['<rootDir>/test/seed.js'],
+      sandboxInjectedGlobals,
+      setupFilesAfterEnv: setUp(),
     },
     phone('ios', [...RENDERED, IOS_ONLY, not(ANDROID_ONLY)]),
     phone('android', [...BOTH_PHONES, ANDROID_ONLY, not(IOS_ONLY)]),

@@ -4,3 +4,6 @@ Object.defineProperty(
   'recentlyCreatedOwnerStacks',
   { get: () => Infinity, set() {} },
 );
+
+// The preset's clock is a mock that keeps every call, and React reads it twice for each component.
+performance.now = () => Date.now();
