@@ -3,8 +3,7 @@ import { commonVerbs } from '../grammar/verbs/index.js';
 import { entriesSpelt } from '../learning/dictionary/entries.js';
 import { isVulgar, verbGloss } from '../learning/dictionary/glosses.js';
 import { drillNouns } from '../learning/questions/drillNouns.js';
-import { shareMeaning } from '../learning/meanings.js';
-import { asClue } from './clues.js';
+import { clueTo, shareMeaning } from '../learning/meanings.js';
 
 // Further down the list, verbs are too rare to be recalled from their meaning.
 const VERB_COUNT = 600;
@@ -13,7 +12,8 @@ const SINGLE_WORD = /^[a-záéíóöőúüű]+$/;
 /** One entry per spelling, so that vár is both "to wait" and "castle". */
 export function mergeHomographs(words) {
   const bySpelling = new Map();
-  for (const { hu, en } of words.map(asClue)) {
+  for (const word of words) {
+    const [hu, en] = [word.hu, clueTo(word)];
     const known = bySpelling.get(hu);
     if (!known) bySpelling.set(hu, { hu, en });
     else if (!shareMeaning(known.en, en)) known.en += `; ${en}`;

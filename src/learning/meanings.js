@@ -11,6 +11,12 @@ export const sensesOf = (gloss) =>
     .map((sense) => sense.trim().replace(/^(to|an?|the) |[.!?…]+$/g, ''))
     .filter(Boolean);
 
+/** A word's English with no note that spells the word: "to do with (mit kezd)". */
+export const clueTo = ({ hu, en }) =>
+  en.replace(/ \(.*?\)/g, (note) =>
+    hu.length > 1 && note.replace('(', ' ').includes(` ${hu}`) ? '' : note,
+  );
+
 const FILLERS =
   /^(some(one|body|thing|where)|oneself|with|from|into|that|down|over|away|make|take)$/;
 

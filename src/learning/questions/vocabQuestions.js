@@ -1,7 +1,7 @@
 import { normalise } from '../../grammar/text.js';
 import { sensesText } from '../dictionary/glosses.js';
 import { translating } from '../kinds/synonyms.js';
-import { sensesOf, shareMeaning, withoutClosingMarks } from '../meanings.js';
+import { clueTo, sensesOf, shareMeaning, withoutClosingMarks } from '../meanings.js';
 import { pick, shuffle } from '../random.js';
 import { selectQuestions } from '../selection.js';
 import { fairestOf, threesOf } from './fairness.js';
@@ -59,6 +59,8 @@ function partOfSpeechOf({ hu, en, partOfSpeech }, entries) {
 
 // A learner's own asterisks and tildes must not be read as marks.
 const unmarked = (text) => text.replace(/\*/g, '∗').replace(/~/g, '~\u2060');
+
+const sideOf = (word, language) => (language === 'en' ? clueTo(word) : word.hu);
 
 const meaningOf = ({ hu, en }) => `*${unmarked(hu)}* means “${unmarked(en)}”`;
 
@@ -131,11 +133,11 @@ export function vocabQuestions({ words, sections, entriesSpelt, random, isTyped 
     const { from, to, instruction } =
       DIRECTIONS.find((each) => each.to === (isTyped ? 'hu' : word.to)) ?? pick(DIRECTIONS, random);
     const rivals = wrongWordsFor(word).map((other) => ({
-      text: other[to],
+      text: sideOf(other, to),
       kind: 'meaning',
       note: meaningOf(other),
     }));
-    const shown = { prompt: word[from], answer: word[to] };
+    const shown = { prompt: sideOf(word, from), answer: sideOf(word, to) };
     return makeQuestion({
       id: `${VOCAB_KEY_PREFIX}${word.id}:${from}-${to}`,
       topicId: 'vocab',

@@ -89,6 +89,12 @@ test.each([
   }
 });
 
+test('a note that spells the word gives it away in neither direction', () => {
+  const asked = askOften({ hu: 'áll', en: 'to stand; to suit (jól áll)' });
+  const sides = new Set(asked.flatMap(({ prompt, answer }) => [prompt, answer]));
+  expect(sides).toEqual(new Set(['áll', 'to stand; to suit']));
+});
+
 test("a learner's own marks are not read as marks in the note", () => {
   const [{ ruleNote }] = askOften({ hu: '*a*', en: '~~b~~' });
   expect(ruleNote.match(/\*|~~/g)).toEqual(['*', '*']);

@@ -6,6 +6,7 @@ import { fittedFontSize, NO_FOCUS_RING, useColumnWidth } from '../../components/
 import ListenButton from '../../components/ListenButton.js';
 import Row from '../../components/Row.js';
 import { startReadingAt } from '../../device/focus';
+import { clueTo } from '../../learning/meanings.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useSettings } from '../../state/useSettings.js';
 import { GAP, shadow, SHEET_RADIUS, themedStyles, typography } from '../../theme.js';
@@ -73,7 +74,7 @@ export default function Flashcard({ face, front, isFlipped, onFlip, children }) 
             style={[NO_FOCUS_RING, styles.english]}
             {...(first === 'en' && upperSide)}
           >
-            {face.en}
+            {isFlipped ? face.en : clueTo(face)}
           </AppText>
         )}
         {isFlipped && face.notes !== '' && <AppText centred>{face.notes}</AppText>}
