@@ -3,9 +3,9 @@ import Choices from './Choices.js';
 import Title from './Title.js';
 
 /** A titled card of Choices. Its children go under them. */
-export default function ChoiceCard({ children, ...choices }) {
+export default function ChoiceCard({ style, children, ...choices }) {
   return (
-    <Card>
+    <Card style={style}>
       <Title>{choices.label}</Title>
       <Choices {...choices} />
       {children}

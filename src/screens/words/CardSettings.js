@@ -14,12 +14,13 @@ const SPEAKING = [
   { value: true, label: 'By itself' },
 ];
 
-/** How flashcards are asked, in Settings and during a review. */
-export default function CardSettings() {
+/** How flashcards are asked, in Settings and during a review. `style` is each card's. */
+export default function CardSettings({ style }) {
   const [{ newCardsPerDay, cardFront, speaksCards }, change] = useSettings();
   return (
     <>
       <ChoiceCard
+        style={style}
         label="New cards a day"
         options={NEW_PER_DAY}
         value={newCardsPerDay}
@@ -30,12 +31,14 @@ export default function CardSettings() {
         </AppText>
       </ChoiceCard>
       <ChoiceCard
+        style={style}
         label="A card shows first"
         options={FRONTS}
         value={cardFront}
         onChange={(front) => change({ cardFront: front })}
       />
       <ChoiceCard
+        style={style}
         label="A card speaks"
         options={SPEAKING}
         value={speaksCards}

@@ -54,7 +54,7 @@ export default function FlashcardsScreen({ route }) {
         title="Card options"
         onCancel={() => setIsChoosing(false)}
       >
-        <CardSettings />
+        <CardSettings style={styles.flat} />
       </Dialog>
     </>
   );
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingRight: 0,
   },
+  flat: { padding: 0, boxShadow: 'none' },
   tally: { flex: 1 },
 });

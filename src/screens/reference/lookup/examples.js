@@ -1,2 +1,2 @@
 /** What the field of Home and of the dictionary shows while it is empty. */
-export const SEARCH_EXAMPLES = 'házban, írd meg, 1921-ben, went';
+export const SEARCH_EXAMPLES = 'házban, írd meg, 1921, went';
