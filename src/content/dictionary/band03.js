@@ -323,7 +323,7 @@ komolyan|adv|seriously|A2|Komolyan mondod?|Do you mean that seriously?
 veszteség|n|loss|B2|A halála nagy veszteség a családnak.|His death is a great loss to the family.
 ablak|n|window|A1|Kinyithatom az ablakot?|May I open the window?
 hotel|n|hotel|A1|A hotel a tó partján áll.|The hotel stands on the shore of the lake.
-mosolyog|v|to smile {valakire}|A2|A fényképen mindenki mosolyog.|Everyone in the photograph is smiling.
+mosolyog|v|to smile {valakire}; to be amused {valakin/valamin}|A2|A fényképen mindenki mosolyog.|Everyone in the photograph is smiling.
 hozzátesz|v|to add (a remark) {valamit, valamihez}|B1|Szeretne még valamit hozzátenni?|Would you like to add anything else?
 különbség|n|difference|A2|Mi a különbség a kettő között?|What is the difference between the two?
 vád|n|accusation; charge|B2|A férfi tagadta a vádat.|The man denied the accusation.
@@ -408,7 +408,7 @@ befejez|v|to finish; to complete|A1|Tavaly fejeztem be az egyetemet.|I finished 
 megtart|v|to keep; to hold (an event)|B1|Megtarthatom a másolatot?|May I keep the copy?
 dehogy|interj|of course not; not at all|A2|Dehogy haragszom!|Of course I am not angry!
 ragaszkodik|v|to insist {valamihez}; to be attached to {valakihez/valamihez}|B2|Ragaszkodom a régi szokásokhoz.|I'm attached to the old customs.
-republikánus|adj|republican|B2|A republikánus jelölt nyert.|The republican candidate won.
+republikánus|adj|republican|B2|A republikánus jelölt nyert.|The Republican candidate won.
 belép|v|to enter {valahova}; to join {valamibe}; to log in|A2|A tanár belépett a terembe.|The teacher entered the room.
 hülye|adj|[informal] stupid; [informal] idiotic (rude)|B1|Ez hülye ötlet volt.|That was a stupid idea.
 könyvtár|n|library; folder (on a computer)|A1|A könyvtárban tanulok.|I study in the library.

@@ -278,7 +278,7 @@ bárhol|adv|anywhere|B1|Bárhol el tudok aludni.|I can fall asleep anywhere.
 golyó|n|ball (small and hard); bullet; marble|B1|A golyó legurult az asztalról.|The ball rolled off the table.
 ízlik|v|to taste good {valakinek}|A1|Hogy ízlik a leves?|How do you like the soup?
 kerek|adj|round|A2|Kerek asztalt vettünk.|We bought a round table.
-izgul|v|to be nervous {valami miatt}; to be excited|A2|Izgulok a vizsga miatt.|I'm nervous about the exam.
+izgul|v|to be nervous {valami miatt/valakiért/valamiért}; to be excited|A2|Izgulok a vizsga miatt.|I'm nervous about the exam.
 kipróbál|v|to try out; to test|A2|Kipróbáltam egy új receptet.|I tried out a new recipe.
 gyomor|n|stomach|A2|Fáj a gyomrom.|My stomach hurts.
 cukor|n|sugar; sweet; candy|A1|Nem kérek cukrot.|No sugar for me, thank you.
@@ -296,8 +296,8 @@ meghatároz|v|to define; to determine|B2|Nehéz meghatározni ezt a fogalmat.|It
 lengyel|adj|Polish|A1|A nagymamám lengyel volt.|My grandmother was Polish.
 nálam|pron|at my place; on me; than me|A2|Ma nálam vacsorázunk.|We are having dinner at my place today.
 türelem|n|patience|B1|Egy kis türelmet kérek.|A little patience, please.
-automata|n|vending machine; ticket machine; cash machine; automatic (as an adjective)|A2|Az automatából vettem jegyet.|I bought a ticket from the machine.
-hacsak|conj|unless (with nem); if only|B2|Kirándulunk, hacsak nem esik.|We are going hiking unless it rains.
+automata|n|vending machine; ticket machine; cash machine; ATM; automatic (as an adjective)|A2|Az automatából vettem jegyet.|I bought a ticket from the machine.
+hacsak|conj|unless (with nem); if at all (hacsak lehet: if at all possible)|B2|Kirándulunk, hacsak nem esik.|We are going hiking unless it rains.
 hamarabb|adv|sooner; earlier|A2|Nem tudnál hamarabb jönni?|Could you not come sooner?
 polc|n|shelf|A1|Tedd vissza a könyvet a polcra!|Put the book back on the shelf!
 lakosság|n|population|B1|A falu lakossága ezer fő.|The population of the village is a thousand.

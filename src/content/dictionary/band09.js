@@ -17,7 +17,7 @@ reklám|n|advertisement; commercial|A2|Túl sok a reklám a tévében.|There are
 tisztán|adv|clearly; cleanly; purely|B1|Most már tisztán hallom.|I can hear you clearly now.
 fellebbezés|n|appeal (against a decision)|B2|A döntés ellen nincs helye fellebbezésnek.|There is no appeal against the decision.
 bagoly|n|owl|A2|A bagoly éjjel vadászik.|The owl hunts at night.
-kút|n|well (for water); fountain; filling station|B1|Régen a kútról hordták a vizet.|They used to carry water from the well.
+kút|n|well (for water); fountain; filling station; gas station|B1|Régen a kútról hordták a vizet.|They used to carry water from the well.
 csalás|n|fraud; cheating|B2|Csalás miatt ítélték el.|He was convicted of fraud.
 dió|n|walnut|A2|A bejglibe dió vagy mák kerül.|Walnut or poppy seed goes into bejgli.
 gimnázium|n|grammar school; academic high school|A2|A gimnáziumban németet tanultam.|I studied German at grammar school.

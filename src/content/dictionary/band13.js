@@ -195,7 +195,7 @@ rezsi|n|household bills
 baromi|adv|[informal] awfully
 ács|n|carpenter
 tört|adj|broken
-matek|n|[informal] maths
+matek|n|[informal] maths; [informal] math
 felhúz|v|to pull up; to put on; to wind up
 szarházi|n|[vulgar] bastard
 eljegyzés|n|engagement
@@ -276,7 +276,7 @@ köp|v|to spit
 ép|adj|intact; sound
 csíp|v|to pinch; to sting; to be spicy
 használható|adj|usable
-édesség|n|sweets; dessert
+édesség|n|sweets; candy; dessert
 idebent|adv|in here
 kussol|v|[vulgar] to shut up
 oda|prefix|there; over to (odamegy, odaad)
@@ -425,7 +425,7 @@ skót|adj|Scottish
 lézeres|adj|laser
 megesik|v|to happen {valakivel}
 elzár|v|to turn off (a tap); to block
-pláza|n|shopping centre
+pláza|n|shopping centre; mall
 balszerencse|n|bad luck
 rúd|n|pole; rod
 tálca|n|tray
@@ -471,7 +471,7 @@ fogság|n|captivity
 pillangó|n|butterfly
 mérgez|v|to poison; to be toxic
 kémia|n|chemistry
-bugyi|n|knickers
+bugyi|n|knickers; panties
 egykor|adv|once; formerly; at one o'clock
 leszámít|v|to leave out of account; to deduct
 különféle|adj|various

@@ -172,7 +172,7 @@ rozsdás|adj|rusty
 alfa|n|alpha
 ugrál|v|to jump about
 luxus|n|luxury
-lakókocsi|n|caravan
+lakókocsi|n|caravan; trailer
 szabadnap|n|day off
 garancia|n|guarantee
 nőstény|adj|female (of an animal)
@@ -207,7 +207,7 @@ rosszindulatú|adj|malicious; malignant
 elbeszélget|v|to have a good talk {valakivel}
 elsőbbség|n|priority; right of way
 pirítós|n|toast
-mellény|n|waistcoat
+mellény|n|waistcoat; vest
 altató|n|sleeping pill; lullaby
 alkatrész|n|spare part
 látás|n|sight; vision
@@ -361,7 +361,7 @@ fogyasztóvédelmi|adj|consumer protection
 vív|v|to fence; to fight (a battle)
 mágikus|adj|magic
 visszaküld|v|to send back
-benzinkút|n|petrol station
+benzinkút|n|petrol station; gas station
 fellebbviteli|adj|of appeal
 fullad|v|to choke; to be short of breath
 elhitet|v|to make (someone) believe {valakivel, valamit}
@@ -593,5 +593,5 @@ keverék|n|mixture
 hírszerzés|n|intelligence (spying)
 sín|n|rail
 kereső|n|search engine; earner
-szemetes|n|rubbish bin; trash can; dustman
+szemetes|n|rubbish bin; trash can; dustman; garbage collector
 `;

@@ -22,7 +22,7 @@ termelő|n|producer; grower
 reszket|v|to shiver
 másfajta|pron|a different kind of
 ürügy|n|pretext
-középiskolás|n|secondary school pupil
+középiskolás|n|secondary school pupil; high school student
 baktérium|n|bacterium
 életforma|n|way of life
 kötés|n|bandage; knitting; binding (of a book)
@@ -42,11 +42,11 @@ udvariatlan|adj|impolite
 feltéve|conj|provided (feltéve, hogy: provided that)
 fenti|adj|above; above-mentioned
 rideg|adj|cold (in manner); bleak
-pelenka|n|nappy
+pelenka|n|nappy; diaper
 odanéz|v|to look over there
 hatol|v|to penetrate
 elszalad|v|to run off
-póráz|n|lead (for a dog)
+póráz|n|lead (for a dog); leash
 büfé|n|snack bar
 weboldal|n|web page; website
 ábra|n|figure; diagram
@@ -160,7 +160,7 @@ koordináta|n|coordinate
 sógornő|n|sister-in-law
 tízes|adj|number ten
 betörő|n|burglar
-futball|n|football
+futball|n|football; soccer
 sugár|n|ray; radius
 briliáns|adj|brilliant
 képeslap|n|postcard
@@ -235,7 +235,7 @@ töltény|n|cartridge; round (of ammunition)
 megtelik|v|to fill up; to become full
 kezelhető|adj|manageable; treatable
 szeg|v|to hem; to break (one's word)
-vasútállomás|n|railway station
+vasútállomás|n|railway station; train station
 szükségszerűen|adv|necessarily
 rendszerint|adv|as a rule
 elvérzik|v|to bleed to death
@@ -382,7 +382,7 @@ fogó|n|pliers
 mez|n|shirt (of a sports team)
 kétféle|adj|two kinds of
 kabin|n|cabin; cubicle
-bevásárlóközpont|n|shopping centre
+bevásárlóközpont|n|shopping centre; mall
 idelent|adv|down here
 szagol|v|to smell; to sniff
 tetoválás|n|tattoo
@@ -470,7 +470,7 @@ dicséret|n|praise
 kitűz|v|to pin on; to hoist (a flag); to set (a date)
 kezdeti|adj|initial
 elénekel|v|to sing (a whole song)
-jégkrém|n|ice cream (packaged); ice lolly
+jégkrém|n|ice cream (packaged); ice lolly; popsicle
 mágneses|adj|magnetic
 ellenvetés|n|objection
 gyullad|v|to catch fire; to become inflamed
@@ -510,7 +510,7 @@ kézírás|n|handwriting
 szégyenkezik|v|to feel ashamed
 priusz|n|[informal] criminal record
 bűnözés|n|crime (in general)
-pulcsi|n|[informal] jumper
+pulcsi|n|[informal] jumper; [informal] sweater
 máshová|adv|to somewhere else
 jé|interj|gosh; look at that
 tőr|n|dagger; foil (in fencing)

@@ -62,7 +62,7 @@ nyél|n|handle
 háromszög|n|triangle
 mellől|postp|from beside
 búvár|n|diver
-harisnya|n|tights; stockings
+harisnya|n|tights; pantyhose; stockings
 kiegészítés|n|addition; supplement
 lőszer|n|ammunition
 átalakul|v|to be transformed {valamivé}
@@ -157,7 +157,7 @@ papucs|n|slippers
 sampon|n|shampoo
 beilleszkedik|v|to fit in {valahova}; to integrate {valahova}
 izzó|n|light bulb
-konzerv|n|tinned food
+konzerv|n|tinned food; canned food
 önzetlen|adj|unselfish
 tömör|adj|concise; solid
 felfordul|v|to overturn; to turn upside down
@@ -168,7 +168,7 @@ fogászat|n|dentistry; dental surgery
 rettentő|adj|terrible
 vízi|adj|water; aquatic
 vigasztal|v|to comfort; to console
-előétel|n|starter
+előétel|n|starter; appetizer
 vázlat|n|sketch; outline
 gurul|v|to roll
 jóság|n|goodness
@@ -191,7 +191,7 @@ hurrikán|n|hurricane
 tálal|v|to serve up (food)
 csíkos|adj|striped
 kárpótol|v|to compensate {valakit, valamiért}
-tűzoltóság|n|fire brigade
+tűzoltóság|n|fire brigade; fire department
 riasztás|n|alarm; alert
 bejegyez|v|to enter (in a register); to register
 megsebesül|v|to be wounded
@@ -276,7 +276,7 @@ deka|n|ten grams (short for dekagramm)
 görögdinnye|n|watermelon
 háziorvos|n|family doctor; GP
 hűtőszekrény|n|refrigerator
-konnektor|n|power socket
+konnektor|n|power socket; outlet
 község|n|village; municipality
 magyarság|n|Hungarians as a people; being Hungarian
 népviselet|n|folk costume
@@ -434,7 +434,7 @@ könnyed|adj|light; easy-going
 árvíz|n|flood
 unalom|n|boredom
 fenyegető|adj|threatening
-zebra|n|zebra crossing; zebra
+zebra|n|zebra crossing; crosswalk; zebra
 használhatatlan|adj|unusable
 szalon|n|salon; drawing room; showroom
 tumor|n|tumour; tumor
@@ -499,7 +499,7 @@ operál|v|to operate (surgically)
 sétálgat|v|to stroll about
 íróasztal|n|desk
 négyzet|n|square (the shape)
-tűzhely|n|cooker
+tűzhely|n|cooker; stove
 felettes|n|superior (at work)
 standard|adj|standard
 havas|adj|snowy

@@ -116,7 +116,7 @@ megkétszerez|v|to double
 májgyulladás|n|hepatitis
 restaurálás|n|restoration (of art)
 jeltelen|adj|unmarked
-filmszínház|n|cinema
+filmszínház|n|cinema; movie theater
 vöröskereszt|n|Red Cross
 összehasonlítás|n|comparison
 konzorcium|n|consortium
@@ -134,7 +134,7 @@ szabadságvesztés|n|[formal] imprisonment
 megtartás|n|keeping; retention
 gyengülés|n|weakening
 biztosítótársaság|n|insurance company
-bűnpártolás|n|aiding and abetting
+bűnpártolás|n|being an accessory after the fact
 leforgás|n|course (of a period)
 öntudatos|adj|self-assured
 négyzetkilométer|n|square kilometre
@@ -212,14 +212,14 @@ dokumentáció|n|documentation
 bűnszövetkezet|n|criminal gang
 átrendeződés|n|realignment
 érc|n|ore
-leállósáv|n|hard shoulder
+leállósáv|n|hard shoulder; shoulder (of a road)
 nagymértékben|adv|greatly
 síita|adj|Shiite
 mostohalány|n|stepdaughter
 megújuló|adj|renewable
 végződő|adj|ending {valamire}
 vízellátás|n|water supply
-vonaljegy|n|single ticket (on city transport)
+vonaljegy|n|single ticket (on city transport); one-way ticket
 kamatláb|n|interest rate
 négyzetméteres|adj|of … square metres
 ikerpár|n|pair of twins

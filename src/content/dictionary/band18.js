@@ -13,7 +13,7 @@ gyógyulás|n|recovery; healing
 ortodox|adj|Orthodox
 beér|v|to arrive (in time) {valahova}; to catch up with {valakit}; to make do {valamivel}
 töltés|n|charging; filling; embankment
-postaláda|n|letterbox
+postaláda|n|letterbox; mailbox
 kiszámol|v|to work out; to calculate
 megpillant|v|to catch a glimpse of
 enyhít|v|to ease; to relieve

@@ -15,7 +15,7 @@ vonatozik|v|to go by train
 szánkózik|v|to go sledging
 kosárlabdázik|v|to play basketball
 kézilabdázik|v|to play handball
-futballozik|v|to play football
+futballozik|v|to play football; to play soccer
 jógázik|v|to do yoga
 drukkol|v|to root for {valakinek}; to keep one's fingers crossed {valakinek}
 hegedül|v|to play the violin
@@ -124,7 +124,7 @@ anyanyelvű|adj|with … as one's mother tongue
 anyaország|n|mother country
 átszállás|n|change (of train or bus)
 autópálya-matrica|n|motorway vignette
-bankautomata|n|cash machine
+bankautomata|n|cash machine; ATM
 bazilika|n|basilica
 bejgli|n|poppy-seed or walnut roll
 beutaló|n|referral
@@ -133,12 +133,12 @@ billentyűzet|n|keyboard
 bogrács|n|cauldron
 borász|n|winemaker
 borvidék|n|wine region
-bölcsőde|n|crèche
+bölcsőde|n|crèche; daycare
 buszvezető|n|bus driver
-cékla|n|beetroot
+cékla|n|beetroot; beet
 cipész|n|shoemaker
-cukkini|n|courgette
-cukrászda|n|cake shop
+cukkini|n|courgette; zucchini
+cukrászda|n|cake shop; pastry shop
 családnév|n|family name
 csapvíz|n|tap water
 csárda|n|country inn
@@ -161,7 +161,7 @@ egy-egy|num|one each; the odd
 egy-két|num|one or two; a few
 éjjel-nappal|adv|day and night
 ékezet|n|accent (on a letter)
-élelmiszerbolt|n|grocery shop
+élelmiszerbolt|n|grocery shop; grocery store
 előbb-utóbb|adv|sooner or later
 elseje|num|the first (of the month)
 emléknap|n|day of remembrance
@@ -237,7 +237,7 @@ kasza|n|scythe
 kaució|n|deposit (for a rental)
 kb.|adv|approx. (short for körülbelül)
 keltezés|n|date and place (on a document)
-kerékpárút|n|cycle path
+kerékpárút|n|cycle path; bike path
 keresztanya|n|godmother
 keresztszülő|n|godparent
 keresztyén|adj|Christian (in Protestant use)
@@ -253,7 +253,7 @@ kormányhivatal|n|government office
 koronázás|n|coronation
 könyvespolc|n|bookshelf
 köret|n|side dish
-körforgalom|n|roundabout
+körforgalom|n|roundabout; traffic circle
 kötőjel|n|hyphen
 kötőszó|n|conjunction
 közbiztonság|n|public safety
@@ -282,7 +282,7 @@ mettől|adv|from when; from where
 mikulás|n|Santa (a chocolate figure, or someone dressed up)
 mindenszentek|n|All Saints' Day
 mosogatógép|n|dishwasher
-mosópor|n|washing powder
+mosópor|n|washing powder; laundry detergent
 mostohaanya|n|stepmother
 munkáltató|n|employer
 munkaszerződés|n|employment contract
@@ -315,12 +315,12 @@ okostelefon|n|smartphone
 országalma|n|orb (of the Hungarian regalia)
 országgyűlési|adj|parliamentary
 óvónő|n|nursery school teacher (a woman)
-padlizsán|n|aubergine
-paplan|n|duvet
+padlizsán|n|aubergine; eggplant
+paplan|n|duvet; comforter
 paprikás|n|paprika stew with sour cream
 patika|n|pharmacy
 pénznem|n|currency
-pénzváltó|n|bureau de change
+pénzváltó|n|bureau de change; currency exchange
 petrezselyem|n|parsley
 pirospaprika|n|paprika (the spice)
 pl.|adv|e.g. (short for például)
@@ -333,12 +333,12 @@ református|adj|Reformed; Calvinist
 reformkor|n|the Reform Era (1825–48)
 rendhagyó|adj|irregular (in grammar); unconventional
 rétes|n|strudel
-retúrjegy|n|return ticket
+retúrjegy|n|return ticket; round-trip ticket
 románul|adv|in Romanian
 rövidnadrág|n|shorts
 sárgadinnye|n|cantaloupe; honeydew melon
 savanyúság|n|pickles
-sebtapasz|n|sticking plaster
+sebtapasz|n|sticking plaster; adhesive bandage
 serpenyő|n|frying pan
 sertéshús|n|pork
 síelés|n|skiing
@@ -376,7 +376,7 @@ tantárgy|n|school subject
 tanterem|n|classroom
 tárgyeset|n|accusative case
 társadalombiztosítás|n|social insurance
-társasház|n|block of flats
+társasház|n|block of flats; apartment building
 társasjáték|n|board game
 tartózkodás|n|stay; residence
 tatárjárás|n|the Mongol invasion of 1241–42

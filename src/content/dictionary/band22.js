@@ -204,7 +204,7 @@ nagypapi|n|[informal] grandpa
 másvalaki|pron|someone else
 feminista|adj|feminist
 csőcselék|n|mob
-jogsi|n|[informal] driving licence
+jogsi|n|[informal] driving licence; [informal] driver's license
 állkapocs|n|jaw
 nyomorúságos|adj|miserable
 tüzérség|n|artillery
@@ -282,7 +282,7 @@ alsógatya|n|[informal] underpants
 puma|n|puma; cougar
 duda|n|horn (of a car); bagpipes
 motiváció|n|motivation
-szeméttelep|n|rubbish dump
+szeméttelep|n|rubbish dump; garbage dump
 trójai|adj|Trojan
 szuvenír|n|souvenir
 prostitúció|n|prostitution
@@ -363,7 +363,7 @@ kémkedés|n|spying
 koszorúslány|n|bridesmaid
 anyajegy|n|birthmark; mole
 egészségtelen|adj|unhealthy
-dáma|n|lady; queen (in cards); draughts
+dáma|n|lady; queen (in cards); draughts; checkers
 álmodozó|adj|dreamy
 igazít|v|to adjust {valamit, valamihez}
 visszamenőleg|adv|retroactively

@@ -6,7 +6,7 @@ kirepül|v|to fly out {valahonnan}; to leave the nest
 zsoké|n|jockey
 kos|n|ram
 derűs|adj|cheerful; clear (of the sky)
-váltó|n|gearbox; relay race; points (on a railway); bill of exchange
+váltó|n|gearbox; transmission; relay race; points (on a railway); bill of exchange
 fos|n|[vulgar] shit
 irgalom|n|mercy
 szójáték|n|pun; word game
@@ -89,7 +89,7 @@ szétszóródik|v|to scatter; to be dispersed
 főcím|n|headline; opening credits
 fogadtatás|n|reception; welcome
 piskóta|n|sponge cake
-nyaraló|n|holiday home; holidaymaker
+nyaraló|n|holiday home; vacation home; holidaymaker
 maradás|n|staying
 hegymászó|n|mountaineer
 illetéktelen|adj|unauthorised; unauthorized
@@ -258,7 +258,7 @@ fegyverkereskedő|n|arms dealer
 elsiet|v|to hurry off; to rush (something)
 ékkő|n|gem
 máskorra|adv|for another time
-középsuli|n|[informal] secondary school
+középsuli|n|[informal] secondary school; [informal] high school
 gyógyítás|n|healing; cure
 bemetszés|n|incision
 anarchista|n|anarchist
@@ -428,7 +428,7 @@ okkult|adj|occult
 színészkedik|v|to act; to put on an act
 kurázsi|n|[informal] pluck
 mozgássérült|adj|physically disabled
-ingatlanos|n|[informal] estate agent
+ingatlanos|n|[informal] estate agent; [informal] realtor
 kopó|n|hound; [informal] sleuth
 hadviselés|n|warfare
 akasztás|n|hanging
@@ -488,7 +488,7 @@ háziúr|n|landlord
 gyönge|adj|weak
 bamba|adj|dim; vacant
 rühes|adj|mangy
-csipesz|n|clothes peg; tweezers
+csipesz|n|clothes peg; clothespin; tweezers
 tökéletlen|adj|imperfect
 istenkáromlás|n|blasphemy
 kajás|adj|[informal] hungry

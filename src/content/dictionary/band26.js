@@ -77,7 +77,7 @@ akadályozás|n|obstruction
 hóember|n|snowman
 csalfa|adj|false; fickle
 őshonos|adj|indigenous
-áramkimaradás|n|power cut
+áramkimaradás|n|power cut; power outage
 hatszáz|num|six hundred
 hazatérés|n|homecoming
 évjárat|n|vintage; year (of make)

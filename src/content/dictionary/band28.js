@@ -43,7 +43,7 @@ előreláthatólag|adv|probably; as far as can be foreseen
 liberalizmus|n|liberalism
 ígérkező|adj|promising to be {valaminek}
 iksz|n|the letter x
-újságárus|n|newsagent
+újságárus|n|newsagent; newsstand vendor
 adóteher|n|tax burden
 növelés|n|increase; raising
 emisszió|n|emission
@@ -84,7 +84,7 @@ ostoroz|v|to lash; to castigate
 követés|n|following; tracking
 munkamódszer|n|working method
 megkapó|adj|striking; touching
-csekkfüzet|n|chequebook
+csekkfüzet|n|chequebook; checkbook
 májzsugor|n|cirrhosis of the liver
 szabadságvágy|n|longing for freedom
 tajtékzik|v|to foam; to fume
@@ -702,7 +702,7 @@ kézigránát|n|hand grenade
 kerékpáros|n|cyclist
 kamarazene|n|chamber music
 jogviszony|n|legal relationship
-hálóköntös|n|dressing gown
+hálóköntös|n|dressing gown; robe
 hanghullám|n|sound wave
 gyógytorna|n|physiotherapy; physical therapy
 fénymásoló|n|photocopier
@@ -717,7 +717,7 @@ csicsergés|n|twittering
 buddhizmus|n|Buddhism
 bazsarózsa|n|peony
 akrobatika|n|acrobatics
-ablaktörlő|n|windscreen wiper
+ablaktörlő|n|windscreen wiper; windshield wiper
 életrajzíró|n|biographer
 vérfertőzés|n|incest
 választmány|n|committee
@@ -754,7 +754,7 @@ vény|n|[formal] prescription
 tojásfehérje|n|egg white
 százszorszép|n|daisy
 szarvasbogár|n|stag beetle
-pehelypaplan|n|duvet
+pehelypaplan|n|duvet; comforter
 munkaalkalom|n|job opportunity
 megvalósulás|n|realisation
 lidércnyomás|n|nightmare
@@ -879,7 +879,7 @@ szintézis|n|synthesis
 elvonulás|n|retreat
 üledék|n|sediment
 ágyék|n|groin
-trafik|n|tobacconist's
+trafik|n|tobacconist's; tobacco shop
 taktus|n|bar; beat
 reuma|n|rheumatism
 palló|n|plank

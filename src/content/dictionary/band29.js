@@ -280,7 +280,7 @@ végkövetkeztetés|n|final conclusion
 nyárfa|n|poplar
 tisztelő|n|admirer
 viadal|n|contest; combat
-tömbház|n|block of flats
+tömbház|n|block of flats; apartment building
 rászorul|v|to be in need {valamire}
 közönségsiker|n|popular success
 pesszimizmus|n|pessimism
@@ -816,7 +816,7 @@ akusztika|n|acoustics
 pánt|n|strap; hinge
 áttét|n|metastasis
 sürgöny|n|[dated] telegram
-sztráda|n|[informal] motorway
+sztráda|n|[informal] motorway; [informal] highway
 párlat|n|spirit; distillate
 presszó|n|coffee bar
 paszta|n|paste; polish

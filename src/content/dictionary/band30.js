@@ -1094,7 +1094,7 @@ rokokó|n|rococo
 robaj|n|crash; rumble
 rizling|n|Riesling
 reálbér|n|real wages
-retúr|n|return ticket; round trip
+retúr|n|return ticket; round-trip ticket; round trip
 retina|n|retina
 rendész|n|security officer; warden
 rekviem|n|requiem
@@ -1192,7 +1192,7 @@ ködmön|n|short sheepskin coat
 kőfejtő|n|quarry; quarryman
 kórista|n|chorister
 kímélet|n|consideration; mercy
-kézifék|n|handbrake
+kézifék|n|handbrake; parking brake
 kémnő|n|female spy
 kátyú|n|pothole
 kánon|n|canon; round (a song)
@@ -1561,7 +1561,7 @@ hintaszék|n|rocking chair
 ablakpárkány|n|window sill
 kaputelefon|n|entry phone; intercom
 tetőtér|n|attic; loft
-hosszabbító|n|extension lead
+hosszabbító|n|extension lead; extension cord
 villanyóra|n|electricity meter
 panelház|n|prefab block of flats
 sorház|n|terraced house; row house
@@ -1653,7 +1653,7 @@ kelbimbó|n|Brussels sprout
 sütőtök|n|pumpkin; winter squash
 póréhagyma|n|leek
 vöröshagyma|n|onion
-újhagyma|n|spring onion
+újhagyma|n|spring onion; scallion
 zöldbab|n|green bean
 zöldborsó|n|green pea
 birsalma|n|quince
@@ -1678,7 +1678,7 @@ vásárcsarnok|n|market hall
 bolhapiac|n|flea market
 papírbolt|n|stationer's
 virágbolt|n|flower shop
-dohánybolt|n|tobacconist's
+dohánybolt|n|tobacconist's; tobacco shop
 jótállás|n|warranty
 szavatosság|n|warranty; shelf life
 részletfizetés|n|payment in instalments
@@ -1715,7 +1715,7 @@ pótjegy|n|supplementary ticket
 pótdíj|n|surcharge; penalty fare
 hálókocsi|n|sleeping car
 étkezőkocsi|n|dining car
-csomagmegőrző|n|left-luggage office
+csomagmegőrző|n|left-luggage office; baggage storage
 kézipoggyász|n|hand luggage; carry-on
 beszállókártya|n|boarding pass
 útlevél-ellenőrzés|n|passport control
@@ -1891,7 +1891,7 @@ hétvégente|adv|at weekends
 ív|n|arch; arc; sheet (of paper)
 vasúti|adj|railway
 templomi|adj|church
-középiskolai|adj|secondary school
+középiskolai|adj|secondary school; high school
 ízű|adj|-flavoured
 hosszasan|adv|at length
 törekszik|v|to strive {valamire}
@@ -1949,7 +1949,7 @@ tanulási|adj|learning
 kollégiumi|adj|of a hall of residence
 hazafele|adv|[informal] on the way home
 ülőhely|n|seat
-töltőállomás|n|filling station; charging station
+töltőállomás|n|filling station; gas station; charging station
 lakónegyed|n|residential area
 azonosítószám|n|identification number
 vizsgálóbizottság|n|commission of inquiry
@@ -2971,7 +2971,7 @@ autókölcsönző|n|car hire firm
 autómosó|n|car wash
 autóút|n|expressway; drive (a journey)
 babakocsi|n|pram; stroller
-babaház|n|doll's house
+babaház|n|doll's house; dollhouse
 bádogdoboz|n|tin box
 bankfiók|n|bank branch
 barackpálinka|n|apricot brandy
@@ -2982,7 +2982,7 @@ benzinkutas|n|petrol station attendant
 bérbeadó|n|landlord
 bérház|n|tenement; apartment building
 bevásárlólista|n|shopping list
-bicikliút|n|cycle path
+bicikliút|n|cycle path; bike path
 bográcsgulyás|n|goulash cooked in a cauldron
 borosüveg|n|wine bottle
 borospohár|n|wine glass
@@ -3015,7 +3015,7 @@ diplomaosztó|n|graduation ceremony
 díszterem|n|ceremonial hall
 dombvidék|n|hill country
 ebédlőasztal|n|dining table
-édességbolt|n|sweet shop
+édességbolt|n|sweet shop; candy store
 edzőcipő|n|trainer; sneaker
 egyenleg|n|balance (of an account)
 elemlámpa|n|torch; flashlight
@@ -3072,7 +3072,7 @@ fűszerpaprika|n|paprika (the spice)
 füstjelző|n|smoke alarm
 gabonapehely|n|breakfast cereal
 gázóra|n|gas meter
-gázpedál|n|accelerator
+gázpedál|n|accelerator; gas pedal
 gázszámla|n|gas bill
 villanyszámla|n|electricity bill
 gesztenyepüré|n|chestnut purée
@@ -3081,7 +3081,7 @@ gombaleves|n|mushroom soup
 gombászik|v|to pick mushrooms
 gombostű|n|pin
 görkorcsolya|n|roller skate
-gyalogátkelő|n|pedestrian crossing
+gyalogátkelő|n|pedestrian crossing; crosswalk
 gyalogtúra|n|hike
 gyerekágy|n|child's bed
 gyerekülés|n|child seat
@@ -3127,7 +3127,7 @@ időjárás-jelentés|n|weather report
 illatszer|n|perfume; toiletry
 illatszerbolt|n|chemist's; drugstore (for toiletries)
 ingázó|n|commuter
-ingatlaniroda|n|estate agency
+ingatlaniroda|n|estate agency; real estate agency
 internetkapcsolat|n|internet connection
 iratgyűjtő|n|document folder
 irodaház|n|office block
@@ -3199,7 +3199,7 @@ kutyaól|n|kennel
 különóra|n|private lesson
 lakásfelújítás|n|home renovation
 lakáskulcs|n|door key
-lakóautó|n|camper van
+lakóautó|n|camper van; RV
 lámpaoszlop|n|lamp post
 lánybúcsú|n|hen party; bachelorette party
 leckekönyv|n|student record book
@@ -3224,11 +3224,11 @@ magyaróra|n|Hungarian lesson
 magyaros|adj|Hungarian-style
 májkrém|n|liver pâté
 margarin|n|margarine
-matekóra|n|maths lesson
+matekóra|n|maths lesson; math class
 meggyleves|n|sour cherry soup
 melegszendvics|n|toasted open sandwich
 mellékállás|n|second job
-mélygarázs|n|underground car park
+mélygarázs|n|underground car park; underground parking garage
 mentőmellény|n|life jacket
 mérleghinta|n|seesaw
 mesekönyv|n|storybook
@@ -3240,7 +3240,7 @@ mobilszám|n|mobile number
 mosdókagyló|n|washbasin
 mosószer|n|detergent
 motorcsónak|n|motorboat
-mozijegy|n|cinema ticket
+mozijegy|n|cinema ticket; movie ticket
 munkaasztal|n|workbench; desk
 munkabér|n|wage
 munkahét|n|working week
@@ -3290,9 +3290,9 @@ padlószőnyeg|n|fitted carpet
 palackozott|adj|bottled
 pályaválasztás|n|choice of career
 paradicsomleves|n|tomato soup
-parkolójegy|n|parking ticket
+parkolójegy|n|parking ticket (bought, not a fine)
 parkolóóra|n|parking meter
-parkolóház|n|multi-storey car park
+parkolóház|n|multi-storey car park; parking garage
 pecsenyezsír|n|dripping
 pelenkáz|v|to change a nappy; to change a diaper
 pénzfeldobás|n|toss of a coin
@@ -3324,11 +3324,11 @@ rózsabokor|n|rose bush
 röplabdázik|v|to play volleyball
 ruhabolt|n|clothes shop
 ruhaszárító|n|clothes airer
-ruhatár|n|cloakroom; wardrobe (one's clothes)
+ruhatár|n|cloakroom; coat check; wardrobe (one's clothes)
 sajttál|n|cheese board
 sakktábla|n|chessboard
 sárgaborsó|n|yellow split pea
-sebességváltó|n|gearbox; gearshift
+sebességváltó|n|gearbox; transmission; gearshift
 sebességkorlátozás|n|speed limit
 segélyhívó|n|emergency number
 csirkehús|n|chicken (meat)
@@ -3360,7 +3360,7 @@ személyazonosító|adj|identifying; identity
 személygépkocsi|n|[formal] passenger car
 személyzeti|adj|staff; personnel
 szemetesláda|n|rubbish bin; trash can
-szemétszállítás|n|refuse collection
+szemétszállítás|n|refuse collection; garbage collection
 szendvicskenyér|n|sandwich loaf
 szerelmeslevél|n|love letter
 szerszámosláda|n|toolbox
@@ -3385,7 +3385,7 @@ szőlőtőke|n|vine
 szőnyegpadló|n|fitted carpet
 szúnyogcsípés|n|mosquito bite
 szúnyogháló|n|mosquito net
-születésszám|n|birth rate
+születésszám|n|number of births
 tagdíj|n|membership fee
 tájház|n|folk house museum
 tánciskola|n|dance school
@@ -3400,7 +3400,7 @@ tartósítószer|n|preservative
 távfűtés|n|district heating
 távmunka|n|remote work
 távoktatás|n|distance learning
-taxiállomás|n|taxi rank
+taxiállomás|n|taxi rank; taxi stand
 teáscsésze|n|teacup
 teáskanál|n|teaspoon
 teherautó-sofőr|n|lorry driver; truck driver
@@ -3433,7 +3433,7 @@ turistaház|n|hikers' hostel
 turistaút|n|marked trail
 túrógombóc|n|curd cheese dumpling
 túrótorta|n|cheesecake
-tűzoltóautó|n|fire engine
+tűzoltóautó|n|fire engine; fire truck
 tyúkhúsleves|n|chicken soup
 uborkasaláta|n|cucumber salad
 ugrókötél|n|skipping rope; jump rope
@@ -3456,7 +3456,7 @@ utószezon|n|low season (after the summer)
 ügyeleti|adj|on-call
 üvegpohár|n|drinking glass
 üzemzavar|n|breakdown; malfunction
-üzletközpont|n|shopping centre
+üzletközpont|n|shopping centre; mall
 vacsoravendég|n|dinner guest
 vadaspark|n|wildlife park
 vakvezető|adj|guide (of a dog)
@@ -3485,7 +3485,7 @@ világváros|n|metropolis
 villamosmegálló|n|tram stop
 villanykapcsoló|n|light switch
 villanyrendőr|n|[informal] traffic light
-villanytűzhely|n|electric cooker
+villanytűzhely|n|electric cooker; electric stove
 virágcserép|n|flowerpot
 virágpor|n|pollen
 viszontlátás|n|seeing again; reunion
@@ -3591,7 +3591,7 @@ csónakázik|v|to go boating
 csonttörés|n|bone fracture
 dátumozás|n|dating (of a document)
 derékszög|n|right angle
-diákotthon|n|hall of residence
+diákotthon|n|hall of residence; dormitory
 díjszabás|n|scale of charges
 díszítés|n|decoration
 díszpolgár|n|honorary citizen
@@ -3605,7 +3605,7 @@ egészségház|n|health centre
 egyenjogúsít|v|to emancipate
 egyetemváros|n|university town
 együttlét|n|being together
-élelmiszerüzlet|n|grocery shop
+élelmiszerüzlet|n|grocery shop; grocery store
 életcél|n|aim in life
 életkedv|n|zest for life
 életkori|adj|age-related

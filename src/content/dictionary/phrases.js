@@ -2,12 +2,12 @@ export default `
 alkotmányos alapismeretek|nphr|basic knowledge of the constitution (a citizenship exam)
 állampolgársági eskü|nphr|oath of citizenship
 állandó lakcím|nphr|permanent address
-általános iskola|nphr|primary school
+általános iskola|nphr|primary school; elementary school
 anyák napja|nphr|Mother's Day
-anyakönyvi hivatal|nphr|register office
+anyakönyvi hivatal|nphr|register office; registry office
 bocsánatot kér|vphr|to apologise {valakitől, valamiért}
 büntetlen előélet|nphr|clean criminal record
-családi ház|nphr|detached house
+családi ház|nphr|detached house; single-family house
 egyes szám|nphr|singular
 esküt tesz|vphr|to take an oath
 eszébe jut|vphr|to come to mind; to occur to someone {valakinek}
@@ -137,7 +137,7 @@ kísérletet tesz|vphr|to make an attempt {valamire}
 látogatást tesz|vphr|[formal] to pay a visit {valakinél/valahol}
 különbséget tesz|vphr|to make a distinction {valami között}
 szívességet tesz|vphr|to do a favour {valakinek}; to do a favor {valakinek}
-vizsgát tesz|vphr|to pass an exam; to take an exam {valamiből}
+vizsgát tesz|vphr|to take an exam {valamiből}; to pass an exam {valamiből}
 jót tesz|vphr|to do good {valakinek/valaminek}
 kárt tesz|vphr|to do damage {valamiben}
 szóvá tesz|vphr|to bring up (a complaint) {valamit}
@@ -420,7 +420,7 @@ szóbeli vizsga|nphr|oral exam
 írásbeli vizsga|nphr|written exam
 idegen nyelv|nphr|foreign language|A1|Két idegen nyelvet beszélek.|I speak two foreign languages.
 nyári egyetem|nphr|summer school (at a university)
-nyári szünet|nphr|summer holidays; summer break
+nyári szünet|nphr|summer holidays; summer vacation; summer break
 téli szünet|nphr|winter holidays; winter break
 szakmai tapasztalat|nphr|professional experience
 egyéni vállalkozó|nphr|sole trader; self-employed person
