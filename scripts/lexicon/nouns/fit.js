@@ -20,6 +20,8 @@ const PARTS = {
   adverb: [{ case: 'adverb' }, '[aeo]?n|[uü]?l|l[ae]g'],
 };
 const NEEDS_LINK = /(?:ksz|jz|nny|h)$/;
+// -val cannot tell a final v from a vowel, or x from sz: NAV-ot, fn.-et (főnevet), x-et.
+const SOUND_IN_DOUBT = /(?:[vx]|n\.)$/i;
 const HARMONY_IN = { hoz: 'back', hez: 'front', höz: 'rounded' };
 
 export const PART_NAMES = Object.keys(PARTS);
@@ -94,7 +96,7 @@ function stemChoices(lemma, facts, { plural, accusative }) {
  */
 function isStandard(nominal, name, variant) {
   const { partOfSpeech, stem, sound, stemClass } = nominal;
-  if (partOfSpeech === 'adjective') return false;
+  if (partOfSpeech === 'adjective' || (nominal.hyphen && name === 'accusative')) return false;
   if (variant.includes('+'))
     return name === 'his' || (name === 'plural' && sound.length > 3 && /ak$/.test(variant));
   if (stem && variant.startsWith('~')) return /[uú]$/.test(sound);
@@ -151,10 +153,19 @@ function withParts(lemma, start, attested) {
   return { facts, misses };
 }
 
+/** After a hyphen Hunspell often links where the sound needs no link: NASA-ot, GPS-et. */
+function withBareObject(nominal, attested) {
+  if (!nominal.hyphen || SOUND_IN_DOUBT.test(nominal.lemma)) return attested;
+  const [byRule] = formsOfPart(nominal, 'accusative').map(textOf);
+  if (!byRule?.endsWith('-t')) return attested;
+  return { ...attested, accusative: [...new Set([byRule, ...attested.accusative])] };
+}
+
 /** The facts of a word whose forms are `attested`, as formsIn gives them. */
-export function fitFacts(lemma, known, attested) {
-  const harmony = { ...known, ...harmonyFacts(nominalFrom(lemma, known), attested) };
-  const base = { ...harmony, ...soundFacts(lemma, harmony, attested) };
+export function fitFacts(lemma, known, found) {
+  const harmony = { ...known, ...harmonyFacts(nominalFrom(lemma, known), found) };
+  const base = { ...harmony, ...soundFacts(lemma, harmony, found) };
+  const attested = withBareObject(nominalFrom(lemma, base), found);
   let best = null;
   for (const choice of stemChoices(lemma, base, attested)) {
     const fitted = withParts(lemma, { ...base, ...choice }, attested);

@@ -60,7 +60,8 @@ export const ABROAD = [
   ),
   towns(
     'Hollandia',
-    `Amszterdam = Amsterdam; Rotterdam; Hága = The Hague; Utrecht; Eindhoven; Groningen; Haarlem
+    `Amszterdam = Amsterdam; Rotterdam; Hága = The Hague / Den Haag; Utrecht; Eindhoven
+    Groningen; Haarlem
     Maastricht; Tilburg; Breda; Arnhem`,
   ),
   towns(

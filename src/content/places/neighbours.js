@@ -49,7 +49,8 @@ export const NEIGHBOURS = [
       Árva = Orava; a Tátra = Tatras`,
   }),
   now('Ukrajna', 'town', {
-    on: `Ungvár = Uzhhorod / Uzhgorod / Užhorod; Munkács = Mukachevo / Mukachiv; Huszt = Khust
+    on: `Ungvár = Uzhhorod / Uzhgorod / Užhorod; Munkács = Mukachevo / Mukachiv / Munkachevo
+    Huszt = Khust
       Nagyszőlős = Vynohradiv / Vinogradov; Técső = Tiachiv; Rahó = Rakhiv; Csap = Chop
       Szolyva = Svaliava; Ilosva = Irshava; Nagyberezna = Velykyi Bereznyi; Volóc = Volovets
       Ökörmező = Mizhhiria; Aknaszlatina = Solotvyno; Kőrösmező = Yasinia; Visk = Vyshkovo

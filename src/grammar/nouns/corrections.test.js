@@ -104,6 +104,12 @@ test('a loan with a back vowel before its i is back, and a recent one in -er is 
   expect(nounForms(knownNoun('sajtburger'), nounCell({ number: 'pl' }))).toEqual(['sajtburgerek']);
 });
 
+test('after a hyphen, the object has a link only if the sound needs one', () => {
+  expect(firstForms('NASA GPS dr. croissant NAV PDF', { case: 'accusative' })).toBe(
+    'NASA-t GPS-t dr.-t croissant-t NAV-ot PDF-et',
+  );
+});
+
 test('a word that is plural or owned already takes no second ending', () => {
   expect(firstForms('javak mindenszentek eleje őfelsége', { number: 'pl' }).trim()).toBe('');
   expect(firstForms('javak léptek eleje', { case: 'accusative' })).toBe('javakat lépteket elejét');

@@ -104,9 +104,12 @@ const withoutHourWord = (text) =>
     ending ? `${time}-${ending}` : time,
   );
 
+/** Laws are cited as 4. §, which is said negyedik paragrafus. */
+const withSectionWord = (text) => text.replace(/(\d\.) ?§(?:-(?=\p{L}))?/gu, '$1 paragrafus');
+
 function spellLine(line) {
   if (!/\d|[IVXL]\./.test(line)) return line;
-  const text = withoutHourWord(tidy(line));
+  const text = withSectionWord(withoutHourWord(tidy(line)));
   let [said, from] = ['', 0];
   for (const { 0: word, index } of text.matchAll(MAY_BEGIN)) {
     const number = index >= from && sayAt(text, index, word);

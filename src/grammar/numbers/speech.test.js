@@ -20,6 +20,7 @@ test.each([
     'Az ára tizenkétezer-ötszáz forint, ma mínusz öt Celsius-fok van.',
   ],
   ['1914–1918 között', 'ezerkilencszáztizennégy–ezerkilencszáztizennyolc között'],
+  ['4. § és a 12. §-ban', 'negyedik paragrafus és a tizenkettedik paragrafusban'],
   ['5-6 ember, 2–3 nap', 'öt-hat ember, két–három nap'],
   ['06 30 123 4567', 'nulla hat harminc százhuszonhárom négyezer-ötszázhatvanhét'],
   ['A kód 0042, a szint B2.', 'A kód nulla nulla négy kettő, a szint B kettő.'],
