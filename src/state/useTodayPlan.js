@@ -21,6 +21,14 @@ const readDone = remembered(async (tx, started) => {
   return { ...done, startedAt: started.startedAt };
 });
 
+const readCourse = remembered(async (tx) => {
+  const scores = await readLessonScores(tx);
+  const lessons = lessonsWithStatus(scores);
+  const lessonsLeft = lessons.filter(({ status }) => status !== 'completed').length;
+  const hasPlace = Boolean(placedUnit(scores)) || lessonsLeft < lessons.length;
+  return { scores, lessonsLeft, hasPlace, lesson: nextLesson(scores) };
+});
+
 /** What planParts needs to know, or undefined until it is read. */
 function useFacts(today) {
   const [{ dailyGoal: goal }] = useSettings();
@@ -30,17 +38,14 @@ function useFacts(today) {
   const due = useDueCount();
   const missed = useMistakeCount();
   const known = useKnownTopics();
-  const scores = useStored(['session'], readLessonScores);
-  if ([due, missed, known, scores].includes(undefined)) return undefined;
+  const course = useStored(['session'], readCourse);
+  if ([due, missed, known, course].includes(undefined)) return undefined;
 
-  const lessons = lessonsWithStatus(scores);
-  const lessonsLeft = lessons.filter(({ status }) => status !== 'completed').length;
   const canBeAsked = ({ isByEar }) => !(isByEar && isVoiceMissing);
   const last = topicOrFirst(lastSetup.topicId);
   return {
-    ...{ today, goal, aim, due, missed, known, scores, lessonsLeft },
-    lesson: nextLesson(scores),
-    hasPlace: Boolean(placedUnit(scores)) || lessonsLeft < lessons.length,
+    ...{ today, goal, aim, due, missed, known },
+    ...course,
     topics: known.filter(canBeAsked),
     lastTopicId: (canBeAsked(last) ? last : topicOrFirst('')).id,
   };

@@ -6,11 +6,20 @@ import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import Title from '../../components/Title.js';
 import { describeParts, partsLeft, timeLeft } from './todayWording.js';
+import { useOpenPart } from './useOpenPart.js';
 
 /** The day's plan in a line, and the one tap that starts or resumes it. */
-export default function TodayCard({ plan: { parts, current, isStarted } }) {
+export default function TodayCard({ plan }) {
+  const { parts, current, isStarted } = plan;
   const navigation = useNavigation();
+  const openPart = useOpenPart(plan);
   const done = describeParts(parts.filter(({ status }) => status === 'done'));
+
+  function start() {
+    navigation.navigate('Today');
+    openPart();
+  }
+
   return (
     <Card>
       <Row wrap style={styles.top}>
@@ -26,7 +35,7 @@ export default function TodayCard({ plan: { parts, current, isStarted } }) {
         <Button
           label={isStarted ? 'Resume' : 'Start'}
           aria-label={`${isStarted ? 'Resume' : 'Start'} Today`}
-          onPress={() => navigation.navigate('Today', { leadsOn: true })}
+          onPress={start}
         />
       ) : (
         <Button

@@ -6,45 +6,24 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import { useShield } from '../../components/DoubleTapShield.js';
 import Page from '../../components/Page.js';
-import { useDrillSetup } from '../../state/useDrillSetup.js';
 import { useCaughtUp } from '../../state/useStored.js';
 import { useToday } from '../../state/useToday.js';
 import { useTodayPlan } from '../../state/useTodayPlan.js';
 import TodayEnd from './TodayEnd.js';
 import TodayParts from './TodayParts.js';
 import { timeLeft } from './todayWording.js';
-
-const ROUTES = {
-  cards: ({ count, done }) => ['Flashcards', { limit: count - done }],
-  mistakes: ({ count }, { lastSetup: { way } }) => [
-    'Drill',
-    { kind: 'mistakes', length: count, way },
-  ],
-  placement: () => ['Placement'],
-  interview: ({ count }) => ['Rehearsal', { mode: 'today', limit: count }],
-  lesson: () => ['Lesson'],
-  drill: ({ topicId, count }, { levelOf, lastSetup: { way } }) => [
-    'Drill',
-    { kind: 'drill', topicId, level: levelOf(topicId), length: count, way },
-  ],
-};
+import { useOpenPart } from './useOpenPart.js';
 
 /** Leads from one part of the day's plan to the next. With `leadsOn` it opens that part at once. */
 export default function TodayScreen({ navigation, route }) {
   // A plan that is under way at midnight is seen through.
   const [date] = useState(useToday());
   const plan = useTodayPlan(date);
-  const setup = useDrillSetup();
+  const openPart = useOpenPart(plan);
   const isFocused = useIsFocused();
   const raiseShield = useShield();
   const [wasUnderWay, setWasUnderWay] = useState(false);
   if (plan?.current && !wasUnderWay) setWasUnderWay(true);
-
-  function openPart() {
-    plan.start();
-    const [name, params] = ROUTES[plan.current.kind](plan.current, setup);
-    navigation.navigate(name, { ...params, inToday: true });
-  }
 
   function skip() {
     raiseShield();
