@@ -3,10 +3,11 @@ const LEGACY = { õ: 'ő', ô: 'ő', û: 'ű', ũ: 'ű' };
 const ACCENTED = /[áéíóöőúüű]/;
 // Most words that are looked up need nothing done to them.
 const PLAIN_WORD = /^[a-záéíóöőúüű]*$/;
+const MAY_BE_UNTIDY = /[^ -~áéíóöőúüűÁÉÍÓÖŐÚÜŰ]|^ | $| {2}/;
 
 /** Text as it is stored: composed accents, single spaces, none at the ends, nothing invisible. */
 export const tidy = (text) =>
-  PLAIN_WORD.test(text)
+  !MAY_BE_UNTIDY.test(text)
     ? text
     : text
         .replace(/[\u00ad\u200b\ufeff]/g, '')
