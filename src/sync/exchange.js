@@ -8,13 +8,15 @@ import { mergeLines, retryKeptAside } from './merge.js';
 import { offerSummary } from './summary.js';
 
 const PULLS_PER_REFRESH = 5;
+// Pulled answers land all over a long history's indexes, so a commit writes a page for nearly each.
+const MERGED_AT_ONCE = LINES_AT_ONCE / 2;
 
 const readCursor = (store) => store.read(readMeta, 'syncCursor');
 
 async function pullBatch(store, syncStore, write) {
   const { records, cursor, ...rest } = await syncStore.pull(await readCursor(store));
   if (!rest.hasMore) return rest;
-  const batches = inBatches(records, LINES_AT_ONCE);
+  const batches = inBatches(records, MERGED_AT_ONCE);
   const last = batches.pop() ?? [];
   for (const batch of batches) await write(mergeLines, batch);
   // The cursor moves with the last records, so an interrupted batch comes again.
