@@ -89,7 +89,7 @@ export const ADJECTIVES = {
     LIKE_A_NOUN,
   ),
   örök: { plural: '~ök|~ek', accusative: '~öt|~et' },
-  ...each('jópofa karakán morbid rusnya', {}),
+  ...each('jópofa morbid rusnya', {}),
   obszcén: { harmony: 'front', vacillates: true },
   ...each('ádáz jámbor mord torz zord', { adverb: '~ul|~an' }),
   kibaszott: { adverb: '~ul' },
@@ -100,7 +100,7 @@ export const ADJECTIVES = {
   szabad: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vastag: { lowering: false, plural: '~ok|~ak', adverb: '~on' },
   vak: { lowering: false, adverb: '~on' },
-  ...each('amatőr boldog vagány', LIKE_A_NOUN),
+  ...each('amatőr boldog karakán vagány', LIKE_A_NOUN),
   ...each('agg avantgárd', { lowering: false, adverb: '' }),
   ...each('álnok barbár bolond hazug pimasz pogány vacak', { lowering: false, adverb: '~ul|?~an' }),
   ...each(
