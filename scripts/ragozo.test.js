@@ -1,5 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
+import { allLemmas } from '../src/learning/dictionary/entries.js';
+
 function ragozo(words, input = '') {
   const { stdout, stderr, status } = spawnSync(process.execPath, ['scripts/ragozo.js', ...words], {
     input,
@@ -49,10 +51,10 @@ test('a refused line is named, and the others are still answered', () => {
 });
 
 test('threads keep a long list’s answers in order, and name its refused line', () => {
-  const words = Array(1100).fill(['ment', 'házban', 'a', 'kertek']).flat();
-  const input = words.with(4000, 'x'.repeat(81)).join('\n');
+  const words = [...new Set(allLemmas())].filter((lemma) => /^\p{L}+$/u.test(lemma)).slice(0, 1000);
+  const input = Array(7).fill(words).flat().with(4000, 'x'.repeat(81)).join('\n');
   const shared = ragozo(['analyse', '--tsv', '--threads', '3'], input);
-  expect([...new Set(shared.lines.map((line) => line.split('\t')[0]))]).toEqual(words.slice(0, 4));
+  expect([...new Set(shared.lines.map((line) => line.split('\t')[0]))]).toEqual(words);
   expect(shared.stderr).toMatch(/^ragozo: line 4001: [^\n]+\n$/);
   expect(shared).toEqual(ragozo(['analyse', '--tsv', '--threads', '1'], input));
 });
