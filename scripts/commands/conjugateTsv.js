@@ -19,7 +19,7 @@ const COLUMNS = CELLS.map((cell) => `${INPUT}\t${cellColumns(cell).join('\t')}\t
 const TO_YOU = CELLS.find((cell) => cell.object === 'you');
 
 // The most that a sound rule reads or changes of a stem.
-const TELLING_END = /(?:[^aáeéiíoóöőuúüű]*[szt]|[ln]l|dd|[aáeéiíoóöőuúüű])$/;
+const TELLING_END = /(?:[cdsz]{0,3}[sz]t?|ts?|[ln]l|dd|[aáeéiíoóöőuúüű])$/;
 
 function besideCore(parts) {
   let text = '';

@@ -1,5 +1,5 @@
 // One write for each answer would cost more than the answer.
-const WRITE_LENGTH = 2 ** 16;
+const WRITE_LENGTH = 2 ** 17;
 const MOST_BYTES_A_CHARACTER = 3;
 
 /** Gathers answers, as text or as bytes, in one buffer that is free again once `flush` is done. */

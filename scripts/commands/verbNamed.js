@@ -1,6 +1,7 @@
 import { derivedVerb } from '../../src/grammar/verbs/derived.js';
 import { formsBehind } from '../../src/grammar/verbs/formsBehind.js';
 import { guessVerb, looksLikeWord } from '../../src/grammar/verbs/guess.js';
+import { knownVerb } from '../../src/grammar/verbs/lexicon.js';
 import { verbPhrases } from '../../src/grammar/verbs/phrases.js';
 import { likeliestVerb } from '../../src/grammar/verbs/verb.js';
 import { readQuery } from '../../src/learning/search/query.js';
@@ -11,6 +12,8 @@ import { InputError } from './InputError.js';
  * írd meg), or else a guess. A word in -ik is always taken for a dictionary form.
  */
 export function verbNamed(input, { byRule } = {}) {
+  const known = !byRule && knownVerb(input);
+  if (known) return known;
   const { text, problem } = readQuery(input);
   if (problem) throw new InputError(problem);
   const verb = !byRule && (derivedVerb(text) ?? (!text.endsWith('ik') && verbBehind(text)));
