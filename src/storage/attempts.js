@@ -1,5 +1,6 @@
 import { putRecords, recordFrom, saveRecords } from './records.js';
 import { RECORD_TYPES } from './recordTypes.js';
+import { remembered } from './remembered.js';
 import { countAnswers, rebuildStats } from './stats.js';
 
 export const currentGeneration = async (tx) =>
@@ -22,14 +23,14 @@ export async function saveAttempt(tx, { id, questionKey, correct, mistakeKind, s
 }
 
 /** The weights above the default of 1 among questions whose key starts with `prefix`, by key. */
-export async function readWeights(tx, prefix = '') {
+export const readWeights = remembered(async (tx, prefix = '') => {
   const { weights } = await tx.first(
     `SELECT json_group_array(json_array(questionKey, weight)) AS weights FROM questionStats
      WHERE questionKey >= ?1 AND questionKey < ?1 || char(0x10FFFF) AND weight > 1`,
     prefix,
   );
   return new Map(JSON.parse(weights));
-}
+});
 
 // A reset covers the answers given before it, on a device that had not heard of it. An answer from
 // a device that had is kept, however slow its clock. A tally goes if any of its answers may.

@@ -9,6 +9,7 @@ import Choices from '../../components/Choices.js';
 import { LENGTHS, LEVELS, TOPIC_GROUPS, topicOrFirst } from '../../learning/questions/topics.js';
 import { useSpeech } from '../../state/SpeechProvider.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
+import { useDrillWarmUp } from '../../state/useDrillWarmUp.js';
 import WayCard from './WayCard.js';
 
 const LEVEL_CAPTIONS = {
@@ -51,6 +52,7 @@ export default function DrillSetupScreen({ navigation, route }) {
   const change = (changes) => setSetup({ ...setup, ...changes });
   const topic = topicOrFirst(setup.topicId);
   const available = topic.pool(setup.level).length;
+  useDrillWarmUp(topic);
 
   function chooseTopic(topicId) {
     change({ topicId });
