@@ -1,9 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { is } from 'superstruct';
 
 // A preference is `{ initial, read(stored), restore(here, backedUp) }`. `read` turns whatever was
 // stored into a good value. One with no `restore` stays on its device and out of backups.
-
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 // Superstruct throws on a value that it cannot print in its message, such as {"toString":0}.
 function fits(value, shape) {
@@ -21,7 +20,7 @@ const mapValues = (object, change) =>
 export const single = (shape, initial) => ({
   initial,
   read: (stored) => (stored !== undefined && fits(stored, shape) ? stored : initial),
-  restore: (here, backedUp) => (isSame(here, initial) ? backedUp : here),
+  restore: (here, backedUp) => (isEqual(here, initial) ? backedUp : here),
 });
 
 /** Items, of which a bad one is dropped. A backup appends those that `keyOf` finds missing. */

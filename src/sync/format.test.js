@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { defineType } from '../storage/recordTypes.js';
+import { defineType } from '../storage/defineType.js';
 import { decode, encode, isNewer } from './format.js';
 
 const STAMP = { updatedAt: 5, deviceId: 'a' };
