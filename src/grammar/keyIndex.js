@@ -24,8 +24,8 @@ export function createKeyIndex(keysOf) {
     return (opened[initial] = byKey);
   }
 
-  /** The items with this key, in the order of adding, or undefined. `initial` is a letter's code. */
-  const find = (initial, key) => (opened[initial] ?? open(initial)).get(key);
+  /** For a letter's code, a Map from a key to its items, in the order of adding. */
+  const withInitial = (initial) => opened[initial] ?? open(initial);
 
-  return { add, find };
+  return { add, withInitial };
 }

@@ -8,9 +8,9 @@ test('a text finds just the items spelt so, case and accents aside, in order and
   const text = fc.string({ unit: fc.constantFrom(...'aáAbő'), minLength: 1, maxLength: 3 });
   fc.assert(
     fc.property(fc.array(text), text, (texts, wanted) => {
-      const { add, find } = createKeyIndex((at) => [keyOf(texts[at]), keyOf(texts[at])]);
+      const { add, withInitial } = createKeyIndex((at) => [keyOf(texts[at]), keyOf(texts[at])]);
       texts.forEach(add);
-      expect(find(codeAt(wanted, 0), keyOf(wanted)) ?? []).toEqual(
+      expect(withInitial(codeAt(wanted, 0)).get(keyOf(wanted)) ?? []).toEqual(
         [...texts.keys()].filter((at) => fold(texts[at]) === fold(wanted)),
       );
     }),

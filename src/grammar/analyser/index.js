@@ -56,7 +56,7 @@ function readingsOf(typed, word, options) {
 /**
  * Every reading of a word, in no order of likelihood. Letter case does not count. Options:
  * - `blind`: nor do accents.
- * - `extraWords(initial, key)`: words that the lexicon lacks, by their stem (see keys.js).
+ * - `extraWords(initial)(key)`: words that the lexicon lacks, by their stem (see keys.js).
  * - `takesApart`: listed words are also read as the derived words and compounds that they are.
  */
 export function analyse(text, options) {

@@ -115,7 +115,7 @@ test.each([
 
 test('an extra word is read in its other stem too', () => {
   const word = withLead('zsiráf', listedNominals('mű')[0], 'compound', null);
-  const extraWords = (_, key) => (key === keyOf(word.lemma) ? [word] : null);
+  const extraWords = () => (key) => (key === keyOf(word.lemma) ? [word] : null);
   expect(summaries('zsiráfművet', { extraWords })).toContain('zsiráfmű zsiráf+műv+et');
 });
 

@@ -52,6 +52,17 @@ const LONG_DIGRAPH = /(?:ccs|ddzs?|ggy|lly|nny|ssz|tty|zzs)(?=[ae]l?$|[áé]$)/;
 const NONE = [];
 const either = (patterns) => `(?:${patterns.join('|')})`;
 
+/** A letter → the [{ text, derivation }] that begin with it. */
+function suffixesByInitial(spelt) {
+  const byInitial = new Map();
+  for (const derivation of DERIVATIONS) {
+    for (const text of new Set(derivation.begins.map(spelt))) {
+      byInitial.set(text[0], [...(byInitial.get(text[0]) ?? NONE), { text, derivation }]);
+    }
+  }
+  return byInitial;
+}
+
 /** `spelt` leaves a pattern as it is, or takes its accents off for text that has none. */
 function buildTables(spelt) {
   const from = (pattern) => new RegExp(spelt(pattern), 'y');
@@ -63,8 +74,7 @@ function buildTables(spelt) {
     stacked: STACKED.map(([text, ...features]) => [spelt(text), ...features]),
     cases: cases.map((each) => ({ id: each.id, shape: from(`(?:${shapeOf(each)})$`) })),
     anyEnding: from(`${layers.join('')}${either(cases.map(shapeOf))}$`),
-    suffixes: DERIVATIONS.map((derivation) => ({ derivation, start: from(derivation.begins) })),
-    anySuffix: from(either(DERIVATIONS.map(({ begins }) => begins))),
+    suffixes: suffixesByInitial(spelt),
     // Only endings that pass `anyEnding` are kept, and the grammar has just so many.
     cellsByEnding: new Map(),
     casesByEnding: new Map(),
@@ -155,12 +165,11 @@ export function cellsAfter(tables, text, end) {
 
 /** The suffixes that may follow a stem that ends at `end`. */
 export function derivationsAfter(tables, text, end) {
-  if (end >= text.length) return NONE;
   const at = pastHyphen(text, end);
-  if (!matchesAt(tables.anySuffix, text, at)) return NONE;
-  const found = [];
-  for (const { derivation, start } of tables.suffixes) {
-    if (matchesAt(start, text, at)) found.push(derivation);
+  const suffixes = (at < text.length && tables.suffixes.get(text[at])) || NONE;
+  let found = NONE;
+  for (let each = 0; each < suffixes.length; each += 1) {
+    if (text.startsWith(suffixes[each].text, at)) found = [...found, suffixes[each].derivation];
   }
   return found;
 }

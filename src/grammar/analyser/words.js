@@ -92,14 +92,14 @@ function readStems(search, words, end, cells, derivations) {
 /** Tries each listed stem that begins the word, and each that the caller's `extraWords` knows. */
 function readListed(search, text) {
   const { tables } = search;
-  const extraWords = search.options?.extraWords;
   const { keys } = lettersOf(text);
+  const extrasAt = text ? search.options?.extraWords?.(keys[1]) : null;
   let shelf;
   for (let end = 1; end <= text.length; end += 1) {
     const key = keys[end];
     if (end <= SHELF_LETTERS) shelf = shelfAt(key);
     const words = wordsAt(shelf, key);
-    const extras = extraWords?.(keys[1], key);
+    const extras = extrasAt?.(key);
     if (!words && !extras) continue;
     const cells = cellsAfter(tables, text, end);
     const derivations = derivationsAfter(tables, text, end);

@@ -1,5 +1,5 @@
 // The suffixes that make new words of nouns and adjectives. Each says, in the notation of
-// principalParts.js, how it joins a word. `begins` is a pattern for how its text starts.
+// principalParts.js, how it joins a word. `begins` has the ways in which its text starts.
 
 import { endsInVowel, harmonise } from '../sounds.js';
 import { fromEach } from './endings.js';
@@ -43,19 +43,19 @@ const little = (nominal, harmony) => linked(nominal, harmony, harmonise(['cska',
 // [begins, the words that take it, what it makes, how it joins, meaning]
 const TABLE = [
   ['i', [...NOUNS, 'adverb', 'postposition'], 'adjective', belonging, 'of, from, to do with'],
-  ['[aeoö]?s', NOMINALS, 'adjective', having, 'with, having'],
-  ['j?[úű]', NOUNS, 'adjective', withQuality, 'with such a'],
-  ['t[ae]?l[ae]n', ['noun'], 'adjective', lacking, 'without, -less'],
-  ['s[áé]g', NOMINALS, 'noun', choosing(['ság', 'ség']), 'the state of, -ness, -hood'],
+  ['s as es os ös', NOMINALS, 'adjective', having, 'with, having'],
+  ['ú ű jú jű', NOUNS, 'adjective', withQuality, 'with such a'],
+  ['tlan tlen talan telen', ['noun'], 'adjective', lacking, 'without, -less'],
+  ['ság ség', NOMINALS, 'noun', choosing(['ság', 'ség']), 'the state of, -ness, -hood'],
   ['beli', NOMINALS, 'adjective', plainly('beli'), 'in, from'],
   ['nyi', ['noun'], 'adjective', () => '~nyi', 'as much as a, -ful'],
   ['né', ['noun', 'name'], 'noun', () => '~né', 'wife of, Mrs'],
-  ['[aeoö]?csk', ['noun', 'adjective'], 'noun', little, 'little'],
+  ['csk acsk ecsk ocsk öcsk', ['noun', 'adjective'], 'noun', little, 'little'],
   ['szerű', NOMINALS, 'adjective', plainly('szerű'), '-like'],
-  ['fél[eé]', [...NOMINALS, ...QUANTITIES], 'adjective', plainly('féle'), 'kind of'],
+  ['féle félé', [...NOMINALS, ...QUANTITIES], 'adjective', plainly('féle'), 'kind of'],
   ['mentes', NOUNS, 'adjective', plainly('mentes'), 'free of'],
   [
-    '[aeoö]?nkénti',
+    'nkénti ankénti enkénti onkénti önkénti',
     ['noun'],
     'adjective',
     (nominal, harmony) => linked(nominal, harmony, 'nkénti'),
@@ -64,11 +64,11 @@ const TABLE = [
   ['kénti', NOMINALS, 'adjective', plainly('kénti'), 'as, in the role of'],
   ['kori', ['noun'], 'adjective', plainly('kori'), 'of the time of'],
   ['szerte', NOUNS, 'adverb', plainly('szerte'), 'all over'],
-  ['sz[eoö]r', QUANTITIES, 'adverb', choosing(['szor', 'szer', 'ször']), 'times'],
+  ['szor szer ször', QUANTITIES, 'adverb', choosing(['szor', 'szer', 'ször']), 'times'],
 ];
 
 export const DERIVATIONS = TABLE.map(([begins, takers, partOfSpeech, join, meaning]) => ({
-  begins,
+  begins: begins.split(' '),
   takers,
   partOfSpeech,
   join,

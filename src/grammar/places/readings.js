@@ -29,12 +29,12 @@ function shelvesOf(row) {
 }
 
 function shelvePlaces() {
-  const { add, find } = createKeyIndex(shelvesOf);
+  const { add, withInitial } = createKeyIndex(shelvesOf);
   placeRows().forEach((row) => add(fromName(row), row));
-  return find;
+  return withInitial;
 }
 
-let rowsOnShelf;
+let shelvesWith;
 const unpacked = new Map();
 
 function entryFor(place) {
@@ -49,7 +49,7 @@ function entryFor(place) {
 /** The places whose forms may begin as the word with these keys does. */
 function entriesLike(keys) {
   const shelf = keys[Math.min(SHELF_LETTERS, keys.length - 1)];
-  const rows = shelf && (rowsOnShelf ??= shelvePlaces())(keys[1], shelf);
+  const rows = shelf && (shelvesWith ??= shelvePlaces())(keys[1]).get(shelf);
   if (!rows) return NONE;
   if (!unpacked.has(shelf)) unpacked.set(shelf, rows.map(placeIn).map(entryFor));
   return unpacked.get(shelf);

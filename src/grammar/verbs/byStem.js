@@ -6,7 +6,7 @@ import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
 import { recentCache } from './recentCache.js';
 import { withoutIk } from './shape.js';
-import { idsByKey, idsByStem } from './stemIndex.js';
+import { idsByStem } from './stemIndex.js';
 import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';
 
 const NONE = [];
@@ -69,12 +69,12 @@ function findVerbs(prefix, stem) {
 const mayHaveSuffix = (stem) => POTENTIAL_SPELLINGS.test(stem) || stemsUnderSuffix(stem).length > 0;
 
 /**
- * The quick test that most guesses fail. The stem is the letters from `at` to `end`, whose `keys`
- * are known, and then whatever a tail has `lost` of it.
+ * The quick test that most guesses fail. The stem is the letters from a start to `end`,
+ * and then whatever a tail has `lost` of it.
  */
-export function mayBeStem(codes, { at, keys }, end, lost) {
+export function mayBeStem(codes, { at, keys, stems }, end, lost) {
   if (end === at) return !!idsByStem(lost);
-  if (idsByKey(codes[at], lost ? keyOf(lost, 0, lost.length, keys[end]) : keys[end])) return true;
+  if (stems.has(lost ? keyOf(lost, 0, lost.length, keys[end]) : keys[end])) return true;
   if (lost.length > 1 || end < 2) return false;
   const lastTwo = lost
     ? keyOf(lost, 0, 1, codes[end - 1])

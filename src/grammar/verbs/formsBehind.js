@@ -9,6 +9,7 @@ import { withoutAccents } from '../text.js';
 import { mayBeStem, verbsByStem } from './byStem.js';
 import { allForms } from './conjugate.js';
 import { prefixesStarting } from './prefixSpellings.js';
+import { stemsWith } from './stemIndex.js';
 import { inTableOrder, tailTrees } from './tails.js';
 
 const spellsBlindly = ({ word, keys }, text) =>
@@ -53,16 +54,30 @@ function tryTails(search, end, tree) {
   }
 }
 
-/** `starts` are the places where a stem may start, each with its prefix and its stretches' keys. */
+/** Where a stem may start: after this prefix, with the `keys` from there and the `stems` to ask. */
+const startAt = ({ codes, keys }, prefix, at) => ({
+  prefix,
+  at,
+  keys: at === 0 ? keys : keysFrom(codes, at),
+  stems: at < codes.length ? stemsWith(codes[at]) : null,
+});
+
+let latest = { word: null, starts: null };
+
+/** A word is searched twice running: as a form, and for the words that begin it. */
+function startsOf(letters) {
+  const { word } = letters;
+  if (word === latest.word) return latest.starts;
+  const starts = prefixesStarting(word).map((prefix) => startAt(letters, prefix, prefix.length));
+  latest = { word, starts };
+  return starts;
+}
+
 function searchFor(word, options, propose = confirm) {
-  const { codes, keys } = lettersOf(word);
+  const letters = lettersOf(word);
+  const { codes, keys } = letters;
   const loosePrefix = options?.loosePrefix;
-  const prefixes = loosePrefix ? [loosePrefix] : prefixesStarting(word);
-  const starts = [];
-  for (let each = 0; each < prefixes.length; each += 1) {
-    const at = loosePrefix ? 0 : prefixes[each].length;
-    starts.push({ prefix: prefixes[each], at, keys: at === 0 ? keys : keysFrom(codes, at) });
-  }
+  const starts = loosePrefix ? [startAt(letters, loosePrefix, 0)] : startsOf(letters);
   return { word, codes, keys, blind: !!options?.blind, loosePrefix, starts, propose, found: [] };
 }
 

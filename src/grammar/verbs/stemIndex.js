@@ -26,19 +26,19 @@ function stemKeys(id) {
 }
 
 function buildIndex() {
-  const { add, find } = createKeyIndex(stemKeys);
+  const { add, withInitial } = createKeyIndex(stemKeys);
   allEntries().forEach((facts, id) => {
     const lemma = lemmaOf(id, facts);
     // An irregular stem may begin otherwise: van, lehet.
     if (facts.irregularStems) stemsOf(lemma, facts).forEach((stem) => add(stem, id));
     else add(lemma, id);
   });
-  return find;
+  return withInitial;
 }
 
-/** The ids of the verbs that may have a stem with this initial and key, or undefined. */
-export const idsByKey = (initial, key) => (index ??= buildIndex())(initial, key);
+/** For a letter's code, a Map from the key of a stem to the ids of the verbs that may have it. */
+export const stemsWith = (initial) => (index ??= buildIndex())(initial);
 
-/** The same for the text, or its beginning. */
+/** Those ids for the text, or its beginning; or undefined. */
 export const idsByStem = (text, end = text.length) =>
-  end > 0 ? idsByKey(codeAt(text, 0), keyOf(text, 0, end)) : undefined;
+  end > 0 ? stemsWith(codeAt(text, 0)).get(keyOf(text, 0, end)) : undefined;

@@ -39,16 +39,16 @@ export const entryAt = (rank) =>
 export const allEntries = () => allLines().map((_, rank) => entryAt(rank));
 
 function indexLemmas() {
-  const { add, find } = createKeyIndex((rank) => [keyOf(lemmaIn(allLines()[rank]))]);
+  const { add, withInitial } = createKeyIndex((rank) => [keyOf(lemmaIn(allLines()[rank]))]);
   allLines().forEach(add);
-  return find;
+  return withInitial;
 }
 
-/** The ranks of the lemmas with this initial and key, the commonest first; or undefined. */
-export const ranksByKey = (initial, key) => (byKey ??= indexLemmas())(initial, key);
+/** For a letter's code, a Map from the key of a lemma to its ranks, the commonest first. */
+export const ranksWith = (initial) => (byKey ??= indexLemmas())(initial);
 
-/** The same for a text, in which case and accents do not count. */
-export const ranksLike = (text) => (text && ranksByKey(codeAt(text, 0), keyOf(text))) || NONE;
+/** The ranks of the lemmas that are spelt so, case and accents aside. */
+export const ranksLike = (text) => (text && ranksWith(codeAt(text, 0)).get(keyOf(text))) || NONE;
 
 export const entriesLike = (text) => ranksLike(text).map(entryAt);
 

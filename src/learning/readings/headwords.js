@@ -4,7 +4,7 @@ import { analyse } from '../../grammar/analyser/index.js';
 import { compoundBehind, nominalByRule, readingsAsLemma } from '../../grammar/analyser/lemmas.js';
 import { isDeclined, isListed, listedWords } from '../../grammar/nouns/lexicon.js';
 import { asPartOfSpeech, nominalFrom } from '../../grammar/nouns/nominal.js';
-import { allLines, entriesLike, entryAt, ranksByKey, ranksLike } from '../dictionary/entries.js';
+import { allLines, entriesLike, entryAt, ranksLike, ranksWith } from '../dictionary/entries.js';
 
 /** Whether a headword may be spelt so, accents aside. */
 export const isHeadword = (text) => ranksLike(text).length > 0;
@@ -78,14 +78,17 @@ function extraWordFor(entry) {
 
 let extrasByRank;
 
-/** For the analyser's option of this name: the dictionary's words with this stem that it lacks. */
-export function extraWords(initial, key) {
-  const ranks = ranksByKey(initial, key);
-  if (!ranks) return null;
+function extrasAt(ranks) {
   extrasByRank ??= Array(allLines().length);
   if (extrasByRank[ranks[0]] === undefined) {
     const extras = ranks.map((rank) => extraWordFor(entryAt(rank))).filter(Boolean);
     extrasByRank[ranks[0]] = extras.length > 0 ? extras : null;
   }
   return extrasByRank[ranks[0]];
+}
+
+/** For the analyser's option of this name: the dictionary's words that it lacks. */
+export function extraWords(initial) {
+  const byKey = ranksWith(initial);
+  return (key) => (byKey.has(key) ? extrasAt(byKey.get(key)) : null);
 }
