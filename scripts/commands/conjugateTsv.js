@@ -21,11 +21,8 @@ const TO_YOU = CELLS.find((cell) => cell.object === 'you');
 // The most that a sound rule reads or changes of a stem.
 const TELLING_END = /(?:[cdsz]{0,3}[sz]t?|ts?|[ln]l|dd|[aáeéiíoóöőuúüű])$/;
 
-function besideCore(parts) {
-  let text = '';
-  for (const part of parts) text += part.role === 'prefix' ? PREFIX : part.text;
-  return text;
-}
+const withPart = (text, part) => text + (part.role === 'prefix' ? PREFIX : part.text);
+const besideCore = (parts) => parts.reduce(withPart, '');
 
 /** input, tense, object, person, form */
 function rowsOf(verb, start) {

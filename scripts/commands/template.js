@@ -38,8 +38,11 @@ export function filled({ view, gaps, length }, fillings) {
   given = withRoom(given, room);
   made = withRoom(made, length + gaps.length * room);
   const ends = [0];
-  for (const text of fillings) ends.push(ends.at(-1) + given.bytes.write(text, ends.at(-1)));
-  const [source, target] = [given.view, made.view];
+  fillings.forEach((text, at) =>
+    ends.push(ends[at] + (text ? given.bytes.write(text, ends[at]) : 0)),
+  );
+  const source = given.view;
+  const target = made.view;
   let from = 0;
   let at = 0;
   for (let each = 0; each < gaps.length; each += 1) {

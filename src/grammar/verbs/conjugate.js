@@ -32,7 +32,8 @@ function joinPrefix(forms, verb) {
 /** írd meg, then (hogy) megírd. Gyere is only ever a call to move: gyere be, but jöjj rá. */
 function splitCommand(forms, verb) {
   const prefix = prefixPart(verb);
-  const [before, after] = [[prefix], [SPACE, prefix]];
+  const before = [prefix];
+  const after = [SPACE, prefix];
   const split = [];
   const joined = [];
   for (const form of forms) {
@@ -49,27 +50,20 @@ function splitCommand(forms, verb) {
 /** Not a one-word command, which makes sense only after hogy. */
 export const standsAlone = ({ label }) => !label?.endsWith('one word');
 
-/** fog·ok, fog·ja */
-function auxiliaryFor({ object, person }) {
-  fog ??= classOf('fog');
-  const [{ stem, ending }] = inflect(fog, { tense: 'present', object, person });
-  return [
-    { role: 'auxiliary', text: stem },
-    { role: 'ending', text: ending },
-  ];
-}
-
 /** olvasni fogok, meg fogom írni; and the order that follows nem: fogok olvasni, fogom megírni. */
-function future(verb, cell) {
-  const auxiliary = auxiliaryFor(cell);
+function future(verb, { object, person }) {
+  const auxiliary = inflect((fog ??= classOf('fog')), { tense: 'present', object, person })[0];
+  const stem = { role: 'auxiliary', text: auxiliary.stem };
+  const ending = { role: 'ending', text: auxiliary.ending };
   const prefix = verb.prefix ? [prefixPart(verb)] : [];
   const infinitives = inflect(verb.inflection, INFINITIVE);
-  const neutral = (form) =>
+  const forms = mapped(infinitives, (form) =>
     verb.splits
-      ? placed('prefixBeforeFog', [...prefix, SPACE, ...auxiliary, SPACE], form)
-      : placed(null, prefix, form, [SPACE, ...auxiliary]);
-  const afterNem = placed(null, [...auxiliary, SPACE, ...prefix], infinitives[0], null, TOLERATED);
-  return [...mapped(infinitives, neutral), afterNem];
+      ? placed('prefixBeforeFog', [prefixPart(verb), SPACE, stem, ending, SPACE], form)
+      : placed(null, prefix, form, [SPACE, stem, ending]),
+  );
+  forms.push(placed(null, [stem, ending, SPACE, ...prefix], infinitives[0], null, TOLERATED));
+  return forms;
 }
 
 /** olvastam volna */

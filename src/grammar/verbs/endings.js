@@ -49,29 +49,30 @@ const NA = ['na', 'ne'];
 const LONG_NA = ['ná', 'né'];
 const NE = ['né'];
 
-/** [tense mark, ending] */
+const marked = (mark, ending) => ({ mark, ending });
+
 export const CONDITIONAL = {
   indefinite: {
-    '1sg': [NE, ['k']],
-    '2sg': [LONG_NA, ['l']],
-    '3sg': [NA, ['']],
-    '1pl': [LONG_NA, ['nk']],
-    '2pl': [LONG_NA, ['tok', 'tek']],
-    '3pl': [LONG_NA, ['nak', 'nek']],
+    '1sg': marked(NE, ['k']),
+    '2sg': marked(LONG_NA, ['l']),
+    '3sg': marked(NA, ['']),
+    '1pl': marked(LONG_NA, ['nk']),
+    '2pl': marked(LONG_NA, ['tok', 'tek']),
+    '3pl': marked(LONG_NA, ['nak', 'nek']),
   },
   definite: {
-    '1sg': [LONG_NA, ['m']],
-    '2sg': [LONG_NA, ['d']],
-    '3sg': [LONG_NA, ['']],
-    '1pl': [LONG_NA, ['nk']],
-    '2pl': [LONG_NA, ['tok', 'tek']],
-    '3pl': [LONG_NA, ['k']],
+    '1sg': marked(LONG_NA, ['m']),
+    '2sg': marked(LONG_NA, ['d']),
+    '3sg': marked(LONG_NA, ['']),
+    '1pl': marked(LONG_NA, ['nk']),
+    '2pl': marked(LONG_NA, ['tok', 'tek']),
+    '3pl': marked(LONG_NA, ['k']),
   },
-  you: { '1sg': [LONG_NA, I_YOU['1sg']] },
+  you: { '1sg': marked(LONG_NA, I_YOU['1sg']) },
 };
 
-export const CONDITIONAL_IK = { '1sg': [LONG_NA, ['m']], '3sg': [NE, ['k']] };
-export const DATED_CONDITIONAL_1PL = [['nó', 'nő'], ['k']];
+export const CONDITIONAL_IK = { '1sg': marked(LONG_NA, ['m']), '3sg': marked(NE, ['k']) };
+export const DATED_CONDITIONAL_1PL = marked(['nó', 'nő'], ['k']);
 
 /** The second person singular here is the long form; the short one has no ending, or -d. */
 export const IMPERATIVE = {

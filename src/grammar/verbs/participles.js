@@ -79,7 +79,7 @@ const onPotential = (verb, { tense }) => ended(potentialStems(verb), WORD_ENDING
 
 export const WORD_RULES = {
   presentParticiple: (verb) => ended(vowelStems(verb)[0], WORD_ENDINGS.presentParticiple),
-  pastParticiple: (verb) => shortStemFirst(pastStems(verb)[0], verb),
+  pastParticiple: (verb) => shortStemFirst(pastStems(verb).third, verb),
   futureParticiple: onFullStem,
   adverbialParticiple,
   possible: onPotential,

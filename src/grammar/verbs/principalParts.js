@@ -56,7 +56,7 @@ function pastOfHiddenVowel(verb, { beforeVowel, beforeConsonant, full }) {
     if (linking === 'never') return shortPast(form);
     return verb.past === 'mixed' ? tolerated(long[0]) : long[0];
   });
-  return [tolerating(long, onFullStem), inOrder];
+  return { third: tolerating(long, onFullStem), others: inOrder };
 }
 
 /** "te-tt" is the stem te with the mark tt. */
@@ -68,12 +68,12 @@ function irregularPart(name, verb) {
 
 function withPastMark(verb, stems) {
   const irregular = irregularPart('past', verb);
-  if (irregular) return [irregular, irregular];
+  if (irregular) return { third: irregular, others: irregular };
   if (verb.alternation === 'hiddenVowel') return pastOfHiddenVowel(verb, stems);
   const { stem } = stems.full[0];
   if (endsInVowel(stem)) {
     const forms = [because('pastAfterVowel', add(stems.full[0], 'mark', TT))];
-    return [forms, forms];
+    return { third: forms, others: forms };
   }
   const short = mapped(stems.full, shortPast);
   const long = mapped(stems.beforeVowel, longPast);
@@ -85,10 +85,10 @@ function withPastMark(verb, stems) {
     (verb.isIk && verb.past.startsWith('short')) ||
     (verb.alternation === 'dropping' && verb.past === 'mixed');
   const thirdHasShifted = /.[ae]d$/.test(stem) || (verb.past === 'short' && hasShifted);
-  return [
-    thirdHasShifted ? tolerating(third, [...short, ...long]) : third,
-    hasShifted ? tolerating(others, [...short, ...long]) : others,
-  ];
+  return {
+    third: thirdHasShifted ? tolerating(third, [...short, ...long]) : third,
+    others: hasShifted ? tolerating(others, [...short, ...long]) : others,
+  };
 }
 
 function addImperativeMark(form, rule) {
@@ -111,7 +111,7 @@ export const presentStems = (verb) => principalParts(verb).present;
 /** The stems outside the present. */
 export const otherStems = (verb) => principalParts(verb).other;
 
-/** [olvasott, olvast-]: the indefinite third singular, and the stem of every other cell. */
+/** The indefinite `third` singular (olvasott), and the stem of the `others` (olvast-). */
 export const pastStems = (verb) =>
   (principalParts(verb).past ??= withPastMark(verb, otherStems(verb)));
 

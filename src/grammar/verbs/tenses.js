@@ -87,7 +87,7 @@ function present(verb, { object, person }) {
 }
 
 function past(verb, { object, person }) {
-  const [third, others] = pastStems(verb);
+  const { third, others } = pastStems(verb);
   const isBare = object === 'indefinite' && person === '3sg';
   return isBare ? third : ended(others, PAST[object][person]);
 }
@@ -99,7 +99,7 @@ const literary = (forms, verb) =>
 const hasIkEnding = (verb, { object, person }) =>
   verb.isIk && object === 'indefinite' && (person === '1sg' || person === '3sg');
 
-const conditionalWith = ([mark, ending], verb) =>
+const conditionalWith = ({ mark, ending }, verb) =>
   mapped(stemsBeforeN(verb), (form) => add(add(form, 'mark', mark), 'ending', ending));
 
 function conditional(verb, cell) {
