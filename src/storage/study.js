@@ -2,6 +2,7 @@ import { pairKey } from '../learning/wordRules.js';
 import { PACE } from './deck.js';
 import { ensureCards, holdCards } from './flashcards.js';
 import { getRecords, saveRecords } from './records.js';
+import { remembered } from './remembered.js';
 import { readKeptPairs } from './words.js';
 
 // A studied curated word is copied, so that its card needs no section, and a backup no server.
@@ -38,7 +39,7 @@ export const stopSection = async (tx, id) =>
   holdCards(tx, await readSectionIds(tx, id, [PACE.queued, PACE.free]), 'stopped');
 
 /** For each section or list with cards, by its id: how many are `active`, `started` and `stopped`. */
-export async function readStudies(tx) {
+export const readStudies = remembered(async (tx) => {
   const rows = await tx.all(
     `SELECT deck.sectionId, total(deck.ownPace != ${PACE.stopped}) AS active,
        total(deck.ownPace = ${PACE.stopped}) AS stopped,
@@ -47,7 +48,7 @@ export async function readStudies(tx) {
      FROM deck WHERE deck.sectionId IS NOT NULL GROUP BY deck.sectionId`,
   );
   return new Map(rows.map(({ sectionId, ...counts }) => [sectionId, counts]));
-}
+});
 
 /** The words whose cards are set aside. */
 export const readAside = (tx) =>

@@ -26,8 +26,10 @@ export default function WordListBanner({ section, size }) {
   const studyLabel = section?.group === 'own' ? 'Study this list' : 'Study this section';
 
   async function review() {
-    if (section && !(await save(studySection, section)).ok) return;
+    // The screen opens meanwhile, and its read waits for the save.
+    const saving = section && save(studySection, section);
     navigation.navigate('Flashcards', { sectionId });
+    if (saving && !(await saving).ok) navigation.popTo('WordList', {}, { merge: true });
   }
 
   const drill = () => navigation.navigate('Drill', { kind: 'vocab', sectionId, way });

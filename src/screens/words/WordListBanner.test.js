@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
-import { device } from '../../../test/device.js';
+import { device, setDiskFull } from '../../../test/device.js';
 import { answerAll } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
 import { keepWords } from '../../../test/words.js';
@@ -24,6 +24,15 @@ test('Study this section shows that section’s cards, and not others that are d
   await press('Study this section');
   expect(await screen.findByText('20 left · 0 rated')).toBeOnTheScreen();
   expect(screen.getByText(first.hu)).toBeOnTheScreen();
+});
+
+test('a section that could not be started says so, and is left open', async () => {
+  await openAnimals();
+  setDiskFull(true);
+  await press('Study this section');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Study this section' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Animals' })).toBeOnTheScreen();
 });
 
 describe('an own word that has become a curated one too', () => {
