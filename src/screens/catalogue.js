@@ -44,6 +44,8 @@ import WordFormGate from './words/WordFormGate.js';
 import WordListScreen from './words/WordListScreen.js';
 import WordsScreen from './words/WordsScreen.js';
 
+export { warmUp } from './navigation/warmUp.js';
+
 /** Each route's screen, named inside a function so that its code runs when it is first opened. */
 export const SCREENS = {
   Practice: () => PracticeScreen,

@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 
 let fetched = null;
-const fetchCatalogue = async () => (fetched = await import('../catalogue.js'));
+
+async function fetchCatalogue() {
+  const catalogue = await import('../catalogue.js');
+  if (!fetched) catalogue.warmUp();
+  return (fetched = catalogue);
+}
 
 /** The catalogue of screens, or null while the browser fetches it. */
 export function useCatalogue() {
