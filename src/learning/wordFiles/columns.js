@@ -3,9 +3,11 @@ import { fold } from '../../grammar/text.js';
 import {
   englishShare,
   entriesOf,
+  hasPair,
   hungarianShare,
   isKnownPair,
   isPure,
+  mean,
   wordsIn,
 } from './languages.js';
 
@@ -19,10 +21,10 @@ const HEADINGS = Object.entries({
   hu: 'hungarian magyar magyarul hu hun',
   en: 'english angol angolul en eng',
   word: 'word words term phrase expression front question vocabulary szo szavak kifejezes kerdes',
-  meaning: 'meaning meanings translation definition back answer jelentes forditas valasz',
+  meaning: 'meaning meanings translation definition back answer jelentes jelentese forditas valasz',
   list: 'list lista',
   number: 'no nr number id sorszam ssz szam',
-  other: 'tags tag type part of speech pos category lesson level in or szofaj lecke',
+  other: 'tags tag type part of speech pos category lesson level in or new uj szofaj lecke',
 }).map(([role, names]) => [role, names.split(' ')]);
 
 function roleOf(cell) {
@@ -44,14 +46,26 @@ export function isHeader({ cells }) {
 }
 
 const filled = ({ cells }) => cells.filter(Boolean);
-const hasPair = ({ cells }) =>
-  cells.some((hu) => cells.some((en) => en !== hu && isKnownPair(hu, en)));
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+
+/** "Infinitive, E/3, English" names only one side. A word and its meaning would name the same. */
+function isHalfHeader(row) {
+  const roles = row.cells.map(roleOf).filter((role) => ['hu', 'en', 'meaning'].includes(role));
+  const worded = row.cells.filter((cell) => !/\d/.test(cell));
+  return roles.length === 1 && filled(row).length > 1 && !isPure(worded);
+}
+
+/** "Unit 4 – Travel", wherever it stands. */
+export const isLessonTitle = ({ cells }) => /^(unit|lesson|chapter|week) \d+[.:]?$/i.test(cells[0]);
 
 /** The header, if any, and the rows above the first word: it, and the titles. */
 export function openingOf(rows) {
   const opening = rows.slice(0, OPENING_ROWS);
-  const headerAt = opening.findIndex((row) => isHeader(row) && !hasPair(row));
+  const firstOf = (isOne) => opening.findIndex((row) => isOne(row) && !hasPair(row));
+  const widest = Math.max(...opening.map((row) => filled(row).length));
+  const topRow = opening.find((row) => filled(row).length === widest);
+  const headerAt = [isHeader, (row) => row === topRow && isHalfHeader(row)]
+    .map(firstOf)
+    .find((at) => at >= 0);
   if (headerAt >= 0 && !opening.slice(0, headerAt).some(hasPair)) {
     return { header: rows[headerAt], above: rows.slice(0, headerAt + 1) };
   }

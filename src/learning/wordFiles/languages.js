@@ -11,6 +11,9 @@ const GRAMMAR_WORDS =
 
 let english;
 
+export const mean = (values) =>
+  values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+
 /** The words of a text, less what is in brackets: vár (vkire). */
 export const wordsIn = (text) =>
   normalise(text.slice(0, JUDGED_LENGTH))
@@ -50,6 +53,11 @@ export function entriesOf(text) {
 /** Whether the dictionary agrees that one means the other. */
 export const isKnownPair = (hu, en) =>
   entriesOf(hu).some((entry) => shareMeaning(sensesText(entry), en));
+
+export const isEitherWay = (one, other) => isKnownPair(one, other) || isKnownPair(other, one);
+
+export const hasPair = ({ cells }) =>
+  cells.some((hu) => cells.some((en) => en !== hu && isKnownPair(hu, en)));
 
 /** Whether one cell is all Hungarian and another all English. */
 export const isPure = (cells) =>

@@ -31,9 +31,13 @@ const tidyLines = (text) =>
     .filter(Boolean)
     .join('\n');
 
-/** A cell without its HTML, and without Anki's marks for a sound or a gap. */
+const EMPHASIS = /(?<![\p{L}\d*])(\*{1,3})([^\s*][^*\n]*)(?<! )\1(?![\p{L}\d*])/gu;
+
+/** A cell without its HTML or a chat's **emphasis**, and without Anki's marks for a sound or a gap. */
 export function plainText(cell) {
-  const unmarked = cell.replace(/\[sound:[^[\]]*\]|\{\{c\d+::([^{}:]*)(?:::[^{}]*)?\}\}/g, '$1');
+  const unmarked = cell
+    .replace(EMPHASIS, '$2')
+    .replace(/\[sound:[^[\]]*\]|\{\{c\d+::([^{}:]*)(?:::[^{}]*)?\}\}/g, '$1');
   if (!MARKUP.test(unmarked)) return unmarked;
   let text = '';
   walk(unmarked, (part) => (text += part));

@@ -1,9 +1,11 @@
 import { asTitle } from '../wordLists.js';
 import { comparable, pairKey, validateWord } from '../wordRules.js';
-import { columnsOf, isHeader, openingOf } from './columns.js';
+import { columnsOf, isHeader, isLessonTitle, openingOf } from './columns.js';
 import { TEXT_MARK } from './exportFile.js';
 import { entriesOf } from './languages.js';
+import { listsIn } from './layouts.js';
 import { checkRowCount, ImportRefusal } from './limits.js';
+import { withoutListMarks } from './listMarks.js';
 import { plainText } from './markup.js';
 import { meaningFor, problemOf } from './remedies.js';
 
@@ -12,8 +14,6 @@ import { meaningFor, problemOf } from './remedies.js';
 const ROWS_AT_ONCE = 1000;
 // Ruling a word out takes the analyser longest, and nobody reads more doubts than this.
 const MOST_DOUBTS = 500;
-const LIST_MARK = /^(\d{1,5}[.)]\s*(?=\D)|[-–•*·]\s+)/;
-const SURE_MARK = /^(\d{1,5}\)\s*(?=\D)|•\s+)/;
 // A line under a header, a chat's code fence, or only separators.
 const RULE = /^(:?-{2,}:?|={3,}|```\w*|[;,|]+)$/;
 const LEGACY_LETTERS = { õ: 'ő', û: 'ű', Õ: 'Ő', Û: 'Ű' };
@@ -26,16 +26,6 @@ function filledRows({ name, rows, isPlain, isExport }, isOneOfSeveral) {
     if (cells.every((cell) => cell === '' || (!isExport && RULE.test(cell)))) return [];
     return { cells, place: `Row ${at + 1}${isOneOfSeveral ? ` of ${name}` : ''}` };
   });
-}
-
-/** "1) alma" always loses its mark, and "1. alma" where most rows have one: "3. emelet" is a floor. */
-function withoutListMarks(rows) {
-  const marked = rows.filter(({ cells }) => LIST_MARK.test(cells[0]));
-  const isMarked = marked.length > rows.length / 2 && !/^\d{4}/.test(marked[0].cells[0]);
-  return rows.map(({ place, cells: [first, ...others] }) => ({
-    place,
-    cells: [first.replace(isMarked ? LIST_MARK : SURE_MARK, ''), ...others],
-  }));
 }
 
 /** "alma, körte, szilva" in a bare list is three words, and "Köszönöm, jól." is not. */
@@ -70,23 +60,27 @@ const exportedDrafts = (rows, isSwapped) =>
     notes: notes.join('\n'),
   }));
 
-function readTable(table, isOneOfSeveral, isSwapped) {
-  const all = filledRows(table, isOneOfSeveral);
-  if (table.isExport) return { drafts: exportedDrafts(all, isSwapped), remarks: [] };
+function readList(all, isSwapped) {
   const { header, above } = openingOf(all);
-  const repeatsHeader = (row) =>
-    header && isHeader(row) && String(row.cells) === String(header.cells);
+  const isHeading = (row) =>
+    isLessonTitle(row) || (header && isHeader(row) && String(row.cells) === String(header.cells));
   const below = all.slice(above.length);
-  const rows = withoutListMarks(below.filter((row) => !repeatsHeader(row)));
+  const rows = withoutListMarks(below.filter((row) => !isHeading(row)));
   const found = columnsOf(rows, header);
   const columns = isSwapped ? { ...found, hu: found.en, en: found.hu } : found;
   return {
     drafts: draftsOf(rows, columns),
-    remarks: [...above, ...below.filter(repeatsHeader)].map(
+    remarks: [...above, ...below.filter(isHeading)].map(
       ({ place, cells }) =>
         `${place} is a heading, and is left out: ${JSON.stringify(cells.filter(Boolean).join(' · ').slice(0, 100))}`,
     ),
   };
+}
+
+function readTable(table, isOneOfSeveral, isSwapped) {
+  const all = filledRows(table, isOneOfSeveral);
+  if (table.isExport) return [{ drafts: exportedDrafts(all, isSwapped), remarks: [] }];
+  return listsIn(all).map((rows) => readList(rows, isSwapped));
 }
 
 /** A draft, or a row that the learner has mended, tidied and checked unless it `isVouchedFor`. */
@@ -116,13 +110,13 @@ export async function readRows(tables, { isSwapped = false, onProgress } = {}) {
   checkRowCount(
     used.reduce((sum, { rows }) => sum + rows.filter((row) => row.some(Boolean)).length - 5, 0),
   );
-  const read = used.map((table) => readTable(table, used.length > 1, isSwapped));
+  const read = used.flatMap((table) => readTable(table, used.length > 1, isSwapped));
   const drafts = read.flatMap((table) => table.drafts);
   checkRowCount(drafts.length);
   if (drafts.length === 0) throw new ImportRefusal('There are no words in it.');
   const hasLongVowels = drafts.some(({ hu }) => /[őű]/i.test(hu));
   const rows = [];
-  const remarks = read.flatMap((table) => table.remarks);
+  const remarks = [...new Set(read.flatMap((table) => table.remarks))];
   let doubts = 0;
   for (const draft of drafts) {
     const checks = { hasLongVowels, checksSpelling: doubts < MOST_DOUBTS };

@@ -53,6 +53,21 @@ test.each([
   '| Hungarian | English |\n|---|---|\n| alma | apple |\n| idő | time, weather |',
   '<table><tr><td>alma<td><i>apple</i><tr><td>id&#337;</td><td>time,&nbsp;weather</td></table>',
   ' alma \t apple \nido\u030b\ttime, weather',
+  '1.\talma – apple\n2.\tidő – time, weather',
+  '\uf0b7\talma – apple\n☐ idő – time, weather',
+  'a) alma – apple\nb) idő – time, weather',
+  '1 alma – apple\n2 idő – time, weather',
+  'Here are your words:\n\n1. **alma** – apple\n2. **idő** – *time, weather*',
+  '[12/03/2026, 18:04:11] Eszter: alma - apple\n12/03/2026, 18:05 - Eszter: idő - time, weather',
+  'alma ...... apple\nidő ....... time, weather',
+  'alma – apple\u2028idő – time, weather',
+  'alma – apple\vidő – time, weather',
+  'alma -apple\nidő – time, weather',
+  'alma – apple; idő – time, weather',
+  'alma\napple\n\nidő\ntime, weather',
+  'alma – apple\nUnit 4 – Travel\nidő – time, weather',
+  'Singular;Meaning\nalma;apple\nidő;time, weather',
+  'Hungarian,English,alma,apple\nEnglish,Hungarian,"time, weather",idő',
   Buffer.from('alma;apple\nidõ;time, weather', 'latin1'),
 ])('%j is read as two pairs', async (text) => {
   expect(await linesIn(text)).toEqual([
@@ -64,6 +79,10 @@ test.each([
 test.each([
   ['magyar,Hungarian\nangol,English', ['magyar', 'Hungarian']],
   ['e-mail\nnem is\nalma\nhíd', ['e-mail', expect.stringContaining('mail')]],
+  ['mozi\nfilm\ntaxi\nbank', ['mozi', expect.stringContaining('cinema')]],
+  ['1 óra – one hour\n2 nap – two days', ['1 óra', 'one hour']],
+  ['hátsó rész,back,noun\nalma,apple,noun', ['hátsó rész', 'back', 'noun']],
+  ['szorzás\t2*3*4', ['szorzás', '2*3*4']],
   ['1,egy\n2,kettő', ['egy', '1']],
   ['-ban – in\ne-mail – email', ['-ban', 'in']],
   ['város,town; city\nnap,day; sun', ['város', 'town; city']],
@@ -76,6 +95,16 @@ test.each([
   ],
 ])('%j keeps its first row whole', async (text, line) => {
   expect((await linesIn(text))[0]).toEqual(line);
+});
+
+test('lists side by side are read one after the other, and are no notes', async () => {
+  const text =
+    'No.;Magyar;Angol;;No.;Magyar;Angol\n1;alma;apple;;1;kék;blue\n2;híd;bridge;;2;zöld;green\n3;ház;house;;3;;';
+  const { words, toLookAt } = await read(text);
+  expect([words.map((word) => lineOf(word).join()), toLookAt]).toEqual([
+    ['alma,apple', 'híd,bridge', 'ház,house', 'kék,blue', 'zöld,green'],
+    [],
+  ]);
 });
 
 test('the shortest files are read in their own encoding', async () => {

@@ -1,26 +1,42 @@
 import Papa from 'papaparse';
 import { exportedTable, FIRST_HEADING } from './exportFile.js';
-import { hungarianShare, isKnownPair, isPure } from './languages.js';
+import { hungarianShare, isEitherWay, isPure, mean } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
+import { withoutChatStamps, withoutTabbedMark } from './listMarks.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
 
 const SAMPLE_LINES = 60;
 const SAMPLE_LENGTH = 20_000;
 const MOST_WORDS = 16;
 const BARE_FIT = 1.2;
+const PURE_FIT = 2;
+const DELIMITED = /[,;|:\t]\S/;
+
+// Word and Apple's Notes end a line within a paragraph with one of these.
+const OTHER_LINE_BREAKS = /[\v\f\u0085\u2028\u2029]/g;
 
 // What Anki and Excel say about a file, above its rows.
 const DIRECTIVE =
   /^"?(#(separator|html|tags|deck|notetype|(guid|notetype|deck|tags) column):|sep=)/;
 
 // In a line such as "-ban – in" or "e-mail: email", the first of these that it has.
-const DIVIDERS = [/\t/, /(?<=\S) (?:-{1,2}|[–—=]|[-=]>|→)(?: |$)/, /[-=]>|(?<=\S) ?[–—=→]/, /: /];
+const DIVIDERS = [
+  /\t/,
+  /(?<=\S) (?:-{1,2}|[–—=]|[-=]>|→)(?: |$)/,
+  /[-=]>|(?<=\S) ?[–—=→]/,
+  /: /,
+  /(?<![. ]) ?\.{4,} ?(?=\p{L})/u,
+];
 
 function divide(line) {
   const text = line.replace(/\u00a0/g, ' ').trim();
   const roomy = text.replace(/ {2,}/g, ' ');
-  const divider = DIVIDERS.find((each) => each.test(roomy));
-  return divider ? roomy.split(divider) : text.split(/ {2,}/);
+  // In "1\tegy" the tab is the divider, and in "1\talma – apple" it is not.
+  for (const part of [withoutTabbedMark(roomy), roomy]) {
+    const divider = DIVIDERS.find((each) => each.test(part));
+    if (divider) return part.split(divider);
+  }
+  return text.split(/ {2,}/);
 }
 
 const byLines = (split) => (text) => text.split('\n').map(split);
@@ -66,10 +82,25 @@ function divideByLanguage(line) {
       side.join(' ').replace(/^\((.*)\)$/, '$1'),
     ),
   );
-  return (
-    cuts.find(([one, other]) => isKnownPair(one, other) || isKnownPair(other, one)) ??
-    cuts.find(isPure) ?? [line]
-  );
+  return cuts.find(([one, other]) => isEitherWay(one, other)) ?? cuts.find(isPure) ?? [line];
+}
+
+/** A word on one line and its meaning on the next, as a page of cards is copied. */
+function byLinePairs(text) {
+  const lines = text.split('\n').map((line) => line.trim());
+  const rows = lines.map((line) => [line]);
+  const filled = lines.flatMap((line, at) => (line && !DELIMITED.test(line) ? at : []));
+  const pairAt = (turn) => [lines[filled[turn]] ?? '', lines[filled[turn + 1]] ?? ''];
+  for (let turn = 0; turn < filled.length - 1; turn++) {
+    const pair = pairAt(turn);
+    // In a bare list, mozi and film are two words.
+    const mayBePair = isPure(pair) && pair.some((side) => hungarianShare(side) < 1);
+    if (isEitherWay(...pair) || (mayBePair && !isEitherWay(...pairAt(turn + 1)))) {
+      rows[filled[turn]] = pair;
+      rows[filled[++turn]] = [];
+    }
+  }
+  return rows;
 }
 
 // Of two that fit equally well, the earlier.
@@ -80,6 +111,7 @@ const DOUBTFUL_SPLITTERS = [
   ...[':', '/'].map(byDelimiter),
   byLines((line) => line.split(/(?<=\p{L}) ?- ?(?=\p{L})/u)),
   byLines(divideByLanguage),
+  byLinePairs,
 ];
 const BORNE_OUT = 1.6;
 
@@ -90,22 +122,24 @@ function fitOf(row) {
     .map(plainText)
     .filter((cell) => cell.trim() !== '');
   // Jó, köszönöm is one phrase, but 1,egy is no word.
-  const isBare = cells.length === 1 && !/[,;|:]\S/.test(cells[0]) && hungarianShare(cells[0]) === 1;
+  const isBare = cells.length === 1 && !DELIMITED.test(cells[0]) && hungarianShare(cells[0]) === 1;
   if (cells.length < 2) return isBare ? BARE_FIT : 0.3;
-  return isPure(cells) ? 2 : 1;
+  return isPure(cells) ? PURE_FIT : 1;
 }
 
 function splitterFor(text) {
   const sample = text.slice(0, SAMPLE_LENGTH).split('\n', SAMPLE_LINES).join('\n');
-  function fitWith(split) {
-    const rows = split(sample).filter((row) => /[\p{L}\d]/u.test(row.join('')));
-    return rows.reduce((sum, row) => sum + fitOf(row), 0) / (rows.length || 1);
-  }
-  const fits = SPLITTERS.map(fitWith);
-  const bestFit = Math.max(...fits);
-  const doubtful =
-    bestFit < BORNE_OUT && DOUBTFUL_SPLITTERS.find((split) => fitWith(split) > BORNE_OUT);
-  return doubtful || SPLITTERS[fits.indexOf(bestFit)];
+  const fitsWith = (split) =>
+    split(sample)
+      .filter((row) => /[\p{L}\d]/u.test(row.join('')))
+      .map(fitOf);
+  const fits = SPLITTERS.map(fitsWith);
+  const means = fits.map(mean);
+  const best = means.indexOf(Math.max(...means));
+  // A greeting and a sign-off around the list lower the mean, and are no reason for doubt.
+  const isSure = means[best] >= BORNE_OUT || mean(fits[best].map((fit) => fit === PURE_FIT)) >= 0.5;
+  const doubtful = !isSure && DOUBTFUL_SPLITTERS.find((split) => mean(fitsWith(split)) > BORNE_OUT);
+  return doubtful || SPLITTERS[best];
 }
 
 /** The table in a CSV, a TSV, an Anki export or "word – meaning" lines. */
@@ -121,7 +155,12 @@ export function textTable(typed) {
     opening.concat('').findIndex((line) => !DIRECTIVE.test(line)),
   );
   const said = directives.join('\n');
-  const body = text.slice(said.length + Math.sign(said.length)).replace(/^("?)#columns:/, '$1');
+  const body = withoutChatStamps(
+    text
+      .slice(said.length + Math.sign(said.length))
+      .replace(/^("?)#columns:/, '$1')
+      .replace(OTHER_LINE_BREAKS, '\n'),
+  );
   // Notes may run over several lines, so this only spares parsing what is far too long.
   checkRowCount((body.match(/\S\n/g)?.length ?? 0) / 5);
   const rows = splitterFor(body)(body);

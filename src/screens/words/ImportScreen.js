@@ -33,7 +33,7 @@ export default function ImportScreen({ route }) {
         )
       }
     >
-      {job.refusal && (
+      {job.refusal && !meter && (
         <Card tone="wrongTile">
           <AppText role="alert">{job.refusal}</AppText>
         </Card>
