@@ -34,6 +34,13 @@ export function holdCards(tx, wordIds, reason) {
   );
 }
 
+/** For words that leave a stopped list, since only that list could resume them. */
+export async function resumeCards(tx, wordIds) {
+  const holds = await getRecords(tx, 'cardHold', wordIds);
+  const stopped = wordIds.filter((id) => holds.get(id)?.reason === 'stopped');
+  if (stopped.length > 0) await holdCards(tx, stopped, 'queued');
+}
+
 /** Takes a word's card out of review, or with `isAside` false puts it back. */
 export async function setAside(tx, wordId, isAside) {
   const wordIds = (await readSharers(tx, [wordId])).map((row) => row.wordId);

@@ -1,6 +1,7 @@
 import { sortKey } from '../grammar/alphabet.js';
 import { comparable, isAmong, pairKey } from '../learning/wordRules.js';
 import { studyWords } from './bulkWords.js';
+import { resumeCards } from './flashcards.js';
 import { readMeta, writeMeta } from './meta.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { studySection } from './study.js';
@@ -56,6 +57,10 @@ export async function moveWords(tx, ids, sectionId, curatedWords = []) {
     .filter((word) => !taken.has(pairKey(word)) && taken.add(pairKey(word)))
     .map((word) => ({ ...word, sectionId }));
   await saveRecords(tx, 'word', moved);
+  await resumeCards(
+    tx,
+    moved.map(({ id }) => id),
+  );
   return moved.length;
 }
 

@@ -36,6 +36,26 @@ test('a list syncs with its words, its daily rate, its stop and its new title', 
   expect(contentsOf(a)).toEqual(contentsOf(b));
 });
 
+test('a word that leaves a stopped list is studied again, whether moved or edited', async () => {
+  const { sectionId } = await imported();
+  await a.store.write(stopSection, sectionId);
+  const [moved, edited, annotated] = await a.store.read(readWordIds, sectionId);
+  await a.store.write(moveWords, [moved], null);
+  await a.store.write(saveWord, { id: edited, sectionId: 'food' });
+  await a.store.write(saveWord, { id: annotated, notes: 'It stays.' });
+  expect(await dueOn(a)).toBe(2);
+});
+
+test('the words of a list that one device stops and another deletes are studied again', async () => {
+  const { sectionId } = await imported();
+  await syncAll(a, b);
+  await a.store.write(remove, { listId: sectionId, wordIds: [] });
+  await b.store.write(stopSection, sectionId);
+  await syncAll(a, b);
+  expect([await dueOn(a), await dueOn(b)]).toEqual([20, 20]);
+  expect(contentsOf(a)).toEqual(contentsOf(b));
+});
+
 test('a list and its daily rate arrive even when iCloud delivers no file', async () => {
   const account = createAccount({ deliversFiles: false });
   const limits = { pageBytes: 900, pages: 4 };

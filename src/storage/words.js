@@ -1,6 +1,6 @@
 import { fold } from '../grammar/text.js';
 import { comparable, isAmong, pairKey } from '../learning/wordRules.js';
-import { ensureCards, removeCards } from './flashcards.js';
+import { ensureCards, removeCards, resumeCards } from './flashcards.js';
 import { getRecord, getRecords, saveRecords } from './records.js';
 import { releaseTwinNotes } from './twins.js';
 
@@ -120,6 +120,7 @@ export async function saveWord(tx, { id = tx.newId(), ...fields }, curatedWords 
   if (stored && stored.notes !== word.notes) await releaseTwinNotes(tx, stored);
   await saveRecords(tx, 'word', [word]);
   await ensureCards(tx, [id]);
+  if (stored && stored.sectionId !== word.sectionId) await resumeCards(tx, [id]);
   return word;
 }
 

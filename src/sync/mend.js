@@ -148,6 +148,19 @@ async function matchCardsToWords(tx) {
   return rows.length;
 }
 
+/** One device stopped a list that another deleted or took words out of, so nothing could resume them. */
+async function resumeListless(tx) {
+  const rows = await tx.all(
+    `SELECT hold.* FROM cardHolds AS hold CROSS JOIN words ON words.id = hold.wordId
+     WHERE reason = 'stopped' AND NOT words.deleted
+     AND (sectionId IS NULL OR sectionId IN (SELECT id FROM wordLists WHERE deleted)) LIMIT ?`,
+    ROWS_AT_ONCE,
+  );
+  const holds = rows.map((row) => revised(recordFrom('cardHold', row), { reason: 'queued' }));
+  if (holds.length > 0) await shareRecords(tx, 'cardHold', holds);
+  return holds.length;
+}
+
 const recount = (tx) => rebuildStaleStats(tx, ROWS_AT_ONCE);
 
 const STEPS = [
@@ -158,6 +171,7 @@ const STEPS = [
   carryAnswers,
   dropTallies,
   matchCardsToWords,
+  resumeListless,
 ];
 
 /** Saved with the merge that calls for it, so that the app may be closed in between. */
