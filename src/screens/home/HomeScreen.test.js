@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { openApp, openTab, press, restartApp, setClock, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { passOnDaysAgo, playSession } from '../../../test/history.js';
+import { openSqlite } from '../../../test/sqlite.js';
 import { addDays, localDate } from '../../learning/calendar.js';
 
 jest.mock('../reference/VerbLookupScreen.js', () => () => {
@@ -31,6 +32,12 @@ test('the figures move on at midnight while the app is open', async () => {
   expect(screen.getByLabelText('Day streak: 1')).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expect(await screen.findByLabelText('Day streak: 0')).toBeOnTheScreen();
+});
+
+test('a damaged database is named in plain words, with the way to a backup', async () => {
+  device.db = openSqlite(Buffer.alloc(4096, 'A'));
+  await openApp();
+  expect(screen.getByText(/your data is damaged.*restore a backup/)).toBeOnTheScreen();
 });
 
 test('a database that will not open is reported and kept', async () => {

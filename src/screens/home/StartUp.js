@@ -1,14 +1,30 @@
 import { reloadAppAsync } from 'expo';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Button from '../../components/Button.js';
 import { column } from '../../components/layout.js';
 import Message from '../../components/Message.js';
 import { earlyAppearance } from '../../device/appearance';
 import { StorageContext, useOpenStorage } from '../../state/storage.js';
 import { Themed } from '../../state/ThemeProvider.js';
-import { causeOf } from '../../storage/failures.js';
+import { causeOf, isDamage } from '../../storage/failures.js';
 import { themedStyles } from '../../theme.js';
+
+const START_AGAIN = Platform.select({
+  web: 'clear this site’s data in the browser’s settings',
+  default: 'delete the app and install it again',
+});
+
+const explained = (error) =>
+  [
+    'Nothing has been erased or replaced.',
+    causeOf(error),
+    ...(isDamage(error)
+      ? [
+          `To start again, ${START_AGAIN}, which erases that file. Then restore a backup in Settings.`,
+        ]
+      : []),
+  ].join(' ');
 
 function Obstacle({ status, error }) {
   const styles = useStyles();
@@ -26,7 +42,7 @@ function Obstacle({ status, error }) {
           <Message
             icon="warning"
             title="Your saved data could not be opened"
-            text={`Nothing has been erased or replaced. ${causeOf(error)}`}
+            text={explained(error)}
           >
             <Button label="Try again" onPress={() => reloadAppAsync()} />
           </Message>
