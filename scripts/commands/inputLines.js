@@ -1,15 +1,17 @@
 import { InputError } from './InputError.js';
 
-// A return at the very end of a chunk may be half of a Windows line break.
-const LINE_BREAK = /\r\n|\n|\r(?!$)/;
+const LINE_BREAK = /\r\n|\n|\r/;
 
 /** The lines of a UTF-8 stream, as many at a time as have arrived. */
 export async function* inputLines(stream) {
+  // Only added to: reading it at each chunk would take quadratic time on a long line.
   let unfinished = '';
+  let followsReturn = false;
   for await (const chunk of stream.setEncoding('utf8')) {
-    const held = unfinished.endsWith('\r') ? '\r' : '';
-    const lines = (held + chunk).split(LINE_BREAK);
-    lines[0] = unfinished.slice(0, unfinished.length - held.length) + lines[0];
+    // A Windows line break may fall across two chunks.
+    const lines = (followsReturn ? chunk.replace(/^\n/, '') : chunk).split(LINE_BREAK);
+    followsReturn = chunk.endsWith('\r');
+    lines[0] = unfinished + lines[0];
     unfinished = lines.pop();
     yield lines;
   }
