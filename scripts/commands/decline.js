@@ -30,7 +30,10 @@ const ADJECTIVE_CELLS = {
 /** { nominals, places }. The places are those of the nominals, in the same order, or none. */
 function wordsFor(input) {
   const word = tidy(input);
-  const known = word.length <= LONGEST_WORD ? nominalsToDecline(word) : [];
+  if (word.length > LONGEST_WORD) {
+    throw new InputError(`Give one word of up to ${LONGEST_WORD} letters.`);
+  }
+  const known = nominalsToDecline(word);
   const places = placesToDecline(word, known);
   const nominals = places.length > 0 ? places.map(placeNominal) : known;
   if (nominals.length > 0) return { nominals, places };

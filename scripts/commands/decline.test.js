@@ -46,6 +46,7 @@ test('a form of another word is refused, with a hint', () => {
   expect(() => rows('kezet')).toThrow('Did you mean "kéz" (kezet: accusative, singular)?');
   expect(() => rows('alatt')).toThrow(InputError);
   expect(() => rows('?!')).toThrow(InputError);
+  expect(() => rows('ház '.repeat(30))).toThrow('Give one word');
 });
 
 test.each([
