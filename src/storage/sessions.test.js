@@ -90,5 +90,5 @@ test('a reset clears answers, weights and drill scores, and keeps lessons, strea
   expect(await streakToday()).toEqual(streak);
 
   await playSession(db, { at, answers: [['later', false]] });
-  expect(await store.read(readWeights)).toEqual(new Map([['later', 3]]));
+  expect(await storeOn(db).read(readWeights)).toEqual(new Map([['later', 3]]));
 });
