@@ -3,8 +3,10 @@ import { control, expect, openApp, openTab, press, test } from './fixtures.js';
 import { inspect } from './inspect.js';
 
 test('the first question shapes Today, and is asked once', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page);
   await expect(page.getByText('Where are you starting?')).toBeVisible();
+  await expect(control(page, 'Preparing for the interview')).toBeInViewport({ ratio: 0.9 });
   await inspect(page, 'first-question');
   await press(page, 'Preparing for the interview');
   await page.getByLabel('Interview date, year').fill(String(new Date().getFullYear() + 1));

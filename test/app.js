@@ -33,6 +33,9 @@ export const button = (name) => screen.queryByRole('button', { name });
 
 export const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
+/** The texts that the voice has been given, in order. */
+export const spoken = () => device.spoken.map(({ text }) => text);
+
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press } from '../../test/app.js';
+import { button, deviceStore, openApp, openTab, press } from '../../test/app.js';
 import { setDiskFull } from '../../test/device.js';
 import { keepWords } from '../../test/words.js';
 
@@ -17,7 +17,7 @@ test('a notice stays on the way back, and does not follow into a new screen', as
   await press('Back');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   await press('Vocabulary drill');
-  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  expect(button('Undo')).toBeNull();
 });
 
 test('a failed save is shown until it is dismissed', async () => {

@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, restartApp } from '../../test/app.js';
+import { deviceStore, openApp, openTab, press, restartApp, spoken } from '../../test/app.js';
 import { device } from '../../test/device.js';
 import { keepWords } from '../../test/words.js';
 
 const ONLINE_VOICE = { identifier: 'hu-hu-x-kfl-network', language: 'hu-HU' };
 const NOTICE = 'Hungarian voice not installed';
 
-const spoken = () => device.spoken.map(({ text }) => text);
 
 async function listenToOwnWord() {
   await openTab('Words');

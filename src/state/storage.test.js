@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { openApp, openTab, press, restartApp, setClock, type } from '../../test/app.js';
+import { openApp, openTab, press, restartApp, see, setClock, type } from '../../test/app.js';
 import { device } from '../../test/device.js';
 import settings from '../../test/fixtures/settings-1.0.json' with { type: 'json' };
 import { fixture } from '../../test/releases.js';
@@ -23,7 +23,7 @@ describe('the database and the settings that release 1.0 wrote', () => {
     expect(screen.getByLabelText('Due today: 1')).toBeOnTheScreen();
     await openTab('Words');
     await press(/^My words/);
-    expect(await screen.findByText('tűzoltó')).toBeOnTheScreen();
+    await see('tűzoltó');
     expect(screen.getByText('alma')).toBeOnTheScreen();
     expect(screen.queryByText('kör')).toBeNull();
   });
@@ -50,6 +50,6 @@ describe('the database and the settings that release 1.0 wrote', () => {
     await openTab('Words');
     await press(/^Greetings/);
     await type('Search this list', 'adjon');
-    expect(await screen.findByText('adjon isten')).toBeOnTheScreen();
+    await see('adjon isten');
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, press } from '../../test/app.js';
+import { openApp, press, see } from '../../test/app.js';
 import { device, setDiskFull, stallDisk } from '../../test/device.js';
 import { answerAll } from '../../test/drilling.js';
 
@@ -23,7 +23,7 @@ test('a pass is shown only once it is saved, however slow the disk', async () =>
   await answerAll({ right: 3 });
   expect(screen.queryByText('Drill passed!')).toBeNull();
   resume();
-  expect(await screen.findByText('Drill passed!')).toBeOnTheScreen();
+  await see('Drill passed!');
   expect(device.db.sqlite.prepare('SELECT passed FROM sessions').pluck().all()).toEqual([1]);
 });
 

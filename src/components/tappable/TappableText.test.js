@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, press, settle } from '../../../test/app.js';
+import { button, openApp, press, settle } from '../../../test/app.js';
 import { topicPage } from '../../learning/topicPages.js';
 import { piecesOf } from '../../learning/reader/layout.js';
 
@@ -13,5 +13,5 @@ test('a word of an example opens in a sheet with its sentence’s English, and l
   expect(screen.getByText(`“${en}”`)).toBeOnTheScreen();
   await press('Open word');
   expect(screen.queryByText(`“${en}”`)).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Drill this' })).toBeNull();
+  expect(button('Drill this')).toBeNull();
 });

@@ -59,5 +59,6 @@ export const countsOf = (questions) => ({
   total: questions.length,
   ready: questions.filter(({ isReady }) => isReady).length,
   due: questions.filter(({ isDue }) => isDue).length,
+  toLearn: questions.filter(({ isDue, isReady }) => isDue && !isReady).length,
   hasStory: hasStory(questions),
 });

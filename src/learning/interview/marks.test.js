@@ -40,7 +40,11 @@ test('what is ready comes back before the interview, and a past interview change
 
 test('an answer that has changed since it was learnt is due, and not ready', () => {
   const changed = after(first('done'), 0, questionWith('Ápoló vagyok.'));
-  expect(countsOf([changed])).toEqual({ total: 1, ready: 0, due: 1, hasStory: true });
+  expect(countsOf([changed])).toEqual({ total: 1, ready: 0, due: 1, toLearn: 1, hasStory: true });
+});
+
+test('a ready answer that is due is not counted as one to learn', () => {
+  expect(countsOf([after(first('done'), 3)])).toMatchObject({ ready: 1, due: 1, toLearn: 0 });
 });
 
 test('a mark made under a clock that was ahead is due', () => {

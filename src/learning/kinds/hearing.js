@@ -51,8 +51,8 @@ function monthIn(word) {
 
 /** "15th of March" is "15 mar", "02:30" is "2 30", and "12 500" or "12,500" is "12500". */
 function numbersIn(typed) {
-  const text = fold(typed);
-  const joined = /^\d{1,3}(?:[ ,.]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+  const text = fold(comparable(typed));
+  const joined = /^\d{1,3}(?: \d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
   return (joined.match(/\d+|[a-z]{3,}/g) ?? [])
     .flatMap((part) => (/\d/.test(part) ? Number(part) : monthIn(part)))
     .join(' ');

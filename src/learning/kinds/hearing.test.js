@@ -44,6 +44,14 @@ test('every question is well formed, is said without digits, and takes only its 
   expect(typed.map(taken)).toEqual(typed.map(({ answer }) => [answer]));
 });
 
+test.each(['12500', '12 500.', ' 12,500 ', '12.500!', '12  500'])(
+  'a number is right as “%s”, whatever its spaces and stops',
+  (typed) => {
+    const question = { answer: '12\u00a0500', accepted: [], wrong: [], heard: '', digitsLike: '125' };
+    expect(dictation.grade(question, typed).correct).toBe(true);
+  },
+);
+
 test('a sentence is heard solved, with its digits spelt out', () => {
   const question = makeQuestion({ prompt: '1956-ban ___.', answer: 'születtem', accepted: [] });
   expect(listen.prepare(question, random).heard).toBe('ezerkilencszázötvenhatban születtem.');

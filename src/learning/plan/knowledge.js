@@ -20,9 +20,20 @@ export const allSources = () => [
   ),
 ];
 
+/** Lessons teach a topic in parts: the first on irregular verbs has only *van*. */
+const lastLessons = () =>
+  new Map(
+    allSources()
+      .filter(({ kind }) => kind === 'lesson')
+      .map((source) => [topicPractised(source)?.id, source.topicId]),
+  );
+
+export const isKnownWell = ({ isWeak, isCovered }) => isCovered && !isWeak;
+
 /**
  * How well each practised topic is known by its latest answers, the weakest first, as
- * `{ id, title, isByEar, right, asked, isWeak, isDrilled }`. The `sources` are what readRecentAnswers gives.
+ * `{ id, title, isByEar, right, asked, isWeak, isDrilled, isCovered }`.
+ * The `sources` are what readRecentAnswers gives.
  */
 export function knownTopics(sources) {
   const answersByTopic = new Map();
@@ -30,7 +41,9 @@ export function knownTopics(sources) {
     const topic = topicPractised(source);
     if (topic) answersByTopic.set(topic, [...(answersByTopic.get(topic) ?? []), ...source.answers]);
   }
-  const drilled = sources.filter(({ kind }) => kind === 'drill').map(({ topicId }) => topicId);
+  const hasDone = (kind, topicId) =>
+    sources.some((source) => source.kind === kind && source.topicId === topicId);
+  const lastLessonOn = lastLessons();
   return [...answersByTopic]
     .filter(([, answers]) => answers.length >= FEWEST_ANSWERS)
     .map(([{ id, title, isByEar }, answers]) => {
@@ -44,7 +57,8 @@ export function knownTopics(sources) {
         right,
         asked,
         isWeak: !isPass(right, asked),
-        isDrilled: drilled.includes(id),
+        isDrilled: hasDone('drill', id),
+        isCovered: hasDone('drill', id) || hasDone('lesson', lastLessonOn.get(id)),
       };
     })
     .sort((a, b) => percent(a.right, a.asked) - percent(b.right, b.asked));

@@ -6,7 +6,7 @@ import { finishSession, saveAnswers } from '../../storage/sessions.js';
 import { lessonsWithStatus } from '../lessons.js';
 import { drillTopic } from '../questions/topics.js';
 import { topicPage } from '../topicPages.js';
-import { allSources, knownTopics } from './knowledge.js';
+import { allSources, isKnownWell, knownTopics } from './knowledge.js';
 import { MISTAKE_KINDS, weakPoints } from './weakPoints.js';
 
 const HOUR = 3_600_000;
@@ -59,6 +59,16 @@ test('a lesson’s answers count for its topic', async () => {
   const lesson = lessonsWithStatus({}).find(({ topicIds }) => drillTopic(topicIds[0]));
   await play(lesson.id, times(10, true), { kind: 'lesson' });
   expect(await topics()).toMatchObject([{ id: lesson.topicIds[0], right: 10, isDrilled: false }]);
+});
+
+test.each([
+  ['to-be', 'lesson', false],
+  ['past-irregular', 'lesson', true],
+  ['verbs-irregular', 'drill', true],
+])('a topic is known well only after its last lesson or a drill: %s', async (id, kind, isKnown) => {
+  const { play, topics } = history();
+  await play(id, times(10, true), { kind });
+  expect((await topics()).map(isKnownWell)).toEqual([isKnown]);
 });
 
 test('the commonest kind of mistake comes first, and is drilled where it was made', async () => {

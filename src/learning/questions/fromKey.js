@@ -62,7 +62,7 @@ const FINDERS = {
     return { key, topicId, build };
   },
 
-  say: (key, id, tense) => pooled(key, tenseTopicId(tense)),
+  say: (key, id, tense) => pooled(key, tenseTopicId(tense)) ?? pooled(key, 'verbs-potential'),
   gap: (key, frameId) => pooled(key, nounSentenceTopicId(frameId)),
   prefix: (key, verb, pattern) => pooled(key, pattern ? 'prefixes-splitting' : 'prefixes'),
   ask: pooled,

@@ -44,7 +44,7 @@ function readSentence(tense, line) {
   const object = tense.endsWith('nfinitive') ? null : (OBJECTS[column] ?? 'indefinite');
   return {
     verb: suffix ? potentialOf(knownVerb(lemma)) : knownVerb(lemma),
-    cell: { tense, object, person: polite ?? who },
+    cell: { tense: suffix ? 'present' : tense, object, person: polite ?? who },
     prompt: hu.replace(gap, GAP_MARK).replace(/[{}<>]/g, ''),
     gloss: who in WHICH_YOU ? `${en} (${WHICH_YOU[who]})` : en,
     objectWords: /\{(.+)\}/.exec(hu)?.[1],
@@ -96,7 +96,7 @@ function sentenceQuestion(sentence, { key, topic, level }, random) {
     answer,
     wrong: [...wrongVerbForms(options, random), ...unsplitCommands(forms)],
     ruleNote: [...reasonsFor(sentence), ruleNote].filter(Boolean).join(' '),
-    pageId: verb.potentialOf ? 'verbs-infinitive' : pageId,
+    pageId: verb.potentialOf ? 'verbs-potential' : pageId,
   });
 }
 

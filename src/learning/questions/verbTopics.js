@@ -156,7 +156,7 @@ export const VERB_TOPICS = [
     hasCell: ({ person }, level) => level > 1 || person === null || person === '1sg',
     // Only a sentence has kell or szabad.
     sentencesFrom: 1,
-    moreSentences: () => sentencesIn('present').filter(({ verb }) => verb.potentialOf),
+    moreSentences: () => sentencesIn('potential'),
   }),
   verbTopic({
     id: 'verbs-definite',

@@ -12,6 +12,8 @@ import {
 } from '../../grammar/verbs/index.js';
 import { verbGloss } from '../dictionary/glosses.js';
 import { cellsOn, gridTopic, movesOn, upTo } from './grids.js';
+import { makeTopic } from './topic.js';
+import { sentencesIn, verbSentenceItem } from './verbSentences.js';
 
 const rightForms = (verb, cell) => [
   ...new Set([...formsOf(verb, cell), ...acceptableForms(verb, cell)]),
@@ -68,7 +70,13 @@ const PARTICIPLE = {
 
 const topic = (id, title, grid) => gridTopic({ id, title, group: 'Verbs in use' }, grid);
 
+const withSentences = ({ pool, ...fields }) =>
+  makeTopic(fields, ({ level }) => [
+    ...pool(level),
+    ...(level > 1 ? sentencesIn('potential') : []).map((each) => verbSentenceItem(each, fields, level)),
+  ]);
+
 export const VERB_WORD_TOPICS = [
-  topic('verbs-potential', 'May and can', POTENTIAL),
+  withSentences(topic('verbs-potential', 'May and can', POTENTIAL)),
   topic('participles', 'Participles', PARTICIPLE),
 ];

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { openApp, openTab, press, restartApp, settle } from '../../../test/app.js';
+import { button, openApp, openTab, press, restartApp, see, settle, spoken } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { answer, answerAll, shownQuestion } from '../../../test/drilling.js';
 import { passOnDaysAgo } from '../../../test/history.js';
@@ -8,7 +8,6 @@ import { spokenText } from '../../components/markedText.js';
 import { GAMES } from '../../games/catalogue.js';
 import DrillScreen from './DrillScreen.js';
 
-const button = (name) => screen.queryByRole('button', { name });
 const count = (table) => device.db.sqlite.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 
 async function startDrill({ activeDaysAgo = [], settings = {} } = {}) {
@@ -30,7 +29,7 @@ describe('the summary', () => {
     await press('Skip');
     expect(await screen.findByRole('img', { name: 'Day streak: 3' })).toBeOnTheScreen();
     await openTab('Toys');
-    expect(await screen.findByText('3 game tokens')).toBeOnTheScreen();
+    await see('3 game tokens');
   });
 
   test('check 9: a fifth day in a row makes all seven games free', async () => {
@@ -38,7 +37,7 @@ describe('the summary', () => {
     await answerAll({ right: 10 });
     expect(screen.getByText('5-day streak')).toBeOnTheScreen();
     await press('Play a mini game');
-    expect(await screen.findByText('Free play')).toBeOnTheScreen();
+    await see('Free play');
 
     expect(GAMES).toHaveLength(7);
     for (const { title } of GAMES) {
@@ -105,7 +104,7 @@ describe('the summary', () => {
 
     setDiskFull(false);
     await press('Save again');
-    expect(await screen.findByText('+1 game token')).toBeOnTheScreen();
+    await see('+1 game token');
     expect(count('attempts')).toBe(10);
   });
 });
@@ -135,7 +134,7 @@ describe('a question', () => {
 
     fireEvent.press(within(screen.getByTestId('feedback')).getByRole('button', { name: /^Audio/ }));
     await settle();
-    expect(device.spoken.map(({ text }) => text)).toEqual([question.answer]);
+    expect(spoken()).toEqual([question.answer]);
   });
 
   test('has its feedback announced once, even after a visit to the rule’s page', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, openApp, openTab, press, type } from '../../../test/app.js';
+import { button, openApp, openTab, press, see, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { answer, answerAll, layTiles, shownQuestion, typeAnswer } from '../../../test/drilling.js';
 import owlLines from '../../content/owlLines.json' with { type: 'json' };
@@ -71,7 +71,7 @@ test('with no voice a heard topic cannot start, and the screen says why', async 
   device.voices = [];
   await openApp({ drillSetup: { topicId: 'hear-sounds' } });
   await press('Quick drill');
-  expect(await screen.findByText('Nothing to ask without a voice')).toBeOnTheScreen();
+  await see('Nothing to ask without a voice');
   await press('Close');
   await openTab('Practice');
   await press(/^Drill setup/);

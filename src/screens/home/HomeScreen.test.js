@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openTab, press, restartApp, setClock, type } from '../../../test/app.js';
+import { openApp, openTab, press, restartApp, see, setClock, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { passOnDaysAgo, playSession } from '../../../test/history.js';
 import { openSqlite } from '../../../test/sqlite.js';
@@ -56,7 +56,7 @@ test('an error in one screen shows a way back', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   await openApp();
   await press('Verb lookup');
-  expect(await screen.findByText('This screen ran into a problem')).toBeOnTheScreen();
+  await see('This screen ran into a problem');
   await press('Go back');
   expect(await screen.findByRole('button', { name: 'Quick drill' })).toBeOnTheScreen();
   log.mockRestore();
@@ -98,7 +98,7 @@ describe('the first launch’s question', () => {
     await openApp();
     await press('I know some already');
     await press('Take the placement test');
-    expect(await screen.findByText('Where should you start?')).toBeOnTheScreen();
+    await see('Where should you start?');
   });
 
   test('takes the interview’s date, which shapes Today until Settings says otherwise', async () => {
@@ -112,11 +112,11 @@ describe('the first launch’s question', () => {
     await type('Interview date, month', month);
 
     await openTab('Practice');
-    expect(await screen.findByText('15 interview questions')).toBeOnTheScreen();
+    await see('15 interview questions');
     expect(screen.getByText(/^In 10 days/)).toBeOnTheScreen();
     await openTab('Settings');
     await press('Starting from nothing', 'radio');
     await openTab('Practice');
-    expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
+    await see('2 lessons');
   });
 });

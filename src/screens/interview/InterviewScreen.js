@@ -60,7 +60,7 @@ function TopicCard({ topic, questions, onPress }) {
   return (
     <MenuCard
       title={topic.title}
-      subtitle={`${readyText(counts)}${counts.due > 0 ? ` · ${counts.due} due` : ''}`}
+      subtitle={`${readyText(counts)}${counts.toLearn > 0 ? ` · ${counts.toLearn} due` : ''}`}
       progress={{ done: counts.ready, total: counts.total }}
       onPress={onPress}
     />
@@ -101,7 +101,7 @@ export default function InterviewScreen({ navigation }) {
           tone="feature"
           icon="refresh"
           title="Due again"
-          subtitle={dueText(interview.due)}
+          subtitle={dueText(interview)}
           onPress={() => rehearse({ mode: 'due' })}
         />
       )}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, openTab, press, setClock, type } from '../../../test/app.js';
+import { openApp, openTab, press, see, setClock, type } from '../../../test/app.js';
 import { markEach, openInterview } from '../../../test/rehearsing.js';
 
 test('a date given here puts the questions into Today', async () => {
@@ -9,7 +9,7 @@ test('a date given here puts the questions into Today', async () => {
     await type(`Interview date, ${unit}`, text);
   }
   await press('Back');
-  expect(await screen.findByText(/^10 interview questions/)).toBeOnTheScreen();
+  await see(/^10 interview questions/);
   expect(screen.getByText('In 55 days · Fill in My story')).toBeOnTheScreen();
 });
 
@@ -40,5 +40,5 @@ test('trying a round again asks the same questions', async () => {
   await press('Try again');
   expect(await keysAfter('done')).toEqual(missed);
   await press('Continue');
-  expect(await screen.findByText('Passed, 100%')).toBeOnTheScreen();
+  await see('Passed, 100%');
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { deviceStore, openTab, press, restartApp, setClock, type } from '../../../test/app.js';
+import { button, deviceStore, openTab, press, restartApp, setClock, spoken, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { answerAll } from '../../../test/drilling.js';
 import { askedQuestion, markEach, openInterview } from '../../../test/rehearsing.js';
@@ -30,7 +30,7 @@ async function openTopic(title, action, preferences) {
 test('a question is heard with its text hidden, then slower, in other words, or written', async () => {
   await openTopic('Geography', 'Rehearse');
   const { wordings, en, answer } = await askedQuestion();
-  expect(device.spoken.map(({ text }) => text)).toEqual([wordings[0]]);
+  expect(spoken()).toEqual([wordings[0]]);
   expect(screen.queryByTestId('asked')).toBeNull();
   await press('Slower');
   expect(said().rate).toBeLessThan(device.spoken[0].rate);
@@ -115,7 +115,7 @@ test('a phone call has no text, and says the answer', async () => {
   await openInterview();
   await press('Phone call');
   const { answer } = await askedQuestion();
-  expect(screen.queryByRole('button', { name: 'Show text' })).toBeNull();
+  expect(button('Show text')).toBeNull();
   await press('Hear my answer');
   expect(said().text).toBe(answer.short.hu);
   expect([screen.queryByTestId('asked'), screen.queryByTestId('own-answer')]).toEqual([null, null]);

@@ -15,8 +15,11 @@ export const titleOf = ({ mode, topicId }) =>
 
 export const readyText = ({ ready, total }) => `${ready} of ${total} ready`;
 
-export const dueText = (due) =>
-  `${counted(due, 'question')}${due > ROUND_LENGTH ? `, ${ROUND_LENGTH} at a time` : ''}`;
+/** Near the interview nearly every ready answer is due. They are no debt, so only a round is named. */
+export const dueText = ({ due, toLearn }) =>
+  toLearn > 0
+    ? `${counted(toLearn, 'question')} to work on`
+    : `${counted(Math.min(due, ROUND_LENGTH), 'ready answer')} to keep fresh`;
 
 export const UNDERSTANDING = { kind: 'interview', way: 'listen' };
 

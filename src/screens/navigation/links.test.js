@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
-import { openApp, press, settle } from '../../../test/app.js';
+import { openApp, press, see, settle } from '../../../test/app.js';
 import { answerAll } from '../../../test/drilling.js';
 import app from '../../../app.json' with { type: 'json' };
 import { ROUTES } from '../routes.js';
@@ -71,5 +71,5 @@ test('a link to a tab asks before it ends a drill', async () => {
   await answerAll({ right: 1 });
   await follow('settings');
   await press('Leave');
-  expect(await screen.findByText('Speech rate')).toBeOnTheScreen();
+  await see('Speech rate');
 });

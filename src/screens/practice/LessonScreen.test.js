@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp, spoken } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
@@ -102,17 +102,16 @@ test('a lesson’s words and phrases become flashcards, once', async () => {
 
 test('the dialogue is said by the line or whole, and stops when its card is left', async () => {
   const lines = lessonById('to-be').dialogue.lines.map(([, hungarian]) => hungarian);
-  const said = () => device.spoken.map(({ text }) => text);
   const finishLine = () => act(async () => device.spoken.at(-1).onDone());
   await openToBe();
   await turnTo('Dialogue');
   await press(`Audio: ${lines[3]}`);
   await press('Play it all');
   for (let left = lines.length; left > 0; left--) await finishLine();
-  expect(said()).toEqual([lines[3], ...lines]);
+  expect(spoken()).toEqual([lines[3], ...lines]);
 
   await press('Play it all');
   await press('Previous');
   await finishLine();
-  expect(said().slice(lines.length + 1)).toEqual([lines[0]]);
+  expect(spoken().slice(lines.length + 1)).toEqual([lines[0]]);
 });

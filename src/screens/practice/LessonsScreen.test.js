@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, see } from '../../../test/app.js';
 import { device, stallDisk } from '../../../test/device.js';
 import { answer, answerAll, shownQuestion } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
@@ -36,7 +36,7 @@ test('passing a unit’s test earns the day and skips the unit, but completes no
   await openLessons();
   await press(/^Unit 1 test/);
   await answerAll({ right: 14, wrong: 6 });
-  expect(await screen.findByText('Test passed!')).toBeOnTheScreen();
+  await see('Test passed!');
   expect(screen.getByText('+1 game token')).toBeOnTheScreen();
   expect(button(`Next: ${startOf(2).title}`)).toBeOnTheScreen();
   await press('Skip');
@@ -105,5 +105,5 @@ test('the last Next of a placement counts, though the place is still being saved
   const resume = stallDisk();
   await takePlacement(0);
   resume();
-  expect(await screen.findByText(/^Start at unit 1/)).toBeOnTheScreen();
+  await see(/^Start at unit 1/);
 });

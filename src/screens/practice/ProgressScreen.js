@@ -7,6 +7,7 @@ import Page from '../../components/Page.js';
 import Row from '../../components/Row.js';
 import Total from '../../components/Total.js';
 import { addDays } from '../../learning/calendar.js';
+import { isKnownWell } from '../../learning/plan/knowledge.js';
 import { DAYS_AHEAD } from '../../learning/streak.js';
 import { useStreak } from '../../state/StreakProvider.js';
 import { useKnownTopics, useWeakPoints } from '../../state/useProgress.js';
@@ -29,7 +30,7 @@ export default function ProgressScreen() {
   const [showsAll, setShowsAll] = useState(false);
   if (!dates || !points || !topics) return <Page />;
 
-  const strong = topics.filter(({ isWeak }) => !isWeak);
+  const strong = topics.filter(isKnownWell);
   const shown = showsAll ? topics : topics.slice(0, FIRST_TOPICS);
   return (
     <Page>

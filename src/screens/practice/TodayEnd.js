@@ -12,7 +12,7 @@ import GameButton from '../drill/GameButton.js';
 import ResultSheet from '../drill/ResultSheet.js';
 import Rewards from '../drill/Rewards.js';
 import TodayParts from './TodayParts.js';
-import { whatIsLeft } from './todayWording.js';
+import { cardsLeft } from './todayWording.js';
 
 /** What was done today, and the one place in the plan where a game is offered. */
 export default function TodayEnd({ plan, atRest }) {
@@ -24,6 +24,7 @@ export default function TodayEnd({ plan, atRest }) {
     { type: 'todayDone', passed: plan.hasPass, isWhole, rewards: { streak }, atRest },
   ]);
   const { offer } = presentation;
+  const { due } = plan.facts;
 
   return (
     <Page>
@@ -38,14 +39,20 @@ export default function TodayEnd({ plan, atRest }) {
             A pass of {PASS_MARK}% in any lesson or drill will still make the day count.
           </AppText>
         )}
+        {due > 0 && (
+          <>
+            <AppText centred>{cardsLeft(due)}</AppText>
+            <Button label="Review the rest" onPress={() => navigation.navigate('Flashcards')} />
+          </>
+        )}
         {offer && <GameButton />}
         <Button
           label={offer ? 'Skip' : 'Done'}
-          kind={isActive && !offer ? 'primary' : 'secondary'}
+          kind={isActive && !offer && due === 0 ? 'primary' : 'secondary'}
           onPress={() => navigation.popToTop()}
         />
         <AppText variant="small" color="mutedText" centred>
-          {whatIsLeft(plan.facts)}
+          Tomorrow’s plan will be on the Practice tab.
         </AppText>
         <Button
           label="Another round"

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp, see } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { answer, answerAll, takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
@@ -30,13 +30,13 @@ test('Today leads through cards, mistakes and a lesson, over a restart, and offe
   await miss(MISSED);
   await openApp();
   await openTab('Practice');
-  expect(await screen.findByText('3 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  await see('3 cards · 2 mistakes · 1 lesson');
   await press('Start Today');
   await rateGood();
 
   await restartApp();
   await openTab('Practice');
-  expect(await screen.findByText('2 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  await see('2 cards · 2 mistakes · 1 lesson');
   await press('Resume Today');
   await rateGood();
   await rateGood();
@@ -44,7 +44,7 @@ test('Today leads through cards, mistakes and a lesson, over a restart, and offe
 
   const asked = await answerAll({ right: 2 });
   expect(asked.map(({ id }) => id).sort()).toEqual([...MISSED].sort());
-  expect(await screen.findByText('Review passed!')).toBeOnTheScreen();
+  await see('Review passed!');
   expect(button('Play a mini game')).toBeNull();
   await press('Continue');
 
@@ -52,13 +52,13 @@ test('Today leads through cards, mistakes and a lesson, over a restart, and offe
   expect(button('Play a mini game')).toBeNull();
   await press('Continue');
 
-  expect(await screen.findByText('Done for today!')).toBeOnTheScreen();
+  await see('Done for today!');
   for (const said of ['3 reviewed', 'Passed, 100%', 'Passed, 80%'])
     expect(screen.getByText(said)).toBeOnTheScreen();
   expect(button('Play a mini game')).toBeOnTheScreen();
   expect([screen.queryByTestId('owl-line'), screen.queryByTestId('cheer')]).toEqual([null, null]);
   await press('Skip');
-  expect(await screen.findByText('3 cards · 2 mistakes · 1 lesson')).toBeOnTheScreen();
+  await see('3 cards · 2 mistakes · 1 lesson');
   expect(button('See what you did')).toBeOnTheScreen();
 });
 
@@ -88,11 +88,11 @@ test('a plan with no pass says that the day is still open, and another round can
   await press('Start Today');
   await takeLesson({ wrong: 10 });
   await press('Continue');
-  expect(await screen.findByText(/will still make the day count/)).toBeOnTheScreen();
+  await see(/will still make the day count/);
   expect(button('Play a mini game')).toBeNull();
   expect(iconsShown()).toContain('close-circle');
   await press('Another round');
-  expect(await screen.findByText('5 mistakes')).toBeOnTheScreen();
+  await see('5 mistakes');
   expect(button('Start')).toBeOnTheScreen();
 });
 
@@ -102,12 +102,12 @@ test('a candidate’s interview questions earn the day', async () => {
   await press('Start Today');
   await markEach(Array(5).fill('done'));
   await press('Continue');
-  expect(await screen.findByText('Done for today!')).toBeOnTheScreen();
+  await see('Done for today!');
   for (const said of ['5 interview questions', 'Passed, 100%', '1-day streak'])
     expect(screen.getByText(said)).toBeOnTheScreen();
 });
 
-test('the end says where tomorrow’s plan is, and how many due cards were left out', async () => {
+test('the end leads on to the due cards that the plan left out', async () => {
   await keepWords(deviceStore(), FIVE_WORDS);
   const parts = [{ kind: 'cards', count: 1 }];
   await openApp({ today: { date: localDate(Date.now()), startedAt: Date.now(), parts } });
@@ -115,14 +115,16 @@ test('the end says where tomorrow’s plan is, and how many due cards were left 
   await press('Resume Today');
   await rateGood();
   await press('Continue');
-  expect(await screen.findByText(/on the Practice tab.* 4 cards due/)).toBeOnTheScreen();
+  await see(/^4 cards still due, about 1 minute\./);
+  await press('Review the rest');
+  await see('4 left · 0 rated');
 });
 
 test('yesterday’s plan is not resumed', async () => {
   const parts = [{ kind: 'lesson', count: 10 }];
   await openApp({ today: { date: localDate(YESTERDAY), startedAt: YESTERDAY, parts } });
   await openTab('Practice');
-  expect(await screen.findByText('2 lessons')).toBeOnTheScreen();
+  await see('2 lessons');
   expect(button('Start Today')).toBeOnTheScreen();
 });
 
@@ -133,11 +135,11 @@ test('a review takes drills, lessons and words, each word once, and nothing that
   await miss([MISSED[0], lessonKey, ...words, 'vocab:gone:hu-en', 'lesson:gone:1', 'interview']);
   await openApp();
   await openTab('Practice');
-  expect(await screen.findByText('3 questions to put right')).toBeOnTheScreen();
+  await see('3 questions to put right');
   await press(/^Review mistakes/);
   const asked = (await answerAll({ right: 3 })).map((question) => question.id).sort();
   expect(asked).toEqual([MISSED[0], lessonKey, expect.stringContaining(`vocab:${id}:`)]);
-  expect(await screen.findByText('1-day streak')).toBeOnTheScreen();
+  await see('1-day streak');
 });
 
 test('a weak point is one tap from its rule and from a drill, and Progress has the rest', async () => {
@@ -151,11 +153,11 @@ test('a weak point is one tap from its rule and from a drill, and Progress has t
   expect(await screen.findByRole('button', { name: /^Drill this/ })).toBeOnTheScreen();
   await press('Back');
   await press('Drill it: Definite or indefinite');
-  expect(await screen.findByText('10 left')).toBeOnTheScreen();
+  await see('10 left');
   await press('Close');
 
   await press(/^Progress/);
-  expect(await screen.findByText('3 of your last 10 answers right')).toBeOnTheScreen();
+  await see('3 of your last 10 answers right');
   const day = Number(localDate(Date.now()).slice(8));
   expect(screen.getByLabelText(`Active days: ${day}`)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Earlier month' })).toBeDisabled();
@@ -202,5 +204,5 @@ test('Continue leads to the next part, however late the last one is read back', 
   await answerAll({ right: 1 });
   await press('Continue');
   resume();
-  expect(await screen.findByText(/card 1 of/)).toBeOnTheScreen();
+  await see(/card 1 of/);
 });

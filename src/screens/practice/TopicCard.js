@@ -4,7 +4,8 @@ import Stars from '../../components/Stars.js';
 import { useDrillSetup } from '../../state/useDrillSetup.js';
 import { describeRuns } from './describeRuns.js';
 
-const describeKnown = ({ right, asked }) => `${right} of your last ${asked} answers right`;
+const describeKnown = ({ right, asked, isCovered }) =>
+  `${isCovered ? '' : 'Begun: '}${right} of your last ${asked} answers right`;
 
 /** A topic, with a bar for how well it is `known`, and its drills' `scores` if they are given. */
 export default function TopicCard({ topic: { id, title }, known, scores }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { counted } from '../../components/counted.js';
 import MenuCard from '../../components/MenuCard.js';
+import { isKnownWell } from '../../learning/plan/knowledge.js';
 import { useStored } from '../../state/useStored.js';
 import { readDrillScores } from '../../storage/sessions.js';
 import { GAP } from '../../theme.js';
@@ -28,7 +29,7 @@ function Topics({ topics, knownOf }) {
 export default function TopicGroup({ group: { title, topics }, known }) {
   const [isOpen, setIsOpen] = useState(false);
   const knownOf = (topic) => known.find(({ id }) => id === topic.id);
-  const strong = topics.map(knownOf).filter((each) => each && !each.isWeak).length;
+  const strong = topics.map(knownOf).filter((each) => each && isKnownWell(each)).length;
   return (
     <>
       <MenuCard

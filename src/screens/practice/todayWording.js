@@ -47,10 +47,6 @@ export function outcomeOf({ kind, status, isSkipped, done, session }) {
   return `${session.passed ? 'Passed' : 'Not passed'}, ${session.score}%`;
 }
 
-/** A plan keeps to the daily goal, so it can end while Home still shows cards as due. */
-export function whatIsLeft({ due }) {
-  const tomorrow = 'Tomorrow’s plan will be on the Practice tab.';
-  return due > 0
-    ? `${tomorrow} Flashcards, in Words, still has ${counted(due, 'card')} due.`
-    : tomorrow;
-}
+/** A plan keeps to the daily goal, and a lesson's words bring more cards than that leaves room for. */
+export const cardsLeft = (due) =>
+  `${counted(due, 'card')} still due, ${timeLeft([{ kind: 'cards', count: due, status: 'open' }])}. Cards that are left pile up.`;

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { deviceStore, openApp, press, restartApp, settle, type } from '../../../test/app.js';
+import { deviceStore, openApp, press, restartApp, see, settle, spoken, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { readPastedTexts, savePastedText } from '../../storage/pastedTexts.js';
 
 const LETTER = 'Kérjük, töltse ki a nyomtat-\nványt! Önt 2027. március 1-jéig értesítjük.';
 
-const spoken = () => device.spoken.map(({ text }) => text);
 const stored = () => deviceStore().read(readPastedTexts);
 const heading = (name) => screen.findByRole('heading', { name });
 
@@ -34,10 +33,10 @@ async function finishSpeaking() {
 test('a text is read straight from the clipboard, and an empty or refused one says so', async () => {
   await openReader();
   await press(/Paste and read/);
-  expect(await screen.findByText(/^Nothing could be taken from the clipboard/)).toBeOnTheScreen();
+  await see(/^Nothing could be taken from the clipboard/);
   device.clipboard = LETTER;
   await press(/Paste and read/);
-  expect(await screen.findByText('nyomtatványt')).toBeOnTheScreen();
+  await see('nyomtatványt');
 });
 
 test('a tapped prefix shows its verb, which becomes a card with its sentence, and is marked', async () => {

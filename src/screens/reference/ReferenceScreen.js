@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -11,6 +13,9 @@ import FirstQuestion from '../home/FirstQuestion.js';
 import HomeBanner from '../home/HomeBanner.js';
 import SafetyHint from '../home/SafetyHint.js';
 import { SEARCH_EXAMPLES } from './lookup/examples.js';
+
+// In a lower window the first question's answers would be out of sight under the tools.
+const TALL_WINDOW = 740;
 
 const TOOLS = [
   ['Verb lookup', 'VerbLookup'],
@@ -31,9 +36,12 @@ const TOPICS = [
 
 export default function ReferenceScreen({ navigation }) {
   const styles = useStyles();
+  // Read once, or the keyboard would move the question away in mid-answer.
+  const [isTall] = useState(() => Dimensions.get('window').height >= TALL_WINDOW);
   return (
     <Page>
       <HomeBanner />
+      {!isTall && <FirstQuestion />}
       <Heading>Look up any word</Heading>
       <Tap
         aria-label="Look up any word"
@@ -55,7 +63,7 @@ export default function ReferenceScreen({ navigation }) {
           />
         ))}
       </ButtonRow>
-      <FirstQuestion />
+      {isTall && <FirstQuestion />}
       <SafetyHint />
       <Heading>Grammar</Heading>
       {TOPICS.map(([title, subtitle, icon, kind]) => (

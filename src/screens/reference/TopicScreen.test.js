@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, press } from '../../../test/app.js';
+import { openApp, press, see } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 
 test('a case page has its table, spoken examples and the usual mistake', async () => {
@@ -34,6 +34,6 @@ test('without a Hungarian voice, a page says so and its speakers are disabled', 
   await openApp();
   await press(/^Sounds and harmony/);
   await press(/^Vowel harmony/);
-  expect(await screen.findByText('Hungarian voice not installed')).toBeOnTheScreen();
+  await see('Hungarian voice not installed');
   expect(screen.getByRole('button', { name: 'Audio: A házban vagyok.' })).toBeDisabled();
 });

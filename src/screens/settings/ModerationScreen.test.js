@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { openApp, openTab, press, restartApp, type } from '../../../test/app.js';
+import { button, openApp, openTab, press, restartApp, see, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { network } from '../../../test/network.js';
 import {
@@ -24,8 +24,7 @@ beforeEach(async () => {
 
 const statusOf = async (proposal) => (await network.server.submit(proposal)).status;
 const foodWords = async () => hungarianOf((await network.server.sectionsSince(0)).sections[0]);
-const moderationCard = () => screen.queryByRole('button', { name: /^Moderation/ });
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const moderationCard = () => button(/^Moderation/);
 
 async function enterCode(code) {
   await openApp();
@@ -47,7 +46,7 @@ test.each([
 ])('the code "%s" with %j unlocks nothing and is not kept', async (code, trouble, message) => {
   network.server.behave(trouble);
   await enterCode(code);
-  await expectText(message);
+  await see(message);
   expect(device.announced).toEqual([message]);
   expect(moderationCard()).toBeNull();
   expect(device.secrets.size).toBe(0);
@@ -78,9 +77,9 @@ test('Approve and Reject decide a proposal each, and a hasty second tap decides 
   await openModeration();
   await press('Approve körte');
   await press('Approve szilva');
-  await expectText('Approved: körte');
+  await see('Approved: körte');
   await press('Reject szilva');
-  await expectText('Nothing to review');
+  await see('Nothing to review');
   expect([await statusOf(pear), await statusOf(plum)]).toEqual(['approved', 'rejected']);
 });
 
@@ -94,7 +93,7 @@ test.each([
   for (const action of ['Approve körte', 'Reject szilva', 'Reload']) {
     device.announced.length = 0;
     await press(action);
-    await expectText(message);
+    await see(message);
     expect(device.announced).toEqual([message]);
     expect(screen.getAllByRole('button', { name: /^Approve / })).toHaveLength(2);
   }
@@ -108,7 +107,7 @@ test('a proposal that another curator has decided leaves the queue, with the out
   await openModeration();
   await network.server.reject(CODE, pear.id);
   await press('Approve körte');
-  await expectText('This proposal is already rejected');
+  await see('This proposal is already rejected');
   expect(screen.queryByText('körte')).toBeNull();
 });
 
@@ -125,8 +124,8 @@ test('a proposal shows as a duplicate once its twin is approved', async () => {
   await openModeration();
   expect(screen.queryByText('Already in this section')).toBeNull();
   await press('Approve körte');
-  await expectText('Approved: körte');
-  await expectText('Already in this section');
+  await see('Approved: körte');
+  await see('Already in this section');
 });
 
 test('an approved word is found, corrected and taken back, and a refusal stays in the dialog', async () => {
@@ -140,16 +139,16 @@ test('an approved word is found, corrected and taken back, and a refusal stays i
   await type('Hungarian', 'dinnye');
   network.server.behave({ fail: true });
   await press('Save');
-  await expectText('The server cannot be reached');
+  await see('The server cannot be reached');
   network.server.behave();
   await press('Save');
   expect(await foodWords()).toEqual(['alma', 'kenyér', 'dinnye', 'szilva']);
 
   await press('Take back dinnye');
-  await expectText('Pending again: dinnye');
+  await see('Pending again: dinnye');
   expect(await foodWords()).toEqual(['alma', 'kenyér', 'szilva']);
   await press('Pending', 'tab');
-  await expectText('dinnye');
+  await see('dinnye');
 });
 
 test('a long queue comes a page at a time', async () => {
@@ -159,5 +158,5 @@ test('a long queue comes a page at a time', async () => {
   expect(listed()).toHaveLength(50);
   await press('Show more');
   expect(listed()).toHaveLength(51);
-  expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
+  expect(button('Show more')).toBeNull();
 });

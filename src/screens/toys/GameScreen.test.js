@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, restartApp, settle } from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp, see, settle } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
 import { keepWords } from '../../../test/words.js';
@@ -9,7 +9,6 @@ import { GAMES } from '../../games/catalogue.js';
 import { tilesOf } from '../../games/letterTiles.js';
 import { wordPool } from '../../games/wordPool.js';
 
-const button = (name) => screen.getByRole('button', { name });
 const rowsIn = async (table) =>
   (await deviceStore().read((tx) => tx.all(`SELECT * FROM ${table}`))).length;
 
@@ -47,7 +46,7 @@ async function playScramble({ isSolving }) {
 
 test('the banner counts the tokens and the days left to free play', async () => {
   await openToys([3, 2, 1, 0]);
-  expect(await screen.findByText('4 game tokens')).toBeOnTheScreen();
+  await see('4 game tokens');
   expect(screen.getByText('1 day to free play')).toBeOnTheScreen();
 });
 
@@ -55,7 +54,7 @@ test('with no token a game cannot start, and says how to earn one', async () => 
   await openToys([]);
   expect(screen.getByText(/to earn a token/)).toBeOnTheScreen();
   await press('Pairs, 1 token');
-  expect(screen.queryByRole('button', { name: /^Play/ })).toBeNull();
+  expect(button(/^Play/)).toBeNull();
   await press('Choose a drill');
   expect(screen.getByRole('heading', { name: 'Drill setup' })).toBeOnTheScreen();
 });
@@ -67,7 +66,7 @@ test('the instructions are free, and a double tap on Play spends one token', asy
   const play = button('Play · 1 token');
   fireEvent.press(play);
   fireEvent.press(play);
-  expect(await screen.findByText('Board 1 of 2')).toBeOnTheScreen();
+  await see('Board 1 of 2');
 
   expect(await rowsIn('tokenSpends')).toBe(1);
 });
@@ -77,15 +76,15 @@ test('a token that cannot be saved as spent starts no game, and Play works after
   await press('Pairs, 1 token');
   setDiskFull(true);
   await press('Play · 1 token');
-  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  await see(/^Could not save/);
   setDiskFull(false);
   await press('Play · 1 token');
-  expect(await screen.findByText('Board 1 of 2')).toBeOnTheScreen();
+  await see('Board 1 of 2');
 });
 
 test('in free play every game starts without a token, and leaving midway asks', async () => {
   await openToys([4, 3, 2, 1, 0]);
-  expect(await screen.findByText('Free play')).toBeOnTheScreen();
+  await see('Free play');
   for (const { title, aim } of GAMES) {
     await press(`${title}, Free`);
     await press('Play · free');
@@ -106,7 +105,7 @@ test('leaving a paid game asks first', async () => {
   expect(screen.getByText('Board 1 of 2')).toBeOnTheScreen();
   await press('Close');
   await press('Leave');
-  expect(await screen.findByText('0 game tokens')).toBeOnTheScreen();
+  await see('0 game tokens');
 });
 
 test('a best is saved and outlasts a worse game; each play costs a token and records nothing', async () => {

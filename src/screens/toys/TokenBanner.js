@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   figures: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
   tokens: { flexShrink: 1, gap: 5 },
   count: { flexShrink: 1 },
-  streak: { flexShrink: 1, alignItems: 'flex-end', gap: 2 },
+  streak: { flexShrink: 1, alignItems: 'center', gap: 2 },
   flames: { gap: 0 },
 });

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, type } from '../../../test/app.js';
+import { deviceStore, openApp, openTab, press, see, spoken, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { keepWords } from '../../../test/words.js';
 import { entriesFor } from '../../learning/dictionary/entries.js';
 
 const CASTLE = ['vár', 'castle'];
-const spoken = () => device.spoken.map(({ text }) => text);
 
 async function review(settings = {}, rows = [CASTLE]) {
   await keepWords(deviceStore(), rows);
@@ -59,7 +58,7 @@ test('a card can be edited during review', async () => {
   await press('Edit');
   await type('English', 'castle; fortress');
   await press('Save');
-  expect(await screen.findByText('castle; fortress')).toBeOnTheScreen();
+  await see('castle; fortress');
 });
 
 test('a card can be set aside during review, and that can be undone', async () => {

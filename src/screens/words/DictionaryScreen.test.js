@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openTab, press, type } from '../../../test/app.js';
+import { button, openApp, openTab, press, type } from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 
 const FIELD = 'Search the dictionary';
@@ -21,7 +21,7 @@ test('Add to My words copies the entry once, with its example and a card', async
   expect(device.spoken).toMatchObject([{ text: 'Kinyithatom az ablakot?' }]);
   await press('Add to My words: ablak');
   expect(screen.getByLabelText('In My words: ablak')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add to My words: ablak' })).toBeNull();
+  expect(button('Add to My words: ablak')).toBeNull();
   expect(ownWords()).toMatchObject([
     {
       hu: 'ablak',

@@ -1,15 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  deviceStore,
-  openApp,
-  openTab,
-  press,
-  restartApp,
-  see,
-  setClock,
-  type,
-} from '../../../test/app.js';
+import { button, deviceStore, openApp, openTab, press, restartApp, see, setClock, type } from '../../../test/app.js';
 import { device, setAppState, setDiskFull } from '../../../test/device.js';
 import { network, setAirplaneMode } from '../../../test/network.js';
 import { approveNew, CODE } from '../../../test/proposals.js';
@@ -74,7 +65,7 @@ test('proposing an unfinished word shows the form’s fault, and no dialog', asy
   await type('English', '');
   await press('Propose to section');
   await see('Enter the English');
-  expect(screen.queryByRole('button', { name: 'Propose' })).toBeNull();
+  expect(button('Propose')).toBeNull();
 });
 
 test('the queue is sent at the next start, under one contributor id', async () => {

@@ -8,6 +8,7 @@ import { FUTURE } from './future.js';
 import { IMPERATIVE } from './imperative.js';
 import { INFINITIVE, PERSONAL_INFINITIVE } from './infinitive.js';
 import { PAST } from './past.js';
+import { POTENTIAL } from './potential.js';
 import { PRESENT } from './present.js';
 
 export const VERB_SENTENCES = {
@@ -19,4 +20,6 @@ export const VERB_SENTENCES = {
   imperative: IMPERATIVE,
   infinitive: INFINITIVE,
   personalInfinitive: PERSONAL_INFINITIVE,
+  // The present of verbs in -hat/-het, which a drill on the present does not ask.
+  potential: POTENTIAL,
 };

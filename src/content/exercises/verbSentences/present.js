@@ -134,17 +134,6 @@ Te [lát 2sg def] {azt a tornyot}? | Can you see that tower?
 Ön [tud Ön def] {a címet}? | Do you know the address?
 Mi {két nyelvet} [tanul 1pl]. | We are learning two languages.
 
-Én is [bejön+hat 1sg]? | May I come in too?
-Ön itt [vár+hat Ön]. | You may wait here.
-Mi kártyával is [fizet+hat 1pl]? | May we pay by card too?
-Te már [megy+hat 2sg]. | You may go now.
-Én [kérdez+hat 1sg] {valamit}? | May I ask something?
-Önök is [leül+hat Önök]. | You may sit down too.
-Ti nálunk [alszik+hat 2pl]. | You may sleep at our place.
-A fiam nem [eszik+hat 3sg] {diót}. | My son may not eat walnuts.
-Én [használ+hat 1sg def] {a szótárt}? | May I use the dictionary?
-Ön nem [iszik+hat Ön] {alkoholt}. | You may not drink alcohol.
-
 Én nem [hall 1sg you] {téged}. | I cannot hear you.
 Én jól [ismer 1sg you] {téged}. | I know you well.
 Én már egy órája [keres 1sg you] {téged}. | I have been looking for you for an hour.
