@@ -37,12 +37,18 @@ export function useColumnWidth() {
   return Math.min(useSafeWidth() / columns, COLUMN_WIDTH) - 2 * GAP;
 }
 
+const countIn = (word, letters) => word.match(letters)?.length ?? 0;
+
+/** In mean letters. An m is half as wide again, unless a narrow one makes up for it: megsütöm. */
+const widthOf = (word) =>
+  word.length + Math.max(0, countIn(word, /[mw]/gi) - countIn(word, /[fiíjlrt]/g)) / 2;
+
 /**
  * The font size at which the longest word of a bold text fits a width, once the system has
  * enlarged it by `fontScale`. Past the smallest that can be read, it wraps.
  */
 export function fittedFontSize(text, width, largest, fontScale) {
-  const longest = Math.max(...text.split(' ').map((word) => word.length));
+  const longest = Math.max(...text.split(' ').map(widthOf));
   const fitting = Math.floor(width / (longest * LETTER_WIDTH * fontScale));
   return Math.min(largest, Math.max(fitting, Math.ceil(SMALLEST_FONT / fontScale)));
 }

@@ -5,6 +5,7 @@ import { shadow, themedStyles, useColors } from '../../theme.js';
 import { ON_BOARD, useBoardFontSize } from '../parts/board.js';
 
 export const PAPRIKA_HEIGHT = 104;
+const LABEL_PADDING = 3;
 
 const MARKS = {
   right: { flesh: 'rightFill', icon: 'checkmark-circle' },
@@ -16,7 +17,7 @@ export default function Paprika({ form, mark, width }) {
   const colors = useColors();
   const styles = useStyles();
   const { flesh = 'paprika', icon } = MARKS[mark] ?? {};
-  const fontSize = useBoardFontSize(form, width - 4, 18);
+  const fontSize = useBoardFontSize(form, width - 2 * LABEL_PADDING, 18);
   return (
     <View style={[styles.paprika, { width }, mark === 'passed' && styles.passed]}>
       <View style={styles.plant}>
@@ -80,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
   label: {
     ...shadow,
     maxWidth: '100%',
-    paddingHorizontal: 4,
+    paddingHorizontal: LABEL_PADDING,
     paddingVertical: 3,
     borderRadius: 6,
     backgroundColor: colors.card,
