@@ -6,7 +6,6 @@ import { keepWords } from '../../test/words.js';
 const ONLINE_VOICE = { identifier: 'hu-hu-x-kfl-network', language: 'hu-HU' };
 const NOTICE = 'Hungarian voice not installed';
 
-
 async function listenToOwnWord() {
   await openTab('Words');
   await press(/^My words/);

@@ -47,7 +47,13 @@ test('every question is well formed, is said without digits, and takes only its 
 test.each(['12500', '12 500.', ' 12,500 ', '12.500!', '12  500'])(
   'a number is right as “%s”, whatever its spaces and stops',
   (typed) => {
-    const question = { answer: '12\u00a0500', accepted: [], wrong: [], heard: '', digitsLike: '125' };
+    const question = {
+      answer: '12\u00a0500',
+      accepted: [],
+      wrong: [],
+      heard: '',
+      digitsLike: '125',
+    };
     expect(dictation.grade(question, typed).correct).toBe(true);
   },
 );

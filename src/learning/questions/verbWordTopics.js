@@ -73,7 +73,9 @@ const topic = (id, title, grid) => gridTopic({ id, title, group: 'Verbs in use' 
 const withSentences = ({ pool, ...fields }) =>
   makeTopic(fields, ({ level }) => [
     ...pool(level),
-    ...(level > 1 ? sentencesIn('potential') : []).map((each) => verbSentenceItem(each, fields, level)),
+    ...(level > 1 ? sentencesIn('potential') : []).map((each) =>
+      verbSentenceItem(each, fields, level),
+    ),
   ]);
 
 export const VERB_WORD_TOPICS = [

@@ -1,6 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { button, openApp, openTab, press, restartApp, see, settle, spoken } from '../../../test/app.js';
+import {
+  button,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  see,
+  settle,
+  spoken,
+} from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { answer, answerAll, shownQuestion } from '../../../test/drilling.js';
 import { passOnDaysAgo } from '../../../test/history.js';

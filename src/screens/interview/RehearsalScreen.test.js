@@ -1,5 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, deviceStore, openTab, press, restartApp, setClock, spoken, type } from '../../../test/app.js';
+import {
+  button,
+  deviceStore,
+  openTab,
+  press,
+  restartApp,
+  setClock,
+  spoken,
+  type,
+} from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { answerAll } from '../../../test/drilling.js';
 import { askedQuestion, markEach, openInterview } from '../../../test/rehearsing.js';

@@ -1,5 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp, spoken } from '../../../test/app.js';
+import {
+  button,
+  deviceStore,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  spoken,
+} from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';

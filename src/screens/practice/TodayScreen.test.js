@@ -1,5 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp, see } from '../../../test/app.js';
+import {
+  button,
+  deviceStore,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  see,
+} from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { answer, answerAll, takeLesson } from '../../../test/drilling.js';
 import { playSession } from '../../../test/history.js';
@@ -149,10 +157,13 @@ test('a weak point is one tap from its rule and from a drill, and Progress has t
   await answerAll({ right: 3, wrong: 7 });
   await press('Done');
   await openTab('Practice');
-  await press('Read the rule: Definite or indefinite');
+  // Which kinds of mistake were made depends on how the choices were dealt.
+  const [link] = await screen.findAllByRole('button', { name: /^Read the rule: / });
+  const [, kind] = link.props.accessibilityLabel.split(': ');
+  await press(`Read the rule: ${kind}`);
   expect(await screen.findByRole('button', { name: /^Drill this/ })).toBeOnTheScreen();
   await press('Back');
-  await press('Drill it: Definite or indefinite');
+  await press(`Drill it: ${kind}`);
   await see('10 left');
   await press('Close');
 

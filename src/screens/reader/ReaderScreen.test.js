@@ -1,5 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { deviceStore, openApp, press, restartApp, see, settle, spoken, type } from '../../../test/app.js';
+import {
+  deviceStore,
+  openApp,
+  press,
+  restartApp,
+  see,
+  settle,
+  spoken,
+  type,
+} from '../../../test/app.js';
 import { device } from '../../../test/device.js';
 import { readPastedTexts, savePastedText } from '../../storage/pastedTexts.js';
 

@@ -1,5 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp, see, settle } from '../../../test/app.js';
+import {
+  button,
+  deviceStore,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  see,
+  settle,
+} from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { passOnDaysAgo } from '../../../test/history.js';
 import { keepWords } from '../../../test/words.js';

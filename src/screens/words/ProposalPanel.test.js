@@ -1,6 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { button, deviceStore, openApp, openTab, press, restartApp, see, setClock, type } from '../../../test/app.js';
+import {
+  button,
+  deviceStore,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  see,
+  setClock,
+  type,
+} from '../../../test/app.js';
 import { device, setAppState, setDiskFull } from '../../../test/device.js';
 import { network, setAirplaneMode } from '../../../test/network.js';
 import { approveNew, CODE } from '../../../test/proposals.js';
