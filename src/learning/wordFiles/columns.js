@@ -54,8 +54,9 @@ function isHalfHeader(row) {
   return roles.length === 1 && filled(row).length > 1 && !isPure(worded);
 }
 
-/** "Unit 4 – Travel", wherever it stands. */
-export const isLessonTitle = ({ cells }) => /^(unit|lesson|chapter|week) \d+[.:]?$/i.test(cells[0]);
+/** "Unit 4 – Travel" or "## Verbs", wherever it stands. */
+export const isSubheading = ({ cells }) =>
+  /^(unit|lesson|chapter|week) \d+[.:]?$|^#+ \S/i.test(cells[0]);
 
 /** The header, if any, and the rows above the first word: it, and the titles. */
 export function openingOf(rows) {

@@ -1,6 +1,6 @@
 import { asTitle } from '../wordLists.js';
 import { comparable, pairKey, validateWord } from '../wordRules.js';
-import { columnsOf, isHeader, isLessonTitle, openingOf } from './columns.js';
+import { columnsOf, isHeader, isSubheading, openingOf } from './columns.js';
 import { TEXT_MARK } from './exportFile.js';
 import { entriesOf } from './languages.js';
 import { listsIn } from './layouts.js';
@@ -63,7 +63,7 @@ const exportedDrafts = (rows, isSwapped) =>
 function readList(all, isSwapped) {
   const { header, above } = openingOf(all);
   const isHeading = (row) =>
-    isLessonTitle(row) || (header && isHeader(row) && String(row.cells) === String(header.cells));
+    isSubheading(row) || (header && isHeader(row) && String(row.cells) === String(header.cells));
   const below = all.slice(above.length);
   const rows = withoutListMarks(below.filter((row) => !isHeading(row)));
   const found = columnsOf(rows, header);

@@ -66,6 +66,7 @@ test.each([
   'alma – apple; idő – time, weather',
   'alma\napple\n\nidő\ntime, weather',
   'alma – apple\nUnit 4 – Travel\nidő – time, weather',
+  '# Exported\t2026-08-07\nalma\tapple\n## Nouns\nidő\ttime, weather',
   'Singular;Meaning\nalma;apple\nidő;time, weather',
   'Hungarian,English,alma,apple\nEnglish,Hungarian,"time, weather",idő',
   Buffer.from('alma;apple\nidõ;time, weather', 'latin1'),
