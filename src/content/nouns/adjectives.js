@@ -51,21 +51,22 @@ export const ADJECTIVES = {
     'bazi ciki csini dagi duci fincsi icipici izgi pici piti pufi spéci trendi tuti uncsi',
     LIKE_A_NOUN,
   ),
-  ...each('drámai kíváncsi pokoli', { adverb: '~an|?~lag' }),
+  ...each('angyali drámai kíváncsi pokoli', { adverb: '~an|?~lag' }),
   ...each('bohó buzgó fakó forró frankó hiú mohó olcsó', { adverb: '~n|?~an' }),
   méltó: { adverb: '~an|~n' },
   ...each('bunkó dicső késő', { adverb: '~n' }),
-  ...each('érzéki isteni', { adverb: '~en' }),
+  ...each('érzéki isteni mesteri művészi ördögi', { adverb: '~en' }),
   ...each(
-    `anyagi biológiai fizikai formai földrajzi gazdasági gyakorlati jogi kémiai lélektani logikai matematikai
-    nyelvtani orvosi politikai statisztikai szakmai tartalmi társadalmi technikai`,
+    `állami anyagi biológiai esztétikai etikai fizikai formai földrajzi gazdasági
+    genetikai gyakorlati gyári hatósági jogi katonai kémiai klinikai központi lélektani logikai
+    matematikai műszaki nyelvtani orvosi politikai pszichológiai statisztikai stratégiai szakmai
+    tartalmi társadalmi technikai technológiai`,
     { adverb: '~lag' },
   ),
   ...each(
-    'átmeneti egyéni elméleti elvi eredeti erkölcsi érzelmi lelki nemzetközi pénzügyi szellemi testi történelmi',
-    {
-      adverb: '~leg',
-    },
+    `átmeneti egészségi egyedi egyéni elméleti elvi eredeti erkölcsi értelmi érzelmi lelki
+    minőségi nemzetközi pénzügyi szellemi szerkezeti területi testi történelmi üzleti zenei`,
+    { adverb: '~leg' },
   ),
   sűrű: { adverb: '~n|~en' },
   fő: { adverb: '~leg' },
@@ -88,8 +89,12 @@ export const ADJECTIVES = {
     republikánus skandináv tálib vegán barát környezetbarát zsarnok`,
     LIKE_A_NOUN,
   ),
+  // So may these, and then their object has no link.
+  civil: { accusative: '~t|~et' },
+  szegény: { accusative: '~et|*~t' },
+  gonosz: { accusative: '~at|*~t', adverb: '~ul|?~an' },
   örök: { plural: '~ök|~ek', accusative: '~öt|~et' },
-  ...each('jópofa morbid rusnya', {}),
+  ...each('elveszett jópofa morbid rusnya', {}),
   obszcén: { harmony: 'front', vacillates: true },
   ...each('ádáz jámbor mord torz zord', { adverb: '~ul|~an' }),
   kibaszott: { adverb: '~ul' },
@@ -104,7 +109,7 @@ export const ADJECTIVES = {
   ...each('agg avantgárd', { lowering: false, adverb: '' }),
   ...each('álnok barbár bolond hazug pimasz pogány vacak', { lowering: false, adverb: '~ul|?~an' }),
   ...each(
-    `aljas átkozott botor csalárd csúf cudar fukar galád gaz gonosz hanyag hitvány huncut
+    `aljas átkozott botor csalárd csúf cudar fukar galád gaz hanyag hitvány huncut
     józan kaján kancsal klassz komisz konok makacs nyamvadt nyomorult ocsmány pajzán pazar
     pocsék ravasz rohadt rút silány spontán trágár trehány undok vad`,
     { adverb: '~ul|?~an' },
@@ -112,7 +117,7 @@ export const ADJECTIVES = {
   idegen: { accusative: '~t', his: '~je|~e', adverb: '~ül|?~en' },
   ...each('remek szent', { adverb: '~ül|?~en' }),
   szuper: { harmony: 'front', vacillates: true, adverb: '~ül|?~en' },
-  keresztény: { adverb: '~ül|~en' },
+  keresztény: { accusative: '~t|~et', adverb: '~ül|~en' },
   ...each('csupasz kopasz száraz', { adverb: '~on|?~an' }),
   követelőző: {},
   pozitív: { harmony: 'back', vacillates: true, his: '~ja' },

@@ -83,7 +83,16 @@ const self = (start) => ({
 // Several things: enyéim.
 const owning = (plural) => ({ harmony: 'front', unowned: true, plural });
 
-const ONE_OF = { harmony: 'front', my: '~em|?~őm', his: '~e|?~ője', hisMany: '' };
+const ONE_OF = {
+  harmony: 'front',
+  my: '~em|?~őm',
+  his: '~e|?~ője',
+  hisMany: '',
+  '2pl': '~őtök|~etek',
+  '3pl': '~ük|~őjük',
+};
+
+const HOW_MANY = { lowering: true, plural: '?~ak', accusative: '~at|?~t', adverb: '~an' };
 
 export const DECLINED_PRONOUNS = {
   ...Object.fromEntries(
@@ -119,12 +128,8 @@ export const DECLINED_PRONOUNS = {
     },
   ),
   ...each('mely amely akármely bármely némely valamely', { accusative: '~et|?~t' }),
-  ...each('hány ahány akárhány mindahány néhány sehány valahány', {
-    lowering: true,
-    plural: '?~ak',
-    accusative: '~at|?~t',
-    adverb: '~an',
-  }),
+  ...each('hány ahány akárhány mindahány sehány valahány', HOW_MANY),
+  néhány: { ...HOW_MANY, '1pl': '~unk', '3pl': '~uk' },
   ...each('annyi ugyanannyi', { plural: '?~k', adverb: '~an' }),
   ...each('ennyi mennyi akármennyi amennyi bármennyi semennyi ugyanennyi valamennyi', {
     plural: '?~k',

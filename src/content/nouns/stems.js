@@ -89,7 +89,7 @@ const OTHER_STEMS = {
   ...each('benzinár devizaár eszközár ezüstár gabonaár', { ...LOWERING, his: '~a' }),
   ...each('alj hárs', LOWERING),
   csöpp: { ...LOWERING, his: '~je' },
-  ...each('fonal naptár', { ...LOWERING, accusative: '~at|~t', his: '~a' }),
+  ...each('fonal naptár raktár', { ...LOWERING, accusative: '~at|~t', his: '~a' }),
   boholy: { stem: 'bolyh', stemClass: 'dropping' },
   dörgedelem: {},
   ...each('atyafi hazafi honfi', { plural: '~ak|~k' }),

@@ -167,6 +167,14 @@ test.each([
   expect(firstForms(lemmas, { case: 'accusative' })).toBe(expected);
 });
 
+test('an adjective that names a person is an object as nouns are', () => {
+  const objects = (lemma) => nounForms(knownNoun(lemma), nounCell({ case: 'accusative' }));
+  expect(['civil', 'szegény'].map(objects)).toEqual([
+    ['civilt', 'civilet'],
+    ['szegényet', 'szegényt'],
+  ]);
+});
+
 test('"as far as what" has a stem of its own', () => {
   const what = listedNominals('mi').find(
     ({ id, partOfSpeech }) => id === 'mi' && partOfSpeech === 'pronoun',

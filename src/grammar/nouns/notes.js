@@ -29,6 +29,7 @@ function lengtheningNote(word, form) {
 /** What the stem does before the ending that follows it directly. */
 function stemNote({ lemma, hyphen, stem, stemClass }, form) {
   if (hyphen) return `The end of *${lemma}* is not said as it is spelt, so a hyphen comes first.`;
+  if (form.stem === `${lemma}-`) return `A hyphen keeps the spelling of *${lemma}* whole.`;
   if (form.rules.includes('irregular')) {
     return `*${lemma}* has an irregular stem here: **${form.stem}-**.`;
   }

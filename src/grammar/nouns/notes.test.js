@@ -101,3 +101,8 @@ test('whatever a note claims is true of its form, for any listed word', () => {
     { numRuns: 1500 },
   );
 });
+
+test('a hyphen that keeps a spelling whole makes no irregular stem', () => {
+  const note = nounNote(knownNoun('jazz'), nounCell({ case: 'instrumental' }));
+  expect(note).toMatch(/^A hyphen keeps the spelling of \*jazz\* whole\./);
+});

@@ -30,6 +30,7 @@ const MANY_THINGS = {
 const isThirdPerson = (owner) => owner === '3sg' || owner === '3pl';
 
 function oneThing(nominal, owner) {
+  if (nominal.facts[owner]) return principalPart(nominal, owner, 'owner', OWNER_MEANINGS[owner]);
   const name = isThirdPerson(owner) ? 'his' : 'my';
   const forms = principalPart(nominal, name, 'owner', OWNER_MEANINGS[owner]);
   if (!ONE_THING[owner]) return forms;

@@ -15,7 +15,14 @@ const ONLY_SORTS =
 const IS_ABSOLUTE = /(?:i|..éves|hónapos|mentes)$/;
 // A participle, or an adjective that needs another before it: érkező, pácolt, című.
 const MADE_TO_SORT = /[óőúűt]$/;
-const MADE_TO_DESCRIBE = /(?:h[ae]t[óő]|szerű)$/;
+const MADE_TO_DESCRIBE = /(?:h[ae]t(?:[óő]|[ae]tl[ae]n)|szerű)$/;
+// Few of these kinds are graded: learned words, sides taken, shades, and what was left undone.
+const IS_LEARNED = /(?:ikus|[aá][lr]is|ista|oid|ellenes|ys)$/;
+const IS_SHADE = /..(?:fehér|fekete|szürke|barna|szőke|piros|vörös|sárga|zöld|kék|lila)$/;
+const IS_UNDONE = /[ae]tl[ae]n$/;
+// kétatomos, többlépcsős
+const IS_COUNTED = /^(?:egy|két|három|négy|öt|hat|hét|nyolc|kilenc|tíz|több).{4,}s$/;
+const SELDOM_GRADED = [IS_LEARNED, IS_SHADE, IS_UNDONE, IS_COUNTED];
 // The first adverb is shown, and is none in -lag.
 const GRADABLE_ADVERB = /^(?!\?)(?![^|]*l[ae]g)./;
 
@@ -37,7 +44,9 @@ function rangeOf({ lemma, partOfSpeech, source, facts }) {
   if (ONLY_SORTS.test(lemma)) return NEITHER;
   if (facts.absolute || IS_ABSOLUTE.test(lemma)) return ADVERB;
   const isMade = source === 'derived' || source === 'compound';
-  return isMade && MADE_TO_SORT.test(lemma) && !MADE_TO_DESCRIBE.test(lemma) ? NEITHER : DEGREES;
+  if (MADE_TO_DESCRIBE.test(lemma)) return DEGREES;
+  if (MADE_TO_SORT.test(lemma)) return isMade ? NEITHER : ADVERB;
+  return isMade || SELDOM_GRADED.some((kind) => kind.test(lemma)) ? ADVERB : DEGREES;
 }
 
 /** gyorsabban follows gyorsan, but nothing follows főleg or nagyon. */
@@ -53,6 +62,7 @@ export function isInUse(nominal, cell) {
   const { partOfSpeech, facts } = nominal;
   if (partOfSpeech === 'name') return cell.number !== 'pl' && !cell.owner && cell.case !== 'essive';
   if (partOfSpeech !== 'pronoun' && partOfSpeech !== 'numeral') return true;
-  // The few that can be owned say how: mim, egyikünk, százai.
-  return cell.case !== 'essive' && (!cell.owner || facts.his !== undefined);
+  if (cell.case === 'essive') return false;
+  // The few that can be owned say how: mim, százai, néhányunk.
+  return !cell.owner || facts.his !== undefined || (cell.number !== 'pl' && cell.owner in facts);
 }

@@ -25,6 +25,11 @@ test.each([
   ['of a kind', 'sokféle újfajta nukleáris veszélyes', 'veszélyesebb'],
   ['from a verb', 'érkező tartalmazó pácolt ijesztő olvasható', 'ijesztőbb olvashatóbb'],
   ['in -ú or -ű', 'című típusú szomorú', 'szomorúbb'],
+  ['listed as a participle', 'acélozott korrózióálló ismert olcsó', 'ismertebb olcsóbb'],
+  ['of learning', 'bilabiális baricentrikus metodista logikus', 'logikusabb'],
+  ['of a shade', 'almazöld hollófekete zöld', 'zöldebb'],
+  ['of what is undone', 'kapálatlan váratlan felülmúlhatatlan', 'váratlanabb felülmúlhatatlanabb'],
+  ['of what a thing has', 'kétatomos citromos tartalmas', 'citromosabb tartalmasabb'],
   ['in a degree', 'legfelső jobb felső', 'felsőbb'],
 ])('an adjective %s has degrees only if it tells what a thing is like', (_, lemmas, expected) => {
   expect(comparatives(lemmas)).toBe(expected);
@@ -34,6 +39,13 @@ test('an adjective with no degrees may have an adverb', () => {
   expect(adverbs('ingyenes húszéves angol követő kétágyas osztrák lévő')).toBe(
     'ingyenesen húszévesen angolul követően',
   );
+});
+
+test('a usual adverb or degree is shown, whatever the adjective’s kind', () => {
+  expect(adverbs('köszönhető kapcsolatos fekete-fehér genetikai elveszett')).toBe(
+    'köszönhetően kapcsolatosan fekete-fehéren genetikailag elveszetten',
+  );
+  expect(comparatives('illetékes érintett belső')).toBe('illetékesebb érintettebb belsőbb');
 });
 
 test('an adverb has degrees only if it is shown, and is none in -lag', () => {
@@ -53,6 +65,12 @@ test('a noun or a pronoun has no degrees', () => {
 test('few pronouns and numerals can be owned', () => {
   expect(shown('pronoun', 'mi semmi efféle ennyi', { owner: '3sg' })).toBe('mije semmije');
   expect(shown('numeral', 'öt száz ezer', { owner: '3sg', number: 'pl' })).toBe('százai ezrei');
+});
+
+test('"one of you" and "some of us" are shown as people say them', () => {
+  expect(shown('pronoun', 'egyik melyik', { owner: '2pl' })).toBe('egyikőtök melyikőtök');
+  expect(shown('pronoun', 'néhány', { owner: '1pl' })).toBe('néhányunk');
+  expect(shown('pronoun', 'néhány', { owner: '1sg' })).toBe('');
 });
 
 test('no pronoun, numeral or name takes -ul', () => {
