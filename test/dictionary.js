@@ -26,7 +26,8 @@ const RULES = {
   'no sense is given twice': ({ senses }) => new Set(senses.map(senseText)).size === senses.length,
   'what a sense takes is in the vocabulary': everySense(({ takes }) => takes.flat().every(Boolean)),
   'a verb’s senses are infinitives, or modals such as "can"': ({ partOfSpeech, senses }) =>
-    partOfSpeech !== 'verb' || senses.every(({ meaning }) => /^(to \S|can|may|must)/.test(meaning)),
+    partOfSpeech !== 'verb' ||
+    senses.every(({ meaning }) => /^(to \S|can|may|must|should|will|would)/.test(meaning)),
   'a verb is one word, with fel- rather than föl-': ({ partOfSpeech, lemma }) =>
     partOfSpeech !== 'verb' || /^(?!föl(?!d|öz))[\p{Ll}-]+$/u.test(lemma),
   'a phrase that inflects has several words': ({ head, lemma }) => !head || lemma.includes(' '),

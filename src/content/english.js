@@ -6,7 +6,7 @@ export const IRREGULAR = {
   bear bore borne; beat beat beaten; become became; begin began begun; bend bent; bet bet;
   bind bound; bite bit bitten; bleed bled; blow blew blown; break broke broken; breed bred;
   bring brought; broadcast broadcast; build built; burn burnt; burst burst; buy bought;
-  can could cannot; cast cast; catch caught; choose chose chosen; cling clung; come came;
+  can could cannot can't cant couldn't; cast cast; catch caught; choose chose chosen; cling clung; come came;
   commit committed; control controlled; cost cost; creep crept; cut cut; deal dealt;
   die died dying; dig dug; do did does done; draw drew drawn; dream dreamt; drink drank drunk;
   drive drove driven; eat ate eaten; fall fell fallen; feed fed; feel felt; fight fought;
@@ -50,6 +50,9 @@ export const ENDINGS = [
   [/ied$/, ['y'], 'verb'],
   [/([bdglmnprt])\1(?:ed|ing)$/, ['$1'], 'verb'],
   [/(..)(?:ed|ing)$/, ['$1e', '$1'], 'verb'],
+  [/ily$/, ['y'], 'adjective'],
+  [/ically$/, ['ic'], 'adjective'],
+  [/(...)ly$/, ['$1', '$1le'], 'adjective'],
   [/i(?:er|est)$/, ['y'], 'adjective'],
   [/([dgmnt])\1(?:er|est)$/, ['$1'], 'adjective'],
   [/(..)(?:er|est)$/, ['$1e', '$1'], 'adjective'],
@@ -74,9 +77,10 @@ export const SPELT_APART = `airplane aeroplane; aluminum aluminium; cozy cosy; d
 export const ARTICLES = 'a an the my your his her its our their';
 
 /** These show that a verb follows: to book, I am reading, she will not go. */
-export const BEFORE_VERB = `to i you he she it we they am is are was were be been will would shall
+export const BEFORE_VERB = `to there i you he she it we they am is are was were be been will would shall
   do does did have has had not don't doesn't didn't won't isn't aren't wasn't haven't hasn't
-  i'm you're he's she's it's we're they're i've we've i'll you'll he'll she'll we'll they'll i'd`;
+  i'm you're he's she's it's we're they're i've we've i'll you'll he'll she'll we'll they'll i'd
+  weren't hadn't wouldn't dont doesnt didnt isnt arent wasnt havent im ive youre theyre`;
 
 /** A sense may leave these to the ending that its verb takes: to wait (for). */
 export const PREPOSITIONS = 'about at for from in of on to with';

@@ -1,7 +1,7 @@
 export default `
 a|art|the (before a consonant)|A1|A kulcs az asztalon van.|The key is on the table.
 az|pron|that; that one; it|A1|Mi az a kezedben?|What is that in your hand?
-van|v|to be; to exist (there is, there are); to have (with a possessive ending)|A1|A kulcs az asztalon van.|The key is on the table.
+van|v|to be; to exist (there is, there are); to have (with a possessive ending); would (volna)|A1|A kulcs az asztalon van.|The key is on the table.
 és|conj|and|A1|Kenyeret és tejet vettem.|I bought bread and milk.
 nem|part|no; not|A1|Nem értem a kérdést.|I don't understand the question.
 én|pron|I|A1|Én is ott leszek.|I will be there too.
@@ -13,7 +13,7 @@ hogy|adv|how|A1|Hogy hívnak?|What is your name?
 is|part|also; too; as well; even|A1|Anyám is tanár.|My mother is a teacher too.
 tud|v|to know (a fact) {valamit/valamiről}; can (ability) {-ni}; to be able to {-ni}; to speak (a language)|A1|Nem tudom a címét.|I don't know his address.
 de|conj|but; yes (contradicting a negative); how (in an exclamation)|A1|Kicsi a lakás, de világos.|The flat is small but bright.
-kell|v|to be necessary; to be needed {valakinek}; to have to {-ni}; must {-ni}; to need (with -nek for who needs it)|A1|Holnap dolgoznom kell.|I have to work tomorrow.
+kell|v|to be necessary; to be needed {valakinek}; to have to {-ni}; must {-ni}; to need (with -nek for who needs it); should (kellene) {-ni}|A1|Holnap dolgoznom kell.|I have to work tomorrow.
 egy|art|a; an|A1|Van egy kérdésem.|I have a question.
 csak|part|only; just|A1|Csak egy kicsit beszélek németül.|I speak only a little German.
 ha|conj|if; when|A1|Ha esik, otthon maradunk.|If it rains, we will stay at home.
@@ -44,7 +44,7 @@ ne|part|don't (with a command)|A1|Ne menj el!|Don't go away!
 vagy|conj|or; either (vagy … vagy); about (before a number)|A1|Teát vagy kávét kérsz?|Would you like tea or coffee?
 most|adv|now; just now|A1|Most nem érek rá.|I am not free now.
 úgy|adv|like that; in that way; so|A1|Úgy gondolom, igazad van.|I think you are right.
-fog|v|to hold; to catch; to be going to (will, the future) {-ni}; to write (of a pen)|A1|Fogd a kezem!|Hold my hand.
+fog|v|to hold; to catch; to be going to (the future) {-ni}; will {-ni}; to write (of a pen)|A1|Fogd a kezem!|Hold my hand.
 olyan|pron|such; like that; so|A2|Olyan fáradt vagyok!|I am so tired!
 ember|n|person; human being; man; one (az ember: people in general)|A1|Sok ember volt a téren.|There were many people in the square.
 mind|pron|all; all of them; both (mind … mind)|A2|A boltok mind zárva vannak.|The shops are all closed.

@@ -40,7 +40,7 @@ fene|n|[informal] hell (in mild curses); [informal] damn|B1|A fenébe, elment a 
 kutya|n|dog|A1|Megsétáltatom a kutyát.|I am taking the dog for a walk.
 oktatás|n|education; teaching|B1|Az iskolában magyarul folyik az oktatás.|Education at the school is in Hungarian.
 tudós|n|scientist; scholar|B1|Sok híres tudós született Budapesten.|Many famous scientists were born in Budapest.
-viszlát|interj|bye; see you|A1|Viszlát holnap!|See you tomorrow!
+viszlát|interj|bye; see you; see you later|A1|Viszlát holnap!|See you tomorrow!
 felvesz|v|to put on; to pick up; to answer (the phone); to hire; to record; to withdraw (money)|A2|Vedd fel a kabátodat!|Put your coat on.
 okos|adj|clever; smart|A1|Okos kislány vagy!|You are a clever girl!
 japán|adj|Japanese|A2|Japán autónk van.|We have a Japanese car.

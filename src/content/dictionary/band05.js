@@ -62,7 +62,7 @@ végződik|v|to end (in a certain way) {valamivel/valamire/valamiben}|B1|A mese 
 foglalás|n|booking; reservation|A2|Van foglalásom Nagy névre.|I have a booking in the name of Nagy.
 benyújt|v|to submit {valamit, valahova/valahol/valakinek}; to file; to hand in|B1|A konzulátuson nyújtottam be a kérelmet.|I submitted the application at the consulate.
 vihar|n|storm|A2|Vihar közeledik.|A storm is coming.
-ápol|v|to nurse; to keep up (a tradition); to care for|B1|Otthon ápoljuk a magyar hagyományokat.|We keep up Hungarian traditions at home.
+ápol|v|to care for; to keep up (a tradition); to nurse|B1|Otthon ápoljuk a magyar hagyományokat.|We keep up Hungarian traditions at home.
 csúnya|adj|ugly; nasty|A1|Csúnya idő van.|The weather is nasty.
 macska|n|cat|A1|Megetetted a macskát?|Have you fed the cat?
 feláll|v|to stand up {valahonnan}; to be set up|A2|Mindenki felállt a helyéről.|Everyone stood up from their seats.

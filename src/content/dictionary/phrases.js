@@ -483,7 +483,7 @@ melléknévi igenév|nphr|participle
 hogy van|phr|[formal] how are you|A1|Jó napot, hogy van?|Good afternoon, how are you?
 hogy hívják|phr|[formal] what is your name; what is he or she called|A1|Hogy hívják a férjét?|What is your husband called?
 hogy hívnak|phr|what is your name (to a friend)
-örülök a találkozásnak|phr|pleased to meet you
+örülök a találkozásnak|phr|pleased to meet you; nice to meet you
 nagyon szívesen|phr|you are very welcome; with great pleasure
 köszönöm a türelmét|phr|[formal] thank you for your patience
 előre is köszönöm|phr|thanks in advance

@@ -86,6 +86,11 @@ efelé|adv|in this direction
 záródik|v|to close (by itself); to end {valamivel}
 jogerős|adj|final (of a decision); legally binding
 idősotthon|n|old people's home; care home
+szóbeli|adj|oral; spoken
+pótlóbusz|n|replacement bus
+mellékelt|adj|enclosed; attached
+legjobbkor|adv|at just the right time
+legszívesebben|adv|most of all (of what one likes); preferably
 zárva tart|vphr|to be closed (of a shop or office)
 nyitva tart|vphr|to be open (of a shop or office)
 módjában áll|vphr|[formal] to be in a position to {-ni}

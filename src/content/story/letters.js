@@ -5,6 +5,19 @@ export const LETTER_NAMES = Object.fromEntries(
     .map((row) => [row[0], row.slice(2)]),
 );
 
+/** The letters of more than one character, which a name is not spelt with. */
+export const DIGRAPH_NAMES = {
+  cs: 'csé',
+  dz: 'dzé',
+  dzs: 'dzsé',
+  gy: 'gyé',
+  ly: 'el ipszilon',
+  ny: 'eny',
+  sz: 'esz',
+  ty: 'tyé',
+  zs: 'zsé',
+};
+
 /** The marks of other languages, said after their letter: ä is "a két ponttal". */
 export const MARK_NAMES = {
   '\u0300': 'fordított ékezettel',

@@ -144,12 +144,13 @@ export function lookUpsAt(sentence, place) {
     ...lookUps,
   ];
   const { parts } = pinnedFirst(own)[0];
+  const asName = names.some(isHere) ? [] : asPossibleName(here[0]);
   return distinct(
     pinnedFirst([
       ...names.filter(isHere),
       ...phrases.filter(isHere).map(({ entry, places }) => ofEntry(entry, places, parts)),
-      ...own,
-      ...(names.some(isHere) ? [] : asPossibleName(here[0])),
+      // A capitalised word with no known meaning is a name before all else: Deák tér.
+      ...(own[0].meaning || own[0].isGuess ? [...own, ...asName] : [...asName, ...own]),
     ]),
   );
 }

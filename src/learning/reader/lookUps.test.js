@@ -33,6 +33,10 @@ test.each([
   expect([first.lemma, wordsOf(hu, first)]).toEqual([lemma, words]);
 });
 
+test('a capitalised word with no known meaning is a name', () => {
+  expect(tap('Átszállok a Deák téren.', 'Deák')[0].meaning).toBe('a name');
+});
+
 test('a word of a phrase or a name keeps its own reading within reach', () => {
   expect(tap('Nem vett részt.', 'részt').map(({ id }) => id)).toContain('noun:rész');
   expect(tap('Kovács János jött.', 'Kovács').map(({ id }) => id)).toContain('noun:kovács');

@@ -4,6 +4,7 @@ import { normalise, withoutAccents } from '../../grammar/text.js';
 import { englishMatches } from './english.js';
 import { isLeadIn } from './englishForms.js';
 import { headwordMatches, readingsOf, renamedPlaceMatches } from './hungarian.js';
+import { letterMatches } from './letters.js';
 import { spellingsNear } from './misspellings.js';
 import { readQuery } from './query.js';
 import { diagnoseForm } from './wrongForms.js';
@@ -14,6 +15,7 @@ const MOST_WORDS_EXAMINED = 3;
 const RARE = 12.5;
 const FAR_COMMONER = 4;
 const RIVAL = 2;
+const NO_HYPHEN = 'An ending joins an ordinary word with no hyphen.';
 
 /** Most misspelt words can be chopped into a compound that no dictionary has. */
 const isChance = ({ entry, source }) => !entry && source === 'compound';
@@ -28,10 +30,19 @@ function costAsTyped(word) {
   const text = normalise(word);
   const query = { typed: word, words: [word], text };
   if (isLeadIn(text) || englishMatches(text).length > 0) return 0;
-  if (renamedPlaceMatches(query).length > 0) return 0;
+  if (renamedPlaceMatches(query).length > 0 || letterMatches(query).length > 0) return 0;
   const best = readingAsTyped(word);
   if (!best) return headwordMatches(query).some(({ lemma }) => lemma.endsWith('.')) ? 0 : Infinity;
   return best.cost + (isChance(best) ? FAR_COMMONER : 0);
+}
+
+/** Lists write endings after a hyphen, and so may a learner: ház-ban, busz-val. */
+function withoutHyphen(word) {
+  const joined = word.replace(/^(\p{L}+)-(?=\p{L}+$)/u, '$1');
+  const reading = joined !== word && readingAsTyped(joined);
+  const isEnding = ({ entry, place, parts }) => (entry || place) && parts.at(-1).role !== 'stem';
+  if (reading && isEnding(reading)) return [{ text: reading.text, note: NO_HYPHEN, cost: 0 }];
+  return joined === word ? [] : diagnoseForm(joined);
 }
 
 function correctionsOf(word, cost, mayBeMisspelt) {
@@ -44,7 +55,8 @@ function correctionsOf(word, cost, mayBeMisspelt) {
       : other + FAR_COMMONER < cost && (!isReal || other < RARE - RIVAL);
   // Without any accents, a word is found anyway.
   const isNews = (other) => withoutAccents(normalise(other.text)) !== text;
-  const forms = diagnoseForm(word).filter(isBetter).filter(isNews);
+  const misbuilt = [...diagnoseForm(word), ...(isReal ? [] : withoutHyphen(word))];
+  const forms = misbuilt.filter(isBetter).filter(isNews);
   if (forms.length > 0 || !mayBeMisspelt || isReal) return forms;
   return spellingsNear(text).filter(isBetter).filter(isNews);
 }

@@ -34,6 +34,8 @@ test.each([
   ['álampolgárság', 'állampolgárság'],
   ['hollnap', 'holnap'],
   ['gyremek', 'gyermek'],
+  ['ház-ban', 'házban'],
+  ['busz-val', 'busszal'],
   ['recieve', 'receive'],
   ['A házben lakom.', 'A házban lakom.'],
   ['1990-ban születtem', '1990-ben születtem'],
@@ -45,6 +47,9 @@ test.each([
 test.each([
   'ház',
   'hazban',
+  'gyé',
+  'e-mail',
+  'jön-megy',
   'írek',
   'Pécsett',
   'Győrben',

@@ -38,6 +38,7 @@ export const meaningsText = () =>
     .toLowerCase()
     .replaceAll(' (', '(')
     .replaceAll('; ', ';')
+    .replaceAll(';… ', ';')
     .replaceAll(';to ', ';')
     .replaceAll(';the ', ';');
 
@@ -49,6 +50,7 @@ export const mayBeEnglish = (text) => !NOT_ENGLISH.test(text);
 const bare = ({ meaning }) =>
   meaning
     .toLowerCase()
+    .replace(/^… /, '')
     .replace(/ \(.*|[.!?…].*/, '')
     .replace(/^(?:to )?(?:the )?/, '');
 

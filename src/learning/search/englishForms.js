@@ -4,6 +4,7 @@ import * as ENGLISH from '../../content/english.js';
 
 const CHANGED = 1;
 const SHORTENED = 2;
+const ASKED_OF = / (?:are you|is (?:he|she|it))\b/;
 
 const setOf = (list) => new Set(list.split(/\s+/));
 const rowsOf = (list) => list.split(';').map((row) => row.trim().split(/\s+/));
@@ -30,12 +31,13 @@ const lists = () => (known ??= readLists());
 /** Whether the word only leads into another: the, to, am. */
 export const isLeadIn = (word) => lists().articles.has(word) || lists().beforeVerb.has(word);
 
+export const isPreposition = (word) => lists().prepositions.has(word);
+
 /** [{ word, kinds }]: what the word may be a form of, and as which parts of speech. */
 function basesOf(word) {
-  const irregular = lists().irregular.get(
-    word.replace(/n't$/, (end) => (word === "can't" ? 'nnot' : end)),
-  );
+  const irregular = lists().irregular.get(word);
   if (irregular) return [irregular];
+  if (/n'?t$/.test(word) && isLeadIn(word)) return [{ word: 'not', kinds: 'particle' }];
   return ENGLISH.ENDINGS.filter(([ending]) => ending.test(word)).flatMap(
     ([ending, others, kinds]) =>
       others.map((other) => ({ word: word.replace(ending, other), kinds })),
@@ -58,7 +60,7 @@ function uninflected(words) {
 
 /** The words as they stand, and then without each that leads in or trails: I am waiting for. */
 function coresOf(words) {
-  const { articles, prepositions } = lists();
+  const { articles } = lists();
   const cores = [{ words, kinds: null, cost: 0 }];
   for (let at = 1; at < words.length && isLeadIn(words[at - 1]); at += 1) {
     const kinds = articles.has(words[at - 1]) ? 'noun adjective' : 'verb';
@@ -68,8 +70,12 @@ function coresOf(words) {
     cores.push({ words: words.slice(at), kinds: isAfterBe ? 'verb adjective' : kinds, cost: 0 });
   }
   const { words: core, kinds } = cores[cores.length - 1];
-  if (core.length > 1 && prepositions.has(core[core.length - 1]))
+  if (core.length > 1 && isPreposition(core[core.length - 1]))
     cores.push({ words: core.slice(0, -1), kinds: kinds ?? 'verb adjective', cost: SHORTENED });
+  // How old are you, where is she from.
+  const asked = words.join(' ').replace(ASKED_OF, '').split(' ');
+  if (asked.length > 1 && asked.length < words.length)
+    cores.push({ words: asked, kinds: null, cost: SHORTENED });
   return cores;
 }
 

@@ -1,4 +1,4 @@
-// English numbers and dates, put in the digits that a Hungarian would write.
+// English numbers, dates and times, put in the digits that a Hungarian would write.
 
 import { ENGLISH_MONTHS, MONTHS } from '../../grammar/numbers/dates.js';
 
@@ -32,12 +32,60 @@ function amountIn(words) {
   return String(total + group);
 }
 
-/** "14.", "1848. március 15." or "39" for lower-case English; otherwise null. */
-export function englishInDigits(text) {
-  if (/^\d+(?:st|nd|rd|th)$/.test(text)) return `${parseInt(text, 10)}.`;
-  const words = text.split(/[ -]/);
+const ODD_ORDINALS = {
+  first: 'one',
+  second: 'two',
+  third: 'three',
+  fifth: 'five',
+  eighth: 'eight',
+  ninth: 'nine',
+  twelfth: 'twelve',
+};
+const ORDINAL = /\b(\w+ty[ -])?(first|second|third|[a-z]+th)\b/;
+
+/** "The twenty-first of May" as "the 21th of May", whose letters no longer matter. */
+const withOrdinalInDigits = (text) =>
+  text.replace(ORDINAL, (whole, tens = '', last) => {
+    const count = ODD_ORDINALS[last] ?? last.replace(/ieth$/, 'y').replace(/th$/, '');
+    const amount = amountIn(`${tens}${count}`.split(/[ -]/));
+    return amount ? `${amount}th` : whole;
+  });
+
+/** A year is said in two halves: "nineteen eighty-five". */
+function yearIn([century, ...rest]) {
+  const [hundreds, years] = [Number(amountIn([century])), Number(amountIn(rest))];
+  const isYear = hundreds >= 11 && hundreds <= 20 && years >= 10 && years < 100;
+  return isYear ? `${hundreds}${years}` : null;
+}
+
+const CLOCK =
+  /^(?:at )?(?:(?:a )?(.+) (past|after|to) )?(\w+)(?::(\d\d))?(?: ?(o'?clock|[ap] ?m))?$/;
+const PARTS_OF_HOUR = { quarter: 15, half: 30 };
+
+const countIn = (text) => Number(/^\d+$/.test(text) ? text : (amountIn(text.split(/[ -]/)) ?? NaN));
+
+/** "Half past six", "ten to 9", "5 pm", "seven o'clock". */
+function timeIn(text) {
+  const [, part, side, hourText, minutes = 0, dial = ''] =
+    CLOCK.exec(text.replace(/(\d)([ap]m)$/, '$1 $2')) ?? [];
+  if (!side && !dial) return null;
+  const hour = countIn(hourText);
+  const offset = part ? (PARTS_OF_HOUR[part] ?? countIn(part.replace(/ minutes?$/, ''))) : 0;
+  // Any other count comes with its "minutes": one to one is no time.
+  const isUsual = offset % 5 === 0 || / minutes?$/.test(part);
+  if (!(hour >= 1 && hour <= 12 && offset <= 30 && isUsual)) return null;
+  const start = { a: hour % 12, p: (hour % 12) + 12 }[dial[0]] ?? hour;
+  const time = 60 * (24 + start) + Number(minutes) + (side === 'to' ? -offset : offset);
+  return `${Math.floor(time / 60) % 24}:${String(time % 60).padStart(2, '0')}`;
+}
+
+/** "14.", "1848. március 15.", "6:30" or "39" for lower-case English; otherwise null. */
+export function englishInDigits(typed) {
+  const words = typed.split(/[ -]/);
   // A number of one word has an entry.
-  return words.length > 1
-    ? (dateIn(text) ?? (words[0] !== 'and' && amountIn(words)) ?? null)
-    : null;
+  if (words.length === 1 && !/\d/.test(typed)) return null;
+  const text = withOrdinalInDigits(typed);
+  if (/^\d+(?:st|nd|rd|th)$/.test(text)) return `${parseInt(text, 10)}.`;
+  const amount = words[0] === 'and' ? null : (amountIn(words) ?? yearIn(words));
+  return timeIn(text) ?? dateIn(text) ?? amount;
 }

@@ -21,6 +21,8 @@ const PLACE_IN_SMALL_LETTERS = -3;
 const LONE_ROMAN_NUMERAL = 2;
 // A learner means the word of their level: volt is "was" long before it is "former".
 const LEAST_COST = { A1: 0, A2: 6, B1: 8, B2: 8.5 };
+// But any text has its small words: bár is "although" before it is a bar.
+const MET_AT_ANY_LEVEL = ['adverb', 'conjunction'];
 // Only a verb that learners meet has a note: szokott.
 const VERB_WITH_NOTE = -5;
 const STEM_ALONE = 2;
@@ -35,7 +37,8 @@ function surcharge({ entry, place, number, verb, text }, typed) {
   if (!entry && verb?.note) return VERB_WITH_NOTE;
   if (place && isSmall(typed) && !isSmall(text)) return PLACE_IN_SMALL_LETTERS;
   if (number && /^[A-Z]$/.test(typed)) return LONE_ROMAN_NUMERAL;
-  return entry?.level ? Math.max(0, LEAST_COST[entry.level] - rankCost(entry)) : 0;
+  if (!entry?.level || MET_AT_ANY_LEVEL.includes(entry.partOfSpeech)) return 0;
+  return Math.max(0, LEAST_COST[entry.level] - rankCost(entry));
 }
 
 /** The analyser's ranking, with what is known of learners. */
@@ -136,4 +139,10 @@ export const isNumber = (word) => /\d/.test(word) || readingsOf(word).some(({ nu
 export function numberIn(text) {
   const said = sayNumber(text);
   return said?.words && said.type !== 'text' ? said : null;
+}
+
+/** Why digits are no number, date or time. A wrong ending is left to "Did you mean". */
+export function numberProblem(text) {
+  const { problem, mended } = (/\d/.test(text) && sayNumber(text)) || {};
+  return problem && !mended ? problem.replace(/[*~]/g, '') : null;
 }

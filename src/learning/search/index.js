@@ -9,11 +9,13 @@ import {
   isNumber,
   namesPlace,
   numberIn,
+  numberProblem,
   readingsOf,
   renamedPlaceMatches,
   verbReadingsOf,
   wordMatches,
 } from './hungarian.js';
+import { letterMatches } from './letters.js';
 import { byCost, distinct, isExact, numberMatch } from './matches.js';
 import { partialMatches } from './partial.js';
 import { readQuery, tokensOf } from './query.js';
@@ -48,6 +50,12 @@ function englishAfter(readings, text) {
 const isChance = ({ entry, readings: [first], cost }, leader) =>
   !entry && first && !first.verb && !first.place && !first.number && cost > leader.cost + CHANCE;
 
+/** A pronoun's form that has an entry yields to a verb that is spelt so: értem is "I understand". */
+function asForm({ partOfSpeech, cost }, [first]) {
+  const yields = partOfSpeech === 'pronoun' && first?.verb && first.isExact;
+  return yields ? Math.max(cost, first.cost + 0.1) : cost;
+}
+
 /** What the query is as a whole: a word, a name, a set phrase, a number or an English sense. */
 function wholeMatches(query, read) {
   const { words, text } = query;
@@ -59,13 +67,14 @@ function wholeMatches(query, read) {
   // A headword is always listed, at the cost of its reading if it has one.
   const asRead = (match) => ({
     ...match,
-    cost: readings.find(({ entry }) => entry === match.entry)?.cost ?? match.cost,
+    cost: readings.find(({ entry }) => entry === match.entry)?.cost ?? asForm(match, readings),
   });
   matches.push(
     ...numberMatches(query, readings),
     ...headwordMatches(query).map(asRead),
     ...renamedPlaceMatches(query),
     ...endingMatches(query),
+    ...letterMatches(query),
   );
   return matches.sort(byCost).filter((match) => !isChance(match, matches[0]));
 }
@@ -74,7 +83,8 @@ function knownMatches(query, read) {
   const whole = wholeMatches(query, read);
   if (query.words.length > 1) {
     const isSettled = whole.some(
-      ({ via, readings }) => via === 'number' || via === 'english' || readings.length > 0,
+      ({ via, ending, readings }) =>
+        via === 'number' || via === 'english' || ending || readings.length > 0,
     );
     return isSettled ? whole : [...whole, ...wordByWord(query, read)];
   }
@@ -121,9 +131,10 @@ export function search(input, { verbs, wholeOnly = false } = {}) {
   const room = LIST_LENGTH - whole.length;
   const partial = partialMatches(query, { room, wantsVerbs, isUnknown });
   const guesses = isUnknown ? guessesFor(query, wantsVerbs) : [];
+  const matches = distinct([...whole, ...partial, ...guesses]).filter(isWanted);
   return {
-    problem: null,
-    matches: distinct([...whole, ...partial, ...guesses]).filter(isWanted),
+    problem: isUnknown && matches.length === 0 ? numberProblem(query.typed) : null,
+    matches,
     lastResorts: isUnknown ? [] : lastResortsFor(query, known, wantsVerbs),
   };
 }

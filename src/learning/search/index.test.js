@@ -121,3 +121,7 @@ test('any input gives a message or a short list with no word twice', () => {
     { numRuns: 1000 },
   );
 });
+
+test('a date in another order is told the Hungarian one', () => {
+  expect(search('25/06/1985').problem).toBe('A Hungarian date goes year, month, day.');
+});

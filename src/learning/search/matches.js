@@ -4,7 +4,7 @@
 //   readings   the ranked readings that spell what was typed, if any do
 //   cost       how unlikely it is, on the scale of readings/costs.js
 //   sense      for English, the sense that matched
-//   ending     for an ending, its { meaning, pageId }
+//   ending     for an ending or a letter, its { meaning, pageId }
 //   said       for a date or a time, what `sayNumber` gives
 
 import { TOLERATED } from '../../grammar/form.js';

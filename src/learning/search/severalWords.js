@@ -2,8 +2,10 @@
 
 import { AUXILIARIES } from '../../content/verbs/phraseWords.js';
 import { normalise } from '../../grammar/text.js';
+import { endingMatches } from './endings.js';
 import { englishMatches, mayBeEnglish } from './english.js';
-import { isLeadIn } from './englishForms.js';
+import { isLeadIn, isPreposition } from './englishForms.js';
+import { renamedPlaceMatches } from './hungarian.js';
 import { entryMatch, formMatches, isKnown, numberMatch } from './matches.js';
 import { readSentence } from './sentences.js';
 
@@ -42,14 +44,23 @@ function hungarianMatches({ tokens }, read) {
   ];
 }
 
+const isSmallWord = (word) => isLeadIn(word) || isPreposition(word);
+
+/** Hungarian has an ending for a preposition: in March, from Canada. */
+function englishFor(word) {
+  const endings = isPreposition(word) ? endingMatches({ typed: word, text: word }) : [];
+  const matches = [...endings, ...englishMatches(word)];
+  return matches.length > 0 || isLeadIn(word) ? matches : renamedPlaceMatches({ typed: word });
+}
+
 function englishWordMatches(words) {
   const choices = words
     .map((word, at) => {
       const lead = at > 0 && isLeadIn(words[at - 1]) && !isLeadIn(word) ? `${words[at - 1]} ` : '';
-      const matches = englishMatches(lead + word);
-      return { word, matches: matches.length > 0 ? matches : englishMatches(word) };
+      const matches = lead ? englishMatches(lead + word) : [];
+      return { word, matches: matches.length > 0 ? matches : englishFor(word) };
     })
-    .sort((a, b) => isLeadIn(a.word) - isLeadIn(b.word))
+    .sort((a, b) => isSmallWord(a.word) - isSmallWord(b.word))
     .map(({ matches }) => matches);
   return [
     ...choices.flatMap((matches) => matches.slice(0, 1)),
@@ -60,7 +71,7 @@ function englishWordMatches(words) {
 /** Whether more of the words are known as English than as Hungarian. */
 function looksEnglish({ text, words }, read) {
   if (!mayBeEnglish(text.replace(/\d/g, ''))) return false;
-  const isEnglish = (word) => isLeadIn(word) || englishMatches(word).length > 0;
+  const isEnglish = (word) => isLeadIn(word) || englishFor(word).length > 0;
   const isHungarian = (word) => read(word).some(isKnown);
   return words.map(normalise).filter(isEnglish).length > words.filter(isHungarian).length;
 }
