@@ -44,7 +44,7 @@ ne|part|don't (with a command)|A1|Ne menj el!|Don't go away!
 vagy|conj|or; either (vagy … vagy); about (before a number)|A1|Teát vagy kávét kérsz?|Would you like tea or coffee?
 most|adv|now; just now|A1|Most nem érek rá.|I am not free now.
 úgy|adv|like that; in that way; so|A1|Úgy gondolom, igazad van.|I think you are right.
-fog|v|to hold; to catch; to be going to (the future) {-ni}; will {-ni}; to write (of a pen)|A1|Fogd a kezem!|Hold my hand.
+fog|v|to hold; to catch; to be going to (will, the future) {-ni}; to write (of a pen); will {-ni}|A1|Fogd a kezem!|Hold my hand.
 olyan|pron|such; like that; so|A2|Olyan fáradt vagyok!|I am so tired!
 ember|n|person; human being; man; one (az ember: people in general)|A1|Sok ember volt a téren.|There were many people in the square.
 mind|pron|all; all of them; both (mind … mind)|A2|A boltok mind zárva vannak.|The shops are all closed.

@@ -6,6 +6,7 @@ import { allEntries } from '../dictionary/entries.js';
 import { drillNouns } from '../questions/drillNouns.js';
 import { search } from './index.js';
 import { formsIn, meaningOf, wordsOf } from './wording.js';
+import { wordPage } from './wordPage.js';
 
 const whole = (query) => search(query, { wholeOnly: true }).matches;
 const lemmas = (query) => search(query).matches.map(({ lemma }) => lemma);
@@ -124,4 +125,9 @@ test('any input gives a message or a short list with no word twice', () => {
 
 test('a date in another order is told the Hungarian one', () => {
   expect(search('25/06/1985').problem).toBe('A Hungarian date goes year, month, day.');
+});
+
+test('a letter is not among the other words of a word’s page', () => {
+  expect(lemmas('el')).toContain('l');
+  expect(wordPage({ text: 'el' }).others.map(({ lemma }) => lemma)).not.toContain('l');
 });

@@ -36,7 +36,7 @@ export function wordPage({ text, wordId, cell }) {
   const readings = spelt.length > 0 ? spelt : match.readings;
   const reading = (cell && readings.find((each) => isSameCell(cell, each.cell))) || readings[0];
   const isDictionaryForm = text === match.lemma || (reading?.text ?? match.lemma) === match.lemma;
-  const isHungarian = ({ via }) => via === 'form' || via === 'headword';
+  const isHungarian = ({ via, ending }) => !ending && (via === 'form' || via === 'headword');
   return {
     match: reading ? { ...match, readings: [reading] } : match,
     parts: reading ? partsOf(reading) : null,

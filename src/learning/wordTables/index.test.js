@@ -97,7 +97,7 @@ test('every entry has its page, on which every cell explains itself', () => {
         .flatMap((view) => view.tables({}))
         .flatMap(({ rows }) => rows.flatMap((row) => row.cells));
       expect(cells.flatMap((cell) => paradigm.explain(cell).notes).join()).not.toMatch(
-        /undefined|null/,
+        /undefined|null(?![aá])/,
       );
     }),
     { numRuns: 300 },
