@@ -91,6 +91,9 @@ pótlóbusz|n|replacement bus
 mellékelt|adj|enclosed; attached
 legjobbkor|adv|at just the right time
 legszívesebben|adv|most of all (of what one likes); preferably
+gyakrabban|adv|more often
+leggyakrabban|adv|most often
+sorjában|adv|in order; one after another
 zárva tart|vphr|to be closed (of a shop or office)
 nyitva tart|vphr|to be open (of a shop or office)
 módjában áll|vphr|[formal] to be in a position to {-ni}
