@@ -3,6 +3,7 @@ import { fold } from '../../grammar/text.js';
 import {
   englishShare,
   entriesOf,
+  hasMeaningIn,
   hasPair,
   hungarianShare,
   isKnownPair,
@@ -128,7 +129,8 @@ export function columnsOf(rows, header) {
       columns.filter(({ role }) => role !== 'en'),
       ({ texts }) =>
         mean(texts.map((text) => 2 * hungarianShare(text) - englishShare(text))) *
-          (new Set(texts).size / texts.length) ** 0.5 -
+          (new Set(texts).size / texts.length) ** 0.5 +
+        mean(texts.map((text, at) => hasMeaningIn(sample[at].cells, text))) -
         wordiness(texts),
     );
   const en =

@@ -4,8 +4,9 @@ import { sensesText } from '../dictionary/glosses.js';
 import { shareMeaning, withoutClosingMarks } from '../meanings.js';
 import { rankedRows } from '../readings/index.js';
 
-// A long cell is judged by its beginning.
+// A long cell or row is judged by its beginning.
 const JUDGED_LENGTH = 160;
+export const JUDGED_CELLS = 12;
 const GRAMMAR_WORDS =
   'am is are was were been has had does did s t m re ve ll don doesn isn sb sth';
 
@@ -56,8 +57,10 @@ export const isKnownPair = (hu, en) =>
 
 export const isEitherWay = (one, other) => isKnownPair(one, other) || isKnownPair(other, one);
 
-export const hasPair = ({ cells }) =>
-  cells.some((hu) => cells.some((en) => en !== hu && isKnownPair(hu, en)));
+export const hasMeaningIn = (cells, hu) =>
+  cells.slice(0, JUDGED_CELLS).some((en) => en !== hu && isKnownPair(hu, en));
+
+export const hasPair = ({ cells }) => cells.some((hu) => hasMeaningIn(cells, hu));
 
 /** Whether one cell is all Hungarian and another all English. */
 export const isPure = (cells) =>

@@ -39,6 +39,13 @@ function pairsOfRow(row) {
   return areMostKnown(pairs) ? pairs.map((pair) => ({ place, cells: pair })) : row;
 }
 
+/** Only where most wide rows are so: in a table with examples, one may look so by chance. */
+function withRunsParted(rows) {
+  const wide = rows.filter(({ cells }) => cells[2]).slice(0, SAMPLE_ROWS);
+  const runs = wide.filter((row) => pairsOfRow(row) !== row);
+  return runs.length > wide.length / 2 ? rows.flatMap(pairsOfRow) : rows;
+}
+
 /** Among rows with two sides, one that was typed another way: "ágy -bed", "szék, chair". */
 function withSlipsDivided(rows) {
   if (rows.filter(({ cells }) => cells[1]).length <= rows.length / 4) return rows;
@@ -62,7 +69,7 @@ function pairColumns(rows) {
 
 /** The rows of each list in a table: to fit a page, tutors set two or three side by side. */
 export function listsIn(tableRows) {
-  const rows = withSlipsDivided(withoutLanguageColumns(tableRows).flatMap(pairsOfRow));
+  const rows = withSlipsDivided(withRunsParted(withoutLanguageColumns(tableRows)));
   const starts = pairColumns(rows);
   if (starts.length < 2) return [rows];
   // What comes before the first pair, such as a number, comes before the others too.

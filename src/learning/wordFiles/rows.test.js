@@ -84,6 +84,11 @@ test.each([
   ['1 óra – one hour\n2 nap – two days', ['1 óra', 'one hour']],
   ['hátsó rész,back,noun\nalma,apple,noun', ['hátsó rész', 'back', 'noun']],
   ['szorzás\t2*3*4', ['szorzás', '2*3*4']],
+  [
+    'igenis\tyes, sir\tIgenis, uram!\tYes!\nalma\tapple\tEz alma.\tIt is an apple.',
+    ['igenis', 'yes, sir', 'Igenis, uram!\nYes!'],
+  ],
+  ['fog\ttooth\tFogat mosok.\nhat\tsix\tHat óra van.', ['fog', 'tooth', 'Fogat mosok.']],
   ['1,egy\n2,kettő', ['egy', '1']],
   ['-ban – in\ne-mail – email', ['-ban', 'in']],
   ['város,town; city\nnap,day; sun', ['város', 'town; city']],

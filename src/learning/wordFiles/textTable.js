@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { exportedTable, FIRST_HEADING } from './exportFile.js';
-import { hungarianShare, isEitherWay, isPure, mean } from './languages.js';
+import { hungarianShare, isEitherWay, isPure, JUDGED_CELLS, mean } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { withoutChatStamps, withoutTabbedMark } from './listMarks.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
@@ -118,7 +118,7 @@ const BORNE_OUT = 1.6;
 /** A row fits if it has two cells, and better if one is all Hungarian and another all English. */
 function fitOf(row) {
   const cells = row
-    .slice(0, 12)
+    .slice(0, JUDGED_CELLS)
     .map(plainText)
     .filter((cell) => cell.trim() !== '');
   // Jó, köszönöm is one phrase, but 1,egy is no word.
