@@ -1,6 +1,6 @@
 // Solvers that know no Hungarian. On fair questions each is right about one time in four.
 
-import { recentCache } from '../src/grammar/verbs/recentCache.js';
+import { recentCache } from '../src/grammar/recentCache.js';
 import { isChosenByEye, looksOf, placesOf } from '../src/learning/questions/fairness.js';
 
 const sumOver = (list, valueOf) => list.reduce((sum, each) => sum + valueOf(each), 0);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Database from 'better-sqlite3';
-import { recentCache } from '../src/grammar/verbs/recentCache.js';
+import { recentCache } from '../src/grammar/recentCache.js';
 import { createStore } from '../src/storage/store.js';
 
 // better-sqlite3 treats ?1 as a name.

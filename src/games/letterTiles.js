@@ -1,5 +1,5 @@
 import { lettersOf } from '../grammar/alphabet.js';
-import { recentCache } from '../grammar/verbs/recentCache.js';
+import { recentCache } from '../grammar/recentCache.js';
 
 // Where two parts of a word meet, neighbours can look like a digraph: igaz|ság, víz|szint.
 const FALSE_DIGRAPH = /[cz]s[áé]g|[cz]sz/;

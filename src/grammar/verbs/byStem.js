@@ -4,7 +4,7 @@ import { KEY_BASE, keyOf } from '../keys.js';
 import { isListed } from './entries.js';
 import { entryVerb, knownVerb, plainVerb } from './lexicon.js';
 import { potentialsOf } from './potential.js';
-import { recentCache } from './recentCache.js';
+import { recentCache } from '../recentCache.js';
 import { withoutIk } from './shape.js';
 import { idsByStem } from './stemIndex.js';
 import { SUFFIX_SPELLINGS, suffixedVerb, suffixesOn } from './suffixes.js';

@@ -9,7 +9,7 @@ import {
 import { allEntries, commonIds, commonUsage, rankOf } from './entries.js';
 import { potentialOf } from './potential.js';
 import { splitsOf, withPrefix } from './prefix.js';
-import { recentCache } from './recentCache.js';
+import { recentCache } from '../recentCache.js';
 import { classOf, looksIntransitive } from './shape.js';
 import { endsInSibilant } from './soundRules.js';
 import { makeVerb } from './verb.js';

@@ -1,6 +1,6 @@
 // Topics whose forms lie on a grid, such as a case by a person. The wrong choices are its neighbours.
 
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { crossedChoices } from './crossing.js';
 import { makeQuestion } from './question.js';
 import { makeTopic } from './topic.js';

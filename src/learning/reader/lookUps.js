@@ -6,7 +6,7 @@
 // `reading`, the `words` that say its digits, and `isGuess`. `places` are those of all of its words.
 
 import { readingsByRule } from '../../grammar/analyser/lemmas.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { entriesSpelt } from '../dictionary/entries.js';
 import { sensesText } from '../dictionary/glosses.js';
 import { rankedReadings } from '../readings/index.js';

@@ -1,7 +1,7 @@
 // What a reading means: its entry's gloss or, for a word with no entry, its members' meanings.
 
 import { analyse } from '../../grammar/analyser/index.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { allLines } from '../dictionary/entries.js';
 import { glossOf, verbGloss } from '../dictionary/glosses.js';
 import { membersCost } from './costs.js';

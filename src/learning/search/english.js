@@ -2,7 +2,7 @@
 
 import { createLineIndex } from '../../grammar/lineIndex.js';
 import { fold } from '../../grammar/text.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { allMeanings, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
 import { sensesFor } from './englishForms.js';

@@ -6,7 +6,7 @@ import { findPlaces, placeReadings } from '../../grammar/places/index.js';
 import { endsInVowel } from '../../grammar/sounds.js';
 import { hasAccents, normalise, withoutAccents } from '../../grammar/text.js';
 import { verbReadings } from '../../grammar/verbs/index.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { allLemmas, entryAt } from '../dictionary/entries.js';
 import { rankCost } from '../readings/costs.js';
 import { rankedReadings, rankedRows } from '../readings/index.js';

@@ -11,7 +11,7 @@ import {
   placePhrase,
 } from '../../grammar/places/index.js';
 import { normalise, tidy } from '../../grammar/text.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { fact, t } from './phrases.js';
 
 export const LATIN = /^[\p{Script=Latin}\P{L}]+$/u;

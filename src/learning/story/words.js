@@ -6,7 +6,7 @@ import { analyse } from '../../grammar/analyser/index.js';
 import { knownNoun, nominalFrom, nounCell, nounForms } from '../../grammar/nouns/index.js';
 import { dateInEnglish } from '../../grammar/numbers/dates.js';
 import { articleFor, counting, dateInDigits } from '../../grammar/numbers/index.js';
-import { recentCache } from '../../grammar/verbs/recentCache.js';
+import { recentCache } from '../../grammar/recentCache.js';
 import { elapsed } from './dates.js';
 import { fact, listed, t } from './phrases.js';
 import { placeName } from './places.js';
