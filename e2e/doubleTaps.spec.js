@@ -4,12 +4,12 @@ import { control, expect, openApp, openTab, press, stopClock, test } from './fix
 const starting = (page, text) => page.getByRole('button', { name: new RegExp(`^${text}`) });
 
 /** Taps, and at the same instant taps again on whatever has come up. */
-async function doubleTap(page, first, second) {
+async function doubleTap(page, first, second, clickCount = 1) {
   await first.click({ trial: true });
   await stopClock(page);
   await first.click();
   await expect(second).toBeVisible();
-  await second.click({ force: true });
+  await second.click({ force: true, clickCount });
   await page.clock.resume();
 }
 
@@ -39,9 +39,10 @@ test('a double tap on Keep going does not answer the question under it', async (
   await answer(page, true);
 });
 
-test('a double tap on a lesson’s Next skips no card', async ({ page }) => {
+test('a double tap on a lesson’s Next skips no card, and selects no text', async ({ page }) => {
   await press(page, 'Continue lesson');
-  await doubleTap(page, control(page, 'Next'), control(page, 'Next'));
+  await doubleTap(page, control(page, 'Next'), control(page, 'Next'), 2);
+  expect(await page.evaluate(() => getSelection().toString())).toBe('');
   await expect(page.getByText('card 2 of')).toBeVisible();
 });
 

@@ -18,5 +18,10 @@ export default function DoubleTapShield({ isHeld }) {
     return () => clearTimeout(timer);
   }, []);
   if (!isFresh && !isHeld) return null;
-  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return <View collapsable={false} style={styles.shield} />;
 }
+
+const styles = StyleSheet.create({
+  // A browser would take a second click on it for a wish to select the page's text.
+  shield: { position: 'absolute', inset: 0, userSelect: 'none' },
+});
