@@ -72,7 +72,7 @@ export const EXAMPLE_STORY = {
     leftFor: CANADA,
     why: 'better life',
     life: 'dead',
-    died: '1975',
+    died: '1975-11-03',
     spokeHungarian: true,
     known: false,
     documents: ['birth certificate', 'marriage certificate'],

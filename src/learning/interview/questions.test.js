@@ -172,3 +172,8 @@ test('a rewrite of an answer that follows the clock does not go stale', () => {
   const { weekday } = keyed(askedOf({}, NOON, { weekday: { text: 'Nem tudom.', basis: '' } }));
   expect(weekday.answer.rewrite).toEqual({ text: 'Nem tudom.', isStale: false });
 });
+
+test('with no story, every question has a short answer and a fuller one', () => {
+  const questions = interviewQuestions({ story: {}, rewrites: {} }, Date.parse('2027-01-06'));
+  expect(questions.filter(({ answer }) => answer.short.hu === answer.full.hu)).toEqual([]);
+});

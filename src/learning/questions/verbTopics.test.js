@@ -52,7 +52,7 @@ describe.each(VERB_TOPICS)('$title', (topic) => {
   });
 });
 
-test.each(VERB_TOPICS)(
+test.each([...VERB_TOPICS, topicById('verbs-potential')])(
   '$title has 40 sentences, which from level 2 are half of a drill',
   (topic) => {
     expect(new Set(sentencesOf(topic).map(({ key }) => key)).size).toBeGreaterThanOrEqual(40);
