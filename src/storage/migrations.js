@@ -119,7 +119,7 @@ const MIGRATIONS = [
     position INTEGER NOT NULL
   ) WITHOUT ROWID;
   CREATE INDEX deckBySpelling ON deck (spelling);
-  CREATE INDEX deckFollowers ON deck (sectionId, leadId) WHERE leadId != wordId;
+  CREATE INDEX deckBySection ON deck (sectionId) WHERE sectionId IS NOT NULL;
 
   CREATE TABLE staleCards (wordId TEXT PRIMARY KEY) WITHOUT ROWID;
   INSERT INTO staleCards SELECT wordId FROM flashcards;
