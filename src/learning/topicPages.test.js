@@ -22,7 +22,10 @@ const ON_PAGE = [
   [/^verbs-(ik|linking|sibilant)$/, ({ asks }, [id]) => followsRuleOf(asks, id)],
   [
     /^verbs-(stems|irregular)$/,
-    ({ asks, answer }, [id]) => followsRuleOf(asks, id) || !answer.includes(asks.verb.stem),
+    ({ asks, answer }, [id]) =>
+      followsRuleOf(asks, id) ||
+      asks.verb.inflection.secondStem ||
+      !answer.includes(asks.verb.stem),
   ],
   [/^verbs-lak$/, ({ asks }) => asks.cell.person === '1sg' && asks.verb.takesPerson],
   [/^verbs-commands$/, ({ asks }) => asks.cell.tense === 'imperative'],
