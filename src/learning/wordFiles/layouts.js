@@ -1,4 +1,5 @@
 import { isEitherWay } from './languages.js';
+import { upright } from './sideways.js';
 
 // Lists that are not laid out as one pair to a row. The dictionary must bear each reading out.
 
@@ -69,7 +70,7 @@ function pairColumns(rows) {
 
 /** The rows of each list in a table: to fit a page, tutors set two or three side by side. */
 export function listsIn(tableRows) {
-  const rows = withSlipsDivided(withRunsParted(withoutLanguageColumns(tableRows)));
+  const rows = withSlipsDivided(withRunsParted(upright(withoutLanguageColumns(tableRows))));
   const starts = pairColumns(rows);
   if (starts.length < 2) return [rows];
   // What comes before the first pair, such as a number, comes before the others too.

@@ -1,15 +1,18 @@
-import Papa from 'papaparse';
 import { exportedTable, FIRST_HEADING } from './exportFile.js';
 import { hungarianShare, isEitherWay, isPure, JUDGED_CELLS, mean } from './languages.js';
 import { checkRowCount, checkUnpackedSize } from './limits.js';
 import { withoutChatStamps, withoutTabbedMark } from './listMarks.js';
 import { htmlTableRows, isHtmlTable, plainText } from './markup.js';
+import { cellsOf, hasOpenQuote, lenientRows, strictRows } from './quotes.js';
 
 const SAMPLE_LINES = 60;
 const SAMPLE_LENGTH = 20_000;
 const MOST_WORDS = 16;
+const TORN_FIT = 0.5;
 const BARE_FIT = 1.2;
 const PURE_FIT = 2;
+const TAB = /\t/;
+const QUOTED = /(?<!\S)"[^"]*"/g;
 const DELIMITED = /[,;|:\t]\S/;
 
 // Word and Apple's Notes end a line within a paragraph with one of these.
@@ -21,7 +24,7 @@ const DIRECTIVE =
 
 // In a line such as "-ban – in" or "e-mail: email", the first of these that it has.
 const DIVIDERS = [
-  /\t/,
+  TAB,
   /(?<=\S) (?:-{1,2}|[–—=]|[-=]>|→)(?: |$)/,
   /[-=]>|(?<=\S) ?[–—=→]/,
   /: /,
@@ -29,12 +32,17 @@ const DIVIDERS = [
 ];
 
 function divide(line) {
-  const text = line.replace(/\u00a0/g, ' ').trim();
+  // A spreadsheet may put a whole "word – meaning" line in quotes.
+  const text = line
+    .replace(/\u00a0/g, ' ')
+    .trim()
+    .replace(/^"([^"]*)"$/, '$1');
   const roomy = text.replace(/ {2,}/g, ' ');
   // In "1\tegy" the tab is the divider, and in "1\talma – apple" it is not.
   for (const part of [withoutTabbedMark(roomy), roomy]) {
-    const divider = DIVIDERS.find((each) => each.test(part));
-    if (divider) return part.split(divider);
+    const unquoted = part.replace(QUOTED, '""');
+    const divider = DIVIDERS.find((each) => each.test(unquoted));
+    if (divider) return divider === TAB ? cellsOf(part, '\t') : part.split(divider);
   }
   return text.split(/ {2,}/);
 }
@@ -42,15 +50,9 @@ function divide(line) {
 const byLines = (split) => (text) => text.split('\n').map(split);
 
 const byDelimiter = (delimiter) => (text) => {
-  const parse = (part, more) => Papa.parse(part, { delimiter, newline: '\n', ...more });
   const snug = text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
-  const { data, errors } = parse(snug);
-  if (errors.length === 0) return rejoined(data, delimiter);
-  // A stray quote must not swallow the rows after it.
-  return snug.split('\n').map((line) => {
-    const row = parse(line);
-    return row.errors.length > 0 ? line.split(delimiter) : (row.data[0] ?? []);
-  });
+  const rows = strictRows(snug, delimiter);
+  return rows ? rejoined(rows, delimiter) : lenientRows(snug, delimiter);
 };
 
 /** In `idő,time, weather` the comma with a space after it belongs to the meaning. */
@@ -124,6 +126,8 @@ function fitOf(row) {
   // Jó, köszönöm is one phrase, but 1,egy is no word.
   const isBare = cells.length === 1 && !DELIMITED.test(cells[0]) && hungarianShare(cells[0]) === 1;
   if (cells.length < 2) return isBare ? BARE_FIT : 0.3;
+  // Half a pair of quotes shows a cut within a cell.
+  if (cells.some(hasOpenQuote)) return TORN_FIT;
   return isPure(cells) ? PURE_FIT : 1;
 }
 
