@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { deviceStore, openApp, openTab, press, see, type } from '../../../test/app.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { button, deviceStore, openApp, openTab, press, see, type } from '../../../test/app.js';
 import { device, setDiskFull } from '../../../test/device.js';
 import { keepWords } from '../../../test/words.js';
 
@@ -58,4 +58,16 @@ test('a file of another kind is refused, with what to do', async () => {
   await openImport();
   await press('Choose a file');
   await see(/Save it as .xlsx, CSV or text/);
+});
+
+test('a refusal is not on show while the next words are read', async () => {
+  device.fileToPick = '%PDF-1.7';
+  await openImport();
+  await press('Choose a file');
+  await see(/Save it as/);
+  await type('Paste your words', 'alma – apple');
+  fireEvent.press(button('Preview'));
+  expect(screen.getByLabelText('Importing')).toBeOnTheScreen();
+  expect(screen.queryByText(/Save it as/)).toBeNull();
+  await see('Add 1 word');
 });
