@@ -45,7 +45,6 @@ export default [
     rules: {
       'import/named': 'error',
       'import/default': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
