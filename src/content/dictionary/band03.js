@@ -109,7 +109,7 @@ május|n|May|A1|Május első vasárnapja anyák napja.|The first Sunday of May i
 beszélget|v|to chat {valakivel, valamiről}; to have a conversation {valakivel}; to talk|A1|Sokat beszélgetek a szomszédommal.|I chat with my neighbour a lot.
 politika|n|politics; policy|B1|Nem érdekel a politika.|I am not interested in politics.
 jelez|v|to signal; to indicate|B1|Kérem, jelezze, ha nem érti!|Please say so if you don't understand.
-régen|adv|long ago; in the old days|A2|Régen itt egy malom állt.|A mill stood here long ago.
+régen|adv|long ago; in the old days; used to (with a verb in the past)|A2|Régen itt egy malom állt.|A mill stood here long ago.
 autóbusz|n|bus; coach|A2|Az autóbusz a főtérről indul.|The bus leaves from the main square.
 ám|conj|[formal] but; [formal] however|B2|Sokat vártunk, ám senki sem jött.|We waited a long time, but nobody came.
 fáj|v|to hurt {valakinek}; to ache|A1|Fáj a fejem.|I have a headache.

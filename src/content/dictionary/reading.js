@@ -97,4 +97,6 @@ sorjában|adv|in order; one after another
 zárva tart|vphr|to be closed (of a shop or office)
 nyitva tart|vphr|to be open (of a shop or office)
 módjában áll|vphr|[formal] to be in a position to {-ni}
+fel-alá|adv|up and down; to and fro
+két-három|num|two or three
 `;

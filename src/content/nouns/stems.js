@@ -71,7 +71,7 @@ const OTHER_STEMS = {
     hisMany: '=ai|~i',
   },
   hamu: { plural: '~k|hamv+ak', his: '~ja|hamv+a', hisMany: 'hamv+ai|~i' },
-  lé: { stem: 'lev', superessive: '=en|~n' },
+  lé: { stem: 'lev', accusative: '=et|?~t', superessive: '=en|~n' },
   száj: { ...LOWERING, my: 'szá+m|~am' },
   szó: {
     stem: 'szav',

@@ -3,6 +3,11 @@
 
 const THIRD = ['3sg', '3pl'];
 
+const OF_EVENTS = {
+  persons: THIRD,
+  note: 'Its subject is an event or a thing, so this verb is used in the third person alone.',
+};
+
 const absent = (lemma, note) => [
   {
     tenses: ['present'],
@@ -94,12 +99,25 @@ export default [
     'támad',
   ],
   [{ note: 'In the past, *tévedett* means "was wrong" and *tévedt* means "strayed".' }, 'téved'],
+  [{ ...OF_EVENTS, prefix: 'be' }, 'bekövetkezik'],
+  [{ ...OF_EVENTS, prefix: 'el' }, 'elkövetkezik'],
+  [
+    OF_EVENTS,
+    `történik adatik bebizonyosodik beletelik dívik dukál elhangzik
+    foglaltatik hírlik játszódik jólesik kitudódik letelik lezajlik megadatik rosszulesik`,
+  ],
   [
     {
       persons: THIRD,
-      note: 'Its subject is an event, so this verb is used in the third person alone.',
+      note: 'Its subject is a sound, so this verb is used in the third person alone. The usual word is *hallatszik*.',
     },
-    'történik',
+    'hallik',
+  ],
+  [
+    {
+      note: 'Only the third person is in use, and the usual form is *telik*: *nem telik rá*, "there is no money for it".',
+    },
+    'tellik',
   ],
   [
     {
@@ -107,7 +125,7 @@ export default [
       transitivity: 'none',
       note: 'A verb of weather or daylight has no subject, so it is used in the third person singular alone.',
     },
-    'alkonyodik esteledik hajnallik hajnalodik havazik pirkad pitymallik',
+    'alkonyodik alkonyul esteledik hajnallik hajnalodik havazik nappallik pirkad pitymallik',
   ],
   [
     {
@@ -115,6 +133,6 @@ export default [
       transitivity: 'none',
       note: 'This verb describes the weather, so it is used in the third person alone.',
     },
-    'villámlik',
+    'villámlik esőzik felhősödik',
   ],
 ];

@@ -9,6 +9,13 @@ const PARTICLES = {
   '-': { text: '-', role: 'hyphen', meaning: 'shares its end with a later word' },
 };
 const HYPHEN = { text: '-', role: 'hyphen', meaning: 'joins two words' };
+// These are read out between their words: ki-be, nyolc-tíz.
+const PAIR = { ...HYPHEN, meaning: 'and', isSaid: true };
+const RANGE = { ...HYPHEN, meaning: 'to', isSaid: true };
+
+const OPPOSITES = /^(?:ki-be|be-ki|le-f[eö]l|f[eö]l-le)$/;
+
+const isPrefix = ({ partOfSpeech }) => partOfSpeech === 'prefix';
 
 const followedBy = (part) => (reading) => ({
   ...reading,
@@ -16,11 +23,11 @@ const followedBy = (part) => (reading) => ({
   parts: [...reading.parts, part],
 });
 
-const joined = (first, head) => ({
+const joined = (first, head, hyphen) => ({
   ...head,
   lemma: `${first.lemma}-${head.lemma}`,
   text: `${first.text}-${head.text}`,
-  parts: [...first.parts, HYPHEN, ...head.parts],
+  parts: [...first.parts, hyphen, ...head.parts],
   source: 'compound',
 });
 
@@ -28,18 +35,24 @@ function readAround(search, typed, at, read) {
   const firsts = read(typed.slice(0, at));
   const particle = PARTICLES[search.word.slice(at)];
   if (particle) return search.found.push(...firsts.map(followedBy(particle)));
+  const prefix = OPPOSITES.test(search.word) && firsts.find(isPrefix);
+  const opposite = prefix && read(typed.slice(at + 1)).find(isPrefix);
+  if (opposite) return search.found.push(joined(prefix, opposite, PAIR));
   // EU-ben is a misbuilt ending, and no compound.
   if (firsts.length === 0 || cellsAt(search.tables, search.spelt, at + 1).length > 0) return;
   const first = firsts.find(({ text }) => typed.startsWith(text)) ?? firsts[0];
-  for (const head of read(typed.slice(at + 1))) {
+  const heads = read(typed.slice(at + 1));
+  const isCount = first.number && first.parts.length === 1;
+  const hyphen = isCount && heads.some(({ number }) => number) ? RANGE : HYPHEN;
+  for (const head of heads) {
     if (head.nominal && head.cell?.case && !head.nominal.facts.table) {
-      const members = [...first.parts, HYPHEN, ...membersOf(head.nominal)];
+      const members = [...first.parts, hyphen, ...membersOf(head.nominal)];
       confirm(search, withLead(`${first.text}-`, head.nominal, 'compound', members), head.cell);
       continue;
     }
     // Twin verbs inflect twice, and alike: jön-megy, jött-ment.
     const twin = head.verb ? firsts.find(({ cell }) => cell === head.cell) : first;
-    if (twin) search.found.push(joined(twin, head));
+    if (twin) search.found.push(joined(twin, head, hyphen));
   }
 }
 

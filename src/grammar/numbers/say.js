@@ -1,7 +1,14 @@
 import { nounCell } from '../nouns/index.js';
-import { normalise, tidy } from '../text.js';
+import { fold, normalise, tidy } from '../text.js';
 import { beforeNoun } from './cardinals.js';
-import { dateProblem, monthNamed, MONTHS } from './dates.js';
+import {
+  dateInDigits,
+  dateInEnglish,
+  dateInWords,
+  dateProblem,
+  monthNamed,
+  MONTHS,
+} from './dates.js';
 import { readDigits } from './inDigits.js';
 import { wordsToDigits } from './inWords.js';
 import { spellOut } from './speech.js';
@@ -40,6 +47,24 @@ const withMonthNamed = (text) =>
     return isDate ? `${MONTHS[month - 1]} ${Number(day)}${ending}` : all;
   });
 
+/** A month of a year, plain or with its "in": 1990. május, 1990 májusában. */
+function sayMonth(text) {
+  const [, year, word] = /^([1-9]\d{3})\.? (\p{L}+)$/u.exec(text) ?? [];
+  const month = word && MONTHS.findIndex((name) => fold(word).startsWith(fold(name))) + 1;
+  if (!month) return null;
+  const date = { year: Number(year), month };
+  const isTyped = (use) => fold(dateInDigits(date, use)).endsWith(` ${fold(word)}`);
+  const use = ['nominative', 'when'].find(isTyped);
+  if (!use) return null;
+  const english = `${use === 'when' ? 'in ' : ''}${dateInEnglish(date)}`;
+  return {
+    type: 'date',
+    digits: dateInDigits(date, use),
+    english,
+    words: [dateInWords(date, use)],
+  };
+}
+
 function refusal({ problem, mended }) {
   return { problem: mended ? `${problem} Write ${mended}.` : problem, mended: mended ?? null };
 }
@@ -69,7 +94,7 @@ export function sayNumber(input) {
   );
   const digits = /\d|^[IVXLCDM]+(?:\.|$)/.test(text) ? withMonthNamed(text) : digitsFor(text);
   const expression = digits && readDigits(digits);
-  if (!expression) return saySentence(digits ?? text);
+  if (!expression) return sayMonth(text) ?? saySentence(digits ?? text);
   if (expression.problem) return refusal(expression);
   return { type: expression.type, digits, english: expression.english, words: waysOf(expression) };
 }

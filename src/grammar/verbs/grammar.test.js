@@ -243,6 +243,18 @@ test('a defective verb leaves cells empty and says why', () => {
   expect(whyEmpty(knownVerb('nincs'), cell('past indefinite 3sg'))).toMatch(/nem volt/);
 });
 
+test.each(['hallik', 'hírlik', 'dukál', 'jólesik', 'bekövetkezik', 'lezajlik'])(
+  '%s has a third person and no other',
+  (id) => {
+    const used = ALL_CELLS.filter((one) => one.person && formsOf(knownVerb(id), one).length > 0);
+    expect(new Set(used.map(({ person }) => person))).toEqual(new Set(['3sg', '3pl']));
+  },
+);
+
+test('a verb of the third person keeps its prefix', () => {
+  expect(['bekövetkezik', 'elkövetkezik'].map((id) => knownVerb(id).prefix)).toEqual(['be', 'el']);
+});
+
 test('transitivity belongs to each verb, and a prefix can change it', () => {
   expect(['megy', 'alszik', 'átalszik'].map((id) => knownVerb(id).transitivity)).toEqual([
     'none',

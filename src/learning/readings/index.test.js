@@ -70,6 +70,14 @@ test('twin verbs agree with each other, and have both meanings', () => {
   expect(verbs[0].meaning).toBe('to come + to go');
 });
 
+test.each([
+  ['ki-be', 'out and in'],
+  ['le-fel', 'down and up'],
+  ['nyolc-tíz', 'eight to ten'],
+  ['öt-hatszor', 'five to six times'],
+  ['8-10', '8 to 10'],
+])('the pair %s means “%s”', (word, meaning) => expect(first(word).meaning).toBe(meaning));
+
 test('a noun that the lexicon has only as a participle is not chopped into a compound', () => {
   const [wizard] = nominalsToDecline('varázsló');
   expect(decline(wizard, nounCell({ case: 'accusative' })).map(textOf)).toEqual(['varázslót']);

@@ -52,6 +52,20 @@ export function membersOfReading({ nominal, parts, source }) {
   return MAY_HAVE_MEMBERS.includes(nominal.partOfSpeech) ? knownMembers(nominal.lemma) : null;
 }
 
+/** A side of a pair. A number in words is glossed in words. */
+const sideMeaning = (parts) =>
+  parts
+    .map((part) => (part.lemma && looseEntryOf(part)?.senses[0].meaning) || memberMeaning(part))
+    .join(' + ');
+
+/** "Out and in", "eight to ten"; null unless the word is such a pair. */
+function pairMeaning({ parts = [] }) {
+  const at = parts.findIndex(({ isSaid }) => isSaid);
+  if (at < 0) return null;
+  const second = parts.slice(at + 1).filter(({ role }) => MEMBER_ROLES.includes(role));
+  return `${sideMeaning(parts.slice(0, at))} ${parts[at].meaning} ${sideMeaning(second)}`;
+}
+
 const isOneVerb = ({ verb, source }) => verb && source !== 'compound';
 
 export function meaningOf(reading, entry) {
@@ -62,7 +76,8 @@ export function meaningOf(reading, entry) {
     entryFor(reading.text, 'pronoun');
   if (ofForm) return glossOfEntry(ofForm);
   if (entry && !reading.verb?.derivation) return glossOfEntry(entry);
-  const own = reading.meaning ?? (isOneVerb(reading) && verbGloss(reading.verb));
+  const own =
+    pairMeaning(reading) ?? reading.meaning ?? (isOneVerb(reading) && verbGloss(reading.verb));
   if (own) return own;
   const twin = entry ?? looseEntryOf(reading);
   if (twin) return glossOfEntry(twin);

@@ -20,6 +20,15 @@ const NO_HYPHEN = 'An ending joins an ordinary word with no hyphen.';
 /** Most misspelt words can be chopped into a compound that no dictionary has. */
 const isChance = ({ entry, source }) => !entry && source === 'compound';
 
+/** Only a stretch keeps this word's stem whole: levélek as le-vél-ek, toronyok as a name. */
+const isStretchOf = ({ lemma, kind }, own) =>
+  kind === 'stem' &&
+  own?.lemma.toLowerCase() === lemma &&
+  (own.source !== 'listed' || own.partOfSpeech === 'name');
+
+/** Neither need be rare to be wrong: Budapestben, iroda-lom-ot. */
+const isWorthChecking = (own) => own?.place || (own?.entry && own.source === 'compound');
+
 /** The reading of the word as it stands, which without any accents may be missing them. */
 function readingAsTyped(word) {
   const text = normalise(word);
@@ -56,7 +65,7 @@ function correctionsOf(word, cost, mayBeMisspelt) {
   // Without any accents, a word is found anyway.
   const isNews = (other) => withoutAccents(normalise(other.text)) !== text;
   const misbuilt = [...diagnoseForm(word), ...(isReal ? [] : withoutHyphen(word))];
-  const forms = misbuilt.filter(isBetter).filter(isNews);
+  const forms = misbuilt.filter((each) => isBetter(each) || isStretchOf(each, own)).filter(isNews);
   if (forms.length > 0 || !mayBeMisspelt || isReal) return forms;
   return spellingsNear(text).filter(isBetter).filter(isNews);
 }
@@ -65,10 +74,9 @@ function correctionsOf(word, cost, mayBeMisspelt) {
 export function didYouMean(input) {
   const { problem, typed, words } = readQuery(input);
   if (problem || (words.length > 1 && costAsTyped(words.join(' ')) < RARE)) return [];
-  const isPlace = (word) => readingAsTyped(word)?.place;
   const doubtful = words
     .map((word) => ({ word, cost: costAsTyped(word) }))
-    .filter(({ word, cost }) => cost > RARE || isPlace(word))
+    .filter(({ word, cost }) => cost > RARE || isWorthChecking(readingAsTyped(word)))
     .sort((a, b) => (a.cost === b.cost ? 0 : b.cost - a.cost))
     .slice(0, MOST_WORDS_EXAMINED);
   for (const [at, { word, cost }] of doubtful.entries()) {

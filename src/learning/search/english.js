@@ -24,6 +24,8 @@ const LEVELS = { A1: -1.2, A2: -0.6 };
 const SAME_WORD = 1.5;
 // "Please" by itself is kérem, not "to please".
 const SAID_ALONE = -1.5;
+// "Used to" is no form of "use" with a word left over.
+const WITH_ITS_TO = -3;
 const OTHER_KIND = 9;
 // However common its answer, English yields to an everyday Hungarian word that is spelt so: hat.
 const asReadingCost = (score) => 6.5 + 0.3 * score;
@@ -76,6 +78,7 @@ function matchesOf({ sense, kinds, cost }, text) {
       (LABELS[label] ?? 0) +
       (LEVELS[entry.level] ?? 0) +
       (fold(entry.lemma) === sense ? SAME_WORD : 0) +
+      (isAsTyped && text.endsWith(' to') ? WITH_ITS_TO : 0) +
       (fits ? 0 : OTHER_KIND);
     return entryMatch(entry, 'english', asReadingCost(score), entry.senses[place]);
   });

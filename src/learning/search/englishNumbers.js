@@ -1,6 +1,6 @@
 // English numbers, dates and times, put in the digits that a Hungarian would write.
 
-import { ENGLISH_MONTHS, MONTHS } from '../../grammar/numbers/dates.js';
+import { dateInDigits, ENGLISH_MONTHS, MONTHS } from '../../grammar/numbers/dates.js';
 
 const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
@@ -9,12 +9,24 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const DAY = '(?:the )?(\\d{1,2})(?:st|nd|rd|th)?';
 const DAY_FIRST = new RegExp(`^(?:on )?${DAY} (?:of )?([a-z]{3,})(?: (\\d{4}))?$`);
 const MONTH_FIRST = new RegExp(`^(?:on )?([a-z]{3,}) ${DAY}(?: (\\d{4}))?$`);
+const MONTH_OF_YEAR = /^(?:in )?([a-z]{3,}) (?:of )?(\d{4})$/;
+
+const monthFor = (name) =>
+  MONTHS[ENGLISH_MONTHS.findIndex((each) => each.toLowerCase().startsWith(name))];
+
+/** "May 1990". With its "in" it takes the ending: 1990 májusában. */
+function monthIn(text) {
+  const [, name, year] = MONTH_OF_YEAR.exec(text) ?? [];
+  const month = name && MONTHS.indexOf(monthFor(name)) + 1;
+  if (!month) return null;
+  return dateInDigits({ year: Number(year), month }, text.startsWith('in ') ? 'when' : undefined);
+}
 
 function dateIn(text) {
   const [dayFirst, monthFirst] = [DAY_FIRST.exec(text), MONTH_FIRST.exec(text)];
   if (!dayFirst && !monthFirst) return null;
   const [day, name, year] = dayFirst?.slice(1) ?? [monthFirst[2], monthFirst[1], monthFirst[3]];
-  const month = MONTHS[ENGLISH_MONTHS.findIndex((each) => each.toLowerCase().startsWith(name))];
+  const month = monthFor(name);
   return month && `${year ? `${year}. ` : ''}${month} ${day}.`;
 }
 
@@ -87,5 +99,5 @@ export function englishInDigits(typed) {
   const text = withOrdinalInDigits(typed);
   if (/^\d+(?:st|nd|rd|th)$/.test(text)) return `${parseInt(text, 10)}.`;
   const amount = words[0] === 'and' ? null : (amountIn(words) ?? yearIn(words));
-  return timeIn(text) ?? dateIn(text) ?? amount;
+  return timeIn(text) ?? dateIn(text) ?? monthIn(text) ?? amount;
 }

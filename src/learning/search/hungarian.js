@@ -23,8 +23,8 @@ const LONE_ROMAN_NUMERAL = 2;
 const LEAST_COST = { A1: 0, A2: 6, B1: 8, B2: 8.5 };
 // But any text has its small words: bár is "although" before it is a bar.
 const MET_AT_ANY_LEVEL = ['adverb', 'conjunction'];
-// Only a verb that learners meet has a note: szokott.
-const VERB_WITH_NOTE = -5;
+// Only a verb that learners meet lacks some tenses: szokott.
+const DEFECTIVE_VERB = -5;
 const STEM_ALONE = 2;
 const OTHER_NAME = { country: 8, other: 9.5, capitalised: -2 };
 
@@ -34,7 +34,7 @@ const recent = recentCache(200);
 const isSmall = (text) => text[0] === text[0].toLowerCase();
 
 function surcharge({ entry, place, number, verb, text }, typed) {
-  if (!entry && verb?.note) return VERB_WITH_NOTE;
+  if (!entry && verb?.tenses) return DEFECTIVE_VERB;
   if (place && isSmall(typed) && !isSmall(text)) return PLACE_IN_SMALL_LETTERS;
   if (number && /^[A-Z]$/.test(typed)) return LONE_ROMAN_NUMERAL;
   if (!entry?.level || MET_AT_ANY_LEVEL.includes(entry.partOfSpeech)) return 0;
@@ -58,9 +58,18 @@ function forLearner(typed, ranked) {
   return readings.sort(byCost);
 }
 
+const isPlace = (text) => placeReadings(text, BLIND).length > 0;
+
+/** Hungarian has a hyphen in many a name where English has a space: Tel Avivban, Dél Afrikából. */
+function asPlaceIsSpelt(typed) {
+  if (!typed.includes(' ')) return typed;
+  const joined = typed.replaceAll(' ', '-');
+  return isPlace(normalise(joined)) ? joined : typed;
+}
+
 /** A word's ranked readings, accents aside. */
 export const readingsOf = (typed) =>
-  recent(typed, () => forLearner(typed, rankedReadings(typed, BLIND)));
+  recent(typed, () => forLearner(typed, rankedReadings(asPlaceIsSpelt(typed), BLIND)));
 
 /** The same for verbs alone and without meanings, which is far quicker. The -e of a question is no part of one. */
 export function verbReadingsOf(typed) {
@@ -131,7 +140,7 @@ export const renamedPlaceMatches = ({ typed }) =>
     return placeMatches(place, 'english').map((match) => ({ ...match, cost }));
   });
 
-export const namesPlace = (text) => placeReadings(text, BLIND).length > 0;
+export const namesPlace = (text) => isPlace(asPlaceIsSpelt(text));
 
 export const isNumber = (word) => /\d/.test(word) || readingsOf(word).some(({ number }) => number);
 

@@ -31,7 +31,8 @@ const isVerb = ({ partOfSpeech, entry }) => partOfSpeech === 'verb' || entry?.he
 /** A date or a time, or a number in English. The analyser reads any other number as a word. */
 function numberMatches({ typed, text, words }, readings) {
   const digits = englishInDigits(text);
-  const mayBeNumber = readings.length === 0 && isNumber(words[words.length - 1]);
+  const mayBeNumber =
+    readings.length === 0 && (/^\d{4}/.test(typed) || isNumber(words[words.length - 1]));
   const said = digits ? numberIn(digits) : mayBeNumber && numberIn(typed);
   return said ? [numberMatch(said, digits || typed)] : [];
 }

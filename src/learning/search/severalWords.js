@@ -53,11 +53,20 @@ function englishFor(word) {
   return matches.length > 0 || isLeadIn(word) ? matches : renamedPlaceMatches({ typed: word });
 }
 
+/** The senses that have the next word's "to" in them: used to, have to. */
+const withItsTo = (word, next) =>
+  next === 'to'
+    ? englishMatches(`${word} to`).filter(({ sense }) => sense.meaning.includes(`${word} to`))
+    : [];
+
 function englishWordMatches(words) {
   const choices = words
     .map((word, at) => {
       const lead = at > 0 && isLeadIn(words[at - 1]) && !isLeadIn(word) ? `${words[at - 1]} ` : '';
-      const matches = lead ? englishMatches(lead + word) : [];
+      const matches = [
+        ...withItsTo(word, words[at + 1]),
+        ...(lead ? englishMatches(lead + word) : []),
+      ];
       return { word, matches: matches.length > 0 ? matches : englishFor(word) };
     })
     .sort((a, b) => isSmallWord(a.word) - isSmallWord(b.word))

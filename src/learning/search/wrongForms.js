@@ -35,9 +35,11 @@ function verbRule({ verb, cell, text, mistake }) {
   };
 }
 
+const rulePageId = (cell) => (cell.degree ? 'comparison' : nounPageId(cell));
+
 const nominalRule = ({ nominal, cell, form, mistake }) => ({
   note: nounNote(nominal, cell, form),
-  pageId: mistake === 'harmony' ? 'harmony' : nounPageId(cell),
+  pageId: mistake === 'harmony' ? 'harmony' : rulePageId(cell),
 });
 
 function misbuiltWords(word) {
@@ -53,9 +55,17 @@ function misbuiltWords(word) {
     )
     .map((reading) => {
       const { note, pageId } = reading.verb ? verbRule(reading) : nominalRule(reading);
-      const hasAccents = word.startsWith(reading.parts[0].text.slice(0, -1).toLowerCase());
+      const stems = [reading.parts[0].text.slice(0, -1), reading.lemma];
+      const hasAccents = stems.some((stem) => word.startsWith(stem.toLowerCase()));
       const cost = reading.cost + (hasAccents ? 0 : OTHER_ACCENTS);
-      return { text: reading.text, kind: reading.mistake, note, pageId, cost };
+      return {
+        text: reading.text,
+        lemma: reading.lemma,
+        kind: reading.mistake,
+        note,
+        pageId,
+        cost,
+      };
     });
 }
 
@@ -103,9 +113,9 @@ function misbuiltNumber(word) {
 }
 
 /**
- * [{ text, kind, note, pageId, cost }]: the right forms that one word may be a learner's attempt at,
+ * [{ text, lemma?, kind, note, pageId, cost }]: the right forms that one word may be an attempt at,
  * the likeliest first. `note` is marked text, and `kind` one of harmony, linkingVowel, assimilation,
- * sibilant, ik, stem and place. A real word may have some too: olvassz is olvaszt's command.
+ * sibilant, ik, stem, ending and place. A real word may have some too: olvassz is olvaszt's command.
  */
 export function diagnoseForm(typed) {
   const word = normalise(typed);
