@@ -97,6 +97,19 @@ test('a link opens over Home, can be copied, and when bad leads home', async ({
   await isAt(page, 'Ragozó', '');
 });
 
+test('a link that comes just as Home is first drawn is followed', async ({ page }) => {
+  await page.addInitScript(() => {
+    const watcher = new MutationObserver(() => {
+      if (!document.querySelector('[role="tab"]')) return;
+      watcher.disconnect();
+      location.hash = '/lessons';
+    });
+    watcher.observe(document, { childList: true, subtree: true });
+  });
+  await page.goto('/');
+  await isAt(page, 'Lessons', '#/lessons');
+});
+
 const FOLDER = '/some/folder/';
 const inSubfolder = test.extend({
   serviceWorkers: 'allow',

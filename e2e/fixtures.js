@@ -30,7 +30,8 @@ export { expect };
 /** Loads the app. A string `name` below matches the whole name, and a pattern any part of it. */
 export async function openApp(page) {
   await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'Reference' })).toBeVisible();
+  // Home has stopped moving once it has read the database.
+  await expect(page.getByRole('img', { name: /^Daily goal: \d/ })).toBeVisible();
 }
 
 /** Stops the timers of a page that has Playwright's clock, so that a slow machine loses no race. */

@@ -16,17 +16,22 @@ const show = (state) => showTrail(trailOf(state), addressOf);
 /** Props for the NavigationContainer, which keep the screens and the address bar in step. */
 export function useAddresses() {
   const ref = useNavigationContainerRef();
-  const [initialState] = useState(() => stateOf(trailFor(openedAt(), HOME)));
+  const [opened] = useState(openedAt);
+  const [initialState] = useState(() => stateOf(trailFor(opened, HOME)));
 
   useEffect(() => {
-    show(ref.getRootState());
-    return followAddressBar((request) => {
+    function open(request) {
       const before = ref.getRootState();
       ref.resetRoot(stateOf(trailFor(request, trailOf(before)), before));
       // A reset gives the stack a new key, unless a leave guard holds it.
       return ref.getRootState().key !== before.key;
-    });
-  }, [ref]);
+    }
+    // A link may have been followed while the first screen was being drawn.
+    const latest = openedAt();
+    show(ref.getRootState());
+    if (latest.address !== opened.address) open(latest);
+    return followAddressBar(open);
+  }, [ref, opened]);
 
   return { ref, initialState, onStateChange: show };
 }
