@@ -12,7 +12,7 @@ const figure = (page, name) => control(page, name, 'img');
 /** Passes a drill on each of the last `days` days, and opens the app today. */
 async function openWithStreak(page, days) {
   for (let ago = days; ago >= 0; ago--) {
-    await page.clock.setFixedTime(TODAY - ago * DAY);
+    await page.clock.setSystemTime(TODAY - ago * DAY);
     await openApp(page);
     if (ago === 0) return;
     await press(page, 'Quick drill');
@@ -54,7 +54,7 @@ test('check 9: a fifth day in a row makes all seven games free', async ({ page }
   }
 
   // Once the streak has lapsed, the five tokens that it earned are all still there.
-  await page.clock.setFixedTime(TODAY + 3 * DAY);
+  await page.clock.setSystemTime(TODAY + 3 * DAY);
   await openApp(page);
   await openTab(page, 'Toys');
   await expect(page.getByText('5 game tokens')).toBeVisible();

@@ -27,7 +27,7 @@ async function drag(page, text, across, down) {
 test('check 6: rating a custom word Good twice moves its interval from 1 to 3 days', async ({
   page,
 }) => {
-  await page.clock.setFixedTime('2026-03-10T12:00:00');
+  await page.clock.setSystemTime('2026-03-10T12:00:00');
   await reviewOne(page, 'állampolgárság', 'citizenship', 'Kérem a magyar állampolgárságot.');
   await inspect(page, 'flashcards-front');
   await page.getByText('Tap to flip').click();
@@ -43,7 +43,7 @@ test('check 6: rating a custom word Good twice moves its interval from 1 to 3 da
     ['2026-03-12', 0],
     ['2026-03-13', 1],
   ]) {
-    await page.clock.setFixedTime(`${date}T12:00:00`);
+    await page.clock.setSystemTime(`${date}T12:00:00`);
     await openWords(page);
     await expect(control(page, `Due today: ${due}`, 'img')).toBeVisible();
   }
