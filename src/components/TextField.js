@@ -36,7 +36,6 @@ export default function TextField({
   return (
     <View style={styles.field}>
       <Labelled label={!search && !isCompact && label} error={error}>
-        {' '}
         <View>
           <TextInput
             aria-label={label}
