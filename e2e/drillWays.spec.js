@@ -1,4 +1,4 @@
-import { control, expect, press, test } from './fixtures.js';
+import { control, expect, press, test, typeKeys } from './fixtures.js';
 import { inspect } from './inspect.js';
 
 const field = (page) => page.getByLabel('Your answer');
@@ -39,7 +39,7 @@ test('an answer is typed by keyboard alone, and fits over a small phone’s keyb
   await page.keyboard.press('Enter');
   await expect(field(page)).toBeFocused();
 
-  await page.keyboard.type(`${await page.getByTestId('prompt').textContent()}tq`);
+  await typeKeys(page, `${await page.getByTestId('prompt').textContent()}tq`);
   await control(page, 'Check').dblclick();
   await expect(page.getByTestId('verdict')).toContainText('Wrong.');
   await inspect(page, 'type-answered');

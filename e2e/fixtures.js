@@ -39,6 +39,20 @@ export async function stopClock(page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 }
 
+/** The app measures its views after a frame, and redraws to suit them in the frames after. */
+export async function untilStill() {
+  for (let frame = 0; frame < 3; frame++) {
+    await new Promise(requestAnimationFrame);
+    await new Promise(setTimeout);
+  }
+}
+
+/** Types at the caret. Keys that come before a new field's effects have run would lose their place. */
+export async function typeKeys(page, text) {
+  await page.evaluate(untilStill);
+  await page.keyboard.type(text);
+}
+
 export const control = (page, name, role = 'button') => page.getByRole(role, { name, exact: true });
 export const press = (page, name, role) => control(page, name, role).click();
 export const openTab = (page, name) => press(page, name, 'tab');

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { expect } from '@playwright/test';
+import { expect, untilStill } from './fixtures.js';
 
 const AXE = fileURLToPath(import.meta.resolve('axe-core/axe.min.js'));
 const SIZES = { 390: [390, 844], 320: [320, 568], tablet: [820, 1180] };
@@ -30,14 +30,6 @@ function doubleText() {
   const before = nodes.map((node) => node.style.fontSize);
   nodes.forEach((node, at) => (node.style.fontSize = `${2 * sizes[at]}px`));
   window.restoreText = () => nodes.forEach((node, at) => (node.style.fontSize = before[at]));
-}
-
-/** The app measures its views after a frame, and redraws to suit them in the frames after. */
-async function untilStill() {
-  for (let frame = 0; frame < 3; frame++) {
-    await new Promise(requestAnimationFrame);
-    await new Promise(setTimeout);
-  }
 }
 
 async function checkLayout(page, name) {

@@ -1,5 +1,5 @@
 import { answerAll } from './drilling.js';
-import { control, expect, openApp, press, test } from './fixtures.js';
+import { control, expect, openApp, press, test, typeKeys } from './fixtures.js';
 
 test('Space presses a tab or a radio button, and arrows go round its group', async ({ page }) => {
   await openApp(page);
@@ -17,7 +17,7 @@ test('Enter follows a link; the keyboard goes to the new title, and back to wher
   await openApp(page);
   await control(page, 'Verb lookup').press('Enter');
   await expect(control(page, 'Verb', 'textbox')).toBeFocused();
-  await page.keyboard.type('olvasol\n');
+  await typeKeys(page, 'olvasol\n');
   await expect(control(page, 'Conjugation', 'heading')).toBeFocused();
   await control(page, 'Read the rule', 'link').press('Enter');
   await expect(control(page, 'Sibilant verbs', 'heading')).toBeFocused();

@@ -1,4 +1,4 @@
-import { control, expect, press, test } from './fixtures.js';
+import { control, expect, press, test, typeKeys } from './fixtures.js';
 import { inspect } from './inspect.js';
 
 const fill = (page, label, text) => control(page, label, 'textbox').fill(text);
@@ -24,7 +24,8 @@ test('a story is typed, survives a reload, becomes a CV, and never leaves the de
   await inspect(page, 'story-contents');
 
   await page.getByRole('button', { name: /^You Not answered/ }).click();
-  await control(page, 'Family name', 'textbox').pressSequentially('Okafor');
+  await control(page, 'Family name', 'textbox').focus();
+  await typeKeys(page, 'Okafor');
   await fill(page, 'Given names', 'Chidi');
   await fill(page, 'Born on, year', '1988');
   await fill(page, 'Born on, month', '2');

@@ -1,4 +1,4 @@
-import { control, expect, openApp, openTab, press, test } from './fixtures.js';
+import { control, expect, openApp, openTab, press, test, typeKeys } from './fixtures.js';
 import { inspect } from './inspect.js';
 
 const field = (page) => page.getByRole('textbox', { name: 'Verb' });
@@ -55,7 +55,8 @@ test('a long form opens on its cell, and the table can be copied', async ({ page
 test('accent keys type at the caret, and lookups are remembered', async ({ page }) => {
   await openApp(page);
   await press(page, 'Verb lookup');
-  await field(page).pressSequentially('fz');
+  await field(page).focus();
+  await typeKeys(page, 'fz');
   await field(page).press('ArrowLeft');
   await press(page, 'ő');
   await page.keyboard.press('End');
